@@ -1,0 +1,3 @@
+export * from './analyte';
+export * from './flag';
+export * from './labResult';

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid().toLowerCase();
+
+/** A day on the calendar, `2027-05-04`. It names the same day in every zone. */
+export const calendarDateSchema = z.iso.date('Choose a date.');
+export type CalendarDate = string;
+
+/** A time on the wall clock, `08:00`. */
+export const wallTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
+export type WallTime = string;
+
+/** Any ISO timestamp comes out in UTC with milliseconds, so stamps compare as strings. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((stamp) => new Date(stamp).toISOString());
+export type Timestamp = string;
+
+export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
+  return z.string().trim().min(1, whenEmpty).max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export function optionalText(maxLength: number): z.ZodOptional<z.ZodNullable<z.ZodString>> {
+  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`).nullish();
+}
+
+/** The fields that every synced record has. */
+export const syncedFields = { id: idSchema, updatedAt: timestampSchema };
+
+/** All that is left of a deleted record. */
+export const tombstoneSchema = z.object({ ...syncedFields, deletedAt: timestampSchema });
+export type Tombstone = z.infer<typeof tombstoneSchema>;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const COMMA_THEN_THREE_DIGITS = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+
+function readDecimal(typed: string, context: z.RefinementCtx): number | null {
+  const text = typed
+    .trim()
+    .replace('−', '-')
+    .replace(/(\d)\s(?=\d{3}\b)/g, '$1');
+  if (text === '') return null;
+  if (!PLAIN_NUMBER.test(text)) {
+    context.addIssue({ code: 'custom', message: 'Enter a number, like 72.4.' });
+  } else if (COMMA_THEN_THREE_DIGITS.test(text)) {
+    const message = `${text} can be read two ways. Type ${text.replace(',', '')} or ${text.replace(',', '.')}.`;
+    context.addIssue({ code: 'custom', message });
+  }
+  return Number(text.replace(',', '.'));
+}
+
+/** A number as people type it, with a decimal point or comma. An empty field gives null. */
+export const optionalTypedNumber = z.string().transform(readDecimal);
+
+export const typedNumber = optionalTypedNumber.pipe(z.number('Enter a number.'));
