@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema, syncedFields, timestampSchema } from '../records';
 import { analyteSchema } from './analyte';
 import { COMPARATORS, FLAGS } from './flag';
+import { LAB_STATUSES } from './status';
 
 export const DISCLAIMER = 'Information only, not a diagnosis';
 
@@ -30,9 +31,6 @@ export const biomarkerSchema = z.object({
 });
 export type Biomarker = z.infer<typeof biomarkerSchema>;
 
-export const LAB_STATUSES = ['pending', 'processing', 'in_review', 'ready', 'failed'] as const;
-export type LabStatus = (typeof LAB_STATUSES)[number];
-
 /** A result as its patient sees it. The optional fields are there once it is ready. */
 export const labResultSchema = z.object({
   ...syncedFields,
@@ -50,3 +48,12 @@ export const labResultSchema = z.object({
   disclaimer: z.string().optional(),
 });
 export type LabResult = z.infer<typeof labResultSchema>;
+
+export function documentIdsOf(result: Pick<LabResult, 'documentId' | 'extraDocumentIds'>): string[] {
+  return [result.documentId, ...result.extraDocumentIds];
+}
+
+/** Reviewers never see a name, so patient and clinic speak of a result by this. */
+export function referenceOf(resultId: string): string {
+  return resultId.slice(0, 8).toUpperCase();
+}

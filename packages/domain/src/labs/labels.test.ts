@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest';
+
+import { flagLabel, flagTone, isOutOfRange, panelsLabel, panelsOf, rangeLabel, resultLabel } from './labels';
+
+const row = (fields) => ({
+  value: 7.1,
+  comparator: null,
+  text: null,
+  unit: 'mmol/L',
+  refLow: null,
+  refHigh: null,
+  refText: null,
+  flag: null,
+  critical: false,
+  ...fields,
+});
+
+describe('a row in words', () => {
+  it('keeps the comparator and results in words', () => {
+    expect(resultLabel(row({ value: 0.5, comparator: '<', unit: 'mg/L' }))).toBe('<0.5 mg/L');
+    expect(resultLabel(row({ value: null, text: 'Negative', unit: '' }))).toBe('Negative');
+  });
+
+  it.each([
+    [{ refLow: 3.9, refHigh: 5.5 }, '3.9–5.5'],
+    [{ refLow: -2, refHigh: 2 }, '-2 to 2'],
+    [{ refHigh: 5 }, 'up to 5'],
+    [{ refLow: 60 }, '60 or more'],
+    [{ refText: 'Negative' }, 'Negative'],
+    [{}, null],
+  ])('writes the range %o as %s', (range, label) => {
+    expect(rangeLabel(row(range))).toBe(label);
+  });
+
+  it('never lets a row without a flag pass for normal', () => {
+    expect([flagLabel(row({})), flagTone(row({}))]).toEqual(['No range given', 'neutral']);
+    expect(flagLabel(row({ comparator: '<', refHigh: 5 }))).toBe('Not rated');
+  });
+
+  it('counts a critical value as out of range even where the report prints none', () => {
+    expect(flagLabel(row({ critical: true, flag: 'high' }))).toBe('Critically high');
+    expect(flagLabel(row({ critical: true }))).toBe('Critical');
+    expect(isOutOfRange(row({ critical: true }))).toBe(true);
+  });
+});
+
+describe('the panels of a report', () => {
+  it('come in printed order with unknown tests last, and name the report', () => {
+    const rows = [null, 'Lipids', 'Liver', 'Lipids', 'Thyroid'].map((panel) => ({
+      analyte: panel && { panel },
+    }));
+
+    expect(panelsOf(rows)).toEqual(['Lipids', 'Liver', 'Thyroid', 'Other tests']);
+    expect(panelsLabel(panelsOf(rows))).toBe('Lipids, Liver and 1 more');
+    expect(panelsLabel(['Other tests'])).toBe('Lab result');
+  });
+});

@@ -1,0 +1,71 @@
+import type { Comparator, Flag } from './flag';
+import type { Biomarker } from './labResult';
+
+type Valued = Pick<Biomarker, 'value' | 'comparator' | 'text'>;
+type Ranged = Pick<Biomarker, 'refLow' | 'refHigh' | 'refText'>;
+type Flagged = Pick<Biomarker, 'flag' | 'critical'>;
+
+const COMPARATOR_SIGNS: Readonly<Record<Comparator, string>> = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
+
+export const FLAG_LABELS: Readonly<Record<Flag, string>> = {
+  low: 'Low',
+  normal: 'Normal',
+  high: 'High',
+  abnormal: 'Not as expected',
+};
+
+const OTHER_PANEL = 'Other tests';
+
+/** The result without its unit: `7.1`, `<0.5`, `Negative`. Empty for a line that could not be read. */
+export function valueLabel({ value, comparator, text }: Valued): string {
+  if (value === null) return text ?? '';
+  return `${comparator ? COMPARATOR_SIGNS[comparator] : ''}${value}`;
+}
+
+export function resultLabel(row: Valued & Pick<Biomarker, 'unit'>): string {
+  return `${valueLabel(row)} ${row.unit}`.trim();
+}
+
+export function rangeLabel({ refLow, refHigh, refText }: Ranged): string | null {
+  if (refLow === null) return refHigh === null ? refText : `up to ${refHigh}`;
+  if (refHigh === null) return `${refLow} or more`;
+  // A dash beside a minus sign is hard to read.
+  return refLow < 0 ? `${refLow} to ${refHigh}` : `${refLow}–${refHigh}`;
+}
+
+export function flagLabel(row: Flagged & Ranged): string {
+  if (row.critical) return row.flag === 'low' || row.flag === 'high' ? `Critically ${row.flag}` : 'Critical';
+  if (row.flag !== null) return FLAG_LABELS[row.flag];
+  return rangeLabel(row) === null ? 'No range given' : 'Not rated';
+}
+
+export type FlagTone = 'good' | 'caution' | 'error' | 'neutral';
+
+/** A row without a flag is neutral: nobody has found it normal. */
+export function flagTone({ flag, critical }: Flagged): FlagTone {
+  if (critical) return 'error';
+  if (flag === null) return 'neutral';
+  return flag === 'normal' ? 'good' : 'caution';
+}
+
+export function isOutOfRange({ flag, critical }: Flagged): boolean {
+  return critical || (flag !== null && flag !== 'normal');
+}
+
+export function panelOf({ analyte }: Pick<Biomarker, 'analyte'>): string {
+  return analyte?.panel ?? OTHER_PANEL;
+}
+
+/** The panels of a report in printed order, with the tests outside the catalogue last. */
+export function panelsOf(rows: readonly Pick<Biomarker, 'analyte'>[]): string[] {
+  return [...new Set(rows.map(panelOf))].sort(
+    (a, b) => Number(a === OTHER_PANEL) - Number(b === OTHER_PANEL),
+  );
+}
+
+/** Names a report by what is in it: "Lipids, Liver and 2 more". */
+export function panelsLabel(panels: readonly string[]): string {
+  const named = panels.filter((panel) => panel !== OTHER_PANEL);
+  if (named.length === 0) return 'Lab result';
+  return named.slice(0, 2).join(', ') + (named.length > 2 ? ` and ${named.length - 2} more` : '');
+}
