@@ -22,3 +22,25 @@ export interface Page {
   readonly source: 'text' | 'ocr';
   readonly words: readonly PlacedWord[];
 }
+
+/** A page as reviewers see it: the frame of its words, at a scale of its own. */
+export interface PagePicture {
+  readonly number: number;
+  readonly width: number;
+  readonly height: number;
+  readonly jpeg: Uint8Array;
+}
+
+export interface PageOptions {
+  /** For a second attempt: OCR over any text layer, at a higher resolution. */
+  readonly thorough?: boolean;
+  /** Throws `OcrNeededError` in place of running OCR, so that a scan holds up no text PDF. */
+  readonly textOnly?: boolean;
+  /** A folder with other PaddleOCR models: `*det*.onnx`, `*rec*.onnx` and their dictionary, `*.txt`. */
+  readonly modelDir?: string;
+  readonly threads?: number;
+  /** Called before each page is read. */
+  readonly onPage?: (number: number, pageCount: number) => void;
+  /** Receives the picture of each page that OCR read. */
+  readonly onPicture?: (picture: PagePicture) => void;
+}

@@ -1,0 +1,60 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { MAX_MEGAPIXELS, UnreadableFileError } from './errors';
+import type { PictureKind } from './fileKind';
+import { edit, type Raster, scaleFor, scaleSize, type Size, toRaster } from './raster';
+
+/** A phone's usual photo. More pixels than that cost memory and show no more print. */
+const KEPT_MEGAPIXELS = 12.6;
+
+function checkSize(size: Size): void {
+  if (scaleFor(size, MAX_MEGAPIXELS) < 1) throw new UnreadableFileError('tooManyPixels');
+}
+
+function shrink(image: Sharp, size: Size): Promise<Raster> {
+  const kept = scaleSize(size, Math.min(1, scaleFor(size, KEPT_MEGAPIXELS)));
+  return toRaster(image.resize({ ...kept, fit: 'fill' }).toColourspace('srgb'));
+}
+
+async function decodeHeic(bytes: Uint8Array): Promise<Raster> {
+  const { default: heic } = await import('heic-decode');
+  const images = await heic.all({ buffer: bytes });
+  try {
+    const [first] = images;
+    if (!first) throw new UnreadableFileError('damaged');
+    checkSize(first);
+    const { data, width, height } = await first.decode();
+    return await shrink(edit({ data: new Uint8Array(data.buffer), width, height, channels: 4 }), first);
+  } finally {
+    images.dispose();
+  }
+}
+
+/** Light print on a transparent ground would vanish on white. */
+async function groundFor(image: Sharp): Promise<string> {
+  const contrastOn = async (background: string): Promise<number> => {
+    const small = await toRaster(
+      image.clone().flatten({ background }).resize(512, 512, { fit: 'fill' }).greyscale(),
+    );
+    return (await edit(small).stats()).channels[0]?.stdev ?? 0;
+  };
+  const [onBlack, onWhite] = await Promise.all([contrastOn('black'), contrastOn('white')]);
+  return onBlack > 2 * onWhite ? 'black' : 'white';
+}
+
+async function decodeJpegOrPng(bytes: Uint8Array): Promise<Raster> {
+  // Some phones write JPEGs that draw warnings and are whole all the same.
+  const image = sharp(bytes, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
+  const { autoOrient: size, hasAlpha } = await image.metadata();
+  checkSize(size);
+  return shrink(hasAlpha ? image.flatten({ background: await groundFor(image) }) : image, size);
+}
+
+/** RGB pixels, turned as the camera was held. The size is checked before any pixel is decoded. */
+export async function decodePicture(bytes: Uint8Array, kind: PictureKind): Promise<Raster> {
+  try {
+    return await (kind === 'heic' ? decodeHeic(bytes) : decodeJpegOrPng(bytes));
+  } catch (error) {
+    throw error instanceof UnreadableFileError ? error : new UnreadableFileError('damaged', error);
+  }
+}

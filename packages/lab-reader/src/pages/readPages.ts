@@ -1,0 +1,32 @@
+import { fileKindOf } from './fileKind';
+import type { Page, PageOptions, PagePicture } from './page';
+
+// pdf.js, sharp and the OCR runtime each take longer to load than a text PDF takes to read,
+// so each is imported only by the file that needs it.
+
+/** Turns a PDF, JPEG, PNG or HEIC file into upright pages of placed words. */
+export async function readPages(bytes: Uint8Array, options: PageOptions = {}): Promise<Page[]> {
+  const kind = await fileKindOf(bytes);
+  if (kind !== 'pdf') return [];
+  const { readPdf } = await import('./pdf/readPdf');
+  return readPdf(bytes, options);
+}
+
+/** Pictures of the pages of a PDF that were read from its text layer, in the frame of their words. */
+export async function* renderTextPages(
+  bytes: Uint8Array,
+  numbers: readonly number[],
+): AsyncGenerator<PagePicture> {
+  if (numbers.length === 0) return;
+  const { renderPictures } = await import('./pdf/renderPage');
+  yield* renderPictures(bytes, numbers);
+}
+
+/** For browsers, most of which can't show HEIC. */
+export async function heicToJpeg(bytes: Uint8Array): Promise<Uint8Array> {
+  const [{ decodePicture }, { encodeJpeg }] = await Promise.all([
+    import('./decodePicture'),
+    import('./raster'),
+  ]);
+  return encodeJpeg(await decodePicture(bytes, 'heic'));
+}
