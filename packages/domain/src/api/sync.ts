@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { RECORD_KINDS } from '../records';
 
 export const MAX_PUSH_RECORDS = 1000;
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
 /** Records stay unparsed here, since one bad record must not refuse its neighbours. */
 export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORDS) });
@@ -13,6 +14,8 @@ export const pushResultSchema = z.object({
   /** The stamp that the server now holds for this record. */
   updatedAt: z.string().nullable(),
   reason: z.string().optional(),
+  /** The record that won, when the sender could not tell so from the stamps. */
+  current: z.unknown().optional(),
 });
 export type PushResult = z.infer<typeof pushResultSchema>;
 
