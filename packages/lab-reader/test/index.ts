@@ -1,0 +1,1 @@
+export { reportPdf, type PrintedReport, type PrintedRow } from './reportPdf';
