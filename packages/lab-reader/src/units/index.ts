@@ -1,0 +1,2 @@
+export { canonicalUnit, isUnit, measuresOf } from './parse';
+export { repairUnit } from './repair';

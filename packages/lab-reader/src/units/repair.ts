@@ -1,0 +1,75 @@
+import { isUnit, MAX_UNIT_CHARS, measuresOf } from './parse';
+
+const MAX_MISREADINGS = 3;
+const MAX_CANDIDATES = 400;
+
+/** What OCR gives, and what was printed. Never m, n or µ for one another: that would hide a thousandfold error. */
+const MISREADINGS: readonly (readonly [RegExp, string])[] = [
+  [/(?<=mo)[1I|i!]/g, 'l'],
+  [/(?<=[/dmuµμnpf])[1I|i!\]]/g, 'L'],
+  [/[1l|](?=U)|(?<=U)[1l|](?=\/)/g, 'I'],
+  [/(?<=m)0/g, 'o'],
+  [/(?<=^[xX×*]? ?)(?:[lI][0Oo]|1[Oo])/g, '10'],
+  [/(?<=10)[~'"`’”°A_<>-]+(?=\d)/g, '^'],
+  [/^[PpHhJjyμ](?=g|mol|I?U|kat|m3)|(?<=\/)[PpHhJjy](?=[lL1I])/g, 'µ'],
+  [/[µμ]u|u[µμ]|[jpL1]u(?=[gLlm])/g, 'µ'],
+  [/rn|nn/g, 'm'],
+  [/(?<!\d)[9q](?=\/|$)/g, 'g'],
+  [/cl(?=[lL])|(?<=\/)[ao](?=[lL])/g, 'd'],
+  [/(?<=[a-zA-Z\d])[1Il|\\7J](?=[dmuµμn]?[lL]$)/g, '/'],
+  [/(?<=g|mol|U|Eq)(?=[dm]?[lL]$)/g, '/'],
+  [/^t(?=[lL]$)/g, 'f'],
+  [/^[,:;'|_]+|[,:;'|_]+$/g, ''],
+];
+
+/** Marks that OCR drops or blurs. Too bold to restore unless the biomarker's own units bear them out. */
+const LOSSES: readonly (readonly [RegExp, string])[] = [
+  [/^(?=g\/|mol|I?U\/m)|(?<=10\D?[36³⁶]\/)(?=[lL]$)/g, 'µ'],
+  [/^(?=mol)/g, 'm'],
+  [/(?<=mo)(?=\/)/g, 'l'],
+  [/(?<=\/mm)[?'"°]?$/g, '3'],
+  [/(?<=73 ?m)[?'"°]$/g, '2'],
+  ...['3', '6', '9', '12'].map((power): [RegExp, string] => [/(?<=10)[\^~'"°?*%®]*(?=\/)/g, `^${power}`]),
+];
+
+function oneStepFrom(text: string, rules: typeof MISREADINGS): string[] {
+  return rules.flatMap(([misread, printed]) =>
+    [...text.matchAll(misread)].map(
+      (found) => text.slice(0, found.index) + printed + text.slice(found.index + found[0].length),
+    ),
+  );
+}
+
+/** The accepted text that needs the fewest corrections, or null if there is none, or two that differ in meaning. */
+function nearest(text: string, rules: typeof MISREADINGS, accepts: (unit: string) => boolean): string | null {
+  let candidates = [text];
+  for (let step = 0; step < MAX_MISREADINGS && candidates.length > 0; step += 1) {
+    const next = new Set(candidates.flatMap((candidate) => oneStepFrom(candidate, rules)));
+    candidates = [...next].slice(0, MAX_CANDIDATES);
+    const accepted = candidates.filter(accepts);
+    const [first] = accepted;
+    if (first === undefined) continue;
+    const meanings = new Set(accepted.map((unit) => measuresOf(unit).join()));
+    return meanings.size === 1 ? first.replace(/^X(?= ?10)/, 'x') : null;
+  }
+  return null;
+}
+
+/**
+ * The unit that was most likely printed where OCR read `text`, or null if it is no unit.
+ * A real unit that no known misreading turns into an allowed one comes back unchanged.
+ */
+export function repairUnit(text: string, allowed: readonly string[] = []): string | null {
+  const read = text.trim();
+  if (read.length > MAX_UNIT_CHARS || !/[\p{L}%‰]/u.test(read)) return null;
+
+  const measures = new Set(allowed.flatMap(measuresOf));
+  const fits = (unit: string): boolean => measuresOf(unit).some((measure) => measures.has(measure));
+  if (fits(read)) return read;
+  const fitting = measures.size > 0 ? nearest(read, [...MISREADINGS, ...LOSSES], fits) : null;
+  if (fitting !== null) return fitting;
+
+  const unit = isUnit(read) ? read : nearest(read, MISREADINGS, isUnit);
+  // No laboratory reports picograms a litre, so this one needs no biomarker to go by.
+  return unit?.replace(/^[Pp](?=g\/[lL]$)|^P(?=g\/d[lL]$)/, 'µ') ?? null;
+}
