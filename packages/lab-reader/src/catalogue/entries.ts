@@ -1,0 +1,17 @@
+import type { Panel, PanelEntry } from './entry';
+import { PANELS } from './panels';
+
+export type BiomarkerId = (typeof PANELS)[number]['entries'][number]['id'];
+export type CatalogueEntry = PanelEntry<BiomarkerId>;
+
+function entriesOf({ title, entries, ...shared }: Panel<BiomarkerId>): CatalogueEntry[] {
+  return entries.map((entry) => ({ ...entry, ...shared, panel: title }));
+}
+
+export const CATALOGUE: readonly CatalogueEntry[] = PANELS.flatMap(entriesOf);
+
+const ENTRY_BY_CODE = new Map(CATALOGUE.map((entry) => [entry.code, entry]));
+
+export function entryByCode(code: string): CatalogueEntry | null {
+  return ENTRY_BY_CODE.get(code) ?? null;
+}

@@ -1,0 +1,89 @@
+import { allowedUnits, scaleOf } from './convert';
+import type { CatalogueEntry } from './entries';
+import { readName, type NameReading } from './names/readName';
+import { specimenOf } from './specimen';
+
+export interface PrintedTest {
+  readonly name: string;
+  readonly unit: string;
+  /** The heading or specimen line in force, or a `Specimen`. */
+  readonly section?: string | null;
+  /** The result is not a number. */
+  readonly inWords?: boolean;
+}
+
+export interface BiomarkerMatch {
+  readonly entry: CatalogueEntry;
+  /** `close` if a letter had to be corrected. */
+  readonly certainty: 'exact' | 'close';
+  readonly unitFits: boolean;
+  /** A sentence for the reviewer, where the report leaves two entries open. */
+  readonly doubt: string | null;
+}
+
+/** "K" or "Ca" alone could be anything; only a fitting unit makes it a test. */
+const MAX_SYMBOL_CHARS = 2;
+
+function fits(entry: CatalogueEntry, { unit, inWords }: PrintedTest): boolean {
+  return (inWords === true && (unit === '' || entry.inWords === true)) || scaleOf(entry, unit) !== null;
+}
+
+function ofSpecimen({ entries, specimen: named }: NameReading, test: PrintedTest): readonly CatalogueEntry[] {
+  const underMicroscope = /[hl]\.?p\.?f/i.test(test.unit);
+  const announced = specimenOf(test.section ?? '');
+  const specimen = named ?? (underMicroscope && (announced ?? 'blood') === 'blood' ? 'urine' : announced);
+  const own = entries.filter((entry) => entry.specimen === (specimen ?? 'blood'));
+  if (named !== null || specimen === 'other') return own;
+
+  if (specimen === 'urine' || specimen === 'stool') {
+    const strays = entries.filter((entry) => entry.bloodOnly && !test.inWords && fits(entry, test));
+    return own.some((entry) => fits(entry, test)) || strays.length === 0 ? own : strays;
+  }
+  const elsewhere = entries.filter((entry) => entry.specimen !== 'blood');
+  if (own.length === 0) return elsewhere.filter((entry) => !entry.needsSpecimen);
+  // "Glucose: negative" is hardly a blood result, but nothing says that it is urine.
+  const likelyStrip = test.inWords && !test.unit && elsewhere.some((entry) => entry.inWords);
+  return likelyStrip ? own.filter((entry) => entry.inWords) : own;
+}
+
+/** Keeps the entries that pass, unless none does. */
+function prefer(
+  entries: readonly CatalogueEntry[],
+  passes: (entry: CatalogueEntry) => boolean,
+): readonly CatalogueEntry[] {
+  const passing = entries.filter(passes);
+  return passing.length > 0 ? passing : entries;
+}
+
+/** The entry for a printed test, decided by name, specimen and unit. Null for a test that the catalogue lacks. */
+export function matchBiomarker(test: PrintedTest): BiomarkerMatch | null {
+  const reading = readName(test.name);
+  if (!reading) return null;
+
+  const preferences = [
+    (entry: CatalogueEntry): boolean => fits(entry, test),
+    (entry: CatalogueEntry): boolean => (entry.inWords ?? false) === (test.inWords ?? false),
+    (entry: CatalogueEntry): boolean => (entry.unit === '%') === test.name.includes('%'),
+  ];
+  const [entry, rival] = preferences.reduce(prefer, ofSpecimen(reading, test));
+  if (!entry) return null;
+  const unitFits = fits(entry, test);
+  if (!unitFits && test.name.trim().length <= MAX_SYMBOL_CHARS) return null;
+
+  const isOpen = rival !== undefined && unitFits && !test.inWords;
+  return {
+    entry,
+    certainty: reading.corrected ? 'close' : 'exact',
+    unitFits,
+    doubt: isOpen ? `The report doesn't say whether this is ${entry.name} or ${rival.name}.` : null,
+  };
+}
+
+export function isBiomarkerName(name: string): boolean {
+  return readName(name) !== null;
+}
+
+/** The units of every entry that the name could stand for. */
+export function unitsForName(name: string): readonly string[] {
+  return [...new Set(readName(name)?.entries.flatMap(allowedUnits))];
+}

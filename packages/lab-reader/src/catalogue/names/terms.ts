@@ -1,0 +1,71 @@
+import { foldText } from '@steadwell/domain/text';
+
+import { SYNONYMS, wordsIn } from './vocabulary';
+
+/** Shorter words are abbreviations, in which every letter counts. */
+const MIN_STEMMED_CHARS = 6;
+
+const SYMBOLS: Readonly<Record<string, string>> = {
+  α: ' alpha ',
+  β: ' beta ',
+  γ: ' gamma ',
+  œ: 'oe',
+  ı: 'i',
+  ß: 'ss',
+  '++': ' 2 ',
+};
+const SOUNDS: Readonly<Record<string, string>> = {
+  ae: 'e',
+  oe: 'e',
+  ph: 'f',
+  th: 't',
+  ch: 'c',
+  ct: 't',
+  kt: 't',
+  y: 'i',
+  k: 'c',
+  z: 'c',
+};
+
+/** Evens out how related languages spell one word: leukocytes, Leukozyten, leucócitos and leucociti. */
+export function stemOf(word: string): string {
+  if (word.length < MIN_STEMMED_CHARS) return word;
+  return word
+    .replace(/ham(?=[oa])/, 'hem')
+    .replace(/ae|oe|ph|th|ch|[ck]t|[ykz]/g, (sound) => SOUNDS[sound] ?? sound)
+    .replace(/^h(?=[aeiou])|(.)(?=\1)/g, '')
+    .replace(/(?<=.{5})(?:en|[aeio]s?|s)$/, '');
+}
+
+const TERM_BY_STEM = new Map(
+  SYNONYMS.flatMap((line) => {
+    const stems = wordsIn(line).map(stemOf);
+    return stems.map((stem): [string, string] => [stem, stems[0] ?? stem]);
+  }),
+);
+
+/** The stems that stand for another word. */
+export const SYNONYM_STEMS: readonly string[] = [...TERM_BY_STEM.keys()];
+
+export function termOfStem(stem: string): string {
+  return TERM_BY_STEM.get(stem) ?? stem;
+}
+
+/** The form in which a word is compared. */
+export function termOf(word: string): string {
+  return termOfStem(stemOf(word));
+}
+
+export function termSet(list: string): ReadonlySet<string> {
+  return new Set(wordsIn(list).map(termOf));
+}
+
+/** Runs of letters or of digits, so that "B12", "B-12" and "B 12" agree, as do "S.G.O.T." and "SGOT". */
+export function wordsOf(name: string): string[] {
+  const text = foldText(name)
+    .replace(/(?<![a-z])ß/g, ' beta ')
+    .replace(/[αβγœıß]|\+\+/g, (symbol) => SYMBOLS[symbol] ?? symbol)
+    .replace(/\b[a-z](?:\. ?[a-z]\b)+/g, (dotted) => dotted.replace(/[. ]/g, ''))
+    .replace(/\b(?:[2-5](?:nd|rd|th|a|e|eme)?\.? ?gen[a-z]*|a (?=jeun|digiuno)|[dl]['’])/g, ' ');
+  return text.match(/\p{L}+|\d+/gu) ?? [];
+}
