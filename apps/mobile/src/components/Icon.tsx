@@ -1,0 +1,38 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, radius, type Tone, toneColor, useTheme } from './theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  readonly name: IconName;
+  readonly size?: number;
+  readonly color?: ColorName;
+}
+
+/** Decoration only: a word or a label beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
+
+interface IconTileProps {
+  readonly name: IconName;
+  readonly tone?: Tone;
+  readonly size?: number;
+}
+
+export function IconTile({ name, tone = 'action', size = 38 }: IconTileProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
+      <Icon name={name} size={Math.round(size * 0.53)} color={toneColor(tone)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { haptic } from '@/core/haptics';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { MIN_TARGET, OUTLINE_WIDTH, radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+interface SwitchRowProps {
+  readonly label: string;
+  readonly value: boolean;
+  readonly onChange: (value: boolean) => void;
+  readonly hint?: string;
+  readonly disabled?: boolean;
+}
+
+/** The whole row is the switch: the system's own is only 31 high, too small a target. */
+export function SwitchRow({ label, value, onChange, hint, disabled }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => {
+        haptic('selection');
+        onChange(!value);
+      }}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <Text weight="semibold">{label}</Text>
+        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]}>
+          {value && <Icon name="checkmark" size={16} color="action" />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET },
+  words: { flex: 1 },
+  track: {
+    justifyContent: 'center',
+    width: 52,
+    height: 32,
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.track,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 3,
+    borderColor: colors.action,
+    backgroundColor: colors.action,
+  },
+  thumb: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 18,
+    height: 18,
+    borderRadius: radius.pill,
+    backgroundColor: colors.textSecondary,
+  },
+  thumbOn: { width: 24, height: 24, backgroundColor: colors.onAction },
+}));

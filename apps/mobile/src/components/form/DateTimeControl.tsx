@@ -1,0 +1,63 @@
+import { clamp } from 'date-fns/clamp';
+import { parseISO } from 'date-fns/parseISO';
+import { type ReactElement, useState } from 'react';
+
+import { fromCalendarDate, toCalendarDate } from '@/core/calendar';
+import { formatDate, formatTime } from '@/core/format';
+
+import { PickerButton } from './InputBox';
+import type { DateTimeControlProps } from './pickerProps';
+import { SystemPicker } from './SystemPicker';
+
+/** A time is picked on a day when no zone changes its clocks, so that every hour exists. */
+const ORDINARY_DAY = '2025-01-15';
+const EARLIEST_DATE = '1900-01-01';
+const LATEST_DATE = '2099-12-31';
+
+const MODES = {
+  date: { icon: 'calendar-outline', read: fromCalendarDate, write: toCalendarDate, show: formatDate },
+  time: {
+    icon: 'time-outline',
+    read: (time: string): Date => parseISO(`${ORDINARY_DAY}T${time}`),
+    write: formatTime,
+    show: String,
+  },
+} as const;
+
+export function DateTimeControl({
+  mode,
+  label,
+  value,
+  onChange,
+  min,
+  max,
+}: DateTimeControlProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { icon, read, write, show } = MODES[mode];
+  const start = parseISO(`${min || EARLIEST_DATE}T00:00`);
+  const end = parseISO(`${max || LATEST_DATE}T23:59:59`);
+  return (
+    <>
+      <PickerButton
+        label={label}
+        shown={value ? show(value) : undefined}
+        icon={icon}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SystemPicker
+          mode={mode}
+          title={label}
+          initial={clamp(value ? read(value) : new Date(), { start, end })}
+          minimumDate={start}
+          maximumDate={end}
+          onCancel={() => setIsOpen(false)}
+          onPick={(picked) => {
+            setIsOpen(false);
+            onChange(write(picked));
+          }}
+        />
+      )}
+    </>
+  );
+}

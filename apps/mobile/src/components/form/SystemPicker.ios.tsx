@@ -1,0 +1,45 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../Button';
+import { Sheet } from '../overlay/Sheet';
+import { useTheme } from '../theme';
+import type { SystemPickerProps } from './pickerProps';
+
+/** iOS has no switch for the 24-hour clock, but follows the locale that it is given. */
+const LOCALE_WITH_24_HOURS = 'en-GB';
+
+export function SystemPicker({
+  mode,
+  title,
+  initial,
+  onPick,
+  onCancel,
+  ...limits
+}: SystemPickerProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  const [draft, setDraft] = useState(initial);
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onCancel}
+      footer={<Button label="Done" onPress={() => onPick(draft)} />}
+    >
+      <DateTimePicker
+        {...limits}
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        locale={mode === 'time' ? LOCALE_WITH_24_HOURS : undefined}
+        themeVariant={scheme}
+        accentColor={colors.action}
+        value={draft}
+        onValueChange={(_, picked) => setDraft(picked)}
+        style={styles.picker}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
