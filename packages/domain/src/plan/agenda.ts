@@ -1,0 +1,50 @@
+import type { CalendarDate } from '../records';
+import { type Action, actionsBetween } from './actions';
+import { addDays, type Clock } from './calendar';
+import type { Plan } from './course';
+import { groupBy } from './groupBy';
+import { MISSED_AFTER_MS } from './slots';
+import { dateIn } from './zones';
+
+export type TimeGroup = Pick<Action, 'dueAt' | 'day' | 'time' | 'zone'> & { actions: Action[] };
+
+export type Agenda = {
+  /** On today's agenda, last night's groups come first for as long as they are open. */
+  groups: TimeGroup[];
+  asNeededDoses: Action[];
+  /** The day's own planned actions. */
+  planned: Action[];
+};
+
+/** A dose settled after midnight stays in view, so that the tick is seen and can be taken back. */
+function isFromLastNight(action: Action, today: CalendarDate, { now, zone }: Clock): boolean {
+  const isOpen = Date.parse(action.dueAt) + MISSED_AFTER_MS > now.getTime();
+  if (action.asNeeded || action.day >= today || !isOpen) return false;
+  return action.status === 'pending' || (action.doneAt !== null && dateIn(action.doneAt, zone) === today);
+}
+
+export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
+  // Home can be up to 26 hours away, so an item on its home clock can be two dates off.
+  const nearby = plan
+    .flatMap((course) => {
+      const reach = course.clockZone === clock.zone ? 1 : 2;
+      return actionsBetween([course], { from: addDays(day, -reach), to: addDays(day, reach) }, clock);
+    })
+    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+  const own = nearby.filter((action) => action.day === day);
+  const planned = own.filter((action) => !action.asNeeded);
+  const isToday = day === dateIn(clock.now, clock.zone);
+  const lastNight = isToday ? nearby.filter((action) => isFromLastNight(action, day, clock)) : [];
+  const byTime = groupBy([...lastNight, ...planned], (action) => action.dueAt);
+  const groups = [...byTime.values()].flatMap((actions) =>
+    actions
+      .slice(0, 1)
+      .map((first) => ({ dueAt: first.dueAt, day: first.day, time: first.time, zone: first.zone, actions })),
+  );
+  return { groups, planned, asNeededDoses: own.filter((action) => action.asNeeded) };
+}
+
+/** A tick on an earlier day's missed action fills in the record, so it counts as done on time. */
+export function likelyDoneAt(action: Action, { now, zone }: Clock): Date {
+  return action.status !== 'pending' && action.day < dateIn(now, zone) ? new Date(action.dueAt) : now;
+}

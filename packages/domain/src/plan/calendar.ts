@@ -1,0 +1,50 @@
+import type { CalendarDate, WallTime } from '../records/fields';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export type Clock = { readonly now: Date; readonly zone: string };
+
+/** Both ends are included. */
+export type DateRange = { readonly from: CalendarDate; readonly to: CalendarDate };
+
+/** Days since 1 January 1970. Schedules count in these, which no clock change can stretch. */
+export function dayNumber(date: CalendarDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function dateOfDay(day: number): CalendarDate {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  return dateOfDay(dayNumber(date) + days);
+}
+
+export function daysBetween(earlier: CalendarDate, later: CalendarDate): number {
+  return dayNumber(later) - dayNumber(earlier);
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function weekdayOf(day: number): number {
+  return (((day % 7) + 10) % 7) + 1;
+}
+
+export function msSinceMidnight(time: WallTime): number {
+  return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
+}
+
+export function wallTimeOf(wallMs: number): WallTime {
+  return new Date(wallMs).toISOString().slice(11, 16);
+}
+
+/** The gaps that divide a day, and so give the same times on every day. */
+export const HOUR_INTERVALS = [2, 3, 4, 6, 8, 12] as const;
+export type HourInterval = (typeof HOUR_INTERVALS)[number];
+
+export function timesEvery(hours: HourInterval, first: WallTime): WallTime[] {
+  return Array.from({ length: 24 / hours }, (_, index) =>
+    wallTimeOf(msSinceMidnight(first) + index * hours * HOUR_MS),
+  );
+}

@@ -1,0 +1,16 @@
+export { type Action, actionsBetween, findAction, pendingActions } from './actions';
+export { type Agenda, agendaOn, likelyDoneAt, type TimeGroup } from './agenda';
+export { addDays, type Clock, type DateRange, daysBetween, HOUR_INTERVALS, timesEvery } from './calendar';
+export { buildPlan, type Course, type Plan, type PlanRecords } from './course';
+export { type ActionsByMonth, groupByMonth } from './decisionLog';
+export { asNeededRecord, type Decision, decisionRecord, lastTakenAt, undoRecord } from './decisions';
+export type { ActionStatus } from './entries';
+export { type CloserDoses, type Journey, recentJourney } from './journey';
+export * from './overview';
+export { previewActions } from './preview';
+export * from './revisions';
+export { MISSED_AFTER_MS } from './slots';
+export * from './supply';
+export * from './tally';
+export * from './wording';
+export { dateIn, instantAt, placeOfZone, timeIn } from './zones';

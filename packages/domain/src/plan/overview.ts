@@ -1,0 +1,100 @@
+import type { CalendarDate, PlanItemType, RunningState } from '../records';
+import { type Action, pendingActions } from './actions';
+import { type Clock, dateOfDay, dayNumber } from './calendar';
+import type { Course, Plan } from './course';
+import { describeSchedule } from './wording';
+import { dayIn } from './zones';
+
+/** Longer than the longest interval that a schedule can have. */
+const LOOK_AHEAD_DAYS = 3700;
+
+/** `inactive`: its goal is archived or completed. `finished`: its last day has passed. */
+export type Standing = RunningState | 'inactive' | 'finished' | 'upcoming';
+
+export function standingOf(course: Course, { now, zone }: Clock): Standing {
+  const today = dayIn(now, zone);
+  if (course.state === 'stopped') return 'stopped';
+  if (course.pattern.lastDay < today) return 'finished';
+  if (!course.goalActive) return 'inactive';
+  if (course.state === 'paused') return 'paused';
+  return dayNumber(course.schedule.startDate) > today ? 'upcoming' : 'running';
+}
+
+export function currentMedicines(plan: Plan, clock: Clock): Course[] {
+  return plan.filter(
+    (course) => course.item.type === 'medication' && standingOf(course, clock) === 'running',
+  );
+}
+
+/** Today's dose. A taper gives its first dose before it starts, and its last once it is over. */
+export function currentDose({ pattern }: Course, { now, zone }: Clock): string | null {
+  const day = Math.min(dayIn(now, zone), pattern.lastDay);
+  return pattern.steps.find((step) => step.lastDay >= day)?.dose ?? null;
+}
+
+export function medicineLabel(course: Course, clock: Clock): string {
+  return [course.item.title, currentDose(course, clock)].filter(Boolean).join(' ');
+}
+
+/** An item's next actions, however far off they are. */
+export function nextActions(course: Course, clock: Clock, count: number): Action[] {
+  const daysToStart = Math.max(0, dayNumber(course.schedule.startDate) - dayIn(clock.now, clock.zone));
+  return pendingActions([course], clock, { days: daysToStart + LOOK_AHEAD_DAYS, limitPerItem: count });
+}
+
+export function isAppointment(type: PlanItemType): boolean {
+  return type === 'doctor_visit' || type === 'examination';
+}
+
+/** The next turn of each visit and examination, soonest first. */
+export function comingVisits(plan: Plan, clock: Clock): Action[] {
+  return plan
+    .filter(({ item }) => isAppointment(item.type))
+    .flatMap((course) => nextActions(course, clock, 1))
+    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+}
+
+export type DosePeriod = {
+  from: CalendarDate;
+  /** Null while it is still running. */
+  to: CalendarDate | null;
+  dose: string | null;
+  schedule: string;
+  asNeeded: boolean;
+};
+type Stretch = Omit<DosePeriod, 'from' | 'to'> & { firstDay: number; lastDay: number };
+
+function stretchesOf({ periods }: Course): Stretch[] {
+  return periods.flatMap((period, index) => {
+    if (!period.running) return [];
+    const next = periods[index + 1];
+    // A start date from before the item was entered says since when the person has been taking it.
+    const fromDay = index === 0 ? -Infinity : dayIn(period.fromMs, period.zone);
+    const toDay = next ? dayIn(next.fromMs, next.zone) - Number(next.running) : Infinity;
+    return period.pattern.steps.map((step) => ({
+      firstDay: Math.max(step.firstDay, fromDay),
+      lastDay: Math.min(step.lastDay, toDay),
+      dose: step.dose,
+      schedule: describeSchedule(period.schedule),
+      asNeeded: period.schedule.asNeeded ?? false,
+    }));
+  });
+}
+
+/** When the item ran, up to today, split wherever its dose or schedule changed. */
+export function dosePeriods(course: Course, { now, zone }: Clock): DosePeriod[] {
+  const today = dayIn(now, zone);
+  const joined: Stretch[] = [];
+  for (const stretch of stretchesOf(course)) {
+    if (stretch.firstDay > Math.min(stretch.lastDay, today)) continue;
+    const last = joined[joined.length - 1];
+    const continues = last?.dose === stretch.dose && last.schedule === stretch.schedule;
+    if (continues && stretch.firstDay <= last.lastDay + 1) last.lastDay = stretch.lastDay;
+    else joined.push(stretch);
+  }
+  return joined.map(({ firstDay, lastDay, ...terms }) => ({
+    ...terms,
+    from: dateOfDay(firstDay),
+    to: lastDay > today ? null : dateOfDay(lastDay),
+  }));
+}

@@ -1,0 +1,94 @@
+import type { CalendarDate, PlanRevision } from '../records';
+import { type Clock, dateOfDay, DAY_MS } from './calendar';
+import type { Course } from './course';
+import { takenAtMs } from './decisionLog';
+import { pendingEntries } from './entries';
+import { revise, type WriteContext } from './revisions';
+import { lastWith } from './timeline';
+import { dayIn } from './zones';
+
+const REFILL_NOTICE_DAYS = 7;
+const FORECAST_DAYS = 730;
+const LOW_AS_NEEDED_DOSES = 3;
+/** How long after its planned day a dose may be taken, or reach this device, and still be counted. */
+const LATE_DOSE_DAYS = 30;
+
+export type Supply = {
+  left: number;
+  /** The day of the first dose that can't be covered. Null if the plan has no such dose. */
+  runsOutOn: CalendarDate | null;
+  daysLeft: number | null;
+  remindOn: CalendarDate | null;
+  low: boolean;
+};
+
+type Stock = { count: number; countedMs: number };
+
+function stockOf(course: Course): Stock | null {
+  const supply = lastWith(course.revisions, 'supply')?.supply;
+  if (!supply || supply.count === null) return null;
+  return { count: supply.count, countedMs: Date.parse(supply.countedAt) };
+}
+
+/** Keeps sums of tenths of a millilitre exact. */
+function rounded(units: number): number {
+  return Math.round(units * 1000) / 1000;
+}
+
+function unitsTakenSince(course: Course, sinceMs: number, now: Date): number {
+  const lastDay = Math.floor(now.getTime() / DAY_MS) + LATE_DOSE_DAYS;
+  let units = 0;
+  for (let day = Math.floor(sinceMs / DAY_MS) - LATE_DOSE_DAYS; day <= lastDay; day += 1) {
+    for (const record of course.decisions.on(day)) {
+      if (record.status === 'done' && takenAtMs(record) >= sinceMs) {
+        units += record.units ?? course.schedule.unitsPerDose ?? 1;
+      }
+    }
+  }
+  return units;
+}
+
+function unitsLeft(course: Course, { count, countedMs }: Stock, now: Date): number {
+  return Math.max(0, rounded(count - unitsTakenSince(course, countedMs, now)));
+}
+
+function firstUncoveredDay(course: Course, left: number, { now, zone }: Clock): number | null {
+  let needed = 0;
+  for (const { day, slot } of pendingEntries(course, now, dayIn(now, zone) + FORECAST_DAYS)) {
+    needed = rounded(needed + (slot?.step.units ?? 0));
+    if (needed > left) return day;
+  }
+  return null;
+}
+
+/** The last count less the doses taken since. Nothing is decremented, so all devices reach the same figure. */
+export function supplyOf(course: Course, clock: Clock): Supply | null {
+  const stock = stockOf(course);
+  if (!stock) return null;
+  const left = unitsLeft(course, stock, clock.now);
+  const day = firstUncoveredDay(course, left, clock);
+  if (day === null) {
+    const { asNeeded, unitsPerDose } = course.schedule;
+    const isInUse = course.running && course.pattern.lastDay >= dayIn(clock.now, clock.zone);
+    const low = Boolean(asNeeded) && isInUse && left <= LOW_AS_NEEDED_DOSES * (unitsPerDose ?? 1);
+    return { left, runsOutOn: null, daysLeft: null, remindOn: null, low };
+  }
+  const daysLeft = Math.max(0, day - dayIn(clock.now, clock.zone));
+  const remindOn = dateOfDay(day - REFILL_NOTICE_DAYS);
+  return { left, runsOutOn: dateOfDay(day), daysLeft, remindOn, low: daysLeft <= REFILL_NOTICE_DAYS };
+}
+
+/** Records what the person counted just now. Null ends the counting. */
+export function supplyRevision(course: Course, count: number | null, context: WriteContext): PlanRevision {
+  return revise(course, { supply: { count, countedAt: context.now.toISOString() } }, context);
+}
+
+/** The new count is dated some weeks back, so that doses which another phone has yet to send still come off. */
+export function refillRevision(course: Course, added: number, context: WriteContext): PlanRevision {
+  const stock = stockOf(course);
+  if (!stock) return supplyRevision(course, added, context);
+  const { now } = context;
+  const countedMs = Math.max(stock.countedMs, now.getTime() - LATE_DOSE_DAYS * DAY_MS);
+  const count = rounded(unitsLeft(course, stock, now) + added + unitsTakenSince(course, countedMs, now));
+  return revise(course, { supply: { count, countedAt: new Date(countedMs).toISOString() } }, context);
+}

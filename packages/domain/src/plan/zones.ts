@@ -1,0 +1,92 @@
+import type { CalendarDate, WallTime } from '../records';
+import { dateOfDay, DAY_MS, dayNumber, MINUTE_MS, msSinceMidnight, wallTimeOf } from './calendar';
+
+type Instant = Date | string | number;
+type ZoneRules = { format: Intl.DateTimeFormat; offsetByDay: Map<number, number> };
+
+const rulesByZone = new Map<string, ZoneRules>();
+
+// Offsets are worked out from the printed wall clock, because Hermes can't be relied on for `longOffset`,
+// which the zone libraries ask Intl for.
+function rulesOf(zone: string): ZoneRules {
+  const known = rulesByZone.get(zone);
+  if (known) return known;
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone: zone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  const rules = { format, offsetByDay: new Map<number, number>() };
+  rulesByZone.set(zone, rules);
+  return rules;
+}
+
+export function isKnownZone(zone: string): boolean {
+  try {
+    rulesOf(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function measureOffsetMs({ format }: ZoneRules, instantMs: number): number {
+  const printed = format.format(instantMs).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = printed.map(Number);
+  // Some engines print midnight as 24:00.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
+}
+
+function offsetAtStartOf(day: number, rules: ZoneRules): number {
+  const offset = rules.offsetByDay.get(day) ?? measureOffsetMs(rules, day * DAY_MS);
+  rules.offsetByDay.set(day, offset);
+  return offset;
+}
+
+/** Intl is slow on phones, so it is asked once a day, and again only on a day when the clocks change. */
+export function offsetMs(instantMs: number, zone: string): number {
+  const rules = rulesOf(zone);
+  const day = Math.floor(instantMs / DAY_MS);
+  const offset = offsetAtStartOf(day, rules);
+  return offset === offsetAtStartOf(day + 1, rules) ? offset : measureOffsetMs(rules, instantMs);
+}
+
+/**
+ * When a zone's clocks show `wallMs`, which is a wall-clock reading written as if it were UTC. A time that the
+ * clocks skip moves forward with them, and a time that they repeat means its first turn.
+ */
+export function instantOfWall(wallMs: number, zone: string): number {
+  const byOldOffset = wallMs - offsetMs(wallMs - DAY_MS, zone);
+  const byNewOffset = wallMs - offsetMs(wallMs + DAY_MS, zone);
+  return [byOldOffset, byNewOffset].find((instant) => wallOf(instant, zone) === wallMs) ?? byOldOffset;
+}
+
+function wallOf(instant: Instant, zone: string): number {
+  const instantMs = typeof instant === 'number' ? instant : new Date(instant).getTime();
+  return instantMs + offsetMs(instantMs, zone);
+}
+
+export function instantAt(date: CalendarDate, time: WallTime, zone: string): Date {
+  return new Date(instantOfWall(dayNumber(date) * DAY_MS + msSinceMidnight(time), zone));
+}
+
+export function dayIn(instant: Instant, zone: string): number {
+  return Math.floor(wallOf(instant, zone) / DAY_MS);
+}
+
+export function dateIn(instant: Instant, zone: string): CalendarDate {
+  return dateOfDay(dayIn(instant, zone));
+}
+
+export function timeIn(instant: Instant, zone: string): WallTime {
+  return wallTimeOf(wallOf(instant, zone));
+}
+
+/** "New York" for `America/New_York`. */
+export function placeOfZone(zone: string): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
