@@ -1,4 +1,5 @@
 export * from './account';
 export * from './errors';
+export * from './fileContent';
 export * from './files';
 export * from './sync';

@@ -6,7 +6,9 @@ export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 
 /** Records stay unparsed here, since one bad record must not refuse its neighbours. */
-export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORDS) });
+export const pushRequestSchema = z.object({
+  records: z.array(z.unknown()).meta({ maxItems: MAX_PUSH_RECORDS }),
+});
 
 export const pushResultSchema = z.object({
   id: z.string().nullable(),

@@ -1,0 +1,36 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+
+import { Clock } from './clock';
+import { features } from './features';
+import { BlobStore } from './files/stores/blobStore';
+import { HttpModule } from './http/http.module';
+import { JobsService } from './jobs/jobs.service';
+import { SweepsService } from './jobs/sweeps.service';
+import { RateLimitsService } from './limits/rateLimits.service';
+import { MailService } from './mail/mail.service';
+import { Settings } from './settings/settings';
+
+/** What is opened before the modules, and outlives them. */
+interface Foundations {
+  readonly settings: Settings;
+  readonly dataSource: DataSource;
+  readonly store: BlobStore;
+  readonly clock: Clock;
+}
+
+@Module({ imports: [HttpModule, ...features], providers: [SweepsService] })
+export class AppModule {
+  static on({ settings, dataSource, store, clock }: Foundations): DynamicModule {
+    const shared = [
+      { provide: Settings, useValue: settings },
+      { provide: DataSource, useValue: dataSource },
+      { provide: BlobStore, useValue: store },
+      { provide: Clock, useValue: clock },
+      JobsService,
+      MailService,
+      RateLimitsService,
+    ];
+    return { module: AppModule, global: true, providers: shared, exports: shared };
+  }
+}

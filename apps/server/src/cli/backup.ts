@@ -1,0 +1,49 @@
+import { backUp } from '../backup/backup';
+import { restore } from '../backup/restore';
+import { EnvelopeError } from '../crypto/envelope';
+import { codeOf, isDiskFull, OperatorError } from '../failures';
+import { readStorageSettings } from '../settings/readSettings';
+
+const FILE_PROBLEMS: Readonly<Record<string, string>> = {
+  ENOENT: 'there is no such file or folder',
+  EACCES: 'permission is denied',
+  EISDIR: 'it is a folder',
+};
+
+function explained(error: unknown, file: string): unknown {
+  if (error instanceof EnvelopeError) return new OperatorError(`${file} ${error.message}.`);
+  const problem = isDiskFull(error) ? 'the disk is full' : FILE_PROBLEMS[codeOf(error)];
+  return problem ? new OperatorError(`${file} can't be used: ${problem}.`) : error;
+}
+
+export async function backupCommand(file: string): Promise<void> {
+  try {
+    const { accounts, fileKeys, missingFiles } = await backUp(
+      readStorageSettings(process.env),
+      file,
+      new Date(),
+    );
+    process.stdout.write(
+      `Wrote ${file} (accounts: ${accounts}, files: ${fileKeys.length - missingFiles}).\n`,
+    );
+    if (missingFiles > 0) {
+      process.stderr.write(
+        `Files that the store lacked: ${missingFiles}. Check the store, unless an account was just deleted.\n`,
+      );
+      process.exitCode = 2;
+    }
+  } catch (error) {
+    throw explained(error, file);
+  }
+}
+
+export async function restoreCommand(file: string): Promise<void> {
+  try {
+    const { createdAt } = await restore(readStorageSettings(process.env), file);
+    process.stdout.write(
+      `Restored the backup of ${createdAt}. Phones will send their later records again.\n`,
+    );
+  } catch (error) {
+    throw explained(error, file);
+  }
+}

@@ -1,0 +1,16 @@
+import { Global, Module } from '@nestjs/common';
+
+import { ReadingModule } from '../labs/reading/reading.module';
+import { FilesController } from './files.controller';
+import { FilesService } from './files.service';
+import { FileSweeper } from './fileSweeper.service';
+import { UploadsService } from './uploads.service';
+
+@Global()
+@Module({
+  imports: [ReadingModule],
+  controllers: [FilesController],
+  providers: [FilesService, UploadsService, FileSweeper],
+  exports: [FilesService, FileSweeper],
+})
+export class FilesModule {}

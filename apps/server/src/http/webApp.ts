@@ -1,0 +1,36 @@
+import { basename } from 'node:path';
+
+import express, { Router, type Request, type Response } from 'express';
+
+import { webAppHeaders } from './headers';
+
+const CONTENT_HASH = /[0-9a-f]{32}/;
+const KEEP_FOR_EVER = 'public, max-age=31536000, immutable';
+const ASK_EACH_TIME = 'no-cache';
+
+function setHeaders(response: Response, path: string): void {
+  response.setHeader('Cache-Control', CONTENT_HASH.test(basename(path)) ? KEEP_FOR_EVER : ASK_EACH_TIME);
+}
+
+function answerNotFound(_request: Request, response: Response): void {
+  if (!response.headersSent) response.sendStatus(404);
+}
+
+/** Serves the web build under `/app`. Any address there that is not a file is one of the app's screens. */
+export function webApp(webDir: string): Router {
+  function sendPage(request: Request, response: Response): void {
+    response.sendFile(
+      'index.html',
+      { root: webDir, headers: { 'Cache-Control': ASK_EACH_TIME } },
+      (error) => {
+        if (error) answerNotFound(request, response);
+      },
+    );
+  }
+
+  return Router()
+    .get('/', webAppHeaders, (_request, response) => response.redirect('/app/'))
+    .use('/app', webAppHeaders, express.static(webDir, { redirect: false, setHeaders }))
+    .use(['/app/_expo', '/app/assets'], answerNotFound)
+    .get(/^\/app(?:\/|$)/, sendPage);
+}

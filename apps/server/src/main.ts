@@ -1,0 +1,39 @@
+import { Command } from 'commander';
+
+import manifest from '../package.json' with { type: 'json' };
+import { isDiskFull, OperatorError } from './failures';
+
+// Each command loads its own code, so that none waits for another's libraries.
+const program = new Command('steadwell')
+  .description('The Steadwell server. Its settings are environment variables.')
+  .version(manifest.version)
+  .showHelpAfterError();
+
+program
+  .command('serve')
+  .description('run the API and the web app, and read lab reports')
+  .option('--no-jobs', 'leave lab reports and queued mail to workers')
+  .action(async (options: { jobs: boolean }) => (await import('./cli/serve')).serveCommand(options));
+
+program
+  .command('worker')
+  .description('only read lab reports and send queued mail (needs PostgreSQL)')
+  .action(async () => (await import('./cli/serve')).workerCommand());
+
+program
+  .command('backup')
+  .description('write all data to one encrypted file, also while the server runs')
+  .argument('<file>', 'where to write the backup')
+  .action(async (file: string) => (await import('./cli/backup')).backupCommand(file));
+
+program
+  .command('restore')
+  .description('load a backup into an empty database')
+  .argument('<file>', 'a backup made with the same SECRET_KEY')
+  .action(async (file: string) => (await import('./cli/backup')).restoreCommand(file));
+
+await program.parseAsync().catch((error: Error) => {
+  if (!(error instanceof OperatorError) && !isDiskFull(error)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exitCode = 1;
+});

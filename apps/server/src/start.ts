@@ -1,0 +1,80 @@
+import 'reflect-metadata';
+
+import type { INestApplicationContext, LoggerService, LogLevel } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+
+import { AppModule } from './app.module';
+import { Clock, MINUTE_MS } from './clock';
+import { openDatabase } from './database/openDatabase';
+import { prepareDatabase } from './database/prepareDatabase';
+import { openBlobStore } from './files/stores/openBlobStore';
+import { addMiddleware, listen, stopListening } from './http/listen';
+import { JobsService } from './jobs/jobs.service';
+import { SweepsService } from './jobs/sweeps.service';
+import { repeat } from './repeat';
+import type { Settings } from './settings/settings';
+
+const SWEEP_PAUSE_MS = 15 * MINUTE_MS;
+
+export interface StartOptions {
+  readonly answersRequests: boolean;
+  readonly runsJobs: boolean;
+  readonly webDir?: string;
+  readonly clock?: Clock;
+  readonly logger?: LoggerService | LogLevel[];
+}
+
+export interface Running {
+  readonly app: INestApplicationContext;
+  /** Null for a process that answers no requests. */
+  readonly url: string | null;
+  stop(): Promise<void>;
+}
+
+type Undo = () => Promise<void>;
+
+async function startParts(
+  settings: Settings,
+  options: StartOptions,
+  undo: Undo[],
+): Promise<Omit<Running, 'stop'>> {
+  const { clock = new Clock(), logger = ['fatal', 'error', 'warn'] } = options;
+  const store = await openBlobStore(settings);
+  const database = await openDatabase(settings);
+  undo.push(() => database.close());
+  const { dataSource } = database;
+  await dataSource.transaction((manager) => prepareDatabase(manager, settings.secretKey));
+
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.on({ settings, dataSource, store, clock }),
+    new ExpressAdapter(),
+    { logger, bodyParser: false, abortOnError: false },
+  );
+  undo.push(() => app.close());
+  addMiddleware(app, settings, options.webDir);
+  await app.init();
+
+  const jobs = app.get(JobsService);
+  undo.push(() => jobs.stopWorking());
+  const url = options.answersRequests ? await listen(app.getHttpServer(), settings) : null;
+  undo.push(() => stopListening(app.getHttpServer()));
+  if (options.runsJobs) jobs.startWorking();
+  const sweeps = repeat('Sweep', SWEEP_PAUSE_MS, () => app.get(SweepsService).sweep());
+  undo.push(() => sweeps.stop());
+  return { app, url };
+}
+
+/** Parts stop in the reverse order of their start, also when a later one fails to start. */
+export async function start(settings: Settings, options: StartOptions): Promise<Running> {
+  const undo: Undo[] = [];
+  async function stop(): Promise<void> {
+    for (const step of undo.splice(0).reverse()) await step();
+  }
+  try {
+    return { ...(await startParts(settings, options, undo)), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

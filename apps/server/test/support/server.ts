@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Abstract, Type } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+
+import { startMailCatcher, type MailCatcher } from '../../../../dev/mailCatcher';
+import { Clock } from '../../src/clock';
+import { readSettings, type Environment } from '../../src/settings/readSettings';
+import { start, type Running } from '../../src/start';
+import { TestClient } from './client';
+import { newStorage } from './storage';
+
+export const REVIEWER = 'reviewer@clinic.example';
+export const SECOND_REVIEWER = 'second.reviewer@clinic.example';
+
+class MovableClock extends Clock {
+  private aheadMs = 0;
+
+  override now() {
+    return new Date(Date.now() + this.aheadMs);
+  }
+
+  advance(spanMs: number) {
+    this.aheadMs += spanMs;
+  }
+}
+
+/** The real server inside the test's process, on a real database and a real SMTP server. */
+export class TestServer {
+  readonly clock = new MovableClock();
+  readonly stranger = new TestClient(this);
+  /** The warnings and errors that the server has logged. */
+  readonly logs: string[] = [];
+  mail!: MailCatcher;
+  env: Environment = {};
+  private running!: Running;
+  private removeStorage!: () => Promise<void>;
+
+  constructor(private readonly webDir?: string) {}
+
+  get url() {
+    return this.running.url ?? '';
+  }
+
+  get db() {
+    return this.get(DataSource);
+  }
+
+  get<Service>(type: Type<Service> | Abstract<Service>): Service {
+    return this.running.app.get(type);
+  }
+
+  signIn(email = `${randomUUID()}@patients.example`) {
+    return this.stranger.signIn(this.mail, email);
+  }
+
+  async open(env: Environment) {
+    const storage = await newStorage(env.DATABASE_URL ?? process.env.TEST_DATABASE_URL);
+    this.removeStorage = storage.remove;
+    this.mail = await startMailCatcher();
+    const usual = { PORT: '0', SMTP_URL: this.mail.url, REVIEWER_EMAILS: `${REVIEWER},${SECOND_REVIEWER}` };
+    await this.launch({ ...storage.env, ...usual, ...env });
+    return this;
+  }
+
+  /** Data and clients carry over. */
+  async restart(env: Environment = {}) {
+    await this.running.stop();
+    await this.launch({ ...this.env, ...env });
+  }
+
+  async close() {
+    await this.running.stop();
+    await this.mail.close();
+    await this.removeStorage();
+  }
+
+  private async launch(env: Environment) {
+    const keep = (message: unknown) => this.logs.push(String(message));
+    this.running = await start(readSettings(env), {
+      answersRequests: true,
+      runsJobs: true,
+      webDir: this.webDir,
+      clock: this.clock,
+      logger: { log: () => undefined, warn: keep, error: keep },
+    });
+    this.env = env;
+  }
+}
+
+export function startTestServer(env: Environment = {}) {
+  return new TestServer().open(env);
+}
+
+/** One server for the tests of a file. A test that fails prints what the server logged. */
+export function useTestServer(env: Environment = {}, webDir?: string) {
+  const server = new TestServer(webDir);
+  beforeAll(async () => void (await server.open(env)));
+  beforeEach(({ onTestFailed }) =>
+    onTestFailed(() => void process.stderr.write(`${server.logs.join('\n')}\n`)),
+  );
+  afterAll(() => server.close());
+  return server;
+}
