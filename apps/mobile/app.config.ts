@@ -47,6 +47,7 @@ const config: ExpoConfig = {
     // Libraries declare these for features that the app doesn't use.
     blockedPermissions: androidPermissions(
       'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'FOREGROUND_SERVICE',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
     ),
@@ -78,7 +79,7 @@ const config: ExpoConfig = {
     // The PDF viewer and React Native each bring the C++ runtime.
     ['expo-build-properties', { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } }],
     './plugins/withPrivateStorage',
-    './plugins/withReminders',
+    './plugins/withNotificationIcon',
   ],
 };
 

@@ -1,6 +1,32 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { implementationAliases, runtimeSettings } = require('./buildSettings');
+
+const PDFJS_PARTS = [
+  'LICENSE',
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'cmaps',
+  'standard_fonts',
+  'wasm',
+];
+
+/** Expo serves and exports public/ as it is. The web build loads pdf.js from there when a PDF is opened. */
+function publishPdfJs() {
+  const manifest = require.resolve('pdfjs-dist/package.json');
+  const target = path.join(__dirname, 'public/pdfjs', require(manifest).version);
+  for (const part of PDFJS_PARTS) {
+    fs.cpSync(path.join(path.dirname(manifest), part), path.join(target, part), {
+      recursive: true,
+      force: false,
+    });
+  }
+}
+
+publishPdfJs();
 
 const config = getDefaultConfig(__dirname);
 const aliases = implementationAliases(process.env);

@@ -1,4 +1,4 @@
-// Draws every picture in assets/ from mark.svg. Run it with `npm run icons -w apps/mobile`.
+// Draws every picture in assets/ from mark.svg. Run it with `npx tsx apps/mobile/scripts/drawIcons.mts`.
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';

@@ -8,18 +8,28 @@ import { Text } from './Text';
 import { space, type Tone } from './theme';
 import { Touchable } from './Touchable';
 
+interface ListGroupProps {
+  readonly children: ReactNode;
+  /** Said in place of the rows while there are none. */
+  readonly empty?: string;
+}
+
 /** One card around several rows, with a line between each two. */
-export function ListGroup({ children }: { readonly children: ReactNode }): ReactElement {
+export function ListGroup({ children, empty }: ListGroupProps): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card style={styles.group}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+      {rows.length === 0 && (
+        <Text variant="label" weight="regular" color="textSecondary" style={styles.empty}>
+          {empty}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -92,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.md,
   },
+  empty: { padding: 14 },
   words: { flex: 1 },
   extras: { gap: space.xs, marginTop: space.xs },
   value: { maxWidth: '45%' },

@@ -9,5 +9,7 @@ export {
   TextField,
   TimeField,
 } from './Fields';
+export { GoalField } from './GoalField';
 export { DateInput, SelectInput, TimeInput } from './PickerInputs';
+export { SubmitButton } from './SubmitButton';
 export { TextBox } from './TextBox';

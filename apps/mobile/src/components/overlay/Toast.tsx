@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { describeError } from '@/core/errors';
+
 import { Icon } from '../Icon';
 import { pageColumn, TAB_BAR_HEIGHT } from '../screen/frame';
 import { Text } from '../Text';
@@ -22,6 +24,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.tone === 'error' ? ERROR_VISIBLE_MS : VISIBLE_MS;
   Toast.show({ type: 'notice', text1: message, props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showFailure(error: unknown): void {
+  showToast(describeError(error), { tone: 'error' });
 }
 
 function Notice({ text1, isVisible, hide, props }: ToastConfigParams<ToastOptions>): ReactElement | null {

@@ -1,0 +1,1 @@
+export { DetailsEditorScreen as default } from '@/features/profile/DetailsEditorScreen';

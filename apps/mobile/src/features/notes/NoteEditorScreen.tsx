@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Note, NOTE_MAX_LENGTH, noteSchema } from '@steadwell/domain/records';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { AbsentRecordScreen, confirm, IconButton, Screen, showFailure, showToast } from '@/components';
+import { GoalField, SubmitButton, TextField } from '@/components/form';
+import { newId } from '@/core/ids';
+import { goBack } from '@/core/navigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { useSubmit } from '@/hooks/useSubmit';
+import { saveChanges } from '@/state/records';
+
+/** The count of characters appears once the limit is near. */
+const COUNT_FROM = NOTE_MAX_LENGTH * 0.8;
+
+const noteFormSchema = noteSchema
+  .pick({ goalId: true })
+  .extend({ body: noteSchema.shape.body.trim().min(1, 'Write something first.') });
+
+interface NoteFormProps {
+  readonly note: Note | undefined;
+  readonly goalId: string | null;
+}
+
+function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
+  const [id] = useState(() => note?.id ?? newId());
+  const form = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { body: note?.body ?? '', goalId },
+  });
+  const { length } = useWatch({ control: form.control, name: 'body' });
+  const { isDirty } = form.formState;
+  const leave = useDiscardGuard(isDirty);
+  const close = (): void => leave(() => goBack('/notes'));
+
+  const submission = useSubmit(form, async (fields) => {
+    // Saving an untouched copy would overwrite an edit from another device.
+    if (isDirty || !note) await saveChanges([{ kind: 'notes', save: { id, ...fields } }]);
+    close();
+  });
+
+  async function remove(): Promise<void> {
+    const question = { title: 'Delete this note?', message: 'It is removed from all your devices.' };
+    if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
+    await saveChanges([{ kind: 'notes', remove: id }]);
+    showToast('Note deleted');
+    close();
+  }
+
+  return (
+    <Screen
+      kind="editor"
+      title={note ? 'Edit note' : 'New note'}
+      backTo="/notes"
+      actions={
+        note && (
+          <IconButton icon="trash-outline" label="Delete note" onPress={() => remove().catch(showFailure)} />
+        )
+      }
+      footer={<SubmitButton submission={submission} />}
+    >
+      <TextField
+        control={form.control}
+        name="body"
+        label="Note"
+        placeholder="How you feel, or what to ask at your next visit"
+        hint={length >= COUNT_FROM ? `${length} of ${NOTE_MAX_LENGTH} characters` : undefined}
+        multiline
+        autoFocus={!note}
+        style={styles.body}
+      />
+      <GoalField control={form.control} name="goalId" />
+    </Screen>
+  );
+}
+
+export function NoteEditorScreen(): ReactElement {
+  const { id, goalId } = useLocalSearchParams<{ id?: string; goalId?: string }>();
+  const { record: note, isLoading } = useOpenRecord('notes', id);
+  if (id && !note)
+    return <AbsentRecordScreen kind="editor" title="Note" backTo="/notes" isLoading={isLoading} />;
+  return <NoteForm key={id} note={note} goalId={note?.goalId ?? goalId ?? null} />;
+}
+
+const styles = StyleSheet.create({ body: { minHeight: 220, maxHeight: 320 } });

@@ -1,0 +1,1 @@
+export { GoalNotes } from './GoalNotes';

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card, Column, IconTile, ListGroup, ListRow, Row, Screen, SectionLabel, Text } from '@/components';
+import { SyncBanners, SyncStatus } from '@/features/sync';
+import { useSession } from '@/state/session';
+
+import { AccountRows } from './AccountRows';
+import { DetailRows } from './DetailRows';
+import { ThemeRow } from './ThemeRow';
+
+function SpecialistSection(): ReactElement {
+  return (
+    <>
+      <SectionLabel title="Specialist" />
+      <ListGroup>
+        <ListRow
+          icon="file-tray-full-outline"
+          title="Review queue"
+          subtitle="Lab results that wait for approval"
+          onPress={() => router.push('/review')}
+        />
+        <ListRow
+          icon="library-outline"
+          title="Publishing"
+          subtitle="Expert plans and questionnaires"
+          onPress={() => router.push('/publishing')}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactElement | null {
+  const profile = useSession((session) => session.profile);
+  if (!profile) return null;
+  return (
+    <Screen kind="tab" title="Profile">
+      <Card>
+        <Row gap="md">
+          <IconTile name="person" size={48} />
+          <Column gap="xs" grow>
+            <Text variant="heading">{profile.email}</Text>
+            <SyncStatus />
+          </Column>
+        </Row>
+      </Card>
+      <SyncBanners />
+      {profile.role === 'reviewer' && <SpecialistSection />}
+
+      <SectionLabel title="Your details" />
+      <DetailRows profile={profile} />
+
+      <SectionLabel title="App" />
+      <ListGroup>
+        <ListRow
+          icon="notifications-outline"
+          title="Reminders"
+          subtitle="Notification settings and next alerts"
+          onPress={() => router.push('/reminders')}
+        />
+        <ListRow
+          icon="bar-chart-outline"
+          title="Stats & reports"
+          subtitle="Adherence, charts and a PDF for your doctor"
+          onPress={() => router.push('/stats')}
+        />
+        <ThemeRow />
+        <ListRow
+          icon="information-circle-outline"
+          title="About Steadwell"
+          onPress={() => router.push('/about')}
+        />
+      </ListGroup>
+
+      <SectionLabel title="Account" />
+      <AccountRows />
+    </Screen>
+  );
+}

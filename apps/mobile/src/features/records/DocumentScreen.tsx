@@ -1,0 +1,85 @@
+import type { MedicalDocument } from '@steadwell/domain/records';
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  AbsentRecordScreen,
+  Button,
+  GoalBadge,
+  IconButton,
+  Row,
+  Screen,
+  showFailure,
+  showToast,
+  Text,
+} from '@/components';
+import { goBack } from '@/core/navigation';
+import { useLabResultOfDocument } from '@/features/labs';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { shareDocument } from '@/state/documentFiles';
+
+import { askAndDeleteDocument } from './deleteDocument';
+import { describeDocument } from './DocumentRow';
+import { FileViewer } from './viewer/FileViewer';
+
+function OpenDocument({ document }: { readonly document: MedicalDocument }): ReactElement {
+  const labResult = useLabResultOfDocument(document.id);
+  const sharing = useMutation({ mutationFn: () => shareDocument(document), onError: showFailure });
+  const edit = (): void => router.push({ pathname: '/document/edit', params: { id: document.id } });
+
+  async function remove(): Promise<void> {
+    if (!(await askAndDeleteDocument(document.id, labResult?.id))) return;
+    showToast('Document deleted');
+    goBack('/records');
+  }
+
+  const actions = (
+    <>
+      <IconButton icon="create-outline" label="Edit document" onPress={edit} />
+      <IconButton icon="trash-outline" label="Delete document" onPress={() => remove().catch(showFailure)} />
+    </>
+  );
+  const footer = (
+    <Row wrap>
+      {labResult && (
+        <Button
+          label="Lab result"
+          icon="flask-outline"
+          variant="tinted"
+          onPress={() => router.push(`/labs/${labResult.id}`)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label="Share"
+        icon="share-outline"
+        busy={sharing.isPending}
+        onPress={() => sharing.mutate()}
+        style={styles.button}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen wide scroll={false} title={document.title} backTo="/records" actions={actions} footer={footer}>
+      <Row wrap>
+        <Text variant="caption" weight="semibold">
+          {describeDocument(document)}
+        </Text>
+        <GoalBadge goalId={document.goalId} />
+      </Row>
+      <FileViewer key={document.fileKey} document={document} />
+    </Screen>
+  );
+}
+
+export function DocumentScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record, isLoading } = useOpenRecord('documents', id);
+  if (!record) return <AbsentRecordScreen title="Document" backTo="/records" isLoading={isLoading} />;
+  return <OpenDocument document={record} />;
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,1 @@
+export { GoalDocuments } from './GoalDocuments';

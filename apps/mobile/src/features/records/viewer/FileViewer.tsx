@@ -1,0 +1,76 @@
+import type { MedicalDocument } from '@steadwell/domain/records';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useCallback, useState } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+
+import { ErrorState, OUTLINE_WIDTH, radius, themedStyles, useTheme } from '@/components';
+import { describeError, isUnreachable } from '@/core/errors';
+import { viewableFileUri } from '@/state/documentFiles';
+
+import { PdfView } from './PdfView';
+import { PictureView } from './PictureView';
+
+const NOT_DOWNLOADED = 'Connect to open this document. After that it opens offline too.';
+const UNREADABLE = 'It may be damaged or have a password. Use Share to open it in another app.';
+
+interface FileViewerProps {
+  readonly document: MedicalDocument;
+}
+
+function FetchFailure({
+  error,
+  onRetry,
+}: {
+  readonly error: unknown;
+  readonly onRetry: () => unknown;
+}): ReactElement {
+  const words = isUnreachable(error)
+    ? { title: 'No connection', message: NOT_DOWNLOADED }
+    : { title: 'The file could not be opened', message: describeError(error) };
+  return <ErrorState {...words} onRetry={onRetry} />;
+}
+
+export function FileViewer({ document }: FileViewerProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const onUnreadable = useCallback(() => setIsUnreadable(true), []);
+  const file = useQuery({
+    queryKey: ['document-file', document.fileKey],
+    queryFn: () => viewableFileUri(document),
+    // A file never changes, but its local copy may be gone by the next visit.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  if (file.isError || isUnreadable) {
+    return (
+      <ScrollView>
+        {file.isError && <FetchFailure error={file.error} onRetry={file.refetch} />}
+        {isUnreadable && <ErrorState title="This file can’t be shown" message={UNREADABLE} />}
+      </ScrollView>
+    );
+  }
+  const FileView = document.mime === 'application/pdf' ? PdfView : PictureView;
+  return (
+    <View style={styles.frame}>
+      {file.isPending ? (
+        <ActivityIndicator size="large" color={colors.action} aria-label="Loading" />
+      ) : (
+        <FileView uri={file.data} title={document.title} onUnreadable={onUnreadable} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.outline,
+    backgroundColor: colors.track,
+  },
+}));

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@steadwell/domain/api';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Column, Text } from '@/components';
+import { SubmitButton, TextField } from '@/components/form';
+import { useSubmit } from '@/hooks/useSubmit';
+import { requestCode } from '@/state/session';
+
+interface AddressStepProps {
+  readonly initialEmail: string;
+  readonly onSent: (email: string) => void;
+}
+
+export function AddressStep({ initialEmail, onSent }: AddressStepProps): ReactElement {
+  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
+  const submission = useSubmit(form, async ({ email }) => {
+    await requestCode(email);
+    onSent(email);
+  });
+
+  return (
+    <Column>
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail address"
+        placeholder="name@example.org"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label="Send code" submission={submission} />
+      <Text variant="caption" align="center">
+        There is no password. If you are new, your first code creates your account.
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Banner, space, Text, themedStyles } from '@/components';
+import { Logo } from '@/components/Logo';
+import { useSession } from '@/state/session';
+
+import { AddressStep } from './AddressStep';
+import { CodeStep } from './CodeStep';
+
+export function SignInScreen(): ReactElement {
+  const styles = useStyles();
+  const hasExpired = useSession((session) => session.expired);
+  const knownEmail = useSession((session) => session.profile?.email);
+  const [email, setEmail] = useState(knownEmail ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function awaitCode(sentTo: string): void {
+    setEmail(sentTo);
+    setIsCodeSent(true);
+  }
+
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+      <SafeAreaView style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <Logo size={76} />
+            <Text variant="figure" role="heading" style={styles.name}>
+              Steadwell
+            </Text>
+            <Text color="textSecondary" align="center" style={styles.promise}>
+              Follow your plan, keep your records and understand your lab results.
+            </Text>
+          </View>
+          {hasExpired && !isCodeSent && (
+            <Banner message="Please sign in again. Your unsent changes and your reminders are kept." />
+          )}
+          {isCodeSent ? (
+            <CodeStep email={email} onChangeAddress={() => setIsCodeSent(false)} />
+          ) : (
+            <AddressStep initialEmail={email} onSent={awaitCode} />
+          )}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    gap: space.lg,
+    width: '100%',
+    maxWidth: 440,
+    padding: space.xl,
+  },
+  brand: { alignItems: 'center', marginBottom: space.lg },
+  name: { marginTop: space.lg, letterSpacing: -0.5 },
+  promise: { maxWidth: 280 },
+}));

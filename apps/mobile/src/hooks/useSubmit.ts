@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { describeError } from '@/core/errors';
+
+export interface Submission {
+  readonly submit: () => void;
+  readonly isBusy: boolean;
+  /** Why the last attempt failed, in words for the user. */
+  readonly failure: string | null;
+}
+
+/** Validates a form and runs `save`, one attempt at a time. A failure leaves the typed values in place. */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: Pick<UseFormReturn<Values, unknown, Output>, 'handleSubmit'>,
+  save: (values: Output) => Promise<void>,
+): Submission {
+  const [state, setState] = useState<Omit<Submission, 'submit'>>({ isBusy: false, failure: null });
+  // A second tap can arrive before the button is drawn as busy.
+  const isSaving = useRef(false);
+
+  async function attempt(values: Output): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setState({ isBusy: true, failure: null });
+    const failure = await save(values).then(() => null, describeError);
+    setState({ isBusy: false, failure });
+    isSaving.current = false;
+  }
+
+  return { ...state, submit: () => void form.handleSubmit(attempt)() };
+}
