@@ -20,6 +20,8 @@ export interface BiomarkerFacts<Id extends string = string> {
   readonly unit: string;
   /** For each other unit, the factor, or factor and offset, that gives the standard value. */
   readonly otherUnits?: Readonly<Record<string, number | readonly [factor: number, offset: number]>>;
+  /** Units in which the same name means another test, which the catalogue lacks. */
+  readonly namesakeUnits?: readonly string[];
   /** Converted values are stated without decimals. */
   readonly wholeNumbers?: boolean;
   /** A value outside these is more likely a misreading than a result. */

@@ -1,3 +1,4 @@
+import { measuresOf } from '../units';
 import { allowedUnits, scaleOf } from './convert';
 import type { CatalogueEntry } from './entries';
 import { readName, type NameReading } from './names/readName';
@@ -26,6 +27,13 @@ const MAX_SYMBOL_CHARS = 2;
 
 function fits(entry: CatalogueEntry, { unit, inWords }: PrintedTest): boolean {
   return (inWords === true && (unit === '' || entry.inWords === true)) || scaleOf(entry, unit) !== null;
+}
+
+function isAnotherTest({ namesakeUnits = [] }: CatalogueEntry, { name, unit }: PrintedTest): boolean {
+  const [measure] = measuresOf(unit);
+  return (
+    name.trim().length <= MAX_SYMBOL_CHARS || namesakeUnits.some((other) => measuresOf(other)[0] === measure)
+  );
 }
 
 function ofSpecimen({ entries, specimen: named }: NameReading, test: PrintedTest): readonly CatalogueEntry[] {
@@ -68,7 +76,7 @@ export function matchBiomarker(test: PrintedTest): BiomarkerMatch | null {
   const [entry, rival] = preferences.reduce(prefer, ofSpecimen(reading, test));
   if (!entry) return null;
   const unitFits = fits(entry, test);
-  if (!unitFits && test.name.trim().length <= MAX_SYMBOL_CHARS) return null;
+  if (!unitFits && isAnotherTest(entry, test)) return null;
 
   const isOpen = rival !== undefined && unitFits && !test.inWords;
   return {

@@ -1,19 +1,34 @@
+import { AUTOANTIBODIES } from './autoantibodies';
 import { BLOOD_TYPES } from './bloodTypes';
+import { CLOTTING } from './clotting';
 import { ELECTROLYTES } from './electrolytes';
 import { GLUCOSE } from './glucose';
 import { GLUCOSE_CONTROL } from './glucoseControl';
+import { HEART } from './heart';
+import { HEPATITIS } from './hepatitis';
+import { IMMUNITY } from './immunity';
+import { INFECTIONS } from './infections';
 import { INFLAMMATION } from './inflammation';
 import { IRON } from './iron';
 import { KIDNEY } from './kidney';
 import { KIDNEY_WASTE } from './kidneyWaste';
 import { LIPIDS } from './lipids';
 import { LIVER } from './liver';
+import { MEDICINE_LEVELS } from './medicineLevels';
+import { OTHER_HORMONES } from './otherHormones';
 import { OTHER_WHITE_CELLS } from './otherWhiteCells';
 import { PANCREAS } from './pancreas';
 import { PLATELETS } from './platelets';
 import { PROTEINS } from './proteins';
 import { RED_CELLS } from './redCells';
+import { SEX_HORMONES } from './sexHormones';
+import { STOOL } from './stool';
 import { THYROID } from './thyroid';
+import { TRACE_ELEMENTS } from './traceElements';
+import { TUMOUR_MARKERS } from './tumourMarkers';
+import { URINE_CHEMISTRY } from './urineChemistry';
+import { URINE_MICROSCOPY } from './urineMicroscopy';
+import { URINE_STRIP } from './urineStrip';
 import { VITAMINS } from './vitamins';
 import { WHITE_CELLS } from './whiteCells';
 
@@ -37,4 +52,19 @@ export const PANELS = [
   THYROID,
   VITAMINS,
   INFLAMMATION,
+  HEART,
+  CLOTTING,
+  SEX_HORMONES,
+  OTHER_HORMONES,
+  TRACE_ELEMENTS,
+  IMMUNITY,
+  AUTOANTIBODIES,
+  TUMOUR_MARKERS,
+  HEPATITIS,
+  INFECTIONS,
+  MEDICINE_LEVELS,
+  URINE_STRIP,
+  URINE_MICROSCOPY,
+  URINE_CHEMISTRY,
+  STOOL,
 ] as const;

@@ -129,6 +129,7 @@ export const OTHER_WHITE_CELLS = definePanel({
       aliases: ['Metamielocitos'],
       unit: '%',
       plausible: [0, 50],
+      namesakeUnits: ['10^9/L', '/µL'],
     },
     {
       id: 'myelocytes',
@@ -138,6 +139,7 @@ export const OTHER_WHITE_CELLS = definePanel({
       aliases: ['Mielocitos'],
       unit: '%',
       plausible: [0, 60],
+      namesakeUnits: ['10^9/L', '/µL'],
     },
     {
       id: 'promyelocytes',
@@ -147,6 +149,7 @@ export const OTHER_WHITE_CELLS = definePanel({
       aliases: ['Promielocitos'],
       unit: '%',
       plausible: [0, 100],
+      namesakeUnits: ['10^9/L', '/µL'],
     },
     {
       id: 'blasts',
@@ -156,6 +159,7 @@ export const OTHER_WHITE_CELLS = definePanel({
       aliases: ['Blast cells', 'Blasten', 'Blastos'],
       unit: '%',
       plausible: [0, 100],
+      namesakeUnits: ['10^9/L', '/µL'],
     },
     {
       id: 'largeUnstainedCells',
@@ -165,6 +169,7 @@ export const OTHER_WHITE_CELLS = definePanel({
       aliases: ['LUC'],
       unit: '%',
       plausible: [0, 60],
+      namesakeUnits: ['10^9/L', '/µL'],
     },
   ],
 });

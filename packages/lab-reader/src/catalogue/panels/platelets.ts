@@ -60,6 +60,7 @@ export const PLATELETS = definePanel({
       ],
       unit: 'fL',
       plausible: [5, 35],
+      namesakeUnits: ['%', 'ratio'],
     },
     {
       id: 'plateletcrit',

@@ -1,0 +1,61 @@
+import { definePanel } from '../entry';
+
+export const STOOL = definePanel({
+  title: 'Stool',
+  specimen: 'stool',
+  entries: [
+    {
+      id: 'occultBlood',
+      code: '2335-8',
+      loincName: 'Hemoglobin [Presence] in Stool from gastrointestinal',
+      name: 'Hidden blood in stool',
+      aliases: [
+        'Faecal occult blood',
+        'Blut im Stuhl',
+        'Okkultes Blut',
+        'Sang occulte',
+        'Sangre oculta',
+        'Sangue oculto',
+      ],
+      unit: '',
+      inWords: true,
+      needsSpecimen: true,
+    },
+    {
+      id: 'fit',
+      code: '29771-3',
+      loincName: 'Hemoglobin [Presence] in Stool from gastrointestinal lower by Immunoassay',
+      name: 'Faecal immunochemical test (FIT)',
+      aliases: ['FIT', 'iFOBT', 'Faecal immunochemical test'],
+      unit: '',
+      inWords: true,
+    },
+    {
+      id: 'calprotectin',
+      code: '38445-3',
+      loincName: 'Calprotectin [Mass/mass] in Stool',
+      name: 'Calprotectin',
+      aliases: ['Calprotectina'],
+      unit: 'µg/g',
+      plausible: [0, 20000],
+    },
+    {
+      id: 'elastase',
+      code: '25907-7',
+      loincName: 'Elastase.pancreatic [Mass/mass] in Stool',
+      name: 'Pancreatic elastase',
+      aliases: ['Elastase', 'Elastase 1', 'Pankreas-Elastase'],
+      unit: 'µg/g',
+      plausible: [0, 2000],
+    },
+    {
+      id: 'pyloriAntigen',
+      code: '31843-6',
+      loincName: 'Helicobacter pylori Ag [Presence] in Stool',
+      name: 'Helicobacter pylori antigen',
+      aliases: ['H pylori antigen'],
+      unit: '',
+      inWords: true,
+    },
+  ],
+});
