@@ -1,0 +1,86 @@
+import type { Assessment } from './assess';
+import { EMERGENCY_ADVICE } from './explain';
+import type { PatientContext } from './input';
+import { byUrgency, mostUrgent, type Urgency } from './meaning';
+import { isChild } from './notes';
+
+const MAX_NAMED = 4;
+const MAX_HEADLINES = 2;
+const AS_LIST = new Intl.ListFormat('en-GB');
+
+const CLOSING: Readonly<Record<Urgency, string>> = {
+  harmless: 'On its own, that is rarely a concern.',
+  routine: 'Go through this report with your doctor at your next visit.',
+  soon: 'Speak to your doctor about this report within a week.',
+  today: 'Please contact your doctor today.',
+  now: EMERGENCY_ADVICE,
+};
+
+/** Only the catalogue's names are used: a printed name could be a misread line that holds someone's identity. */
+function namesOf(results: readonly Assessment[]): string {
+  const known = [...new Set(results.flatMap(({ entry }) => entry?.name ?? []))];
+  const named = known.slice(0, MAX_NAMED);
+  const others = known.length - named.length + results.filter(({ entry }) => !entry).length;
+  const rest = [others, named.length > 0 && 'other', others === 1 ? 'test' : 'tests']
+    .filter(Boolean)
+    .join(' ');
+  return AS_LIST.format(others > 0 ? [...named, rest] : named);
+}
+
+type Group = 'expected' | 'high' | 'low' | 'notable' | 'unjudged';
+
+function groupOf({ outcome, row, urgency }: Assessment): Group {
+  if (outcome === 'high' || outcome === 'low') return outcome;
+  if (urgency !== null && urgency !== 'harmless') return 'notable';
+  if (row.flag === null) return urgency === null ? 'unjudged' : 'expected';
+  return row.flag === 'normal' ? 'expected' : 'notable';
+}
+
+function tallyText(expected: number, all: number): string | null {
+  if (expected === 0) return null;
+  if (expected < all) return `${expected} of your ${all} results ${expected === 1 ? 'is' : 'are'} in range.`;
+  return (
+    ['Your result is in range.', 'Both results are in range.'][all - 1] ?? `All ${all} results are in range.`
+  );
+}
+
+function unjudgedText(count: number): string | null {
+  if (count === 0) return null;
+  return `${count} ${count === 1 ? 'result' : 'results'} could not be compared with a range.`;
+}
+
+function rangeCaveat(patient: PatientContext): string | null {
+  if (patient.pregnant) return 'Many ranges shift in pregnancy, so share this with your maternity team.';
+  return isChild(patient) ? "These notes are written for adults, and a child's results can differ." : null;
+}
+
+/** A few sentences to head the report, with whatever is most pressing first. */
+export function summarise(assessments: readonly Assessment[], patient: PatientContext): string {
+  if (assessments.length === 0) return 'This report has no results yet.';
+  const results = [...assessments].sort((a, b) =>
+    byUrgency(a.urgency ?? 'harmless', b.urgency ?? 'harmless'),
+  );
+  const inGroup = (group: Group): Assessment[] => results.filter((result) => groupOf(result) === group);
+  const listed = (label: string, members: readonly Assessment[]): string | null =>
+    members.length > 0 ? `${label}: ${namesOf(members)}.` : null;
+
+  const lists = [
+    listed('Above range', inGroup('high')),
+    listed('Below range', inGroup('low')),
+    listed('Worth a look', inGroup('notable')),
+  ].filter(Boolean);
+  const headlines = new Set(results.flatMap(({ notes }) => notes.flatMap(({ headline }) => headline ?? [])));
+  const sentences = [
+    listed(
+      'Contact a clinician now about',
+      results.filter(({ urgency }) => urgency === 'now'),
+    ),
+    tallyText(inGroup('expected').length, results.length),
+    ...lists,
+    ...[...headlines].slice(0, MAX_HEADLINES),
+    lists.length > 0 && CLOSING[mostUrgent(results.flatMap(({ urgency }) => urgency ?? []))],
+    unjudgedText(inGroup('unjudged').length),
+    rangeCaveat(patient),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
