@@ -1,0 +1,42 @@
+import type { Version } from '@steadwell/domain/sync';
+
+import { dueAtOf } from './storedRecord';
+
+/** An action's id fixes its local date, so no edit or change of zone moves it further than this. */
+const ACTION_DRIFT_MS = 50 * 3_600_000;
+
+/** The shards from one period to another, both included. */
+export interface Span {
+  readonly first: string;
+  readonly last: string;
+}
+
+export const ALL_TIME: Span = { first: '0000', last: '9999' };
+
+/** A plan action is filed under the UTC day when it is due, anything else under the month of its stamp. */
+export function periodOf(version: Version): string {
+  return dueAtOf(version)?.slice(0, 10) ?? version.updatedAt.slice(0, 7);
+}
+
+export function isWithin(period: string, { first, last }: Span): boolean {
+  return first <= period && period <= last;
+}
+
+/** An end that is left out is open. */
+export function spanOfDays(from?: Date, to?: Date): Span {
+  return {
+    first: from?.toISOString().slice(0, 10) ?? ALL_TIME.first,
+    last: to?.toISOString().slice(0, 10) ?? ALL_TIME.last,
+  };
+}
+
+/** Where an earlier version of this record could be filed. */
+export function spanAround(version: Version): Span {
+  const dueMs = Date.parse(dueAtOf(version) ?? '');
+  if (Number.isNaN(dueMs)) return ALL_TIME;
+  return spanOfDays(new Date(dueMs - ACTION_DRIFT_MS), new Date(dueMs + ACTION_DRIFT_MS));
+}
+
+export function joinSpans(a: Span, b: Span): Span {
+  return { first: a.first < b.first ? a.first : b.first, last: a.last > b.last ? a.last : b.last };
+}

@@ -1,0 +1,75 @@
+import type { RecordKind } from '@steadwell/domain/records';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { Banner, Button, Card, Column, confirm, Sheet, Text } from '@/components';
+import { describeError } from '@/core/errors';
+import { formatCount } from '@/core/format';
+import type { Rejection } from '@/data/syncEngine';
+import { discardRejected, resendRejected, useSyncStatus } from '@/state/sync';
+
+const MAX_LISTED = 20;
+
+const KIND_LABELS: Readonly<Record<RecordKind, string>> = {
+  goals: 'Goal',
+  'plan-items': 'Plan item',
+  'plan-revisions': 'Change of schedule',
+  'plan-actions': 'Action',
+  measurements: 'Measurement',
+  notes: 'Note',
+  documents: 'Document',
+  'questionnaire-responses': 'Questionnaire answers',
+  recommendations: 'Recommendation',
+};
+
+const wordingSchema = z.object({ title: z.string(), body: z.string(), text: z.string() }).partial();
+
+function RejectionCard({ kind, version, reason }: Rejection): ReactElement {
+  const { title, body, text } = wordingSchema.safeParse(version).data ?? {};
+  const wording = title ?? body ?? text;
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="overline">{KIND_LABELS[kind]}</Text>
+        {wording !== undefined && <Text numberOfLines={3}>{wording}</Text>}
+        <Text variant="caption" color="caution">
+          {reason}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+async function discardIfConfirmed(): Promise<void> {
+  const isSure = await confirm({
+    title: 'Discard these changes?',
+    message: 'They exist only on this device, and can’t be brought back.',
+    confirmLabel: 'Discard',
+    destructive: true,
+  });
+  if (isSure) await discardRejected();
+}
+
+export function RejectedSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const rejected = useSyncStatus((status) => status.rejected);
+  const discard = useMutation({ mutationFn: discardIfConfirmed });
+  const footer = (
+    <Column gap="sm">
+      <Button label="Send again" onPress={() => void resendRejected()} />
+      <Button label="Discard changes" variant="danger" onPress={() => discard.mutate()} />
+    </Column>
+  );
+  return (
+    <Sheet visible={visible} title="Changes not synced" onClose={onClose} footer={footer}>
+      {discard.error && <Banner tone="error" message={describeError(discard.error)} />}
+      <Text color="textSecondary">Your other devices don’t have these yet. Editing one sends it again.</Text>
+      {rejected.slice(0, MAX_LISTED).map((rejection) => (
+        <RejectionCard key={rejection.version.id} {...rejection} />
+      ))}
+      {rejected.length > MAX_LISTED && (
+        <Text variant="caption">And {formatCount(rejected.length - MAX_LISTED, 'more change')}.</Text>
+      )}
+    </Sheet>
+  );
+}

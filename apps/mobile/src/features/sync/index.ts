@@ -1,0 +1,2 @@
+export { SyncBanners } from './SyncBanners';
+export { SyncStatus } from './SyncStatus';

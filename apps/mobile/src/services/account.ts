@@ -1,0 +1,51 @@
+import { syncStore } from '@impl/syncStore';
+
+import { deviceStore } from '@/data/deviceStore';
+import { withPrefix, type KeyValueStore } from '@/data/keyValueStore';
+import { MIRROR_PREFIX } from '@/data/mirror';
+import { RecordStore } from '@/data/recordStore';
+import { Shelf } from '@/data/shelf';
+import { POSITION_KEY, SyncEngine } from '@/data/syncEngine';
+
+/** Small, and needed by the first screen and by every reminder. */
+const ALWAYS_LOADED = ['goals', 'plan-items', 'plan-revisions'] as const;
+
+/** One person's data on this device. */
+export interface Account {
+  readonly shelf: Shelf;
+  readonly records: RecordStore;
+  readonly sync: SyncEngine;
+  /** Aborts on closing, so that work under way can't go on with the next person's token. */
+  readonly signal: AbortSignal;
+  close(): void;
+}
+
+/** Filed by address, because a server restored from an older backup gives the same person a new id. */
+function storeOf(email: string, signal?: AbortSignal): KeyValueStore {
+  return withPrefix(deviceStore, `accounts/${encodeURIComponent(email)}/`, signal);
+}
+
+export async function openAccount(email: string, onUnreadable: () => void): Promise<Account> {
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  const shelf = new Shelf(storeOf(email, signal), onUnreadable);
+  const records = await RecordStore.open(shelf);
+  const [sync] = await Promise.all([
+    SyncEngine.open({ records, shelf, remote: syncStore, now: () => new Date(), signal }),
+    ...ALWAYS_LOADED.map((kind) => records.load(kind)),
+  ]);
+  return { shelf, records, sync, signal, close: () => lifetime.abort() };
+}
+
+export async function eraseAccountData(email: string): Promise<void> {
+  const store = storeOf(email);
+  await store.remove([POSITION_KEY]);
+  await store.remove(await store.keys());
+}
+
+/** Erases what the server also has. Unsent work waits for its owner's return. */
+export async function eraseSyncedData(email: string): Promise<void> {
+  const store = storeOf(email);
+  await store.remove([POSITION_KEY]);
+  await store.remove((await store.keys()).filter((key) => key.startsWith(MIRROR_PREFIX)));
+}

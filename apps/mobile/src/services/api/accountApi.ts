@@ -1,0 +1,29 @@
+import { profileSchema, signInSchema, type Profile, type ProfileChange } from '@steadwell/domain/api';
+
+import { api, bearer, signInApi } from './client';
+
+export async function requestCode(email: string): Promise<void> {
+  await signInApi.post('/auth/request-code', { email });
+}
+
+export async function redeemCode(email: string, code: string): Promise<{ token: string; profile: Profile }> {
+  const { accessToken } = signInSchema.parse((await signInApi.post('/auth/verify', { email, code })).data);
+  const { data } = await signInApi.get('/me', { headers: bearer(accessToken) });
+  return { token: accessToken, profile: profileSchema.parse(data) };
+}
+
+export async function revokeToken(token: string): Promise<void> {
+  await signInApi.post('/auth/sign-out', {}, { headers: bearer(token) });
+}
+
+export async function fetchProfile(): Promise<Profile> {
+  return profileSchema.parse((await api.get('/me')).data);
+}
+
+export async function changeProfile(change: ProfileChange): Promise<Profile> {
+  return profileSchema.parse((await api.patch('/me', change)).data);
+}
+
+export async function eraseAccount(): Promise<void> {
+  await api.delete('/me');
+}

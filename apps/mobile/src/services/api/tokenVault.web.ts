@@ -1,0 +1,19 @@
+// A browser has no keychain. The content policy keeps other people's scripts off this origin.
+const KEY = 'steadwell-access-token';
+
+// Read once: a tab must never send one account's records with a token that another tab has stored since.
+let tabToken = localStorage.getItem(KEY);
+
+export async function readToken(): Promise<string | null> {
+  return tabToken;
+}
+
+export async function writeToken(token: string): Promise<void> {
+  localStorage.setItem(KEY, token);
+  tabToken = token;
+}
+
+export async function eraseToken(): Promise<void> {
+  if (localStorage.getItem(KEY) === tabToken) localStorage.removeItem(KEY);
+  tabToken = null;
+}

@@ -1,0 +1,83 @@
+// Configures NetInfo, which Bugsnag starts.
+import './network';
+
+import Bugsnag, { type Event } from '@bugsnag/expo';
+import axios, { isAxiosError, type AxiosError } from 'axios';
+
+const BUGSNAG_URL = 'https://notify.bugsnag.com';
+const PROBE_TIMEOUT_MS = 5000;
+const REPEAT_AFTER_MS = 10 * 60_000;
+const MESSAGE_WITHHELD = 'The message is withheld, since it could quote health data.';
+
+interface CrashReportSettings {
+  readonly bugsnagKey: string | null;
+  readonly bugsnagUrl?: string;
+}
+
+const lastReportedMs = new Map<string, number>();
+
+/** "GET /lab-results/:id: 503". Only the path's fixed words are kept. */
+function describeRequest({ config, response, code }: AxiosError): string {
+  const [path = ''] = (config?.url ?? '').split('?');
+  const route = path.replace(/[^/]+/g, (part) => (/^[a-z-]+$/.test(part) ? part : ':id'));
+  return `${config?.method?.toUpperCase()} ${route}: ${response?.status ?? code}`;
+}
+
+/** Leaves the error's class, its place in the code, and the kind of device. */
+function scrub(event: Event): void {
+  const cause: unknown = event.originalError;
+  for (const error of event.errors) {
+    // A line of the message such as "at 08:00" is parsed as a frame.
+    error.stacktrace = error.stacktrace.filter(({ file }) => !error.errorMessage.includes(`${file}:`));
+    error.errorMessage = isAxiosError(cause) ? describeRequest(cause) : MESSAGE_WITHHELD;
+  }
+  if (isAxiosError(cause)) event.groupingHash = describeRequest(cause);
+}
+
+/** Bugsnag would keep an undelivered event on the disk and go on retrying it. */
+async function isReachable(url: string): Promise<boolean> {
+  const probe = axios.head(url, { timeout: PROBE_TIMEOUT_MS, validateStatus: (status) => status < 500 });
+  return probe.then(
+    () => true,
+    () => false,
+  );
+}
+
+/** An uncaught exception ends the app, so its report can only wait for the next launch. */
+function endsTheApp(event: Event): boolean {
+  return 'attemptImmediateDelivery' in event && event.attemptImmediateDelivery === false;
+}
+
+export function startCrashReports({ bugsnagKey, bugsnagUrl = BUGSNAG_URL }: CrashReportSettings): void {
+  if (bugsnagKey === null) return;
+  try {
+    Bugsnag.start({
+      apiKey: bugsnagKey,
+      endpoints: { notify: bugsnagUrl, sessions: bugsnagUrl },
+      autoTrackSessions: false,
+      // Breadcrumbs hold addresses with their queries, and whatever was logged.
+      enabledBreadcrumbTypes: [],
+      maxBreadcrumbs: 0,
+      // This covers all metadata, where a thrown value that isn't an error is put.
+      redactedKeys: [/./],
+      logger: null,
+      onError(event) {
+        scrub(event);
+        return endsTheApp(event) || isReachable(bugsnagUrl);
+      },
+    });
+  } catch {
+    // Bugsnag reads the keychain as it starts, which throws on a locked iPhone. The app has to run anyway.
+  }
+}
+
+/** A request that keeps failing is reported once in a while, not at each retry. */
+export function reportError(error: unknown): void {
+  if (!Bugsnag.isStarted()) return;
+  if (isAxiosError(error)) {
+    const request = describeRequest(error);
+    if (Date.now() - (lastReportedMs.get(request) ?? -Infinity) < REPEAT_AFTER_MS) return;
+    lastReportedMs.set(request, Date.now());
+  }
+  Bugsnag.notify(error instanceof Error ? error : new Error('A value that is no error was thrown.'));
+}

@@ -1,0 +1,120 @@
+import type { PulledKind } from '@steadwell/domain/api';
+import type { PlanAction } from '@steadwell/domain/records';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { AppError } from '@/core/errors';
+import type { Change } from '@/data/change';
+import { ALL_TIME, spanOfDays, type Span } from '@/data/periods';
+import type { ActionMonths, RecordStore } from '@/data/recordStore';
+import type { StoredRecord } from '@/data/storedRecord';
+import { reportError } from '@/services/crashReports';
+
+import { currentAccount, useSession } from './sessionStore';
+import { publishSyncStatus, useSyncStatus } from './sync';
+
+export type { Change, StoredRecord };
+
+export interface Loaded<Item> {
+  readonly records: readonly Item[];
+  readonly loaded: boolean;
+}
+
+const NO_RECORDS: readonly never[] = [];
+const NO_MONTHS: ActionMonths = {};
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+function useStored<Value>(read: (store: RecordStore) => Value, whenSignedOut: Value): Value {
+  const store = useSession(({ account }) => account?.records);
+  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
+    store ? read(store) : whenSignedOut,
+  );
+}
+
+function reportLoadFailure(error: unknown): void {
+  reportError(error);
+  useSyncStatus.setState({ storageProblem: 'loadFailed' });
+}
+
+function useLoaded(kind: PulledKind, { first, last }: Span): boolean {
+  const store = useSession(({ account }) => account?.records);
+  useEffect(() => {
+    store?.load(kind, { first, last }).catch(reportLoadFailure);
+  }, [store, kind, first, last]);
+  return useStored((records) => records.mirror(kind).isLoaded({ first, last }), false);
+}
+
+/** Every live record of a kind, in no order. The kind is read from the disk on first use. */
+export function useRecords<Kind extends PulledKind>(kind: Kind): Loaded<StoredRecord<Kind>> {
+  const loaded = useLoaded(kind, ALL_TIME);
+  const records = useStored((store) => store.list(kind), NO_RECORDS);
+  return useMemo(() => ({ records, loaded }), [records, loaded]);
+}
+
+export function useRecord<Kind extends PulledKind>(
+  kind: Kind,
+  id: string | null | undefined,
+): { record: StoredRecord<Kind> | undefined; loaded: boolean } {
+  const loaded = useLoaded(kind, ALL_TIME);
+  return { record: useStored((store) => (id ? store.get(kind, id) : undefined), undefined), loaded };
+}
+
+/**
+ * The plan actions in memory, by month of `dueAt`. Those due between the two instants are among them
+ * once `loaded`; an end that is left out is open. A month's array keeps its identity until it changes.
+ */
+export function useActionMonths(from?: Date, to?: Date): { months: ActionMonths; loaded: boolean } {
+  const loaded = useLoaded('plan-actions', spanOfDays(from, to));
+  return { months: useStored((store) => store.actionMonths(), NO_MONTHS), loaded };
+}
+
+export async function loadActionMonths(from?: Date, to?: Date): Promise<ActionMonths> {
+  const { records } = currentAccount();
+  await records.load('plan-actions', spanOfDays(from, to));
+  return records.actionMonths();
+}
+
+function dueBetween(months: ActionMonths, from: string, to: string): PlanAction[] {
+  return Object.entries(months)
+    .filter(([month]) => from.slice(0, 7) <= month && month <= to.slice(0, 7))
+    .flatMap(([, actions]) => actions.filter(({ dueAt }) => from <= dueAt && dueAt < to));
+}
+
+export function useActionsBetween(from: Date, to: Date): Loaded<PlanAction> {
+  const { months, loaded } = useActionMonths(from, to);
+  const [start, end] = [from.toISOString(), to.toISOString()];
+  return useMemo(() => ({ records: dueBetween(months, start, end), loaded }), [months, start, end, loaded]);
+}
+
+export async function loadActionsBetween(from: Date, to: Date): Promise<readonly PlanAction[]> {
+  return dueBetween(await loadActionMonths(from, to), from.toISOString(), to.toISOString());
+}
+
+export async function loadRecords<Kind extends PulledKind>(
+  kind: Kind,
+): Promise<readonly StoredRecord<Kind>[]> {
+  const { records } = currentAccount();
+  await records.load(kind);
+  return records.list(kind);
+}
+
+/** Saves all of the changes or none. They show at once, and are taken back if the device can't keep them. */
+export async function saveChanges(changes: readonly Change[]): Promise<void> {
+  if (changes.length === 0) return;
+  const account = currentAccount();
+  try {
+    await account.records.save(changes, new Date());
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    reportError(error);
+    publishSyncStatus(account, { storageProblem: 'saveFailed' });
+    throw new AppError('This could not be saved. Free some space on your device and try again.');
+  }
+  const { saveCount, storageProblem } = useSyncStatus.getState();
+  publishSyncStatus(account, {
+    saveCount: saveCount + 1,
+    storageProblem: storageProblem === 'saveFailed' ? null : storageProblem,
+  });
+}
