@@ -1,0 +1,97 @@
+import { FILE_MIME_TYPES } from '@steadwell/domain/api';
+import { labRequestSchema } from '@steadwell/domain/labs';
+import { documentSchema, idSchema, timestampSchema } from '@steadwell/domain/records';
+import { z } from 'zod';
+
+import { AppError } from '@/core/errors';
+import { newId } from '@/core/ids';
+import type { Shelf } from '@/data/shelf';
+
+import { reportError } from '../crashReports';
+import { openFolder } from './deviceFolders';
+import type { LocalFile } from './fileStorage';
+import { fileNameFor } from './fileName';
+import type { PickedFile } from './pickFiles';
+
+const PREFIX = 'uploads/';
+
+const fieldsSchema = documentSchema.pick({
+  title: true,
+  category: true,
+  area: true,
+  docDate: true,
+  goalId: true,
+});
+const labDetailsSchema = labRequestSchema.omit({ id: true, documentId: true, extraDocumentIds: true });
+
+const queuedDocumentSchema = z.object({
+  id: idSchema,
+  fields: fieldsSchema,
+  mime: z.enum(FILE_MIME_TYPES),
+  sizeBytes: z.int(),
+});
+export type QueuedDocument = z.infer<typeof queuedDocumentSchema>;
+
+const queuedUploadSchema = z.object({
+  /** Also the id of the lab result, which makes asking for it safe to repeat. */
+  id: idSchema,
+  queuedAt: timestampSchema,
+  documents: z.array(queuedDocumentSchema).min(1),
+  labRequest: labDetailsSchema.optional(),
+});
+export type QueuedUpload = z.infer<typeof queuedUploadSchema>;
+
+export type DocumentFields = z.infer<typeof fieldsSchema>;
+
+export interface UploadRequest {
+  readonly documents: readonly { readonly file: PickedFile; readonly fields: DocumentFields }[];
+  readonly labRequest?: z.infer<typeof labDetailsSchema>;
+}
+
+/** Pickers hand over files in the cache, which the system may empty before the network is back. */
+const outgoing = openFolder('outgoing');
+
+function nameOf({ id, mime }: QueuedDocument): string {
+  return fileNameFor(id, mime);
+}
+
+export async function readUploads(shelf: Shelf): Promise<QueuedUpload[]> {
+  const keys = (await shelf.keys()).filter((key) => key.startsWith(PREFIX));
+  const uploads = await shelf.read(keys, (data) => queuedUploadSchema.parse(data));
+  return [...uploads.values()].sort((a, b) => Date.parse(a.queuedAt) - Date.parse(b.queuedAt));
+}
+
+async function removeCopies({ documents }: QueuedUpload): Promise<void> {
+  for (const document of documents) await outgoing.remove(nameOf(document));
+}
+
+export async function addUpload(shelf: Shelf, request: UploadRequest, now: Date): Promise<QueuedUpload> {
+  const documents = request.documents.map(({ file, fields }) => ({ ...file, id: newId(), fields }));
+  const upload = queuedUploadSchema.parse({
+    ...request,
+    documents,
+    id: newId(),
+    queuedAt: now.toISOString(),
+  });
+  try {
+    for (const document of documents) await outgoing.copyIn(nameOf(document), document.uri, document.mime);
+    await shelf.set(PREFIX + upload.id, upload);
+    return upload;
+  } catch (error) {
+    reportError(error);
+    await removeCopies(upload);
+    throw new AppError('The file could not be saved. Free some space on your device and choose it again.');
+  }
+}
+
+export async function removeUpload(shelf: Shelf, upload: QueuedUpload): Promise<void> {
+  await shelf.remove([PREFIX + upload.id]);
+  await removeCopies(upload);
+}
+
+export async function copyOf(document: QueuedDocument): Promise<LocalFile> {
+  const uri = await outgoing.uriOf(nameOf(document));
+  if (uri === null)
+    throw new AppError('The file is no longer on this device. Remove this upload and add it again.');
+  return { uri, name: nameOf(document), mime: document.mime };
+}

@@ -1,0 +1,102 @@
+import { fileStorage } from '@impl/fileStorage';
+import type { StoredFile } from '@steadwell/domain/api';
+import { documentIdsOf, type LabReceipt } from '@steadwell/domain/labs';
+
+import { AppError, httpStatusOf } from '@/core/errors';
+import type { Account } from '@/services/account';
+import { labsApi } from '@/services/api/labsApi';
+import { reportError } from '@/services/crashReports';
+import { cacheUploadedFile } from '@/services/files/fileCache';
+import { copyOf, type QueuedDocument, type QueuedUpload } from '@/services/files/uploadQueue';
+
+import { saveChanges, type Change } from './records';
+import { syncNow } from './sync';
+
+interface Attempt {
+  readonly account: Account;
+  readonly signal: AbortSignal;
+  readonly onProgress: (fraction: number) => void;
+}
+
+interface SentDocument {
+  readonly document: QueuedDocument;
+  readonly stored: StoredFile;
+  readonly uri: string;
+}
+
+/** Spares a retry the files that got through. It isn't stored, since the server sweeps files that no record names. */
+const storedFiles = new WeakMap<QueuedDocument, StoredFile>();
+
+async function sendFiles(
+  { documents }: QueuedUpload,
+  { signal, onProgress }: Attempt,
+): Promise<SentDocument[]> {
+  const totalBytes = documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const sent: SentDocument[] = [];
+  let sentBytes = 0;
+  for (const document of documents) {
+    const file = await copyOf(document);
+    const report = (fraction: number): void =>
+      onProgress((sentBytes + fraction * document.sizeBytes) / totalBytes);
+    const stored =
+      storedFiles.get(document) ?? (await fileStorage.upload(file, { signal, onProgress: report }));
+    storedFiles.set(document, stored);
+    sent.push({ document, stored, uri: file.uri });
+    sentBytes += document.sizeBytes;
+  }
+  return sent;
+}
+
+/** A goal may have been deleted while the upload waited. */
+function liveGoalId({ records }: Account, goalId: string | null | undefined): string | null {
+  return goalId && records.get('goals', goalId) ? goalId : null;
+}
+
+/** An earlier attempt may have saved the document, and the user may have edited or deleted it since. */
+function documentChanges(account: Account, { document: { id, fields }, stored }: SentDocument): Change[] {
+  const { records } = account;
+  const saved = records.get('documents', id);
+  if (saved)
+    return saved.fileKey === stored.fileKey ? [] : [{ kind: 'documents', save: { ...saved, ...stored } }];
+  if (records.outbox.get('documents', id) ?? records.mirror('documents').get(id)) return [];
+  return [
+    { kind: 'documents', save: { id, ...fields, ...stored, goalId: liveGoalId(account, fields.goalId) } },
+  ];
+}
+
+async function recordDocuments(sent: readonly SentDocument[], { account, signal }: Attempt): Promise<void> {
+  await account.records.load('documents');
+  if (signal.aborted) throw new Error('The upload was cancelled.');
+  await saveChanges(sent.flatMap((document) => documentChanges(account, document)));
+  for (const { stored, uri } of sent) await cacheUploadedFile(stored, uri).catch(reportError);
+  await syncNow();
+
+  const unconfirmed = sent.find(({ document }) => !account.records.mirror('documents').get(document.id));
+  if (!unconfirmed) return;
+  const rejection = account.sync.rejections().find(({ version }) => version.id === unconfirmed.document.id);
+  throw rejection ? new AppError(rejection.reason) : new Error('The documents have not reached the server.');
+}
+
+/** Null when an earlier attempt made the result and the user has deleted it since. */
+async function requestResult(upload: QueuedUpload, { account, signal }: Attempt): Promise<LabReceipt | null> {
+  const [documentId = '', ...extraDocumentIds] = upload.documents.map(({ id }) => id);
+  const goalId = liveGoalId(account, upload.labRequest?.goalId);
+  const body = { ...upload.labRequest, id: upload.id, documentId, extraDocumentIds, goalId };
+  try {
+    return await labsApi.submit(body, signal);
+  } catch (error) {
+    if (httpStatusOf(error) === 410) return null;
+    throw error;
+  }
+}
+
+/** Files, then their documents, then the lab result. Every step can be repeated after a failure or a restart. */
+export async function sendUpload(upload: QueuedUpload, attempt: Attempt): Promise<LabReceipt | null> {
+  await recordDocuments(await sendFiles(upload, attempt), attempt);
+  const receipt = upload.labRequest ? await requestResult(upload, attempt) : null;
+  if (!receipt) return null;
+  const spare = upload.documents.filter(({ id }) => !documentIdsOf(receipt).includes(id));
+  await saveChanges(spare.map(({ id }) => ({ kind: 'documents', remove: id })));
+  await syncNow();
+  return receipt;
+}
