@@ -1,0 +1,3 @@
+import '@expo/metro-runtime';
+import './src/state/background';
+import 'expo-router/entry';

@@ -1,0 +1,81 @@
+import { FOLLOW_UP_MINUTES } from '@steadwell/domain/reminders';
+import { useEffect, type ReactElement } from 'react';
+
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Screen,
+  SectionLabel,
+  showToast,
+  SkeletonList,
+  SwitchRow,
+  Text,
+} from '@/components';
+import { describeError } from '@/core/errors';
+import {
+  changeChoices,
+  refreshReminders,
+  sendTestAlert,
+  TEST_ALERT_SECONDS,
+  useReminders,
+} from '@/state/reminders';
+
+import { WHEN_THEY_RING } from './platformWording';
+import { ProblemBanner } from './ProblemBanner';
+import { UpcomingAlerts } from './UpcomingAlerts';
+
+function showFailure(error: unknown): void {
+  showToast(describeError(error), { tone: 'error' });
+}
+
+function test(): void {
+  sendTestAlert().then(
+    () => showToast(`A test alert will ring in ${TEST_ALERT_SECONDS} seconds.`),
+    showFailure,
+  );
+}
+
+function AllowedCard(): ReactElement {
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <IconTile name="notifications" tone="good" />
+        <Column gap="xs" grow>
+          <Text variant="heading">Reminders are on</Text>
+          <Text color="textSecondary">
+            {WHEN_THEY_RING} A medicine that you haven’t ticked rings once more, {FOLLOW_UP_MINUTES} minutes
+            after it was due.
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const notifications = useReminders(({ permissions }) => permissions?.notifications);
+  const hideNames = useReminders((reminders) => reminders.hideNames);
+  useEffect(() => void refreshReminders(), []);
+
+  return (
+    <Screen title="Reminders" backTo="/profile">
+      <ProblemBanner />
+      {notifications === 'granted' && <AllowedCard />}
+      <Button label="Send a test alert" icon="paper-plane-outline" variant="tinted" onPress={test} />
+      <SectionLabel title="Privacy" />
+      <Card>
+        <SwitchRow
+          label="Never name medicines"
+          hint="A locked phone hides names if it is set to hide previews. This leaves them out of every alert."
+          value={hideNames}
+          onChange={(value) => void changeChoices(() => ({ hideNames: value })).catch(showFailure)}
+        />
+      </Card>
+      <SectionLabel title="Next alerts" />
+      {notifications === undefined ? <SkeletonList rows={3} /> : <UpcomingAlerts />}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { RemindersBanner } from './RemindersBanner';

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { reportError } from '@/services/crashReports';
+import { useAlertRoute } from '@/state/alertAnswers';
+import { restoreSession } from '@/state/session';
+import { SIGNED_OUT, useSession } from '@/state/sessionStore';
+import { keepReminding, keepSyncing } from '@/state/upkeep';
+
+/** Nothing is erased, so signing in again opens the same data. */
+function fallBackToSignIn(error: unknown): void {
+  reportError(error);
+  useSession.setState(SIGNED_OUT);
+}
+
+/** Opens the stored session, keeps sync and reminders going, and follows a pressed alert. */
+export function useAppStart(): void {
+  const account = useSession((session) => session.account);
+  const isSignedIn = useSession(({ status }) => status === 'signedIn');
+  const route = useAlertRoute((request) => request.route);
+
+  useEffect(() => {
+    restoreSession().catch(fallBackToSignIn);
+  }, []);
+  useEffect(() => (account ? keepReminding(account) : undefined), [account]);
+  useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);
+  useEffect(() => {
+    if (route === null || !isSignedIn) return;
+    useAlertRoute.setState({ route: null });
+    router.navigate(route);
+  }, [route, isSignedIn]);
+}

@@ -1,0 +1,23 @@
+import { reminderScheduler } from '@impl/reminders';
+
+import { settings } from '@/core/settings';
+import { runPeriodically } from '@/services/backgroundTask';
+import { startCrashReports } from '@/services/crashReports';
+
+import { catchUpInBackground, handleAlertEvent } from './alertAnswers';
+import { rearmReminders } from './reminders';
+import { restoreSession } from './session';
+import { sendUploads } from './uploads';
+
+// This runs on import, ahead of the router: the system also starts the app with no screen at all.
+
+startCrashReports(settings);
+
+reminderScheduler.listen(handleAlertEvent);
+
+runPeriodically(async () => {
+  await restoreSession();
+  await rearmReminders();
+  await catchUpInBackground();
+  await sendUploads();
+});

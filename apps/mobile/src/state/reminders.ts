@@ -1,0 +1,144 @@
+import { reminderScheduler } from '@impl/reminders';
+import { buildPlan, supplyHistoryFrom, zoneRevisions, type Clock, type Plan } from '@steadwell/domain/plan';
+import { testAlert, type Alert } from '@steadwell/domain/reminders';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
+import { create } from 'zustand';
+
+import { deviceZone } from '@/core/calendar';
+import { AppError } from '@/core/errors';
+import { newId } from '@/core/ids';
+import { coalesce, createTaskQueue } from '@/core/tasks';
+import { spanOfDays } from '@/data/periods';
+import type { Account } from '@/services/account';
+import { reportError } from '@/services/crashReports';
+import { readChoices, writeChoices, type DeviceChoices } from '@/services/reminders/deviceChoices';
+import { reconcile, removeAllAlerts, scheduleAlert } from '@/services/reminders/reconcile';
+import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
+
+import { saveChanges } from './records';
+import { currentAccount, useSession } from './sessionStore';
+import { useSyncStatus } from './sync';
+
+export const TEST_ALERT_SECONDS = 5;
+
+/** Decisions are stored by UTC day, and an action stays open past its own. */
+const MARGIN_DAYS = 3;
+
+interface Reminders {
+  /** Null until the first pass. */
+  readonly permissions: ReminderPermissions | null;
+  readonly upcoming: readonly Alert[];
+  readonly hideNames: boolean;
+  /** The last pass could not set every alert. */
+  readonly failed: boolean;
+}
+
+export const useReminders = create<Reminders>(() => ({
+  permissions: null,
+  upcoming: [],
+  hideNames: false,
+  failed: false,
+}));
+
+const inTurn = createTaskQueue();
+
+export function deviceClock(): Clock {
+  return { now: new Date(), zone: deviceZone() };
+}
+
+/** The plan with its decisions from around `since` on, and those that its supplies are counted from. */
+export async function loadPlanSince({ records }: Account, since: Date): Promise<Plan> {
+  const build = (): Plan => {
+    const [goals, items, revisions] = [
+      records.list('goals'),
+      records.list('plan-items'),
+      records.list('plan-revisions'),
+    ];
+    return buildPlan({ goals, items, revisions, actions: records.actionMonths() }, deviceZone());
+  };
+  const from = subDays(min([since, supplyHistoryFrom(build(), deviceClock())]), MARGIN_DAYS);
+  await records.load('plan-actions', spanOfDays(from));
+  return build();
+}
+
+/** Half a first pull could pass for a plan that was never placed in a zone. */
+async function followZone(account: Account, clock: Clock, { arrivedAt }: DeviceChoices): Promise<void> {
+  const plan = await loadPlanSince(account, clock.now);
+  if (account.signal.aborted || useSyncStatus.getState().lastSyncedAt === null) return;
+  const revisions = zoneRevisions(plan, { ...clock, newId }, arrivedAt);
+  await saveChanges(revisions.map((save) => ({ kind: 'plan-revisions', save })));
+}
+
+async function bringUpToDate(account: Account): Promise<void> {
+  const clock = deviceClock();
+  const choices = await readChoices(account.shelf, clock);
+  await followZone(account, clock, choices).catch(reportError);
+  const plan = await loadPlanSince(account, clock.now);
+  const { wanted, denied, failed } = await reconcile(reminderScheduler, plan, deviceClock, choices);
+  const permissions = await reminderScheduler.permissions();
+  const isRefused = denied && permissions.notifications === 'granted';
+  useReminders.setState({
+    permissions: isRefused ? { ...permissions, notifications: 'denied' } : permissions,
+    upcoming: wanted,
+    hideNames: choices.hideNames,
+    failed,
+  });
+}
+
+/** Brings the device's alerts in line with the plan. A failure shows in `useReminders` alone. */
+export const refreshReminders = coalesce(() =>
+  inTurn(async () => {
+    const { account } = useSession.getState();
+    if (!account || account.signal.aborted) return;
+    await bringUpToDate(account).catch((error: unknown) => {
+      reportError(error);
+      useReminders.setState({ failed: true });
+    });
+  }),
+);
+
+export function rearmReminders(): Promise<void> {
+  return inTurn(() => reminderScheduler.rearm().catch(reportError));
+}
+
+export function clearReminders(): Promise<void> {
+  return inTurn(async () => {
+    useReminders.setState(useReminders.getInitialState());
+    await removeAllAlerts(reminderScheduler).catch(reportError);
+  });
+}
+
+export async function changeChoices(
+  change: (choices: DeviceChoices) => Partial<DeviceChoices>,
+): Promise<void> {
+  const { shelf } = currentAccount();
+  await inTurn(async () => {
+    const choices = await readChoices(shelf, deviceClock());
+    await writeChoices(shelf, { ...choices, ...change(choices) });
+  });
+  await refreshReminders();
+}
+
+/** Shows the system's question unless it has been answered. */
+export async function askForReminderPermission(): Promise<void> {
+  try {
+    if ((await reminderScheduler.permissions()).notifications !== 'unasked') return;
+    await reminderScheduler.requestPermission();
+  } catch (error) {
+    reportError(error);
+  }
+  await refreshReminders();
+}
+
+/** Absent where the app can't open the system's settings. */
+export const openReminderSettings = reminderScheduler.openSettings?.bind(reminderScheduler);
+
+/** Takes the same path as a real reminder, and leaves time to lock the phone. */
+export async function sendTestAlert(): Promise<void> {
+  await askForReminderPermission();
+  const alert = testAlert(new Date(Date.now() + TEST_ALERT_SECONDS * 1000));
+  if ((await scheduleAlert(reminderScheduler, alert)) === 'denied') {
+    throw new AppError('Notifications are off for Steadwell. Allow them, then try again.');
+  }
+}
