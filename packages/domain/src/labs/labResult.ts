@@ -41,6 +41,7 @@ export const labResultSchema = z.object({
   fasting: z.boolean().nullable(),
   status: z.enum(LAB_STATUSES),
   error: z.string().nullable(),
+  reviewedBy: idSchema.nullish(),
   reviewedAt: timestampSchema.optional(),
   amendedAt: timestampSchema.optional(),
   summary: z.string().optional(),
@@ -48,10 +49,6 @@ export const labResultSchema = z.object({
   disclaimer: z.string().optional(),
 });
 export type LabResult = z.infer<typeof labResultSchema>;
-
-export function documentIdsOf(result: Pick<LabResult, 'documentId' | 'extraDocumentIds'>): string[] {
-  return [result.documentId, ...result.extraDocumentIds];
-}
 
 /** Reviewers never see a name, so patient and clinic speak of a result by this. */
 export function referenceOf(resultId: string): string {

@@ -28,3 +28,7 @@ export type LabRequest = z.infer<typeof labRequestSchema>;
 /** With `alreadyUploaded`, this is the earlier result that was made from the same files. */
 export const labReceiptSchema = labResultSchema.extend({ alreadyUploaded: z.boolean() });
 export type LabReceipt = z.infer<typeof labReceiptSchema>;
+
+export function documentIdsOf(source: Pick<LabRequest, 'documentId' | 'extraDocumentIds'>): string[] {
+  return [source.documentId, ...(source.extraDocumentIds ?? [])];
+}

@@ -11,7 +11,7 @@ export const STATUS_LABELS: Readonly<Record<LabStatus, string>> = {
 
 /** A ready result stays ready while it is amended. A reviewer who sends a file back fails it. */
 const NEXT_STATUSES: Readonly<Record<LabStatus, readonly LabStatus[]>> = {
-  pending: ['processing'],
+  pending: ['processing', 'failed'],
   processing: ['in_review', 'failed'],
   in_review: ['ready', 'failed'],
   ready: [],

@@ -1,0 +1,1 @@
+export { LabResultScreen as default } from '@/features/labs/LabResultScreen';

@@ -1,0 +1,91 @@
+import { type Biomarker, rangeLabel, valueLabel } from '@steadwell/domain/labs';
+import { foldText } from '@steadwell/domain/text';
+import { trendKeyOf } from '@steadwell/domain/trends';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card, Column, Icon, MIN_TARGET, Row, space, Text, themedStyles, Touchable } from '@/components';
+
+import { FlagBadge } from './FlagBadge';
+import { RangeBar } from './RangeBar';
+
+interface BiomarkerCardProps {
+  readonly row: Biomarker;
+  /** What changed since last time, as a sentence. */
+  readonly change: string | null;
+}
+
+function rangeSentence(row: Biomarker): string {
+  const range = rangeLabel(row);
+  if (range === null) return 'Nothing to compare with on the report';
+  return row.refLow === null && row.refHigh === null
+    ? `Reference: ${range}`
+    : `Range ${range} ${row.unit}`.trim();
+}
+
+export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card role="group" aria-label={row.name} style={[styles.card, row.critical && styles.critical]}>
+      <Row align="flex-start" justify="space-between" wrap>
+        <Column style={styles.name}>
+          <Text variant="heading" role="heading">
+            {row.name}
+          </Text>
+          {foldText(row.printedName) !== foldText(row.name) && (
+            <Text variant="caption">On your report: {row.printedName}</Text>
+          )}
+        </Column>
+        <FlagBadge row={row} />
+      </Row>
+      <Row align="baseline" justify="space-between" wrap style={styles.figures}>
+        <Text variant={row.value === null ? 'heading' : 'stat'} style={styles.shrinks}>
+          {valueLabel(row)}
+          {row.unit !== '' && (
+            <Text variant="label" color="textSecondary">
+              {` ${row.unit}`}
+            </Text>
+          )}
+        </Text>
+        <Text variant="caption" style={styles.shrinks}>
+          {rangeSentence(row)}
+        </Text>
+      </Row>
+      <RangeBar row={row} />
+      <Text selectable>{row.explanation}</Text>
+      <Touchable
+        role="link"
+        aria-label={`${row.name} trend. ${change ?? ''}`.trim()}
+        onPress={() => router.push(`/biomarkers/${trendKeyOf(row)}`)}
+        style={styles.trend}
+      >
+        <Text variant="caption" style={styles.change}>
+          {change ?? 'No earlier result to compare with'}
+        </Text>
+        <Text variant="label" weight="bold" color="action">
+          Trend
+        </Text>
+        <Icon name="chevron-forward" size={16} color="action" />
+      </Touchable>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: space.sm, paddingBottom: 0 },
+  critical: { borderColor: colors.error },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 0 },
+  figures: { rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+  trend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: MIN_TARGET,
+    marginTop: space.xs,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
+  change: { flex: 1, paddingRight: space.md },
+}));

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button, EmptyState, ListRow, ListScreen, SectionLabel, SkeletonList } from '@/components';
+import { syncNow } from '@/state/sync';
+
+import { LabEntryRow } from './LabEntryRow';
+import { useLabEntries } from './useLabEntries';
+
+const UPLOAD = { label: 'Upload a report', onPress: (): void => router.push('/labs/upload') };
+
+export function LabsScreen(): ReactElement {
+  const { entries, isLoading } = useLabEntries();
+  const refresh = useMutation({ mutationFn: () => syncNow() });
+  const hasTrends = entries.some((entry) => 'result' in entry && entry.result.status === 'ready');
+  return (
+    <ListScreen
+      title="Lab results"
+      backTo="/records"
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      header={
+        hasTrends && (
+          <>
+            <ListRow
+              card
+              icon="analytics-outline"
+              title="All my biomarkers"
+              subtitle="See how each value changes over time"
+              onPress={() => router.push('/biomarkers')}
+            />
+            <SectionLabel title="Reports, by sample date" />
+          </>
+        )
+      }
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={(entry) => <LabEntryRow card entry={entry} />}
+      empty={
+        isLoading ? (
+          <SkeletonList />
+        ) : (
+          <EmptyState
+            icon="flask-outline"
+            title="No lab results yet"
+            message="Upload a PDF or a photo of a lab report. You get every value explained in plain words, checked by a specialist."
+            action={UPLOAD}
+          />
+        )
+      }
+      footer={entries.length > 0 && <Button {...UPLOAD} icon="add" />}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export { deleteLabResult, useLabResultOfDocument } from '@/state/labResults';
+
+export { FlagBadge } from './FlagBadge';
+export { GoalLabResults } from './GoalLabResults';
+export { ReadyNotice } from './ReadyNotice';

@@ -1,0 +1,72 @@
+import {
+  documentIdsOf,
+  isBeingRead,
+  type LabReceipt,
+  type LabRequest,
+  type LabResult,
+} from '@steadwell/domain/labs';
+import { useQueries } from '@tanstack/react-query';
+
+import { labsApi } from '@/services/api/labsApi';
+
+import { useRecords } from './records';
+import { dropLostLabResult, syncNow, useSyncStatus } from './sync';
+
+const READING_POLL_MS = 1500;
+const REVIEW_POLL_MS = 15_000;
+/** One pull brings news of all results, so a long backlog is watched through a few of them. */
+const MAX_POLLED_RESULTS = 5;
+
+export function useLabResultOfDocument(documentId: string | undefined): LabResult | undefined {
+  const { records } = useRecords('lab-results');
+  return records.find((result) => documentId !== undefined && documentIdsOf(result).includes(documentId));
+}
+
+/** The results that a server restored from an older backup no longer has. */
+export function useLostResultIds(): readonly string[] {
+  return useSyncStatus((status) => status.lostLabResultIds);
+}
+
+/** Asks after unfinished results. News is then fetched by a sync, so that the store has one source. */
+export function useStatusPolling(results: readonly LabResult[]): void {
+  const lostIds = useLostResultIds();
+  const polled = results
+    .filter(({ id, status }) => (isBeingRead(status) || status === 'in_review') && !lostIds.includes(id))
+    .sort(
+      (a, b) =>
+        Number(isBeingRead(b.status)) - Number(isBeingRead(a.status)) ||
+        a.updatedAt.localeCompare(b.updatedAt),
+    )
+    .slice(0, MAX_POLLED_RESULTS);
+  useQueries({
+    queries: polled.map(({ id, status }) => ({
+      queryKey: ['lab-status', id, status],
+      refetchInterval: isBeingRead(status) ? READING_POLL_MS : REVIEW_POLL_MS,
+      notifyOnChangeProps: [],
+      queryFn: async () => {
+        const latest = await labsApi.get(id);
+        if (latest.status !== status) await syncNow();
+        return latest.status;
+      },
+    })),
+  });
+}
+
+/** Sends documents that are already in Records. New files go through the upload queue. */
+export async function interpretDocuments(request: LabRequest): Promise<LabReceipt> {
+  await syncNow();
+  const receipt = await labsApi.submit(request);
+  await syncNow();
+  return receipt;
+}
+
+export async function retryLabResult(id: string): Promise<void> {
+  await labsApi.retry(id);
+  await syncNow();
+}
+
+/** Needs a connection, unless only this device has the result. */
+export async function deleteLabResult(id: string): Promise<void> {
+  if (!useSyncStatus.getState().lostLabResultIds.includes(id)) await labsApi.delete(id);
+  await dropLostLabResult(id);
+}
