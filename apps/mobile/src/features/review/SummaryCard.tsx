@@ -1,0 +1,36 @@
+import type { Review } from '@steadwell/domain/labs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner, Card, Column, SectionLabel, space, Text } from '@/components';
+
+interface SummaryCardProps {
+  readonly review: Review;
+  readonly onEdit: () => void;
+  readonly onConfirm: () => void;
+}
+
+export function SummaryCard({ review, onEdit, onConfirm }: SummaryCardProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel
+        title="Summary for the patient"
+        action={{ label: 'Edit', 'aria-label': 'Edit the summary', onPress: onEdit }}
+      />
+      <Card style={styles.card}>
+        <Text variant="label" weight="regular">
+          {review.summary}
+        </Text>
+        {review.summarySecondLook && (
+          <Banner
+            icon="eye"
+            message="The results changed after this summary was edited. Check that it still holds."
+            action={{ label: 'Confirm the summary', onPress: onConfirm }}
+          />
+        )}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md } });
