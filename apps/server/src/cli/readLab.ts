@@ -1,0 +1,55 @@
+import { readFile } from 'node:fs/promises';
+
+import { readLabReport, type Report, UnreadableFileError } from '@steadwell/lab-reader';
+
+import { codeOf, describeFailure } from '../failures';
+import { tableOf } from './readLabTable';
+
+const FILE_FAULTS: Readonly<Record<string, string>> = {
+  ENOENT: 'There is no such file.',
+  EISDIR: 'This is a folder, not a file.',
+  EACCES: 'You may not read this file.',
+};
+
+interface FileReport extends Report {
+  readonly file: string;
+  readonly error?: string;
+}
+
+function sentenceFor(error: unknown): string {
+  return error instanceof UnreadableFileError
+    ? error.message
+    : `Could not read results: ${describeFailure(error)}`;
+}
+
+async function reportOf(file: string): Promise<FileReport> {
+  const failed = (error: string): FileReport => ({ file, sampleDate: null, rows: [], error });
+  const bytes = await readFile(file).catch(
+    (error: unknown) => FILE_FAULTS[codeOf(error)] ?? sentenceFor(error),
+  );
+  if (typeof bytes === 'string') return failed(bytes);
+  try {
+    return {
+      file,
+      ...(await readLabReport(bytes, { modelDir: process.env.OCR_MODEL_DIR?.trim() || undefined })),
+    };
+  } catch (error) {
+    return failed(sentenceFor(error));
+  }
+}
+
+/** Prints what the lab reader finds in each file. Gives the exit code: 1 if any file could not be read. */
+export async function readLabCommand(
+  files: readonly string[],
+  { json }: { json?: boolean },
+): Promise<number> {
+  let exitCode = 0;
+  for (const file of files) {
+    const report = await reportOf(file);
+    if (report.error) exitCode = 1;
+    if (json) console.log(JSON.stringify(report));
+    else if (report.error) console.error(`${file}: ${report.error}\n`);
+    else console.log(tableOf(file, report));
+  }
+  return exitCode;
+}

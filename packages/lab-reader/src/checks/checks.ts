@@ -1,0 +1,48 @@
+import { isPlausible } from '../catalogue';
+import type { Calendar } from '../layout/tables';
+import type { Result } from '../results/interpret';
+import { keyOfTokens } from '../tokens/token';
+import { parseDate } from '../values/dates';
+import { printedFlagOf } from '../vocabulary/flags';
+import { NO_RESULT_YET } from '../vocabulary/resultWords';
+import type { Doubt } from './doubts';
+
+export type Check = readonly [Doubt, (result: Result) => boolean];
+
+function disagreesWithFlag({ flag, printed, value, refLow, refHigh }: Result): boolean {
+  // A lone dash is as often an empty cell as a mark for low.
+  const marks = printed.flags.filter(({ key }) => key !== '-').map(({ key }) => printedFlagOf(key));
+  if (value === null || flag === null || marks.length === 0 || marks.includes(flag)) return false;
+  if (marks.some((mark) => mark !== 'abnormal')) return true;
+  // A star or a letter may be a footnote, so it counts only at a limit, where "<5" and "up to 5" part ways.
+  return flag === 'normal' && (value === refLow || value === refHigh);
+}
+
+function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
+  const date = printed.reading.line.lead.find(({ kind }) => kind === 'date');
+  return (
+    date !== undefined && sampleDate !== null && (parseDate(date.key, order) ?? sampleDate) !== sampleDate
+  );
+}
+
+/** The checks for any row, however it was read. */
+export function generalChecks(calendar: Calendar): Check[] {
+  return [
+    [
+      'unreadValue',
+      ({ value, text, doubts }) => value === null && text === null && !doubts.includes('onlyEarlier'),
+    ],
+    ['noResultYet', ({ printed }) => NO_RESULT_YET.test(keyOfTokens(printed.words))],
+    ['noName', ({ printed }) => printed.name.printed === ''],
+    [
+      'implausible',
+      ({ match, value, unit }) => match !== null && value !== null && !isPlausible(match.entry, value, unit),
+    ],
+    ['noUnit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit === ''],
+    ['unitMisfit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit !== ''],
+    ['oddRange', ({ refLow, refHigh }) => refLow !== null && refHigh !== null && refLow > refHigh],
+    ['flagDisagrees', disagreesWithFlag],
+    ['otherDate', (result) => hasOtherDate(result, calendar)],
+    ['correctedName', ({ match }) => match?.certainty === 'close'],
+  ];
+}

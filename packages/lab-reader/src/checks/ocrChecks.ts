@@ -1,0 +1,65 @@
+import type { Result } from '../results/interpret';
+import type { Token } from '../tokens/token';
+import { isUnit } from '../units';
+import { decimalsOf } from '../values/numbers';
+import type { Check } from './checks';
+
+const WEAK_CONFIDENCE = 0.8;
+/** Names and units are checked against the catalogue, and one wrong letter in them does less harm. */
+const WEAK_WORD_CONFIDENCE = 0.55;
+
+function isWeak({ printed, range, match }: Result): boolean {
+  const isBelow = (limit: number, tokens: readonly (Token | null | undefined)[]): boolean =>
+    tokens.some((token) => token && token.confidence < limit);
+  return (
+    isBelow(WEAK_CONFIDENCE, [printed.value, range?.limits]) ||
+    isBelow(WEAK_WORD_CONFIDENCE, printed.words) ||
+    (!match &&
+      (isBelow(WEAK_WORD_CONFIDENCE, printed.name.tokens) || isBelow(WEAK_CONFIDENCE, [printed.unit])))
+  );
+}
+
+function limitDecimals({ range, decimalMark }: Result): number[] {
+  return range?.limits.figures.map((figure) => decimalsOf(figure, decimalMark)) ?? [];
+}
+
+function mayHaveLostPoint(result: Result): boolean {
+  const { value, refHigh, printed, decimalMark } = result;
+  const [figure] = printed.value?.figures ?? [];
+  if (value === null || figure === undefined || decimalsOf(figure, decimalMark) > 0) return false;
+  const hasFinerRange = limitDecimals(result).some((decimals) => decimals > 0);
+  return hasFinerRange && (/^0\d/.test(figure) || value > 3 * (refHigh ?? Infinity));
+}
+
+/** "35-5.1" and "3.5-51": the two limits of a range are printed with the same decimals. */
+function hasLopsidedRange(result: Result): boolean {
+  const { refLow, refHigh, range } = result;
+  const [low = 0, high = 0] = limitDecimals(result);
+  const hasBareZero = range?.limits.figures.some((figure) => /^0\d/.test(figure)) ?? false;
+  if (hasBareZero && low !== high) return true;
+  return refLow !== null && refHigh !== null && refLow > 0 && low > 0 && high === 0 && refHigh > 8 * refLow;
+}
+
+const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
+const isFlagged = ({ printed }: Result): boolean => printed.reading.fields.flags.length > 0;
+const hasReference = ({ printed }: Result): boolean =>
+  printed.ranges.length + printed.reading.fields.ranges.length + printed.referenceWords.length > 0;
+
+/** The checks for what OCR gets wrong. Some compare a row with the habits of the report's other rows. */
+export function ocrChecks(results: readonly Result[]): Check[] {
+  const numeric = results.filter(({ value }) => value !== null);
+  const isHabit = (rows: readonly Result[], has: (result: Result) => boolean): boolean =>
+    rows.length > 0 && rows.filter(has).length >= rows.length / 2;
+  const printsFlags = isHabit(numeric.filter(isOutOfRange), isFlagged);
+  const printsRanges = isHabit(numeric, hasReference);
+  const printsUnits = isHabit(numeric, ({ unit }) => unit !== '');
+  return [
+    ['weakPrint', isWeak],
+    ['lostPoint', mayHaveLostPoint],
+    ['oddRange', hasLopsidedRange],
+    ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],
+    ['unreadRange', (result) => printsRanges && result.value !== null && !hasReference(result)],
+    ['noUnit', ({ value, unit, match }) => printsUnits && value !== null && unit === '' && !match],
+    ['unknownUnit', ({ unit, match }) => unit !== '' && !match && !isUnit(unit)],
+  ];
+}

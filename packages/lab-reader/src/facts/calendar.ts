@@ -1,0 +1,110 @@
+import type { Line } from '../layout/lines';
+import { emsBelow } from '../layout/lines';
+import type { Calendar } from '../layout/tables';
+import { distance, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { type DateOrder, evidentOrder, parseDate } from '../values/dates';
+import { anyOf, containing } from '../vocabulary/phrases';
+
+const LABEL_TOKENS = 8;
+const DAY_MS = 86_400_000;
+
+/** Stems of the labels of a collection date, the surest first. */
+const LABELS = [
+  `collect, drawn, sampl(?:ed|ing), (?:sample|specimen|draw) (?:date|taken), date of (?:sample|specimen), taken, entnahme,
+  abnahme, entnommen, probendatum, prelev, prelie?v, recueil, toma, extraccion, recolec, obtencion, colet, colheita,
+  afname, numune al, ornek al, alinma, alim, pobrani`,
+  `date of service, service date, (?:test|exam|visit|observation) date, date of test, performed, fecha de (?:la )?muestra,
+  data do exame, data esame, untersuchungsdatum`,
+  `receiv, regist, eingang, recu, recep, ingreso, entrada, atendimento, cadastro, accettazione, kabul, ontvang`,
+  String.raw`^\W*(?:date|datum|fecha|data|tarih)(?: ?[/&] ?time)?\W*$`,
+].map((stems) => new RegExp(anyOf(stems)));
+
+const OTHER_EVENT = new RegExp(
+  anyOf(`
+    birth, dob, born, geb, naissance, nee? le, nacim, nasci, dogum, report(?:ed| date), print, emis, edit, valid, previous,
+    anterior, last
+  `),
+);
+
+const AMERICAN_ADDRESS =
+  /\b(?!(?:ID|NO|NR|OP|IP|MR|UR)\b)[A-Z]{2},? \d{5}(?:-\d{4})?\b|\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}-\d{3}-\d{4}|\b(?:CLIA|NPI)\b/;
+const NOT_AMERICAN = containing(`
+  haem[a-z]+, nhs, fecha, data, datum, tarihi?, resultats?, resultados?, risultat[oi], prelev[a-z]+, ergebnis, cumm,
+  pathology, nabl, sgpt
+`);
+
+interface PrintedDate {
+  readonly token: Token;
+  readonly label: string;
+}
+
+/** The words before a date, and those above it, where a form prints its labels over their values. */
+function labelsOf(line: Line, index: number, above: Line | undefined): string[] {
+  const date = line.tokens.slice(index, index + 1);
+  const before = line.tokens.slice(0, index);
+  // One label serves a whole row of dates.
+  while (/date|time/.test(before.at(-1)?.kind ?? '')) before.pop();
+  const start = before.findLastIndex(
+    ({ gap, kind }) => kind === 'date' || (gap === 'cell' && kind !== 'mark'),
+  );
+  const own = keyOfTokens(before.slice(Math.max(start, before.length - LABEL_TOKENS, 0)));
+  const isClose = above !== undefined && emsBelow(above, line) < 2.2;
+  const heading = isClose ? above.cells.find((cell) => distance(spanOf(cell), spanOf(date)) < 0) : undefined;
+  const isOwnEnough = OTHER_EVENT.test(own) || LABELS.some((pattern) => pattern.test(own));
+  return isOwnEnough || !heading || heading.some(({ kind }) => kind === 'date')
+    ? [own]
+    : [keyOfTokens(heading)];
+}
+
+function printedDates(lines: readonly Line[]): PrintedDate[] {
+  const dates: PrintedDate[] = [];
+  lines.forEach((line, place) => {
+    line.tokens.forEach((token, index) => {
+      if (token.kind !== 'date') return;
+      dates.push(...labelsOf(line, index, lines[place - 1]).map((label) => ({ token, label })));
+    });
+  });
+  return dates;
+}
+
+/** A sample is collected, received and reported within days, which one of the two orders may bear out. */
+function closerOrder(dates: readonly PrintedDate[]): DateOrder | null {
+  const [dayFirst = false, monthFirst = false] = (['dayFirst', 'monthFirst'] as const).map((order) => {
+    const times = [...new Set(dates.map(({ token }) => Date.parse(parseDate(token.key, order) ?? '')))];
+    return times
+      .sort((a, b) => a - b)
+      .some((time, index) => time - (times[index - 1] ?? -Infinity) < 14 * DAY_MS);
+  });
+  if (dayFirst === monthFirst) return null;
+  return dayFirst ? 'dayFirst' : 'monthFirst';
+}
+
+function orderOf(dates: readonly PrintedDate[], lines: readonly Line[]): DateOrder | null {
+  const evident = dates.map(({ token }) => evidentOrder(token.key)).find((order) => order !== null);
+  const order = evident ?? closerOrder(dates);
+  if (order !== null || dates.every(({ token }) => parseDate(token.key, null) !== null)) return order;
+  if (lines.some(({ tokens }) => AMERICAN_ADDRESS.test(textOf(tokens)))) return 'monthFirst';
+  return lines.some(({ tokens }) => NOT_AMERICAN.test(keyOfTokens(tokens))) ? 'dayFirst' : null;
+}
+
+/** Whether the last thing that a label names is the wanted event: "DOB 1970 Collected" is, "Last collected" is not. */
+function names(label: string, event: RegExp): boolean {
+  const at = label.search(event);
+  return at >= 0 && !OTHER_EVENT.test(label.slice(Math.max(0, at - 9)));
+}
+
+/** How the report writes dates, and when its sample was collected. Of several samples, the latest counts. */
+export function calendarOf(lines: readonly Line[]): Calendar {
+  const dates = printedDates(lines);
+  const order = orderOf(dates, lines);
+  const labelled = LABELS.map((event) => dates.filter(({ label }) => names(label, event)));
+  const days = labelled.find((found) => found.length > 0)?.map(({ token }) => parseDate(token.key, order));
+  return {
+    order,
+    sampleDate:
+      days
+        ?.filter((day) => day !== null)
+        .sort()
+        .at(-1) ?? null,
+  };
+}

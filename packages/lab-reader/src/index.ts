@@ -1,0 +1,12 @@
+import { type PageOptions, readPages } from './pages';
+import { readReport } from './readReport';
+import type { Report } from './report';
+
+export { OcrNeededError, UnreadableFileError, type PageOptions } from './pages';
+export { readReport } from './readReport';
+export type { Report, ReportRow } from './report';
+
+/** Reads a PDF or a picture of a lab report. Throws `UnreadableFileError` for a file that can't be opened. */
+export async function readLabReport(bytes: Uint8Array, options?: PageOptions): Promise<Report> {
+  return readReport(await readPages(bytes, options));
+}

@@ -1,0 +1,74 @@
+import { distance, isNumeric, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
+import type { ColumnRole } from '../vocabulary/headings';
+import { type Column, columnAt } from './header';
+import type { Line } from './lines';
+import type { Table } from './tables';
+
+const NEIGHBOURS_EACH_WAY = 4;
+const HEADING_REACH_EMS = 3;
+
+/** What a line's surroundings say about the places along it. */
+export interface Guide {
+  roleAt(span: Span): ColumnRole | null;
+  /** Whether a place lies right under a heading. */
+  isUnder(role: ColumnRole, span: Span): boolean;
+  /** The unit in the heading above a place. */
+  unitAt(span: Span): Token | null;
+}
+
+/** A row that can be read only one way, and so shows where its table keeps values and ranges. */
+interface PlainRow {
+  readonly line: Line;
+  readonly value: Span;
+  readonly range: Span | null;
+}
+
+function plainRowOf(line: Line, columns: readonly Column[]): PlainRow | null {
+  const { label, data, em } = line;
+  if (label.length === 0 || !data.some(({ kind }) => kind === 'unit' || kind === 'range')) return null;
+  const roleOf = (token: Token): string => columnAt(columns, token, HEADING_REACH_EMS * em)?.role ?? '';
+  const numbers = data.filter((token) => token.kind === 'number' && !/earlier|low|high/.test(roleOf(token)));
+  const value = numbers.find((token) => roleOf(token) === 'result') ?? numbers[0];
+  if (!value || line.cells[0]?.includes(value)) return null;
+  const before = data.slice(0, data.indexOf(value));
+  if (roleOf(value) !== 'result' && before.some(({ kind }) => kind === 'bound' || kind === 'word'))
+    return null;
+  if (/other|range/.test(roleOf(value)) && (before.length > 0 || data.filter(isNumeric).length < 2))
+    return null;
+
+  const rangeAt = data.findIndex(
+    (token) => token.kind === 'range' || (token.kind === 'bound' && !/earlier|result/.test(roleOf(token))),
+  );
+  return { line, value, range: rangeAt < 0 ? null : spanOf(restOfCell(data, rangeAt)) };
+}
+
+function guideOf(line: Line, columns: readonly Column[], neighbours: readonly PlainRow[]): Guide {
+  const reach = HEADING_REACH_EMS * line.em;
+  return {
+    roleAt(span) {
+      const above = columnAt(columns, span, 0)?.role;
+      if (above === 'earlier' || above === 'low' || above === 'high') return above;
+      let lead = 0;
+      for (const { line: other, value, range } of neighbours) {
+        if (other === line || other.page !== line.page) continue;
+        if (distance(value, span) < 0) lead++;
+        if (range && distance(range, span) < 0) lead--;
+      }
+      if (lead !== 0) return lead > 0 ? 'result' : 'range';
+      return columnAt(columns, span, reach)?.role ?? null;
+    },
+    isUnder: (role, span) => columnAt(columns, span, 0)?.role === role,
+    unitAt: (span) => columnAt(columns, span, reach)?.unit ?? null,
+  };
+}
+
+/** Pairs each of a table's lines with a guide made of the header, if any, and the plain rows nearest to it. */
+export function guideLines({ lines, columns }: Table): { line: Line; guide: Guide }[] {
+  const plain = lines.map((line) => plainRowOf(line, columns)).filter((row) => row !== null);
+  let passed = 0;
+  return lines.map((line) => {
+    if (plain[passed]?.line === line) passed++;
+    const neighbours = plain.slice(Math.max(0, passed - NEIGHBOURS_EACH_WAY), passed + NEIGHBOURS_EACH_WAY);
+    return { line, guide: line.isClause ? guideOf(line, [], []) : guideOf(line, columns, neighbours) };
+  });
+}

@@ -1,0 +1,87 @@
+import type { Page, PlacedWord } from '../pages/page';
+import { cellsOf, type Span, spanOf, type Token } from '../tokens/token';
+import { tokenize } from '../tokens/tokenize';
+import { type LineParts, partsOf } from './lineParts';
+import { mendOcr } from './mendOcr';
+import { withoutFootnoteMarks } from './tidyWords';
+
+/** How far a word's middle may lie from its neighbour's on one line. */
+const SAME_LINE_EMS = 0.45;
+
+export interface Line extends Span, LineParts {
+  readonly page: Page;
+  readonly words: readonly PlacedWord[];
+  readonly tokens: readonly Token[];
+  readonly cells: readonly (readonly Token[])[];
+  /** The height of its middle on the page. */
+  readonly y: number;
+  /** Its font size, the measure of all distances. */
+  readonly em: number;
+  /** Cut out of running text. */
+  readonly isClause: boolean;
+}
+
+interface GrowingLine {
+  readonly words: PlacedWord[];
+  y: number;
+  em: number;
+  right: number;
+}
+
+function median(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+}
+
+export function lineOf(
+  page: Page,
+  words: readonly PlacedWord[],
+  tokens: readonly Token[],
+  isClause = false,
+): Line {
+  const { left, right } = spanOf(tokens);
+  const { lead, label, data } = partsOf(tokens);
+  const y = median(tokens.map(({ top, bottom }) => (top + bottom) / 2));
+  const em = median(words.map(({ height }) => height));
+  return { page, words, tokens, cells: cellsOf(tokens), lead, label, data, left, right, y, em, isClause };
+}
+
+function nearestLine(lines: readonly GrowingLine[], word: PlacedWord): GrowingLine | null {
+  const y = word.y + word.height / 2;
+  let nearest: GrowingLine | null = null;
+  for (const line of lines) {
+    const offset = Math.abs(line.y - y);
+    if (offset > SAME_LINE_EMS * Math.max(line.em, word.height)) continue;
+    const isOverprinted = line.right - word.x > Math.min(word.height, 0.6 * word.width);
+    if (!isOverprinted && (!nearest || offset < Math.abs(nearest.y - y))) nearest = line;
+  }
+  return nearest;
+}
+
+/** Groups words into lines, from the top. Each line grows from left to right, so it can follow a slight bend. */
+export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
+  const lines: GrowingLine[] = [];
+  for (const word of [...words].sort((a, b) => a.x - b.x)) {
+    const end = { y: word.y + word.height / 2, em: word.height, right: word.x + word.width };
+    const line = nearestLine(lines, word);
+    if (!line) {
+      lines.push({ words: [word], ...end });
+      continue;
+    }
+    line.words.push(word);
+    line.right = end.right;
+    // Raised and lowered marks must not lead the line astray.
+    if (word.height > 0.8 * line.em) Object.assign(line, end);
+  }
+  const tidy = page.source === 'ocr' ? mendOcr : withoutFootnoteMarks;
+  return lines
+    .map((line) => tidy(line.words))
+    .filter((line) => line.length > 0)
+    .map((line) => lineOf(page, line, tokenize(line)))
+    .sort((a, b) => a.y - b.y);
+}
+
+/** How far one line lies below another, in ems. Endless across pages, and from one panel's foot to the next's head. */
+export function emsBelow(upper: Line, lower: Line): number {
+  const drop = lower.y - upper.y;
+  return upper.page === lower.page && drop >= 0 ? drop / Math.max(upper.em, lower.em) : Infinity;
+}

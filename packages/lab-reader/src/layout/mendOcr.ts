@@ -1,0 +1,46 @@
+import type { PlacedWord } from '../pages/page';
+
+const SPLIT_NUMBER_GAP_EMS = 0.8;
+
+/** A number, bound or range in which some digits came out as the letters that look like them. */
+const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,-]*[)\]]?$/;
+
+/** Names of that shape: O2, I131. */
+const NAME = /^\(?(?:O2|I\d{3})\)?$/;
+
+function withDigits(word: PlacedWord, index: number, line: readonly PlacedWord[]): PlacedWord {
+  const { text } = word;
+  if (index > 0 && /^[oO]$/.test(text) && /^[%/-]/.test(line[index + 1]?.text ?? ''))
+    return { ...word, text: '0' };
+  if (!/\d/.test(text) || !NUMBER_WITH_LETTERS.test(text) || NAME.test(text)) return word;
+  return { ...word, text: text.replace(/[Oo]/g, '0').replace(/[lI]/g, '1') };
+}
+
+/** "0 .86" and "0. 86", which the wide points of monospace type give. */
+function isSplitNumber(before: PlacedWord, word: PlacedWord): boolean {
+  const gap = word.x - before.x - before.width;
+  return (
+    gap < SPLIT_NUMBER_GAP_EMS * word.height &&
+    /(?:^|[-(<>=[])\d+(?:[.,] \d| [.,](?:\d|$))/.test(`${before.text} ${word.text.slice(0, 2)}`)
+  );
+}
+
+function joined(before: PlacedWord, word: PlacedWord): PlacedWord {
+  return {
+    ...before,
+    text: before.text + word.text,
+    width: word.x + word.width - before.x,
+    confidence: Math.min(before.confidence, word.confidence),
+  };
+}
+
+/** Undoes the slips that OCR makes in a line's numbers, where only one reading is possible. */
+export function mendOcr(line: readonly PlacedWord[]): PlacedWord[] {
+  const mended: PlacedWord[] = [];
+  for (const word of line.map(withDigits)) {
+    const before = mended.at(-1);
+    if (before && isSplitNumber(before, word)) mended[mended.length - 1] = joined(before, word);
+    else mended.push(word);
+  }
+  return mended.filter(({ text }) => text !== '.');
+}

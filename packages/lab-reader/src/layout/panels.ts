@@ -1,0 +1,103 @@
+import { isBiomarkerName } from '../catalogue';
+import { isLabel, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
+import { PAPERWORK, RESTATEMENT } from '../vocabulary/notTests';
+import { isQualifier } from '../vocabulary/qualifiers';
+import { partsOf } from './lineParts';
+import { type Line, linesOf } from './lines';
+
+/** How far left of its tests' names a panel's headings may start. */
+const INDENT_EMS = 2.5;
+const MOST_PANELS = 5;
+
+function isMeasured(data: readonly Token[]): boolean {
+  const [value, ...rest] = data.filter((token) => isNumeric(token) || token.kind === 'unit');
+  return value?.kind === 'number' && rest.some(({ kind }) => kind === 'range' || kind === 'bound');
+}
+
+function startsSecondRow(data: readonly Token[], index: number): boolean {
+  const [before, rest] = [data.slice(0, index), data.slice(index)];
+  if (isLabel(rest[0])) {
+    return rest.some(isNumeric) && before.some(isNumeric) && before.some(({ key }) => key === rest[0]?.key);
+  }
+  if (rest[0]?.kind !== 'word') return false;
+  const second = partsOf(rest);
+  const key = keyOfTokens(second.label);
+  const isOneCell = second.label.every((token, place) => place === 0 || token.gap !== 'cell');
+  if (
+    second.data.length === 0 ||
+    !isOneCell ||
+    isQualifier(key) ||
+    RESTATEMENT.test(key) ||
+    PAPERWORK.test(key)
+  )
+    return false;
+  return (isMeasured(before) && isMeasured(second.data)) || isBiomarkerName(textOf(second.label));
+}
+
+/** Where a second row or card starts on a line that already has one. */
+function gutterOf({ data }: Line): number | null {
+  const start = data.find(
+    (token, index) => index > 0 && token.gap === 'cell' && startsSecondRow(data, index),
+  );
+  return start?.left ?? null;
+}
+
+function firstCellPast(line: Line, gutter: number): readonly Token[] | undefined {
+  return line.cells.find((cell) => cell.some(({ right }) => right > gutter));
+}
+
+function crosses(line: Line, gutter: number): boolean {
+  return (firstCellPast(line, gutter)?.[0]?.left ?? Infinity) < gutter - INDENT_EMS * line.em;
+}
+
+/** A row of a full-width table, which happens to have a gap where the gutter is. */
+function readsAcross(line: Line, gutter: number): boolean {
+  const first = firstCellPast(line, gutter)?.[0];
+  if (!first || line.label.length === 0 || first === line.tokens[0]) return false;
+  const isComplete = line.data.some(
+    ({ kind, right }) => right < gutter && (kind === 'range' || kind === 'bound'),
+  );
+  return !isComplete && (isNumeric(first) || first.kind === 'unit');
+}
+
+/** The last line, going up or down from `start`, that the gutter divides. */
+function bandEnd(lines: readonly Line[], start: number, step: 1 | -1, gutter: number): number {
+  let end = start;
+  let isInterrupted = false;
+  for (let index = start + step; ; index += step) {
+    const line = lines[index];
+    if (!line || crosses(line, gutter)) return end;
+    const isPaired = Math.abs((gutterOf(line) ?? Infinity) - gutter) < INDENT_EMS * line.em;
+    isInterrupted = !isPaired && (isInterrupted || readsAcross(line, gutter));
+    if (!isInterrupted) end = index;
+  }
+}
+
+function halves(band: readonly Line[], gutter: number): Line[][] {
+  const page = band[0]?.page;
+  if (!page) return [];
+  return [false, true].map((isRight) => {
+    const words = band.flatMap((line) => {
+      const edge = firstCellPast(line, gutter)?.[0]?.left ?? Infinity;
+      return line.words.filter((word) => word.x + word.width > edge === isRight);
+    });
+    return linesOf(page, words);
+  });
+}
+
+/** A page's lines in reading order: where tables or cards stand side by side, all of the left one comes first. */
+export function unfoldPanels(lines: readonly Line[], panelsToTheLeft = 0): Line[] {
+  const unfolded: Line[] = [];
+  let rest = lines;
+  while (panelsToTheLeft < MOST_PANELS) {
+    const paired = rest.find((line) => gutterOf(line) !== null);
+    const gutter = paired ? gutterOf(paired) : null;
+    if (!paired || gutter === null) break;
+    const top = bandEnd(rest, rest.indexOf(paired), -1, gutter);
+    const bottom = bandEnd(rest, rest.indexOf(paired), 1, gutter);
+    const [left = [], right = []] = halves(rest.slice(top, bottom + 1), gutter);
+    unfolded.push(...rest.slice(0, top), ...left, ...unfoldPanels(right, panelsToTheLeft + 1));
+    rest = rest.slice(bottom + 1);
+  }
+  return [...unfolded, ...rest];
+}

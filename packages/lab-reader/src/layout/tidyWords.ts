@@ -1,0 +1,59 @@
+import type { Page, PlacedWord } from '../pages/page';
+
+const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
+
+/** Dot leaders, rules and the borders of tables drawn in characters. */
+const ORNAMENT =
+  /(?<!\d)\.{2,}|\.{2,}(?!\d)|\.{4,}|(?<!\d)…+|…+(?!\d)|_{2,}|[-=*]{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
+
+/** A raised number that is no power of ten or of a length. */
+const FOOTNOTE_NUMBER = /(?<!(?:^|[^a-z])(?:cu\.?|c|m|µ|u)?m|(?:^|[^\d.,])10)\^\d+(?:,\d+)*(?![\d/])/gi;
+
+function plainCharacters(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\uff01-\uff5e\ufb00-\ufb06]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
+    .replace(/[’´`]/g, "'")
+    .replace(/[≦⩽]/g, '≤')
+    .replace(/[≧⩾]/g, '≥')
+    .replace(/(?<=\d)·(?=\d)/g, '.');
+}
+
+function withoutOrnaments(word: PlacedWord): PlacedWord[] {
+  const letterWidth = word.width / word.text.length;
+  const blanked = word.text.replace(ORNAMENT, (ornament) => ' '.repeat(ornament.length));
+  return [...blanked.matchAll(/\S+/g)]
+    .map(({ 0: text, index }) => ({
+      ...word,
+      text: text.replace(FOOTNOTE_NUMBER, ''),
+      x: word.x + index * letterWidth,
+      width: text.length * letterWidth,
+    }))
+    .filter(({ text }) => text !== '');
+}
+
+/** A page's words without watermarks, leaders, rules and footnote numbers, and with one spelling for each sign. */
+export function tidyWords(page: Page): PlacedWord[] {
+  const heights = Float64Array.from(page.words, ({ height }) => height).sort();
+  const tallest = WATERMARK_TIMES_USUAL_HEIGHT * (heights[heights.length >> 1] ?? 0);
+  const words: PlacedWord[] = [];
+  for (const word of page.words) {
+    // A card may print its value very large.
+    if (word.height > tallest && !/\d/.test(word.text)) continue;
+    if (/^[\w(<>]?(?:[a-z\d/%:,()]|[.-](?![.-]))+$/i.test(word.text)) words.push(word);
+    else words.push(...withoutOrnaments({ ...word, text: plainCharacters(word.text) }));
+  }
+  return words;
+}
+
+function isFootnoteMark(word: PlacedWord, before: PlacedWord | undefined): boolean {
+  if (!before || word.text.length > 4 || word.height > 0.8 * before.height) return false;
+  const isRaised = word.y + word.height < before.y + 0.8 * before.height;
+  return isRaised && word.x - before.x - before.width < before.height && !/^[HL]$/.test(word.text);
+}
+
+/** A line of a text layer without its raised footnote marks and spaced dot leaders. */
+export function withoutFootnoteMarks(line: readonly PlacedWord[]): PlacedWord[] {
+  return line.filter((word, index) => word.text !== '.' && !isFootnoteMark(word, line[index - 1]));
+}

@@ -1,0 +1,59 @@
+import type { Doubt } from '../checks/doubts';
+import { unitKey } from '../rows/chooseValues';
+import type { PrintedRange } from '../rows/printedRanges';
+import type { PrintedResult } from '../rows/printedResults';
+import { keyOfTokens, textOf } from '../tokens/token';
+import { type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
+
+export interface RangeChoice {
+  readonly range: PrintedRange | null;
+  readonly doubt: Doubt | null;
+}
+
+const sexFor = ({ qualifier }: PrintedRange): Sex | null => sexOf(keyOfTokens(qualifier));
+const tierFor = ({ qualifier }: PrintedRange): string | null => tierOf(keyOfTokens(qualifier));
+
+/** Keeps the ranges that pass, unless none does. */
+function narrow(
+  ranges: readonly PrintedRange[],
+  passes: (range: PrintedRange) => boolean,
+): readonly PrintedRange[] {
+  const passing = ranges.filter(passes);
+  return passing.length > 0 ? passing : ranges;
+}
+
+function isForOthers(range: PrintedRange, { flags }: PrintedResult, sex: Sex | null): boolean {
+  if (range.qualifier.some((token) => flags.includes(token))) return false;
+  return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
+}
+
+/** The range that applies. The unit and the patient's sex settle it; a tier is only ever a proposal. */
+export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice {
+  const distinct = result.ranges.filter(
+    (range, index) => result.ranges.findIndex(({ limits }) => limits.key === range.limits.key) === index,
+  );
+  const inUnit = narrow(distinct, ({ unit }) => unit === null || unitKey(unit) === unitKey(result.unit));
+  const [only] = inUnit;
+  if (!only) return { range: null, doubt: null };
+  if (inUnit.length === 1) {
+    const isDoubtful = result.ranges.length === 1 && isForOthers(only, result, sex);
+    return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
+  }
+
+  // Only where both sexes are named: "H" and "M" are men and women in Spanish.
+  const isBySex = sex !== null && new Set(inUnit.map(sexFor).filter(Boolean)).size === 2;
+  const own = isBySex ? inUnit.filter((range) => (sexFor(range) ?? sex) === sex) : inUnit;
+  if (own.length === 1) return { range: own[0] ?? null, doubt: null };
+  const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
+  const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);
+  return { range: proposed.length === 1 ? (proposed[0] ?? null) : null, doubt: 'severalRanges' };
+}
+
+/** All of a result's references as printed, for the reviewer and the patient. */
+export function referenceText({ ranges, referenceWords, flags }: PrintedResult): string | null {
+  const texts = ranges.map(({ qualifier, limits }) => {
+    const words = textOf(qualifier.filter((token) => !flags.includes(token))).replace(/[\s()[\],;]+$/, '');
+    return `${words} ${limits.text}`.trim();
+  });
+  return texts.join('; ') || textOf(referenceWords) || null;
+}

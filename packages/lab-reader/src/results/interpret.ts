@@ -1,0 +1,120 @@
+import { type Flag, flagOf, type RangedValue } from '@steadwell/domain/labs';
+
+import { type BiomarkerMatch, isPlausible, matchBiomarker, unitsForName } from '../catalogue';
+import type { Doubt } from '../checks/doubts';
+import type { PrintedRange } from '../rows/printedRanges';
+import type { PrintedResult } from '../rows/printedResults';
+import { keyOfTokens, textOf, type Token } from '../tokens/token';
+import { repairUnit } from '../units';
+import { type DecimalMark, decimalMarkOf, isAmbiguous, otherMark, parseFigure } from '../values/numbers';
+import { printedFlagOf } from '../vocabulary/flags';
+import type { Sex } from '../vocabulary/qualifiers';
+import { findingOf, isResultWord } from '../vocabulary/resultWords';
+import { chooseRange } from './chooseRange';
+
+/** What holds for a whole document. */
+export interface Conventions {
+  readonly decimalMark: DecimalMark | null;
+  readonly sex: Sex | null;
+}
+
+/** A printed result with its meaning. */
+export interface Result extends RangedValue {
+  readonly printed: PrintedResult;
+  readonly text: string | null;
+  readonly unit: string;
+  readonly range: PrintedRange | null;
+  readonly decimalMark: DecimalMark;
+  readonly flag: Flag | null;
+  readonly match: BiomarkerMatch | null;
+  readonly doubts: readonly Doubt[];
+}
+
+export function figuresIn({ value, ranges }: PrintedResult): string[] {
+  return [...(value?.figures ?? []), ...ranges.flatMap(({ limits }) => limits.figures)];
+}
+
+function unitOf({ unit, name, reading }: PrintedResult): string {
+  const printed = unit?.text ?? name.unit ?? '';
+  if (reading.line.page.source === 'text' || printed === '') return printed;
+  return repairUnit(printed, unitsForName(name.lookup)) ?? printed;
+}
+
+/** Digits with a stray sign among them are a number that OCR spoilt, not a result in words. */
+function textIn({ words, unit, ranges }: PrintedResult): string | null {
+  const key = keyOfTokens(words);
+  const isMeasured = unit !== null || ranges.length > 0;
+  const isSpoilt =
+    isMeasured && !/[a-z]{3}/.test(key) && !isResultWord(key) && !/range|time/.test(words[0]?.kind ?? '');
+  return key === '' || isSpoilt ? null : textOf(words);
+}
+
+/** The row's own figures decide first, then the document's, then what is plausible for the test. */
+function markFor(
+  printed: PrintedResult,
+  usual: DecimalMark | null,
+  fits: (value: number) => boolean,
+): { mark: DecimalMark; isSure: boolean } {
+  const figures = figuresIn(printed);
+  const [value = '0'] = printed.value?.figures ?? [];
+  const own = decimalMarkOf(figures);
+  if (!figures.some(isAmbiguous)) return { mark: own ?? usual ?? '.', isSure: true };
+  const mark = own ?? usual ?? '.';
+  const [fitsUsual, fitsOther] = [mark, otherMark(mark)].map((each) => fits(parseFigure(value, each)));
+  if (fitsUsual === fitsOther) return { mark, isSure: (own ?? usual) !== null };
+  return fitsUsual ? { mark, isSure: true } : { mark: otherMark(mark), isSure: (own ?? usual) === null };
+}
+
+function limitsOf(limits: Token | undefined, mark: DecimalMark): Pick<RangedValue, 'refLow' | 'refHigh'> {
+  const [first = null, second = null] = limits?.figures.map((figure) => parseFigure(figure, mark)) ?? [];
+  return limits?.comparator?.startsWith('<')
+    ? { refLow: null, refHigh: first }
+    : { refLow: first, refHigh: second };
+}
+
+function flagOfWords(
+  { words, referenceWords, flags }: PrintedResult,
+  { refLow, refHigh }: RangedValue,
+): Flag | null {
+  const [key, expected] = [keyOfTokens(words), keyOfTokens(referenceWords)];
+  const marked = flags.filter((flag) => flag.key !== '-').map((flag) => printedFlagOf(flag.key));
+  if (marked.length > 0) return marked.every((flag) => flag === 'normal') ? 'normal' : 'abnormal';
+  const finding = findingOf(key);
+  const expectsNothing = findingOf(expected) === 'absent';
+  const allowsNothing = expectsNothing || (refHigh !== null && !refLow);
+  if (key === expected || (finding === 'absent' && allowsNothing)) return 'normal';
+  if (finding === 'present' && expectsNothing) return 'abnormal';
+
+  const ends = words[0]?.kind === 'range' ? words[0].figures.map(Number) : [];
+  const [low, high] = ends.map((value) => flagOf({ value, comparator: null, refLow, refHigh }));
+  return low === high ? (low ?? null) : null;
+}
+
+export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventions): Result {
+  const unit = unitOf(printed);
+  const text = textIn(printed);
+  const match = matchBiomarker({
+    name: printed.name.lookup,
+    unit,
+    section: printed.specimen,
+    inWords: text !== null,
+  });
+  const { mark, isSure } = markFor(
+    printed,
+    decimalMark,
+    (value) => !match || isPlausible(match.entry, value, unit),
+  );
+  const { range, doubt } = chooseRange(printed, sex);
+
+  const [figure] = printed.value?.figures ?? [];
+  const measured: RangedValue = {
+    value: figure === undefined ? null : parseFigure(figure, mark),
+    comparator: printed.value?.comparator ?? null,
+    ...limitsOf(range?.limits, mark),
+  };
+  const doubts = [...printed.doubts];
+  if (doubt) doubts.push(doubt);
+  if (!isSure) doubts.push('ambiguousNumber');
+  const flag = text === null ? flagOf(measured) : flagOfWords(printed, measured);
+  return { ...measured, printed, text, unit, range, decimalMark: mark, flag, match, doubts };
+}

@@ -1,0 +1,91 @@
+import { emsBelow } from '../layout/lines';
+import { distance, isLabel, spanOf } from '../tokens/token';
+import type { Anchor } from './anchors';
+import type { Reading } from './readings';
+
+/** The widest step from one line of a row to its next. */
+const STEP_EMS = 2.8;
+const MOST_DETAIL_LINES = 14;
+const LONGEST_QUALIFIER_WORDS = 6;
+
+function hasRangeLabel({ line }: Reading): boolean {
+  return line.data.some(({ kind }) => kind === 'rangeLabel');
+}
+
+/** Whether a line's ranges, or its lone unit, stand in a column of their own to the right of the name. */
+function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
+  const own = row.fields.ranges.flatMap(({ limits, qualifier }) => [limits, ...qualifier]);
+  const [range] = fields.ranges;
+  const cell = line.cells.find((tokens) =>
+    range ? tokens.includes(range.limits) : tokens[0]?.kind === 'unit',
+  );
+  if (!cell || spanOf(cell).left < (row.name.at(-1)?.right ?? row.line.left)) return false;
+  if (cell.filter(({ kind }) => kind === 'word').length > LONGEST_QUALIFIER_WORDS) return false;
+  if (row.fields.values.some(({ token }) => distance(token, spanOf(cell)) < 0 && own.length > 0))
+    return false;
+  return !range || guide.roleAt(spanOf(cell)) === 'range' || distance(spanOf(own), spanOf(cell)) < 0;
+}
+
+/** Of the lines that lead away from a row, those that give its unit or more of its ranges. */
+function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
+  const details: Reading[] = [];
+  const needsRange = row.fields.ranges.length === 0;
+  let last = row;
+  let isListOpen = hasRangeLabel(row);
+  for (const reading of lines.slice(0, MOST_DETAIL_LINES)) {
+    const { line, fields, kind } = reading;
+    const step = Math.min(emsBelow(last.line, line), emsBelow(line, last.line));
+    if (step > STEP_EMS || line.tokens[0]?.kind === 'earlierLabel') break;
+    const isOpening = needsRange && hasRangeLabel(reading);
+    const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
+    const isBare = needsRange && (kind === 'none' || kind === 'qualifier') && !line.data.some(isLabel);
+    const isDetail = isOpening || isInColumn(reading, row) || (isListed && (isListOpen || isBare));
+    if (isDetail) details.push(reading);
+    else if (kind === 'prose' && line.left < row.line.right) break;
+    isListOpen = isOpening || (isListOpen && isDetail);
+    last = reading;
+  }
+  return details;
+}
+
+/**
+ * How many of the lines between two rows belong to the upper one. All do, unless the cells are centred on their
+ * rows, which shows as a wider gap among the lines, or as lines above the upper row.
+ */
+function shareOfUpper(
+  upper: Reading,
+  between: readonly Reading[],
+  lower: Reading,
+  linesAboveUpper: number,
+): number {
+  const lines = [upper, ...between, lower].map(({ line }) => line);
+  const gaps = lines.slice(1).map((line, index) => emsBelow(lines[index] ?? line, line));
+  const widest = Math.max(...gaps);
+  if (widest > 1.15 * (gaps.at(-1) ?? 0)) return gaps.lastIndexOf(widest);
+  const isEven = widest < 1.15 * Math.min(...gaps);
+  return isEven && linesAboveUpper > 0 ? linesAboveUpper : between.length;
+}
+
+/** For each anchor, the other lines that hold its ranges or its unit. */
+export function gatherDetails(anchors: readonly Anchor[], readings: readonly Reading[]): Reading[][] {
+  let above = readings.slice(0, anchors[0]?.at ?? 0);
+  return anchors.map(({ at, titleAt, result }, index) => {
+    const inBlock = titleAt > at ? readings.slice(titleAt, titleAt + 1) : readings.slice(titleAt, at);
+    const higher = above.filter((reading) => !inBlock.includes(reading)).reverse();
+    const nearest = higher.findIndex((reading) => !isInColumn(reading, result));
+    const centred = detailsAmong(nearest < 0 ? higher : higher.slice(0, nearest), result).reverse();
+
+    const next = anchors[index + 1];
+    const between = readings.slice(Math.max(at, titleAt) + 1, next && Math.min(next.at, next.titleAt));
+    const lower = next && readings[Math.min(next.at, next.titleAt)];
+    const last = between.at(-1);
+    const isContested = next && lower && last && isInColumn(last, next.result);
+    const share = isContested ? shareOfUpper(result, between, lower, centred.length) : between.length;
+    above = between.slice(share);
+    return [
+      ...centred,
+      ...inBlock.filter(({ kind }) => kind !== 'prose'),
+      ...detailsAmong(between.slice(0, share), result),
+    ];
+  });
+}

@@ -1,0 +1,114 @@
+import type { Doubt } from '../checks/doubts';
+import type { Guide } from '../layout/guide';
+import type { Line } from '../layout/lines';
+import { cellsOf, isNumeric, keyOfTokens, restOfCell, spanOf, textOf, type Token } from '../tokens/token';
+import { repairUnit } from '../units';
+import { chooseValues, type Figure, figuresOf } from './chooseValues';
+import { type PrintedRange, rangeFromLimits, rangesIn } from './printedRanges';
+import { isGrade, wordResultOf } from './wordResults';
+
+const LONGEST_UNIT_TOKENS = 3;
+
+/** What one line says after its name. */
+export interface Fields {
+  readonly values: readonly Figure[];
+  /** A result in words. */
+  readonly words: readonly Token[];
+  readonly referenceWords: readonly Token[];
+  readonly ranges: readonly PrintedRange[];
+  readonly units: readonly Token[];
+  readonly flags: readonly Token[];
+  readonly doubts: readonly Doubt[];
+}
+
+function asUnit(words: readonly Token[]): Token[] {
+  const confidence = Math.min(...words.map((word) => word.confidence));
+  const joined = { ...spanOf(words), text: textOf(words), key: keyOfTokens(words), confidence };
+  return words.slice(0, 1).map((first) => ({ ...first, ...joined, kind: 'unit', figures: [] }));
+}
+
+/** Takes as units the words that only their column, or a repair of OCR, shows to be one. */
+function withHiddenUnits({ data, page }: Line, guide: Guide): readonly Token[] {
+  if (!data.some(isNumeric) || data.some(({ kind }) => kind === 'unit')) return data;
+  return cellsOf(data).flatMap((cell) => {
+    const start = cell.findIndex(({ kind }) => kind === 'word');
+    const end = isBeforeRange(cell, start) ? start + 1 : cell.length;
+    const words = start < 0 ? [] : cell.slice(start, end);
+    if (words.length === 0 || words.length > LONGEST_UNIT_TOKENS || cell[start - 1]?.kind === 'mark')
+      return cell;
+    const isUnit =
+      (start === 0 && guide.isUnder('unit', spanOf(words))) ||
+      (isNumeric(cell[start - 1]) && isBeforeRange(cell, start)) ||
+      /^(?!n\/a$)[a-z\d]{1,8}\/[a-z][a-z\d]{0,6}$/.test(keyOfTokens(words)) ||
+      (page.source === 'ocr' && repairUnit(textOf(words)) !== null);
+    return isUnit ? [...cell.slice(0, start), ...asUnit(words), ...cell.slice(end)] : cell;
+  });
+}
+
+function flagsIn(
+  tokens: readonly Token[],
+  ranges: readonly PrintedRange[],
+  figures: readonly Figure[],
+): Token[] {
+  const tiers = ranges.length > 1 ? ranges.flatMap(({ qualifier }) => qualifier) : [];
+  return tokens.filter((token, index) => {
+    if (token.kind !== 'flag' || tiers.includes(token) || tokens[index + 1]?.key === ':') return false;
+    const isInPhrase =
+      restOfCell(tokens, index)[1]?.kind === 'word' ||
+      (token.gap !== 'cell' && tokens[index - 1]?.kind === 'word');
+    return !isInPhrase && figures.findLast((figure) => figure.token.left < token.left)?.role !== 'earlier';
+  });
+}
+
+/** Limits in columns of their own, or the two of a range whose dash OCR lost. */
+function separateLimits(figures: readonly Figure[]): (Token | undefined)[] {
+  const under = (wanted: string): Token[] =>
+    figures.filter(({ role }) => role === wanted).map(({ token }) => token);
+  const parted = under('range');
+  const isParted = parted.length === 2 && parted.every(({ kind }) => kind === 'number');
+  return isParted ? parted : [under('low')[0], under('high')[0]];
+}
+
+function hasUnreadRange(data: readonly Token[], values: readonly Figure[], guide: Guide): boolean {
+  return data.some(
+    (token, index) =>
+      (token.kind === 'word' || token.kind === 'number' || token.kind === 'time') &&
+      /\d/.test(token.key) &&
+      !values.some((value) => value.token === token) &&
+      (guide.roleAt(token) === 'range' || data.slice(0, index).some(({ kind }) => kind === 'rangeLabel')),
+  );
+}
+
+/** `afterName` are the line's tokens from the end of its name, which may be more than its data. */
+export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide): Fields {
+  const data = withHiddenUnits(line, guide);
+  const figures = figuresOf(data, guide);
+  const choice = chooseValues(figures);
+  const values = isGrade(data) ? [] : choice.values;
+  const isPlaced = values.some(({ role, unit }) => role === 'result' || role === null || unit !== null);
+  const inWords = wordResultOf(afterName, guide);
+  const words = isPlaced ? [] : inWords.result;
+
+  const [low, high] = separateLimits(figures.filter((figure) => !values.includes(figure)));
+  const limits = choice.limits.filter((token) => !words.includes(token));
+  const beforeData = afterName.slice(0, afterName.length - line.data.length);
+  const ranges = [...rangesIn([...beforeData, ...data], limits), ...rangeFromLimits(low, high)];
+
+  const doubts: Doubt[] = [];
+  if (choice.hasRival) doubts.push('severalValues');
+  if (ranges.length === 0 && words.length === 0 && hasUnreadRange(data, values, guide))
+    doubts.push('unreadRange');
+  if (values.length + words.length === 0 && figures.some(({ role }) => role === 'earlier'))
+    doubts.push('onlyEarlier');
+  return {
+    values: words.length > 0 ? [] : values,
+    words,
+    referenceWords: inWords.reference,
+    ranges,
+    units: data.filter(({ kind }) => kind === 'unit'),
+    flags: [...line.lead.filter(({ kind }) => kind === 'flag'), ...flagsIn(data, ranges, figures)].filter(
+      (flag) => !words.includes(flag) && !inWords.reference.includes(flag),
+    ),
+    doubts,
+  };
+}

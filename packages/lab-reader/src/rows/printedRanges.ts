@@ -1,0 +1,73 @@
+import { isLabel, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
+import { isQualifier } from '../vocabulary/qualifiers';
+
+/** A reference range with the words that say whom or which tier it is for. */
+export interface PrintedRange {
+  readonly limits: Token;
+  readonly unit: Token | null;
+  readonly qualifier: readonly Token[];
+}
+
+function isWordy(token: Token | undefined): token is Token {
+  return token !== undefined && !isNumeric(token) && !/unit|date/.test(token.kind);
+}
+
+function withLetters(tokens: readonly Token[]): readonly Token[] {
+  const first = tokens.findIndex(({ key }) => /[a-z]/.test(key));
+  return first < 0 ? [] : tokens.slice(first);
+}
+
+function wordsBefore(tokens: readonly Token[], index: number): readonly Token[] {
+  let start = index;
+  while (isWordy(tokens[start - 1]) && (!isLabel(tokens[start - 1]) || tokens[start - 1]?.key === 'normal')) {
+    if (tokens[--start]?.gap === 'cell') break;
+  }
+  const words = withLetters(tokens.slice(start, index));
+  return tokens[index]?.gap !== 'cell' || isQualifier(keyOfTokens(words)) || words.at(-1)?.key === ':'
+    ? words
+    : [];
+}
+
+function wordsAfter(tokens: readonly Token[], index: number): readonly Token[] {
+  const rest = restOfCell(tokens, index).filter((token, place) => place > 0 && token.kind !== 'unit');
+  const end = rest.findIndex((token) => !isWordy(token));
+  return withLetters(end < 0 ? rest : rest.slice(0, end));
+}
+
+/** Each of `limits`, which are among a line's tokens, with its unit and qualifier. */
+export function rangesIn(tokens: readonly Token[], limits: readonly Token[]): PrintedRange[] {
+  const places = limits.map((token) => tokens.indexOf(token));
+  // "Desirable <200, high >240" or "<200 desirable, >240 high": the first range shows which.
+  const qualifierOf = wordsBefore(tokens, places[0] ?? 0).length > 0 ? wordsBefore : wordsAfter;
+  return limits.map((token, index) => {
+    const place = places[index] ?? 0;
+    const next = tokens[place + 1];
+    return {
+      limits: token,
+      unit: next?.kind === 'unit' ? next : null,
+      qualifier: qualifierOf(tokens, place),
+    };
+  });
+}
+
+/** The range of a table that gives each limit its own column. */
+export function rangeFromLimits(low: Token | undefined, high: Token | undefined): PrintedRange[] {
+  const limits = low && high ? joinLimits(low, high) : (oneLimit(low, '>=') ?? oneLimit(high, '<='));
+  return limits ? [{ limits, unit: null, qualifier: [] }] : [];
+}
+
+function joinLimits(low: Token, high: Token): Token {
+  return {
+    ...low,
+    kind: 'range',
+    text: `${low.text} - ${high.text}`,
+    figures: [...low.figures, ...high.figures],
+    right: high.right,
+    confidence: Math.min(low.confidence, high.confidence),
+  };
+}
+
+function oneLimit(limit: Token | undefined, comparator: '<=' | '>='): Token | undefined {
+  if (!limit || limit.comparator) return limit;
+  return { ...limit, kind: 'range', text: `${comparator} ${limit.text}`, comparator };
+}

@@ -1,0 +1,97 @@
+import type { Specimen } from '../catalogue';
+import type { Doubt } from '../checks/doubts';
+import type { Token } from '../tokens/token';
+import { readingsOf } from '../values/numbers';
+import { type Anchor, findAnchors } from './anchors';
+import { type Figure, unitKey } from './chooseValues';
+import { gatherDetails } from './details';
+import { type Name, nameLines, nameOf } from './names';
+import type { PrintedRange } from './printedRanges';
+import type { Reading } from './readings';
+
+/** Everything printed about one result, gathered from its lines and not yet interpreted. */
+export interface PrintedResult {
+  readonly name: Name;
+  readonly value: Token | null;
+  readonly words: readonly Token[];
+  readonly unit: Token | null;
+  readonly ranges: readonly PrintedRange[];
+  readonly referenceWords: readonly Token[];
+  readonly flags: readonly Token[];
+  readonly specimen: Specimen | null;
+  readonly doubts: readonly Doubt[];
+  /** The line that carries the value. */
+  readonly reading: Reading;
+}
+
+/** How many times larger or smaller than a range a value is. */
+function misfit(value: Token, { limits }: PrintedRange): number {
+  const sizeOf = (figure = '0'): number => Math.max(...readingsOf(figure).map(Math.abs), 0.01);
+  const [size, top] = [sizeOf(value.figures[0]), sizeOf(limits.figures.at(-1))];
+  const bottom = limits.figures.length > 1 ? sizeOf(limits.figures[0]) : 0;
+  return Math.max(1, size / top, bottom / size);
+}
+
+/** Which of a line's values a range is for. */
+function ownerOf(
+  range: PrintedRange,
+  ranges: readonly PrintedRange[],
+  values: readonly Figure[],
+): Figure | undefined {
+  if (values.length < 2) return values[0];
+  const isOwnUnit = range.unit !== null && range.unit.gap !== 'cell';
+  const byUnit = isOwnUnit ? values.find(({ unit }) => unitKey(unit) === unitKey(range.unit)) : undefined;
+  const byOrder = ranges.length === values.length ? values[ranges.indexOf(range)] : undefined;
+  const before = values.findLast(({ token }) => token.left < range.limits.left) ?? values[0];
+  const fitting = values.find(
+    ({ token }) => before && 4 * misfit(token, range) < misfit(before.token, range),
+  );
+  return byUnit ?? byOrder ?? fitting ?? before;
+}
+
+function loneUnits({ line, fields }: Reading): readonly Token[] {
+  const [first] = line.tokens;
+  return first?.kind === 'unit' && line.cells[0]?.length === 1 ? [first] : fields.units;
+}
+
+function resultsOf({ result }: Anchor, name: Name, details: readonly Reading[]): PrintedResult[] {
+  const lines = [result, ...details];
+  const { values, words } = result.fields;
+  const ranges = [...lines].sort((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
+  const shared = {
+    name,
+    words,
+    reading: result,
+    specimen: result.specimen,
+    referenceWords: lines.map(({ fields }) => fields.referenceWords).find((found) => found.length > 0) ?? [],
+    doubts: result.fields.doubts.filter((doubt) => doubt !== 'unreadRange' || ranges.length === 0),
+  };
+  const anyUnit = result.fields.units[0] ?? details.flatMap(loneUnits)[0] ?? null;
+  if (values.length === 0)
+    return [{ ...shared, value: null, unit: anyUnit, ranges, flags: result.fields.flags }];
+
+  const flagOwner = (flag: Token): Figure | undefined =>
+    values.findLast(({ token }) => token.left < flag.left) ?? values[0];
+  return values.map((value) => ({
+    ...shared,
+    value: value.token,
+    unit: value.unit ?? anyUnit,
+    ranges: ranges.filter((range) => ownerOf(range, ranges, values) === value),
+    flags: result.fields.flags.filter((flag) => flagOwner(flag) === value),
+  }));
+}
+
+/** Puts lines together into results: each value with its name, unit, ranges and flags, wherever they are printed. */
+export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
+  const anchors = findAnchors(readings);
+  const details = gatherDetails(anchors, readings);
+  const taken = new Set(anchors.flatMap(({ title }) => title ?? []));
+  const names = new Map<Anchor | undefined, Name>();
+  return anchors.flatMap((anchor, index) => {
+    const lines = anchor.restates ? [] : nameLines(anchor, readings, taken);
+    for (const line of lines) taken.add(line);
+    const name = names.get(anchor.restates) ?? nameOf(lines, anchor, readings);
+    names.set(anchor, name);
+    return resultsOf(anchor, name, details[index] ?? []);
+  });
+}

@@ -1,0 +1,76 @@
+import type { Guide } from '../layout/guide';
+import { cellsOf, isLabel, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
+import { findingOf, isResultWord } from '../vocabulary/resultWords';
+
+const LONGEST_RESULT_TOKENS = 6;
+
+export interface WordResult {
+  readonly result: readonly Token[];
+  /** The expected result, where the reference is in words too. */
+  readonly reference: readonly Token[];
+}
+
+/** A cell's words, from after any label up to a unit, a bracket or a second finding. */
+function phraseOf(cell: readonly Token[]): readonly Token[] {
+  const start = cell.findIndex((token) => token.kind !== 'mark' && !isLabel(token));
+  const words = start < 0 ? [] : cell.slice(start);
+  const end = words.findIndex(
+    (token, index) =>
+      token.kind === 'unit' ||
+      isLabel(token) ||
+      (index > 0 && token.key === words[0]?.key) ||
+      (/^[([]$/.test(token.key) && !words[index + 1]?.key.startsWith('+')),
+  );
+  return end < 0 ? words : words.slice(0, end);
+}
+
+/** "2+" on a test strip. Beside a unit or a range, the same plus is a flag for high. */
+export function isGrade(data: readonly Token[]): boolean {
+  const [first = []] = cellsOf(data);
+  const isMeasured = data.some(({ kind }) => kind === 'range' || kind === 'bound');
+  return !isMeasured && /^(?:[1-4] ?\+|\+[1-4])(?![.,\d])/.test(keyOfTokens(phraseOf(first)));
+}
+
+function isResultCell(
+  cell: readonly Token[],
+  index: number,
+  cells: readonly Token[][],
+  guide: Guide,
+): boolean {
+  const phrase = phraseOf(cell);
+  const [first] = phrase;
+  if (!first || phrase.length > LONGEST_RESULT_TOKENS) return false;
+  const label = [...(cells[index - 1] ?? []), ...cell.slice(0, cell.indexOf(first))].findLast(isLabel);
+  if (label) return label.kind === 'resultLabel';
+
+  const role = guide.roleAt(spanOf(phrase));
+  const key = keyOfTokens(phrase);
+  if (phrase.some(({ kind }) => kind === 'range' || kind === 'bound')) {
+    // Cells are counted under the microscope as "2-4" a field.
+    const isCount = first.kind === 'range' && /^\d\d? ?(?:-|a|to) ?\d\d?$/.test(first.key) && index === 0;
+    return (
+      isCount && (role === 'result' || (role === null && /pf|camp|champ/.test(keyOfTokens(cells.flat()))))
+    );
+  }
+  if (role === 'result')
+    return first.kind !== 'date' && (first.kind !== 'flag' || phrase.length > 1 || isResultWord(key));
+  const isTitre = first.kind === 'time' && /^1:\d*[02468]$/.test(key);
+  return role !== 'range' && role !== 'earlier' && role !== 'flag' && (isTitre || isResultWord(key));
+}
+
+/** The result in words among what follows a line's name, if there is one. */
+export function wordResultOf(tokens: readonly Token[], guide: Guide): WordResult {
+  const cells = cellsOf(tokens);
+  const result = phraseOf(cells.find((cell, index) => isResultCell(cell, index, cells, guide)) ?? []);
+  const others = cellsOf(tokens.filter((token) => !result.includes(token)))
+    .map(phraseOf)
+    .filter(
+      (phrase) => phrase.length > 0 && phrase.length <= LONGEST_RESULT_TOKENS && !phrase.some(isNumeric),
+    );
+  const reference =
+    others.find((phrase) => guide.roleAt(spanOf(phrase)) === 'range') ??
+    others.find(
+      (phrase) => guide.roleAt(spanOf(phrase)) !== 'earlier' && findingOf(keyOfTokens(phrase)) === 'absent',
+    );
+  return { result, reference: reference ?? [] };
+}

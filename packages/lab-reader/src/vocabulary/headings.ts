@@ -1,0 +1,68 @@
+import { exactly } from './phrases';
+
+export type ColumnRole = 'name' | 'result' | 'earlier' | 'unit' | 'range' | 'low' | 'high' | 'flag' | 'other';
+
+/** `value` is a word such as "values", which takes its meaning from its neighbour: "reference values". */
+export type HeadingRole = ColumnRole | 'value';
+
+const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
+  [
+    'earlier',
+    exactly(`
+      previous, prev, prior, last, past, earlier, histor[a-z]*, anterior[a-z]*, anterieur[a-z]*, ant, anteced[a-z]*,
+      preced[a-z]*, previ[oa]s?, vor-?(?:wert|befund|ergebnis|resultat)[a-z]*, letzter, vorige, onceki, gecmis, eski,
+      poprzedni[a-z]*, storico
+    `),
+  ],
+  [
+    'result',
+    exactly(`
+      r[ei][sz]ult[a-z]*, current[a-z]*, observ(?:ed[a-z]*|ation), findings?, latest, ergebnis(?:se)?, messwerte?, befund,
+      aktuell[a-z]*, actuel[a-z]*, ac?tual, attuale, esit[oi], uitslag, sonuc(?:u|lar)?, wyniki?, vysledek, hasil, svar,
+      tulos, eredmeny, результат, inrange, outofrange, abnormal
+    `),
+  ],
+  [
+    'value',
+    exactly('values?, werte?, valeurs?, valor(?:es?|i)?, waarden?, deger(?:i|ler[a-z]*)?, wartosci?'),
+  ],
+  [
+    'range',
+    exactly(`
+      r[ei]f, r[ei]fer[a-z]*, (?:bio[a-z]*|val[a-z]*|interval[a-z]*)r[ei]f[a-z]*, ref(?:range|interval|bereich|value)s?,
+      ranges?, rangos?, interval[a-z]*, norm[a-z]*, limit[a-z]*, bereich, richtwerte?, usuelles, v[rn], aralig?[ik],
+      zakres, rujukan, viitearvot?, норма, референс[а-я]*
+    `),
+  ],
+  [
+    'unit',
+    exactly(`
+      units?, uom, einheit(?:en)?, einh, dim(?:ension)?, unites?, unidad(?:es?)?, unid, unita, ud?m, eenheid,
+      birimi?, jedn[a-z]*, jm, satuan, enhet, yksikko, ед[а-я]*
+    `),
+  ],
+  [
+    'name',
+    exactly(`
+      tests?(?:name|description)?, investigations?, anal[iy][a-z]*, para?met[a-z]*, component[a-z]*, exam[a-z]*,
+      descri[a-z]*, assay, untersuchung(?:en)?, bezeichnung, bestimmung, pruebas?, determina[a-z]*, estudios?, esam[ei],
+      bepaling, onderzoek, tetkik[a-z]*, tahlil, badani[ea], pemeriksaan, исследование, показатель
+    `),
+  ],
+  ['flag', exactly('flags?, abn, status, bewertung, indicator, estado, durum, flaga')],
+  ['low', exactly('min(?:imum|imo)?, low(?:er)?, untergrenze, inferior')],
+  ['high', exactly('max(?:imum|imo)?, massimo, high, upper, obergrenze, superior')],
+  [
+    'other',
+    exactly(`
+      meth?od[a-z]*, technolog[a-z]*, technique, lab, site, loinc, codes?, codigo, specimen, material, sample, dat[aeu]m?,
+      fecha, tarih, time, comment[a-z]*, remarks?, notes?, change, delta, trend, target, optimal
+    `),
+  ],
+];
+
+/** What a word in a table's header says about its column. */
+export function headingRoleOf(key: string): HeadingRole | null {
+  const letters = key.replace(/[^a-zа-я]/g, '');
+  return HEADINGS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
+}

@@ -1,0 +1,59 @@
+import { containing, exactly, startingWith } from './phrases';
+
+/** Labels of the patient's, the order's and the laboratory's details, and of vital signs. */
+export const PAPERWORK = startingWith(`
+  age, alter, edad, idade, eta, yas, leeftijd, wiek, sex[eo]?, gender, geschlecht, sesso, cinsiyeti?, dob, born, geb,
+  dat[aeu]m?, fecha, tarih, time, heure, hora, pages?, seite, pagina, pag, sayfa, strona, tel[a-z]*[fp]h?on[a-z]*, tel,
+  phone, fone, fax, mobile?, e-?mail, name, nom, nombre, nome, pa[tcz]ient[a-z]*, doctor, dr, physician, medecin, medico,
+  arzt, address, adresse, direccion, endereco, room, bed, ward, suite, zip, id, pid, uhid, mrn, npi, nhs, cpf, cnpj, crm,
+  dni, no, nr, number, account, accession, order[a-z]*, auftrag[a-z]*, dossier, requisition, proto[ck]ol[a-z]*,
+  barcode, invoice, price, amount, version, lab (?:no|id|ref), (?:sample|specimen) (?:no|id|type), collect(?:ed|ion),
+  received, report[a-z]*, printed, signed, status, weight, height, bmi, poids, taille, gewicht, gros+e, peso, talla,
+  altura, altezza, pulse, heart rate, blood pressure, bp, temperature, dose, dosis, qty, quantity, refills?
+`);
+
+/** The start of a remark, which may quote numbers of any kind. */
+export const REMARK = startingWith(`
+  notes?, nota, comments?, commentaires?, comentarios?, commento, remarks?, remarque, interpreta[a-z]+, obs,
+  observac[a-z]+, hinweis, bemerkung, beurteilung, kommentar, clinical (?:notes?|info[a-z]*|details|significance)
+`);
+
+/** The start of a line that says how, or in what, a test was measured. */
+export const METHOD_LABEL = startingWith(`
+  meth?od[a-z]*, techni[a-z]+, tecnica, (?:primary )?sample(?: type)?, specimen(?: type)?, materiale?, muestra,
+  tipo de (?:muestra|amostra), amostra, campione, echantillon, instruments?, equip[a-z]*, analy[sz]er
+`);
+
+export const METHOD = containing(`
+  meth?od[a-z]*, calcul[a-z]*, calc, derived, berechnet, [a-z]*(?:metr(?:y|ie|ia|ic[oa]?|ique|isch)), [a-z]*assay,
+  [a-z]*lumines[a-z]+, en[zs][iy]mati[a-z]+, [ck]ineti[a-z]+, imped[ae]n[a-z]+, microscop[a-z]+, hexo[kq]u?inas[ae],
+  urease, uricase, jaffe, biuret, diazo, westergren, ifcc, hplc, ise, e?clia, cmia, elisa, elfa, [a-z]+-p[oa][dp], bcg, uv
+`);
+
+/** Stands in a name's place where a line gives the result above it in another form. */
+export const RESTATEMENT = exactly(`
+  soit, ou, or, o, oder, entspricht, entspr\\.?, bzw\\.?, i\\.?e\\.?, (?:valor |valeur )?abs(?:olu[a-z]*|\\.)?(?: count)?,
+  \\(?(?:ifcc|ngsp|dcct|si)\\)?
+`);
+
+/** Joins a name to its value in a sentence: "Ferritin was 18". */
+export const LINKING_WORD = exactly(`
+  is, was, are, were, of, at, level, measured, ist, war, betragt, betrug, von, bei, liegt, lag, est, etait, de, a, es,
+  fue, foi, e, era, di
+`);
+
+/** A word that can't end a name, so the name goes on in the next line. */
+export const UNFINISHED =
+  /(?:[,/&(-]|(?<![a-z])(?:of|by|in|and|with|to|for|de|del|della|di|do|da|du|des|en|em|der|im))$/;
+
+/** Comes before a name in a sentence and is no part of it: "and your ferritin". */
+export const LEADS_UP_TO_NAME = exactly(`
+  and, the, your, his, her, an?, with, but, while, shows?, showed, were, und, der, die, das, ihre?, ein(?:en?)?, mit, et,
+  les?, la, votre, une?, avec, y, el, su, con, e, o, com, il
+`);
+
+/** A row's name that means something only with the heading above it: "Bilirubin", then "Direct". */
+export const SUBTYPE = exactly(`
+  totale?, gesamt, (?:in)?dire[ckt]?t[aeo]?, (?:un)?conjugated, conjuguee, free, libre, livre, frei, fasting, a jeun,
+  nuchtern, random, post[ -]*prandial, patient
+`);

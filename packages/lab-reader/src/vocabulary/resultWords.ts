@@ -1,0 +1,43 @@
+import { exactly, startingWith } from './phrases';
+
+const NOTHING_FOUND = startingWith(`
+  neg(?:ati[vf][eoa]?s?|atief)?, no[nt]?[ -]*(?:detected|detectable|detecte|detectad[oa]|rilevato|seen|present|isolated),
+  (?:no[nt]?|nao|nicht)[ -]*(?:rea[ckt]?ti[vf][eoa]?|reagente|detectad[oa]|nachweisbar|nachgewiesen),
+  none(?: seen| detected)?, nil, no growth, absente?s?, absence, ausentes?, ausencia, assent[ei], no se observan?,
+  no contiene, keine, ujemny, nieobecn[ye], yok
+`);
+
+const SOMETHING_FOUND = startingWith(`
+  po[sz](?:iti[vf][eoa]?s?|itief)?, detected, detectad[oa], rea[ckt]?ti[vf][eoa]?, reagente, present[ei]?s?, presence,
+  nachweisbar, nachgewiesen, dodatni, [1-4] \\+
+`);
+
+const DESCRIPTION = startingWith(`
+  traces?, spur(?:en)?, trazas, tracos, tracce, normal[ei]?, normais, unauffallig, equivocal, indeterminate,
+  grenzwertig, immune, rares?, rar[aoie]s?, few, occasional, moderate, many, numerous, plenty, small, large,
+  escas+[oa]s?, moderad[oa]s?, abundantes?, vereinzelt, quelques, nombreu[a-z]+,
+  (?:pale |light |dark )?(?:yellow|straw|amber), colou?rless, clear, (?:slightly )?(?:cloudy|turbid|hazy),
+  (?:hell)?gelb, klar, trub, jaune, limpid[eoa], claire?, trouble, amarill[oa], amarel[oa], ambar, turbi[oa],
+  turv[oa], transparente, clar[oa], giallo, paglierino, torbido
+`);
+
+/** Printed where a test that belongs to a panel was not done. */
+export const NOT_DONE = exactly(`
+  dnr, tnp, n/?a, n\\.a\\.?, not (?:applicable|done|performed|reported|given|ordered), entfallt, [-–.*_/]+
+`);
+
+/** Printed where a result was expected and has not come. */
+export const NO_RESULT_YET = startingWith(`
+  pending, to follow, in progress, see (?:note|comment|below|report)s?, cancell?ed, ha?emoly[sz]ed, clotted,
+  insufficient sample, qns, folgt, hamolytisch, en cours, pendiente, em andamento, in corso
+`);
+
+export function findingOf(key: string): 'absent' | 'present' | null {
+  if (NOTHING_FOUND.test(key)) return 'absent';
+  return SOMETHING_FOUND.test(key) || /^\(?\++\)?$/.test(key) ? 'present' : null;
+}
+
+/** Whether a text begins like a result in words. */
+export function isResultWord(key: string): boolean {
+  return findingOf(key) !== null || DESCRIPTION.test(key);
+}
