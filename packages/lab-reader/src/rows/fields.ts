@@ -1,5 +1,6 @@
 import type { Doubt } from '../checks/doubts';
 import type { Guide } from '../layout/guide';
+import { isBeforeRange } from '../layout/lineParts';
 import type { Line } from '../layout/lines';
 import { cellsOf, isNumeric, keyOfTokens, restOfCell, spanOf, textOf, type Token } from '../tokens/token';
 import { repairUnit } from '../units';
