@@ -1,5 +1,6 @@
 import { foldText } from '@steadwell/domain/text';
 
+import { remember } from '../remember';
 import type { Specimen } from './entry';
 import { OTHER_SPECIMEN_WORDS, wordsIn } from './names/vocabulary';
 
@@ -19,10 +20,10 @@ const BLOOD = anyWordStarting(String.raw`
   ele[ck]trol ionogra hormon ormon endo[ck]rin vitamin iron coagul gerinnung serolog im+unolog diabet`);
 
 /** The specimen that a heading or a "Specimen:" line announces, or null if it names none, or two. */
-export function specimenOf(heading: string): Specimen | null {
+export const specimenOf = remember((heading: string): Specimen | null => {
   const text = foldText(heading);
   if (heading === 'other' || OTHER.test(text)) return 'other';
   if (STOOL.test(text)) return 'stool';
   if (URINE.test(text)) return SERUM.test(text) ? null : 'urine';
   return SERUM.test(text) || BLOOD.test(text) ? 'blood' : null;
-}
+});

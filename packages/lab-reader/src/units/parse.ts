@@ -1,5 +1,6 @@
 import { foldText } from '@steadwell/domain/text';
 
+import { remember } from '../remember';
 import { AMOUNTS, DIVISORS, PATTERN_UNITS, WHOLE_UNITS, type UnitPart } from './spellings';
 
 export const MAX_UNIT_CHARS = 32;
@@ -38,7 +39,7 @@ function quotientOf(text: string): UnitPart | null {
   };
 }
 
-function parseUnit(printed: string): UnitPart | null {
+const parseUnit = remember((printed: string): UnitPart | null => {
   if (printed.length > MAX_UNIT_CHARS) return null;
   const trimmed = printed.trim();
   // Without its point, a value such as "10.3 /µL" would pass for a power of ten.
@@ -52,7 +53,7 @@ function parseUnit(printed: string): UnitPart | null {
     return unit && { ...unit, symbol: `${unit.symbol} ${basis}`, base: `${unit.base} ${basis}` };
   }
   return WHOLE_UNITS.get(text) ?? PATTERN_UNITS.find(([form]) => form.test(text))?.[1] ?? quotientOf(text);
-}
+});
 
 /** The one spelling of a printed unit, or null if the text is no unit. */
 export function canonicalUnit(text: string): string | null {
@@ -76,9 +77,9 @@ function readingsOf(text: string): readonly string[] {
  * What a printed unit can measure. Units that give the same number share a measure, as ng/mL and µg/L do.
  * A few spellings have two, and only the biomarker can tell which is meant.
  */
-export function measuresOf(text: string): string[] {
+export const measuresOf = remember((text: string): readonly string[] => {
   return readingsOf(text.trim()).flatMap((reading) => {
     const unit = parseUnit(reading);
     return unit ? [`${unit.size.toExponential(5)} ${unit.base}`] : [];
   });
-}
+});

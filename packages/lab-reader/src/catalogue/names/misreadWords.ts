@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { remember } from '../../remember';
 import { ALIAS_TERMS, FILLERS } from './aliasIndex';
 import { stemOf, SYNONYM_STEMS, termOf, termOfStem, termSet } from './terms';
 import { DECISIVE_WORDS, LOOKALIKE_WORDS, OPTIONAL_WORDS, OTHER_SPECIMEN_WORDS } from './vocabulary';
@@ -23,7 +24,7 @@ function isPiece(piece: string, term: string): boolean {
 }
 
 /** A word's term, or the fewest known terms that spell it when OCR has lost the spaces. Null if it is unknown. */
-export function knownTermsOf(word: string): string[] | null {
+export const knownTermsOf = remember((word: string): readonly string[] | null => {
   const whole = termOf(word);
   if (KNOWN_TERMS.has(whole)) return [whole];
   if (word.length < MIN_JOINED_CHARS || /\d/.test(word)) return null;
@@ -42,10 +43,10 @@ export function knownTermsOf(word: string): string[] | null {
   const terms = splits.get(word.length);
   // Any word can be spelt from single letters and pairs.
   return terms && terms.length <= Math.max(2, word.length / 3) && new Set(terms).size > 1 ? terms : null;
-}
+});
 
 /** The one known term that is a single letter away from a long word. */
-export function correctedTermOf(word: string): string | null {
+export const correctedTermOf = remember((word: string): string | null => {
   if (word.length < MIN_CORRECTED_CHARS) return null;
   const stem = stemOf(word);
   const near = LONG_TERMS.filter(
@@ -53,7 +54,7 @@ export function correctedTermOf(word: string): string | null {
   );
   const [only, ...others] = new Set(near.map(termOfStem));
   return others.length === 0 ? (only ?? null) : null;
-}
+});
 
 /** Undoes OCR's swaps of letters and digits that look alike: "Hemog1obin", "lron", "HbAlc". */
 export function withLookalikesSwapped(name: string): string {

@@ -1,3 +1,4 @@
+import { remember } from '../../remember';
 import { isUnit } from '../../units';
 import type { CatalogueEntry } from '../entries';
 import type { Specimen } from '../entry';
@@ -73,11 +74,11 @@ function readPrinted(name: string): NameReading | null {
 }
 
 /** The entries that a printed name can stand for, or null if a word of it is left unexplained. */
-export function readName(name: string): NameReading | null {
+export const readName = remember((name: string): NameReading | null => {
   if (name.length > MAX_NAME_CHARS) return null;
   const asPrinted = readPrinted(name);
   if (asPrinted) return asPrinted;
   const swapped = withLookalikesSwapped(name);
   const reading = swapped === name ? null : readPrinted(swapped);
   return reading && { ...reading, corrected: true };
-}
+});

@@ -1,5 +1,6 @@
 import { foldText } from '@steadwell/domain/text';
 
+import { remember } from '../../remember';
 import { SYNONYMS, wordsIn } from './vocabulary';
 
 /** Shorter words are abbreviations, in which every letter counts. */
@@ -52,9 +53,9 @@ export function termOfStem(stem: string): string {
 }
 
 /** The form in which a word is compared. */
-export function termOf(word: string): string {
+export const termOf = remember((word: string): string => {
   return termOfStem(stemOf(word));
-}
+});
 
 export function termSet(list: string): ReadonlySet<string> {
   return new Set(wordsIn(list).map(termOf));
