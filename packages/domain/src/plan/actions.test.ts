@@ -169,13 +169,14 @@ describe('counting', () => {
 
   it('keeps a streak while today is open, and ends it at a miss', () => {
     const phone = threeOfFour();
-    expect(streakOf(phone.course, phone.context)).toBe(2);
-    expect(streakOf(phone.course, phone.at('2027-06-11 15:00').context)).toBe(0);
+    expect(streakOf(phone.course, phone.context).days).toBe(2);
+    expect(streakOf(phone.course, phone.at('2027-06-11 15:00').context).days).toBe(0);
   });
 
   it('carries a streak over days off', () => {
     const phone = new PlanFixture('2027-06-07 07:00', { scheduleKind: 'weekdays', weekdays: [1, 4] });
     phone.at('2027-06-15 09:00').decide('2027-06-07').decide('2027-06-10').decide('2027-06-14');
-    expect(streakOf(phone.course, phone.context)).toBe(3);
+    expect(streakOf(phone.course, phone.context).days).toBe(3);
+    expect(streakOf(phone.course, phone.context, 7)).toEqual({ days: 2, mayBeLonger: true });
   });
 });

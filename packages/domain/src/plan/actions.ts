@@ -70,7 +70,7 @@ export function toAction(course: Course, entry: Entry, clock: Clock): Action {
   };
 }
 
-function inOrderDue(actions: Action[]): Action[] {
+export function inOrderDue(actions: Action[]): Action[] {
   return actions.sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));
 }
 

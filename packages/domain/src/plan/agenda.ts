@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../records';
-import { type Action, actionsBetween } from './actions';
+import { type Action, actionsBetween, inOrderDue } from './actions';
 import { addDays, type Clock } from './calendar';
 import type { Plan } from './course';
 import { groupBy } from './groupBy';
@@ -25,12 +25,12 @@ function isFromLastNight(action: Action, today: CalendarDate, { now, zone }: Clo
 
 export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
   // Home can be up to 26 hours away, so an item on its home clock can be two dates off.
-  const nearby = plan
-    .flatMap((course) => {
+  const nearby = inOrderDue(
+    plan.flatMap((course) => {
       const reach = course.clockZone === clock.zone ? 1 : 2;
       return actionsBetween([course], { from: addDays(day, -reach), to: addDays(day, reach) }, clock);
-    })
-    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+    }),
+  );
   const own = nearby.filter((action) => action.day === day);
   const planned = own.filter((action) => !action.asNeeded);
   const isToday = day === dateIn(clock.now, clock.zone);
@@ -47,4 +47,9 @@ export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
 /** A tick on an earlier day's missed action fills in the record, so it counts as done on time. */
 export function likelyDoneAt(action: Action, { now, zone }: Clock): Date {
   return action.status !== 'pending' && action.day < dateIn(now, zone) ? new Date(action.dueAt) : now;
+}
+
+/** A later day's action can't be ticked by mistake, but one due just after midnight can be done before it. */
+export function canBeDone(action: Action, { now, zone }: Clock): boolean {
+  return action.day <= dateIn(now, zone) || Date.parse(action.dueAt) - now.getTime() <= MISSED_AFTER_MS;
 }

@@ -1,5 +1,5 @@
 export { type Action, actionsBetween, findAction, pendingActions } from './actions';
-export { type Agenda, agendaOn, likelyDoneAt, type TimeGroup } from './agenda';
+export { type Agenda, agendaOn, canBeDone, likelyDoneAt, type TimeGroup } from './agenda';
 export { addDays, type Clock, type DateRange, daysBetween, HOUR_INTERVALS, timesEvery } from './calendar';
 export { buildPlan, type Course, type Plan, type PlanRecords } from './course';
 export { type ActionsByMonth, groupByMonth } from './decisionLog';

@@ -1,7 +1,8 @@
 import type { CalendarDate, PlanItemType, RunningState } from '../records';
-import { type Action, pendingActions } from './actions';
+import { type Action, inOrderDue, pendingActions, toAction } from './actions';
 import { type Clock, dateOfDay, dayNumber } from './calendar';
-import type { Course, Plan } from './course';
+import { type Course, firstDayOf, type Plan } from './course';
+import { entriesOn } from './entries';
 import { describeSchedule } from './wording';
 import { dayIn } from './zones';
 
@@ -42,16 +43,25 @@ export function nextActions(course: Course, clock: Clock, count: number): Action
   return pendingActions([course], clock, { days: daysToStart + LOOK_AHEAD_DAYS, limitPerItem: count });
 }
 
+/** An item's latest done, skipped and missed actions, newest first. */
+export function pastActions(course: Course, clock: Clock, count: number): Action[] {
+  const firstDay = firstDayOf(course);
+  const actions: Action[] = [];
+  for (let day = dayIn(clock.now, clock.zone) + 1; day >= firstDay && actions.length < count; day -= 1) {
+    const ofDay = entriesOn(course, day).map((entry) => toAction(course, entry, clock));
+    actions.push(...ofDay.filter(({ status }) => status !== 'pending'));
+  }
+  return inOrderDue(actions).reverse().slice(0, count);
+}
+
 export function isAppointment(type: PlanItemType): boolean {
   return type === 'doctor_visit' || type === 'examination';
 }
 
 /** The next turn of each visit and examination, soonest first. */
 export function comingVisits(plan: Plan, clock: Clock): Action[] {
-  return plan
-    .filter(({ item }) => isAppointment(item.type))
-    .flatMap((course) => nextActions(course, clock, 1))
-    .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+  const visits = plan.filter(({ item }) => isAppointment(item.type));
+  return inOrderDue(visits.flatMap((course) => nextActions(course, clock, 1)));
 }
 
 export type DosePeriod = {

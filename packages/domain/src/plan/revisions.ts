@@ -50,11 +50,7 @@ export function createItem(
   return { item, revisions: [revision] };
 }
 
-export function editItem(
-  course: Course,
-  draft: ItemDraft & { goalId?: string },
-  context: WriteContext,
-): ItemRecords {
+export function editItem(course: Course, draft: ItemDraft, context: WriteContext): ItemRecords {
   const changes = isSameSchedule(course.schedule, draft)
     ? []
     : [revise(course, { schedule: withSlots(draft, course.schedule) }, context)];

@@ -1,6 +1,6 @@
 import type { CalendarDate, PlanRevision } from '../records';
 import { type Clock, dateOfDay, DAY_MS } from './calendar';
-import type { Course } from './course';
+import type { Course, Plan } from './course';
 import { takenAtMs } from './decisionLog';
 import { pendingEntries } from './entries';
 import { revise, type WriteContext } from './revisions';
@@ -30,6 +30,16 @@ function stockOf(course: Course): Stock | null {
   return { count: supply.count, countedMs: Date.parse(supply.countedAt) };
 }
 
+/** The earliest date whose decisions `supplyOf` reads. It is today when nothing is counted. */
+export function supplyHistoryFrom(plan: Plan, { now, zone }: Clock): CalendarDate {
+  const firstDays = plan.map((course) => firstDayCounted(stockOf(course)?.countedMs ?? Infinity));
+  return dateOfDay(Math.min(dayIn(now, zone), ...firstDays));
+}
+
+function firstDayCounted(sinceMs: number): number {
+  return Math.floor(sinceMs / DAY_MS) - LATE_DOSE_DAYS;
+}
+
 /** Keeps sums of tenths of a millilitre exact. */
 function rounded(units: number): number {
   return Math.round(units * 1000) / 1000;
@@ -38,7 +48,7 @@ function rounded(units: number): number {
 function unitsTakenSince(course: Course, sinceMs: number, now: Date): number {
   const lastDay = Math.floor(now.getTime() / DAY_MS) + LATE_DOSE_DAYS;
   let units = 0;
-  for (let day = Math.floor(sinceMs / DAY_MS) - LATE_DOSE_DAYS; day <= lastDay; day += 1) {
+  for (let day = firstDayCounted(sinceMs); day <= lastDay; day += 1) {
     for (const record of course.decisions.on(day)) {
       if (record.status === 'done' && takenAtMs(record) >= sinceMs) {
         units += record.units ?? course.schedule.unitsPerDose ?? 1;

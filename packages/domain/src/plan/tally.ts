@@ -1,5 +1,5 @@
 import type { CalendarDate, PlanItem } from '../records';
-import { addDays, type Clock, type DateRange, dayNumber, daysBetween } from './calendar';
+import { addDays, type Clock, type DateRange, DAY_MS, dayNumber, daysBetween } from './calendar';
 import { type Course, firstDayOf, type Plan } from './course';
 import { type ActionStatus, entriesOn, statusOf } from './entries';
 import { dateIn, dayIn } from './zones';
@@ -68,15 +68,19 @@ export function missedMedication(
     .filter(({ missed }) => missed > 0);
 }
 
+/** `mayBeLonger` says that it reaches the edge of the days that were looked at. */
+export type Streak = { days: number; mayBeLonger: boolean };
+
 /** Planned days in a row on which everything was done. Days off, pauses and a day still open don't break it. */
-export function streakOf(course: Course, { now, zone }: Clock, limit: number = Infinity): number {
-  const firstDay = firstDayOf(course);
-  let streak = 0;
-  for (let day = dayIn(now, zone); day >= firstDay && streak < limit; day -= 1) {
+export function streakOf(course: Course, { now, zone }: Clock, withinDays: number = Infinity): Streak {
+  const today = dayIn(now, zone);
+  const firstDay = Math.max(firstDayOf(course), today - withinDays + 1);
+  let days = 0;
+  for (let day = today; day >= firstDay; day -= 1) {
     const counts = emptyTally();
     countDay(counts, course, day, now.getTime());
-    if (counts.missed + counts.skipped > 0) break;
-    if (counts.done > 0 && counts.pending === 0) streak += 1;
+    if (counts.missed + counts.skipped > 0) return { days, mayBeLonger: false };
+    if (counts.done > 0 && counts.pending === 0) days += 1;
   }
-  return streak;
+  return { days, mayBeLonger: course.periods.some(({ fromMs }) => fromMs < firstDay * DAY_MS) };
 }

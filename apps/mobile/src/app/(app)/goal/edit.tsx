@@ -1,0 +1,1 @@
+export { GoalEditorScreen as default } from '@/features/goals/GoalEditorScreen';

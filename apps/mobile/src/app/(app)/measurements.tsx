@@ -1,0 +1,1 @@
+export { MeasurementsScreen as default } from '@/features/measurements/MeasurementsScreen';

@@ -1,0 +1,109 @@
+import {
+  type Course,
+  currentDose,
+  describeDates,
+  describeSchedule,
+  describeTaper,
+  isOneOff,
+  ITEM_TYPE_LABELS,
+  nextActions,
+  standingOf,
+  supplyOf,
+} from '@steadwell/domain/plan';
+import type { PlanItem } from '@steadwell/domain/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button, IconButton, ListGroup, ListRow, Screen, SkeletonList } from '@/components';
+import { formatCount, formatDay } from '@/core/format';
+import { useToday } from '@/hooks/useClock';
+import { usePlanClock } from '@/hooks/usePlanClock';
+import { usePlan } from '@/state/plan';
+
+import { dotted, ITEM_TYPE_ICONS } from '../looks';
+import { confirmDeletion, ItemControls, StandingBanner } from './ItemControls';
+import { ItemChanges, ItemFigures, ItemHistory } from './ItemHistory';
+import { MissingItem } from './MissingItem';
+import { SupplySection } from './SupplySection';
+
+function reminderText({ reminderOn, reminderMinutesBefore: minutes }: PlanItem): string {
+  if (!reminderOn) return 'No reminder';
+  return minutes === 0 ? 'Reminder on time' : `Reminder ${formatCount(minutes, 'minute')} before`;
+}
+
+function Facts({ course, loaded }: { readonly course: Course; readonly loaded: boolean }): ReactElement {
+  const { item } = course;
+  const clock = usePlanClock();
+  const today = useToday();
+  const dose = currentDose(course, clock);
+  const [next] = loaded ? nextActions(course, clock, 1) : [];
+  return (
+    <ListGroup>
+      {dose && (
+        <ListRow
+          icon={ITEM_TYPE_ICONS[item.type]}
+          title={dose}
+          subtitle={item.taper && describeTaper(item.taper)}
+        />
+      )}
+      <ListRow
+        icon="calendar-outline"
+        title={describeSchedule(item)}
+        subtitle={isOneOff(item) ? null : describeDates(item)}
+      />
+      {next && (
+        <ListRow
+          icon={item.reminderOn ? 'notifications-outline' : 'notifications-off-outline'}
+          title={`Next: ${formatDay(next.day, today)}, ${next.time}`}
+          subtitle={reminderText(item)}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+export function ItemDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const clock = usePlanClock();
+  const { plan, loaded } = usePlan();
+  const course = plan.find(({ item }) => item.id === id);
+  if (!course) return <MissingItem />;
+
+  const { item, goal } = course;
+  const standing = standingOf(course, clock);
+  const supply = supplyOf(course, clock);
+  return (
+    <Screen
+      title={item.title}
+      subtitle={dotted(ITEM_TYPE_LABELS[item.type], goal.title)}
+      backTo={`/goal/${goal.id}`}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label="Edit item"
+          onPress={() => router.push(`/item/edit?id=${id}`)}
+        />
+      }
+    >
+      <StandingBanner course={course} standing={standing} />
+      <Facts course={course} loaded={loaded} />
+      <ItemControls course={course} standing={standing} />
+      {loaded ? (
+        <>
+          <ItemFigures course={course} />
+          {supply && <SupplySection course={course} supply={supply} />}
+          <ItemHistory course={course} />
+          <ItemChanges course={course} />
+        </>
+      ) : (
+        <SkeletonList rows={3} />
+      )}
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label="Delete item"
+        onPress={() => confirmDeletion(course)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Agenda, Plan } from '@steadwell/domain/plan';
+import type { CalendarDate } from '@steadwell/domain/records';
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components';
+import { useToday } from '@/hooks/useClock';
+
+import type { ActionHandlers } from './ActionRow';
+import { AsNeededSection } from './AsNeededSection';
+import { EmptyDay } from './EmptyDay';
+import { TimeGroupCard } from './TimeGroupCard';
+import { useStreaks } from './useStreaks';
+
+interface DayPlanProps extends ActionHandlers {
+  readonly plan: Plan;
+  readonly day: CalendarDate;
+  readonly agenda: Agenda;
+}
+
+export function DayPlan({ plan, day, agenda, ...handlers }: DayPlanProps): ReactElement {
+  const { groups, planned, asNeededDoses } = agenda;
+  const isToday = day === useToday();
+  const streaks = useStreaks(plan, isToday);
+  const mayFold = isToday && planned.some(({ status }) => status === 'pending');
+  return (
+    <>
+      {groups.length > 0 && (
+        <Column gap="xs">
+          {groups.map((group) => (
+            <TimeGroupCard
+              key={group.dueAt}
+              {...handlers}
+              group={group}
+              isLastNight={group.day < day}
+              mayFold={mayFold}
+              streaks={streaks}
+            />
+          ))}
+        </Column>
+      )}
+      <AsNeededSection plan={plan} doses={asNeededDoses} isToday={isToday} onOpen={handlers.onOpen} />
+      {groups.length === 0 && <EmptyDay isToday={isToday} />}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { addDays, daysBetween, type Plan, tallyByDay } from '@steadwell/domain/plan';
+import type { CalendarDate } from '@steadwell/domain/records';
+import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, IconButton, Sheet, space } from '@/components';
+import { DateInput } from '@/components/form';
+import { useToday } from '@/hooks/useClock';
+import { usePlanClock } from '@/hooks/usePlanClock';
+import { usePlanHistory } from '@/state/plan';
+
+import { DAY_WIDTH, DayCell, markOf } from './DayCell';
+
+const REACH_DAYS = 14;
+/** From the strip's left edge to its first day: the page's margin and the button for earlier days. */
+const LEAD_WIDTH = space.lg + DAY_WIDTH;
+
+interface DayChoice {
+  readonly day: CalendarDate;
+  readonly onSelect: (date: CalendarDate) => void;
+}
+
+function EarlierDays({ day, onSelect }: DayChoice): ReactElement {
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const [date, setDate] = useState<CalendarDate | null>(day);
+
+  function show(): void {
+    setIsOpen(false);
+    onSelect(date ?? day);
+  }
+
+  return (
+    <View style={styles.lead}>
+      <IconButton icon="calendar-outline" label="Choose an earlier day" onPress={() => setIsOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        title="Go to a day"
+        onClose={() => setIsOpen(false)}
+        footer={<Button label="Show this day" onPress={show} />}
+      >
+        <DateInput label="Date" value={date} max={addDays(today, REACH_DAYS)} onChange={setDate} />
+      </Sheet>
+    </View>
+  );
+}
+
+export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: Plan }): ReactElement {
+  const today = useToday();
+  const clock = usePlanClock();
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const middle = Math.abs(daysBetween(today, day)) > REACH_DAYS ? day : today;
+  const range = useMemo(
+    () => ({ from: addDays(middle, -REACH_DAYS), to: addDays(middle, REACH_DAYS) }),
+    [middle],
+  );
+  // The marks can wait for a tick to be painted.
+  const marked = useDeferredValue(usePlanHistory(range) ? plan : null, null);
+  const days = useMemo(() => tallyByDay(marked ?? [], range, clock), [marked, range, clock]);
+
+  const centre = LEAD_WIDTH + (daysBetween(range.from, day) + 0.5) * DAY_WIDTH;
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: false });
+  }, [centre, width, middle]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.strip, width === 0 && styles.unplaced]}
+    >
+      <EarlierDays day={day} onSelect={onSelect} />
+      <View role="radiogroup" aria-label="Day" style={styles.days}>
+        {days.map((counts) => (
+          <DayCell
+            key={counts.date}
+            date={counts.date}
+            mark={markOf(counts)}
+            isToday={counts.date === today}
+            isSelected={counts.date === day}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  unplaced: { opacity: 0 },
+  lead: { justifyContent: 'center', width: LEAD_WIDTH, paddingLeft: space.lg },
+  days: { flexDirection: 'row', paddingRight: space.lg },
+});

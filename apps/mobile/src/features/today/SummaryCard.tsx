@@ -1,0 +1,93 @@
+import { type Action, daysBetween } from '@steadwell/domain/plan';
+import type { CalendarDate } from '@steadwell/domain/records';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ProgressRing, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
+import { formatCount, formatLongDate, formatPercent } from '@/core/format';
+import { dotted } from '@/features/planItems';
+import { useNow, useToday } from '@/hooks/useClock';
+
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+function greeting(hour: number): string {
+  if (hour < 4 || hour >= 18) return 'Good evening';
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
+}
+
+function distance(days: number): string {
+  if (days < 0) return days === -1 ? 'Yesterday' : `${-days} days ago`;
+  return days === 1 ? 'Tomorrow' : `In ${days} days`;
+}
+
+function standing(planned: readonly Action[], done: number, isAhead: boolean): string {
+  if (planned.length === 0) return 'Nothing planned';
+  if (isAhead) return `${formatCount(planned.length, 'action')} planned`;
+  if (done === planned.length) return 'All done';
+  const missed = planned.filter(({ status }) => status === 'missed').length;
+  return dotted(`${done} of ${planned.length} done`, missed > 0 && `${missed} missed`);
+}
+
+interface SummaryCardProps {
+  readonly day: CalendarDate;
+  /** Undefined while the day is being read. */
+  readonly planned: readonly Action[] | undefined;
+}
+
+export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const hour = useNow().getHours();
+  const daysAhead = daysBetween(useToday(), day);
+  const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
+  const percent = planned?.length ? (done * 100) / planned.length : null;
+  return (
+    <LinearGradient {...DIAGONAL} colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="label" color="onHero">
+          {daysAhead === 0 ? greeting(hour) : distance(daysAhead)}
+        </Text>
+        <Text variant="stat" weight="extrabold" role="heading" color="onHero">
+          {formatLongDate(day).replace(/(\d) /, '$1\u00a0')}
+        </Text>
+        <Text color="onHero" tabular>
+          {planned ? standing(planned, done, daysAhead > 0) : ' '}
+        </Text>
+      </View>
+      <Touchable aria-label="Stats and reports" onPress={() => router.push('/stats')}>
+        <ProgressRing
+          label="Done on this day"
+          value={(percent ?? 0) / 100}
+          color="onHero"
+          trackColor="heroTrack"
+        >
+          <Text
+            variant="stat"
+            weight="extrabold"
+            color="onHero"
+            maxFontSizeMultiplier={1.1}
+            style={styles.percent}
+          >
+            {formatPercent(percent)}
+          </Text>
+        </ProgressRing>
+      </Touchable>
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles(({ shadow }) => ({
+  card: {
+    ...shadow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.lg,
+    paddingHorizontal: 20,
+    borderRadius: radius.xl,
+  },
+  words: { flex: 1, gap: 2 },
+  percent: { fontSize: 22 },
+}));

@@ -1,0 +1,108 @@
+import { canBeDone, placeOfZone, type TimeGroup, timeIn } from '@steadwell/domain/plan';
+import { Fragment, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, Card, Divider, Icon, ListRow, MIN_TARGET, Row, space, Text } from '@/components';
+import { formatList } from '@/core/format';
+import { decide } from '@/features/planItems';
+import { usePlanClock } from '@/hooks/usePlanClock';
+
+import { type ActionHandlers, ActionRow } from './ActionRow';
+
+const FOLD_AFTER_MS = 30 * 60_000;
+const FOLD_FROM_ACTIONS = 3;
+
+interface TimeGroupCardProps extends ActionHandlers {
+  readonly group: TimeGroup;
+  readonly isLastNight: boolean;
+  /** Lets a long group that was finished a while ago make room for what is still to do. */
+  readonly mayFold: boolean;
+  /** By plan item. */
+  readonly streaks: ReadonlyMap<string, string>;
+}
+
+function GroupHeader({
+  group,
+  isLastNight,
+}: Pick<TimeGroupCardProps, 'group' | 'isLastNight'>): ReactElement {
+  const { actions, dueAt, time, zone } = group;
+  const clock = usePlanClock();
+  const isDue =
+    Date.parse(dueAt) <= clock.now.getTime() && actions.some(({ status }) => status === 'pending');
+  // A skip was meant, and a measurement needs its value.
+  const tickable = actions.filter(
+    (action) =>
+      ['pending', 'missed'].includes(action.status) &&
+      action.item.type !== 'measurement' &&
+      canBeDone(action, clock),
+  );
+  const label = `${tickable.every(({ item }) => item.type === 'medication') ? 'Take' : 'Tick'} all ${tickable.length}`;
+  return (
+    <Row wrap style={styles.header}>
+      <Text variant="heading" role="heading" tabular>
+        {isLastNight ? `Last night, ${time}` : time}
+      </Text>
+      {timeIn(dueAt, clock.zone) !== time && <Text variant="caption">in {placeOfZone(zone)}</Text>}
+      {isDue && <Badge label="Due now" tone="action" icon="time-outline" />}
+      {tickable.length > 1 && (
+        <Button
+          compact
+          variant="plain"
+          icon="checkmark-done"
+          label={label}
+          aria-label={`${label} at ${time}`}
+          onPress={() => decide(tickable, 'done')}
+          style={styles.all}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function TimeGroupCard({
+  group,
+  isLastNight,
+  mayFold,
+  streaks,
+  ...handlers
+}: TimeGroupCardProps): ReactElement {
+  const { actions } = group;
+  const { now } = usePlanClock();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isLongDone = actions.every(
+    ({ doneAt }) => doneAt && now.getTime() - Date.parse(doneAt) > FOLD_AFTER_MS,
+  );
+  const isFolded = mayFold && isLongDone && actions.length >= FOLD_FROM_ACTIONS && !isUnfolded;
+  return (
+    <View>
+      <GroupHeader group={group} isLastNight={isLastNight} />
+      {isFolded ? (
+        <ListRow
+          card
+          icon="checkmark-done"
+          tone="good"
+          title={`All ${actions.length} done`}
+          subtitle={formatList(actions.map(({ item }) => item.title))}
+          maxLines={2}
+          trailing={<Icon name="chevron-down" size={18} />}
+          onPress={() => setIsUnfolded(true)}
+        />
+      ) : (
+        <Card style={styles.rows}>
+          {actions.map((action, index) => (
+            <Fragment key={action.id}>
+              {index > 0 && <Divider />}
+              <ActionRow {...handlers} action={action} streak={streaks.get(action.item.id)} />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TARGET, rowGap: 0, paddingLeft: space.xs },
+  all: { marginLeft: 'auto', paddingHorizontal: space.xs },
+  rows: { gap: 0, padding: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,118 @@
+import { type Action, agendaOn } from '@steadwell/domain/plan';
+import type { CalendarDate } from '@steadwell/domain/records';
+import { router } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { Button, IconButton, ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
+import { formatDay } from '@/core/format';
+import { ReadyNotice } from '@/features/labs';
+import { LogMeasurementSheet } from '@/features/measurements';
+import { ActionSheet } from '@/features/planItems';
+import { RemindersBanner } from '@/features/reminders';
+import { SyncBanners, SyncStatus } from '@/features/sync';
+import { useToday } from '@/hooks/useClock';
+import { usePlanClock } from '@/hooks/usePlanClock';
+import { usePlan } from '@/state/plan';
+import { syncNow } from '@/state/sync';
+
+import { AlertMeasurement } from './AlertMeasurement';
+import { DayPlan } from './DayPlan';
+import { DayStrip } from './DayStrip';
+import { SummaryCard } from './SummaryCard';
+import { SupplyNotice } from './SupplyNotice';
+import { TravelNotice } from './TravelNotice';
+
+/** Returns to today at midnight and on leaving the app, so that a dose is never ticked on a day left in view. */
+function useChosenDay(today: CalendarDate): [CalendarDate, (day: CalendarDate) => void] {
+  const [choice, setChoice] = useState<{ day: CalendarDate; madeOn: CalendarDate } | null>(null);
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state === 'background') setChoice(null);
+    });
+    return () => changes.remove();
+  }, []);
+  const choose = useCallback((day: CalendarDate) => setChoice({ day, madeOn: today }), [today]);
+  return [choice?.madeOn === today ? choice.day : today, choose];
+}
+
+function PlanLinks(): ReactElement {
+  return (
+    <>
+      <SectionLabel title="Your plan" />
+      <ListGroup>
+        <ListRow icon="medical-outline" title="Medicines" onPress={() => router.push('/medicines')} />
+        <ListRow icon="calendar-outline" title="Coming visits" onPress={() => router.push('/visits')} />
+        <ListRow icon="pulse-outline" title="Measurements" onPress={() => router.push('/measurements')} />
+      </ListGroup>
+    </>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  const clock = usePlanClock();
+  const today = useToday();
+  const [day, chooseDay] = useChosenDay(today);
+  const { plan, loaded } = usePlan({ from: day, to: day });
+  const agenda = useMemo(() => (loaded ? agendaOn(plan, day, clock) : undefined), [loaded, plan, day, clock]);
+  const [opened, setOpened] = useState<Action | null>(null);
+  const [logging, setLogging] = useState<{ action?: Action } | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const log = useCallback((action: Action) => setLogging({ action }), []);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void syncNow().then(() => setIsRefreshing(false));
+  }
+
+  function openItem({ item }: Action): void {
+    setOpened(null);
+    router.push(`/item/${item.id}`);
+  }
+
+  const actions =
+    day === today ? (
+      <>
+        <IconButton icon="pulse-outline" label="Log a measurement" onPress={() => setLogging({})} />
+        <IconButton
+          icon="add"
+          variant="filled"
+          label="Add to your plan"
+          onPress={() => router.push('/item/edit')}
+        />
+      </>
+    ) : (
+      <Button compact variant="tinted" label="Back to today" onPress={() => chooseDay(today)} />
+    );
+  return (
+    <>
+      <Screen
+        kind="tab"
+        title={formatDay(day, today)}
+        actions={actions}
+        onRefresh={refresh}
+        refreshing={isRefreshing}
+      >
+        <SummaryCard day={day} planned={agenda?.planned} />
+        {plan.length > 0 && <DayStrip plan={plan} day={day} onSelect={chooseDay} />}
+        <SyncBanners />
+        <ReadyNotice />
+        <TravelNotice plan={plan} />
+        <RemindersBanner />
+        {agenda && day === today && <SupplyNotice plan={plan} />}
+        {agenda ? (
+          <DayPlan plan={plan} day={day} agenda={agenda} onOpen={setOpened} onLog={log} />
+        ) : (
+          <SkeletonList />
+        )}
+        <PlanLinks />
+        <SyncStatus />
+      </Screen>
+      {opened && (
+        <ActionSheet action={opened} onClose={() => setOpened(null)} onOpenItem={() => openItem(opened)} />
+      )}
+      {logging && <LogMeasurementSheet {...logging} onClose={() => setLogging(null)} />}
+      <AlertMeasurement />
+    </>
+  );
+}
