@@ -21,6 +21,15 @@ program
   .action(async () => (await import('./cli/serve')).workerCommand());
 
 program
+  .command('read-lab')
+  .description('print the results in lab reports')
+  .argument('<files...>', 'PDFs or photos')
+  .option('--json', 'one line of JSON for each file', false)
+  .action(async (files: string[], options: { json: boolean }) => {
+    process.exitCode = await (await import('./cli/readLab')).readLabCommand(files, options);
+  });
+
+program
   .command('backup')
   .description('write all data to one encrypted file, also while the server runs')
   .argument('<file>', 'where to write the backup')

@@ -5,8 +5,7 @@ import { DataSource, LessThan, MoreThan, type EntityManager } from 'typeorm';
 
 import { Clock, MINUTE_MS } from '../clock';
 import { keyedHash } from '../crypto/keys';
-import type { RateName } from '../limits/limits';
-import { RateLimitsService } from '../limits/rateLimits.service';
+import { RateLimitsService, type Count } from '../limits/rateLimits.service';
 import { MailService, type Mail } from '../mail/mail.service';
 import { Settings } from '../settings/settings';
 import { SignInCodeEntity } from './signInCode.entity';
@@ -39,29 +38,31 @@ export class SignInCodesService {
   ) {}
 
   async send(email: string, network: string): Promise<void> {
-    // The address comes first, so that hammering at one doesn't use up its neighbours' share.
-    await this.rates.spend('codesPerEmail', email);
+    const counts: Count[] = [
+      ['codesPerEmail', email],
+      ['codesPerNetwork', network],
+    ];
+    await this.rates.spendAll(counts);
     try {
-      await this.rates.spend('codesPerNetwork', network);
       await this.mail.send(codeMail(email, await this.issue(email)));
     } catch (error) {
-      await this.rates.refund('codesPerEmail', email);
+      await this.rates.refund(counts);
       throw error;
     }
   }
 
   /** A guess is counted before it is checked, so that guesses sent together can't pass the limits. */
   async redeem(email: string, code: string, network: string): Promise<void> {
-    const counts: [RateName, string][] = [
+    const counts: Count[] = [
       ['guessesPerHour', email],
       ['guessesPerNetwork', network],
       ['guessesPerDay', email],
     ];
-    for (const [name, subject] of counts) await this.rates.spend(name, subject);
+    await this.rates.spendAll(counts);
     if (!(await this.dataSource.transaction((manager) => this.tryCode(manager, email, code)))) {
       throw new UnauthorizedException('That code is wrong or has expired. Check it, or ask for a new one.');
     }
-    for (const [name, subject] of counts) await this.rates.refund(name, subject);
+    await this.rates.refund(counts);
   }
 
   async forget(manager: EntityManager, email: string): Promise<void> {

@@ -8,6 +8,8 @@ import { keyedHash } from '../crypto/keys';
 import { Settings } from '../settings/settings';
 import { RATES, type RateName } from './limits';
 
+export type Count = readonly [name: RateName, subject: string];
+
 export class RateLimitException extends HttpException {
   readonly retryAfterSeconds: number;
 
@@ -33,8 +35,18 @@ export class RateLimitsService {
     if (count.consumedPoints > RATES[name].points) throw new RateLimitException(name, count.msBeforeNext);
   }
 
-  async refund(name: RateName, subject: string): Promise<void> {
-    await this.limiter(name).reward(this.keyOf(subject));
+  /** A use that one limit refuses counts against no other, so hammering at one address locks out no neighbour. */
+  async spendAll(counts: readonly Count[]): Promise<void> {
+    for (const [index, count] of counts.entries()) {
+      await this.spend(...count).catch(async (error: unknown) => {
+        await this.refund(counts.slice(0, index));
+        throw error;
+      });
+    }
+  }
+
+  async refund(counts: readonly Count[]): Promise<void> {
+    for (const [name, subject] of counts) await this.limiter(name).reward(this.keyOf(subject));
   }
 
   async forget(manager: EntityManager, subjects: readonly string[]): Promise<void> {

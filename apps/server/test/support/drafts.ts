@@ -1,0 +1,35 @@
+import type { ReportRow } from '@steadwell/lab-reader';
+import { matchBiomarker } from '@steadwell/lab-reader/catalogue';
+
+import { draftFromReport } from '../../src/labs/draft/draft';
+
+export const NO_HISTORY = {
+  patient: { sex: null, ageYears: null, fasting: null, pregnant: null, comment: null, medicines: null },
+  earlier: [],
+};
+
+/** A high glucose, unless the overrides say otherwise. */
+function aReadRow({ printedName = 'Glucose', unit = 'mmol/L', ...overrides }: Partial<ReportRow>): ReportRow {
+  return {
+    printedName,
+    unit,
+    code: matchBiomarker({ name: printedName, unit })?.entry.code ?? null,
+    value: 7.1,
+    comparator: null,
+    text: null,
+    refLow: 3.9,
+    refHigh: 5.5,
+    refText: '3.9-5.5',
+    flag: 'high',
+    standard: null,
+    needsCheck: false,
+    checkReasons: [],
+    page: 1,
+    box: { x: 0.1, y: 0.2, width: 0.8, height: 0.02 },
+    ...overrides,
+  };
+}
+
+export function aDraft(...rows: Partial<ReportRow>[]) {
+  return draftFromReport({ sampleDate: null, rows: rows.map(aReadRow) }, '2026-03-02', NO_HISTORY);
+}

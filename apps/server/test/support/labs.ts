@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
+import { vi } from 'vitest';
+
+import { bodyOf, type TestClient } from './client';
+
+export const HIGH_GLUCOSE = { name: 'Glucose', value: '7.1', unit: 'mmol/L', range: '3.9-5.5' };
+export const NORMAL_SODIUM = { name: 'Sodium', value: '140', unit: 'mmol/L', range: '135-145' };
+export const CRITICAL_POTASSIUM = { name: 'Potassium', value: '7.3', unit: 'mmol/L', range: '3.5-5.1' };
+/** The laboratory's own flag contradicts the numbers. */
+export const DOUBTFUL_CALCIUM = {
+  name: 'Calcium',
+  value: '2.31',
+  unit: 'mmol/L',
+  range: '2.15-2.55',
+  flag: 'H',
+};
+export const SAMPLE_DATE = '2026-03-02';
+
+export function untilRead(patient: TestClient, id: string) {
+  return vi.waitUntil(
+    async () => {
+      const result = bodyOf(await patient.get(`/lab-results/${id}`));
+      return !['pending', 'processing'].includes(result.status) && result;
+    },
+    { timeout: 170_000, interval: 100 },
+  );
+}
+
+export async function submitFiles(patient: TestClient, files: readonly Uint8Array[], fields: object = {}) {
+  const documentIds = [];
+  for (const file of files) documentIds.push((await patient.addDocument(file)).id);
+  const [documentId, ...extraDocumentIds] = documentIds;
+  const request = { id: randomUUID(), documentId, extraDocumentIds, sampleDate: SAMPLE_DATE, ...fields };
+  const receipt = bodyOf(await patient.post('/lab-results', request));
+  return { id: String(receipt.id), path: `/lab-results/${receipt.id}`, request, receipt };
+}
+
+/** Prints the rows as a PDF, sends it and waits until it has been read. */
+export async function submitRows(
+  patient: TestClient,
+  rows: readonly PrintedRow[],
+  fields: { sampleDate?: string; [field: string]: unknown } = {},
+) {
+  const pdf = await reportPdf({ rows, sampleDate: fields.sampleDate ?? SAMPLE_DATE });
+  const submitted = await submitFiles(patient, [pdf], fields);
+  await untilRead(patient, submitted.id);
+  return submitted;
+}
+
+export async function pulledResults(patient: TestClient, cursor?: string) {
+  const { changes } = await patient.pull(cursor);
+  return changes.filter(({ record }) => record === 'lab-results').map(({ data }) => data);
+}
