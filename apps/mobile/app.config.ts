@@ -80,6 +80,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } }],
     './plugins/withPrivateStorage',
     './plugins/withNotificationIcon',
+    './plugins/withTimeToAnswer',
   ],
 };
 

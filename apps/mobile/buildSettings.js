@@ -36,16 +36,29 @@ function implementationAliases(env) {
 }
 
 /**
+ * @param {Record<string, string | undefined>} env
+ * @param {string} setting
+ * @returns {string | undefined}
+ */
+function address(env, setting) {
+  const url = env[setting]?.trim().replace(/\/+$/, '') || undefined;
+  if (url && !(/^https?:\/\//.test(url) && URL.canParse(url))) {
+    throw new Error(`${setting} is "${url}". Use an address like https://health.example.org.`);
+  }
+  return url;
+}
+
+/**
  * What the running app reads through `src/core/settings.ts`.
  * @param {Record<string, string | undefined>} env
- * @returns {{ serverUrl?: string, bugsnagKey?: string }}
+ * @returns {Record<string, string | undefined>}
  */
 function runtimeSettings(env) {
-  const serverUrl = env.APP_SERVER_URL?.trim().replace(/\/+$/, '') || undefined;
-  if (serverUrl && !(/^https?:\/\//.test(serverUrl) && URL.canParse(serverUrl))) {
-    throw new Error(`APP_SERVER_URL is "${serverUrl}". Use an address like https://health.example.org.`);
-  }
-  return { serverUrl, bugsnagKey: env.APP_BUGSNAG_KEY?.trim() || undefined };
+  return {
+    serverUrl: address(env, 'APP_SERVER_URL'),
+    bugsnagKey: env.APP_BUGSNAG_KEY?.trim() || undefined,
+    bugsnagUrl: address(env, 'APP_BUGSNAG_URL'),
+  };
 }
 
 module.exports = { implementationAliases, runtimeSettings };

@@ -6,6 +6,7 @@ import { DEFAULT_SERVER_URL } from './defaultServerUrl';
 const settingsSchema = z.object({
   serverUrl: z.string().default(DEFAULT_SERVER_URL),
   bugsnagKey: z.string().nullable().default(null),
+  bugsnagUrl: z.string().optional(),
   version: z.string().default(''),
 });
 
