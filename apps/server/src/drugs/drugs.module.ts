@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { DrugsController } from './drugs.controller';
+
+@Module({ controllers: [DrugsController] })
+export class DrugsModule {}

@@ -1,0 +1,42 @@
+import { foldText } from '@steadwell/domain/text';
+
+import brandNames from './brandNames.json';
+import genericNames from './genericNames.json';
+
+const MAX_SUGGESTIONS = 10;
+/** One wrong letter in fewer than these fits too many names to help. */
+const MIN_LETTERS_FOR_TYPO = 4;
+
+const DRUGS = [...genericNames, ...brandNames].map((name) => ({ name, key: searchKey(name) }));
+
+function searchKey(text: string): string {
+  return foldText(text.replace(/[-/]/g, ' '));
+}
+
+/** True when `typed` would begin `name` but for one wrong, extra, missing or swapped letter. */
+function beginsWithOneTypo(name: string, typed: string): boolean {
+  if (typed.length < MIN_LETTERS_FOR_TYPO) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === name[at]) at++;
+  const rest = typed.slice(at + 1);
+  const swapped = typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2);
+  return (
+    name.startsWith(rest, at + 1) ||
+    name.startsWith(rest, at) ||
+    name.startsWith(typed.slice(at), at + 1) ||
+    name.startsWith(swapped, at)
+  );
+}
+
+const MATCHES_BEST_FIRST: readonly ((name: string, typed: string) => boolean)[] = [
+  (name, typed) => name.startsWith(typed),
+  (name, typed) => name.includes(` ${typed}`),
+  beginsWithOneTypo,
+];
+
+export function suggestDrugs(query: string): string[] {
+  const typed = searchKey(query);
+  if (typed === '') return [];
+  const found = MATCHES_BEST_FIRST.flatMap((matches) => DRUGS.filter(({ key }) => matches(key, typed)));
+  return [...new Set(found)].slice(0, MAX_SUGGESTIONS).map(({ name }) => name);
+}
