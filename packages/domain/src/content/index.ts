@@ -1,0 +1,4 @@
+export * from './adopt';
+export * from './kinds';
+export * from './questionnaire';
+export * from './template';

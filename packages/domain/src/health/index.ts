@@ -1,0 +1,4 @@
+export * from './advice';
+export * from './concerns';
+export * from './scores';
+export * from './submit';
