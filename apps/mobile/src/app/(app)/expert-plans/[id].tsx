@@ -1,0 +1,1 @@
+export { ExpertPlanScreen as default } from '@/features/expertPlans/ExpertPlanScreen';

@@ -1,0 +1,1 @@
+export { ExpertPlansScreen as default } from '@/features/expertPlans/ExpertPlansScreen';

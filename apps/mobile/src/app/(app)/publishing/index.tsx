@@ -1,0 +1,1 @@
+export { PublishingScreen as default } from '@/features/publishing/PublishingScreen';

@@ -1,0 +1,1 @@
+export { QuestionnaireEditorScreen as default } from '@/features/publishing/QuestionnaireEditorScreen';

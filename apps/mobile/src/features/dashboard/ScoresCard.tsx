@@ -1,0 +1,53 @@
+import { DOMAIN_LABELS, latestResponseFor, SCORES_ARE_A_GUIDE } from '@steadwell/domain/health';
+import { HEALTH_DOMAINS, type QuestionnaireResponse } from '@steadwell/domain/records';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Column, Row, ScoreRing, Text } from '@/components';
+import { toCalendarDate } from '@/core/calendar';
+import { formatDate } from '@/core/format';
+
+export function ScoresCard({
+  responses,
+}: {
+  readonly responses: readonly QuestionnaireResponse[];
+}): ReactElement {
+  const answeredAt = responses
+    .map(({ submittedAt }) => submittedAt)
+    .sort()
+    .at(-1);
+  const source = answeredAt
+    ? `From your answers on ${formatDate(toCalendarDate(answeredAt))}.`
+    : 'Answer a few questions to see your scores.';
+  return (
+    <Card>
+      <Row wrap gap="md" justify="center">
+        {HEALTH_DOMAINS.map((domain) => (
+          <Column key={domain} gap="xs" style={styles.score}>
+            <ScoreRing
+              size={76}
+              label={DOMAIN_LABELS[domain]}
+              score={latestResponseFor(domain, responses)?.domainScores[domain] ?? null}
+            />
+            <Text variant="label" aria-hidden>
+              {DOMAIN_LABELS[domain]}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Text variant="caption" align="center">
+        {source} {SCORES_ARE_A_GUIDE}
+      </Text>
+      <Button
+        label="Take questionnaire"
+        variant={answeredAt ? 'tinted' : 'filled'}
+        onPress={() => router.push('/questionnaire')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center', minWidth: '29%' },
+});

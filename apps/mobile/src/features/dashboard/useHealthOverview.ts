@@ -1,0 +1,46 @@
+import {
+  type Advice,
+  type Concern,
+  currentAdvice,
+  currentConcerns,
+  RECENT_DAYS,
+} from '@steadwell/domain/health';
+import { lastDays, missedMedication } from '@steadwell/domain/plan';
+import type { QuestionnaireResponse } from '@steadwell/domain/records';
+
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
+import { usePlanClock } from '@/hooks/usePlanClock';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { usePlan } from '@/state/plan';
+import { useRecords } from '@/state/records';
+import { useTrends } from '@/state/trends';
+
+export interface HealthOverview {
+  readonly responses: readonly QuestionnaireResponse[];
+  readonly concerns: readonly Concern[];
+  readonly advice: readonly Advice[];
+}
+
+/** Null until all of it has loaded, lest half the records look like good news. */
+export function useHealthOverview(): HealthOverview | null {
+  const clock = usePlanClock();
+  const plan = useWhileFocused(usePlan(lastDays(RECENT_DAYS, clock)));
+  const labs = useTrends();
+  const measurements = useRecords('measurements');
+  const responses = useRecords('questionnaire-responses');
+  const recommendations = useRecords('recommendations');
+  const isFirstSync = useIsFirstSync();
+  if (isFirstSync || ![plan, labs, measurements, responses, recommendations].every(({ loaded }) => loaded))
+    return null;
+
+  const concerns = currentConcerns({
+    trends: [...labs.trends.values()],
+    measurements: measurements.records,
+    missed: missedMedication(plan.plan, clock, RECENT_DAYS),
+  });
+  return {
+    responses: responses.records,
+    concerns,
+    advice: currentAdvice(concerns, recommendations.records, responses.records),
+  };
+}

@@ -1,0 +1,114 @@
+import {
+  daySpanOf,
+  type Question,
+  type Questionnaire,
+  type QuestionnaireDraft,
+  questionnaireDraftSchema,
+  type Template,
+  type TemplateDraft,
+  templateDraftSchema,
+  type TemplateItem,
+} from '@steadwell/domain/content';
+import type { HealthDomain } from '@steadwell/domain/records';
+import { optionalTypedNumber } from '@steadwell/domain/text';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import { newId } from '@/core/ids';
+
+type WithTyped<Value, Key extends keyof Value> = Omit<Value, Key> & Record<Key, string>;
+
+/** What is no number becomes NaN, which the schema refuses in the field's own words. */
+const typedOrNaN = optionalTypedNumber.catch(NaN);
+
+type ItemForm = WithTyped<TemplateItem, 'intervalDays' | 'firstDay' | 'lastDay' | 'reminderMinutesBefore'>;
+export type TemplateForm = Omit<TemplateDraft, 'items'> & { items: ItemForm[] };
+export type TemplateControl = Control<TemplateForm, unknown, TemplateDraft>;
+
+export const BLANK_ITEM: ItemForm = {
+  type: 'habit',
+  title: '',
+  details: '',
+  scheduleKind: 'daily',
+  times: ['08:00'],
+  intervalDays: '',
+  firstDay: '1',
+  lastDay: '',
+  reminderOn: true,
+  reminderMinutesBefore: '0',
+};
+
+export function toTemplateForm(template?: Template): TemplateForm {
+  const blank = { problem: '', title: '', summary: '', guideline: '', published: false };
+  const items = template?.items.map((item): ItemForm => {
+    const { firstDay, lastDay } = daySpanOf(item, template);
+    return {
+      ...item,
+      startDate: null,
+      endDate: null,
+      intervalDays: String(item.intervalDays ?? ''),
+      firstDay: String(firstDay),
+      lastDay: String(lastDay ?? ''),
+      reminderMinutesBefore: String(item.reminderMinutesBefore),
+    };
+  });
+  return { ...blank, ...template, goalKind: template?.goalKind ?? 'other', items: items ?? [BLANK_ITEM] };
+}
+
+function toItem(item: ItemForm): TemplateItem {
+  return {
+    ...item,
+    intervalDays: item.scheduleKind === 'interval' ? typedOrNaN.parse(item.intervalDays) : null,
+    firstDay: typedOrNaN.parse(item.firstDay),
+    lastDay: typedOrNaN.parse(item.lastDay),
+    reminderMinutesBefore: item.reminderOn ? (typedOrNaN.parse(item.reminderMinutesBefore) ?? 0) : 0,
+  };
+}
+
+export const templateFormSchema = z
+  .transform((form: TemplateForm): TemplateDraft => ({ ...form, items: form.items.map(toItem) }))
+  .pipe(templateDraftSchema);
+
+type OptionForm = WithTyped<Question['options'][number], 'points'>;
+type QuestionForm = Omit<Question, 'options'> & { options: OptionForm[] };
+export type QuestionnaireForm = Omit<QuestionnaireDraft, 'questions'> & { questions: QuestionForm[] };
+export type QuestionnaireControl = Control<QuestionnaireForm, unknown, QuestionnaireDraft>;
+
+export function blankOption(domain: HealthDomain, points: number): OptionForm {
+  return { label: '', domain, points: String(points) };
+}
+
+export function blankQuestion(): QuestionForm {
+  return {
+    id: newId(),
+    text: '',
+    kind: 'single',
+    options: [blankOption('cardio', 0), blankOption('cardio', 1)],
+  };
+}
+
+export function toQuestionnaireForm(questionnaire?: Questionnaire): QuestionnaireForm {
+  if (!questionnaire) return { title: '', questions: [blankQuestion()], published: false };
+  const questions = questionnaire.questions.map((question) => ({
+    ...question,
+    options: question.options.map((option) => ({ ...option, points: String(option.points) })),
+  }));
+  return { ...questionnaire, questions };
+}
+
+function toQuestion(question: QuestionForm): Question {
+  return {
+    ...question,
+    options: question.options.map((option) => ({
+      ...option,
+      points: typedOrNaN.parse(option.points) ?? NaN,
+    })),
+  };
+}
+
+export const questionnaireFormSchema = z
+  .transform((form: QuestionnaireForm): z.input<typeof questionnaireDraftSchema> => ({
+    ...form,
+    questions: form.questions.map(toQuestion),
+  }))
+  .pipe(questionnaireDraftSchema);
