@@ -64,7 +64,7 @@ export default defineConfig(
     '.dev',
     'data',
     'test-results',
-    'apps/mobile/{android,ios}',
+    'apps/mobile/{android,ios,public}',
   ]),
   {
     files: ['apps/mobile/**/*.{js,ts,tsx}'],

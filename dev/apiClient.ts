@@ -8,7 +8,7 @@ import {
   type SignIn,
   type StoredFile,
 } from '@steadwell/domain/api';
-import type { LabResult } from '@steadwell/domain/labs';
+import type { LabResult, Review } from '@steadwell/domain/labs';
 import type { CalendarDate, MedicalDocument, RecordKind } from '@steadwell/domain/records';
 
 import type { MailCatcher } from './mailCatcher';
@@ -104,5 +104,15 @@ export class ApiClient {
       if (result.status !== 'pending' && result.status !== 'processing') return result;
       await sleep(LAB_POLL_MS, undefined, { signal });
     }
+  }
+
+  /** As a reviewer, confirms every doubtful row and approves. */
+  async approveLab(id: string): Promise<void> {
+    const review = await this.request<Review>('GET', `/lab-results/${id}`);
+    const biomarkers = review.biomarkers
+      .filter((row) => row.needsCheck)
+      .map((row) => ({ id: row.id, confirmed: true }));
+    if (biomarkers.length > 0) await this.request('PATCH', `/lab-results/${id}`, { biomarkers });
+    await this.request('POST', `/lab-results/${id}/approve`);
   }
 }

@@ -29,7 +29,12 @@ export async function bundleServer(): Promise<void> {
     external: isNpmPackage,
     plugins: [renameEntries],
     // TypeORM knows entities and migrations by their class names.
-    output: { dir: SERVER_DIR, format: 'esm', keepNames: true },
+    output: {
+      dir: SERVER_DIR,
+      format: 'esm',
+      keepNames: true,
+      banner: ({ name }) => (name === 'steadwell' ? '#!/usr/bin/env node' : ''),
+    },
   });
   chmodSync(SERVER_BIN, 0o755);
 }

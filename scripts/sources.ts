@@ -6,7 +6,7 @@ import { globSync } from 'tinyglobby';
 
 import { ROOT } from './paths';
 
-const NOT_SOURCE = ['**/node_modules/**', '**/*.test.*', 'apps/mobile/{android,ios,dist}/**'];
+const NOT_SOURCE = ['**/node_modules/**', '**/*.test.*', 'apps/mobile/{android,ios,dist,public}/**'];
 
 export function sourceFiles(patterns: readonly string[]): string[] {
   return globSync(patterns, { cwd: ROOT, ignore: NOT_SOURCE }).sort();

@@ -1,0 +1,31 @@
+import type { Clock } from '@steadwell/domain/plan';
+
+import { ApiClient } from '../apiClient';
+import type { MailCatcher } from '../mailCatcher';
+import { seedLabs } from './labs';
+import { seedPlan } from './plan';
+
+export const DEMO_PATIENT = 'patient@steadwell.test';
+export const DEMO_REVIEWER = 'reviewer@steadwell.test';
+
+export interface DemoAccounts {
+  readonly patient: ApiClient;
+  readonly reviewer: ApiClient;
+}
+
+export async function signInDemoAccounts(url: string, mail: MailCatcher): Promise<DemoAccounts> {
+  let patient = await ApiClient.signIn(url, mail, DEMO_PATIENT);
+  // A first start that was interrupted leaves half of the data behind.
+  if ((await patient.pullAll()).length > 0) {
+    await patient.request('DELETE', '/me');
+    patient = await ApiClient.signIn(url, mail, DEMO_PATIENT);
+  }
+  return { patient, reviewer: await ApiClient.signIn(url, mail, DEMO_REVIEWER) };
+}
+
+/** Two invented years in a patient's life, entered through the public API. */
+export async function seedDemo({ patient, reviewer }: DemoAccounts, clock: Clock): Promise<void> {
+  await patient.request('PATCH', '/me', { sex: 'female', birthDate: '1969-04-12', heightCm: 168 });
+  await seedPlan(patient, clock);
+  await seedLabs(patient, reviewer, clock);
+}
