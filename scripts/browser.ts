@@ -5,6 +5,17 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 
 import { run, succeeds } from './shell';
 
+/**
+ * The address bar's pop-ups cost over a second for each window. Chromium heeds only the last list of this kind, so
+ * this one also names the background traffic and drawing delays that Playwright's own list turns off.
+ */
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI,InitialWebUI',
+  'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,LensOverlay',
+  'HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,PaintHolding,DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+].join();
+
 function onPath(program: string): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return folders.map((folder) => join(folder, program)).find((path) => existsSync(path));
@@ -32,5 +43,8 @@ export function installChromium(): void {
 }
 
 export function chromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES}`],
+  };
 }
