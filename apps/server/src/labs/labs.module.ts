@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+
+import { LabResultsController } from './labResults.controller';
+import { LabResultsService } from './labResults.service';
+import { LabStore } from './labStore.service';
+import { PagesService } from './pages.service';
+import { ReadingModule } from './reading/reading.module';
+import { ReadingService } from './reading/reading.service';
+import { ReviewController } from './review.controller';
+import { ReviewService } from './review.service';
+
+@Module({
+  imports: [ReadingModule],
+  controllers: [LabResultsController, ReviewController],
+  providers: [LabResultsService, LabStore, PagesService, ReadingService, ReviewService],
+})
+export class LabsModule {}

@@ -1,0 +1,9 @@
+import { Global, Module } from '@nestjs/common';
+
+import { OcrProcess, PictureProcess, TextProcess } from './readerProcesses';
+
+const PROCESSES = [TextProcess, OcrProcess, PictureProcess];
+
+@Global()
+@Module({ providers: PROCESSES, exports: PROCESSES })
+export class ReadingModule {}

@@ -1,0 +1,78 @@
+import { readReport, type Report } from '@steadwell/lab-reader';
+import {
+  type Box,
+  heicToJpeg,
+  OcrNeededError,
+  type PageOptions,
+  type PagePicture,
+  readPages,
+  renderTextPages,
+} from '@steadwell/lab-reader/pages';
+
+import type { Jpeg } from './crops';
+
+export interface FileReading {
+  readonly report: Report;
+  readonly pageCount: number;
+  /** The pages that OCR straightened. The others can be drawn from the file at any time. */
+  readonly pictures: readonly PagePicture[];
+}
+
+/** What a reader process can do, as input and output. Both cross a process boundary. */
+export interface Tasks {
+  /** Null where `textOnly` was asked for and the file needs OCR. */
+  read: [{ bytes: Uint8Array } & Pick<PageOptions, 'thorough' | 'textOnly' | 'modelDir'>, FileReading | null];
+  drawPage: [{ bytes: Uint8Array; number: number }, Jpeg];
+  crop: [{ jpeg: Uint8Array; boxes: readonly Box[] }, Jpeg[]];
+  heicToJpeg: [{ bytes: Uint8Array }, Uint8Array];
+}
+export type TaskName = keyof Tasks;
+export type TaskInput<Name extends TaskName> = Tasks[Name][0];
+export type TaskOutput<Name extends TaskName> = Tasks[Name][1];
+
+export interface TaskRequest<Name extends TaskName> {
+  readonly name: Name;
+  readonly input: TaskInput<Name>;
+}
+
+export type TaskMessage<Name extends TaskName> =
+  | { readonly kind: 'nextPage' }
+  | { readonly kind: 'done'; readonly output: TaskOutput<Name>; readonly memoryBytes: number }
+  | { readonly kind: 'unreadable'; readonly cause: string }
+  | { readonly kind: 'fault'; readonly description: string };
+
+const TASKS: {
+  [Name in TaskName]: (input: TaskInput<Name>, onPage: () => void) => Promise<TaskOutput<Name>>;
+} = {
+  async read({ bytes, ...options }, onPage) {
+    const pictures: PagePicture[] = [];
+    try {
+      const pages = await readPages(bytes, {
+        ...options,
+        onPage,
+        onPicture: (picture) => pictures.push(picture),
+      });
+      return { report: readReport(pages), pageCount: pages.length, pictures };
+    } catch (error) {
+      if (error instanceof OcrNeededError) return null;
+      throw error;
+    }
+  },
+  async drawPage({ bytes, number }) {
+    for await (const picture of renderTextPages(bytes, [number])) return picture;
+    throw new RangeError('The file has no such page.');
+  },
+  async crop({ jpeg, boxes }) {
+    // The process that reads text PDFs never needs the image library.
+    const { cropRows } = await import('./crops');
+    return cropRows(jpeg, boxes);
+  },
+  heicToJpeg: ({ bytes }) => heicToJpeg(bytes),
+};
+
+export function runTask<Name extends TaskName>(
+  { name, input }: TaskRequest<Name>,
+  onPage: () => void,
+): Promise<TaskOutput<Name>> {
+  return TASKS[name](input, onPage);
+}
