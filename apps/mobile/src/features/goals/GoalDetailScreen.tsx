@@ -106,7 +106,6 @@ export function GoalDetailScreen(): ReactElement {
       <ProgressCard goal={goal} history={history} />
       <PlanSection goal={goal} history={history} />
       <GoalDocuments goalId={id} />
-      <SectionLabel title="Lab results" />
       <GoalLabResults goalId={id} />
       <GoalNotes goalId={id} />
       <SectionLabel title="Stats" />

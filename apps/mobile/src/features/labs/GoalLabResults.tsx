@@ -1,24 +1,26 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow } from '@/components';
+import { ListGroup, SectionLabel } from '@/components';
 
 import { LabEntryRow } from './LabEntryRow';
 import { useLabEntries } from './useLabEntries';
 
+/** The Lab results section of a goal. */
 export function GoalLabResults({ goalId }: { readonly goalId: string }): ReactElement {
   const { entries } = useLabEntries(goalId);
+  const upload = (): void => router.push({ pathname: '/labs/upload', params: { goalId } });
   return (
-    <ListGroup>
-      {entries.map((entry) => (
-        <LabEntryRow key={entry.id} entry={entry} />
-      ))}
-      <ListRow
-        icon="add"
-        title="Upload a report"
-        subtitle={entries.length === 0 ? 'No lab results for this goal yet' : null}
-        onPress={() => router.push(`/labs/upload?goalId=${goalId}`)}
+    <>
+      <SectionLabel
+        title="Lab results"
+        action={{ label: 'Upload', icon: 'add', 'aria-label': 'Upload a lab report', onPress: upload }}
       />
-    </ListGroup>
+      <ListGroup empty="No lab results for this goal yet.">
+        {entries.map((entry) => (
+          <LabEntryRow key={entry.id} entry={entry} />
+        ))}
+      </ListGroup>
+    </>
   );
 }

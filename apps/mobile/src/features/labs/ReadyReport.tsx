@@ -1,12 +1,12 @@
 import { DISCLAIMER, flagLabel, type LabResult, referenceOf } from '@steadwell/domain/labs';
-import { buildTrends, changeAt, trendKeyOf } from '@steadwell/domain/trends';
+import { changeAt, trendKeyOf } from '@steadwell/domain/trends';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Card, Divider, Icon, ListScreen, Row, SectionLabel, Text } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
-import { useRecords } from '@/state/records';
+import { useTrends } from '@/state/trends';
 
 import { BiomarkerCard } from './BiomarkerCard';
 import { DeleteResultButton } from './DeleteResultButton';
@@ -68,8 +68,7 @@ export function ReadyReport({
   result,
   notices,
 }: ResultProps & { readonly notices: ReactNode }): ReactElement {
-  const { records } = useRecords('lab-results');
-  const trends = useMemo(() => buildTrends(records), [records]);
+  const { trends } = useTrends();
   const items = useMemo(() => reportItems(result.biomarkers ?? []), [result.biomarkers]);
 
   function renderItem(item: ReportItem): ReactElement {

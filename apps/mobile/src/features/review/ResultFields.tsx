@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
 import { optionsOf, Text } from '@/components';
-import { ChipsField, FieldPair, NumberField, SwitchField, TextField } from '@/components/form';
+import { ChipsField, NumberField, SwitchField, TextField } from '@/components/form';
+import { FieldPair } from '@/components/form/FieldPair';
 
 import { derivedFlag, type RowInput, type RowValues } from './rowForm';
 
