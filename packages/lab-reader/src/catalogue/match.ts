@@ -18,7 +18,7 @@ export interface BiomarkerMatch {
   /** `close` if a letter had to be corrected. */
   readonly certainty: 'exact' | 'close';
   readonly unitFits: boolean;
-  /** A sentence for the reviewer, where the report leaves two entries open. */
+  /** A sentence for the reviewer, where the report leaves the match open. */
   readonly doubt: string | null;
 }
 
@@ -63,6 +63,17 @@ function prefer(
   return passing.length > 0 ? passing : entries;
 }
 
+function doubtAbout(
+  entry: CatalogueEntry,
+  rival: CatalogueEntry | undefined,
+  { unexplained }: NameReading,
+): string | null {
+  if (rival) return `The report doesn't say whether this is ${entry.name} or ${rival.name}.`;
+  return unexplained
+    ? `Matched as ${entry.name}. Check that “${unexplained}” doesn't make it another test.`
+    : null;
+}
+
 /** The entry for a printed test, decided by name, specimen and unit. Null for a test that the catalogue lacks. */
 export function matchBiomarker(test: PrintedTest): BiomarkerMatch | null {
   const reading = readName(test.name);
@@ -78,12 +89,11 @@ export function matchBiomarker(test: PrintedTest): BiomarkerMatch | null {
   const unitFits = fits(entry, test);
   if (!unitFits && isAnotherTest(entry, test)) return null;
 
-  const isOpen = rival !== undefined && unitFits && !test.inWords;
   return {
     entry,
     certainty: reading.corrected ? 'close' : 'exact',
     unitFits,
-    doubt: isOpen ? `The report doesn't say whether this is ${entry.name} or ${rival.name}.` : null,
+    doubt: doubtAbout(entry, unitFits && !test.inWords ? rival : undefined, reading),
   };
 }
 

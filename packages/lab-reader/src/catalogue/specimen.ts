@@ -13,7 +13,9 @@ const URINE = anyWordStarting(
 );
 const STOOL = anyWordStarting(String.raw`stool fa?ecal fa?eces stuhl selles heces fezes feci\b copro gaita`);
 const OTHER = anyWordStarting(OTHER_SPECIMEN_WORDS);
-const SERUM = anyWordStarting(String.raw`serum plasma suero soro\b siero\b`);
+const SERUM = anyWordStarting(
+  String.raw`serum plasma suero soro\b siero\b edta whole.blood blood.(?:and|&) blood,`,
+);
 const BLOOD = anyWordStarting(String.raw`
   blood blut sang h?a?emato hamato h?a?emogra emocromo cbc fbc fbe nfs differential leu[ck]ogra eritrogra
   bio[ck]h?[ei]m bioquim biyokim lipid liver hepat leber kidney renal niere thyro tiro schilddr metabol

@@ -8,12 +8,14 @@ export const MAX_UNIT_CHARS = 32;
 const POWER_OF_TEN = /^(?:10e?|e)\+?0?(3|4|5|6|9|12)(?:cells?)?$/;
 const MOLAR_SHORTHAND = /^([mµμunp])M$/;
 const GRAMS_OR_GIGA = /^g ?\/ ?l$/i;
+const COUNTED_IN = new Set(['L', 'hpf', 'lpf']);
 const FIBRIN_BASIS = /feu|ddu/;
 
 function squash(text: string): string {
   return foldText(text.replace(MOLAR_SHORTHAND, '$1mol/L'))
     .replace(/\(calc\)| per /g, (found) => (found === ' per ' ? '/' : ''))
     .replace(/^per /, '/')
+    .replace(/(?<=\/l) ?\(?37 ?°? ?c?\)?$/, '')
     .replace(/[\s.^*()[\]{}·-]/g, '')
     .replace(/μ|micro(?!n)/g, 'u')
     .replace(/^[x×](?=[1e])/, '')
@@ -32,6 +34,7 @@ function quotientOf(text: string): UnitPart | null {
   const divisor = DIVISORS.get(below);
   const amount = divisor && amountOf(above);
   if (!amount || rest.length > 0) return null;
+  if (amount.base === 'count' && !COUNTED_IN.has(divisor.base)) return null;
   return {
     symbol: `${amount.symbol}/${divisor.symbol}`,
     base: `${amount.base}/${divisor.base}`,
@@ -42,9 +45,12 @@ function quotientOf(text: string): UnitPart | null {
 const parseUnit = remember((printed: string): UnitPart | null => {
   if (printed.length > MAX_UNIT_CHARS) return null;
   const trimmed = printed.trim();
-  // Without its point, a value such as "10.3 /µL" would pass for a power of ten.
-  if (/^10[.-]\d/.test(trimmed)) return null;
+  // Once squashed, the values in "10.3 /µL" and "103 /µL" would pass for a power of ten.
+  if (/^10(?:[.-]\d|\d+ (?!\/ ?l$))/i.test(trimmed)) return null;
   if (GRAMS_OR_GIGA.test(trimmed) && trimmed.startsWith('G')) return quotientOf('giga/l');
+
+  // A bare "µL" means cells in that volume, but "UL" is U/L that lost its slash.
+  if (/^U[lL]$/.test(trimmed)) return null;
 
   const text = squash(trimmed);
   const basis = FIBRIN_BASIS.exec(text)?.[0].toUpperCase();

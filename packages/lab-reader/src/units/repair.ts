@@ -26,6 +26,9 @@ const MISREADINGS: readonly (readonly [RegExp, string])[] = [
 const LOSSES: readonly (readonly [RegExp, string])[] = [
   [/^(?=g\/|mol|I?U\/m)|(?<=10\D?[36³⁶]\/)(?=[lL]$)/g, 'µ'],
   [/^(?=mol)/g, 'm'],
+  [/(?<=\/[dmuµμn]?)$/g, 'L'],
+  [/(?<=^[KM])\/?(?=[lL]$)/g, '/µ'],
+  [/(?<=^10)[ .]?(?=\d)/g, '^'],
   [/(?<=mo)(?=\/)/g, 'l'],
   [/(?<=\/mm)[?'"°]?$/g, '3'],
   [/(?<=73 ?m)[?'"°]$/g, '2'],

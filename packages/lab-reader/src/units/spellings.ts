@@ -20,7 +20,7 @@ function bySpelling(rows: readonly Spelling[]): ReadonlyMap<string, UnitPart> {
 export const AMOUNTS = bySpelling([
   ['g', 'g', 1, 'g gm gms gr gram grams'],
   ['mg', 'g', 1e-3, 'mg mgs mgm'],
-  ['µg', 'g', 1e-6, 'ug mcg ugm ugr ugram'],
+  ['µg', 'g', 1e-6, 'ug mcg ugm ugr ugram ugrams'],
   ['ng', 'g', 1e-9, 'ng nanog'],
   ['pg', 'g', 1e-12, 'pg picog'],
   ['mol', 'mol', 1, 'mol'],
@@ -78,6 +78,8 @@ export const DIVISORS = bySpelling([
 export const WHOLE_UNITS = bySpelling([
   ['%', '%', 1, '% percent vol% %hb %totalhb %oftotalhgb %oftotalhb %oftotal %ngsp %dcct rel%'],
   ['/100 WBC', '%', 1, '/100wbc /100wbcs /100leuk /100leu /100leucocitos /100cells'],
+  ['/µL', 'count/L', 1e6, 'cumm cmm mm3 ul'],
+  ['/hpf', 'count/hpf', 1, 'hpf p/campo porcampo'],
   ['‰', '%', 0.1, '‰ promille /1000ery'],
   ['fL', 'L', 1e-15, 'fl um3 u3 cuum cuu cumicron femtoliter femtolitre femtolitres'],
   ['mL', 'L', 1e-3, 'ml'],

@@ -4,32 +4,44 @@ import { FILLER_WORDS } from './vocabulary';
 
 interface Alias {
   readonly entry: CatalogueEntry;
+  readonly words: readonly string[];
   readonly terms: readonly string[];
 }
 
 export const FILLERS = termSet(FILLER_WORDS);
 const SPECIMENS = termSet('urine stool');
+const VAGUE = termSet('group gruppo grupo type');
 
-/** The terms that tell a test from others. A name made of fillers alone, like "Blood" on a urine strip, keeps them. */
-export function tellingTerms(terms: readonly string[]): string[] {
+/** The terms that tell a test from others. "Blood" on a urine strip and "Blood group" are nothing without fillers. */
+function tellingTerms(terms: readonly string[]): string[] {
   const distinct = [...new Set(terms)].filter((term) => !SPECIMENS.has(term));
   const telling = distinct.filter((term) => !FILLERS.has(term));
-  return telling.length > 0 ? telling : distinct;
+  return telling.every((term) => VAGUE.has(term)) ? distinct : telling;
 }
 
 const ALIASES = CATALOGUE.flatMap((entry) =>
-  [entry.name, ...entry.aliases].map((name): Alias => ({
-    entry,
-    terms: tellingTerms(wordsOf(name).map(termOf)),
-  })),
+  [entry.name, ...entry.aliases]
+    .map(wordsOf)
+    .map((words): Alias => ({ entry, words, terms: tellingTerms(words.map(termOf)) })),
 );
 
-export const ALIAS_TERMS: ReadonlySet<string> = new Set(ALIASES.flatMap(({ terms }) => terms));
+export const ALIAS_WORDS: readonly string[] = ALIASES.flatMap(({ words }) => words);
 
 const ALIASES_BY_FIRST_TERM = new Map<string | undefined, Alias[]>();
 for (const alias of ALIASES) {
   const [first] = alias.terms;
   ALIASES_BY_FIRST_TERM.set(first, [...(ALIASES_BY_FIRST_TERM.get(first) ?? []), alias]);
+}
+
+const ALIAS_BY_LETTERS = new Map(
+  ALIASES.map(({ words }): [string, readonly string[]] => [words.join(''), words])
+    // "Vitamine" is French, and not vitamin E.
+    .filter(([letters, [first = '', ...rest]]) => rest.length === 0 || termOf(letters) !== termOf(first)),
+);
+
+/** The alias with the same letters, wherever OCR has put the spaces. */
+export function aliasSpeltLike(words: readonly string[]): string | undefined {
+  return ALIAS_BY_LETTERS.get(words.join(''))?.join(' ');
 }
 
 function isWithin({ terms }: Alias, printed: readonly string[]): boolean {

@@ -1,9 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 
 import { remember } from '../../remember';
-import { ALIAS_TERMS, FILLERS } from './aliasIndex';
-import { stemOf, SYNONYM_STEMS, termOf, termOfStem, termSet } from './terms';
-import { DECISIVE_WORDS, LOOKALIKE_WORDS, OPTIONAL_WORDS, OTHER_SPECIMEN_WORDS } from './vocabulary';
+import { ALIAS_WORDS, FILLERS } from './aliasIndex';
+import { stemOf, termOf } from './terms';
+import {
+  DECISIVE_WORDS,
+  FILLER_WORDS,
+  LOOKALIKE_WORDS,
+  OPTIONAL_WORDS,
+  OTHER_SPECIMEN_WORDS,
+  SYNONYMS,
+  wordsIn,
+} from './vocabulary';
 
 const MIN_CORRECTED_CHARS = 7;
 const MIN_JOINED_CHARS = 4;
@@ -11,22 +19,37 @@ const MIN_JOINED_CHARS = 4;
 const MIN_JOINED_FILLER_CHARS = 3;
 const MAX_WORD_CHARS = 28;
 
-const KNOWN_TERMS: ReadonlySet<string> = new Set([
-  ...ALIAS_TERMS,
-  ...FILLERS,
-  ...SYNONYM_STEMS,
-  ...termSet([OPTIONAL_WORDS, DECISIVE_WORDS, OTHER_SPECIMEN_WORDS, LOOKALIKE_WORDS].join(' ')),
-]);
-const LONG_TERMS = [...KNOWN_TERMS].filter((term) => term.length >= MIN_CORRECTED_CHARS - 1);
+const KNOWN_WORDS = [
+  ...new Set([
+    ...ALIAS_WORDS,
+    ...[
+      ...SYNONYMS,
+      FILLER_WORDS,
+      OPTIONAL_WORDS,
+      DECISIVE_WORDS,
+      OTHER_SPECIMEN_WORDS,
+      LOOKALIKE_WORDS,
+    ].flatMap(wordsIn),
+  ]),
+];
+const KNOWN_TERMS: ReadonlySet<string> = new Set(KNOWN_WORDS.map(termOf));
+const LONG_WORDS = KNOWN_WORDS.filter((word) => word.length >= MIN_CORRECTED_CHARS).map((word) => ({
+  word,
+  stem: stemOf(word),
+}));
 
-function isPiece(piece: string, term: string): boolean {
-  return KNOWN_TERMS.has(term) && (piece.length >= MIN_JOINED_FILLER_CHARS || !FILLERS.has(term));
+const PIECES: ReadonlySet<string> = new Set(
+  KNOWN_WORDS.flatMap((word) => [word, word.replace('haem', 'hem'), word.replace('leuk', 'leuc')])
+    .flatMap((word) => [word, word.replace(/(?<=.{6})s$/, '')])
+    .filter((word) => word.length >= MIN_JOINED_FILLER_CHARS || !FILLERS.has(word)),
+);
+
+export function isKnownWord(word: string): boolean {
+  return KNOWN_TERMS.has(termOf(word));
 }
 
-/** A word's term, or the fewest known terms that spell it when OCR has lost the spaces. Null if it is unknown. */
-export const knownTermsOf = remember((word: string): readonly string[] | null => {
-  const whole = termOf(word);
-  if (KNOWN_TERMS.has(whole)) return [whole];
+/** The fewest known terms that spell a word when OCR has lost the spaces between them. */
+export const joinedTermsOf = remember((word: string): readonly string[] | null => {
   if (word.length < MIN_JOINED_CHARS || /\d/.test(word)) return null;
 
   const splits = new Map<number, string[]>([[0, []]]);
@@ -36,8 +59,7 @@ export const knownTermsOf = remember((word: string): readonly string[] | null =>
     for (let end = start + 1; end <= Math.min(word.length, start + MAX_WORD_CHARS); end += 1) {
       if (before.length + 1 >= (splits.get(end)?.length ?? Infinity)) continue;
       const piece = word.slice(start, end);
-      const term = termOf(piece);
-      if (isPiece(piece, term)) splits.set(end, [...before, term]);
+      if (PIECES.has(piece)) splits.set(end, [...before, termOf(piece)]);
     }
   }
   const terms = splits.get(word.length);
@@ -45,14 +67,19 @@ export const knownTermsOf = remember((word: string): readonly string[] | null =>
   return terms && terms.length <= Math.max(2, word.length / 3) && new Set(terms).size > 1 ? terms : null;
 });
 
-/** The one known term that is a single letter away from a long word. */
+function isOneApart(one: string, other: string): boolean {
+  // One edit can't change both ends, and looking at the ends spares nearly every full comparison.
+  const sharesAnEnd = one[0] === other[0] || one.at(-1) === other.at(-1);
+  return Math.abs(one.length - other.length) <= 1 && sharesAnEnd && distance(one, other) === 1;
+}
+
+/** The one known term that is a single letter away from a long word, as it is spelt or else as it sounds. */
 export const correctedTermOf = remember((word: string): string | null => {
   if (word.length < MIN_CORRECTED_CHARS) return null;
   const stem = stemOf(word);
-  const near = LONG_TERMS.filter(
-    (term) => Math.abs(term.length - stem.length) <= 1 && distance(term, stem) === 1,
-  );
-  const [only, ...others] = new Set(near.map(termOfStem));
+  const spelt = LONG_WORDS.filter((known) => isOneApart(known.word, word));
+  const near = spelt.length > 0 ? spelt : LONG_WORDS.filter((known) => isOneApart(known.stem, stem));
+  const [only, ...others] = new Set(near.map((known) => termOf(known.word)));
   return others.length === 0 ? (only ?? null) : null;
 });
 

@@ -2,23 +2,33 @@ import { remember } from '../../remember';
 import { isUnit } from '../../units';
 import type { CatalogueEntry } from '../entries';
 import type { Specimen } from '../entry';
-import { entriesCovering } from './aliasIndex';
-import { correctedTermOf, knownTermsOf, withLookalikesSwapped } from './misreadWords';
+import { aliasSpeltLike, entriesCovering, FILLERS } from './aliasIndex';
+import { correctedTermOf, isKnownWord, joinedTermsOf, withLookalikesSwapped } from './misreadWords';
 import { termOf, termSet, wordsOf } from './terms';
-import { DECISIVE_WORDS, OPTIONAL_WORDS, OTHER_SPECIMEN_WORDS } from './vocabulary';
+import { DECISIVE_WORDS, METHOD_WORDS, OPTIONAL_WORDS, OTHER_SPECIMEN_WORDS } from './vocabulary';
 
 /** What a printed name says before its unit and section are looked at. */
 export interface NameReading {
   readonly entries: readonly CatalogueEntry[];
   readonly specimen: Specimen | null;
   readonly corrected: boolean;
+  /** A bracket that was skipped without being understood. */
+  readonly unexplained?: string;
 }
 
 const MAX_NAME_CHARS = 140;
 const OPTIONAL = termSet(OPTIONAL_WORDS);
 const DECISIVE = termSet(DECISIVE_WORDS);
+const METHODS = termSet(METHOD_WORDS);
 const OTHER_SPECIMENS = termSet(OTHER_SPECIMEN_WORDS);
+const METHOD_ENDING = /metr(?:y|i)|lumines|graph(?:y|ie)|oxidase/;
 const BRACKETS = /[([][^()[\]]*(?:[)\]]|$)/g;
+const ABBREVIATION = /^.[A-Z\d./ *-]{0,7}.$/;
+/** A row number, or a specimen's initial as in "S-Kreatinin" and "Sodium, S". */
+const AFFIX = /^\s*(?:\d{1,2}[.)] |(?:f?[SPBU]|Sr|Se)(?:[-.] ?| ))(?=\p{L})|, ?[SPBU]\s*$/u;
+const URINE_AFFIX = /^\s*U[-. ]|[,(] ?U\)?\s*$/;
+/** After these, an unknown bracket names an allergen or a germ. */
+const ANTIBODY_CLASS = /^\s*ig[aegm]\s*$/i;
 const QUOTIENT = /[\p{L}\d.)] ?[/:] ?\p{L}/u;
 
 function specimenIn(terms: readonly string[]): Specimen | null {
@@ -29,56 +39,73 @@ function specimenIn(terms: readonly string[]): Specimen | null {
   return terms.includes('serum') ? 'blood' : null;
 }
 
-function readWords(text: string): NameReading | null {
+/** Tries the terms as they are, then without each optional one, then without them all. */
+function entriesFor(terms: readonly string[], isQuotient: boolean): CatalogueEntry[] {
+  const optional = terms.filter((term) => OPTIONAL.has(term));
+  return [[], ...optional.map((term) => [term]), ...(optional.length > 1 ? [optional] : [])]
+    .map((dropped) => terms.filter((term) => !dropped.includes(term)))
+    .flatMap((kept) => (isQuotient ? [[...kept, 'ratio'], kept] : [kept]))
+    .reduce<CatalogueEntry[]>((found, attempt) => (found.length > 0 ? found : entriesCovering(attempt)), []);
+}
+
+/** An unknown word is taken for several that lost their spaces, or for one with a wrong letter: `first` says which to try first. */
+function readWords(text: string, first: 'joined' | 'misspelt'): NameReading | null {
   const terms: string[] = [];
   let corrected = false;
   for (const word of wordsOf(text)) {
-    const known = knownTermsOf(word);
-    const found = known ?? correctedTermOf(word);
+    const known = isKnownWord(word) ? [termOf(word)] : null;
+    const spelt = known ?? (first === 'joined' ? joinedTermsOf(word) : null);
+    const correction = spelt ? null : correctedTermOf(word);
+    const found = correction === null ? (spelt ?? joinedTermsOf(word)) : [correction];
     if (found === null) return null;
-    corrected ||= known === null;
-    terms.push(...[found].flat());
+    corrected ||= correction !== null;
+    terms.push(...found);
   }
-  const optional = terms.filter((term) => OPTIONAL.has(term));
-  const entries = [[], ...optional.map((term) => [term]), optional]
-    .map((dropped) => terms.filter((term) => !dropped.includes(term)))
-    .flatMap((kept) => (QUOTIENT.test(text) ? [[...kept, 'ratio'], kept] : [kept]))
-    .reduce<CatalogueEntry[]>((found, attempt) => (found.length > 0 ? found : entriesCovering(attempt)), []);
+  const entries = entriesFor(terms, QUOTIENT.test(text));
   return entries.length > 0 ? { entries, specimen: specimenIn(terms), corrected } : null;
 }
 
-/** A bracket is a remark, such as a method or a unit, unless it names a test or changes which one is meant. */
+function readText(text: string): NameReading | null {
+  const reading = readWords(text, 'joined');
+  if (reading) return reading;
+  return readWords(aliasSpeltLike(wordsOf(text)) ?? text, 'misspelt');
+}
+
+/** A bracket can be skipped unless it names a test or changes which one is meant. */
 function isRemark(bracket: string): boolean {
-  const words = wordsOf(bracket);
   if (isUnit(bracket)) return true;
-  return !words.some((word) => DECISIVE.has(termOf(word))) && readWords(bracket) === null;
+  return !wordsOf(bracket).some((word) => DECISIVE.has(termOf(word))) && readText(bracket) === null;
 }
 
-function withoutRemarks(name: string): string {
-  return name
-    .replace(BRACKETS, (bracket) => (isRemark(bracket) ? ' ' : bracket))
-    .replace(/^\s*(?:\d{1,2}[.)] |(?:f?[SPBU]|Sr|Se)(?:[-.] ?| ))(?=\p{L})|, ?[SPBU]\s*$/u, '');
+function isUnderstood(remark: string): boolean {
+  const words = wordsOf(remark);
+  return (
+    isUnit(remark) ||
+    ABBREVIATION.test(remark) ||
+    words.some((word) => METHODS.has(termOf(word)) || METHOD_ENDING.test(word)) ||
+    words.map(termOf).every((term) => FILLERS.has(term) || OPTIONAL.has(term) || specimenIn([term]))
+  );
 }
 
-function readPrinted(name: string): NameReading | null {
-  const whole = readWords(name);
-  if (whole) return whole;
-  const bare = withoutRemarks(name);
-  const reading = bare === name ? null : readWords(bare);
+function readWithoutRemarks(name: string): NameReading | null {
+  const remarks: readonly string[] = name.match(BRACKETS)?.filter(isRemark) ?? [];
+  const bare = remarks.reduce((text, remark) => text.replace(remark, ' '), name).replace(AFFIX, '');
+  const reading = bare === name || ANTIBODY_CLASS.test(bare) ? null : readText(bare);
   if (!reading) return null;
-  const inUrine = /^\s*U[-. ]|[,(] ?U\)?\s*$/.test(name);
+  const named = specimenIn(wordsOf(name).map(termOf)) ?? reading.specimen;
   return {
     ...reading,
-    specimen: inUrine ? 'urine' : (specimenIn(wordsOf(name).map(termOf)) ?? reading.specimen),
+    specimen: URINE_AFFIX.test(name) ? 'urine' : named,
+    unexplained: remarks.find((remark) => !isUnderstood(remark)),
   };
 }
 
-/** The entries that a printed name can stand for, or null if a word of it is left unexplained. */
+/** The entries that a printed name can stand for, or null if a word outside its brackets is left unexplained. */
 export const readName = remember((name: string): NameReading | null => {
   if (name.length > MAX_NAME_CHARS) return null;
-  const asPrinted = readPrinted(name);
+  const asPrinted = readText(name) ?? readWithoutRemarks(name);
   if (asPrinted) return asPrinted;
   const swapped = withLookalikesSwapped(name);
-  const reading = swapped === name ? null : readPrinted(swapped);
+  const reading = swapped === name ? null : (readText(swapped) ?? readWithoutRemarks(swapped));
   return reading && { ...reading, corrected: true };
 });

@@ -30,7 +30,8 @@ const SOUNDS: Readonly<Record<string, string>> = {
 
 /** Evens out how related languages spell one word: leukocytes, Leukozyten, leucócitos and leucociti. */
 export function stemOf(word: string): string {
-  if (word.length < MIN_STEMMED_CHARS) return word;
+  // As "calium", potassium would be one lost letter away from calcium.
+  if (word.length < MIN_STEMMED_CHARS || word === 'kalium') return word;
   return word
     .replace(/ham(?=[oa])/, 'hem')
     .replace(/ae|oe|ph|th|ch|[ck]t|[ykz]/g, (sound) => SOUNDS[sound] ?? sound)
@@ -45,16 +46,10 @@ const TERM_BY_STEM = new Map(
   }),
 );
 
-/** The stems that stand for another word. */
-export const SYNONYM_STEMS: readonly string[] = [...TERM_BY_STEM.keys()];
-
-export function termOfStem(stem: string): string {
-  return TERM_BY_STEM.get(stem) ?? stem;
-}
-
 /** The form in which a word is compared. */
 export const termOf = remember((word: string): string => {
-  return termOfStem(stemOf(word));
+  const stem = stemOf(word);
+  return TERM_BY_STEM.get(stem) ?? stem;
 });
 
 export function termSet(list: string): ReadonlySet<string> {
@@ -62,11 +57,14 @@ export function termSet(list: string): ReadonlySet<string> {
 }
 
 /** Runs of letters or of digits, so that "B12", "B-12" and "B 12" agree, as do "S.G.O.T." and "SGOT". */
-export function wordsOf(name: string): string[] {
-  const text = foldText(name)
+export const wordsOf = remember((name: string): readonly string[] => {
+  const text = foldText(name.replace(/(?<=\p{Ll}{4})(?=\p{Lu})/gu, ' '))
     .replace(/(?<![a-z])ß/g, ' beta ')
     .replace(/[αβγœıß]|\+\+/g, (symbol) => SYMBOLS[symbol] ?? symbol)
+    .replace(/\bi\. ?[spb]\b/, ' serum ')
+    .replace(/\bi\. ?u\b/, ' urine ')
+    .replace(/\b(?:w\/|with )? ?(?:reflex|rfx)\b.*|\/ ?1[.,]73.*/, '')
     .replace(/\b[a-z](?:\. ?[a-z]\b)+/g, (dotted) => dotted.replace(/[. ]/g, ''))
     .replace(/\b(?:[2-5](?:nd|rd|th|a|e|eme)?\.? ?gen[a-z]*|a (?=jeun|digiuno)|[dl]['’])/g, ' ');
   return text.match(/\p{L}+|\d+/gu) ?? [];
-}
+});

@@ -29,19 +29,22 @@ export const SYNONYMS: readonly string[] = [
   'serum plasma serique plasmatique serico serica suero soro siero sierico sierica plasmatico ser',
 ];
 
+export const METHOD_WORDS = `
+  method methode metodo enzymatic enzymatique enzymatisch kinetic cinetique colorimetric photometry photometric
+  spectrophotometry turbidimetry turbidimetric immunoturbidimetry immunoturbidimetric nephelometry immunoassay
+  chemiluminescence impedance electrical electrode optical flow cytometry microscopy microscopic dipstick strip
+  hexokinase jaffe picrate urease uricase biuret diazo arsenazo ferrozine ferene molybdate bromocresol xylidyl
+  cyanmethemoglobin westergren wintrobe clauss latex agglutination rapid card roche abbott siemens beckman
+  hplc ifcc ngsp dcct idms ise clia eclia cmia elisa eia elfa ria ifa lcms bcg bcp god pod chod gpo pap gldh uv`;
+
 /** Words that never tell one test from another: specimen, method and grammar. */
 export const FILLER_WORDS = `
   serum blood whole venous edta fluoride citrated heparin blut vollblut sang sanguin sangre sangue total
   level levels test assay result value count counts number estimation determination measurement measured screen
-  screening quantitative quant qualitative qual qn ql abs absolute absolut absolus absolues absolutos assoluti percent
-  percentage relative relativ auto automated manual diff differential dosage dosagem dosaggio taux numeration
-  recuento contagem conteggio conta anzahl wert valeur valor spiegel method methode metodo
-  of in by the for with and im de du des del della di do da dos das en em la le au et
-  enzymatic enzymatique enzymatisch kinetic colorimetric photometry photometric spectrophotometry turbidimetry
-  turbidimetric immunoturbidimetry immunoturbidimetric nephelometry immunoassay chemiluminescence impedance
-  electrical microscopy microscopic dipstick strip hexokinase jaffe urease uricase biuret diazo arsenazo ferrozine
-  westergren wintrobe clauss hplc ifcc ngsp dcct idms ise clia eclia cmia elisa eia elfa ria ifa lcms bcg bcp god pod
-  standardised standardized aligned modified generation gen third spot`;
+  screening quantitative quant qualitative qual qn ql abs absolute absolus absolues assoluti percent percentage
+  relative auto automated manual diff differential dosage dosagem dosaggio taux numeration recuento contagem
+  conteggio conta anzahl wert valeur valor spiegel standardised aligned modified generation gen third spot
+  of in by the for with and im de du des del della di do da dos das en em la le au et ${METHOD_WORDS}`;
 
 /** Words that pick a variant where the catalogue has one ("LDL, direct") and else change nothing ("HDL, direct"). */
 export const OPTIONAL_WORDS = `
@@ -52,7 +55,8 @@ export const OPTIONAL_WORDS = `
 export const DECISIVE_WORDS = `
   free ratio antibody antigen igg igm iga ige ionised corrected bioavailable bound reverse active oxidised oxidized
   small dense particle particles non post after hour min minutes clearance excretion fraction isoenzyme bone
-  mb rbc erythrocyte dna rna pcr control dihydroxy receptor saturation uptake macro pm evening stimulated fetal`;
+  mb rbc erythrocyte dna rna pcr control dihydroxy receptor saturation uptake macro pm evening stimulated fetal
+  immature nucleated band variant abnormal large giant monoclonal intestinal placental liver idl`;
 
 export const OTHER_SPECIMEN_WORDS = `
   csf cerebrospinal liquor fluid liquide liquido pleural ascitic peritoneal synovial saliva salivary semen seminal

@@ -13,6 +13,7 @@ export const GLUCOSE_CONTROL = definePanel({
       aliases: [
         'A1c',
         'Haemoglobin A1c',
+        'Hemoglobin A1c',
         'Glycated haemoglobin',
         'Glycosylated haemoglobin',
         'Glycohaemoglobin',
@@ -23,6 +24,8 @@ export const GLUCOSE_CONTROL = definePanel({
         'Hemoglobina glicada',
         'Emoglobina glicata',
         'Emoglobina glicosilata',
+        'Glyco Hb',
+        'GHb',
       ],
       unit: 'mmol/mol',
       otherUnits: { '%': [10.93, -23.5] },

@@ -68,6 +68,8 @@ export const INFLAMMATION = definePanel({
         'VES',
         'Velocità di eritrosedimentazione',
         'Sedimantasyon',
+        'ESR first hour',
+        'VS première heure',
       ],
       unit: 'mm/h',
       plausible: [0, 170],

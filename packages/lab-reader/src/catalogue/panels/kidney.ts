@@ -25,6 +25,7 @@ export const KIDNEY = definePanel({
       aliases: [
         'GFR',
         'eGFRcr',
+        'eGFR creat',
         'eGFR creatinine',
         'e-GFR',
         'Glomerular filtration rate',
@@ -58,6 +59,7 @@ export const KIDNEY = definePanel({
         'CKD-EPI',
         'GFR CKD-EPI',
         'eGFRcr CKD-EPI',
+        'eGFR creat CKD-EPI',
         'eGFR creatinine CKD-EPI',
         'e-GFR CKD-EPI',
         'Glomerular filtration rate CKD-EPI',

@@ -19,6 +19,7 @@ export const PLATELETS = definePanel({
         'Plaquettes',
         'Plaquetas',
         'Piastrine',
+        'Płytki krwi',
       ],
       unit: '10^9/L',
       otherUnits: { '10^3/µL': 1, '/µL': 0.001, 'lakh/µL': 100 },

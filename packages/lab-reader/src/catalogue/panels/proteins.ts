@@ -50,7 +50,7 @@ export const PROTEINS = definePanel({
       code: '1759-0',
       loincName: 'Albumin/Globulin [Mass Ratio] in Serum or Plasma',
       name: 'Albumin/globulin ratio',
-      aliases: ['A/G ratio', 'AG ratio', 'Alb/Glob ratio', 'Alb/globulin ratio'],
+      aliases: ['A/G ratio', 'AG ratio', 'Alb/Glob ratio', 'Alb/globulin ratio', 'Albumin to globulin ratio'],
       unit: '',
       plausible: [0.1, 6],
     },
