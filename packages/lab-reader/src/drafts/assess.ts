@@ -1,7 +1,7 @@
 import { trendKeyOf } from '../catalogue';
 import type { Finding } from './finding';
-import type { PatientContext } from './input';
-import { mostUrgent, routine, soon, type Meaning, type Urgency, type Words } from './meaning';
+import type { DraftRow, PatientContext } from './input';
+import { mostUrgent, routine, soon, today, type Meaning, type Urgency, type Words } from './meaning';
 import { notesOn, type Note } from './notes';
 import { distanceOf } from './standing';
 import { WORDS } from './words';
@@ -15,13 +15,16 @@ export interface Assessment extends Finding {
   readonly urgency: Urgency | null;
 }
 
-const UNKNOWN_MEANING = soon('How much that matters depends on why the test was done.');
+const DEPENDS_ON_PURPOSE = 'How much that matters depends on why the test was done.';
 const UNKNOWN_TEST: Words = {
   about: "We have no notes on this test, so we can't say what it measures.",
-  low: UNKNOWN_MEANING,
-  high: UNKNOWN_MEANING,
+  high: routine(DEPENDS_ON_PURPOSE, "Don't wait if you feel unwell."),
+  positive: soon(DEPENDS_ON_PURPOSE),
 };
 const BORDERLINE = soon('The test gave no clear answer either way.', 'It often needs to be repeated.');
+const TOO_RISKY_TO_LEAVE = today(
+  'This test can show a problem that needs quick care, so it should not be left unread.',
+);
 const UNEXPECTED = routine('What that means depends on your symptoms and other results.');
 
 /**
@@ -42,21 +45,30 @@ const PRESSING: Readonly<Record<string, { below?: number; above?: number; urgenc
   lipase: { above: 500, urgency: 'today' },
   amylase: { above: 400, urgency: 'today' },
   inr: { above: 4, urgency: 'today' },
+  whiteCells: { above: 15, urgency: 'soon' },
   platelets: { above: 600, urgency: 'soon' },
   tsh: { above: 10, urgency: 'soon' },
 };
+
+/** A test that looks for something prints a cut-off as its range, and either side of it may be the expected one. */
+function meaningOfCutOff({ refLow, refHigh }: DraftRow, { negative, positive }: Words): Meaning | undefined {
+  if (refHigh !== null) return refLow ? undefined : negative;
+  return refLow && positive?.urgency === 'harmless' ? positive : undefined;
+}
 
 function meaningOf({ outcome, row, entry }: Finding, words: Words): Meaning | undefined {
   const raised = words.high ?? words.positive;
   if (!raised) return undefined;
   const isFlagged = row.flag !== null && row.flag !== 'normal';
-  if (!entry) return isFlagged ? raised : undefined;
+  if (!entry) return isFlagged ? words[row.value === null ? 'positive' : 'high'] : undefined;
 
   switch (outcome) {
     case 'low':
       return words.low ?? words.negative;
     case 'high':
       return raised;
+    case 'normal':
+      return row.value === null ? undefined : meaningOfCutOff(row, words);
     case 'negative':
       return words.negative ?? (isFlagged ? UNEXPECTED : undefined);
     case 'positive':
@@ -66,7 +78,11 @@ function meaningOf({ outcome, row, entry }: Finding, words: Words): Meaning | un
       return (words.low ?? words.negative)?.urgency === 'harmless' ? raised : UNEXPECTED;
     case 'borderline':
       return BORDERLINE;
-    default:
+    case 'unjudged':
+      return raised.urgency === 'now' && row.value !== null && row.comparator !== '<'
+        ? TOO_RISKY_TO_LEAVE
+        : undefined;
+    case 'unread':
       return undefined;
   }
 }
@@ -85,8 +101,8 @@ function urgencyOf(finding: Finding, meaning: Meaning | undefined, notes: readon
   if (!meaning) return pressing;
   const noted = notes.flatMap(({ urgency }) => urgency ?? []);
   const isFarOut = meaning.urgency === 'routine' && distanceOf(finding.row) === 'far';
-  const own = isFarOut ? 'soon' : meaning.urgency;
-  return mostUrgent([noted.includes('harmless') ? 'harmless' : own, ...noted, pressing ?? 'harmless']);
+  const settled = notes.find(({ settlesAs }) => settlesAs)?.settlesAs;
+  return mostUrgent([settled ?? (isFarOut ? 'soon' : meaning.urgency), ...noted, pressing ?? 'harmless']);
 }
 
 export function assess(finding: Finding, report: readonly Finding[], patient: PatientContext): Assessment {

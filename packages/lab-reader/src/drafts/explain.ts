@@ -1,6 +1,6 @@
 import type { Assessment } from './assess';
 import type { PatientContext } from './input';
-import type { Urgency } from './meaning';
+import { isTrait, type Urgency } from './meaning';
 import { standingText } from './standing';
 
 export const EMERGENCY_ADVICE = 'If you feel very unwell, call emergency services.';
@@ -16,38 +16,62 @@ const TIMING: Readonly<Record<Urgency, string>> = {
   now: EMERGENCY_ADVICE,
 };
 
+const WARNING = /\bget (?:care|it checked)|emergency|don't wait|today/i;
 const OTHER_SEX_SENTENCE = { female: /In men, [^.]*\. ?/g, male: /In women, [^.]*\. ?/g };
 
 function forSex(text: string | undefined, { sex }: PatientContext): string | undefined {
   return sex === null ? text : text?.replace(OTHER_SEX_SENTENCE[sex], '').trim();
 }
 
-function closingOf({ urgency, outcome, words, notes, entry }: Assessment, patient: PatientContext): string {
+function reasonsOf({ critical, outcome, row, notes, meaning }: Assessment): string | undefined {
+  // The everyday reasons would read as leave to wait.
+  if (critical)
+    return `${row.flag === 'normal' ? 'Even so, a' : 'A'} level this ${outcome} can be unsafe, whatever the reason.`;
+  return notes.some(({ settlesAs }) => settlesAs) ? undefined : meaning?.reasons;
+}
+
+function closingOf(
+  { urgency, outcome, words, notes, entry, row }: Assessment,
+  patient: PatientContext,
+): string {
   if (urgency !== null) return TIMING[urgency];
   if (!entry) return 'The doctor who ordered it can tell you more.';
-  if (!words.high && !words.positive) return '';
-  if (outcome === 'unjudged') return 'Ask your doctor what is expected for you.';
+  if (isTrait(words)) return '';
+  if (outcome === 'unjudged') {
+    const lacksNumber = row.value === null && !entry.inWords && entry.specimen === 'blood';
+    return lacksNumber
+      ? 'Ask your doctor whether the test should be repeated.'
+      : 'Ask your doctor what it means for you.';
+  }
   const caveat = forSex(words.caveat, patient) ?? '';
   return caveat === '' && notes.length === 0 ? TIMING.harmless : caveat;
 }
 
+/** The next step and its timing, with any warning last, where it overrides the timing. */
+function adviceOf(assessment: Assessment, patient: PatientContext): string[] {
+  const { notes, meaning, critical } = assessment;
+  const nextStep = [...notes, meaning].find((source) => source?.nextStep !== undefined)?.nextStep ?? '';
+  const steps = critical ? [] : nextStep.split(/(?<=\.) /);
+  const isWarning = (step: string): boolean => WARNING.test(step);
+  return [
+    ...steps.filter((step) => !isWarning(step)),
+    closingOf(assessment, patient),
+    ...steps.filter(isWarning),
+  ];
+}
+
 /** One row's explanation: what it measures, where it stands, how it has moved, why, and what to do. */
 export function explain(assessment: Assessment, patient: PatientContext, history: string | null): string {
-  const { row, words, meaning, notes, urgency, critical, outcome } = assessment;
+  const { row, words, notes, urgency, critical, outcome } = assessment;
   if (outcome === 'unread') return `${words.about} ${UNREAD}`;
-  const nextStep = [...notes, meaning].find((source) => source?.nextStep !== undefined)?.nextStep;
   const sentences = [
     urgency === 'now' && ALERT,
     words.about,
     standingText(row, critical),
     history,
-    // The everyday reasons and steps would read as leave to wait.
-    critical
-      ? `A level this ${outcome} can be unsafe, whatever the reason.`
-      : forSex(meaning?.reasons, patient),
+    forSex(reasonsOf(assessment), patient),
     ...notes.map(({ text }) => text),
-    !critical && nextStep,
-    closingOf(assessment, patient),
+    ...adviceOf(assessment, patient),
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -21,6 +21,7 @@ export interface Finding {
 const WORDED_OUTCOMES: readonly (readonly [RegExp, Outcome])[] = [
   [/equivoc|borderline|indetermin|inconclusi|grenzwert|douteux|dudoso|dubbio/, 'borderline'],
   [/^(neg\b|negati|nil\b|none\b|absen|ausen|assen|sterile)/, 'negative'],
+  [/^((pale |light )?(yellow|straw)|clear)$/, 'negative'],
   [
     /^(not?|non|nao|nicht)[ -]?(significant )?(rea[ckgt]|detect|seen|present|growth|immun|nachweis|rilev)/,
     'negative',

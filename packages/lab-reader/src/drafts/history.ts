@@ -16,7 +16,8 @@ interface EarlierRow {
 /** For each trend, its rows in the latest earlier report that has it. */
 export type History = ReadonlyMap<string, readonly EarlierRow[]>;
 
-const CONVERTED_DIGITS = 3;
+/** Below each of these, a converted value needs one more decimal. */
+const DECIMAL_STEPS = [20, 2, 0.2, 0.02];
 
 function lineOf({ code, printedName, unit }: DraftRow): string {
   const entry = code === null ? null : entryByCode(code);
@@ -55,9 +56,9 @@ function inUnitOf({ row, entry }: Finding, earlier: Finding): number | null {
   if (from.factor === to.factor) return value;
   const converted = (value * from.factor + (from.offset ?? 0) - (to.offset ?? 0)) / to.factor;
   // More decimals than today's value has would show a change that is only rounding.
-  const decimals = String(row.value).split('.')[1]?.length ?? 0;
-  const rounded = Number(converted.toFixed(Math.abs(converted) < 10 ? Math.max(decimals, 1) : decimals));
-  return rounded === 0 ? Number(converted.toPrecision(CONVERTED_DIGITS)) : rounded;
+  const printedDecimals = String(row.value).split('.')[1]?.length ?? 0;
+  const neededDecimals = DECIMAL_STEPS.filter((step) => Math.abs(converted) < step).length;
+  return Number(converted.toFixed(Math.max(printedDecimals, neededDecimals)));
 }
 
 function changeText(current: Finding, earlier: Finding, when: string): string | null {

@@ -28,7 +28,11 @@ const DENIAL = /(?:\bnot|n['’]t|\bno|\bnever)(?: \w+){0,4} $/;
 const FIGURE = /(?<![\p{L}\d^/.,]|\p{L}-)(?:(?<![\d] ?)-)?\d+(?:[.,]\d+)*(?![\d^])/gu;
 
 function sentencesOf(text: string): string[] {
-  return text.toLowerCase().split(/(?<=[.!?])\s+/);
+  return text
+    .toLowerCase()
+    .replace(/[<≤]=? ?/g, 'less than ')
+    .replace(/[>≥]=? ?/g, 'more than ')
+    .split(/(?<=[.!?])\s+/);
 }
 
 function claimsIn(sentence: string): string[] {

@@ -23,6 +23,11 @@ export interface Words {
   readonly caveat?: string;
 }
 
+/** A result such as a blood group, of which no outcome is better than another. */
+export function isTrait({ high, positive }: Words): boolean {
+  return !high && !positive;
+}
+
 export type PanelWords = Partial<Record<BiomarkerId, Words>>;
 
 function meaningWith(urgency: Urgency): (reasons: string, nextStep?: string) => Meaning {

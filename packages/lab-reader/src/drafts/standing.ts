@@ -27,7 +27,7 @@ export function amountText({
   comparator,
   unit,
 }: Pick<DraftRow, 'value' | 'comparator' | 'unit'>): string {
-  const amount = unit === '%' ? `${value}%` : `${value} ${unit}`.trim();
+  const amount = `${value} ${unit.replace(/^[x×]? ?(?=10)/i, '× ')}`.replace(' %', '%').trim();
   return comparator ? `${COMPARATOR_WORDS[comparator]} ${amount}` : amount;
 }
 

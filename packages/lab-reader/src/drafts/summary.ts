@@ -1,11 +1,12 @@
 import type { Assessment } from './assess';
 import { EMERGENCY_ADVICE } from './explain';
 import type { PatientContext } from './input';
-import { byUrgency, mostUrgent, type Urgency } from './meaning';
+import { byUrgency, isTrait, mostUrgent, type Urgency } from './meaning';
 import { isChild } from './notes';
 
 const MAX_NAMED = 4;
 const MAX_HEADLINES = 2;
+const ORDINARY_WORD = /^[A-Z][a-z]{2,}\b/;
 const AS_LIST = new Intl.ListFormat('en-GB');
 
 const CLOSING: Readonly<Record<Urgency, string>> = {
@@ -19,7 +20,9 @@ const CLOSING: Readonly<Record<Urgency, string>> = {
 /** Only the catalogue's names are used: a printed name could be a misread line that holds someone's identity. */
 function namesOf(results: readonly Assessment[]): string {
   const known = [...new Set(results.flatMap(({ entry }) => entry?.name ?? []))];
-  const named = known.slice(0, MAX_NAMED);
+  const named = known
+    .slice(0, MAX_NAMED)
+    .map((name) => name.replace(ORDINARY_WORD, (word) => word.toLowerCase()));
   const others = known.length - named.length + results.filter(({ entry }) => !entry).length;
   const rest = [others, named.length > 0 && 'other', others === 1 ? 'test' : 'tests']
     .filter(Boolean)
@@ -29,19 +32,20 @@ function namesOf(results: readonly Assessment[]): string {
 
 type Group = 'expected' | 'high' | 'low' | 'notable' | 'unjudged';
 
-function groupOf({ outcome, row, urgency }: Assessment): Group {
+function groupOf({ outcome, row, urgency, entry }: Assessment): Group {
   if (outcome === 'high' || outcome === 'low') return outcome;
   if (urgency !== null && urgency !== 'harmless') return 'notable';
-  if (row.flag === null) return urgency === null ? 'unjudged' : 'expected';
+  if (row.flag === null)
+    return urgency !== null || (entry && outcome === 'negative') ? 'expected' : 'unjudged';
   return row.flag === 'normal' ? 'expected' : 'notable';
 }
 
-function tallyText(expected: number, all: number): string | null {
-  if (expected === 0) return null;
-  if (expected < all) return `${expected} of your ${all} results ${expected === 1 ? 'is' : 'are'} in range.`;
-  return (
-    ['Your result is in range.', 'Both results are in range.'][all - 1] ?? `All ${all} results are in range.`
-  );
+function tallyText(expected: readonly Assessment[], all: number): string | null {
+  const count = expected.length;
+  if (count === 0) return null;
+  const verdict = expected.every(({ row }) => row.value !== null) ? 'in range' : 'as expected';
+  if (count < all) return `${count} of your ${all} results ${count === 1 ? 'is' : 'are'} ${verdict}.`;
+  return `${['Your result is', 'Both results are'][all - 1] ?? `All ${all} results are`} ${verdict}.`;
 }
 
 function unjudgedText(count: number): string | null {
@@ -56,18 +60,18 @@ function rangeCaveat(patient: PatientContext): string | null {
 
 /** A few sentences to head the report, with whatever is most pressing first. */
 export function summarise(assessments: readonly Assessment[], patient: PatientContext): string {
-  if (assessments.length === 0) return 'This report has no results yet.';
-  const results = [...assessments].sort((a, b) =>
-    byUrgency(a.urgency ?? 'harmless', b.urgency ?? 'harmless'),
-  );
+  const results = assessments
+    .filter(({ words }) => !isTrait(words))
+    .sort((a, b) => byUrgency(a.urgency ?? 'harmless', b.urgency ?? 'harmless'));
+  if (results.length === 0) return 'This report has no results to compare with a range.';
   const inGroup = (group: Group): Assessment[] => results.filter((result) => groupOf(result) === group);
   const listed = (label: string, members: readonly Assessment[]): string | null =>
-    members.length > 0 ? `${label}: ${namesOf(members)}.` : null;
+    members.length > 0 ? `${label} ${namesOf(members)}.` : null;
 
   const lists = [
-    listed('Above range', inGroup('high')),
-    listed('Below range', inGroup('low')),
-    listed('Worth a look', inGroup('notable')),
+    listed('Above range:', inGroup('high')),
+    listed('Below range:', inGroup('low')),
+    listed('Worth a look:', inGroup('notable')),
   ].filter(Boolean);
   const headlines = new Set(results.flatMap(({ notes }) => notes.flatMap(({ headline }) => headline ?? [])));
   const sentences = [
@@ -75,7 +79,7 @@ export function summarise(assessments: readonly Assessment[], patient: PatientCo
       'Contact a clinician now about',
       results.filter(({ urgency }) => urgency === 'now'),
     ),
-    tallyText(inGroup('expected').length, results.length),
+    tallyText(inGroup('expected'), results.length),
     ...lists,
     ...[...headlines].slice(0, MAX_HEADLINES),
     lists.length > 0 && CLOSING[mostUrgent(results.flatMap(({ urgency }) => urgency ?? []))],

@@ -101,7 +101,7 @@ export const BLOOD_NOTES: readonly Note[] = [
     on: high('tibc', 'uibc', 'transferrin', 'rdw', 'platelets'),
     beside: [low('ferritin')],
     text: 'Your ferritin is low, so a lack of iron may explain this.',
-    nextStep: 'It is worth checking again once your iron is back.',
+    nextStep: 'It is worth checking again once your iron stores have recovered.',
   },
   {
     on: low('mcv', 'mch'),
@@ -135,8 +135,8 @@ export const BLOOD_NOTES: readonly Note[] = [
   ...SHARES_AND_COUNTS.map(([share, count]): Note => ({
     on: outside(share),
     beside: [normal(count)],
-    text: 'Your actual count of these cells is in range, and that is what matters most.',
+    text: 'A share also shifts when other white cells change. Your actual count of these cells is in range, and that is what matters most.',
     nextStep: '',
-    urgency: 'harmless',
+    settlesAs: 'harmless',
   })),
 ];

@@ -1,5 +1,6 @@
 import type { Finding } from '../finding';
 import type { PatientContext } from '../input';
+import { distanceOf } from '../standing';
 import { BLOOD_NOTES } from './blood';
 import { METABOLISM_NOTES } from './metabolism';
 import type { Condition, Note } from './note';
@@ -17,11 +18,17 @@ function meets({ entry, outcome, row }: Finding, { ids, outcomes }: Condition): 
   return outcomes.includes(outcome) && ids.some((id) => id === entry.id || id === entry.trendWith);
 }
 
+function suitsLevel({ row, standard }: Finding, { between, mildOnly }: Note): boolean {
+  if (mildOnly && distanceOf(row) === 'far') return false;
+  return !between || (standard !== null && standard >= between[0] && standard < between[1]);
+}
+
 /** At most one note from the rest of the report and one about the patient, so that a draft stays short. */
 export function notesOn(finding: Finding, report: readonly Finding[], patient: PatientContext): Note[] {
-  const fits = ({ on, beside = [], when }: Note): boolean =>
-    meets(finding, on) &&
-    (when?.(patient) ?? true) &&
-    beside.every((condition) => report.some((other) => meets(other, condition)));
+  const fits = (note: Note): boolean =>
+    meets(finding, note.on) &&
+    suitsLevel(finding, note) &&
+    (note.when?.(patient) ?? true) &&
+    (note.beside ?? []).every((condition) => report.some((other) => meets(other, condition)));
   return [REPORT_NOTES, PATIENT_NOTES].flatMap((notes) => notes.find(fits) ?? []);
 }

@@ -15,11 +15,17 @@ export interface Note {
   /** All of these must hold elsewhere in the report. */
   readonly beside?: readonly Condition[];
   readonly when?: (patient: PatientContext) => boolean;
+  /** Only for values from the first up to the second, in the standard unit. */
+  readonly between?: readonly [number, number];
+  /** A reassurance that must not be given for a value far outside its range. */
+  readonly mildOnly?: boolean;
   readonly text: string;
   /** Takes the place of the entry's next step, which may ask for a test that this report already has. */
   readonly nextStep?: string;
-  /** `harmless` settles the result; any other can only make it more pressing. */
+  /** Makes the result at least this pressing. */
   readonly urgency?: Urgency;
+  /** The note explains the result, so it takes the place of the common reasons and of their urgency. */
+  readonly settlesAs?: Urgency;
   /** The pattern in one sentence, for the summary. */
   readonly headline?: string;
 }

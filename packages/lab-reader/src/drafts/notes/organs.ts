@@ -23,6 +23,13 @@ export const ORGAN_NOTES: readonly Note[] = [
   },
   {
     on: low('egfr'),
+    between: [60, Infinity],
+    text: 'This is only a mild drop, which is common with age. On its own, it is not counted as kidney disease.',
+    nextStep: '',
+    settlesAs: 'routine',
+  },
+  {
+    on: low('egfr'),
     beside: [normal('albuminCreatinineRatio')],
     text: 'Your urine albumin is in range, which is a good sign.',
     nextStep: 'A repeat test shows if it lasts.',
@@ -90,6 +97,7 @@ export const ORGAN_NOTES: readonly Note[] = [
   {
     on: high('bilirubin', 'indirectBilirubin'),
     beside: [normal('alt'), normal('alp')],
+    mildOnly: true,
     text: 'Your ALT and ALP are in range, which makes a harmless reason more likely.',
   },
   {
@@ -119,7 +127,7 @@ export const ORGAN_NOTES: readonly Note[] = [
     on: high('pth'),
     beside: [low('vitaminD')],
     text: 'Your vitamin D is low, which may explain it.',
-    nextStep: 'It is worth checking again once your vitamin D is back.',
+    nextStep: 'It is worth checking again once your vitamin D has recovered.',
   },
   {
     on: high('leukocyteEsterase', 'urineWhiteCells', 'urineWhiteCellCount'),

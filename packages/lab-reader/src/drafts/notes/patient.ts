@@ -1,5 +1,5 @@
 import type { PatientContext } from '../input';
-import { high, low, measured, outside, type Note } from './note';
+import { high, low, measured, type Note } from './note';
 
 const ADULT_YEARS = 18;
 const MENOPAUSE_YEARS = { from: 45, to: 55 };
@@ -25,7 +25,7 @@ export const PATIENT_NOTES: readonly Note[] = [
     on: high('hcg'),
     when: isPregnant,
     text: 'You said that you are pregnant, so hCG is expected. The right level depends on the week.',
-    urgency: 'harmless',
+    settlesAs: 'routine',
   },
   {
     on: low('hcg'),
@@ -90,6 +90,13 @@ export const PATIENT_NOTES: readonly Note[] = [
   {
     on: low('platelets'),
     when: isPregnant,
+    between: [0, 100],
+    text: 'This is more than the mild dip that is common in pregnancy.',
+    urgency: 'today',
+  },
+  {
+    on: low('platelets'),
+    when: isPregnant,
     text: 'A mild dip is common in pregnancy, but your maternity team should know of it.',
   },
   {
@@ -111,6 +118,7 @@ export const PATIENT_NOTES: readonly Note[] = [
       'shbg',
     ),
     when: isPregnant,
+    mildOnly: true,
     text: 'Pregnancy itself raises this, so the printed range may not fit you.',
   },
   {
@@ -144,11 +152,13 @@ export const PATIENT_NOTES: readonly Note[] = [
   {
     on: low('egfr'),
     when: isOlder,
+    between: [45, 60],
     text: 'A mild drop is common at your age. What matters most is whether it stays steady.',
   },
   {
-    on: outside('esr', 'dDimerFeu', 'dDimerDdu', 'ntProBnp', 'psa'),
+    on: high('esr', 'dDimerFeu', 'dDimerDdu', 'ntProBnp', 'psa'),
     when: isOlder,
+    mildOnly: true,
     text: 'Doctors often use a wider limit at your age.',
   },
 ];

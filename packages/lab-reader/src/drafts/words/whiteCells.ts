@@ -7,7 +7,7 @@ export const WHITE_CELLS_WORDS = {
       'A recent virus is a common reason, and some medicines lower it. Some healthy people always have a low count.',
       'A repeat count shows if it recovers. Get care the same day if you have a fever.',
     ),
-    high: soon(
+    high: routine(
       'The count often rises with an infection, stress, smoking or steroid medicine.',
       'A repeat count once you are well shows if it has settled.',
     ),
