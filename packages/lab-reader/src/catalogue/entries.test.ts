@@ -49,9 +49,10 @@ describe('the catalogue', () => {
       [entry.name, ...entry.aliases].flatMap((name) =>
         allowedUnits(entry).flatMap((unit) => {
           const match = matchBiomarker({ name, unit, section: entry.specimen, inWords: entry.inWords });
-          const isOpenDimer = entry.keptApart === 'dDimer' && match?.doubt;
+          // Italian laboratories print "Azotemia" for urea and for urea nitrogen.
+          const isLeftOpen = (entry.keptApart === 'dDimer' || name === 'Azotemia') && match?.doubt;
           const isSure = match?.entry === entry && match.doubt === null && match.certainty === 'exact';
-          return isSure || isOpenDimer
+          return isSure || isLeftOpen
             ? []
             : [`${entry.id}: ${name} [${unit}] gave ${match?.doubt ?? match?.entry.id}`];
         }),

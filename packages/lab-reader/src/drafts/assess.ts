@@ -23,7 +23,7 @@ const UNKNOWN_TEST: Words = {
 };
 const BORDERLINE = soon('The test gave no clear answer either way.', 'It often needs to be repeated.');
 const TOO_RISKY_TO_LEAVE = today(
-  'This test can show a problem that needs quick care, so it should not be left unread.',
+  'This test can show a problem that needs quick care, so a doctor should see it without delay.',
 );
 const UNEXPECTED = routine('What that means depends on your symptoms and other results.');
 
@@ -74,8 +74,8 @@ function meaningOf({ outcome, row, entry }: Finding, words: Words): Meaning | un
     case 'positive':
       return row.flag === 'normal' && words.positive?.urgency !== 'harmless' ? undefined : raised;
     case 'abnormal':
-      // Without a direction, only a test with one worrying side can be explained.
-      return (words.low ?? words.negative)?.urgency === 'harmless' ? raised : UNEXPECTED;
+      // Words without a direction can only be explained for a test with one worrying answer.
+      return words.negative?.urgency === 'harmless' ? raised : UNEXPECTED;
     case 'borderline':
       return BORDERLINE;
     case 'unjudged':

@@ -71,7 +71,7 @@ export function summarise(assessments: readonly Assessment[], patient: PatientCo
   const lists = [
     listed('Above range:', inGroup('high')),
     listed('Below range:', inGroup('low')),
-    listed('Worth a look:', inGroup('notable')),
+    listed('To follow up:', inGroup('notable')),
   ].filter(Boolean);
   const headlines = new Set(results.flatMap(({ notes }) => notes.flatMap(({ headline }) => headline ?? [])));
   const sentences = [

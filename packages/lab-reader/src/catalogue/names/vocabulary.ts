@@ -14,15 +14,16 @@ export const SYNONYMS: readonly string[] = [
   'ionised ionized ionic ionisiert ionisiertes ionise ionico ionizado ionizzato',
   'hs ultrasensitive ultrasensible ultrassensivel ultrasensibile hochsensitiv sensitive sensitiv sensible us',
   'cholesterol cholesterin chol colesterolemia',
-  'vitamin vit',
+  'vitamin vit vitamina vitamine',
+  'distribution dist distrib distribut',
   'haemoglobin hb hgb',
   'mean average mittleres mittlere mittlerer moyen moyenne medio media',
-  'cell cells corpuscular corpusculaire corpuscolare korpuskulares korpuskulare globulaire globulare corp zellen cellules celulas corpuscles',
+  'cell cells corpusc corpuscular corpusculaire corpuscolare korpuskulares korpuskulare globulaire globulare corp zellen cellules celulas corpuscles',
   'volume vol volumen',
   'concentration conc konzentration concentracion concentracao concentrazione',
   'time zeit temps tiempo tempo',
   'acid acide acido',
-  'hydroxy oh idrossi',
+  'hydroxy oh hidroxi idrossi',
   'hour hours h hr hrs std heure heures hora horas ora ore',
   'urine urin urinary urinaire urinaires urines orina urina urinario urinaria ur harn idrar',
   'stool stools faecal fecal faeces feces stuhl selles heces fezes feci fecale fecali',
@@ -35,7 +36,8 @@ export const METHOD_WORDS = `
   chemiluminescence impedance electrical electrode optical flow cytometry microscopy microscopic dipstick strip
   hexokinase jaffe picrate urease uricase biuret diazo arsenazo ferrozine ferene molybdate bromocresol xylidyl
   cyanmethemoglobin westergren wintrobe clauss latex agglutination rapid card roche abbott siemens beckman
-  hplc ifcc ngsp dcct idms ise clia eclia cmia elisa eia elfa ria ifa lcms bcg bcp god pod chod gpo pap gldh uv`;
+  hplc ifcc ngsp dcct idms ise clia eclia cmia elisa eia elfa ria ifa lcms bcg bcp god pod chod gpo pap gldh uv
+  ia lc ms naf formula formel formule equation`;
 
 /** Words that never tell one test from another: specimen, method and grammar. */
 export const FILLER_WORDS = `

@@ -1,5 +1,7 @@
 import { definePanel } from '../entry';
 
+const D_DIMER_NAMES = ['D-dimer', 'D-dimers', 'D-Dimere', 'Dímero D'];
+
 export const CLOTTING = definePanel({
   title: 'Clotting',
   specimen: 'blood',
@@ -114,7 +116,7 @@ export const CLOTTING = definePanel({
       code: '48065-7',
       loincName: 'Fibrin D-dimer FEU [Mass/volume] in Platelet poor plasma',
       name: 'D-dimer (FEU)',
-      aliases: ['D-dimer', 'D-dimers', 'D-Dimere', 'Dímero D'],
+      aliases: D_DIMER_NAMES,
       unit: 'mg/L FEU',
       otherUnits: { 'ng/mL FEU': 0.001, 'mg/L': 1, 'ng/mL': 0.001 },
       plausible: [0, 150],
@@ -125,7 +127,7 @@ export const CLOTTING = definePanel({
       code: '48066-5',
       loincName: 'Fibrin D-dimer DDU [Mass/volume] in Platelet poor plasma',
       name: 'D-dimer (DDU)',
-      aliases: ['D-dimer', 'D-dimers', 'D-Dimere', 'Dímero D'],
+      aliases: D_DIMER_NAMES,
       unit: 'mg/L DDU',
       otherUnits: { 'ng/mL DDU': 0.001, 'mg/L': 1, 'ng/mL': 0.001 },
       plausible: [0, 75],

@@ -1,5 +1,14 @@
 import { definePanel } from '../entry';
 
+const CD4_NAMES = [
+  'CD4',
+  'CD4 helper',
+  'CD4 lymphocytes',
+  'T helper cells',
+  'T-Helferzellen',
+  'CD4 pos lymph',
+];
+
 export const IMMUNITY = definePanel({
   title: 'Immune system',
   specimen: 'blood',
@@ -110,7 +119,7 @@ export const IMMUNITY = definePanel({
       code: '24467-3',
       loincName: 'CD3+CD4+ (T4 helper) cells [#/volume] in Blood',
       name: 'CD4 cells',
-      aliases: ['CD4', 'CD4 helper', 'CD4 lymphocytes', 'T helper cells', 'T-Helferzellen', 'CD4 pos lymph'],
+      aliases: CD4_NAMES,
       unit: '/µL',
       otherUnits: { '10^9/L': 1000 },
       plausible: [0, 6000],
@@ -121,7 +130,7 @@ export const IMMUNITY = definePanel({
       code: '8123-2',
       loincName: 'CD3+CD4+ (T4 helper) cells/cells in Blood',
       name: 'CD4 cells %',
-      aliases: ['CD4', 'CD4 helper', 'CD4 lymphocytes', 'T helper cells', 'T-Helferzellen', 'CD4 pos lymph'],
+      aliases: CD4_NAMES,
       unit: '%',
       plausible: [0, 90],
       keptApart: 'cd4',

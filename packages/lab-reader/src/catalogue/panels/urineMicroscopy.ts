@@ -1,5 +1,8 @@
 import { definePanel } from '../entry';
 
+const WHITE_CELL_NAMES = ['WBC', 'WBCs', 'Pus cells', 'Leukocytes', 'Piócitos'];
+const RED_CELL_NAMES = ['RBC', 'RBCs', 'Erythrocytes', 'Hématies', 'Hemácias', 'Emazie'];
+
 export const URINE_MICROSCOPY = definePanel({
   title: 'Urine',
   specimen: 'urine',
@@ -9,7 +12,7 @@ export const URINE_MICROSCOPY = definePanel({
       code: '5821-4',
       loincName: 'Leukocytes [#/area] in Urine sediment by Microscopy high power field',
       name: 'White cells in urine',
-      aliases: ['WBC', 'WBCs', 'Pus cells', 'Leukocytes', 'Piócitos'],
+      aliases: WHITE_CELL_NAMES,
       unit: '/hpf',
       plausible: [0, 1000],
     },
@@ -18,7 +21,7 @@ export const URINE_MICROSCOPY = definePanel({
       code: '30405-5',
       loincName: 'Leukocytes [#/volume] in Urine',
       name: 'White cell count in urine',
-      aliases: ['WBC', 'WBCs', 'Pus cells', 'Leukocytes', 'Piócitos'],
+      aliases: WHITE_CELL_NAMES,
       unit: '/µL',
       otherUnits: { '/mL': 0.001 },
       plausible: [0, 100000],
@@ -28,7 +31,7 @@ export const URINE_MICROSCOPY = definePanel({
       code: '13945-1',
       loincName: 'Erythrocytes [#/area] in Urine sediment by Microscopy high power field',
       name: 'Red cells in urine',
-      aliases: ['RBC', 'RBCs', 'Erythrocytes', 'Hématies', 'Hemácias', 'Emazie'],
+      aliases: RED_CELL_NAMES,
       unit: '/hpf',
       plausible: [0, 1000],
     },
@@ -37,7 +40,7 @@ export const URINE_MICROSCOPY = definePanel({
       code: '30391-7',
       loincName: 'Erythrocytes [#/volume] in Urine',
       name: 'Red cell count in urine',
-      aliases: ['RBC', 'RBCs', 'Erythrocytes', 'Hématies', 'Hemácias', 'Emazie'],
+      aliases: RED_CELL_NAMES,
       unit: '/µL',
       otherUnits: { '/mL': 0.001 },
       plausible: [0, 100000],
