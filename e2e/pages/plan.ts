@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { press } from './shell';
+
 /** Screens further down the stack stay in the page, hidden. */
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 export const actionCheckbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name });
 
 export async function openPlanTab(page: Page, name: 'Today' | 'Goals') {

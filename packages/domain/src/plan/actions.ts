@@ -51,12 +51,16 @@ function termsOf(course: Course, { day, slot, record }: Entry): Terms {
   };
 }
 
+/** What fell due before a journey is still shown at the hour the person lived it. */
+function shownZone(course: Course, dueMs: number, clock: Clock): string {
+  const zoneThen = periodAt(course.periods, dueMs).zone;
+  return zoneThen === course.zone ? clock.zone : zoneThen;
+}
+
 export function toAction(course: Course, entry: Entry, clock: Clock): Action {
   const terms = termsOf(course, entry);
   const status = statusOf(entry, clock.now.getTime());
-  // What fell due before a journey is still shown at the hour the person lived it.
-  const zoneThen = periodAt(course.periods, Date.parse(terms.dueAt)).zone;
-  const zone = zoneThen === course.zone ? clock.zone : zoneThen;
+  const zone = shownZone(course, Date.parse(terms.dueAt), clock);
   return {
     ...terms,
     item: course.item,

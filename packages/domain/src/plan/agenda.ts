@@ -1,10 +1,10 @@
-import type { CalendarDate } from '../records';
+import { type CalendarDate, PLAN_ITEM_TYPES } from '../records';
 import { type Action, actionsBetween, inOrderDue } from './actions';
-import { addDays, type Clock } from './calendar';
-import type { Plan } from './course';
+import { addDays, type Clock, DAY_MS, dayNumber } from './calendar';
+import { type Course, periodAt, type Plan } from './course';
 import { groupBy } from './groupBy';
 import { MISSED_AFTER_MS } from './slots';
-import { dateIn } from './zones';
+import { dateIn, dayIn, offsetMs } from './zones';
 
 export type TimeGroup = Pick<Action, 'dueAt' | 'day' | 'time' | 'zone'> & { actions: Action[] };
 
@@ -23,13 +23,24 @@ function isFromLastNight(action: Action, today: CalendarDate, { now, zone }: Clo
   return action.status === 'pending' || (action.doneAt !== null && dateIn(action.doneAt, zone) === today);
 }
 
+/** The schedule's dates whose actions can show on a day. With another zone in play they can be two dates off. */
+function datesShownOn(day: CalendarDate, { periods }: Course, { now, zone }: Clock): DateRange {
+  const sinceMs = (dayNumber(day) - 4) * DAY_MS;
+  const recent = periods.slice(periods.indexOf(periodAt(periods, sinceMs)));
+  if (recent.some((period) => period.zone !== zone || period.clockZone !== zone)) {
+    return { from: addDays(day, -2), to: addDays(day, 2) };
+  }
+  const isNightOpen = dayIn(now.getTime() - MISSED_AFTER_MS, zone) === dayNumber(day) - 1;
+  // Where the clocks skip the hour before midnight, a late action moves into the next day.
+  const clocksChange = offsetMs(sinceMs, zone) !== offsetMs((dayNumber(day) + 1) * DAY_MS, zone);
+  return { from: isNightOpen || clocksChange ? addDays(day, -1) : day, to: day };
+}
+
 export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
-  // Home can be up to 26 hours away, so an item on its home clock can be two dates off.
+  const rank = ({ item }: Course): number => PLAN_ITEM_TYPES.indexOf(item.type);
+  const medicinesFirst = [...plan].sort((a, b) => rank(a) - rank(b));
   const nearby = inOrderDue(
-    plan.flatMap((course) => {
-      const reach = course.clockZone === clock.zone ? 1 : 2;
-      return actionsBetween([course], { from: addDays(day, -reach), to: addDays(day, reach) }, clock);
-    }),
+    medicinesFirst.flatMap((course) => actionsBetween([course], datesShownOn(day, course, clock), clock)),
   );
   const own = nearby.filter((action) => action.day === day);
   const planned = own.filter((action) => !action.asNeeded);

@@ -1,6 +1,7 @@
 import type { PlanAction } from '../records';
 import { dateOfDay, dayNumber } from './calendar';
 import { groupBy } from './groupBy';
+import { recall } from './recall';
 import { dayIn } from './zones';
 
 /** Keyed by `dueAt.slice(0, 7)`. A month's array keeps its identity until something in it changes. */
@@ -21,16 +22,6 @@ const dayOfDate = new Map<string, number>();
 
 export function groupByMonth(actions: readonly PlanAction[]): ActionsByMonth {
   return Object.fromEntries(groupBy(actions, (action) => action.dueAt.slice(0, 7)));
-}
-
-type Memory<Key, Value> = { get: (key: Key) => Value | undefined; set: (key: Key, value: Value) => unknown };
-
-function recall<Key, Value>(memory: Memory<Key, Value>, key: Key, workOut: (key: Key) => Value): Value {
-  const known = memory.get(key);
-  if (known !== undefined) return known;
-  const value = workOut(key);
-  memory.set(key, value);
-  return value;
 }
 
 /** A local day overlaps the UTC days on either side of it, and they may lie in different months. */

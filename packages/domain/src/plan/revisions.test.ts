@@ -136,6 +136,15 @@ describe('a second device', () => {
   });
 });
 
+describe('a clock that was set back', () => {
+  it('keeps a run of changes in the order they were made', () => {
+    const phone = new PlanFixture('2027-06-07 07:00').at('2027-06-01 07:00');
+    phone.setState('paused').setState('running').edit({ details: '10 mg' });
+    const moments = phone.revisions.map(({ effectiveAt }) => effectiveAt);
+    expect([...new Set(moments)].sort()).toEqual(moments);
+  });
+});
+
 describe('records from another program', () => {
   function withoutRevisions() {
     const phone = new PlanFixture('2027-06-07 07:00');

@@ -1,5 +1,5 @@
 import type { ItemDraft, PlanItem, PlanRevision, RunningState, Timestamp } from '../records';
-import type { Clock } from './calendar';
+import { type Clock, MINUTE_MS } from './calendar';
 import type { Course, Plan } from './course';
 import { isSameSchedule, tidySchedule, withSlots } from './schedule';
 import { type Change, lastWith } from './timeline';
@@ -7,21 +7,31 @@ import { type Change, lastWith } from './timeline';
 export type WriteContext = Clock & { readonly newId: () => string };
 export type ItemRecords = { item: PlanItem; revisions: PlanRevision[] };
 
+/** Revisions made in quick succession are dated a millisecond apart, so they can run slightly ahead. */
+const LEEWAY_MS = MINUTE_MS;
+
 /**
- * A revision that follows all that this device has seen, whichever clock is wrong. The server pulls `updatedAt`
- * back from the future, so a revision is trusted to have happened no later than that.
+ * A moment after all that has really happened, whichever clock is wrong. The server pulls `updatedAt` back from
+ * the future, so a revision is trusted to have happened no later than that.
  */
-export function revise(course: Course, change: Change, { now, newId }: WriteContext): PlanRevision {
-  const effectiveMs = course.revisions.reduce(
-    (latest, seen) =>
-      Math.max(latest, Math.min(Date.parse(seen.effectiveAt), Date.parse(seen.updatedAt)) + 1),
-    now.getTime(),
+function momentAfter(seen: readonly PlanRevision[], now: Date): Timestamp {
+  const happened = seen.map(({ effectiveAt, updatedAt }) =>
+    Math.min(Date.parse(effectiveAt), Date.parse(updatedAt)),
   );
-  const effectiveAt = new Date(effectiveMs).toISOString();
+  const presentMs = Math.max(now.getTime(), ...happened);
+  const followers = seen
+    .map(({ effectiveAt }) => Date.parse(effectiveAt) + 1)
+    .filter((ms) => ms <= presentMs + LEEWAY_MS);
+  return new Date(Math.max(presentMs, ...followers)).toISOString();
+}
+
+/** A revision that takes effect after every one that this device has seen. */
+export function revise(course: Course, change: Change, { now, newId }: WriteContext): PlanRevision {
+  const effectiveAt = momentAfter(course.revisions, now);
   const overtakes = course.revisions.filter((seen) => seen.effectiveAt >= effectiveAt).map((seen) => seen.id);
   return {
     id: newId(),
-    updatedAt: effectiveAt,
+    updatedAt: now.toISOString(),
     planItemId: course.item.id,
     effectiveAt,
     ...change,

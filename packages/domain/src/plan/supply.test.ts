@@ -22,7 +22,8 @@ describe('supply', () => {
       remindOn: '2027-06-02',
       low: false,
     });
-    phone.decide('2027-06-01').at('2027-06-02 07:00');
+    expect(supply(phone.decide('2027-06-01'))).toMatchObject({ left: 14, daysLeft: 7, low: false });
+    phone.at('2027-06-02 07:00');
     expect(supply(phone)).toMatchObject({ left: 14, daysLeft: 7, low: true });
   });
 

@@ -17,6 +17,7 @@ export type Supply = {
   left: number;
   /** The day of the first dose that can't be covered. Null if the plan has no such dose. */
   runsOutOn: CalendarDate | null;
+  /** Today counts only while it still has a dose to take. */
   daysLeft: number | null;
   remindOn: CalendarDate | null;
   low: boolean;
@@ -83,9 +84,15 @@ export function supplyOf(course: Course, clock: Clock): Supply | null {
     const low = Boolean(asNeeded) && isInUse && left <= LOW_AS_NEEDED_DOSES * (unitsPerDose ?? 1);
     return { left, runsOutOn: null, daysLeft: null, remindOn: null, low };
   }
-  const daysLeft = Math.max(0, day - dayIn(clock.now, clock.zone));
-  const remindOn = dateOfDay(day - REFILL_NOTICE_DAYS);
-  return { left, runsOutOn: dateOfDay(day), daysLeft, remindOn, low: daysLeft <= REFILL_NOTICE_DAYS };
+  const today = dayIn(clock.now, clock.zone);
+  const [stillToTake] = pendingEntries(course, clock.now, today);
+  return {
+    left,
+    runsOutOn: dateOfDay(day),
+    daysLeft: Math.max(0, day - (stillToTake ? today : today + 1)),
+    remindOn: dateOfDay(day - REFILL_NOTICE_DAYS),
+    low: day - REFILL_NOTICE_DAYS <= today,
+  };
 }
 
 /** Records what the person counted just now. Null ends the counting. */

@@ -2,14 +2,17 @@ import { v5 as derivedId } from 'uuid';
 
 import type { Goal, PlanItem, PlanRevision, RunningState, SlottedSchedule } from '../records';
 import { type Pattern, patternOf } from './pattern';
+import { recall } from './recall';
 import { isSameSchedule, withSlots } from './schedule';
 import { isKnownZone } from './zones';
 
 const ID_NAMESPACE = '6f1d0c52-8a3b-4e77-9c14-52b7e0a9d3f6';
+/** The same few ids are asked for after every tick, and hashing is slow on a phone. */
+const sharedIds = new Map<string, string>();
 
 /** An id that every device arrives at from the same facts. */
 export function sharedId(...facts: readonly (string | number)[]): string {
-  return derivedId(facts.join('/'), ID_NAMESPACE);
+  return recall(sharedIds, facts.join('/'), (name) => derivedId(name, ID_NAMESPACE));
 }
 
 export type Change = Pick<PlanRevision, 'schedule' | 'zone' | 'state' | 'goalActive' | 'supply'>;

@@ -18,7 +18,7 @@ import {
   Text,
 } from '@/components';
 import { formatCount } from '@/core/format';
-import { dotted } from '@/features/planItems';
+import { dotted, PlanLinks } from '@/features/planItems';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useRecords } from '@/state/records';
 
@@ -83,6 +83,7 @@ export function GoalsScreen(): ReactElement {
         subtitle="Ready-made plans for common problems"
         onPress={() => router.push('/expert-plans')}
       />
+      {goals.length > 0 && <PlanLinks />}
       {past.length > 0 && <SectionLabel title="Past goals" />}
       {past.map(card)}
     </Screen>

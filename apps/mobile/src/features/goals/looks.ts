@@ -5,7 +5,7 @@ import type { IconName, Tone } from '@/components';
 export const GOAL_ICONS: Readonly<Record<GoalKind, IconName>> = {
   treatment: 'heart-outline',
   documents: 'folder-open-outline',
-  medication: 'medical-outline',
+  medication: 'pill',
   weight: 'scale-outline',
   monitoring: 'pulse-outline',
   habit: 'leaf-outline',

@@ -1,16 +1,10 @@
 import { METRIC_LABELS, METRIC_UNITS } from '@steadwell/domain/measurements';
-import {
-  BUILT_IN_METRICS,
-  type BuiltInMetric,
-  builtInMetric,
-  type Reading,
-  readingSchema,
-} from '@steadwell/domain/records';
+import { type BuiltInMetric, builtInMetric, type Reading, readingSchema } from '@steadwell/domain/records';
 import { typedNumber } from '@steadwell/domain/text';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { type Option, optionsOf } from '@/components';
+import type { Option } from '@/components';
 import { formSchema, type ReadPart } from '@/core/formSchema';
 
 import { type MomentValues, momentValues, pastMomentSchema } from './moment';
@@ -18,8 +12,10 @@ import { type MomentValues, momentValues, pastMomentSchema } from './moment';
 export type MetricChoice = BuiltInMetric | 'custom';
 
 export const METRIC_OPTIONS: readonly Option<MetricChoice>[] = [
-  ...optionsOf(BUILT_IN_METRICS, METRIC_LABELS),
-  { value: 'custom', label: 'Other' },
+  { value: 'blood_pressure', label: METRIC_LABELS.blood_pressure, icon: 'heart-outline' },
+  { value: 'weight', label: METRIC_LABELS.weight, icon: 'scale-outline' },
+  { value: 'wellbeing', label: METRIC_LABELS.wellbeing, icon: 'happy-outline' },
+  { value: 'custom', label: 'Other', icon: 'pulse-outline' },
 ];
 
 export interface ReadingValues extends MomentValues {

@@ -36,7 +36,7 @@ export function MedicinesScreen(): ReactElement {
     >
       {sections.length === 0 && (
         <EmptyState
-          icon="medical-outline"
+          icon="pill"
           title="No medicines yet"
           message="Add what you take, and each dose shows on Today."
           action={ADD}

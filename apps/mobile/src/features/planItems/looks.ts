@@ -5,7 +5,7 @@ import type { IconName } from '@/components';
 import { formatCount, formatNumber, formatShortDate } from '@/core/format';
 
 export const ITEM_TYPE_ICONS: Readonly<Record<PlanItemType, IconName>> = {
-  medication: 'medical-outline',
+  medication: 'pill',
   doctor_visit: 'medkit-outline',
   examination: 'flask-outline',
   measurement: 'pulse-outline',
@@ -50,5 +50,7 @@ export function supplyText({ left, daysLeft }: Supply): string {
   if (left === 0) return 'None left';
   const count = `${formatNumber(left)} left`;
   if (daysLeft === null) return count;
-  return daysLeft === 0 ? `${count}, runs out today` : `${count}, enough for ${formatCount(daysLeft, 'day')}`;
+  return daysLeft === 0
+    ? `${count}, not enough for a day`
+    : `${count}, enough for ${formatCount(daysLeft, 'day')}`;
 }

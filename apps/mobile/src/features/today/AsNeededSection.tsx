@@ -37,7 +37,7 @@ function AsNeededRow({ course }: { readonly course: Course }): ReactElement {
   const lastText =
     last && last >= recent.from
       ? `Last: ${formatMoment(last, today)}${elapsed(last, clock.now)}`
-      : 'None in the last four weeks';
+      : 'No recent dose';
   const button = (
     <View>
       <Button

@@ -7,6 +7,7 @@ import {
   type ColorName,
   Icon,
   type IconName,
+  MIN_TARGET,
   OUTLINE_WIDTH,
   radius,
   Text,
@@ -79,7 +80,8 @@ export const DayCell = memo(function DayCell({
 const useStyles = themedStyles(({ colors }) => ({
   cell: {
     alignItems: 'center',
-    width: DAY_WIDTH,
+    width: MIN_TARGET,
+    marginHorizontal: (DAY_WIDTH - MIN_TARGET) / 2,
     paddingVertical: 4,
     borderRadius: radius.lg,
     borderWidth: OUTLINE_WIDTH,

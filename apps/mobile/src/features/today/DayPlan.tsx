@@ -25,7 +25,7 @@ export function DayPlan({ plan, day, agenda, ...handlers }: DayPlanProps): React
   return (
     <>
       {groups.length > 0 && (
-        <Column gap="xs">
+        <Column gap="sm">
           {groups.map((group) => (
             <TimeGroupCard
               key={group.dueAt}

@@ -7,6 +7,7 @@ import { Button, IconButton, Sheet, space } from '@/components';
 import { DateInput } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { usePlanHistory } from '@/state/plan';
 
 import { DAY_WIDTH, DayCell, markOf } from './DayCell';
@@ -48,6 +49,7 @@ function EarlierDays({ day, onSelect }: DayChoice): ReactElement {
 export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: Plan }): ReactElement {
   const today = useToday();
   const clock = usePlanClock();
+  const isStill = useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const middle = Math.abs(daysBetween(today, day)) > REACH_DAYS ? day : today;
@@ -60,9 +62,14 @@ export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: P
   const days = useMemo(() => tallyByDay(marked ?? [], range, clock), [marked, range, clock]);
 
   const centre = LEAD_WIDTH + (daysBetween(range.from, day) + 0.5) * DAY_WIDTH;
+  const isPlaced = useRef(false);
   useLayoutEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, centre - width / 2), animated: false });
-  }, [centre, width, middle]);
+    scroller.current?.scrollTo({
+      x: Math.max(0, centre - width / 2),
+      animated: isPlaced.current && !isStill,
+    });
+    isPlaced.current = width > 0;
+  }, [centre, width, middle, isStill]);
 
   return (
     <ScrollView

@@ -1,25 +1,25 @@
 import { type Action, daysBetween } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
+import { format } from 'date-fns/format';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProgressRing, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
-import { formatCount, formatLongDate, formatPercent } from '@/core/format';
+import { fromCalendarDate } from '@/core/calendar';
+import { formatCount, formatPercent } from '@/core/format';
 import { dotted } from '@/features/planItems';
 import { useNow, useToday } from '@/hooks/useClock';
 
+/** Short enough for one line, so the card keeps its height from day to day. */
+const DATE_PATTERN = 'EEEE, d\u00a0MMM';
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
-function greeting(hour: number): string {
+function greeting(daysAhead: number, hour: number): string {
+  if (daysAhead !== 0) return daysAhead < 0 ? 'Looking back' : 'Looking ahead';
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
-}
-
-function distance(days: number): string {
-  if (days < 0) return days === -1 ? 'Yesterday' : `${-days} days ago`;
-  return days === 1 ? 'Tomorrow' : `In ${days} days`;
 }
 
 function standing(planned: readonly Action[], done: number, isAhead: boolean): string {
@@ -47,10 +47,10 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
     <LinearGradient {...DIAGONAL} colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
       <View style={styles.words}>
         <Text variant="label" color="onHero">
-          {daysAhead === 0 ? greeting(hour) : distance(daysAhead)}
+          {greeting(daysAhead, hour)}
         </Text>
         <Text variant="stat" weight="extrabold" role="heading" color="onHero">
-          {formatLongDate(day).replace(/(\d) /, '$1\u00a0')}
+          {format(fromCalendarDate(day), DATE_PATTERN)}
         </Text>
         <Text color="onHero" tabular>
           {planned ? standing(planned, done, daysAhead > 0) : ' '}
@@ -83,7 +83,7 @@ const useStyles = themedStyles(({ shadow }) => ({
     ...shadow,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     paddingVertical: space.lg,
     paddingHorizontal: 20,
     borderRadius: radius.xl,

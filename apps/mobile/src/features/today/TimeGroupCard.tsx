@@ -102,7 +102,7 @@ export function TimeGroupCard({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TARGET, rowGap: 0, paddingLeft: space.xs },
+  header: { alignContent: 'center', minHeight: MIN_TARGET, rowGap: 0, paddingLeft: space.xs },
   all: { marginLeft: 'auto', paddingHorizontal: space.xs },
   rows: { gap: 0, padding: 0, overflow: 'hidden' },
 });

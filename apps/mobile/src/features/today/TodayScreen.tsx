@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { Button, IconButton, ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
+import { Button, IconButton, Screen, SkeletonList } from '@/components';
 import { formatDay } from '@/core/format';
 import { ReadyNotice } from '@/features/labs';
 import { LogMeasurementSheet } from '@/features/measurements';
-import { ActionSheet } from '@/features/planItems';
+import { ActionSheet, PlanLinks } from '@/features/planItems';
 import { RemindersBanner } from '@/features/reminders';
 import { SyncBanners, SyncStatus } from '@/features/sync';
 import { useToday } from '@/hooks/useClock';
@@ -34,19 +34,6 @@ function useChosenDay(today: CalendarDate): [CalendarDate, (day: CalendarDate) =
   }, []);
   const choose = useCallback((day: CalendarDate) => setChoice({ day, madeOn: today }), [today]);
   return [choice?.madeOn === today ? choice.day : today, choose];
-}
-
-function PlanLinks(): ReactElement {
-  return (
-    <>
-      <SectionLabel title="Your plan" />
-      <ListGroup>
-        <ListRow icon="medical-outline" title="Medicines" onPress={() => router.push('/medicines')} />
-        <ListRow icon="calendar-outline" title="Coming visits" onPress={() => router.push('/visits')} />
-        <ListRow icon="pulse-outline" title="Measurements" onPress={() => router.push('/measurements')} />
-      </ListGroup>
-    </>
-  );
 }
 
 export function TodayScreen(): ReactElement {

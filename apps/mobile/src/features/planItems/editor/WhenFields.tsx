@@ -78,8 +78,12 @@ export function WhenFields(props: ItemFieldsProps): ReactElement {
     <>
       <SelectField control={control} name="repeat" label="How often" options={options} />
       <RhythmFields {...props} />
-      {repeat === 'once' && <DateField control={control} name="startDate" label="Date" />}
-      {repeat !== 'asNeeded' && <TimesField control={control} name="times" isOneOff={repeat === 'once'} />}
+      {repeat !== 'asNeeded' && (
+        <FieldPair>
+          {repeat === 'once' && <DateField control={control} name="startDate" label="Date" />}
+          <TimesField control={control} name="times" isOneOff={repeat === 'once'} />
+        </FieldPair>
+      )}
       {repeat !== 'once' && (
         <FieldPair minWidth={values.endDate ? 190 : undefined}>
           <DateField control={control} name="startDate" label="Start date" />

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListGroup, ListRow, SectionLabel } from '@/components';
+
+/** The lists that gather items and readings from all goals. */
+export function PlanLinks(): ReactElement {
+  return (
+    <>
+      <SectionLabel title="Across your goals" />
+      <ListGroup>
+        <ListRow icon="pill" title="Medicines" onPress={() => router.push('/medicines')} />
+        <ListRow icon="calendar-outline" title="Coming visits" onPress={() => router.push('/visits')} />
+        <ListRow icon="pulse-outline" title="Measurements" onPress={() => router.push('/measurements')} />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+
+import { anySchedule } from '../../../../../../packages/domain/test/planArbitraries';
+import { BERLIN, PlanFixture } from '../../../../../../packages/domain/test/planFixture';
+import { itemFormSchema } from './itemForm';
+import { type ItemValues, newItemValues, valuesOfItem } from './itemValues';
+
+function parse(values: Partial<ItemValues>) {
+  const blank = newItemValues({
+    goalId: null,
+    type: 'medication',
+    title: 'Ramipril',
+    startDate: '2027-06-07',
+    homeZone: BERLIN,
+  });
+  return itemFormSchema.safeParse({ ...blank, ...values });
+}
+
+describe('the plan item form', () => {
+  it('leaves the actions of any regimen as they were when it is saved untouched', () => {
+    fc.assert(
+      fc.property(anySchedule, (schedule) => {
+        const phone = new PlanFixture('2027-03-20 07:00', schedule);
+        const coming = () =>
+          phone
+            .actions('2027-03-20', '2027-04-10')
+            .map(({ id, dueAt, dose, units }) => [id, dueAt, dose, units]);
+        const before = coming();
+        phone.edit(itemFormSchema.parse(valuesOfItem(phone.course.item, 30, BERLIN)).draft);
+        expect(coming()).toEqual(before);
+      }),
+      { numRuns: 40, seed: 2027 },
+    );
+  });
+
+  it('ignores what was typed under choices that no longer apply', () => {
+    const { data } = parse({
+      intervalDays: 'x',
+      supplyCount: '-1',
+      reminderOn: false,
+      reminderMinutesBefore: '999',
+    });
+    expect(data).toMatchObject({
+      draft: { scheduleKind: 'daily', reminderMinutesBefore: 0 },
+      supplyCount: null,
+    });
+  });
+
+  it('reads half a tablet written with a comma', () => {
+    const { data } = parse({ countsSupply: true, supplyCount: ' 28 ', unitsPerDose: '0,5' });
+    expect(data).toMatchObject({ draft: { unitsPerDose: 0.5 }, supplyCount: 28 });
+  });
+
+  it('names every field at fault at once', () => {
+    const taper = [{ dose: '', days: '2.5', units: '1' }];
+    const { error } = parse({ title: ' ', hasTaper: true, taper, countsSupply: true });
+    expect(error?.issues.map(({ path }) => path.join('.'))).toEqual([
+      'title',
+      'taper.0.dose',
+      'taper.0.days',
+      'supplyCount',
+    ]);
+  });
+});
