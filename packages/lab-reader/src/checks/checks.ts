@@ -1,3 +1,5 @@
+import { flagOf } from '@steadwell/domain/labs';
+
 import { isPlausible } from '../catalogue';
 import type { Calendar } from '../layout/tables';
 import type { Result } from '../results/interpret';
@@ -16,6 +18,12 @@ function disagreesWithFlag({ flag, printed, value, refLow, refHigh }: Result): b
   if (marks.some((mark) => mark !== 'abnormal')) return true;
   // A star or a letter may be a footnote, so it counts only at a limit, where "<5" and "up to 5" part ways.
   return flag === 'normal' && (value === refLow || value === refHigh);
+}
+
+/** Some laboratories print < and > where others print L and H. */
+function hasLooseSign({ printed, flag, value, refLow, refHigh }: Result): boolean {
+  const isOutside = flag !== 'normal' && flagOf({ value, comparator: null, refLow, refHigh }) === flag;
+  return flag !== null && isOutside && /^[<>] /.test(printed.value?.text ?? '');
 }
 
 function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
@@ -41,6 +49,7 @@ export function generalChecks(calendar: Calendar): Check[] {
     ['noUnit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit === ''],
     ['unitMisfit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit !== ''],
     ['oddRange', ({ refLow, refHigh }) => refLow !== null && refHigh !== null && refLow > refHigh],
+    ['signOrFlag', hasLooseSign],
     ['flagDisagrees', disagreesWithFlag],
     ['otherDate', (result) => hasOtherDate(result, calendar)],
     ['correctedName', ({ match }) => match?.certainty === 'close'],

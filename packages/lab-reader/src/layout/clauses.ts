@@ -15,7 +15,7 @@ function wrapsInto(line: Line, next: Line, margin: number): boolean {
     line.cells.length === 1 &&
     next.cells.length === 1 &&
     line.right - line.left > NARROWEST_PARAGRAPH_SHARE * line.page.width &&
-    line.right + line.em + (next.words[0]?.width ?? 0) > margin &&
+    (line.right + line.em + (next.words[0]?.width ?? 0) > margin || clauseStarts(line.tokens).length > 1) &&
     Math.abs(next.left - line.left) < 3 * line.em &&
     emsBelow(line, next) < PARAGRAPH_LEADING_EMS
   );
@@ -90,7 +90,13 @@ function clausesOf(paragraph: readonly Line[]): readonly Line[] {
   const isSentence = paragraph.length > 1 || tokens.at(-1)?.key === '.';
   if (starts.length < (isSentence ? 1 : 2)) return paragraph;
   const cuts = starts[0] === 0 ? starts : [0, ...starts];
-  return cuts.map((cut, index) => lineOf(first.page, first.words, tokens.slice(cut, cuts[index + 1]), true));
+  const isAtLineEdge = (place = tokens.length): boolean =>
+    /cell|lineBreak/.test(tokens[place]?.gap ?? 'cell');
+  return cuts.map((cut, index) => {
+    const isWholeLine = isAtLineEdge(cut) && isAtLineEdge(cuts[index + 1]);
+    const clause = tokens.slice(cut, cuts[index + 1]);
+    return lineOf(first.page, first.words, clause, !isWholeLine || clause.at(-1)?.key === '.');
+  });
 }
 
 /** Recuts running text so that each "name, value, unit, range" is a line of its own, like a table's row. */

@@ -1,4 +1,4 @@
-import { distance, isNumeric, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
+import { distance, isLimit, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
 import type { ColumnRole } from '../vocabulary/headings';
 import { type Column, columnAt } from './header';
 import type { Line } from './lines';
@@ -29,12 +29,11 @@ function plainRowOf(line: Line, columns: readonly Column[]): PlainRow | null {
   const roleOf = (token: Token): string => columnAt(columns, token, HEADING_REACH_EMS * em)?.role ?? '';
   const numbers = data.filter((token) => token.kind === 'number' && !/earlier|low|high/.test(roleOf(token)));
   const value = numbers.find((token) => roleOf(token) === 'result') ?? numbers[0];
-  if (!value || line.cells[0]?.includes(value)) return null;
+  if (!value || line.cells[0]?.includes(value) || (value === data[0] && value.gap !== 'cell')) return null;
   const before = data.slice(0, data.indexOf(value));
   if (roleOf(value) !== 'result' && before.some(({ kind }) => kind === 'bound' || kind === 'word'))
     return null;
-  if (/other|range/.test(roleOf(value)) && (before.length > 0 || data.filter(isNumeric).length < 2))
-    return null;
+  if (/other|range/.test(roleOf(value)) && (before.length > 0 || !data.some(isLimit))) return null;
 
   const rangeAt = data.findIndex(
     (token) => token.kind === 'range' || (token.kind === 'bound' && !/earlier|result/.test(roleOf(token))),
@@ -50,7 +49,8 @@ function guideOf(line: Line, columns: readonly Column[], neighbours: readonly Pl
       if (above === 'earlier' || above === 'low' || above === 'high') return above;
       let lead = 0;
       for (const { line: other, value, range } of neighbours) {
-        if (other === line || other.page !== line.page) continue;
+        // Two photographs of one table need not line up.
+        if (other === line || (other.page !== line.page && line.page.source === 'ocr')) continue;
         if (distance(value, span) < 0) lead++;
         if (range && distance(range, span) < 0) lead--;
       }

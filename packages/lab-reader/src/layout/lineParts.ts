@@ -41,6 +41,7 @@ function isValueBesideName(tokens: readonly Token[], index: number): boolean {
   const [next, afterNext] = tokens.slice(index + 1, index + 3);
   if (next?.kind === 'unit' && next.gap !== 'cell')
     return /[/%]/.test(next.key) || afterNext?.kind !== 'number';
+  if (isBiomarkerName(textOf(tokens.slice(0, index + 1)))) return false;
   const rest = tokens.slice(index + 1);
   const [first, second] = rest.filter(isNumeric);
   const hasOwnValue = first?.kind === 'number' || (first?.kind === 'bound' && second !== undefined);
@@ -56,12 +57,17 @@ function opensDataCell(tokens: readonly Token[], index: number): boolean {
 /** "Result: 98" has a label. "Result status", "Ref. by" and a sentence's "a value >125" only look like one. */
 function isWorkingLabel(tokens: readonly Token[], index: number): boolean {
   const [label, next] = tokens.slice(index, index + 2);
-  if (label?.kind === 'resultLabel' && /^\p{Ll}/u.test(label.text) && next?.key !== ':') return false;
+  if (label?.kind === 'resultLabel' && next?.key !== ':') {
+    const words = restOfCell(tokens, index).filter(({ kind }) => kind === 'word');
+    if (/^\p{Ll}/u.test(label.text) || words.length > 2) return false;
+  }
   return next?.kind !== 'word' || next.gap === 'cell' || opensWithResultWord(tokens, index + 1);
 }
 
 function findData(tokens: readonly Token[]): number {
-  if (isNumeric(tokens[0]) && standsAlone(tokens, 0)) return 0;
+  if (isNumeric(tokens[0]) && (standsAlone(tokens, 0) || tokens.every(({ kind }) => kind !== 'number')))
+    return 0;
+  if (tokens[0]?.kind === 'unit' && /[/%]|^fl$/.test(tokens[0].key) && opensDataCell(tokens, 0)) return 0;
   let depth = 0;
   for (const [index, token] of tokens.slice(0, LONGEST_LABEL_TOKENS).entries()) {
     const before = tokens[index - 1];

@@ -1,5 +1,5 @@
 import { isBiomarkerName } from '../catalogue';
-import { isLabel, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
+import { isLabel, isLimit, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
 import { PAPERWORK, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { partsOf } from './lineParts';
@@ -11,15 +11,17 @@ const MOST_PANELS = 5;
 
 function isMeasured(data: readonly Token[]): boolean {
   const [value, ...rest] = data.filter((token) => isNumeric(token) || token.kind === 'unit');
-  return value?.kind === 'number' && rest.some(({ kind }) => kind === 'range' || kind === 'bound');
+  return value?.kind === 'number' && rest.some(isLimit);
 }
 
-function startsSecondRow(data: readonly Token[], index: number): boolean {
+function startsSecondRow({ label, data }: Line, index: number): boolean {
   const [before, rest] = [data.slice(0, index), data.slice(index)];
   if (isLabel(rest[0])) {
-    return rest.some(isNumeric) && before.some(isNumeric) && before.some(({ key }) => key === rest[0]?.key);
+    const isFilled =
+      rest[1] !== undefined && rest[1].gap !== 'cell' && (rest[1].key === ':' || isNumeric(rest[1]));
+    return isFilled && rest.length > 2 && before.length > 2 && before[0]?.kind === rest[0]?.kind;
   }
-  if (rest[0]?.kind !== 'word') return false;
+  if (rest[0]?.kind !== 'word' || (label.length === 0 && !isMeasured(partsOf(rest).data))) return false;
   const second = partsOf(rest);
   const key = keyOfTokens(second.label);
   const isOneCell = second.label.every((token, place) => place === 0 || token.gap !== 'cell');
@@ -35,9 +37,13 @@ function startsSecondRow(data: readonly Token[], index: number): boolean {
 }
 
 /** Where a second row or card starts on a line that already has one. */
-function gutterOf({ data }: Line): number | null {
+function gutterOf(line: Line): number | null {
+  const { cells, data } = line;
+  const isRowOfTitles =
+    cells.length > 1 && data.length === 0 && cells.every((cell) => isBiomarkerName(textOf(cell)));
+  if (isRowOfTitles) return cells[1]?.[0]?.left ?? null;
   const start = data.find(
-    (token, index) => index > 0 && token.gap === 'cell' && startsSecondRow(data, index),
+    (token, index) => index > 0 && token.gap === 'cell' && startsSecondRow(line, index),
   );
   return start?.left ?? null;
 }
@@ -54,9 +60,7 @@ function crosses(line: Line, gutter: number): boolean {
 function readsAcross(line: Line, gutter: number): boolean {
   const first = firstCellPast(line, gutter)?.[0];
   if (!first || line.label.length === 0 || first === line.tokens[0]) return false;
-  const isComplete = line.data.some(
-    ({ kind, right }) => right < gutter && (kind === 'range' || kind === 'bound'),
-  );
+  const isComplete = line.data.some((token) => token.right < gutter && isLimit(token));
   return !isComplete && (isNumeric(first) || first.kind === 'unit');
 }
 

@@ -1,4 +1,5 @@
-import { distance, spanOf, type Token } from '../tokens/token';
+import { isBiomarkerName } from '../catalogue';
+import { distance, spanOf, textOf, type Token } from '../tokens/token';
 import { type DateOrder, parseDate } from '../values/dates';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
 import { emsBelow, type Line } from './lines';
@@ -49,6 +50,8 @@ function startsHeader(lines: readonly Line[], index: number): boolean {
 /** A further line of a header: dates, times, sample numbers, units, or the rest of wrapped headings. */
 function continuesHeader(line: Line): boolean {
   if (!mayBeHeader(line) || line.tokens.some(({ key }, index) => key === ':' && index > 3)) return false;
+  if (isBiomarkerName(textOf(line.cells[0] ?? [])) && line.cells.length > 1 && columnDates(line).length === 0)
+    return false;
   const numbers = line.tokens.filter(({ kind }) => kind === 'number');
   if (numbers.length > 0) return numbers.every(({ key }) => /^\d{7,}$/.test(key));
   const isOverColumns = line.left > line.page.width / 4;

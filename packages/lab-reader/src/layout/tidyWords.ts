@@ -6,6 +6,9 @@ const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 const ORNAMENT =
   /(?<!\d)\.{2,}|\.{2,}(?!\d)|\.{4,}|(?<!\d)…+|…+(?!\d)|_{2,}|[-=*]{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
 
+/** Some printouts run a range into its unit: "4.00-11.0010*9/L". */
+const PIECE = /\S*?\d(?=10[*^]\d\d?\/)|\S+/g;
+
 /** A raised number that is no power of ten or of a length. */
 const FOOTNOTE_NUMBER = /(?<!(?:^|[^a-z])(?:cu\.?|c|m|µ|u)?m|(?:^|[^\d.,])10)\^\d+(?:,\d+)*(?![\d/])/gi;
 
@@ -23,7 +26,7 @@ function plainCharacters(text: string): string {
 function withoutOrnaments(word: PlacedWord): PlacedWord[] {
   const letterWidth = word.width / word.text.length;
   const blanked = word.text.replace(ORNAMENT, (ornament) => ' '.repeat(ornament.length));
-  return [...blanked.matchAll(/\S+/g)]
+  return [...blanked.matchAll(PIECE)]
     .map(({ 0: text, index }) => ({
       ...word,
       text: text.replace(FOOTNOTE_NUMBER, ''),

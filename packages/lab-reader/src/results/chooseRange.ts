@@ -3,7 +3,7 @@ import { unitKey } from '../rows/chooseValues';
 import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf } from '../tokens/token';
-import { type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
+import { isQualifier, type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
 
 export interface RangeChoice {
   readonly range: PrintedRange | null;
@@ -22,8 +22,13 @@ function narrow(
   return passing.length > 0 ? passing : ranges;
 }
 
-function isForOthers(range: PrintedRange, { flags }: PrintedResult, sex: Sex | null): boolean {
-  if (range.qualifier.some((token) => flags.includes(token))) return false;
+/** Beside a result's only range, other words are a remark, and a bare "High" is the result's flag. */
+function isQualified({ qualifier }: PrintedRange): boolean {
+  return qualifier.some(({ kind }) => kind !== 'flag') && isQualifier(keyOfTokens(qualifier));
+}
+
+function isForOthers(range: PrintedRange, sex: Sex | null): boolean {
+  if (!isQualified(range)) return false;
   return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
 }
 
@@ -36,7 +41,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   const [only] = inUnit;
   if (!only) return { range: null, doubt: null };
   if (inUnit.length === 1) {
-    const isDoubtful = result.ranges.length === 1 && isForOthers(only, result, sex);
+    const isDoubtful = result.ranges.length === 1 && isForOthers(only, sex);
     return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
   }
 
@@ -50,10 +55,10 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
 }
 
 /** All of a result's references as printed, for the reviewer and the patient. */
-export function referenceText({ ranges, referenceWords, flags }: PrintedResult): string | null {
-  const texts = ranges.map(({ qualifier, limits }) => {
-    const words = textOf(qualifier.filter((token) => !flags.includes(token))).replace(/[\s()[\],;]+$/, '');
-    return `${words} ${limits.text}`.trim();
+export function referenceText({ ranges, referenceWords }: PrintedResult): string | null {
+  const texts = ranges.map((range) => {
+    const words = ranges.length > 1 || isQualified(range) ? textOf(range.qualifier) : '';
+    return `${words.replace(/[\s()[\],;]+$/, '')} ${range.limits.text}`.trim();
   });
   return texts.join('; ') || textOf(referenceWords) || null;
 }

@@ -1,8 +1,9 @@
-import { matchBiomarker } from '../catalogue';
+import { matchBiomarker, standardValue } from '../catalogue';
 import { emsBelow } from '../layout/lines';
-import { keyOfTokens, textOf } from '../tokens/token';
+import { isNumeric, keyOfTokens, textOf } from '../tokens/token';
+import { readingsOf } from '../values/numbers';
 import { METHOD, METHOD_LABEL } from '../vocabulary/notTests';
-import { isResultWord } from '../vocabulary/resultWords';
+import { findingOf, isResultWord } from '../vocabulary/resultWords';
 import { unitKey } from './chooseValues';
 import { hasResult, type Reading } from './readings';
 
@@ -11,6 +12,8 @@ const TITLE_REACH_LINES = 6;
 const LABELLED_TITLE_REACH_LINES = 25;
 const TITLE_REACH_EMS = 12;
 const RESTATEMENT_REACH_EMS = 4;
+const HALF_LINE_EMS = 0.9;
+const ROUNDING_SHARE = 0.06;
 
 /** A line that carries a result, with the line that names it. The two are the same in a table's row. */
 export interface Anchor {
@@ -26,9 +29,8 @@ export interface Anchor {
 export function isLabelled({ line }: Reading): boolean {
   const at = line.data.findIndex(({ kind }) => kind === 'resultLabel');
   const next = line.data[at + 1];
-  return (
-    at >= 0 && (next?.key === ':' || next?.gap === 'cell' || line.data.every(({ kind }) => kind !== 'word'))
-  );
+  if (at < 0 || line.data.slice(0, at).some(({ kind }) => kind === 'number')) return false;
+  return next?.key === ':' || next?.gap === 'cell' || line.data.every(({ kind }) => kind !== 'word');
 }
 
 /** A line under a name that says how the test was done. */
@@ -46,6 +48,13 @@ function isNamed({ kind }: Reading): boolean {
   return kind === 'biomarker' || kind === 'name';
 }
 
+function standardOf({ fields: { values, units } }: Reading, name: string): number | undefined {
+  const unit = units[0]?.text ?? '';
+  const [value] = readingsOf(values[0]?.token.figures[0] ?? '').sort((a, b) => a - b);
+  const match = matchBiomarker({ name, unit });
+  return match && value !== undefined ? standardValue(match.entry, value, unit)?.value : undefined;
+}
+
 function restates(reading: Reading, previous: Anchor, between: readonly Reading[]): boolean {
   const unit = reading.fields.values[0]?.unit ?? reading.fields.units[0];
   const { title, result } = previous;
@@ -55,8 +64,9 @@ function restates(reading: Reading, previous: Anchor, between: readonly Reading[
   if (emsBelow(result.line, reading.line) > RESTATEMENT_REACH_EMS) return false;
   if (between.some(({ kind }) => kind === 'biomarker')) return false;
   if (![reading, ...between].some(isNamed)) return true;
-  const fits = matchBiomarker({ name: textOf(title.name), unit: unit.text })?.unitFits === true;
-  return fits && (!isNamed(reading) || isMethodLine(reading, title));
+  // With unknown words in between, only the numbers can show that both lines give the same result.
+  const [first = NaN, second = NaN] = [result, reading].map((each) => standardOf(each, textOf(title.name)));
+  return reading.kind !== 'biomarker' && Math.abs(first / second - 1) < ROUNDING_SHARE;
 }
 
 /** The ends of the bar that a card draws under its value. */
@@ -86,8 +96,13 @@ function carriesResult(reading: Reading): boolean {
   const [value] = fields.values;
   if (isNamed(reading)) return hasResult(reading);
   if (kind === 'none' || kind === 'aside') {
+    if (kind === 'none' && line.label.some(isNumeric)) return false;
     if (value) return !METHOD_LABEL.test(keyOfTokens(reading.name)) || value.unit !== null;
-    return kind === 'none' && fields.words.length > 0 && isLabelled(reading);
+    return (
+      kind === 'none' &&
+      fields.words.length > 0 &&
+      (isLabelled(reading) || findingOf(keyOfTokens(fields.words)) !== null)
+    );
   }
   if (kind === 'qualifier' && line.data.length === 0) return false;
   // "Fasting" or "Patient" under a heading is a test if it is laid out as one.
@@ -108,6 +123,14 @@ function lacksResult(reading: Reading): boolean {
   return hasRange && hasUnit && range.qualifier.length === 0;
 }
 
+/** Beside a name that wraps around its row, a line opens with whatever the next column holds. */
+function hasOwnName({ kind, line }: Reading, above: Reading | undefined): boolean {
+  if (kind !== 'name') return kind !== 'none' && kind !== 'aside';
+  return (
+    !above || !isNamed(above) || above.line.right > line.left || emsBelow(above.line, line) > HALF_LINE_EMS
+  );
+}
+
 function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | undefined): Anchor | null {
   const result = readings[at];
   if (!result || !carriesResult(result)) return null;
@@ -116,13 +139,13 @@ function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | u
   if (previous && restates(result, previous, above)) {
     return { at, result, titleAt: at, title: previous.title, restates: previous.restates ?? previous };
   }
-  if (result.kind !== 'none' && result.kind !== 'aside') return { at, result, titleAt: at, title: result };
+  if (hasOwnName(result, above.at(-1))) return { at, result, titleAt: at, title: result };
 
   const isHistory = above.slice(-2).some(({ line }) => line.tokens[0]?.kind === 'earlierLabel');
   if (isScale(result, above) || (isHistory && !isLabelled(result))) return null;
   // On a bent page a value may come out just above its own row.
   const below = readings[at + 1];
-  if (below && lacksResult(below) && emsBelow(result.line, below.line) < 0.9) {
+  if (below && lacksResult(below) && emsBelow(result.line, below.line) < HALF_LINE_EMS) {
     return { at, result, titleAt: at + 1, title: below };
   }
   const title = findTitle(result, above);

@@ -1,9 +1,10 @@
 import type { Guide } from '../layout/guide';
 import { standsAlone } from '../layout/lineParts';
-import { isLabel, isNumeric, type Token } from '../tokens/token';
+import { isLabel, isNumeric, keyOfTokens, type Token } from '../tokens/token';
 import { canonicalUnit } from '../units';
 import type { ColumnRole } from '../vocabulary/headings';
 import { RESTATEMENT } from '../vocabulary/notTests';
+import { isResultWord } from '../vocabulary/resultWords';
 
 /** A number, bound or range on a line, with what its place and its neighbours say about it. */
 export interface Figure {
@@ -38,7 +39,14 @@ export function figuresOf(data: readonly Token[], guide: Guide): Figure[] {
   let labelled: ColumnRole | undefined;
   let isInProse = false;
   data.forEach((token, index) => {
-    if (token.gap === 'cell' || isLabel(token)) isInProse = false;
+    // A verdict may come with its number: "Negative (0.21)".
+    const isAfterVerdict = token.key === '(' && index < 3 && isResultWord(keyOfTokens(data));
+    if (
+      token.gap === 'cell' ||
+      isLabel(token) ||
+      (isAfterVerdict && data[index + 1]?.kind === 'number' && data[index + 2]?.key !== '+')
+    )
+      isInProse = false;
     if (token.kind === 'word' && !RESTATEMENT.test(token.key)) isInProse = true;
     labelled = LABEL_ROLES[token.kind] ?? labelled;
     if (!isNumeric(token)) return;
@@ -64,11 +72,12 @@ function mainValue(candidates: readonly Figure[], figures: readonly Figure[]): F
   const placed = candidates.find(({ role }) => role === 'result');
   if (placed) return placed;
   const hasRange = figures.some(({ token }) => token.kind === 'range');
+  const hasLimits = figures.some(({ token }) => token.kind !== 'number');
   const numbers = candidates.filter(({ token }) => token.kind === 'number');
   // Without a column to go by, "<5" is the range if the line has a number and no other range.
   const usable = hasRange || numbers.length === 0 ? candidates : numbers;
   return usable.find(({ role, token, unit }) => {
-    if (role === 'range') return token.kind === 'number' && token === figures[0]?.token && figures.length > 1;
+    if (role === 'range') return token.kind === 'number' && token === figures[0]?.token && hasLimits;
     if (token.kind === 'bound' && role !== null && role !== 'flag') return hasRange;
     return role !== 'other' || unit !== null || token === figures[0]?.token;
   });
@@ -94,7 +103,7 @@ export function chooseValues(figures: readonly Figure[]): ValueChoice {
     const isNewUnit =
       unit !== null && values.every((value) => value.unit && unitKey(value.unit) !== unitKey(unit));
     if (isNewUnit) values.push(other);
-    else if (token.kind === 'number' && !/^0\d$/.test(token.key)) {
+    else if (token.kind === 'number' && token.key !== main?.token.key && !/^0\d$/.test(token.key)) {
       const isBeforeRange = token.left < (firstRange?.token.left ?? Infinity);
       hasRival ||= role === 'result' || (role === null && isBeforeRange);
     }

@@ -1,5 +1,5 @@
 import { emsBelow } from '../layout/lines';
-import { distance, isLabel, spanOf } from '../tokens/token';
+import { distance, isLabel, spanOf, type Token } from '../tokens/token';
 import type { Anchor } from './anchors';
 import type { Reading } from './readings';
 
@@ -7,6 +7,13 @@ import type { Reading } from './readings';
 const STEP_EMS = 2.8;
 const MOST_DETAIL_LINES = 14;
 const LONGEST_QUALIFIER_WORDS = 6;
+
+function isBrief(tokens: readonly Token[]): boolean {
+  return (
+    tokens.filter(({ kind }) => kind === 'word').length <= LONGEST_QUALIFIER_WORDS &&
+    tokens.at(-1)?.key !== '.'
+  );
+}
 
 function hasRangeLabel({ line }: Reading): boolean {
   return line.data.some(({ kind }) => kind === 'rangeLabel');
@@ -20,7 +27,7 @@ function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
     range ? tokens.includes(range.limits) : tokens[0]?.kind === 'unit',
   );
   if (!cell || spanOf(cell).left < (row.name.at(-1)?.right ?? row.line.left)) return false;
-  if (cell.filter(({ kind }) => kind === 'word').length > LONGEST_QUALIFIER_WORDS) return false;
+  if (!isBrief(cell)) return false;
   if (row.fields.values.some(({ token }) => distance(token, spanOf(cell)) < 0 && own.length > 0))
     return false;
   return !range || guide.roleAt(spanOf(cell)) === 'range' || distance(spanOf(own), spanOf(cell)) < 0;
@@ -38,7 +45,11 @@ function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
     if (step > STEP_EMS || line.tokens[0]?.kind === 'earlierLabel') break;
     const isOpening = needsRange && hasRangeLabel(reading);
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
-    const isBare = needsRange && (kind === 'none' || kind === 'qualifier') && !line.data.some(isLabel);
+    const isBare =
+      needsRange &&
+      (kind === 'none' || kind === 'qualifier') &&
+      !line.data.some(isLabel) &&
+      isBrief(line.tokens);
     const isDetail = isOpening || isInColumn(reading, row) || (isListed && (isListOpen || isBare));
     if (isDetail) details.push(reading);
     else if (kind === 'prose' && line.left < row.line.right) break;

@@ -9,6 +9,8 @@ import { type PrintedRange, rangeFromLimits, rangesIn } from './printedRanges';
 import { isGrade, wordResultOf } from './wordResults';
 
 const LONGEST_UNIT_TOKENS = 3;
+/** In a sentence, a unit further from the value than this belongs to something else. */
+const NEARBY_TOKENS = 9;
 
 /** What one line says after its name. */
 export interface Fields {
@@ -106,7 +108,9 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide):
     words,
     referenceWords: inWords.reference,
     ranges,
-    units: data.filter(({ kind }) => kind === 'unit'),
+    units: data.filter(
+      ({ kind }, index) => kind === 'unit' && (line.cells.length > 1 || index < NEARBY_TOKENS),
+    ),
     flags: [...line.lead.filter(({ kind }) => kind === 'flag'), ...flagsIn(data, ranges, figures)].filter(
       (flag) => !words.includes(flag) && !inWords.reference.includes(flag),
     ),

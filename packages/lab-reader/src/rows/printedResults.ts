@@ -5,9 +5,10 @@ import { readingsOf } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './chooseValues';
 import { gatherDetails } from './details';
-import { type Name, nameLines, nameOf } from './names';
+import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';
 import type { Reading } from './readings';
+import { nameLines } from './wrappedNames';
 
 /** Everything printed about one result, gathered from its lines and not yet interpreted. */
 export interface PrintedResult {
@@ -85,7 +86,12 @@ function resultsOf({ result }: Anchor, name: Name, details: readonly Reading[]):
 export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
   const anchors = findAnchors(readings);
   const details = gatherDetails(anchors, readings);
-  const taken = new Set(anchors.flatMap(({ title }) => title ?? []));
+  // A stray number, such as a page's, must not take a line away from the name above it.
+  const sound = anchors.filter(
+    ({ result }, index) =>
+      result.line.tokens.length > 1 || details[index]?.some(({ fields }) => fields.ranges.length > 0),
+  );
+  const taken = new Set(sound.flatMap(({ title }) => title ?? []));
   const names = new Map<Anchor | undefined, Name>();
   return anchors.flatMap((anchor, index) => {
     const lines = anchor.restates ? [] : nameLines(anchor, readings, taken);

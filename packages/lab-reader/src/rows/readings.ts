@@ -2,12 +2,14 @@ import { isBiomarkerName, type Specimen, specimenOf } from '../catalogue';
 import { type Guide, guideLines } from '../layout/guide';
 import type { Line } from '../layout/lines';
 import type { Table } from '../layout/tables';
-import { cellsOf, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
-import { LINKING_WORD, METHOD_LABEL, PAPERWORK, REMARK, RESTATEMENT } from '../vocabulary/notTests';
+import { cellsOf, distance, isNumeric, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { LINKING_WORD, METHOD, METHOD_LABEL, PAPERWORK, REMARK, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
+import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
 
 const LONGEST_NAME_WORDS = 10;
+const WIDE_SPACE_EMS = 1.3;
 
 /** `aside` is a method, or a word such as "soit"; `name` could be a test's name or a heading. */
 export type LabelKind = 'none' | 'biomarker' | 'name' | 'aside' | 'qualifier' | 'paperwork' | 'prose';
@@ -21,6 +23,8 @@ export interface Reading {
   readonly fields: Fields;
   /** What the last heading or specimen line announced. */
   readonly specimen: Specimen | null;
+  /** Under a header of tiers, such as "Desirable, Borderline, High". */
+  readonly isInGuideline: boolean;
 }
 
 function trimmed(name: readonly Token[], line: Line): readonly Token[] {
@@ -32,17 +36,37 @@ function trimmed(name: readonly Token[], line: Line): readonly Token[] {
 
 /** A row may open with a code, a panel or a method as well as with the name, or print the name after the value. */
 function nameOf(line: Line, guide: Guide): readonly Token[] {
-  const cells = cellsOf(line.label).map((cell) => trimmed(cell, line));
+  const cells = cellsOf(line.label)
+    .map((cell) => trimmed(cell, line))
+    .filter((cell) => /\p{L}/u.test(textOf(cell)));
   const isInNameColumn = (cell: readonly Token[]): boolean =>
     cell[0]?.kind === 'word' && guide.isUnder('name', spanOf(cell));
   if (cells.length === 0) return line.cells.find(isInNameColumn) ?? [];
-  if (cells.length === 1 || line.data.length === 0) return cells[0] ?? [];
-  return cells.find((cell) => isBiomarkerName(textOf(cell))) ?? cells.find(isInNameColumn) ?? cells[0] ?? [];
+  const [first = [], second = []] = cells;
+  if (cells.length === 1) return first;
+  // A wide space, as after a point in monospace type, parts no columns.
+  const isOneName = distance(spanOf(first), spanOf(second)) < WIDE_SPACE_EMS * line.em;
+  const joined = [...first, ...second];
+  if (
+    isOneName &&
+    !METHOD.test(keyOfTokens(second)) &&
+    (isBiomarkerName(textOf(joined)) || !isBiomarkerName(textOf(first)))
+  )
+    return joined;
+  if (line.data.length === 0) return first;
+  return cells.find((cell) => isBiomarkerName(textOf(cell))) ?? cells.find(isInNameColumn) ?? first;
 }
 
-function kindOf(name: readonly Token[]): LabelKind {
+/** "Negative" under a card's title. In small letters it ends a wrapped name, as in "Proteína C reactiva". */
+function isLoneFinding({ tokens }: Line): boolean {
+  return (
+    tokens.length <= 2 && /^[A-Z][^\d]*$/.test(textOf(tokens)) && findingOf(keyOfTokens(tokens)) !== null
+  );
+}
+
+function kindOf(name: readonly Token[], line: Line): LabelKind {
   const key = keyOfTokens(name);
-  if (!/\p{L}/u.test(key)) return 'none';
+  if (!/\p{L}/u.test(key) || isLoneFinding(line)) return 'none';
   if (name.filter(({ kind }) => kind === 'word').length > LONGEST_NAME_WORDS || REMARK.test(key))
     return 'prose';
   if (/^\([^()]*\)?$/.test(key) || METHOD_LABEL.test(key) || RESTATEMENT.test(key)) return 'aside';
@@ -72,16 +96,25 @@ function announcedSpecimen(
   return isHeading && !/^\p{Ll}|\.$/u.test(textOf(name)) ? specimenOf(textOf(name)) : null;
 }
 
+function headsTiers({ cells, tokens }: Line): boolean {
+  if (cells.length < 2 || tokens.some(isNumeric)) return false;
+  const tiers = cells.map(keyOfTokens).filter((key) => isQualifier(key) && findingOf(key) === null);
+  return new Set(tiers).size > 1;
+}
+
 export function readLines(tables: readonly Table[]): Reading[] {
   let specimen: Specimen | null = null;
   return tables.flatMap((table) => {
     for (const { cells } of table.header) specimen = specimenOf(textOf(cells[0] ?? [])) ?? specimen;
+    let isInGuideline = false;
     return guideLines(table).map(({ line, guide }) => {
       const name = nameOf(line, guide);
-      const kind = kindOf(name);
+      const kind = kindOf(name, line);
       const fields = fieldsOf(line, afterName(line, name, kind), guide);
       specimen = announcedSpecimen(line, name, kind, fields) ?? specimen;
-      return { line, guide, name, kind, fields, specimen };
+      isInGuideline =
+        headsTiers(line) || (isInGuideline && !fields.values.some(({ token }) => token.kind === 'number'));
+      return { line, guide, name, kind, fields, specimen, isInGuideline };
     });
   });
 }

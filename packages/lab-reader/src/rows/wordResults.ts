@@ -1,5 +1,5 @@
 import type { Guide } from '../layout/guide';
-import { cellsOf, isLabel, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
+import { cellsOf, isLabel, isLimit, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
 import { findingOf, isResultWord } from '../vocabulary/resultWords';
 
 const LONGEST_RESULT_TOKENS = 6;
@@ -27,7 +27,7 @@ function phraseOf(cell: readonly Token[]): readonly Token[] {
 /** "2+" on a test strip. Beside a unit or a range, the same plus is a flag for high. */
 export function isGrade(data: readonly Token[]): boolean {
   const [first = []] = cellsOf(data);
-  const isMeasured = data.some(({ kind }) => kind === 'range' || kind === 'bound');
+  const isMeasured = data.some(isLimit);
   return !isMeasured && /^(?:[1-4] ?\+|\+[1-4])(?![.,\d])/.test(keyOfTokens(phraseOf(first)));
 }
 
@@ -41,11 +41,12 @@ function isResultCell(
   const [first] = phrase;
   if (!first || phrase.length > LONGEST_RESULT_TOKENS) return false;
   const label = [...(cells[index - 1] ?? []), ...cell.slice(0, cell.indexOf(first))].findLast(isLabel);
-  if (label) return label.kind === 'resultLabel';
+  if (label)
+    return label.kind === 'resultLabel' && (cell[0] === first || cell.some(({ key }) => key === ':'));
 
   const role = guide.roleAt(spanOf(phrase));
   const key = keyOfTokens(phrase);
-  if (phrase.some(({ kind }) => kind === 'range' || kind === 'bound')) {
+  if (phrase.some(isLimit)) {
     // Cells are counted under the microscope as "2-4" a field.
     const isCount = first.kind === 'range' && /^\d\d? ?(?:-|a|to) ?\d\d?$/.test(first.key) && index === 0;
     return (

@@ -11,16 +11,19 @@ const TO = String.raw`(?:-{1,2}|~|÷|\.{2,3}|…|to|a|bis|ate|hasta|al|tot|et|e|
 function intervalPattern(figure: string): RegExp {
   const opening = String.raw`(?:(?:de|da|von|from|entre|between|tra) )?`;
   // In "3.2 - 3.5 - 5.1" the first dash is a flag or an empty cell.
-  const noThirdNumber = String.raw`(?! ?- ?${PLAIN}(?![/:.-]\d))`;
+  const noThirdNumber = String.raw`(?! ?(?:-|to|a|bis) ?[-+]?${PLAIN}(?![/:.-]\d))`;
   return new RegExp(
-    String.raw`${opening}([-+]?${figure})(?: ?%)?\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${noThirdNumber}`,
+    String.raw`${opening}([-+]?${figure})(?: ?%)?(?!\t(?:-\d|${AT_MOST}))\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${noThirdNumber}`,
     'y',
   );
 }
 
 const INTERVALS = [intervalPattern(`(?:${SPACED}|${PLAIN})`), intervalPattern(PLAIN)];
 const LIMIT = String.raw`\s?(-?(?:${SPACED}(?! ?-)|${PLAIN}))`;
-const BOUND = new RegExp(String.raw`(=?[<>≤≥])( ?(?:o[ru]? ?|/)?=)?(?: a)?${LIMIT}`, 'y');
+const BOUND = new RegExp(
+  String.raw`(=?[<>≤≥])( ?(?:o[ru]? ?|/)?=)?(?: a)?${LIMIT}(?! ?[-÷] ?${PLAIN}(?![/:.-]\d))`,
+  'y',
+);
 const BOUND_IN_WORDS = new RegExp(`(?:(${AT_MOST})|${AT_LEAST}):?${LIMIT}`, 'y');
 const OPEN_ENDED = new RegExp(
   `(${PLAIN}) (?:or|and|&|ou|o) (?:(less|lower|below|moins|menos)|more|greater|higher|above|over|plus|mas|mais)`,
@@ -28,6 +31,7 @@ const OPEN_ENDED = new RegExp(
 );
 const NUMBER = new RegExp(`[-+]?${PLAIN}`, 'y');
 const SPACED_NUMBER = new RegExp(String.raw`${SPACED}(?! ?${TO} ?\d)`, 'y');
+const LOINC_CODE = /\d{3,}-\d(?![\d.,])/y;
 const PER_VOLUME = /\s?(?:\/|mm|cel|el)/y;
 const AGE = new RegExp(String.raw` ?${TIME_SPAN}(?![a-z/])`, 'y');
 
@@ -39,9 +43,7 @@ function scanInterval(key: string, at: number): Lexeme | null {
     const isRising = Math.min(...readingsOf(low)) <= Math.max(...readingsOf(high));
     // "140 135-145" is a value and its range; "45 - 5.5" is a range that lost a point, which the checks report.
     if (isRising || !(low.includes(' ') || whole.includes('\t'))) {
-      return isFigure(low) && isFigure(high)
-        ? { kind: 'range', end: at + whole.length, figures: [low, high] }
-        : null;
+      return { kind: 'range', end: at + whole.length, figures: [low, high] };
     }
   }
   return null;
@@ -82,9 +84,12 @@ function scanNumber(key: string, at: number): Lexeme | null {
 }
 
 /** The number, bound or range that starts at a place in a line's key. */
-export function scanNumeric(key: string, at: number): Lexeme | null {
-  const lexeme = scanInterval(key, at) ?? scanOneSided(key, at) ?? scanNumber(key, at);
-  if (!lexeme?.figures?.every(isFigure)) return null;
+export function scanNumeric(key: string, at: number, mayEndAt: (end: number) => boolean): Lexeme | null {
+  if (matchAt(LOINC_CODE, key, at)) return null;
+  const sound = (found: Lexeme | null): Lexeme | null =>
+    found?.figures?.every(isFigure) && mayEndAt(found.end) ? found : null;
+  const lexeme = sound(scanInterval(key, at)) ?? sound(scanOneSided(key, at)) ?? sound(scanNumber(key, at));
+  if (!lexeme) return null;
   const age = matchAt(AGE, key, lexeme.end)?.[0];
   // A lone "Y" after a result is Turkish for high.
   const isAge = age !== undefined && !(lexeme.kind === 'number' && age.trim() === 'y');

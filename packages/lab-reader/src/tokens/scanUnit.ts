@@ -5,11 +5,11 @@ const MOST_WORDS = 5;
 const LONGEST_PLAIN_UNIT = 10;
 
 /** A word of a unit. Brackets and commas count only where they belong to a number: "10(3)", "1,73". */
-const UNIT_WORD = /[ \n]?(?:\(\d{1,2}\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
+const UNIT_WORD = / ?(?:\(\d{1,2}\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
 
 /** Anything over a volume or a mass: a unit that is rare, or that OCR has spoilt. */
 const UNIT_SHAPED =
-  /(?:(?:[x×*] ?)?(?:10|e) ?[\^~*e°'"]? ?\d{0,2} ?|[a-zµμ][a-z\dµμ^.]{0,8})?\/ ?(?:[dmuµμnp]?[l1i]|mm\^?[3³?'"°]?|min\/\S{1,8}|24 ?h|k?g|m?mo[l1i])(?![a-z\d/])/y;
+  /(?:(?:[x×] ?|\*)?(?:10|e) ?[\^~*e°'"]? ?\d{0,2} ?|[a-zµμ][a-z\dµμ^.]{0,8})?\/ ?(?:[dmuµμnp]?[l1i]|mm\^?[3³?'"°]?|min\/\S{1,8}|24 ?h|k?g|m?mo[l1i])(?![a-z\d/])/y;
 
 /** The longest unit that starts at a place in a line. */
 export function scanUnit(text: string, key: string, at: number): Lexeme | null {
@@ -29,7 +29,8 @@ export function scanUnit(text: string, key: string, at: number): Lexeme | null {
     const candidate = text.slice(at, end).replace(/\.$/, '');
     const isCompound = /[/%^]/.test(candidate);
     if (!isCompound && (count > 1 || candidate.length > LONGEST_PLAIN_UNIT)) break;
-    if (/[^\s*+.-]$/.test(candidate) && isUnit(candidate)) found = at + candidate.length;
+    if (/^(?!L |[.-]|\*(?!10))/.test(candidate) && /[^\s*+.-]$/.test(candidate) && isUnit(candidate))
+      found = at + candidate.length;
   }
   const shaped = matchAt(UNIT_SHAPED, key, at)?.[0];
   found ??= shaped === undefined ? null : at + shaped.length;

@@ -67,6 +67,11 @@ export function isNumeric(token: Token | undefined): boolean {
   return token?.kind === 'number' || token?.kind === 'bound' || token?.kind === 'range';
 }
 
+/** Whether a token can be a reference range. */
+export function isLimit(token: Token | undefined): boolean {
+  return token?.kind === 'bound' || token?.kind === 'range';
+}
+
 export function isLabel(token: Token | undefined): boolean {
   return token?.kind === 'resultLabel' || token?.kind === 'rangeLabel' || token?.kind === 'earlierLabel';
 }

@@ -9,9 +9,11 @@ import { isNumeric, type Lexeme, matchAt, type Token } from './token';
 
 /** Wider than a space in any font, monospace included. */
 const CELL_GAP_EMS = 0.85;
+/** A range aligned on its dash may have a cell's gap inside it, but no token has one this wide. */
+const WIDE_GAP_EMS = 3;
 
 const MARK = /[()[\]{}:;=]|[.,](?!\d)/y;
-const TIME = /\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b/y;
+const TIME = /(?:[<>≤≥]=? ?)?\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b/y;
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
 const WORD = /.[^\s()[\]{}:;,=<>≤≥]*/y;
 const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-](?![a-z\d])/y;
@@ -24,13 +26,15 @@ const GAPS: Readonly<Record<string, Token['gap']>> = {
 
 function separator(before: PlacedWord, word: PlacedWord): string {
   if (word.x < before.x) return '\n';
-  const gap = word.x - before.x - before.width;
-  return gap > CELL_GAP_EMS * Math.min(before.height, word.height) ? '\t' : ' ';
+  const gapEms = (word.x - before.x - before.width) / Math.min(before.height, word.height);
+  if (gapEms > WIDE_GAP_EMS) return '\t\t';
+  return gapEms > CELL_GAP_EMS ? '\t' : ' ';
 }
 
-function scanWord(key: string, at: number): Lexeme {
+function scanWord(text: string, key: string, at: number): Lexeme {
   const word = matchAt(WORD, key, at)?.[0] ?? key.charAt(at);
-  return { kind: printedFlagOf(word) ? 'flag' : 'word', end: at + word.length };
+  const isSmallLetter = word.length === 1 && /[a-gi-km-z]/.test(text.charAt(at));
+  return { kind: !isSmallLetter && printedFlagOf(word) ? 'flag' : 'word', end: at + word.length };
 }
 
 function scanLabel(key: string, at: number): Lexeme | null {
@@ -47,12 +51,11 @@ function scanPattern(kind: Token['kind'], pattern: RegExp, key: string, at: numb
 }
 
 /** A number may touch its unit or flag ("5.4%", "7.8H"), but one that touches anything else is part of a word. */
-function scanFreeNumeric(text: string, key: string, at: number): Lexeme | null {
-  const numeric = scanNumeric(key, at);
-  if (!numeric || matchAt(AFTER_NUMBER, key, numeric.end)) return numeric;
-  const rest = key.slice(numeric.end, scanWord(key, numeric.end).end);
+function mayEndNumber(text: string, key: string, end: number): boolean {
+  if (matchAt(AFTER_NUMBER, key, end)) return true;
+  const rest = key.slice(end, scanWord(text, key, end).end);
   const isUnitOrFlag = /^[hl]{1,2}\*?$|^(?:high|low)$|^[a-zµμ]*\/[a-zµμ]/.test(rest);
-  return isUnitOrFlag || scanUnit(text, key, numeric.end) ? numeric : null;
+  return isUnitOrFlag || scanUnit(text, key, end) !== null;
 }
 
 function scan(text: string, key: string, at: number, before: readonly Token[]): Lexeme {
@@ -65,10 +68,12 @@ function scan(text: string, key: string, at: number, before: readonly Token[]): 
     scanPattern('date', DATE, key, at) ??
     scanPattern('time', TIME, key, at) ??
     (mayBeUnit ? scanUnit(text, key, at) : null) ??
-    (key.charAt(at) === ',' && previous ? null : scanFreeNumeric(text, key, at)) ??
+    (key.charAt(at) === ',' && previous
+      ? null
+      : scanNumeric(key, at, (end) => mayEndNumber(text, key, end))) ??
     scanPattern('mark', key.charAt(at) === ',' ? /,/y : MARK, key, at) ??
     scanLabel(key, at) ??
-    scanWord(key, at)
+    scanWord(text, key, at)
   );
 }
 
@@ -82,7 +87,7 @@ export function tokenize(words: readonly PlacedWord[]): Token[] {
     starts.push(text.length);
     text += word.text;
   });
-  const key = keyOf(text);
+  const key = keyOf(text).replaceAll('\n', ' ');
 
   const tokens: Token[] = [];
   let firstWord = 0;
@@ -94,7 +99,7 @@ export function tokenize(words: readonly PlacedWord[]): Token[] {
     while ((starts[firstWord + 1] ?? Infinity) <= at) firstWord++;
     const { kind, end, figures = [], comparator = null } = scan(text, key, at, tokens);
     const { left, right, top, bottom, confidence } = place(words, starts, firstWord, at, end);
-    const gap = GAPS[key.charAt(at - 1)] ?? 'none';
+    const gap = GAPS[text.charAt(at - 1)] ?? 'none';
     const [ownText = '', ownKey = ''] = [text, key].map((all) => all.slice(at, end).replace(/[\t\n]/g, ' '));
     tokens.push({
       kind,

@@ -38,7 +38,7 @@ export const RESTATEMENT = exactly(`
 
 /** Joins a name to its value in a sentence: "Ferritin was 18". */
 export const LINKING_WORD = exactly(`
-  is, was, are, were, of, at, level, measured, ist, war, betragt, betrug, von, bei, liegt, lag, est, etait, de, a, es,
+  is, was, are, were, of, at, measured, ist, war, betragt, betrug, von, bei, liegt, lag, est, etait, de, a, es,
   fue, foi, e, era, di
 `);
 
@@ -55,5 +55,5 @@ export const LEADS_UP_TO_NAME = exactly(`
 /** A row's name that means something only with the heading above it: "Bilirubin", then "Direct". */
 export const SUBTYPE = exactly(`
   totale?, gesamt, (?:in)?dire[ckt]?t[aeo]?, (?:un)?conjugated, conjuguee, free, libre, livre, frei, fasting, a jeun,
-  nuchtern, random, post[ -]*prandial, patient
+  nuchtern, random, post\\W*prandial, patient
 `);

@@ -24,7 +24,7 @@ export function keyOf(text: string): string {
 /** A pattern for any of a list of patterns separated by commas. Spaces are optional, since OCR loses them. */
 export function anyOf(list: string): string {
   const phrases = list.trim().split(/,\s+/);
-  return `(?:${phrases.map((phrase) => phrase.replaceAll(' ', '[ \\n]?')).join('|')})`;
+  return `(?:${phrases.map((phrase) => phrase.replaceAll(' ', ' ?')).join('|')})`;
 }
 
 /** Matches a key that is one of the phrases and nothing more. */

@@ -12,19 +12,19 @@ const MALE_WORDS = `
 `;
 const HEALTHY_WORDS = `
   normal[ei]?, desirable, optim(?:al|um|o)e?, sufficien(?:t|cy|te|za), adequate, acceptable, recommended, low risk,
-  non[ -]*diabetics?, negati[vf][eoa]?, wunschenswert, souhaitable, deseable, desejavel, otimo, desiderabile, ottimale,
+  non\\W*diabetics?, negati[vf][eoa]?, wunschenswert, souhaitable, deseable, desejavel, otimo, desiderabile, ottimale,
   suficien[a-z]+
 `;
 const UNHEALTHY_WORDS = `
   borderline, (?:very )?high, low(?! risk), (?:near|above) optimal, moderate, elevated, increased, undesirable,
-  defici[a-z]+, insuf+i[cs][a-z]+, toxic[a-z]*, intoxication, (?<!non[ -]*)(?:pre-?)?diabet[a-z]+, impaired,
+  defici[a-z]+, insuf+i[cs][a-z]+, toxic[a-z]*, intoxication, (?<!non\\W*)(?:pre-?)?diabet[a-z]+, impaired,
   positi[vf][eoa]?, equivocal, critical, grenzwertig, erhoht, hoch, mangel, limite, eleve, carenc[a-z]+, carenza,
   limitrofe, alto, bajo, baixo, basso, elevado, elevato, moderado
 `;
 const CIRCUMSTANCE_WORDS = `
   adult[a-z]*, child(?:ren)?, infants?, newborns?, erwachsene, kinder, enfants?, ninos?, criancas?, bambini,
-  (?:non[ -]*)?(?:fasting|smokers?|pregnant), (?:com|sem) jejum, pregnancy, gestantes?, trimest[a-z]+,
-  fol+i[ck][a-z]+, lute(?:al|a|inica)(?:e|phase)?, ovula[a-z]+, mid-?cycle, (?:p[a-z]{2,3}[ -]*)?menopaus[a-z]+,
+  (?:non\\W*)?(?:fasting|smokers?|pregnant), (?:com|sem) jejum, pregnancy, gestantes?, trimest[a-z]+,
+  fol+i[ck][a-z]+, lute(?:al|a|inica)(?:e|phase)?, ovula[a-z]+, mid-?cycle, (?:p[a-z]{2,3}\\W*)?menopaus[a-z]+,
   phase, fase, risk, risiko, risque, riesgo, risco, rischio, stage, goal, target, therapeutic, zielwert, objectif,
   meta, average, (?:good|fair|poor) control, morning, evening
 `;

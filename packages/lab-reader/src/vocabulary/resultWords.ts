@@ -1,8 +1,8 @@
 import { exactly, startingWith } from './phrases';
 
 const NOTHING_FOUND = startingWith(`
-  neg(?:ati[vf][eoa]?s?|atief)?, no[nt]?[ -]*(?:detected|detectable|detecte|detectad[oa]|rilevato|seen|present|isolated),
-  (?:no[nt]?|nao|nicht)[ -]*(?:rea[ckt]?ti[vf][eoa]?|reagente|detectad[oa]|nachweisbar|nachgewiesen),
+  neg(?:ati[vf][eoa]?s?|atief)?, no[nt]?\\W*(?:detected|detectable|detecte|detectad[oa]|rilevato|seen|present|isolated),
+  (?:no[nt]?|nao|nicht)\\W*(?:rea[ckt]?ti[vf][eoa]?|reagente|detectad[oa]|nachweisbar|nachgewiesen),
   none(?: seen| detected)?, nil, no growth, absente?s?, absence, ausentes?, ausencia, assent[ei], no se observan?,
   no contiene, keine, ujemny, nieobecn[ye], yok
 `);

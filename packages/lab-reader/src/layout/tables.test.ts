@@ -1,0 +1,216 @@
+import { describe, expect, it } from 'vitest';
+
+import { read } from '../../test/typed';
+
+describe('columns', () => {
+  it('reads the range and unit before the result', () => {
+    expect(
+      read(`
+      Analyse            Referenzbereich    Einheit     Resultat
+      Natrium            136 - 145          mmol/l      139
+      CRP                < 5                mg/l        < 1
+      Cholesterin        < 5.0              mmol/l      6.2 *
+      Thrombozyten       150'000 - 400'000  /µl         212'000`),
+    ).toEqual([
+      'Natrium = 139 mmol/l [136..145]',
+      'CRP = <1 mg/l [..5]',
+      'Cholesterin = 6.2 mmol/l [..5]',
+      'Thrombozyten = 212000 /µl [150000..400000]',
+    ]);
+  });
+
+  it('tells a bound that is a result from one that is a range without a header it knows', () => {
+    expect(
+      read(`
+      Tutkimus         Viiteväli       Mitattu
+      Natrium          137 - 145       141 mmol/l
+      Kalium           3,3 - 4,9       4,1 mmol/l
+      CRP              <10             <3 mg/l
+      ALAT             <35             22 U/l`),
+    ).toEqual([
+      'Natrium = 141 mmol/l [137..145]',
+      'Kalium = 4.1 mmol/l [3.3..4.9]',
+      'CRP = <3 mg/l [..10]',
+      'ALAT = 22 U/l [..35]',
+    ]);
+  });
+
+  it('reads limits that have columns of their own', () => {
+    expect(
+      read(`
+      Badanie          Wynik     Jedn.      MIN      MAX     Flaga
+      Hemoglobina      11,2      g/dl       12,0     16,0    L
+      MCV              88        fl         80       98
+      CRP              2,1       mg/l                5,0`),
+    ).toEqual(['Hemoglobina = 11.2 g/dl [12..16]', 'MCV = 88 fl [80..98]', 'CRP = 2.1 mg/l [..5]']);
+  });
+
+  it('passes over row numbers, codes and methods', () => {
+    expect(
+      read(`
+      No   Code     TEST NAME             TECHNOLOGY      VALUE    UNITS    NORMAL RANGE
+      1    2093-3   TOTAL CHOLESTEROL     PHOTOMETRY      182      mg/dl    125-200
+      2    3016-3   TSH                   C.L.I.A 3       2.41     µIU/ml   0.3-5.5
+      3    CA125    CA 125                C.M.I.A         14       U/ml     < 35
+      4    CA199    CA 19-9               C.M.I.A         < 2      U/ml     < 37`),
+    ).toEqual([
+      'TOTAL CHOLESTEROL = 182 mg/dl [125..200]',
+      'TSH = 2.41 µIU/ml [0.3..5.5]',
+      expect.stringMatching(/^CA ?125 = 14 U\/ml \[..35]$/),
+      expect.stringMatching(/^CA ?19-?9 = <2 U\/ml \[..37]$/),
+    ]);
+  });
+
+  it('reads a name that follows its result', () => {
+    expect(
+      read(`
+      Result    Unit       Test            Reference
+      141       mmol/L     Sodium          135-145
+      4.2       mmol/L     Potassium       3.5-5.1`),
+    ).toEqual(['Sodium = 141 mmol/L [135..145]', 'Potassium = 4.2 mmol/L [3.5..5.1]']);
+  });
+
+  it('reads results that are sorted into in and out of range', () => {
+    expect(
+      read(`
+      Test Name                 In Range    Out Of Range    Reference Range          Lab
+      LIPID PANEL
+        CHOLESTEROL, TOTAL                  236 H           125-200 mg/dL            KS
+        HDL CHOLESTEROL         52                          > OR = 46 mg/dL          KS
+        HS CRP                  <0.3                        mg/L                     KS
+        LIPOPROTEIN (a)                     >600 H          <75 nmol/L               KS
+        MYELOCYTES              DNR                         0 cells/uL               01`),
+    ).toEqual([
+      'CHOLESTEROL, TOTAL = 236 mg/dL [125..200]',
+      'HDL CHOLESTEROL = 52 mg/dL [46..]',
+      'HS CRP = <0.3 mg/L',
+      'LIPOPROTEIN (a) = >600 nmol/L [..75]',
+    ]);
+  });
+
+  it('reads SI and conventional results side by side', () => {
+    expect(
+      read(`
+                            S.I. UNITS                           CONVENTIONAL UNITS
+      TEST          RESULT   UNIT     REFERENCE RANGE      RESULT    UNIT    REFERENCE RANGE
+      Glucose       6.21 H   mmol/L   3.89 - 5.49          111.89 H  mg/dL   70.09 - 98.92
+      Cholesterol   4.90     mmol/L   < 5.20               189.19    mg/dL   < 200.77
+      SGPT          31.00    U/L      0.00 - 41.00         31.00     U/L     0.00 - 41.00`),
+    ).toEqual([
+      'Glucose = 6.21 mmol/L [3.89..5.49]',
+      'Glucose = 111.89 mg/dL [70.09..98.92]',
+      'Cholesterol = 4.9 mmol/L [..5.2]',
+      'Cholesterol = 189.19 mg/dL [..200.77]',
+      'SGPT = 31 U/L [0..41]',
+    ]);
+  });
+
+  it('takes units from the header of a differential count', () => {
+    expect(
+      read(`
+      LEUCOGRAMA             Resultado              Valores de referência
+                            %       /mm³            %            /mm³
+      Leucócitos                    7.200                        3.500 a 10.500
+      Neutrófilos           58,0    4.176           40 a 70      1.700 a 8.000
+      Linfócitos            31,5    2.268           20 a 45      900 a 2.900`),
+    ).toEqual([
+      'Leucócitos = 7200 /mm³ [3500..10500]',
+      'Neutrófilos = 58 % [40..70]',
+      'Neutrófilos = 4176 /mm³ [1700..8000]',
+      'Linfócitos = 31.5 % [20..45]',
+      'Linfócitos = 2268 /mm³ [900..2900]',
+    ]);
+  });
+
+  it('carries a header over to the next page', () => {
+    expect(
+      read(`
+      Test           Previous     Result     Unit      Range
+      Sodium         138          141        mmol/L    135-145
+      Page 1 of 2
+      =====
+      Potassium      4.9          4.2        mmol/L    3.5-5.1`),
+    ).toEqual(['Sodium = 141 mmol/L [135..145]', 'Potassium = 4.2 mmol/L [3.5..5.1]']);
+  });
+});
+
+describe('earlier results', () => {
+  it('leaves out a previous result with its date', () => {
+    expect(
+      read(`
+      Test            Current Result and Flag    Previous Result and Date    Units     Reference Interval
+      Glucose^01      104        High            92        03/14/2023        mg/dL     70-99
+      eGFR            >59                        58        03/14/2023        mL/min/1.73    >59
+      Ferritin 01     48                         <8 Low    03/14/2023        ng/mL     15-150
+      Nitrite, Urine  Negative                   Positive  03/14/2023                  Negative`),
+    ).toEqual([
+      'Glucose = 104 mg/dL [70..99]',
+      'eGFR = >59 mL/min/1.73 [59..]',
+      'Ferritin = 48 ng/mL [15..150]',
+      'Nitrite, Urine = Negative',
+    ]);
+  });
+
+  it('takes the latest of dated columns, on whichever side it is', () => {
+    expect(
+      read(`
+      Component             Ref Range & Units        3/14/2024    9/2/2023    1/20/2023
+      Sodium                135 - 145 mmol/L         141          138         140
+      Potassium             3.5 - 5.1 mmol/L         5.4 (H)      4.4         4.1
+      Magnesium             1.7 - 2.4 mg/dL                       2.0`),
+    ).toEqual([
+      'Sodium = 141 mmol/L [135..145]',
+      'Potassium = 5.4 mmol/L [3.5..5.1]',
+      'Magnesium = mg/dL [1.7..2.4] ?',
+    ]);
+  });
+
+  it('reads dated columns with the range under each name', () => {
+    expect(
+      read(`
+      Component                  Jan 5, 2023      Mar 14, 2024
+
+      Hemoglobin                 13.1 g/dL        11.6 g/dL
+^     Normal Range: 12.0 - 15.5 g/dL              Low
+
+      Platelets                  251 K/uL         263 K/uL
+^     Normal Range: 150 - 400 K/uL`),
+    ).toEqual(['Hemoglobin = 11.6 g/dL [12..15.5]', 'Platelets = 263 K/uL [150..400]']);
+  });
+
+  it('reads leaders, second units and a lone heading for earlier results', () => {
+    expect(
+      read(`
+                                                                Valeurs de référence     Antériorités
+      HEMATOLOGIE                                                                        12/03/2022
+      Hématies ..................      4 520 000 /mm3           4 000 000 à 5 200 000    4 610 000
+      Leucocytes ................      6,80 G/L                 (4,00-10,00)             7,10
+      Polynucléaires neutrophiles  58,0 %  soit  3,94 G/L       (1,50-7,00)              4,20
+      Lymphocytes ...............  31,0 %        2,11 G/L       (1,00-4,00)              2,05
+                                                                                         05/11/2021
+      Glycémie à jeun ...........      0,98 g/L                 (0,70-1,10)              1,02
+                                       5,44 mmol/L              (3,89-6,11)              5,66
+      Triglycérides .............    * 1,82 g/L                 Inf. à 1,50              1,31
+                                 soit  2,06 mmol/L              Inf. à 1,70
+      CRP .......................      <1,0 mg/L                (<5,0)                   <1,0`),
+    ).toEqual([
+      'Hématies = 4520000 /mm3 [4000000..5200000]',
+      'Leucocytes = 6.8 G/L [4..10]',
+      'Polynucléaires neutrophiles = 58 %',
+      'Polynucléaires neutrophiles = 3.94 G/L [1.5..7]',
+      'Lymphocytes = 31 %',
+      'Lymphocytes = 2.11 G/L [1..4]',
+      'Glycémie à jeun = 0.98 g/L [0.7..1.1]',
+      'Glycémie à jeun = 5.44 mmol/L [3.89..6.11]',
+      'Triglycérides = 1.82 g/L [..1.5]',
+      'Triglycérides = 2.06 mmol/L [..1.7]',
+      'CRP = <1 mg/L [..5]',
+    ]);
+  });
+
+  it('marks two numbers that no header tells apart', () => {
+    expect(read('Sodium      138      141      mmol/L     135-145')).toEqual([
+      'Sodium = 138 mmol/L [135..145] ?',
+    ]);
+  });
+});

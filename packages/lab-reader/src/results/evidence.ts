@@ -1,0 +1,119 @@
+import { emsBelow } from '../layout/lines';
+import { isLabelled } from '../rows/anchors';
+import { keyOfTokens, type Span, spanOf } from '../tokens/token';
+import { isUnit } from '../units';
+import { findingOf, isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';
+import type { Result } from './interpret';
+
+const NEXT_ROW_EMS = 4;
+
+function placeOf({ printed: { value, words } }: Result): Span {
+  return value ?? spanOf(words);
+}
+
+/** Set off from its name by a column, a colon or a label, as a number in a sentence is not. */
+function isSetOff({ printed: { reading } }: Result): boolean {
+  const [first] = reading.line.data;
+  return first === undefined || first.gap === 'cell' || first.kind === 'mark' || isLabelled(reading);
+}
+
+function isInResultColumn(result: Result): boolean {
+  return isSetOff(result) && result.printed.reading.guide.roleAt(placeOf(result)) === 'result';
+}
+
+function wordsAfterName({ printed }: Result): number {
+  return printed.reading.line.data.filter(({ kind }) => kind === 'word').length;
+}
+
+function isTerse(result: Result): boolean {
+  return wordsAfterName(result) < 2;
+}
+
+function isConcentration({ unit }: Result): boolean {
+  return isUnit(unit) && /\/.*l|mm3|cumm/i.test(unit);
+}
+
+/** Guidelines and comments are full of bounds, so a bound needs more behind it than a number does. */
+function isFirmBound(result: Result): boolean {
+  const { printed, match, unit } = result;
+  const { reading, ranges } = printed;
+  const isRowOfLimits =
+    reading.fields.ranges.filter(({ qualifier }) => qualifier.length === 0).length >
+    reading.fields.values.length;
+  if (reading.isInGuideline || isRowOfLimits) return false;
+  if (isLabelled(reading)) return match !== null || unit !== '';
+  const fits = match?.unitFits === true;
+  if (ranges.length === 0) {
+    return (
+      fits && reading.name.length > 0 && (isInResultColumn(result) || (isSetOff(result) && isTerse(result)))
+    );
+  }
+  if (fits || (isUnit(unit) && isSetOff(result))) return true;
+  return isInResultColumn(result) && (match !== null || unit !== '' || ranges[0]?.limits.kind === 'range');
+}
+
+function isFirmNumber(result: Result): boolean {
+  const { printed, match, unit } = result;
+  const hasRange = printed.ranges.length > 0;
+  if (isLabelled(printed.reading)) return hasRange || match !== null || unit !== '';
+  if (hasRange) {
+    return (
+      match !== null || isInResultColumn(result) || (isUnit(unit) && (isSetOff(result) || isTerse(result)))
+    );
+  }
+  // A row of bare numbers is a conversion table.
+  if (printed.unit === null && printed.reading.line.data.filter(({ kind }) => kind === 'number').length > 2) {
+    return printed.reading.line.data.some((token) => printed.reading.guide.isUnder('earlier', token));
+  }
+  if (match?.unitFits) return isSetOff(result) || (isTerse(result) && !printed.reading.line.isClause);
+  if (isInResultColumn(result)) return match !== null || (isUnit(unit) && isTerse(result));
+  return isSetOff(result) && isTerse(result) && isConcentration(result);
+}
+
+function isFirmText(result: Result): boolean {
+  const { printed, match } = result;
+  const { reading, words } = printed;
+  const key = keyOfTokens(words);
+  const hasReference = reading.fields.ranges.length > 0 || isResultWord(keyOfTokens(printed.referenceWords));
+  if (isResultWord(key) || NO_RESULT_YET.test(key) || /^\d+ ?(?:-|a|to) ?\d+$|^[<>]?1:\d+$/.test(key)) {
+    return match !== null || hasReference || isLabelled(reading) || isInResultColumn(result);
+  }
+  if (match) return hasReference || isLabelled(reading) || match.entry.inWords === true;
+  return reading.fields.ranges.some(
+    ({ limits }) => limits.gap === 'cell' && reading.guide.roleAt(limits) === 'range',
+  );
+}
+
+/** Whether a candidate is a result by its own line: by its name, unit, range and column. */
+export function isFirm(result: Result): boolean {
+  if (result.value === null) return result.text === null || isFirmText(result);
+  return result.comparator === null ? isFirmNumber(result) : isFirmBound(result);
+}
+
+/** A row with no unit, range or known name still counts if it stands in line with a firm row next to it. */
+export function standsInLine(result: Result, neighbour: Result): boolean {
+  const { reading, name } = result.printed;
+  if (result.comparator !== null || !isInResultColumn(result) || /^$|:/.test(keyOfTokens(name.tokens)))
+    return false;
+  if (reading.name.length === 0 || reading.line.data.filter(({ kind }) => kind === 'number').length > 2)
+    return false;
+  const [own, other] = [reading.line, neighbour.printed.reading.line];
+  const [place, otherPlace] = [placeOf(result), placeOf(neighbour)];
+  const offset = Math.min(Math.abs(place.left - otherPlace.left), Math.abs(place.right - otherPlace.right));
+  // Words above a table's first row are its header.
+  const step = Math.min(emsBelow(other, own), result.text === null ? emsBelow(own, other) : Infinity);
+  return offset < 2 * own.em && Math.abs(own.left - other.left) < own.em && step < NEXT_ROW_EMS;
+}
+
+/** Whether a result could come from nowhere but a laboratory, unlike a dose or a size on a scan. */
+export function provesLabReport(result: Result): boolean {
+  const { printed, match, value, text, unit } = result;
+  if (text !== null)
+    return match?.unitFits === true || findingOf(keyOfTokens(printed.referenceWords)) !== null;
+  if (value === null) return false;
+  if (match?.unitFits) return true;
+  const isAnnounced = isLabelled(printed.reading) || printed.reading.guide.isUnder('result', placeOf(result));
+  // A dose comes with words: "100 U/mL, 10-12 units".
+  const hasBareRange = printed.ranges.length > 0 && wordsAfterName(result) === 0;
+  return (isAnnounced || hasBareRange) && (isConcentration(result) || (match !== null && !isUnit(unit)));
+}

@@ -1,0 +1,127 @@
+import { matchBiomarker } from '../catalogue';
+import { emsBelow } from '../layout/lines';
+import { keyOfTokens, spanOf, textOf } from '../tokens/token';
+import { METHOD_LABEL, UNFINISHED } from '../vocabulary/notTests';
+import { type Anchor, isMethodLine } from './anchors';
+import { hasResult, type Reading } from './readings';
+
+const MOST_EXTRA_LINES = 3;
+const WIDEST_LEADING_EMS = 1.65;
+/** Lines are one paragraph if they are this much closer to each other than to the lines around them. */
+const TIGHTER = 0.88;
+
+export function nameText(lines: readonly Reading[]): string {
+  const text = lines.map(({ name }) => textOf(name)).join(' ');
+  return text.replace(/(?<=\p{Ll})- (?=\p{Ll})/gu, '');
+}
+
+function isUnitLine({ kind, name }: Reading): boolean {
+  return kind === 'aside' && name.every((token) => token.kind === 'unit' || token.kind === 'mark');
+}
+
+/** The lines, leading away from a name, that lie close enough and stop short of the value. */
+function neighbours(anchor: Anchor, title: Reading, readings: readonly Reading[], step: 1 | -1): Reading[] {
+  const edge =
+    anchor.result.line.cells.length > 1 ? (anchor.result.line.data[0]?.left ?? Infinity) : Infinity;
+  const lines: Reading[] = [];
+  for (let index = anchor.titleAt + step; lines.length < MOST_EXTRA_LINES; index += step) {
+    const reading = readings[index];
+    if (reading === anchor.result && !isUnitLine(reading)) continue;
+    if (!reading || (hasResult(reading) && reading !== anchor.result) || /none|prose/.test(reading.kind))
+      break;
+    const { line } = lines.at(-1) ?? title;
+    const { left, right } = spanOf(reading.name);
+    const isClose = Math.min(emsBelow(line, reading.line), emsBelow(reading.line, line)) < WIDEST_LEADING_EMS;
+    const isLabel = reading.line.tokens.at(-1)?.key === ':' || METHOD_LABEL.test(keyOfTokens(reading.name));
+    if (!isClose || isLabel || right > edge || Math.abs(left - spanOf(title.name).left) > 2.5 * line.em)
+      break;
+    lines.push(reading);
+  }
+  return lines;
+}
+
+/** Whether the wording alone shows that a name goes on from one line to the next. */
+function runsOn(upper: Reading, lower: Reading): boolean {
+  const key = keyOfTokens(upper.name);
+  const isOpen = key.lastIndexOf('(') > key.lastIndexOf(')') || UNFINISHED.test(key);
+  return (
+    isOpen ||
+    isUnitLine(lower) ||
+    (lower.kind === 'name' && /^\p{Ll}{2}/u.test(textOf(lower.name)) && !isMethodLine(lower, upper))
+  );
+}
+
+function isParagraph(lines: readonly Reading[], around: readonly Reading[]): boolean {
+  const start = around.findIndex((reading) => reading === lines[0]);
+  const stepTo = (index: number): number => {
+    const [upper, lower] = [around[index - 1], around[index]];
+    return upper && lower
+      ? Math.min(emsBelow(upper.line, lower.line), WIDEST_LEADING_EMS)
+      : WIDEST_LEADING_EMS;
+  };
+  const inner = Math.max(...lines.slice(1).map((_, index) => stepTo(start + index + 1)));
+  return inner < TIGHTER * Math.min(stepTo(start), stepTo(start + lines.length));
+}
+
+/**
+ * The lines of a test's name, which may wrap above and below the line that its anchor found. The catalogue decides
+ * where it can, and otherwise the wording and the spacing do.
+ */
+export function nameLines(
+  anchor: Anchor,
+  readings: readonly Reading[],
+  taken: ReadonlySet<Reading>,
+): Reading[] {
+  const { title, result, titleAt } = anchor;
+  if (!title || title.line.isClause) return title ? [title] : [];
+  const [above = [], below = []] = ([-1, 1] as const).map((step) => {
+    const lines = neighbours(anchor, title, readings, step);
+    const end = lines.findIndex((line) => taken.has(line));
+    return end < 0 ? lines : lines.slice(0, end);
+  });
+  if (above.length + below.length === 0) return [title];
+
+  const choices = [...above, title]
+    .flatMap((_, up) =>
+      [...below, title].map((__, down) => [...above.slice(0, up).reverse(), title, ...below.slice(0, down)]),
+    )
+    .filter((lines) => lines.length > 1 && lines[0]?.kind !== 'aside')
+    .sort((a, b) => b.length - a.length);
+  const entryOf = (lines: readonly Reading[]): string | undefined => {
+    const unit = [...result.fields.units, ...lines.flatMap(({ name }) => name)].find(
+      ({ kind }) => kind === 'unit',
+    );
+    const match = matchBiomarker({ name: nameText(lines), unit: unit?.text ?? '', section: result.specimen });
+    return match?.unitFits ? match.entry.id : undefined;
+  };
+  const own = entryOf([title]);
+  const around = readings
+    .slice(Math.max(0, titleAt - 2 * MOST_EXTRA_LINES), titleAt + 2 * MOST_EXTRA_LINES)
+    .filter(
+      (reading) =>
+        reading === title ||
+        isUnitLine(reading) ||
+        (reading !== result && !(isMethodLine(reading, title) && !runsOn(title, reading))),
+    );
+  const readsOn = (lines: readonly Reading[]): boolean =>
+    lines.every((line, index) => index === 0 || runsOn(lines[index - 1] ?? line, line));
+  const isSetAsOne = (lines: readonly Reading[]): boolean =>
+    lines.every((line) => around.includes(line)) && isParagraph(lines, around);
+
+  const fits = (lines: readonly Reading[]): boolean => {
+    const entry = entryOf(lines);
+    if (readsOn(lines)) return true;
+    if (entry === own) return isSetAsOne(lines) && (own === undefined || lines[0] === title);
+    if (entry === undefined) return false;
+    // A known name above a known name is a heading.
+    return (
+      own === undefined ||
+      isSetAsOne(lines) ||
+      lines.every((line) => line === title || line.kind !== 'biomarker')
+    );
+  };
+  const withoutMethods = choices.filter((lines) => lines.every((line) => around.includes(line)));
+  return (
+    choices.filter(isSetAsOne).find(fits) ?? withoutMethods.find(fits) ?? choices.findLast(fits) ?? [title]
+  );
+}
