@@ -15,6 +15,9 @@ jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: jest.fn(async () => undefined) },
+}));
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: jest.fn(() => false) }));
 
 jest.mock('expo-crypto', () => ({

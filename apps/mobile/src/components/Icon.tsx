@@ -2,9 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PillGlyph } from './PillGlyph';
 import { type ColorName, radius, type Tone, toneColor, useTheme } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap | 'pill';
 
 interface IconProps {
   readonly name: IconName;
@@ -15,6 +16,7 @@ interface IconProps {
 /** Decoration only: a word or a label beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
   const { colors } = useTheme();
+  if (name === 'pill') return <PillGlyph size={size} color={colors[color]} />;
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
 

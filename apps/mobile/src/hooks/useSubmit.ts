@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldErrors, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
 
 import { describeError } from '@/core/errors';
 
@@ -28,5 +28,11 @@ export function useSubmit<Values extends FieldValues, Output>(
     isSaving.current = false;
   }
 
-  return { ...state, submit: () => void form.handleSubmit(attempt)() };
+  // A wrong text field takes the focus and so comes into view. Any other may be scrolled out of sight.
+  function pointAt(errors: FieldErrors): void {
+    const isInView = Object.values(errors).some((error) => get(error, 'ref.focus'));
+    setState({ isBusy: false, failure: isInView ? null : 'Not saved yet. Check the marked fields.' });
+  }
+
+  return { ...state, submit: () => void form.handleSubmit(attempt, pointAt)() };
 }

@@ -1,9 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTyping } from '@/hooks/useIsTyping';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
@@ -11,10 +10,10 @@ import { PAGE_MAX_WIDTH } from '../screen/frame';
 import { scrollerProps } from '../screen/scrollerProps';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
+import { useSheetMotion } from './useSheetMotion';
 
-const RISE_MS = 220;
-
-interface PanelProps {
+interface SheetProps {
+  readonly visible: boolean;
   readonly title: string;
   readonly onClose: () => unknown;
   /** Stays in view while the content scrolls. */
@@ -22,63 +21,57 @@ interface PanelProps {
   readonly children: ReactNode;
 }
 
-function Panel({ title, onClose, footer, children }: PanelProps): ReactElement {
+function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = useIsTyping() ? 0 : bottom;
-  const isStill = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isStill ? 0 : space.lg));
-
-  useEffect(() => {
-    const rise = Animated.timing(translateY, { toValue: 0, duration: RISE_MS, useNativeDriver: true });
-    rise.start();
-    return () => rise.stop();
-  }, [translateY]);
-
+  const { opacity, translateY, dragHandlers } = useSheetMotion(onClose);
   return (
-    <Animated.View style={[styles.panel, { paddingBottom, transform: [{ translateY }] }]}>
-      <View style={styles.handle} />
-      <Row style={styles.header}>
-        <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
-      <ScrollView {...scrollerProps} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-    </Animated.View>
+    <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + space.xl }]}>
+      <Animated.View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
+      />
+      <Animated.View style={[styles.panel, { paddingBottom, transform: [{ translateY }] }]}>
+        <View {...dragHandlers}>
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+        </View>
+        <ScrollView {...scrollerProps} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
-export function Sheet({
-  visible,
-  ...panel
-}: PanelProps & { readonly visible: boolean }): ReactElement | null {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const close = (): void => void panel.onClose();
-  if (!visible) return null;
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!props.visible) return null;
   // It closes without animation, because iOS refuses to present a picker or an editor while one runs.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={panel.title}
-      onRequestClose={close}
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={props.title}
+      onRequestClose={() => props.onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
-        <Panel {...panel} />
-      </KeyboardAvoidingView>
+      <OpenSheet {...props} />
     </Modal>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     width: '100%',

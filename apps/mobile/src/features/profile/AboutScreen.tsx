@@ -1,6 +1,5 @@
 import { DISCLAIMER } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Banner, Card, Column, Row, Screen, SectionLabel, Text } from '@/components';
 import { Logo } from '@/components/Logo';
@@ -14,11 +13,9 @@ export function AboutScreen(): ReactElement {
       <Card>
         <Row gap="md">
           <Logo size={56} />
-          <Column grow>
-            <View>
-              <Text variant="heading">Steadwell {settings.version}</Text>
-              <Text variant="caption">Server: {settings.serverUrl}</Text>
-            </View>
+          <Column gap="xs" grow>
+            <Text variant="heading">Steadwell {settings.version}</Text>
+            <Text variant="caption">Server: {settings.serverUrl}</Text>
           </Column>
         </Row>
       </Card>

@@ -41,7 +41,7 @@ export function ProfileScreen(): ReactElement | null {
           <IconTile name="person" size={48} />
           <Column gap="xs" grow>
             <Text variant="heading">{profile.email}</Text>
-            <SyncStatus />
+            <SyncStatus justify="flex-start" />
           </Column>
         </Row>
       </Card>

@@ -63,7 +63,7 @@ function OpenDocument({ document }: { readonly document: MedicalDocument }): Rea
   );
 
   return (
-    <Screen wide scroll={false} title={document.title} backTo="/records" actions={actions} footer={footer}>
+    <Screen scroll={false} title={document.title} backTo="/records" actions={actions} footer={footer}>
       <Row wrap>
         <Text variant="caption" weight="semibold">
           {describeDocument(document)}

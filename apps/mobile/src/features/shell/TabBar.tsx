@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, OUTLINE_WIDTH, radius, space, Text, themedStyles, Touchable } from '@/components';
+import { Icon, OUTLINE_WIDTH, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
 import { PAGE_MAX_WIDTH, TAB_BAR_HEIGHT } from '@/components/screen/frame';
 import { haptic } from '@/core/haptics';
 import { useIsTyping } from '@/hooks/useIsTyping';
@@ -44,10 +45,12 @@ function TabButton({ tab, isCurrent, onPress }: TabButtonProps): ReactElement {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
+  const { page } = useTheme().colors;
   if (useIsTyping()) return null;
   const currentName = state.routes[state.index]?.name;
   return (
-    <View style={[styles.dock, { bottom: insets.bottom + space.md }]}>
+    <View style={[styles.dock, { paddingBottom: insets.bottom + space.md }]}>
+      <LinearGradient colors={[`${page}00`, page]} locations={[0, 0.55]} style={styles.fade} />
       <View role="tablist" aria-label="Sections" style={styles.bar}>
         {TABS.map((tab) => (
           <TabButton
@@ -68,11 +71,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles(({ colors, shadow }) => ({
   dock: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    bottom: 0,
+    width: '100%',
     alignItems: 'center',
+    paddingTop: space.lg,
+    paddingHorizontal: space.md,
     pointerEvents: 'box-none',
   },
+  // The page fades out behind the bar, so that no sliver of text shows under it.
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: {
     ...shadow,
     flexDirection: 'row',

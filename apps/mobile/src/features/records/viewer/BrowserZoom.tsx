@@ -34,7 +34,7 @@ export function BrowserZoom({ title, children }: BrowserZoomProps): ReactElement
         </div>
       </div>
       <Row style={styles.buttons}>
-        {zoom > 1 && <IconButton icon="remove" label="Zoom out" onPress={() => setZoom(zoom - 1)} />}
+        <IconButton icon="remove" label="Zoom out" disabled={zoom === 1} onPress={() => setZoom(zoom - 1)} />
         <IconButton
           icon="add"
           label="Zoom in"

@@ -4,7 +4,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { ErrorState, OUTLINE_WIDTH, radius, themedStyles, useTheme } from '@/components';
-import { describeError, isUnreachable } from '@/core/errors';
+import { AppError, describeError, isUnreachable } from '@/core/errors';
 import { viewableFileUri } from '@/state/documentFiles';
 
 import { PdfView } from './PdfView';
@@ -33,8 +33,11 @@ function FetchFailure({
 export function FileViewer({ document }: FileViewerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isUnreadable, setIsUnreadable] = useState(false);
-  const onUnreadable = useCallback(() => setIsUnreadable(true), []);
+  const [problem, setProblem] = useState<string | null>(null);
+  const onUnreadable = useCallback(
+    (cause: unknown) => setProblem(cause instanceof AppError ? cause.message : UNREADABLE),
+    [],
+  );
   const file = useQuery({
     queryKey: ['document-file', document.fileKey],
     queryFn: () => viewableFileUri(document),
@@ -43,11 +46,11 @@ export function FileViewer({ document }: FileViewerProps): ReactElement {
     gcTime: 0,
   });
 
-  if (file.isError || isUnreadable) {
+  if (file.isError || problem !== null) {
     return (
       <ScrollView>
         {file.isError && <FetchFailure error={file.error} onRetry={file.refetch} />}
-        {isUnreadable && <ErrorState title="This file can’t be shown" message={UNREADABLE} />}
+        {problem !== null && <ErrorState title="This file can’t be shown" message={problem} />}
       </ScrollView>
     );
   }

@@ -1,18 +1,34 @@
 import type * as PdfJs from 'pdfjs-dist';
 import { version } from 'pdfjs-dist/package.json';
 
-/** Sharp at the greatest zoom on a phone, and a bound on memory whatever the page's shape. */
-const LONG_SIDE_PIXELS = 2400;
+import { AppError } from '@/core/errors';
+
+/** Small print stays legible when a page is drawn at twice its size or more. */
+const MIN_PIXEL_RATIO = 2;
+const MAX_SIDE_PIXELS = 4096;
 
 // pdf.js starts a worker and fetches its decoders and fonts by address, so it is served as it is
 // published instead of being bundled. metro.config.js puts it there.
 const HOME = `${__DEV__ ? '' : process.env.EXPO_BASE_URL}/pdfjs/${version}`;
 
+/** Kept running, since a new one could not be fetched offline. */
+let worker: PdfJs.PDFWorker | undefined;
+
+async function loadPdfJs(): Promise<typeof PdfJs> {
+  try {
+    return await import(/* @metro-ignore */ `${HOME}/legacy/build/pdf.min.mjs`);
+  } catch {
+    throw new AppError('The PDF viewer could not be loaded. Connect, then reload this page.');
+  }
+}
+
 export async function openPdf(url: string): Promise<PdfJs.PDFDocumentLoadingTask> {
-  const pdfjs: typeof PdfJs = await import(/* @metro-ignore */ `${HOME}/legacy/build/pdf.min.mjs`);
+  const pdfjs = await loadPdfJs();
   pdfjs.GlobalWorkerOptions.workerSrc = `${HOME}/legacy/build/pdf.worker.min.mjs`;
+  worker ??= new pdfjs.PDFWorker();
   return pdfjs.getDocument({
     url,
+    worker,
     isEvalSupported: false,
     cMapUrl: `${HOME}/cmaps/`,
     standardFontDataUrl: `${HOME}/standard_fonts/`,
@@ -20,30 +36,38 @@ export async function openPdf(url: string): Promise<PdfJs.PDFDocumentLoadingTask
   });
 }
 
-/** Draws the page while its canvas is in view, and frees the pixels when it is not. Returns how to stop. */
+/** Draws the page at its canvas's size while that is in view, and frees the pixels when it is not. Returns how to stop. */
 export function drawWhileVisible(
   page: PdfJs.PDFPageProxy,
   canvas: HTMLCanvasElement,
-  onFailure: () => void,
+  onFailure: (cause: unknown) => void,
 ): () => void {
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: LONG_SIDE_PIXELS / Math.max(width, height) });
   canvas.style.aspectRatio = `${width} / ${height}`;
+  let isVisible = false;
   let drawing: PdfJs.RenderTask | undefined;
 
-  const observer = new IntersectionObserver((entries) => {
-    const isVisible = entries.at(-1)?.isIntersecting;
+  function draw(): void {
+    const sharpScale = (canvas.clientWidth * Math.max(MIN_PIXEL_RATIO, devicePixelRatio)) / width;
+    const scale = isVisible ? Math.min(sharpScale, MAX_SIDE_PIXELS / Math.max(width, height)) : 0;
+    const viewport = page.getViewport({ scale });
     drawing?.cancel();
-    canvas.width = isVisible ? viewport.width : 1;
-    canvas.height = isVisible ? viewport.height : 1;
-    drawing = isVisible ? page.render({ canvas, viewport }) : undefined;
+    canvas.width = viewport.width;
+    canvas.height = viewport.height;
+    drawing = scale > 0 ? page.render({ canvas, viewport }) : undefined;
     drawing?.promise.catch((error: Error) => {
-      if (error.name !== 'RenderingCancelledException') onFailure();
+      if (error.name !== 'RenderingCancelledException') onFailure(error);
     });
+  }
+
+  const visibility = new IntersectionObserver((entries) => {
+    isVisible = entries.at(-1)?.isIntersecting === true;
+    draw();
   });
-  observer.observe(canvas);
+  const observers = [visibility, new ResizeObserver(draw)];
+  observers.forEach((observer) => observer.observe(canvas));
   return () => {
-    observer.disconnect();
+    observers.forEach((observer) => observer.disconnect());
     drawing?.cancel();
   };
 }

@@ -2,6 +2,6 @@ export interface FileViewProps {
   /** A copy on this device. The views never touch the network. */
   readonly uri: string;
   readonly title: string;
-  /** The file is damaged or locked. */
-  readonly onUnreadable: () => void;
+  /** The file could not be drawn. */
+  readonly onUnreadable: (cause: unknown) => void;
 }

@@ -1,0 +1,76 @@
+import { File } from 'expo-file-system';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Image } from 'react-native';
+
+import { saveChanges } from '@/state/records';
+
+import { signInForTest } from '../../../test/account';
+import { noConnection } from '../../../test/httpErrors';
+import { fileStorage } from '../../../test/memoryFileStorage';
+import { aPickedPdf, PDF_TEXT } from '../../../test/pickedFiles';
+import { idOf } from '../../../test/testDevice';
+import { launchApp, settle } from '../../../test/wholeApp';
+
+async function addDocument(mime = 'application/pdf') {
+  fileStorage.files.set('key', new TextEncoder().encode(PDF_TEXT));
+  await saveChanges([
+    { kind: 'documents', save: { ...aPickedPdf().fields, id: idOf(1), fileKey: 'key', mime, sizeBytes: 20 } },
+  ]);
+}
+
+async function openDocument() {
+  await launchApp(`/document/${idOf(1)}`);
+  await settle();
+}
+
+const pdfView = () => screen.UNSAFE_getByType('Pdf');
+
+beforeEach(() => signInForTest());
+
+describe('the document viewer', () => {
+  it('draws a PDF from a local copy without trusting every certificate, and again offline', async () => {
+    await addDocument();
+    await openDocument();
+    const { source, trustAllCerts } = pdfView().props;
+    expect(trustAllCerts).toBe(false);
+    expect(await new File(source.uri).text()).toBe(PDF_TEXT);
+
+    screen.unmount();
+    const download = jest.spyOn(fileStorage, 'download').mockRejectedValue(noConnection());
+    await openDocument();
+    download.mockRestore();
+
+    expect(pdfView().props.source).toEqual(source);
+  });
+
+  it('says so when the server no longer has the file', async () => {
+    await addDocument();
+    fileStorage.files.clear();
+    await openDocument();
+
+    expect(screen.getByText(/The server no longer has this file/)).toBeOnTheScreen();
+  });
+
+  it('points to Share when a PDF is damaged or locked', async () => {
+    await addDocument();
+    await openDocument();
+    fireEvent(pdfView(), 'error', new Error('PdfPasswordException'));
+
+    expect(screen.getByText(/damaged or have a password/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+  });
+
+  it('opens a picture full screen, and closes it again', async () => {
+    jest
+      .spyOn(Image, 'getSizeWithHeaders')
+      .mockImplementation((_uri, _headers, onSize) => onSize(3000, 4000));
+    await addDocument('image/heic');
+    await openDocument();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Enlarge Blood test' }));
+    await settle();
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  });
+});
