@@ -1,0 +1,75 @@
+import { field, saveAndClose, shown } from './pages/plan';
+import { openTab, press, row } from './pages/shell';
+import { expect, test } from './support/test';
+
+test('acceptance check 10: adopting a template with 4 items makes a goal whose 4 items can be edited', async ({
+  patient: { page },
+}) => {
+  await openTab(page, 'Goals');
+  await page.getByRole('button', { name: 'Browse expert plans' }).click();
+  await row(page, 'A regular night’s sleep').click();
+  await expect(page.getByRole('heading', { name: '4 items' })).toBeVisible();
+  await press(page, 'Adopt');
+
+  for (const title of [
+    'Get up at the usual time',
+    'Keep the evening light',
+    'Put screens away',
+    'Go to bed',
+  ]) {
+    await expect(row(page, title)).toBeVisible();
+  }
+  await row(page, 'Go to bed').click();
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await field(page, 'Time').fill('23:15');
+  await saveAndClose(page);
+  await expect(shown(page, /Every day at 23:15/)).toBeVisible();
+});
+
+test('without a connection the plans say so, and load on a retry', async ({ patient: { page } }) => {
+  await openTab(page, 'Goals');
+  await page.route('**/templates*', (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: 'Browse expert plans' }).click();
+  await expect(shown(page, /No connection/)).toBeVisible();
+  await page.getByRole('button', { name: /Try again|Retry/ }).click();
+  await expect(row(page, 'Steady weight loss')).toBeVisible();
+});
+
+test('a reviewer publishes, edits and unpublishes a plan, and an adopted goal stays as it was', async ({
+  reviewer,
+  openPhone,
+}) => {
+  const desk = reviewer.page;
+  await reviewer.open('/publishing');
+  await press(desk, 'New expert plan');
+  await field(desk, 'Title').fill('Back on your feet');
+  await field(desk, 'Name').fill('Stretch');
+  await field(desk, 'First day').fill('third');
+  await press(desk, 'Save');
+  await expect(shown(desk, 'Name the problem that this plan is for.')).toBeVisible();
+  await expect(shown(desk, /Enter a whole number/)).toBeVisible();
+  await field(desk, 'Problem').fill('Back pain');
+  await field(desk, 'First day').fill('3');
+  await desk.getByRole('switch', { name: 'Published' }).click();
+  await saveAndClose(desk);
+
+  const patient = await openPhone({ time: '2026-05-04T10:00:00+02:00' });
+  await patient.open('/expert-plans');
+  await row(patient.page, 'Back on your feet').click();
+  await expect(shown(patient.page, /From 6 May 2026/)).toBeVisible();
+  await press(patient.page, 'Adopt');
+  await expect(row(patient.page, 'Stretch')).toBeVisible();
+
+  await row(desk, 'Back on your feet').click();
+  await desk.getByRole('button', { name: /^Item 1/ }).click();
+  await field(desk, 'Name').fill('Swim');
+  await desk.getByRole('switch', { name: 'Published' }).click();
+  await saveAndClose(desk);
+  await expect(row(desk, 'Back on your feet')).toContainText('Unpublished');
+
+  await patient.page.reload();
+  await expect(row(patient.page, 'Stretch')).toBeVisible();
+  await patient.open('/expert-plans');
+  await expect(row(patient.page, 'Steady weight loss')).toBeVisible();
+  await expect(row(patient.page, 'Back on your feet')).toBeHidden();
+});
