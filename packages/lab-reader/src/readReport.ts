@@ -5,6 +5,7 @@ import { ocrChecks } from './checks/ocrChecks';
 import { calendarOf } from './facts/calendar';
 import { patientSexOf } from './facts/patientSex';
 import { splitRunningText } from './layout/clauses';
+import { trimFlowsheets } from './layout/flowsheets';
 import { linesOf } from './layout/lines';
 import { unfoldPanels } from './layout/panels';
 import { tablesOf } from './layout/tables';
@@ -72,7 +73,9 @@ export function readReport(pages: readonly Page[]): Report {
   const calendar = calendarOf(linesByPage.flat());
   const sex = patientSexOf(linesByPage[0] ?? []);
 
-  const lines = linesByPage.flatMap((pageLines) => splitRunningText(unfoldPanels(pageLines)));
+  const lines = linesByPage.flatMap((pageLines) =>
+    splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar))),
+  );
   const printed = gatherResults(readLines(tablesOf(lines, calendar)));
 
   const measured = printed.filter(({ unit, ranges }) => unit !== null || ranges.length > 0);

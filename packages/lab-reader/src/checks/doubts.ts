@@ -4,7 +4,7 @@ export const DOUBTS = {
   onlyEarlier: 'Only an earlier result was found on this line.',
   noResultYet: 'The report gives no result for this test.',
   noName: 'No name was found for this result.',
-  severalValues: 'The line has more than one number that could be the result.',
+  severalValues: 'More than one number here could be the result.',
   signOrFlag: 'The sign before the value may be a flag and not part of the result.',
   fromSentence: 'This was read from a sentence, with no reference range beside it.',
   otherDate: 'This line has another date than the sample.',

@@ -40,6 +40,13 @@ function hasLopsidedRange(result: Result): boolean {
   return refLow !== null && refHigh !== null && refLow > 0 && low > 0 && high === 0 && refHigh > 8 * refLow;
 }
 
+/** Where OCR misses a card's value, the next number down is a limit printed under the bar. */
+function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
+  return (
+    value !== null && printed.reading.line.tokens.length === 1 && (value === refLow || value === refHigh)
+  );
+}
+
 const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
 const isFlagged = ({ printed }: Result): boolean => printed.reading.fields.flags.length > 0;
 const hasReference = ({ printed }: Result): boolean =>
@@ -55,6 +62,7 @@ export function ocrChecks(results: readonly Result[]): Check[] {
   const printsUnits = isHabit(numeric, ({ unit }) => unit !== '');
   return [
     ['weakPrint', isWeak],
+    ['severalValues', mayBeEndOfBar],
     ['lostPoint', mayHaveLostPoint],
     ['oddRange', hasLopsidedRange],
     ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],

@@ -48,7 +48,10 @@ function labelsOf(line: Line, index: number, above: Line | undefined): string[] 
     ({ gap, kind }) => kind === 'date' || (gap === 'cell' && kind !== 'mark'),
   );
   const own = keyOfTokens(before.slice(Math.max(start, before.length - LABEL_TOKENS, 0)));
-  const isClose = above !== undefined && emsBelow(above, line) < 2.2;
+  const isClose =
+    above !== undefined &&
+    emsBelow(above, line) < 2.2 &&
+    above.tokens.every(({ kind }) => kind !== 'earlierLabel');
   const heading = isClose ? above.cells.find((cell) => distance(spanOf(cell), spanOf(date)) < 0) : undefined;
   const isOwnEnough = OTHER_EVENT.test(own) || LABELS.some((pattern) => pattern.test(own));
   return isOwnEnough || !heading || heading.some(({ kind }) => kind === 'date')

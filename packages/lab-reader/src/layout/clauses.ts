@@ -11,14 +11,15 @@ const NARROWEST_PARAGRAPH_SHARE = 0.55;
 const LONGEST_NAME_TOKENS = 14;
 
 function wrapsInto(line: Line, next: Line, margin: number): boolean {
-  return (
-    line.cells.length === 1 &&
-    next.cells.length === 1 &&
+  if (line.cells.length > 1 || next.cells.length > 1) return false;
+  if (Math.abs(next.left - line.left) > 3 * line.em || emsBelow(line, next) > PARAGRAPH_LEADING_EMS)
+    return false;
+  const isFull =
     line.right - line.left > NARROWEST_PARAGRAPH_SHARE * line.page.width &&
-    (line.right + line.em + (next.words[0]?.width ?? 0) > margin || clauseStarts(line.tokens).length > 1) &&
-    Math.abs(next.left - line.left) < 3 * line.em &&
-    emsBelow(line, next) < PARAGRAPH_LEADING_EMS
-  );
+    line.right + line.em + (next.words[0]?.width ?? 0) > margin;
+  const isList =
+    line.data.some(({ kind }) => kind === 'unit') && /[,;](?: [^\d.]*)?$/.test(keyOfTokens(line.data));
+  return isFull || isList || (line.data.length > 4 && clauseStarts(line.tokens).length > 1);
 }
 
 function paragraphsOf(lines: readonly Line[]): Line[][] {

@@ -1,5 +1,6 @@
 import { isBiomarkerName } from '../catalogue';
 import { cellsOf, isLabel, isNumeric, keyOfTokens, restOfCell, textOf, type Token } from '../tokens/token';
+import { NAME_LABEL } from '../vocabulary/labels';
 import { isResultWord } from '../vocabulary/resultWords';
 
 /** Names are short. Past this many tokens a line is prose, and looking further would only cost time. */
@@ -68,6 +69,7 @@ function findData(tokens: readonly Token[]): number {
   if (isNumeric(tokens[0]) && (standsAlone(tokens, 0) || tokens.every(({ kind }) => kind !== 'number')))
     return 0;
   if (tokens[0]?.kind === 'unit' && /[/%]|^fl$/.test(tokens[0].key) && opensDataCell(tokens, 0)) return 0;
+  if (tokens[0]?.kind === 'mark' && isNumeric(tokens[1]) && opensDataCell(tokens, 0)) return 0;
   let depth = 0;
   for (const [index, token] of tokens.slice(0, LONGEST_LABEL_TOKENS).entries()) {
     const before = tokens[index - 1];
@@ -79,7 +81,12 @@ function findData(tokens: readonly Token[]): number {
     if (!before || depth > 0) continue;
 
     if (before.key === ':' || before.key === '=') {
-      if (isNumeric(token) || opensWithResultWord(tokens, index)) return index - 1;
+      if (
+        isNumeric(token) ||
+        (token.kind === 'unit' && index === tokens.length - 1) ||
+        opensWithResultWord(tokens, index)
+      )
+        return index - 1;
     } else if (token.kind === 'number' || token.kind === 'bound') {
       if (isValueBesideName(tokens, index)) return index;
     } else if (tokens.length <= 8 && isResultAfterName(tokens, index)) return index;
@@ -96,10 +103,14 @@ function isResultAfterName(tokens: readonly Token[], index: number): boolean {
   );
 }
 
-/** How many tokens at the start of a line are a bullet, a date, a flag or a row's number. */
+/** How many tokens at the start of a line are a bullet, a date, a flag, a row's number or "Test:". */
 function leadLength(tokens: readonly Token[]): number {
   const [first, second, third] = tokens;
-  if (!first || !second || first.kind === 'word') return 0;
+  if (!first || !second) return 0;
+  if (first.kind === 'word')
+    return NAME_LABEL.test(keyOfTokens(tokens.slice(0, 3)))
+      ? tokens.findIndex(({ key }) => key === ':') + 1
+      : 0;
   if (first.kind === 'date' || first.kind === 'time')
     return tokens.some(({ kind }) => kind === 'word') ? 1 : 0;
   const isBeforeName =

@@ -45,23 +45,45 @@ export function lineOf(
   return { page, words, tokens, cells: cellsOf(tokens), lead, label, data, left, right, y, em, isClause };
 }
 
+const rightOf = (word: PlacedWord): number => word.x + word.width;
+
+function isOverprinted(lineEnd: number, word: PlacedWord): boolean {
+  return lineEnd - word.x > Math.min(word.height, 0.6 * word.width);
+}
+
 function nearestLine(lines: readonly GrowingLine[], word: PlacedWord): GrowingLine | null {
   const y = word.y + word.height / 2;
   let nearest: GrowingLine | null = null;
   for (const line of lines) {
     const offset = Math.abs(line.y - y);
     if (offset > SAME_LINE_EMS * Math.max(line.em, word.height)) continue;
-    const isOverprinted = line.right - word.x > Math.min(word.height, 0.6 * word.width);
-    if (!isOverprinted && (!nearest || offset < Math.abs(nearest.y - y))) nearest = line;
+    if (!isOverprinted(line.right, word) && (!nearest || offset < Math.abs(nearest.y - y))) nearest = line;
   }
   return nearest;
+}
+
+/** A word that sits a little high or low breaks its line in two. The two parts still share a middle. */
+function rejoin(lines: readonly PlacedWord[][]): PlacedWord[][] {
+  const placed = lines.map((words) => ({ words, y: median(words.map((word) => word.y + word.height / 2)) }));
+  const whole: typeof placed = [];
+  for (const line of placed.sort((a, b) => a.y - b.y)) {
+    const last = whole.at(-1);
+    const isLevel = last !== undefined && line.y - last.y < SAME_LINE_EMS * (line.words[0]?.height ?? 0);
+    const joined = isLevel ? [...last.words, ...line.words].sort((a, b) => a.x - b.x) : [];
+    const collides = joined.some(
+      (word, index) => index > 0 && isOverprinted(rightOf(joined[index - 1] ?? word), word),
+    );
+    if (isLevel && !collides) last.words = joined;
+    else whole.push(line);
+  }
+  return whole.map(({ words }) => words);
 }
 
 /** Groups words into lines, from the top. Each line grows from left to right, so it can follow a slight bend. */
 export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
   const lines: GrowingLine[] = [];
   for (const word of [...words].sort((a, b) => a.x - b.x)) {
-    const end = { y: word.y + word.height / 2, em: word.height, right: word.x + word.width };
+    const end = { y: word.y + word.height / 2, em: word.height, right: rightOf(word) };
     const line = nearestLine(lines, word);
     if (!line) {
       lines.push({ words: [word], ...end });
@@ -73,8 +95,8 @@ export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
     if (word.height > 0.8 * line.em) Object.assign(line, end);
   }
   const tidy = page.source === 'ocr' ? mendOcr : withoutFootnoteMarks;
-  return lines
-    .map((line) => tidy(line.words))
+  return rejoin(lines.map((line) => line.words))
+    .map(tidy)
     .filter((line) => line.length > 0)
     .map((line) => lineOf(page, line, tokenize(line)))
     .sort((a, b) => a.y - b.y);

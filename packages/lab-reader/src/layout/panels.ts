@@ -2,6 +2,7 @@ import { isBiomarkerName } from '../catalogue';
 import { isLabel, isLimit, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
 import { PAPERWORK, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
+import { NOT_DONE } from '../vocabulary/resultWords';
 import { partsOf } from './lineParts';
 import { type Line, linesOf } from './lines';
 
@@ -29,8 +30,7 @@ function startsSecondRow({ label, data }: Line, index: number): boolean {
     second.data.length === 0 ||
     !isOneCell ||
     isQualifier(key) ||
-    RESTATEMENT.test(key) ||
-    PAPERWORK.test(key)
+    [RESTATEMENT, PAPERWORK, NOT_DONE].some((other) => other.test(key))
   )
     return false;
   return (isMeasured(before) && isMeasured(second.data)) || isBiomarkerName(textOf(second.label));

@@ -55,7 +55,9 @@ function continuesHeader(line: Line): boolean {
   const numbers = line.tokens.filter(({ kind }) => kind === 'number');
   if (numbers.length > 0) return numbers.every(({ key }) => /^\d{7,}$/.test(key));
   const isOverColumns = line.left > line.page.width / 4;
-  const stamps = line.cells.filter((cell) => cell.every(({ kind }) => /date|time|unit|mark/.test(kind)));
+  const stamps = line.cells.filter((cell) =>
+    cell.every(({ kind, key }) => /date|time|unit|mark/.test(kind) && !/^\D*1:/.test(key)),
+  );
   const named = namedColumns(line).filter(({ role }) => role !== 'other');
   return stamps.length + named.length >= (isOverColumns ? 1 : 2);
 }

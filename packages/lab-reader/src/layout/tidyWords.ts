@@ -4,7 +4,7 @@ const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 
 /** Dot leaders, rules and the borders of tables drawn in characters. */
 const ORNAMENT =
-  /(?<!\d)\.{2,}|\.{2,}(?!\d)|\.{4,}|(?<!\d)…+|…+(?!\d)|_{2,}|[-=*]{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
+  /(?<!\d)\.{2,}|\.{2,}(?!\d)|\.{4,}|(?<!\d)…+|…+(?!\d)|_{2,}|-{4,}|={4,}|\*{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
 
 /** Some printouts run a range into its unit: "4.00-11.0010*9/L". */
 const PIECE = /\S*?\d(?=10[*^]\d\d?\/)|\S+/g;
@@ -36,14 +36,23 @@ function withoutOrnaments(word: PlacedWord): PlacedWord[] {
     .filter(({ text }) => text !== '');
 }
 
+/** A card may print its value very large, so a number is never a watermark. */
+function isWatermark({ height, text }: PlacedWord, usualHeight: number): boolean {
+  return height > WATERMARK_TIMES_USUAL_HEIGHT * usualHeight && !/\d/.test(text);
+}
+
+/** What OCR makes of a smudge or an arrowhead. */
+function isSpeck({ height, text, confidence }: PlacedWord, usualHeight: number): boolean {
+  return text.length <= 2 && (confidence < 0.25 || (confidence < 0.8 && height < 0.6 * usualHeight));
+}
+
 /** A page's words without watermarks, leaders, rules and footnote numbers, and with one spelling for each sign. */
 export function tidyWords(page: Page): PlacedWord[] {
   const heights = Float64Array.from(page.words, ({ height }) => height).sort();
-  const tallest = WATERMARK_TIMES_USUAL_HEIGHT * (heights[heights.length >> 1] ?? 0);
+  const usualHeight = heights[heights.length >> 1] ?? 0;
   const words: PlacedWord[] = [];
   for (const word of page.words) {
-    // A card may print its value very large.
-    if (word.height > tallest && !/\d/.test(word.text)) continue;
+    if (isWatermark(word, usualHeight) || isSpeck(word, usualHeight)) continue;
     if (/^[\w(<>]?(?:[a-z\d/%:,()]|[.-](?![.-]))+$/i.test(word.text)) words.push(word);
     else words.push(...withoutOrnaments({ ...word, text: plainCharacters(word.text) }));
   }

@@ -51,7 +51,14 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   if (own.length === 1) return { range: own[0] ?? null, doubt: null };
   const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
   const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);
-  return { range: proposed.length === 1 ? (proposed[0] ?? null) : null, doubt: 'severalRanges' };
+  // Tiers in columns of their own start with the best.
+  const areColumns = own.every(
+    ({ limits, qualifier }) => qualifier.length === 0 && result.reading.line.data.includes(limits),
+  );
+  return {
+    range: proposed.length === 1 || areColumns ? (proposed[0] ?? null) : null,
+    doubt: 'severalRanges',
+  };
 }
 
 /** All of a result's references as printed, for the reviewer and the patient. */

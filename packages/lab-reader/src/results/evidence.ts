@@ -30,7 +30,7 @@ function isTerse(result: Result): boolean {
 }
 
 function isConcentration({ unit }: Result): boolean {
-  return isUnit(unit) && /\/.*l|mm3|cumm/i.test(unit);
+  return (isUnit(unit) && /\/.*l|mm3|cumm/i.test(unit)) || /\/[дм]?л$/.test(unit);
 }
 
 /** Guidelines and comments are full of bounds, so a bound needs more behind it than a number does. */
@@ -40,13 +40,13 @@ function isFirmBound(result: Result): boolean {
   const isRowOfLimits =
     reading.fields.ranges.filter(({ qualifier }) => qualifier.length === 0).length >
     reading.fields.values.length;
-  if (reading.isInGuideline || isRowOfLimits) return false;
+  const hasUnitColumn = match?.unitFits === true && printed.unit?.gap === 'cell';
+  if ((reading.isInGuideline || isRowOfLimits) && !(hasUnitColumn && ranges.length > 2)) return false;
   if (isLabelled(reading)) return match !== null || unit !== '';
   const fits = match?.unitFits === true;
   if (ranges.length === 0) {
-    return (
-      fits && reading.name.length > 0 && (isInResultColumn(result) || (isSetOff(result) && isTerse(result)))
-    );
+    const isStated = fits && isSetOff(result) && isTerse(result);
+    return reading.name.length > 0 && (isStated || (match !== null && isInResultColumn(result)));
   }
   if (fits || (isUnit(unit) && isSetOff(result))) return true;
   return isInResultColumn(result) && (match !== null || unit !== '' || ranges[0]?.limits.kind === 'range');

@@ -72,11 +72,19 @@ function restates(reading: Reading, previous: Anchor, between: readonly Reading[
 /** The ends of the bar that a card draws under its value. */
 function isScale({ line }: Reading, above: readonly Reading[]): boolean {
   const limits = above.flatMap(({ fields }) => fields.ranges.flatMap((range) => range.limits.figures));
-  return line.tokens.length > 1 && line.tokens.every(({ key }) => limits.includes(key));
+  return (
+    line.tokens.length > 1 &&
+    line.tokens.every(({ kind }) => kind === 'number') &&
+    line.tokens.some(({ key }) => limits.includes(key))
+  );
 }
 
 function findTitle(reading: Reading, above: readonly Reading[]): Reading | null {
-  const titles = above.filter((other) => isNamed(other) && !hasResult(other)).reverse();
+  const remark = above.findLastIndex(({ kind }) => kind === 'prose');
+  const titles = above
+    .slice(isLabelled(reading) ? 0 : remark + 1)
+    .filter((other) => isNamed(other) && !hasResult(other))
+    .reverse();
   const near = titles.filter(
     (title) =>
       above.indexOf(title) >= above.length - TITLE_REACH_LINES &&
@@ -123,9 +131,19 @@ function lacksResult(reading: Reading): boolean {
   return hasRange && hasUnit && range.qualifier.length === 0;
 }
 
+function isEmptyCard(title: Reading, below: Reading | undefined): boolean {
+  if (
+    title.kind !== 'biomarker' ||
+    title.line.data.length > 0 ||
+    below?.line.tokens[0]?.kind !== 'rangeLabel'
+  )
+    return false;
+  return title.line.page.source === 'ocr' && below.fields.ranges.length > 0 && !hasResult(below);
+}
+
 /** Beside a name that wraps around its row, a line opens with whatever the next column holds. */
 function hasOwnName({ kind, line }: Reading, above: Reading | undefined): boolean {
-  if (kind !== 'name') return kind !== 'none' && kind !== 'aside';
+  if (kind !== 'name' || line.isClause) return kind !== 'none' && kind !== 'aside';
   return (
     !above || !isNamed(above) || above.line.right > line.left || emsBelow(above.line, line) > HALF_LINE_EMS
   );
@@ -163,7 +181,7 @@ export function findAnchors(readings: readonly Reading[]): Anchor[] {
   });
   const titles = new Set(anchors.map(({ title }) => title));
   readings.forEach((reading, at) => {
-    if (!titles.has(reading) && lacksResult(reading))
+    if (!titles.has(reading) && (lacksResult(reading) || isEmptyCard(reading, readings[at + 1])))
       anchors.push({ at, result: reading, titleAt: at, title: reading });
   });
   return anchors.sort((a, b) => a.at - b.at);

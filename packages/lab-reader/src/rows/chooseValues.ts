@@ -83,13 +83,18 @@ function mainValue(candidates: readonly Figure[], figures: readonly Figure[]): F
   });
 }
 
+/** A number in a column that holds only the lower or the upper limits. */
+export function isLoneLimit({ role, token }: Figure): boolean {
+  return token.kind === 'number' && (role === 'low' || role === 'high');
+}
+
 export function unitKey(unit: Token | null | undefined): string {
   return unit ? (canonicalUnit(unit.text) ?? unit.key) : '';
 }
 
 /** Sorts a line's figures into this report's results, reference limits, and the rest. */
 export function chooseValues(figures: readonly Figure[]): ValueChoice {
-  const current = figures.filter(({ role }) => role !== 'earlier' && role !== 'low' && role !== 'high');
+  const current = figures.filter((figure) => figure.role !== 'earlier' && !isLoneLimit(figure));
   const candidates = current.filter(({ token, isInProse }) => token.kind !== 'range' && !isInProse);
   const main = mainValue(candidates, current);
   const firstRange = current.find(({ token }) => token.kind !== 'number' && token !== main?.token);
@@ -99,7 +104,8 @@ export function chooseValues(figures: readonly Figure[]): ValueChoice {
   for (const other of main ? candidates : []) {
     const { token, role, unit } = other;
     if (other === main || (token.kind === 'bound' && (role !== 'result' || !unit))) continue;
-    if ((role === 'range' && other !== figures[0]) || role === 'other') continue;
+    const hasOwnRange = unit !== null && figures[figures.indexOf(other) + 1]?.token.kind === 'range';
+    if ((role === 'range' || role === 'other') && other !== figures[0] && !hasOwnRange) continue;
     const isNewUnit =
       unit !== null && values.every((value) => value.unit && unitKey(value.unit) !== unitKey(unit));
     if (isNewUnit) values.push(other);

@@ -50,7 +50,10 @@ function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
       (kind === 'none' || kind === 'qualifier') &&
       !line.data.some(isLabel) &&
       isBrief(line.tokens);
-    const isDetail = isOpening || isInColumn(reading, row) || (isListed && (isListOpen || isBare));
+    const isMissingUnit =
+      kind === 'none' && row.fields.units.length === 0 && fields.units.length > 0 && line.data.length <= 2;
+    const isDetail =
+      isOpening || isMissingUnit || isInColumn(reading, row) || (isListed && (isListOpen || isBare));
     if (isDetail) details.push(reading);
     else if (kind === 'prose' && line.left < row.line.right) break;
     isListOpen = isOpening || (isListOpen && isDetail);

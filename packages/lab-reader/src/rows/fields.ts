@@ -4,10 +4,11 @@ import { isBeforeRange } from '../layout/lineParts';
 import type { Line } from '../layout/lines';
 import { cellsOf, isNumeric, keyOfTokens, restOfCell, spanOf, textOf, type Token } from '../tokens/token';
 import { repairUnit } from '../units';
-import { chooseValues, type Figure, figuresOf } from './chooseValues';
+import { chooseValues, type Figure, figuresOf, isLoneLimit } from './chooseValues';
 import { type PrintedRange, rangeFromLimits, rangesIn } from './printedRanges';
 import { isGrade, wordResultOf } from './wordResults';
 
+const BULLET = /^[-+<>]$/;
 const LONGEST_UNIT_TOKENS = 3;
 /** In a sentence, a unit further from the value than this belongs to something else. */
 const NEARBY_TOKENS = 9;
@@ -54,8 +55,13 @@ function flagsIn(
   figures: readonly Figure[],
 ): Token[] {
   const tiers = ranges.length > 1 ? ranges.flatMap(({ qualifier }) => qualifier) : [];
+  // Some reports draw the value's place in its range with characters: --(-*--)--
+  const drawn = cellsOf(tokens)
+    .filter((cell) => cell.length > 3 && !cell.some(isNumeric))
+    .flat();
   return tokens.filter((token, index) => {
-    if (token.kind !== 'flag' || tiers.includes(token) || tokens[index + 1]?.key === ':') return false;
+    if (token.kind !== 'flag' || [...tiers, ...drawn].includes(token) || tokens[index + 1]?.key === ':')
+      return false;
     const isInPhrase =
       restOfCell(tokens, index)[1]?.kind === 'word' ||
       (token.gap !== 'cell' && tokens[index - 1]?.kind === 'word');
@@ -66,7 +72,9 @@ function flagsIn(
 /** Limits in columns of their own, or the two of a range whose dash OCR lost. */
 function separateLimits(figures: readonly Figure[]): (Token | undefined)[] {
   const under = (wanted: string): Token[] =>
-    figures.filter(({ role }) => role === wanted).map(({ token }) => token);
+    figures
+      .filter((figure) => figure.role === wanted && (wanted === 'range' || isLoneLimit(figure)))
+      .map(({ token }) => token);
   const parted = under('range');
   const isParted = parted.length === 2 && parted.every(({ kind }) => kind === 'number');
   return isParted ? parted : [under('low')[0], under('high')[0]];
@@ -111,9 +119,10 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide):
     units: data.filter(
       ({ kind }, index) => kind === 'unit' && (line.cells.length > 1 || index < NEARBY_TOKENS),
     ),
-    flags: [...line.lead.filter(({ kind }) => kind === 'flag'), ...flagsIn(data, ranges, figures)].filter(
-      (flag) => !words.includes(flag) && !inWords.reference.includes(flag),
-    ),
+    flags: [
+      ...line.lead.filter(({ kind, key }) => kind === 'flag' && !BULLET.test(key)),
+      ...flagsIn(data, ranges, figures),
+    ].filter((flag) => !words.includes(flag) && !inWords.reference.includes(flag)),
     doubts,
   };
 }

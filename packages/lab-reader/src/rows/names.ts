@@ -1,6 +1,6 @@
 import { isBiomarkerName } from '../catalogue';
 import { textOf, type Token } from '../tokens/token';
-import { isUnit } from '../units';
+import { isUnit, repairUnit } from '../units';
 import { SUBTYPE } from '../vocabulary/notTests';
 import { keyOf } from '../vocabulary/phrases';
 import type { Anchor } from './anchors';
@@ -18,12 +18,18 @@ export interface Name {
 }
 
 /** "Glucose (mg/dL)", "Glucose, mg/dL" and "Neutrophils %". */
-function unitIn(name: string): { unit: string | null; rest: string } {
-  const match = /[([]([^()[\]]+)[)\]]$|(?:, ?| (?:in |en )?)([^\s([]*\/[^\s)\]]+|fL|pg)$|(%)/i.exec(name);
-  const unit = match?.[1] ?? match?.[2] ?? match?.[3];
-  if (!match || unit === undefined || !isUnit(unit) || /^(?:ratio|index|s)$/i.test(unit))
-    return { unit: null, rest: name };
-  return { unit, rest: unit === '%' ? name : name.slice(0, match.index).trim() };
+function unitIn(name: string, isOcr: boolean): { unit: string | null; rest: string } {
+  const match = /[([]([^()[\]]+)[)\]]$|(?:, ?| (?:in |en )?)([^\s([]*\/[^\s)\]]+|fL|pg)$/i.exec(name);
+  const unit = (match?.[1] ?? match?.[2] ?? '').trim();
+  const isReadable = isUnit(unit) || (isOcr && unit.includes('/') && repairUnit(unit) !== null);
+  if (match && isReadable && !/^(?:ratio|index|s|%)$/i.test(unit))
+    return { unit, rest: name.slice(0, match.index).trim() };
+  return { unit: name.includes('%') ? '%' : null, rest: name };
+}
+
+/** British printouts put each test's Read code after its name: "(XE2q0)", "(44I4.)". */
+function withoutCode(name: string): string {
+  return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4})\)$/, '');
 }
 
 function underHeading(name: string, { titleAt }: Anchor, readings: readonly Reading[]): string {
@@ -42,11 +48,9 @@ function withoutFootnote(name: string, isOcr: boolean): string {
 }
 
 export function nameOf(parts: readonly Reading[], anchor: Anchor, readings: readonly Reading[]): Name {
-  const printed = withoutFootnote(
-    nameText(parts).replace(/[*†‡]+$/, ''),
-    anchor.result.line.page.source === 'ocr',
-  );
-  const { unit, rest } = unitIn(printed);
+  const isOcr = anchor.result.line.page.source === 'ocr';
+  const printed = withoutFootnote(nameText(parts).replace(/[*†‡]+$/, ''), isOcr);
+  const { unit, rest } = unitIn(withoutCode(printed), isOcr);
   return {
     printed,
     unit,

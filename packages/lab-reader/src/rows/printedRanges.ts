@@ -68,6 +68,5 @@ function joinLimits(low: Token, high: Token): Token {
 }
 
 function oneLimit(limit: Token | undefined, comparator: '<=' | '>='): Token | undefined {
-  if (!limit || limit.comparator) return limit;
-  return { ...limit, kind: 'range', text: `${comparator} ${limit.text}`, comparator };
+  return limit && { ...limit, kind: 'range', text: `${comparator} ${limit.text}`, comparator };
 }

@@ -3,6 +3,7 @@ import { type Guide, guideLines } from '../layout/guide';
 import type { Line } from '../layout/lines';
 import type { Table } from '../layout/tables';
 import { cellsOf, distance, isNumeric, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { headingRoleOf } from '../vocabulary/headings';
 import { LINKING_WORD, METHOD, METHOD_LABEL, PAPERWORK, REMARK, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
@@ -71,6 +72,7 @@ function kindOf(name: readonly Token[], line: Line): LabelKind {
     return 'prose';
   if (/^\([^()]*\)?$/.test(key) || METHOD_LABEL.test(key) || RESTATEMENT.test(key)) return 'aside';
   if (isBiomarkerName(textOf(name))) return 'biomarker';
+  if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
   if (isQualifier(key)) return 'qualifier';
   return PAPERWORK.test(key) ? 'paperwork' : 'name';
 }

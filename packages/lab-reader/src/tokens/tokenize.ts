@@ -15,6 +15,7 @@ const WIDE_GAP_EMS = 3;
 const MARK = /[()[\]{}:;=]|[.,](?!\d)/y;
 const TIME = /(?:[<>≤≥]=? ?)?\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b/y;
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
+const FLAG_BEFORE_NUMBER = /(?:[*!↑↓▲▼]+|(?<=\t)[hl])(?=\d[\d.,]*(?:\s|$))/y;
 const WORD = /.[^\s()[\]{}:;,=<>≤≥]*/y;
 const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-](?![a-z\d])/y;
 const GAPS: Readonly<Record<string, Token['gap']>> = {
@@ -28,7 +29,10 @@ function separator(before: PlacedWord, word: PlacedWord): string {
   if (word.x < before.x) return '\n';
   const gapEms = (word.x - before.x - before.width) / Math.min(before.height, word.height);
   if (gapEms > WIDE_GAP_EMS) return '\t\t';
-  return gapEms > CELL_GAP_EMS ? '\t' : ' ';
+  // OCR measures from ink to ink, which makes a monospace font's spaces wider than they are.
+  const letterEms =
+    word.confidence < 1 ? (before.width + word.width) / (before.text + word.text).length / word.height : 0;
+  return gapEms > Math.max(CELL_GAP_EMS, 1.6 * letterEms) ? '\t' : ' ';
 }
 
 function scanWord(text: string, key: string, at: number): Lexeme {
@@ -72,6 +76,7 @@ function scan(text: string, key: string, at: number, before: readonly Token[]): 
       ? null
       : scanNumeric(key, at, (end) => mayEndNumber(text, key, end))) ??
     scanPattern('mark', key.charAt(at) === ',' ? /,/y : MARK, key, at) ??
+    scanPattern('flag', FLAG_BEFORE_NUMBER, key, at) ??
     scanLabel(key, at) ??
     scanWord(text, key, at)
   );

@@ -22,7 +22,7 @@ const ABNORMAL = exactly(`
 /** What the laboratory's own mark beside a result says, or null if the word is no such mark. */
 export function printedFlagOf(key: string): Flag | null {
   if (key.length > 14) return null;
-  const bare = key.replace(/[*!]/g, '');
+  const bare = key.replace(/[*!]|#(?=[hl])/g, '');
   if (HIGH.test(bare)) return 'high';
   if (LOW.test(bare)) return 'low';
   if (NORMAL.test(bare)) return 'normal';

@@ -1,5 +1,10 @@
 import { anyOf } from './phrases';
 
+/** What announces a test's name: "Exame: Ferritina". */
+export const NAME_LABEL = new RegExp(
+  `^${anyOf('test(?: name)?, analy[st]e, component, e[sx]amen?, prueba, untersuchung')} ?:`,
+);
+
 /** What announces a result in a block or card: "Resultado: 98". */
 export const RESULT_LABEL = anyOf(`
   (?:your |test |current |observed |patient )?(?:result|value)s?, resultados?, resultats?, resultaat, ergebnis,

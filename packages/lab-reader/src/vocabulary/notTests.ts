@@ -14,7 +14,7 @@ export const PAPERWORK = startingWith(`
 
 /** The start of a remark, which may quote numbers of any kind. */
 export const REMARK = startingWith(`
-  notes?, nota, comments?, commentaires?, comentarios?, commento, remarks?, remarque, interpreta[a-z]+, obs,
+  notes?, nota, comments?, commentaires?, comentarios?, commento, remarks?, remarque, interpret[a-z]+, obs,
   observac[a-z]+, hinweis, bemerkung, beurteilung, kommentar, clinical (?:notes?|info[a-z]*|details|significance)
 `);
 
