@@ -54,7 +54,7 @@ test('a planned reading completes its action, and can be edited and deleted', as
 
   await press(page, 'Measurements');
   await row(page, '72.4 kg').click();
-  await field(page, 'Weight').fill('72.9');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('72.9');
   await saveAndClose(page);
   await row(page, '72.9 kg').click();
   await press(page, 'Delete reading');

@@ -11,7 +11,7 @@ import {
   shown,
   waitUntil,
 } from './pages/plan';
-import { press, row } from './pages/shell';
+import { answer, press, row } from './pages/shell';
 import { expect, test } from './support/test';
 
 const MONDAY_MORNING = '2027-06-07T07:00:00+02:00';
@@ -102,6 +102,9 @@ test('a dose taken as needed is logged from Today and counts for nothing', async
   await addMedication(page, { name: 'Ramipril' });
   await addMedication(page, { name: 'Ibuprofen', dose: '400 mg', howOften: 'As needed' });
   await press(page, 'Log a dose of Ibuprofen');
+  await expect(row(page, 'Ibuprofen')).toContainText('400 mg · Taken at 07:0');
+  await press(page, 'Log a dose of Ibuprofen');
+  await answer(page, 'Cancel');
   await waitUntil(page, '2027-06-07T10:30:00+02:00');
   await expect(shown(page, /Last: Today, 07:0\d \(3 h \d+ min ago\)/)).toBeVisible();
   await expect(shown(page, '0 of 1 done')).toBeVisible();

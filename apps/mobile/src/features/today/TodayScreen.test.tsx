@@ -1,5 +1,5 @@
 import { actionsBetween, buildPlan } from '@steadwell/domain/plan';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { deviceStore } from '@/data/deviceStore';
 import { writeContext } from '@/state/plan';
@@ -7,9 +7,7 @@ import { loadRecords } from '@/state/records';
 
 import { closeApp, signInForTest } from '../../../test/account';
 import { onTheDay, savePlanWith } from '../../../test/planItems';
-import { TodayScreen } from './TodayScreen';
-
-const openToday = (initialUrl = '/') => renderRouter({ index: TodayScreen }, { initialUrl });
+import { launchApp } from '../../../test/wholeApp';
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: onTheDay('07:00') });
@@ -21,7 +19,7 @@ afterEach(() => act(async () => closeApp()));
 describe('Today', () => {
   it('records a tick with the time and the dose', async () => {
     await savePlanWith({});
-    openToday();
+    await launchApp('/');
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Ramipril, 5 mg, 08:00' }));
 
     expect(await screen.findByText('All done')).toBeOnTheScreen();
@@ -31,7 +29,7 @@ describe('Today', () => {
 
   it('takes a tick back when the device cannot store it', async () => {
     await savePlanWith({});
-    openToday();
+    await launchApp('/');
     const checkbox = await screen.findByRole('checkbox');
     const write = jest.spyOn(deviceStore, 'write').mockRejectedValue(new Error('Database or disk is full'));
     fireEvent.press(checkbox);
@@ -43,7 +41,7 @@ describe('Today', () => {
 
   it('leaves a measurement open when its whole time is ticked', async () => {
     await savePlanWith({}, { title: 'Aspirin' }, { type: 'measurement', title: 'Weigh in' });
-    openToday();
+    await launchApp('/');
     fireEvent.press(await screen.findByRole('button', { name: 'Take all 2 at 08:00' }));
 
     expect(await screen.findByText('2 of 3 done')).toBeOnTheScreen();
@@ -55,7 +53,7 @@ describe('Today', () => {
     const clock = writeContext();
     const plan = buildPlan({ ...saved, goals: [saved.goal], actions: {} }, clock.zone);
     const [action] = actionsBetween(plan, { from: '2027-06-07', to: '2027-06-07' }, clock);
-    openToday(`/?log=${action?.id}&date=2027-06-07`);
+    await launchApp(`/?log=${action?.id}&date=2027-06-07`);
 
     fireEvent.changeText(await screen.findByLabelText('Weight'), '72,4');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));

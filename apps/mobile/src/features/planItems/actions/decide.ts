@@ -4,13 +4,15 @@ import {
   type Course,
   type Decision,
   decisionRecord,
+  lastTakenAt,
   likelyDoneAt,
   undoRecord,
 } from '@steadwell/domain/plan';
 import type { PlanAction } from '@steadwell/domain/records';
 
-import { showToast } from '@/components';
+import { confirm, showToast } from '@/components';
 import { attempt } from '@/components/overlay/attempt';
+import { formatTime } from '@/core/format';
 import { haptic } from '@/core/haptics';
 import { savePlanRecords, writeContext } from '@/state/plan';
 
@@ -41,7 +43,15 @@ export function decide(actions: readonly Action[], decision: Decision, doneAt?: 
   );
 }
 
-export function takeAsNeeded(course: Course): void {
+/** A second dose this soon is more likely a second tap. */
+const REPEAT_WITHIN_MS = 5 * 60_000;
+
+export async function takeAsNeeded(course: Course): Promise<void> {
+  const last = lastTakenAt(course);
+  if (last && Date.now() - Date.parse(last) < REPEAT_WITHIN_MS) {
+    const message = `You logged ${course.item.title} at ${formatTime(last)}.`;
+    if (!(await confirm({ title: 'Log another dose?', message, confirmLabel: 'Log another' }))) return;
+  }
   const dose = asNeededRecord(course, writeContext());
   haptic('success');
   saveWithUndo(`${course.item.title} logged`, [dose], [{ ...dose, status: 'pending', doneAt: null }]);

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { confirm, Screen, SectionLabel, showToast } from '@/components';
-import { FieldError, SelectField, SubmitButton } from '@/components/form';
+import { SelectField, SubmitButton } from '@/components/form';
 import { goBack } from '@/core/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRevalidation } from '@/hooks/useRevalidation';
@@ -43,7 +43,7 @@ async function mayEndNow(draft: ItemDraft, edited: Course | undefined): Promise<
 
 export function ItemEditor({ start, edited, goalChoices = [] }: ItemEditorProps): ReactElement {
   const form = useForm({ defaultValues: start, resolver: zodResolver(itemFormSchema) });
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   const values = useWatch({ control: form.control, compute: (all: ItemValues) => all });
   const [shownCount] = useState(start.countsSupply ? Number(start.supplyCount) : null);
   const leave = useDiscardGuard(isDirty);
@@ -60,11 +60,7 @@ export function ItemEditor({ start, edited, goalChoices = [] }: ItemEditorProps)
 
   const footer = (
     <>
-      {Object.keys(errors).length > 0 ? (
-        <FieldError message="Not saved yet. Check the fields marked above." />
-      ) : (
-        <SchedulePreview values={values} edited={edited} />
-      )}
+      <SchedulePreview values={values} edited={edited} />
       <SubmitButton submission={submission} />
     </>
   );

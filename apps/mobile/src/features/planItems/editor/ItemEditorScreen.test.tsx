@@ -1,30 +1,17 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Alert } from 'react-native';
 
-import { api } from '@/services/api/client';
 import { loadRecords } from '@/state/records';
-import { queryClient } from '@/state/queryClient';
-import { QueryClientProvider } from '@tanstack/react-query';
 
 import { closeApp, signInForTest } from '../../../../test/account';
 import { onTheDay, savePlanWith } from '../../../../test/planItems';
-import { ItemEditorScreen } from './ItemEditorScreen';
+import { launchApp } from '../../../../test/wholeApp';
 
-function openEditor(query = '') {
-  return renderRouter(
-    { index: () => null, 'item/edit': ItemEditorScreen },
-    {
-      initialUrl: `/item/edit${query}`,
-      wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
-    },
-  );
-}
-
+const openEditor = (query = '') => launchApp(`/item/edit${query}`);
 const pressSave = () => fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: onTheDay('07:00') });
-  jest.spyOn(api, 'get').mockRejectedValue(new Error('Network Error'));
   await signInForTest();
 });
 
@@ -32,7 +19,7 @@ afterEach(() => act(async () => closeApp()));
 
 describe('the plan item editor', () => {
   it('needs only a name for a daily pill, with no goal and no look-up', async () => {
-    const app = openEditor();
+    const app = await openEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'Gliclazide');
     expect(screen.getByText('Every day at 08:00')).toBeOnTheScreen();
     pressSave();
@@ -47,7 +34,7 @@ describe('the plan item editor', () => {
 
   it('starts the steps of a long-running medicine today', async () => {
     const { items } = await savePlanWith({ startDate: '2026-01-01' });
-    const app = openEditor(`?id=${items[0]?.id}`);
+    const app = await openEditor(`?id=${items[0]?.id}`);
     fireEvent.press(await screen.findByText('More options'));
     fireEvent.press(screen.getByRole('switch', { name: 'Change the dose in steps' }));
     fireEvent.changeText(await screen.findByLabelText('Step 1 days'), '3');
@@ -62,7 +49,7 @@ describe('the plan item editor', () => {
 
   it('asks before saving a visit whose date has passed', async () => {
     const alert = jest.spyOn(Alert, 'alert');
-    openEditor('?type=doctor_visit&title=Dentist&date=2026-06-20');
+    await openEditor('?type=doctor_visit&title=Dentist&date=2026-06-20');
     pressSave();
 
     await waitFor(() => expect(alert.mock.lastCall?.[0]).toBe('Nothing will be planned'));

@@ -19,6 +19,7 @@ import { itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
 
 const PREVIEWED_ACTIONS = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Stand-ins for the fields that have no bearing on the schedule, so that it shows before they are filled in. */
 const UNRELATED = { title: 'Item', metric: '', reminderOn: false, countsSupply: false } as const;
@@ -38,7 +39,9 @@ export function SchedulePreview({ values, edited }: SchedulePreviewProps): React
 
   const next = previewActions(draft, edited, clock, PREVIEWED_ACTIONS);
   const isOver = next.length === 0 && !draft.asNeeded;
-  const moments = next.map(({ day, time }) => `${formatDay(day, today)} ${time}`);
+  const moments = next.map(({ day, time }) =>
+    `${formatDay(day, today)} ${time}`.replace(/ /g, NO_BREAK_SPACE),
+  );
   return (
     <Row role="group" aria-label="Schedule preview" align="flex-start" style={styles.preview}>
       <Icon name={isOver ? 'warning' : 'calendar-outline'} color={isOver ? 'caution' : 'action'} />

@@ -102,7 +102,8 @@ export function valuesOfItem(item: PlanItem, supplyLeft: number | null, deviceZo
     intervalMonths: typed(item.intervalMonths),
     cycle: { daysOn: typed(item.cycle?.daysOn), daysOff: typed(item.cycle?.daysOff) },
     endDate: isOneOff(item) ? null : (item.endDate ?? null),
-    reminderOn: item.reminderOn,
+    // A medicine that gets a schedule for the first time starts with a reminder, like a new one.
+    reminderOn: item.reminderOn || Boolean(item.asNeeded),
     reminderMinutesBefore: typed(item.reminderMinutesBefore),
     hasTaper: Boolean(item.taper),
     taper:

@@ -1,0 +1,1 @@
+export { GOAL_ICONS } from './looks';
