@@ -1,12 +1,8 @@
-const { withAppDelegate } = require('expo/config-plugins');
-
-const ANCHOR = '    let delegate = ReactNativeDelegate()';
+const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
 
 const STAY_AWAKE = `    ProcessInfo.processInfo.performExpiringActivity(withReason: "Answer a reminder") { expired in
       if !expired { Thread.sleep(forTimeInterval: 15) }
-    }
-
-`;
+    }`;
 
 /**
  * Notifee tells iOS at once that a notification button has been handled. Where that press launched the
@@ -16,9 +12,13 @@ const STAY_AWAKE = `    ProcessInfo.processInfo.performExpiringActivity(withReas
  */
 module.exports = (config) =>
   withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (!contents.includes(ANCHOR)) throw new Error('withTimeToAnswer: AppDelegate.swift has changed shape.');
-    if (!contents.includes(STAY_AWAKE))
-      mod.modResults.contents = contents.replace(ANCHOR, STAY_AWAKE + ANCHOR);
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: STAY_AWAKE,
+      tag: 'steadwell-time-to-answer',
+      anchor: /let factory = ExpoReactNativeFactory/,
+      offset: 0,
+      comment: '//',
+    }).contents;
     return mod;
   });

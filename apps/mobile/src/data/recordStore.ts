@@ -1,5 +1,5 @@
 import type { PulledKind } from '@steadwell/domain/api';
-import { RECORD_KINDS, type PlanAction } from '@steadwell/domain/records';
+import type { PlanAction } from '@steadwell/domain/records';
 
 import { createTaskQueue } from '../core/tasks';
 import { stampedAfter, validateChange, type Change } from './change';
@@ -83,9 +83,11 @@ export class RecordStore {
   }
 
   private async loadReplaced(edits: readonly QueuedChange[]): Promise<void> {
-    for (const kind of RECORD_KINDS) {
-      const versions = edits.filter((edit) => edit.kind === kind).map(({ version }) => version);
-      if (versions.length > 0) await this.mirror(kind).loadAround(versions);
+    const unqueued = edits.filter(({ kind, version }) => !this.outbox.get(kind, version.id));
+    for (const kind of new Set(unqueued.map((edit) => edit.kind))) {
+      await this.mirror(kind).loadAround(
+        unqueued.filter((edit) => edit.kind === kind).map(({ version }) => version),
+      );
     }
   }
 

@@ -17,7 +17,7 @@ const MAX_PUSH_CHARS = 256 * 1024;
 
 const positionSchema = z.object({
   epoch: z.string(),
-  cursor: z.string(),
+  cursor: z.string().nullable(),
   /** When more values than this have been set aside, the mirror has holes and is pulled afresh. */
   setAsideCount: z.int(),
   /** Null until the first pull has reached its end. */
@@ -60,6 +60,8 @@ export class SyncEngine {
   async run(): Promise<void> {
     const { outbox } = this.parts.records;
     const queued = outbox.written();
+    // An answer from a server whose epoch isn't known yet could be undone by a restore, unnoticed.
+    if (!this.position && queued.length > 0) await this.pull();
     await this.push(queued.filter((change) => !this.answered.has(change) && !this.refusals.has(change)));
     await this.pull();
     const answered = queued.filter((change) => this.answered.has(change));
@@ -101,7 +103,9 @@ export class SyncEngine {
     let cursor = this.position?.setAsideCount === setAsideCount ? this.position.cursor : null;
     for (let more = true; more;) {
       const page = await this.fetchPage(cursor);
-      if (this.position && page.epoch !== this.position.epoch) return this.recoverFromRestore(page.epoch);
+      if (!this.position)
+        await this.advance({ ...page, cursor: null, more: true }, { setAsideCount, lostLabResultIds: [] });
+      else if (page.epoch !== this.position.epoch) return this.recoverFromRestore(page.epoch);
       const labResultIds = await this.apply(page);
       const lost = this.position?.lostLabResultIds.filter((id) => !labResultIds.includes(id)) ?? [];
       await this.advance(page, { setAsideCount, lostLabResultIds: lost });
@@ -164,7 +168,7 @@ export class SyncEngine {
   }
 
   private async advance(
-    { epoch, cursor, more }: PullReply,
+    { epoch, cursor, more }: Pick<Position, 'epoch' | 'cursor'> & { more: boolean },
     state: Pick<Position, 'setAsideCount' | 'lostLabResultIds'>,
   ): Promise<void> {
     const syncedAt = more ? (this.position?.syncedAt ?? null) : this.parts.now().toISOString();

@@ -27,6 +27,8 @@ export function useAppStart(): void {
   useEffect(() => {
     if (route === null || !isSignedIn) return;
     useAlertRoute.setState({ route: null });
-    router.navigate(route);
+    // Navigating from a page would stack a second set of tabs on it. An open editor asks before it closes.
+    if (router.canDismiss()) router.dismissTo(route);
+    else router.navigate(route);
   }, [route, isSignedIn]);
 }

@@ -2,10 +2,10 @@
 import './network';
 
 import Bugsnag, { type Event } from '@bugsnag/expo';
-import axios, { isAxiosError, type AxiosError } from 'axios';
+import { isAxiosError, type AxiosError } from 'axios';
 
 const BUGSNAG_URL = 'https://notify.bugsnag.com';
-const PROBE_TIMEOUT_MS = 5000;
+const PROBE_TIMEOUT_MS = 3000;
 const REPEAT_AFTER_MS = 10 * 60_000;
 const MESSAGE_WITHHELD = 'The message is withheld, since it could quote health data.';
 
@@ -36,20 +36,16 @@ function scrub(event: Event): void {
 
 /** Bugsnag would keep an undelivered event on the disk and go on retrying it. */
 async function isReachable(url: string): Promise<boolean> {
-  const probe = axios.head(url, { timeout: PROBE_TIMEOUT_MS, validateStatus: (status) => status < 500 });
-  return probe.then(
-    () => true,
-    () => false,
-  );
-}
-
-/** An uncaught exception ends the app, so its report can only wait for the next launch. */
-function endsTheApp(event: Event): boolean {
-  return 'attemptImmediateDelivery' in event && event.attemptImmediateDelivery === false;
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), PROBE_TIMEOUT_MS);
+  const reply = await fetch(url, { method: 'HEAD', signal: limit.signal }).catch(() => null);
+  clearTimeout(timer);
+  return reply !== null && reply.status < 500;
 }
 
 export function startCrashReports({ bugsnagKey, bugsnagUrl = BUGSNAG_URL }: CrashReportSettings): void {
   if (bugsnagKey === null) return;
+  const handleCrash = ErrorUtils.getGlobalHandler();
   try {
     Bugsnag.start({
       apiKey: bugsnagKey,
@@ -63,11 +59,12 @@ export function startCrashReports({ bugsnagKey, bugsnagUrl = BUGSNAG_URL }: Cras
       logger: null,
       onError(event) {
         scrub(event);
-        return endsTheApp(event) || isReachable(bugsnagUrl);
+        return isReachable(bugsnagUrl);
       },
     });
   } catch {
     // Bugsnag reads the keychain as it starts, which throws on a locked iPhone. The app has to run anyway.
+    ErrorUtils.setGlobalHandler(handleCrash);
   }
 }
 

@@ -1,5 +1,4 @@
 import type { PulledKind } from '@steadwell/domain/api';
-import type { PlanAction } from '@steadwell/domain/records';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { AppError } from '@/core/errors';
@@ -68,28 +67,6 @@ export function useRecord<Kind extends PulledKind>(
 export function useActionMonths(from?: Date, to?: Date): { months: ActionMonths; loaded: boolean } {
   const loaded = useLoaded('plan-actions', spanOfDays(from, to));
   return { months: useStored((store) => store.actionMonths(), NO_MONTHS), loaded };
-}
-
-export async function loadActionMonths(from?: Date, to?: Date): Promise<ActionMonths> {
-  const { records } = currentAccount();
-  await records.load('plan-actions', spanOfDays(from, to));
-  return records.actionMonths();
-}
-
-function dueBetween(months: ActionMonths, from: string, to: string): PlanAction[] {
-  return Object.entries(months)
-    .filter(([month]) => from.slice(0, 7) <= month && month <= to.slice(0, 7))
-    .flatMap(([, actions]) => actions.filter(({ dueAt }) => from <= dueAt && dueAt < to));
-}
-
-export function useActionsBetween(from: Date, to: Date): Loaded<PlanAction> {
-  const { months, loaded } = useActionMonths(from, to);
-  const [start, end] = [from.toISOString(), to.toISOString()];
-  return useMemo(() => ({ records: dueBetween(months, start, end), loaded }), [months, start, end, loaded]);
-}
-
-export async function loadActionsBetween(from: Date, to: Date): Promise<readonly PlanAction[]> {
-  return dueBetween(await loadActionMonths(from, to), from.toISOString(), to.toISOString());
 }
 
 export async function loadRecords<Kind extends PulledKind>(

@@ -77,10 +77,11 @@ async function recordDocuments(sent: readonly SentDocument[], { account, signal 
   throw rejection ? new AppError(rejection.reason) : new Error('The documents have not reached the server.');
 }
 
-/** Null when an earlier attempt made the result and the user has deleted it since. */
+/** Null when none is wanted, or when an earlier attempt made the result and the user has deleted it since. */
 async function requestResult(upload: QueuedUpload, { account, signal }: Attempt): Promise<LabReceipt | null> {
+  if (!upload.labRequest) return null;
   const [documentId = '', ...extraDocumentIds] = upload.documents.map(({ id }) => id);
-  const goalId = liveGoalId(account, upload.labRequest?.goalId);
+  const goalId = liveGoalId(account, upload.labRequest.goalId);
   const body = { ...upload.labRequest, id: upload.id, documentId, extraDocumentIds, goalId };
   try {
     return await labsApi.submit(body, signal);
@@ -93,7 +94,7 @@ async function requestResult(upload: QueuedUpload, { account, signal }: Attempt)
 /** Files, then their documents, then the lab result. Every step can be repeated after a failure or a restart. */
 export async function sendUpload(upload: QueuedUpload, attempt: Attempt): Promise<LabReceipt | null> {
   await recordDocuments(await sendFiles(upload, attempt), attempt);
-  const receipt = upload.labRequest ? await requestResult(upload, attempt) : null;
+  const receipt = await requestResult(upload, attempt);
   if (!receipt) return null;
   const spare = upload.documents.filter(({ id }) => !documentIdsOf(receipt).includes(id));
   await saveChanges(spare.map(({ id }) => ({ kind: 'documents', remove: id })));

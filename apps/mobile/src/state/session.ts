@@ -118,10 +118,13 @@ export async function updateProfile(change: ProfileChange): Promise<void> {
 function clearDevice(): Promise<void> {
   return inTurn(async () => {
     const { account, profile } = useSession.getState();
+    account?.close();
     try {
+      await eraseToken().catch(reportError);
       if (account && profile) await erase(account, profile);
+      await eraseSession();
     } finally {
-      await Promise.all([eraseSession(), eraseToken()]).finally(leave);
+      leave();
     }
   });
 }

@@ -118,7 +118,9 @@ export function keepSyncing(account: Account): Stop {
       wasConnected = connected;
     }),
     onEnteringOrLeaving(catchUp),
-    regularly(() => useSyncStatus.getState().phase === 'idle' && void syncNow()),
+    regularly(() => {
+      if (AppState.currentState !== 'background' && useSyncStatus.getState().phase === 'idle') void syncNow();
+    }),
     retryWithBackoff(useSyncStatus, syncNow),
     retryWithBackoff(useUploadQueue, sendUploads),
     afterChangesTo(account, () => [records.list('documents')], dropUnusedFiles),

@@ -71,7 +71,7 @@ function displayChanges(
   }
   for (const alert of overdue) {
     const wording = current.get(alert);
-    if (wording) changes.push({ step: 'show', alert: wording });
+    if (wording && !shown.includes(alert)) changes.push({ step: 'show', alert: wording });
     changes.push({ step: 'cancel', alert });
   }
   return changes;

@@ -9,12 +9,11 @@ import {
   Row,
   Screen,
   SectionLabel,
-  showToast,
   SkeletonList,
   SwitchRow,
   Text,
 } from '@/components';
-import { describeError } from '@/core/errors';
+import { attempt } from '@/components/overlay/attempt';
 import {
   changeChoices,
   refreshReminders,
@@ -27,15 +26,8 @@ import { WHEN_THEY_RING } from './platformWording';
 import { ProblemBanner } from './ProblemBanner';
 import { UpcomingAlerts } from './UpcomingAlerts';
 
-function showFailure(error: unknown): void {
-  showToast(describeError(error), { tone: 'error' });
-}
-
 function test(): void {
-  sendTestAlert().then(
-    () => showToast(`A test alert will ring in ${TEST_ALERT_SECONDS} seconds.`),
-    showFailure,
-  );
+  void attempt(sendTestAlert(), `A test alert will ring in ${TEST_ALERT_SECONDS} seconds.`);
 }
 
 function AllowedCard(): ReactElement {
@@ -71,7 +63,7 @@ export function RemindersScreen(): ReactElement {
           label="Never name medicines"
           hint="A locked phone hides names if it is set to hide previews. This leaves them out of every alert."
           value={hideNames}
-          onChange={(value) => void changeChoices(() => ({ hideNames: value })).catch(showFailure)}
+          onChange={(value) => void attempt(changeChoices(() => ({ hideNames: value })))}
         />
       </Card>
       <SectionLabel title="Next alerts" />

@@ -1,6 +1,5 @@
 import type { RecordKind } from '@steadwell/domain/records';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
 import { Banner, Button, Card, Column, confirm, Sheet, Text } from '@/components';
@@ -53,16 +52,18 @@ async function discardIfConfirmed(): Promise<void> {
 
 export function RejectedSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
   const rejected = useSyncStatus((status) => status.rejected);
-  const discard = useMutation({ mutationFn: discardIfConfirmed });
+  const [failure, setFailure] = useState<string | null>(null);
+  const discard = (): void =>
+    void discardIfConfirmed().catch((error: unknown) => setFailure(describeError(error)));
   const footer = (
     <Column gap="sm">
       <Button label="Send again" onPress={() => void resendRejected()} />
-      <Button label="Discard changes" variant="danger" onPress={() => discard.mutate()} />
+      <Button label="Discard changes" variant="danger" onPress={discard} />
     </Column>
   );
   return (
     <Sheet visible={visible} title="Changes not synced" onClose={onClose} footer={footer}>
-      {discard.error && <Banner tone="error" message={describeError(discard.error)} />}
+      {failure !== null && <Banner tone="error" message={failure} />}
       <Text color="textSecondary">Your other devices don’t have these yet. Editing one sends it again.</Text>
       {rejected.slice(0, MAX_LISTED).map((rejection) => (
         <RejectionCard key={rejection.version.id} {...rejection} />

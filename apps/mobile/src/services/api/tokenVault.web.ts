@@ -4,6 +4,9 @@ const KEY = 'steadwell-access-token';
 // Read once: a tab must never send one account's records with a token that another tab has stored since.
 let tabToken = localStorage.getItem(KEY);
 
+// Another tab has signed in or out, so what this one holds in memory is no longer what is stored.
+window.addEventListener('storage', ({ key }) => key === KEY && location.reload());
+
 export async function readToken(): Promise<string | null> {
   return tabToken;
 }
@@ -14,6 +17,6 @@ export async function writeToken(token: string): Promise<void> {
 }
 
 export async function eraseToken(): Promise<void> {
-  if (localStorage.getItem(KEY) === tabToken) localStorage.removeItem(KEY);
+  localStorage.removeItem(KEY);
   tabToken = null;
 }

@@ -41,7 +41,7 @@ const queuedUploadSchema = z.object({
 });
 export type QueuedUpload = z.infer<typeof queuedUploadSchema>;
 
-export type DocumentFields = z.infer<typeof fieldsSchema>;
+type DocumentFields = z.infer<typeof fieldsSchema>;
 
 export interface UploadRequest {
   readonly documents: readonly { readonly file: PickedFile; readonly fields: DocumentFields }[];

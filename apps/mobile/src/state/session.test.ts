@@ -1,0 +1,119 @@
+import { Directory, Paths } from 'expo-file-system';
+
+import { deviceStore } from '@/data/deviceStore';
+import { api, signInApi } from '@/services/api/client';
+import { readToken } from '@/services/api/tokenVault';
+
+import { aProfile, restartApp, signInForTest } from '../../test/account';
+import { noConnection, refusal } from '../../test/httpErrors';
+import { fileStorage } from '../../test/memoryFileStorage';
+import { syncStore } from '../../test/memorySyncStore';
+import { aPickedPdf } from '../../test/pickedFiles';
+import { onTheDay, savePlanWith } from '../../test/planItems';
+import { reminderScheduler } from '../../test/recordingScheduler';
+import { idOf, noteChange } from '../../test/testDevice';
+import { loadRecords, saveChanges } from './records';
+import { refreshReminders } from './reminders';
+import { beginSession, deleteAccount, signOut, useSession } from './session';
+import { syncNow } from './sync';
+import { queueUpload, sendUploads } from './uploads';
+
+const filesIn = (folder: string) => new Directory(Paths.document, folder).list();
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: onTheDay('07:00') });
+  api.defaults.adapter = signInApi.defaults.adapter = () => Promise.reject(noConnection());
+  await signInForTest();
+  await savePlanWith({});
+  await syncNow();
+  await refreshReminders();
+  await saveChanges([noteChange(1, 'Not sent yet')]);
+});
+
+async function meetRefusedToken(meanwhile = async () => {}) {
+  api.defaults.adapter = (request) =>
+    meanwhile().then(() => Promise.reject(refusal(401, 'Sign in.', request)));
+  await expect(api.get('/me')).rejects.toThrow('401');
+}
+
+test('a refused token leads to sign-in, and keeps the queue and the reminders for the same person', async () => {
+  await meetRefusedToken();
+  await restartApp();
+  await Promise.all([syncNow(), refreshReminders()]);
+  expect(useSession.getState()).toMatchObject({ status: 'signedOut', expired: true, profile: aProfile() });
+  expect(reminderScheduler.pending.size).toBeGreaterThan(0);
+  expect(syncStore.versions('notes')).toEqual([]);
+
+  await beginSession({ token: 'second', profile: aProfile() });
+  await syncNow();
+  expect(syncStore.versions('notes')).toMatchObject([{ body: 'Not sent yet' }]);
+});
+
+test('a late refusal of the previous token does not end the new session', async () => {
+  await meetRefusedToken(() => beginSession({ token: 'second', profile: aProfile() }));
+  expect(useSession.getState().status).toBe('signedIn');
+});
+
+test('another person neither sees nor sends that queue, which still waits for its owner', async () => {
+  await meetRefusedToken();
+  syncStore.clear();
+  await beginSession({ token: 'bob', profile: aProfile({ id: idOf(2), email: 'bob@example.org' }) });
+  await syncNow();
+
+  expect([await loadRecords('notes'), await loadRecords('goals'), syncStore.versions('notes')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+  expect(reminderScheduler.pending.size).toBe(0);
+  expect(JSON.stringify(await deviceStore.read(await deviceStore.keys()))).not.toContain('Ramipril');
+
+  await signOut();
+  await beginSession({ token: 'third', profile: aProfile() });
+  expect(await loadRecords('notes')).toMatchObject([{ body: 'Not sent yet' }]);
+});
+
+test('an account that was deleted elsewhere and made anew does not get the old records', async () => {
+  await meetRefusedToken();
+  syncStore.clear();
+  await beginSession({ token: 'second', profile: aProfile({ id: idOf(2) }) });
+  await syncNow();
+
+  expect([await loadRecords('goals'), syncStore.versions('goals'), syncStore.versions('notes')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test('an account that a restore wiped out gets every record back from the device', async () => {
+  await meetRefusedToken();
+  syncStore.clear();
+  syncStore.backUp()();
+  await beginSession({ token: 'second', profile: aProfile({ id: idOf(2) }) });
+  await syncNow();
+
+  expect([syncStore.versions('goals').length, syncStore.versions('notes').length]).toEqual([1, 1]);
+});
+
+test('signing out offline leaves no record, file, token or reminder, even with a sync under way', async () => {
+  await queueUpload({ documents: [aPickedPdf()] });
+  await sendUploads();
+  const upload = jest.spyOn(fileStorage, 'upload').mockRejectedValue(noConnection());
+  await queueUpload({ documents: [aPickedPdf('%PDF-1.7 Second')] });
+  expect([filesIn('documents').length, filesIn('outgoing').length]).toEqual([1, 1]);
+
+  const page = await syncStore.pull(null);
+  jest.spyOn(syncStore, 'pull').mockImplementationOnce(() => signOut().then(() => page));
+  await syncNow();
+  upload.mockRestore();
+
+  expect(useSession.getState()).toMatchObject({ status: 'signedOut', profile: null });
+  expect([await deviceStore.keys(), filesIn('documents'), filesIn('outgoing')]).toEqual([[], [], []]);
+  expect([await readToken(), reminderScheduler.pending.size]).toEqual([null, 0]);
+});
+
+test('a deletion that the server never got erases nothing here', async () => {
+  await expect(deleteAccount()).rejects.toThrow('Network Error');
+  expect(await loadRecords('notes')).toHaveLength(1);
+});
