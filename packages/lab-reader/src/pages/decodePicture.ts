@@ -1,11 +1,14 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { MAX_MEGAPIXELS, UnreadableFileError } from './errors';
-import type { PictureKind } from './fileKind';
+import { mimeOf } from './mimeOf';
 import { edit, type Raster, scaleFor, scaleSize, type Size, toRaster } from './raster';
 
 /** A phone's usual photo. More pixels than that cost memory and show no more print. */
 const KEPT_MEGAPIXELS = 12.6;
+
+/** heic-decode's published types lack the sizes and `dispose`. */
+type HeicImages = (Size & { decode(): Promise<Size & { data: Uint8ClampedArray }> })[] & { dispose(): void };
 
 function checkSize(size: Size): void {
   if (scaleFor(size, MAX_MEGAPIXELS) < 1) throw new UnreadableFileError('tooManyPixels');
@@ -18,7 +21,7 @@ function shrink(image: Sharp, size: Size): Promise<Raster> {
 
 async function decodeHeic(bytes: Uint8Array): Promise<Raster> {
   const { default: heic } = await import('heic-decode');
-  const images = await heic.all({ buffer: bytes });
+  const images = (await heic.all({ buffer: bytes })) as HeicImages;
   try {
     const [first] = images;
     if (!first) throw new UnreadableFileError('damaged');
@@ -51,9 +54,9 @@ async function decodeJpegOrPng(bytes: Uint8Array): Promise<Raster> {
 }
 
 /** RGB pixels, turned as the camera was held. The size is checked before any pixel is decoded. */
-export async function decodePicture(bytes: Uint8Array, kind: PictureKind): Promise<Raster> {
+export async function decodePicture(bytes: Uint8Array): Promise<Raster> {
   try {
-    return await (kind === 'heic' ? decodeHeic(bytes) : decodeJpegOrPng(bytes));
+    return await (mimeOf(bytes) === 'image/heic' ? decodeHeic(bytes) : decodeJpegOrPng(bytes));
   } catch (error) {
     throw error instanceof UnreadableFileError ? error : new UnreadableFileError('damaged', error);
   }

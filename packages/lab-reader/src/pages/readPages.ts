@@ -1,13 +1,23 @@
-import { fileKindOf } from './fileKind';
+import { OcrNeededError } from './errors';
+import { mimeOf } from './mimeOf';
 import type { Page, PageOptions, PagePicture } from './page';
 
 // pdf.js, sharp and the OCR runtime each take longer to load than a text PDF takes to read,
 // so each is imported only by the file that needs it.
 
+async function readPhoto(bytes: Uint8Array, options: PageOptions): Promise<Page> {
+  if (options.textOnly) throw new OcrNeededError();
+  options.onPage?.(1, 1);
+  const [{ decodePicture }, { readPicture }] = await Promise.all([
+    import('./decodePicture'),
+    import('../ocr/readPicture'),
+  ]);
+  return readPicture({ number: 1, raster: await decodePicture(bytes), known: [] }, options);
+}
+
 /** Turns a PDF, JPEG, PNG or HEIC file into upright pages of placed words. */
 export async function readPages(bytes: Uint8Array, options: PageOptions = {}): Promise<Page[]> {
-  const kind = await fileKindOf(bytes);
-  if (kind !== 'pdf') return [];
+  if (mimeOf(bytes) !== 'application/pdf') return [await readPhoto(bytes, options)];
   const { readPdf } = await import('./pdf/readPdf');
   return readPdf(bytes, options);
 }
@@ -28,5 +38,5 @@ export async function heicToJpeg(bytes: Uint8Array): Promise<Uint8Array> {
     import('./decodePicture'),
     import('./raster'),
   ]);
-  return encodeJpeg(await decodePicture(bytes, 'heic'));
+  return encodeJpeg(await decodePicture(bytes));
 }

@@ -21,14 +21,14 @@ function isCutShort(bytes: Uint8Array): boolean {
   return end < 0 || file.includes(' 0 obj', end);
 }
 
-/** The caller destroys the document. */
-export async function openPdf(bytes: Uint8Array): Promise<PDFDocumentProxy> {
+/** The caller destroys the document. Opened for its text, it decodes none of its pictures. */
+export async function openPdf(bytes: Uint8Array, purpose: 'text' | 'drawing'): Promise<PDFDocumentProxy> {
   if (isCutShort(bytes)) throw new UnreadableFileError('damaged');
   const task = getDocument({
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
     isEvalSupported: false,
-    maxImageSize: MAX_MEGAPIXELS * 1e6,
+    maxImageSize: purpose === 'text' ? 0 : MAX_MEGAPIXELS * 1e6,
     cMapUrl: `${ASSETS}/cmaps/`,
     standardFontDataUrl: `${ASSETS}/standard_fonts/`,
     wasmUrl: `${ASSETS}/wasm/`,

@@ -17,6 +17,15 @@ const SYMBOL_FONT: Readonly<Record<string, string>> = {
   '\uf0b4': '×',
 };
 
+/** A glyph with no character is mostly a space or a ligature. Inside a number it could be anything. */
+function withoutControls(text: string): string {
+  if (!/\p{Cc}/u.test(text)) return text;
+  return text
+    .replace(/(?<=\d)\p{Cc}(?=\d)/gu, '\ufffd')
+    .replace(/(?<=\p{L})\p{Cc}(?=\p{Ll})/gu, '')
+    .replace(/\p{Cc}/gu, ' ');
+}
+
 function styleOf(run: TextRun): string {
   return `${run.font} ${Math.round(run.size)}`;
 }
@@ -30,7 +39,7 @@ function letterSpacedStyles(runs: readonly TextRun[]): Set<string> {
 }
 
 function textOf(run: TextRun, spacedStyles: ReadonlySet<string>): string {
-  const text = run.text.replace(/[\uf020-\uf0ff]/g, (glyph) => SYMBOL_FONT[glyph] ?? glyph);
+  const text = withoutControls(run.text).replace(/[\uf020-\uf0ff]/g, (glyph) => SYMBOL_FONT[glyph] ?? glyph);
   const spaced = SINGLE_CHARACTERS.test(text) && (SPELLED_OUT.test(text) || spacedStyles.has(styleOf(run)));
   // pdf.js reports gaps between letters and between words alike; a new capital is the only sign left.
   return spaced ? text.replaceAll(' ', '').replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' ') : text;

@@ -1,0 +1,45 @@
+import { availableParallelism } from 'node:os';
+
+import { Piscina } from 'piscina';
+
+import type { PageOptions } from '../pages/page';
+import type { Letter } from './decodeLetters';
+import type { Grey } from './grey';
+import { findModelFiles } from './modelFiles';
+
+export interface Networks {
+  readonly threads: number;
+  /** For each pixel, from 0 to 255, how surely it lies on the spine of a line. Sides are multiples of 32. */
+  detect(tile: Grey): Promise<Grey>;
+  /** Reads one line of dark print, 48 pixels high. */
+  recognise(strip: Grey): Promise<Letter[]>;
+}
+
+/** Each thread holds its own copy of the models; more than this many would pass 1 GB. */
+const MAX_THREADS = 4;
+
+const started = new Map<string, Networks>();
+
+/** Started once and kept for later files. Idle threads don't hold the process open. */
+export function networksFor(options: PageOptions): Networks {
+  const { modelDir, threads = Math.min(MAX_THREADS, availableParallelism()) } = options;
+  const key = `${threads} ${modelDir}`;
+  const networks = started.get(key) ?? start(threads, modelDir);
+  started.set(key, networks);
+  return networks;
+}
+
+function start(threads: number, modelDir: string | undefined): Networks {
+  const pool = new Piscina({
+    filename: new URL('./ocrWorker.entry.ts', import.meta.url).href,
+    name: 'recognise',
+    workerData: findModelFiles(modelDir),
+    minThreads: threads,
+    maxThreads: threads,
+  });
+  return {
+    threads,
+    detect: (tile) => pool.run(tile, { name: 'detect' }),
+    recognise: (strip) => pool.run(strip),
+  };
+}

@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import { workerData } from 'piscina';
+
+import { alphabetOf, decodeLetters, type Letter } from './decodeLetters';
+import type { Grey } from './grey';
+import type { ModelFiles } from './modelFiles';
+
+type Channels = readonly (readonly [mean: number, deviation: number])[];
+
+const DETECTION_CHANNELS: Channels = [
+  [0.485, 0.229],
+  [0.456, 0.224],
+  [0.406, 0.225],
+];
+const RECOGNITION_CHANNELS: Channels = [
+  [0.5, 0.5],
+  [0.5, 0.5],
+  [0.5, 0.5],
+];
+
+// A table cell is too small to share between threads, so each worker takes whole cells on one.
+env.wasm.numThreads = 1;
+env.logLevel = 'error';
+
+const files: ModelFiles = workerData;
+const detector = await InferenceSession.create(await readFile(files.detection));
+const recogniser = await InferenceSession.create(await readFile(files.recognition));
+const alphabet = alphabetOf(await readFile(files.dictionary, 'utf8'));
+
+/** The network's output, cut along its last dimension. */
+async function run(network: InferenceSession, grey: Grey, channels: Channels): Promise<Float32Array[]> {
+  const area = grey.data.length;
+  const planes = new Float32Array(channels.length * area);
+  channels.forEach(([mean, deviation], plane) => {
+    for (let i = 0; i < area; i++) planes[plane * area + i] = ((grey.data[i] ?? 0) / 255 - mean) / deviation;
+  });
+  const input = new Tensor(planes, [1, channels.length, grey.height, grey.width]);
+  const [output] = Object.values(await network.run({ [network.inputNames[0] ?? 'x']: input }));
+  const [data, length] = [output?.data, output?.dims.at(-1)];
+  if (!(data instanceof Float32Array) || !length) throw new Error('The OCR model is not a PaddleOCR model.');
+  return Array.from({ length: data.length / length }, (_, i) => data.subarray(i * length, (i + 1) * length));
+}
+
+export async function detect(tile: Grey): Promise<Grey> {
+  const rows = await run(detector, tile, DETECTION_CHANNELS);
+  const data = new Uint8Array(tile.data.length);
+  for (const [y, row] of rows.entries()) {
+    const levels = row.map((chance) => chance * 255);
+    data.set(levels, y * tile.width);
+  }
+  return { data, width: tile.width, height: tile.height };
+}
+
+export async function recognise(strip: Grey): Promise<Letter[]> {
+  const steps = await run(recogniser, strip, RECOGNITION_CHANNELS);
+  if (steps[0]?.length !== alphabet.length) throw new Error('The OCR dictionary belongs to another model.');
+  return decodeLetters(steps, strip.width / steps.length, alphabet);
+}

@@ -1,0 +1,67 @@
+import { maxIndex, pairs } from 'd3-array';
+
+import type { Box, PlacedWord } from '../pages/page';
+import type { Letter } from './decodeLetters';
+import { union } from './frame';
+import type { Networks } from './networks';
+import type { PrintedLine } from './printedLine';
+import { FIRST_LOOK, type Look, readStrip } from './readStrip';
+import { SECOND_LOOK, settle } from './secondLook';
+import { isDash, withDashes } from './shapes';
+import { splitWords } from './splitWords';
+
+/** The recogniser was trained on short lines, and loses its way in long ones. */
+const MAX_PHRASE_EMS = 20;
+const SMUDGE_CONFIDENCE = 0.4;
+const THOROUGH_LOOK: Look = { ...FIRST_LOOK, stretch: 1.15 };
+
+/** Cuts a long line at its widest gaps, away from its ends. */
+function phrasesOf(glyphs: readonly Box[], em: number): Box[] {
+  const whole = union(glyphs);
+  if (whole.width <= MAX_PHRASE_EMS * em || glyphs.length < 2) return [whole];
+  const merits = pairs(glyphs, (left, right) => {
+    const share = (right.x - whole.x) / whole.width;
+    return (right.x - left.x - left.width) * Math.min(1, 5 * share, 5 * (1 - share));
+  });
+  const cut = maxIndex(merits) + 1;
+  return [...phrasesOf(glyphs.slice(0, cut), em), ...phrasesOf(glyphs.slice(cut), em)];
+}
+
+async function readLetters(line: PrintedLine, look: Look, networks: Networks): Promise<Letter[]> {
+  if (line.glyphs.every((glyph) => isDash(glyph, line))) return [];
+  const phrases = phrasesOf(line.glyphs, line.height).map(async (phrase) => {
+    const [first, ...rest] = await readStrip(line, phrase, look, networks);
+    return first ? [{ ...first, spaceBefore: 1 }, ...rest] : [];
+  });
+  return (await Promise.all(phrases)).flat();
+}
+
+/** What specks, icons and the corners of a table read as. Anything that could be a figure or a flag is kept. */
+function isSmudge({ text, confidence }: PlacedWord): boolean {
+  return /^["'`_|]+$/.test(text) || (confidence < SMUDGE_CONFIDENCE && /^[^\d<>≤≥%HL-]$/.test(text));
+}
+
+/** A footnote mark belongs to the word before it, however far off it is set. */
+function attachMarks(words: readonly PlacedWord[]): PlacedWord[] {
+  const joined: PlacedWord[] = [];
+  for (const word of words) {
+    const before = word.text.startsWith('^') ? joined.pop() : undefined;
+    joined.push(before ? { ...before, ...union([before, word]), text: before.text + word.text } : word);
+  }
+  return joined;
+}
+
+export async function readLine(
+  line: PrintedLine,
+  thorough: boolean,
+  networks: Networks,
+): Promise<PlacedWord[]> {
+  const first = await readLetters(line, thorough ? THOROUGH_LOOK : FIRST_LOOK, networks);
+  const letters = withDashes(first.length > 0 ? first : await readLetters(line, SECOND_LOOK, networks), line);
+  if (letters.length === 0) return [];
+  const words = splitWords(letters, line).map(async (word) => {
+    const { x, width } = union(word.glyphs);
+    return { ...(await settle(word, line, thorough, networks)), x, y: line.y, width, height: line.height };
+  });
+  return attachMarks((await Promise.all(words)).filter((word) => !isSmudge(word)));
+}

@@ -1,0 +1,85 @@
+import type { Box } from '../pages/page';
+import type { Raster } from '../pages/raster';
+import type { Letter } from './decodeLetters';
+import { grow } from './frame';
+import { blank, clamp, cut, type Grey, rowOf } from './grey';
+import type { Networks } from './networks';
+import { INK_SHARE, type PrintedLine } from './printedLine';
+import { sampleAlong } from './resample';
+
+/** How print is drawn for the recogniser. */
+export interface Look {
+  /** The recogniser's time goes by the width alone. Much under 1, it starts to drop punctuation. */
+  readonly stretch: number;
+  readonly emPixels: number;
+  /** Ink fainter than this share of a full stroke is drawn pure white, on which the network reads far better. */
+  readonly paperShare: number;
+}
+
+export const FIRST_LOOK: Look = { stretch: 1, emPixels: 38, paperShare: 0.22 };
+
+const HEIGHT_PIXELS = 48;
+const STEP_PIXELS = 8;
+const MARGIN_PIXELS = 6;
+const MIN_WIDTH_PIXELS = 40;
+const PIXELS_PER_STROKE = 11.5;
+const MIN_EM_WIDTH_PIXELS = 32;
+const MAX_EM_WIDTH_PIXELS = 48;
+const INK_LEVEL = 35;
+
+/** Condensed print has more upright strokes to the em, and needs more room than a typewriter's. */
+function widthScale(ink: Grey, line: PrintedLine): number {
+  const waist = rowOf(ink, clamp(Math.round(line.y + 0.55 * line.height - line.ink.y), 0, ink.height - 1));
+  const threshold = INK_SHARE * line.strength;
+  const strokes = waist.filter((level, x) => level > threshold && (waist[x - 1] ?? 0) <= threshold).length;
+  const scale = (strokes * PIXELS_PER_STROKE) / ink.width;
+  return clamp(scale, MIN_EM_WIDTH_PIXELS / line.height, MAX_EM_WIDTH_PIXELS / line.height);
+}
+
+/** `view` is what the strip shows, in the pixels of `ink`, around which there is only paper. */
+function drawStrip(ink: Grey, view: Box, width: number): Grey {
+  const source: Raster = { ...ink, channels: 1 };
+  const step = { x: view.width / width, y: 0 };
+  const margin = Math.round(-view.x / step.x);
+  const strip = blank(width, HEIGHT_PIXELS);
+  for (let row = 0; row < HEIGHT_PIXELS; row++) {
+    const from = {
+      x: view.x + (margin + 0.5) * step.x,
+      y: view.y + ((row + 0.5) * view.height) / HEIGHT_PIXELS,
+    };
+    const target = rowOf(strip, row).subarray(margin, width - margin);
+    if (from.y >= 0 && from.y <= ink.height) sampleAlong(source, from, step, target);
+  }
+  return strip;
+}
+
+function onWhite(strip: Grey, strength: number, paperShare: number): Grey {
+  const paper = paperShare * strength;
+  const gain = (255 - INK_LEVEL) / (strength - paper);
+  return { ...strip, data: strip.data.map((level) => clamp(255 - (level - paper) * gain, 0, 255)) };
+}
+
+/** Reads the stretch of a line that `part` spans. The letters' places are on the page. */
+export async function readStrip(
+  line: PrintedLine,
+  part: Box,
+  look: Look,
+  networks: Networks,
+): Promise<Letter[]> {
+  const columns = { x: part.x - line.ink.x, y: 0, width: part.width, height: line.ink.height };
+  const ink = cut(line.ink, grow(columns, 0.08 * line.height, 0));
+  const scale = widthScale(ink, line) * look.stretch;
+  const steps = Math.ceil((ink.width * scale + 2 * MARGIN_PIXELS * look.stretch) / STEP_PIXELS);
+  const stripWidth = Math.max(MIN_WIDTH_PIXELS, steps * STEP_PIXELS);
+  const [width, height] = [stripWidth / scale, (HEIGHT_PIXELS * line.height) / look.emPixels];
+  const view = {
+    x: (ink.width - width) / 2,
+    y: line.y - line.ink.y + (line.height - height) / 2,
+    width,
+    height,
+  };
+  const letters = await networks.recognise(
+    onWhite(drawStrip(ink, view, stripWidth), line.strength, look.paperShare),
+  );
+  return letters.map((letter) => ({ ...letter, x: line.ink.x + ink.x + view.x + letter.x / scale }));
+}
