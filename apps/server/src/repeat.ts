@@ -9,12 +9,22 @@ export interface Repeating {
   stop(): Promise<void>;
 }
 
-/** Runs a task now and after each pause. A run of failures is logged once, and never ends the loop. */
-export function repeat(name: string, pauseMs: number, task: () => Promise<unknown>): Repeating {
+/** Runs a task again and again. A run of failures is logged once, and never ends the loop. */
+export function repeat(
+  name: string,
+  pauseMs: number,
+  task: () => Promise<unknown>,
+  firstPauseMs = 0,
+): Repeating {
   const stopping = new AbortController();
+
+  function pause(spanMs: number): Promise<void> {
+    return sleep(spanMs, undefined, { signal: stopping.signal }).catch(() => undefined);
+  }
 
   async function loop(): Promise<void> {
     let isFailing = false;
+    await pause(firstPauseMs);
     while (!stopping.signal.aborted) {
       try {
         await task();
@@ -23,7 +33,7 @@ export function repeat(name: string, pauseMs: number, task: () => Promise<unknow
         if (!isFailing) Logger.warn(`Failed, and will be tried again: ${describeFailure(error)}`, name);
         isFailing = true;
       }
-      await sleep(pauseMs, undefined, { signal: stopping.signal }).catch(() => undefined);
+      await pause(pauseMs);
     }
   }
 

@@ -1,3 +1,3 @@
 export { TestClient, type Reply } from './support/client';
 export * from './support/records';
-export { REVIEWER, SECOND_REVIEWER, startTestServer, TestServer, useTestServer } from './support/server';
+export { startTestServer, TestServer, useTestServer } from './support/server';

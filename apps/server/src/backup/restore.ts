@@ -9,7 +9,7 @@ import { lockSchema, migrate, undoMigrations } from '../database/prepareDatabase
 import { OperatorError } from '../failures';
 import { withSpooled } from '../files/spool';
 import { openBlobStore } from '../files/stores/openBlobStore';
-import { createBoss, sendJob } from '../jobs/boss';
+import { createQueues, sendJob } from '../jobs/boss';
 import type { StorageSettings } from '../settings/settings';
 import { manifestSchema, readArchive, type Manifest } from './archive';
 import { insertRows, isInstalled } from './tables';
@@ -55,15 +55,14 @@ async function load(
   path: string,
   manifest: Manifest,
 ): Promise<void> {
-  const boss = await createBoss(dataSource).start();
-  for (const queue of new Set(manifest.jobs.map((job) => job.queue))) await boss.createQueue(queue);
+  await createQueues(dataSource, new Set(manifest.jobs.map(({ queue }) => queue)));
   await dataSource.transaction(async (manager) => {
     await lockSchema(manager);
     await clearUnusedTables(manager);
     await migrate(manager, manifest.schema);
     await loadEntries(manager, settings, path);
     await migrate(manager);
-    for (const job of manifest.jobs) await sendJob(boss, manager, job);
+    for (const job of manifest.jobs) await sendJob(manager, job);
     await manager.query('UPDATE installation SET epoch = gen_random_uuid()');
   });
 }

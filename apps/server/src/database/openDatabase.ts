@@ -65,7 +65,7 @@ async function openEmbedded(dataDir: string): Promise<Database> {
     await embedded.stop();
     throw error;
   });
-  const upkeep = repeat('Vacuum', UPKEEP_PAUSE_MS, () => reclaimSpace(dataSource));
+  const upkeep = repeat('Vacuum', UPKEEP_PAUSE_MS, () => reclaimSpace(dataSource), UPKEEP_PAUSE_MS);
   return {
     dataSource,
     close: async (): Promise<void> => {

@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import type { DataSource, EntityManager } from 'typeorm';
 
 import { connectionOf } from '../database/driver';
+import { lockSchema } from '../database/prepareDatabase';
 
 /** A running job whose process hasn't vouched for it this long is taken to have been killed. */
 const SILENCE_LIMIT_SECONDS = 10;
@@ -19,18 +20,22 @@ function through(manager: EntityManager): PgBoss.Db {
   return { executeSql: async (text, values) => (await connectionOf(manager)).query(text, values) };
 }
 
-/** It shares the application's connections, and has no timers of its own. */
-export function createBoss(dataSource: DataSource): PgBoss {
-  return new PgBoss({ db: through(dataSource.manager), supervise: false, schedule: false });
+/** It works inside the manager's transaction, if there is one, and has no timers of its own. */
+export function createBoss(manager: EntityManager): PgBoss {
+  return new PgBoss({ db: through(manager), supervise: false, schedule: false });
 }
 
-export async function sendJob(
-  boss: PgBoss,
-  manager: EntityManager,
-  { queue, data, backoff }: QueuedJob,
-): Promise<void> {
-  const id = await boss.send(queue, data, {
-    db: through(manager),
+/** Processes that start together would deadlock over new queues, so they take turns. */
+export async function createQueues(dataSource: DataSource, queues: Iterable<string>): Promise<void> {
+  await createBoss(dataSource.manager).start();
+  await dataSource.transaction(async (manager) => {
+    await lockSchema(manager);
+    for (const queue of queues) await createBoss(manager).createQueue(queue);
+  });
+}
+
+export async function sendJob(manager: EntityManager, { queue, data, backoff }: QueuedJob): Promise<void> {
+  const id = await createBoss(manager).send(queue, data, {
     expireInSeconds: SILENCE_LIMIT_SECONDS,
     retryLimit: RETRY_LIMIT,
     retryDelay: RETRY_PAUSE_SECONDS,

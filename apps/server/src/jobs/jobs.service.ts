@@ -5,7 +5,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { SECOND_MS } from '../clock';
 import { poolOf } from '../database/driver';
 import { repeat, type Repeating } from '../repeat';
-import { createBoss, deleteJobsOf, sendJob, vouchForJobs } from './boss';
+import { createBoss, createQueues, deleteJobsOf, sendJob, vouchForJobs } from './boss';
 import { QueueWorker, type JobHandler } from './queueWorker';
 
 const CHANNEL = 'steadwell_jobs';
@@ -24,7 +24,7 @@ export class JobsService implements OnApplicationBootstrap {
   private isListening = false;
 
   constructor(private readonly dataSource: DataSource) {
-    this.boss = createBoss(dataSource);
+    this.boss = createBoss(dataSource.manager);
   }
 
   /** Declares a queue and its handler. Call it from `onModuleInit`. */
@@ -35,7 +35,7 @@ export class JobsService implements OnApplicationBootstrap {
   /** The job exists, and workers hear of it, only if the manager's transaction commits. */
   async enqueue<Data extends JobData>(manager: EntityManager, queue: string, data: Data): Promise<void> {
     const backoff = this.workers.get(queue)?.handler.backoff ?? false;
-    await sendJob(this.boss, manager, { queue, data, backoff });
+    await sendJob(manager, { queue, data, backoff });
     await manager.query('SELECT pg_notify($1, $2)', [CHANNEL, queue]);
   }
 
@@ -43,9 +43,8 @@ export class JobsService implements OnApplicationBootstrap {
     return deleteJobsOf(manager, userId);
   }
 
-  async onApplicationBootstrap(): Promise<void> {
-    await this.boss.start();
-    for (const queue of this.workers.keys()) await this.boss.createQueue(queue);
+  onApplicationBootstrap(): Promise<void> {
+    return createQueues(this.dataSource, this.workers.keys());
   }
 
   startWorking(): void {

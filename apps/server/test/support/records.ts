@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+export const REVIEWER = 'reviewer@clinic.example';
+export const SECOND_REVIEWER = 'second.reviewer@clinic.example';
 export const STAMP = '2026-05-04T08:00:00.000Z';
 
 export function aNote(overrides: object = {}) {

@@ -9,10 +9,8 @@ import { Clock } from '../../src/clock';
 import { readSettings, type Environment } from '../../src/settings/readSettings';
 import { start, type Running } from '../../src/start';
 import { TestClient } from './client';
+import { REVIEWER, SECOND_REVIEWER } from './records';
 import { newStorage } from './storage';
-
-export const REVIEWER = 'reviewer@clinic.example';
-export const SECOND_REVIEWER = 'second.reviewer@clinic.example';
 
 class MovableClock extends Clock {
   private aheadMs = 0;

@@ -16,8 +16,6 @@ export const pushResultSchema = z.object({
   /** The stamp that the server now holds for this record. */
   updatedAt: z.string().nullable(),
   reason: z.string().optional(),
-  /** The record that won, when the sender could not tell so from the stamps. */
-  current: z.unknown().optional(),
 });
 export type PushResult = z.infer<typeof pushResultSchema>;
 

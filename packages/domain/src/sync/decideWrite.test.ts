@@ -84,11 +84,11 @@ describe('a stamp from the future', () => {
     expect(heldAfter([note(500), note(YEAR_MS, 'New')])?.version).toEqual(note(501, 'New'));
   });
 
-  it('is answered with the winner when it is repeated after another edit', () => {
+  it('is stale when it is repeated after another edit', () => {
     const held = heldAfter([note(YEAR_MS), note(1, 'Edited')]);
     expect(decideWrite(held, note(YEAR_MS), NOW).result).toMatchObject({
       outcome: 'stale',
-      current: note(1, 'Edited'),
+      updatedAt: at(1),
     });
   });
 });

@@ -46,7 +46,7 @@ function restamped(write: Version, updatedAt: Timestamp): Version {
 
 function answerRepeat(current: Version, repeated: Version): PushResult {
   const isStillHeld = compareVersions(restamped(repeated, current.updatedAt), current) === 0;
-  return isStillHeld ? answer('stored', current) : { ...answer('stale', current), current };
+  return answer(isStillHeld ? 'stored' : 'stale', current);
 }
 
 /** Last write wins. A stamp from the future is pulled back to now, and no write counts twice. */
