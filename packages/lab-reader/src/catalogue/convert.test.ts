@@ -116,6 +116,13 @@ describe('isPlausible', () => {
 });
 
 describe('criticalSide', () => {
+  it('takes any raised troponin as critical', () => {
+    const troponin = entryFor('hs Troponin T', 'ng/L');
+    const row = { value: 20, comparator: null, unit: 'ng/L' };
+    expect(criticalSide(troponin, { ...row, flag: 'high' })).toBe('high');
+    expect(criticalSide(troponin, { ...row, flag: 'normal' })).toBeNull();
+  });
+
   it.each<[string, Comparator | null, number, string, string | null]>([
     ['Potassium', null, 6, 'mmol/L', 'high'],
     ['Potassium', null, 5.9, 'mmol/L', null],

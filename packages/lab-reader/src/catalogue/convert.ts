@@ -1,4 +1,4 @@
-import type { Comparator, UnitScale } from '@steadwell/domain/labs';
+import type { Comparator, Flag, UnitScale } from '@steadwell/domain/labs';
 
 import { canonicalUnit, measuresOf } from '../units';
 import type { CatalogueEntry } from './entries';
@@ -11,6 +11,7 @@ export interface PrintedValue {
   readonly value: number | null;
   readonly comparator: Comparator | null;
   readonly unit: string;
+  readonly flag: Flag | null;
 }
 
 /** Every unit of an entry, the standard one first. */
@@ -72,8 +73,9 @@ export function isPlausible(entry: CatalogueEntry, value: number, unit: string):
 /** The critical limit that a value reaches. With a comparator, all that the value could be must reach it. */
 export function criticalSide(
   entry: CatalogueEntry,
-  { value, comparator, unit }: PrintedValue,
+  { value, comparator, unit, flag }: PrintedValue,
 ): 'low' | 'high' | null {
+  if (entry.criticalWhenRaised && (flag === 'high' || flag === 'abnormal')) return 'high';
   const scale = entry.critical && scaleOf(entry, unit);
   if (!scale || value === null) return null;
   const { low = -Infinity, high = Infinity } = entry.critical;

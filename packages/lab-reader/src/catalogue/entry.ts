@@ -28,6 +28,8 @@ export interface BiomarkerFacts<Id extends string = string> {
   readonly plausible?: readonly [min: number, max: number];
   /** A value at or beyond either needs a clinician at once. */
   readonly critical?: { readonly low?: number; readonly high?: number };
+  /** Assays differ too much for one critical limit, so the laboratory's own upper limit serves. */
+  readonly criticalWhenRaised?: true;
   /** Reference change values in percent, on the standard unit unless another is named. */
   readonly variation?: { readonly fall: number; readonly rise: number; readonly unit?: string };
   /** The id of the entry on whose trend line this one is drawn. */

@@ -25,7 +25,7 @@ function forSex(text: string | undefined, { sex }: PatientContext): string | und
 
 function reasonsOf({ critical, outcome, row, notes, meaning }: Assessment): string | undefined {
   // The everyday reasons would read as leave to wait.
-  if (critical)
+  if (critical && meaning?.urgency !== 'now')
     return `${row.flag === 'normal' ? 'Even so, a' : 'A'} level this ${outcome} can be unsafe, whatever the reason.`;
   return notes.some(({ settlesAs }) => settlesAs) ? undefined : meaning?.reasons;
 }
@@ -64,14 +64,14 @@ function adviceOf(assessment: Assessment, patient: PatientContext): string[] {
 export function explain(assessment: Assessment, patient: PatientContext, history: string | null): string {
   const { row, words, notes, urgency, critical, outcome } = assessment;
   if (outcome === 'unread') return `${words.about} ${UNREAD}`;
-  const sentences = [
-    urgency === 'now' && ALERT,
-    words.about,
-    standingText(row, critical),
-    history,
-    forSex(reasonsOf(assessment), patient),
-    ...notes.map(({ text }) => text),
-    ...adviceOf(assessment, patient),
+  const paragraphs = [
+    [urgency === 'now' && ALERT],
+    [words.about, standingText(row, critical), history],
+    [forSex(reasonsOf(assessment), patient), ...notes.map(({ text }) => text)],
+    adviceOf(assessment, patient),
   ];
-  return sentences.filter(Boolean).join(' ');
+  return paragraphs
+    .map((sentences) => sentences.filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join('\n\n');
 }
