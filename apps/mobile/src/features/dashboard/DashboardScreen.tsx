@@ -8,9 +8,10 @@ import { ScoresCard } from './ScoresCard';
 import { type HealthOverview, useHealthOverview } from './useHealthOverview';
 
 function Overview({ responses, concerns, advice }: HealthOverview): ReactElement {
+  const isUrgent = concerns.some(({ urgent }) => urgent);
   return (
     <>
-      <ScoresCard responses={responses} />
+      {!isUrgent && <ScoresCard responses={responses} />}
       <SectionLabel title="Current flags" />
       <ListGroup>
         {concerns.map((concern) => (
@@ -36,6 +37,7 @@ function Overview({ responses, concerns, advice }: HealthOverview): ReactElement
           </Column>
         </Card>
       ))}
+      {isUrgent && <ScoresCard responses={responses} />}
     </>
   );
 }

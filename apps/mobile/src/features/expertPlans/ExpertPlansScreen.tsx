@@ -6,6 +6,7 @@ import { Fragment, type ReactElement } from 'react';
 import { EmptyState, ListRow, Screen, SectionLabel } from '@/components';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { formatCount } from '@/core/format';
+import { GOAL_ICONS } from '@/features/goals';
 import { useContent } from '@/state/content';
 
 function TemplateList({ templates }: { readonly templates: readonly Template[] }): ReactElement {
@@ -29,7 +30,7 @@ function TemplateList({ templates }: { readonly templates: readonly Template[] }
           {problem !== sorted[index - 1]?.problem && <SectionLabel title={template.problem} />}
           <ListRow
             card
-            icon="library-outline"
+            icon={GOAL_ICONS[template.goalKind ?? 'other']}
             title={template.title}
             subtitle={formatCount(template.items.length, 'item')}
             onPress={() => router.push(`/expert-plans/${template.id}`)}

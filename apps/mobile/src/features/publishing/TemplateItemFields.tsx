@@ -61,13 +61,22 @@ export function TemplateItemFields({ control, index, onRemove }: TemplateItemFie
           />
         )}
         {scheduleKind === 'interval' && (
-          <NumberField
-            control={control}
-            name={`${name}.intervalDays`}
-            label="Repeat every"
-            unit="days"
-            integer
-          />
+          <FieldPair minWidth={120}>
+            <NumberField
+              control={control}
+              name={`${name}.intervalDays`}
+              label="Repeat every"
+              unit="days"
+              integer
+            />
+            <NumberField
+              control={control}
+              name={`${name}.intervalMonths`}
+              label="Or every"
+              unit="months"
+              integer
+            />
+          </FieldPair>
         )}
         <TimesField control={control} name={`${name}.times`} />
         <FieldPair minWidth={120}>

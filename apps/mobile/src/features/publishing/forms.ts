@@ -21,7 +21,10 @@ type WithTyped<Value, Key extends keyof Value> = Omit<Value, Key> & Record<Key, 
 /** What is no number becomes NaN, which the schema refuses in the field's own words. */
 const typedOrNaN = optionalTypedNumber.catch(NaN);
 
-type ItemForm = WithTyped<TemplateItem, 'intervalDays' | 'firstDay' | 'lastDay' | 'reminderMinutesBefore'>;
+type ItemForm = WithTyped<
+  TemplateItem,
+  'intervalDays' | 'intervalMonths' | 'firstDay' | 'lastDay' | 'reminderMinutesBefore'
+>;
 export type TemplateForm = Omit<TemplateDraft, 'items'> & { items: ItemForm[] };
 export type TemplateControl = Control<TemplateForm, unknown, TemplateDraft>;
 
@@ -32,6 +35,7 @@ export const BLANK_ITEM: ItemForm = {
   scheduleKind: 'daily',
   times: ['08:00'],
   intervalDays: '',
+  intervalMonths: '',
   firstDay: '1',
   lastDay: '',
   reminderOn: true,
@@ -47,6 +51,7 @@ export function toTemplateForm(template?: Template): TemplateForm {
       startDate: null,
       endDate: null,
       intervalDays: String(item.intervalDays ?? ''),
+      intervalMonths: String(item.intervalMonths ?? ''),
       firstDay: String(firstDay),
       lastDay: String(lastDay ?? ''),
       reminderMinutesBefore: String(item.reminderMinutesBefore),
@@ -59,6 +64,7 @@ function toItem(item: ItemForm): TemplateItem {
   return {
     ...item,
     intervalDays: item.scheduleKind === 'interval' ? typedOrNaN.parse(item.intervalDays) : null,
+    intervalMonths: item.scheduleKind === 'interval' ? typedOrNaN.parse(item.intervalMonths) : null,
     firstDay: typedOrNaN.parse(item.firstDay),
     lastDay: typedOrNaN.parse(item.lastDay),
     reminderMinutesBefore: item.reminderOn ? (typedOrNaN.parse(item.reminderMinutesBefore) ?? 0) : 0,

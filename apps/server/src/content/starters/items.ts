@@ -18,8 +18,8 @@ export function onDay(day: number): Timing {
   return { ...daily(APPOINTMENT_TIME), firstDay: day, lastDay: day };
 }
 
-export function everyDays(intervalDays: number, firstDay: number, lastDay?: number): Timing {
-  return { scheduleKind: 'interval', intervalDays, times: [APPOINTMENT_TIME], firstDay, lastDay };
+export function everyMonths(intervalMonths: number, firstDay: number, lastDay?: number): Timing {
+  return { scheduleKind: 'interval', intervalMonths, times: [APPOINTMENT_TIME], firstDay, lastDay };
 }
 
 export function item(type: PlanItemType, title: string, details: string, timing: Timing): TemplateItem {

@@ -1,6 +1,6 @@
 import type { Template } from '@steadwell/domain/content';
 
-import { BRISK_WALK, daily, everyDays, item, onDay, onWeekdays, WEEKLY_WEIGHT } from './items';
+import { BRISK_WALK, daily, everyMonths, item, onDay, onWeekdays, WEEKLY_WEIGHT } from './items';
 
 /** Model-written from public guidelines. None prescribes a medicine. */
 export const STARTER_TEMPLATES: readonly Template[] = [
@@ -47,7 +47,7 @@ export const STARTER_TEMPLATES: readonly Template[] = [
       BRISK_WALK,
       item('nutrition', 'Water in place of sweet drinks', 'Juice counts as a sweet drink', daily('12:30')),
       WEEKLY_WEIGHT,
-      item('examination', 'Blood sugar test', 'HbA1c or fasting glucose', everyDays(365, 365)),
+      item('examination', 'Blood sugar test', 'HbA1c or fasting glucose', everyMonths(12, 365)),
     ],
     published: true,
   },
@@ -119,7 +119,7 @@ export const STARTER_TEMPLATES: readonly Template[] = [
     items: [
       item('doctor_visit', 'Ask about the cause', 'If your doctor has not yet looked for it', onDay(2)),
       item('examination', 'Haemoglobin test', 'Two to four weeks into treatment', onDay(21)),
-      item('examination', 'Blood count', 'Every three months for a year', everyDays(91, 112, 385)),
+      item('examination', 'Blood count', 'Every three months for a year', everyMonths(3, 112, 390)),
       item('examination', 'Last blood count', 'One year after the others', onDay(750)),
     ],
     published: true,
@@ -140,7 +140,7 @@ export const STARTER_TEMPLATES: readonly Template[] = [
         'examination',
         'Repeat lipid panel',
         'Every three to twelve months, as agreed',
-        everyDays(182, 238),
+        everyMonths(6, 238),
       ),
     ],
     published: true,
@@ -157,7 +157,7 @@ export const STARTER_TEMPLATES: readonly Template[] = [
     items: [
       item('examination', 'First TSH test', 'Six weeks or more after the change', onDay(43)),
       item('doctor_visit', 'Talk through the result', 'Say how you have been feeling', onDay(50)),
-      item('examination', 'Repeat TSH test', 'Every three months until it is steady', everyDays(91, 134)),
+      item('examination', 'Repeat TSH test', 'Every three months until it is steady', everyMonths(3, 134)),
       item('measurement', 'How do you feel?', 'Think of energy, mood and feeling cold', {
         ...onWeekdays([7], '19:00'),
         metric: 'wellbeing',
