@@ -24,7 +24,7 @@ export class ApiClient {
     readonly token: string,
   ) {}
 
-  static async signIn(url: string, mail: MailCatcher, email: string): Promise<ApiClient> {
+  static async signIn(url: string, mail: Pick<MailCatcher, 'nextCode'>, email: string): Promise<ApiClient> {
     const stranger = new ApiClient(url, email, '');
     await stranger.request('POST', '/auth/request-code', { email });
     const code = await mail.nextCode(email);

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 export const ROOT = resolve(import.meta.dirname, '..');
 export const MOBILE_DIR = join(ROOT, 'apps/mobile');
 
-/** `STEADWELL_DIST` keeps a build apart from the one that a running `npm start` serves. */
+/** `STEADWELL_DIST` points the tests at another build, such as an installed package’s. */
 export const DIST_DIR = resolve(ROOT, process.env.STEADWELL_DIST ?? 'dist');
 export const SERVER_DIR = join(DIST_DIR, 'server');
 export const SERVER_BIN = join(SERVER_DIR, 'steadwell.js');
