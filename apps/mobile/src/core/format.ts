@@ -77,3 +77,8 @@ export function formatBytes(bytes: number): string {
   const kilobytes = Math.ceil(bytes / KILOBYTE);
   return kilobytes < KILOBYTE ? `${kilobytes} KB` : `${formatNumber(kilobytes / KILOBYTE, 1)} MB`;
 }
+
+/** `5 mg · Every day`, leaving out the parts that are missing. */
+export function dotted(...parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 
 import { confirm } from '@/components/overlay/confirm';
 
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserExitGuard } from './useBrowserExitGuard';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -24,7 +24,7 @@ export function useDiscardGuard(hasEdits: boolean): (navigate: () => void) => vo
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
-  useUnloadWarning(hasEdits);
+  useBrowserExitGuard(hasEdits, confirmDiscard);
   usePreventRemove(hasEdits, ({ data }) => {
     if (mayLeave.current) {
       navigation.dispatch(data.action);

@@ -10,12 +10,16 @@ export interface Submission {
   readonly failure: string | null;
 }
 
+const IDLE: Omit<Submission, 'submit'> = { isBusy: false, failure: null };
+
 /** Validates a form and runs `save`, one attempt at a time. A failure leaves the typed values in place. */
 export function useSubmit<Values extends FieldValues, Output>(
-  form: Pick<UseFormReturn<Values, unknown, Output>, 'handleSubmit'>,
+  form: Pick<UseFormReturn<Values, unknown, Output>, 'handleSubmit' | 'formState'>,
   save: (values: Output) => Promise<void>,
 ): Submission {
-  const [state, setState] = useState<Omit<Submission, 'submit'>>({ isBusy: false, failure: null });
+  const [state, setState] = useState(IDLE);
+  const [needsPointer, setNeedsPointer] = useState(false);
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
   // A second tap can arrive before the button is drawn as busy.
   const isSaving = useRef(false);
 
@@ -30,9 +34,13 @@ export function useSubmit<Values extends FieldValues, Output>(
 
   // A wrong text field takes the focus and so comes into view. Any other may be scrolled out of sight.
   function pointAt(errors: FieldErrors): void {
-    const isInView = Object.values(errors).some((error) => get(error, 'ref.focus'));
-    setState({ isBusy: false, failure: isInView ? null : 'Not saved yet. Check the marked fields.' });
+    setState(IDLE);
+    setNeedsPointer(!Object.values(errors).some((error) => get(error, 'ref.focus')));
   }
 
-  return { ...state, submit: () => void form.handleSubmit(attempt, pointAt)() };
+  return {
+    isBusy: state.isBusy,
+    failure: needsPointer && hasErrors ? 'Not saved yet. Check the marked fields.' : state.failure,
+    submit: () => void form.handleSubmit(attempt, pointAt)(),
+  };
 }

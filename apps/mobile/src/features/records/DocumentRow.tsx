@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components';
-import { formatDate } from '@/core/format';
+import { dotted, formatDate } from '@/core/format';
 
 import { CATEGORIES } from './categories';
 import { areaLabel } from './documentFilter';
 
 /** `4 May 2027 · Imaging · Cardiology` */
 export function describeDocument({ docDate, category, area }: MedicalDocument): string {
-  return [formatDate(docDate), CATEGORIES[category].label, areaLabel(area)].filter(Boolean).join(' · ');
+  return dotted(formatDate(docDate), CATEGORIES[category].label, areaLabel(area));
 }
 
 interface DocumentRowProps {

@@ -10,9 +10,10 @@ interface Routed {
   readonly route: { readonly name: string };
 }
 
-// Full screen, because a half-covering iOS sheet hides its fields behind the keyboard and closes on a stray swipe.
 function screenOptions({ route }: Routed): NativeStackNavigationOptions {
-  if (!EDITOR_ROUTE.test(route.name)) return { headerShown: false };
+  // iOS would go back on a swipe from anywhere, and so take over a drag across a chart.
+  if (!EDITOR_ROUTE.test(route.name)) return { headerShown: false, fullScreenGestureEnabled: false };
+  // A half-covering iOS sheet hides its fields behind the keyboard, and closes on a stray swipe.
   return { headerShown: false, presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
 }
 
