@@ -62,7 +62,7 @@ describe('the queue', () => {
 describe('a review', () => {
   it('shows sex, age, what the patient added and the values approved since the upload', async () => {
     await ann.patch('/me', { sex: 'female', birthDate: '1970-06-02' });
-    const march = await submitRows(ann, [{ ...HIGH_GLUCOSE, value: '6.2' }]);
+    const march = await submitRows(ann, [{ ...HIGH_GLUCOSE, value: '112', unit: 'mg/dL', range: '70-99' }]);
     const details = { fasting: true, comment: 'Tired lately', medicines: ['Metformin 500 mg'] };
     const june = await submitRows(ann, [HIGH_GLUCOSE], { ...details, sampleDate: '2026-06-01' });
     await reviewer.post(`${march.path}/approve`);

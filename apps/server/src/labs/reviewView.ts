@@ -1,4 +1,5 @@
 import {
+  type Biomarker,
   blocksApproval,
   DISCLAIMER,
   type EarlierValue,
@@ -8,7 +9,7 @@ import {
   type Review,
   type ReviewRow,
 } from '@steadwell/domain/labs';
-import { trendKeyOf } from '@steadwell/domain/trends';
+import { printedScaleOf, readingIn, trendKeyOf } from '@steadwell/domain/trends';
 
 import { type Draft, factsOf, keptRows, type Row } from './draft/draft';
 import type { LabResultEntity, Overview } from './labResult.entity';
@@ -38,24 +39,29 @@ export function queueEntry(result: LabResultEntity): QueueEntry {
   return { id, status, sampleDate, critical, amending, waitingSince, reviewedAt, ...overview };
 }
 
-function earlierValuesByTrend(earlier: readonly Draft[]): Map<string, EarlierValue[]> {
-  const values = new Map<string, EarlierValue[]>();
+type DatedValue = Biomarker & Pick<Draft, 'sampleDate'>;
+
+function valuesByTrend(earlier: readonly Draft[], resultId: string): Map<string, DatedValue[]> {
+  const values = new Map<string, DatedValue[]>();
   for (const report of earlier) {
-    for (const facts of factsOf(report)) {
-      const { value, comparator, text, unit } = facts;
-      const key = trendKeyOf(facts);
-      values.set(key, [
-        ...(values.get(key) ?? []),
-        { value, comparator, text, unit, sampleDate: report.sampleDate },
-      ]);
+    for (const row of keptRows(report)) {
+      const key = trendKeyOf(row.facts);
+      const dated = { ...biomarkerOf(row, resultId), sampleDate: report.sampleDate };
+      values.set(key, [...(values.get(key) ?? []), dated].slice(0, EARLIER_VALUES_SHOWN));
     }
   }
   return values;
 }
 
+function inUnitOf(current: Biomarker, earlier: DatedValue): EarlierValue {
+  const { value } = readingIn(earlier, printedScaleOf(current));
+  const { comparator, text, sampleDate } = earlier;
+  return { value, comparator, text, sampleDate };
+}
+
 export function reviewView(result: LabResultEntity, { patient, earlier }: PatientHistory): Review {
   const { id, status, error, revision, amending, reviewedBy, draft } = result;
-  const earlierValues = earlierValuesByTrend(earlier);
+  const earlierValues = valuesByTrend(earlier, id);
   const reviewRow = (row: Row): ReviewRow => ({
     ...biomarkerOf(row, id),
     needsCheck: row.needsCheck,
@@ -63,7 +69,8 @@ export function reviewView(result: LabResultEntity, { patient, earlier }: Patien
     explanationEdited: row.explanation.edited,
     secondLook: row.explanation.secondLook,
     source: row.source,
-    earlier: earlierValues.get(trendKeyOf(row.facts))?.slice(0, EARLIER_VALUES_SHOWN) ?? [],
+    earlier:
+      earlierValues.get(trendKeyOf(row.facts))?.map((value) => inUnitOf(biomarkerOf(row, id), value)) ?? [],
   });
   return {
     id,

@@ -33,6 +33,12 @@ export function rangeLabel({ refLow, refHigh, refText }: Ranged): string | null 
   return refLow < 0 ? `${refLow} to ${refHigh}` : `${refLow}–${refHigh}`;
 }
 
+/** `Range 3.9–5.5`, or `Reference: Negative` where the report gives it in words. */
+export function rangeCaption(row: Ranged): string | null {
+  const range = rangeLabel(row);
+  return range && `${row.refLow === null && row.refHigh === null ? 'Reference:' : 'Range'} ${range}`;
+}
+
 export function flagLabel(row: Flagged & Ranged): string {
   if (row.critical) return row.flag === 'low' || row.flag === 'high' ? `Critically ${row.flag}` : 'Critical';
   if (row.flag !== null) return FLAG_LABELS[row.flag];

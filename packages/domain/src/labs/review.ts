@@ -13,7 +13,7 @@ const sourceSchema = z.object({
 export type RowSource = z.infer<typeof sourceSchema>;
 
 const earlierValueSchema = biomarkerSchema
-  .pick({ value: true, comparator: true, text: true, unit: true })
+  .pick({ value: true, comparator: true, text: true })
   .extend({ sampleDate: calendarDateSchema });
 export type EarlierValue = z.infer<typeof earlierValueSchema>;
 
@@ -27,7 +27,7 @@ const reviewRowSchema = biomarkerSchema.extend({
   secondLook: z.boolean(),
   /** Null for a row that a reviewer added. */
   source: sourceSchema.nullable(),
-  /** The patient's approved values of this test, newest first. */
+  /** The patient's approved values of this test in this row's unit, newest first. */
   earlier: z.array(earlierValueSchema),
 });
 export type ReviewRow = z.infer<typeof reviewRowSchema>;

@@ -1,4 +1,4 @@
-import { type Biomarker, rangeLabel, valueLabel } from '@steadwell/domain/labs';
+import { type Biomarker, rangeCaption, valueLabel } from '@steadwell/domain/labs';
 import { foldText } from '@steadwell/domain/text';
 import { trendKeyOf } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
@@ -7,20 +7,13 @@ import type { ReactElement } from 'react';
 import { Card, Column, Icon, MIN_TARGET, Row, space, Text, themedStyles, Touchable } from '@/components';
 
 import { FlagBadge } from './FlagBadge';
+import { Paragraphs } from './Paragraphs';
 import { RangeBar } from './RangeBar';
 
 interface BiomarkerCardProps {
   readonly row: Biomarker;
   /** What changed since last time, as a sentence. */
   readonly change: string | null;
-}
-
-function rangeSentence(row: Biomarker): string {
-  const range = rangeLabel(row);
-  if (range === null) return 'Nothing to compare with on the report';
-  return row.refLow === null && row.refHigh === null
-    ? `Reference: ${range}`
-    : `Range ${range} ${row.unit}`.trim();
 }
 
 export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement {
@@ -48,11 +41,11 @@ export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement
           )}
         </Text>
         <Text variant="caption" style={styles.shrinks}>
-          {rangeSentence(row)}
+          {rangeCaption(row)}
         </Text>
       </Row>
       <RangeBar row={row} />
-      <Text selectable>{row.explanation}</Text>
+      <Paragraphs text={row.explanation} />
       <Touchable
         role="link"
         aria-label={`${row.name} trend. ${change ?? ''}`.trim()}

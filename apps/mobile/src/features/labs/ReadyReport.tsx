@@ -12,6 +12,7 @@ import { BiomarkerCard } from './BiomarkerCard';
 import { DeleteResultButton } from './DeleteResultButton';
 import { FlagCountBadges } from './FlagCountBadges';
 import { OriginalFiles } from './OriginalFiles';
+import { Paragraphs } from './Paragraphs';
 import { type ReportItem, reportItems } from './reportSections';
 
 interface ResultProps {
@@ -51,7 +52,7 @@ function Summary({ result }: ResultProps): ReactElement {
         Summary
       </Text>
       <FlagCountBadges rows={result.biomarkers ?? []} />
-      <Text selectable>{result.summary}</Text>
+      <Paragraphs text={result.summary ?? ''} />
       <Divider />
       <Row align="flex-start">
         <Icon name="shield-checkmark-outline" size={18} />

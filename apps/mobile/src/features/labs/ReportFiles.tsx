@@ -44,7 +44,9 @@ function FileRow({
     <Row gap="md" style={styles.file}>
       <View aria-hidden>
         <IconTile name={isPdf ? 'document-text-outline' : 'image-outline'} size={THUMBNAIL_SIZE} />
-        {!isPdf && <Image source={file.uri} alt="" cachePolicy="none" style={styles.thumbnail} />}
+        {!isPdf && (
+          <Image source={file.uri} accessibilityLabel="" cachePolicy="none" style={styles.thumbnail} />
+        )}
       </View>
       <View style={styles.fileWords}>
         <Text weight="semibold" numberOfLines={2} ellipsizeMode="middle">

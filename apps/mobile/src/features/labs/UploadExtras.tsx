@@ -39,7 +39,7 @@ export function UploadExtras({ control, medicines }: UploadExtrasProps): ReactEl
         <SwitchField
           control={control}
           name="pregnant"
-          label="I was pregnant"
+          label="Pregnant at the time"
           hint="Many ranges differ in pregnancy."
         />
       )}

@@ -1,10 +1,10 @@
 import type { LabResult } from '@steadwell/domain/labs';
 
 import { useNow } from '@/hooks/useClock';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useLabNews } from '@/state/labNews';
 import { useLostResultIds, useStatusPolling } from '@/state/labResults';
 import { useRecords } from '@/state/records';
-import { useSyncStatus } from '@/state/sync';
 import { type Upload, useUploads } from '@/state/uploads';
 
 /** A line in a list of results: one that the server has answered for, or an upload on its way there. */
@@ -24,7 +24,7 @@ function unfinishedThenNewest(a: LabResult, b: LabResult): number {
 
 export function useLabEntries(goalId?: string): { entries: LabEntry[]; isLoading: boolean } {
   const { records, loaded } = useRecords('lab-results');
-  const isFirstPull = useSyncStatus((status) => status.lastSyncedAt === null && status.phase === 'syncing');
+  const isFirstPull = useIsFirstSync();
   const news = useLabNews(useNow());
   const lostIds = useLostResultIds();
   const uploads = useUploads();

@@ -22,7 +22,7 @@ export function CropPicture({ crop }: { readonly crop: Crop }): ReactElement {
         <Image
           source={crop.uri}
           recyclingKey={crop.uri}
-          alt="This row in the original"
+          accessibilityLabel="This row in the original"
           cachePolicy="none"
           contentFit="contain"
           style={[

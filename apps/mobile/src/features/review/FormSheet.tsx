@@ -5,7 +5,7 @@ import { Sheet } from '@/components';
 import { SubmitButton } from '@/components/form';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useUnloadWarning } from '@/hooks/useUnloadWarning';
+import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   readonly title: string;
@@ -23,7 +23,7 @@ export function FormSheet<Values extends FieldValues, Output>(
   const { title, submitLabel, form, onSave, onClose, children } = props;
   const { isDirty } = form.formState;
   const submission = useSubmit(form, (values) => onSave(values).then(onClose));
-  useUnloadWarning(isDirty);
+  useBrowserExitGuard(isDirty, confirmDiscard);
 
   async function close(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();

@@ -49,7 +49,7 @@ function PagePicture({ picture, width, box }: PagePictureProps): ReactElement {
       <ScrollView horizontal tabIndex={0}>
         <Image
           source={picture.uri}
-          alt="A page of the original"
+          accessibilityLabel="A page of the original"
           cachePolicy="none"
           style={{ width, height }}
         />

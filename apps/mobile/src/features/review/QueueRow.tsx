@@ -22,8 +22,8 @@ export function QueueRow({ entry }: { readonly entry: QueueEntry }): ReactElemen
       card
       icon={critical ? 'warning' : 'flask-outline'}
       tone={critical ? 'error' : 'action'}
-      title={panelsLabel(entry.panels)}
-      subtitle={`${standing(entry, useNow())} · ${referenceOf(id)}`}
+      title={standing(entry, useNow())}
+      subtitle={`${referenceOf(id)} · ${panelsLabel(entry.panels)}`}
       onPress={() => router.push(`/review/${id}`)}
     >
       <Row wrap gap="xs">

@@ -1,10 +1,16 @@
-import { blocksApproval, rangeLabel, resultLabel, type ReviewRow, valueLabel } from '@steadwell/domain/labs';
+import {
+  blocksApproval,
+  rangeCaption,
+  resultLabel,
+  type ReviewRow,
+  valueLabel,
+} from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Button, Card, Column, Row, space, Text, themedStyles, Touchable } from '@/components';
 import { formatMonth } from '@/core/format';
-import { FlagBadge } from '@/features/labs';
+import { FlagBadge, Paragraphs } from '@/features/labs';
 
 import { CropPicture } from './CropPicture';
 import type { Crop } from './useCrops';
@@ -25,18 +31,13 @@ export function doubtsOf(row: ReviewRow): string {
   return [...(row.needsCheck ? row.checkReasons : []), ...(row.secondLook ? [SECOND_LOOK] : [])].join(' ');
 }
 
-function earlierLabel({ earlier, unit }: ReviewRow): string {
-  return earlier
-    .map(
-      (was) => `${was.unit === unit ? valueLabel(was) : resultLabel(was)} (${formatMonth(was.sampleDate)})`,
-    )
-    .join(', ');
+function earlierLabel({ earlier }: ReviewRow): string {
+  return earlier.map((was) => `${valueLabel(was)} (${formatMonth(was.sampleDate)})`).join(', ');
 }
 
 function remarksOn(row: ReviewRow): string {
-  const range = rangeLabel(row);
   return [
-    range !== null && `Range ${range}`,
+    rangeCaption(row),
     row.code === null && 'Not in the catalogue',
     row.source === null && 'Added',
     row.explanationEdited && 'Text edited',
@@ -111,11 +112,7 @@ export function ReviewRowCard(props: ReviewRowCardProps): ReactElement {
           </View>
           {!isUnread && <FlagBadge row={row} />}
         </Row>
-        {showExplanation && !isUnread && (
-          <Text variant="label" weight="regular" style={styles.explanation}>
-            {row.explanation}
-          </Text>
-        )}
+        {showExplanation && !isUnread && <Paragraphs compact text={row.explanation} />}
       </Touchable>
       {isDoubtful && <Decision {...props} />}
     </Card>
@@ -126,10 +123,9 @@ const useStyles = themedStyles(({ colors }) => ({
   card: { gap: 0, padding: 2 },
   doubtful: { borderColor: colors.info },
   critical: { borderColor: colors.error },
-  reading: { gap: 2, paddingHorizontal: 10, paddingVertical: space.sm },
+  reading: { gap: 3, paddingHorizontal: 10, paddingVertical: space.sm },
   words: { flex: 1 },
   result: { maxWidth: '55%' },
-  explanation: { marginTop: space.xs },
   decision: { padding: space.sm, paddingTop: 0 },
   choice: { flexGrow: 1 },
 }));

@@ -2,7 +2,8 @@ import type { Review } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Card, Column, SectionLabel, space, Text } from '@/components';
+import { Banner, Card, Column, SectionLabel, space } from '@/components';
+import { Paragraphs } from '@/features/labs';
 
 interface SummaryCardProps {
   readonly review: Review;
@@ -18,9 +19,7 @@ export function SummaryCard({ review, onEdit, onConfirm }: SummaryCardProps): Re
         action={{ label: 'Edit', 'aria-label': 'Edit the summary', onPress: onEdit }}
       />
       <Card style={styles.card}>
-        <Text variant="label" weight="regular">
-          {review.summary}
-        </Text>
+        <Paragraphs compact text={review.summary} />
         {review.summarySecondLook && (
           <Banner
             icon="eye"

@@ -58,14 +58,11 @@ function quotesThePage({ facts }: Row): boolean {
 
 /** What matters most comes first, since time may run out. */
 function textsToSend({ summary, rows }: Draft): string[] {
-  const quoted = rows.filter(quotesThePage).flatMap(({ facts }) => [facts.name, facts.text ?? facts.name]);
   const explanations = rows
     .filter((row) => !quotesThePage(row))
     .sort((a, b) => Number(isOutOfRange(b.facts)) - Number(isOutOfRange(a.facts)))
     .map((row) => row.explanation.text);
-  return quoted.some((words) => foldText(summary.text).includes(foldText(words)))
-    ? explanations
-    : [summary.text, ...explanations];
+  return [summary.text, ...explanations];
 }
 
 /** A reply that fails, comes too late, or changes a number or a direction leaves the text as drafted. */

@@ -20,6 +20,7 @@ const MARGIN_BESIDE = 1.5;
 const INK_CLEARANCE = 0.011;
 /** Out of 255. Low, so that a faint decimal point or `<` that the reader missed is still shown. */
 const INK_CONTRAST = 36;
+const SEAM_BRIGHTNESS = 0.85;
 
 function indexesBetween(from: number, to: number, size: number): number[] {
   const first = Math.min(Math.max(0, Math.floor(from)), size - 1);
@@ -44,6 +45,15 @@ function columnsNearInk(page: Grey, columns: readonly number[], lines: readonly 
   return near.length > 0 ? near : columns;
 }
 
+/** A pale seam shows each cut, so that marks from far apart can't pass for one sign. */
+function joinedLine({ pixels, width }: Grey, y: number, columns: readonly number[]): Uint8Array {
+  return Uint8Array.from(columns, (x, index) => {
+    const isAtCut = (columns[index + 1] ?? x) - (columns[index - 1] ?? x) > 2;
+    const shade = pixels[y * width + x] ?? 0;
+    return isAtCut ? shade * SEAM_BRIGHTNESS : shade;
+  });
+}
+
 /** A printed line is mostly the blank between its columns. Without that, it is large enough to read on a phone. */
 async function cropRow(page: Grey, box: Box): Promise<Jpeg> {
   const [left, top] = [box.x * page.width, box.y * page.height];
@@ -61,9 +71,7 @@ async function cropRow(page: Grey, box: Box): Promise<Jpeg> {
   );
 
   const size = { width: columns.length, height: lines.length };
-  const pixels = Buffer.concat(
-    lines.map((y) => Uint8Array.from(columns, (x) => page.pixels[y * page.width + x] ?? 0)),
-  );
+  const pixels = Buffer.concat(lines.map((y) => joinedLine(page, y, columns)));
   const jpeg = await sharp(pixels, { raw: { ...size, channels: 1 } })
     .jpeg({ quality: 85 })
     .toBuffer();
