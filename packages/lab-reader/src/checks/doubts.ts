@@ -11,6 +11,7 @@ export const DOUBTS = {
   severalRanges: 'Several reference ranges are printed. Check which one applies.',
   rangeForOthers: 'The printed range may not be the one for this patient.',
   unreadRange: 'The reference range could not be read.',
+  offLine: 'The name, value and range are not quite on one line. Check that they belong together.',
   oddRange: 'The reference range looks misread.',
   ambiguousNumber: 'The report does not show whether its points and commas mark decimals or thousands.',
   weakPrint: 'Part of this line was hard to read in the picture.',

@@ -40,6 +40,23 @@ function hasLopsidedRange(result: Result): boolean {
   return refLow !== null && refHigh !== null && refLow > 0 && low > 0 && high === 0 && refHigh > 8 * refLow;
 }
 
+/** On a bent page a cell can come out nearly as close to the next row's value as to its own. */
+function isOffLine(result: Result, rows: readonly Result[]): boolean {
+  const { value, name, reading, ranges } = result.printed;
+  if (!value || reading.name.length === 0) return false;
+  const middleOf = ({ top, bottom }: Token): number => (top + bottom) / 2;
+  const index = rows.indexOf(result);
+  const rivals = [rows[index - 1], rows[index + 1]]
+    .filter((row) => row?.printed.name !== name && row?.printed.reading.line.page === reading.line.page)
+    .flatMap((row) => row?.printed.value ?? []);
+  const cells = [reading.name.at(-1), ranges.length === 1 ? result.range?.limits : undefined];
+  return cells.some((cell) => {
+    const offset = cell ? Math.abs(middleOf(cell) - middleOf(value)) : 0;
+    const isOff = cell !== undefined && offset > 0.3 * reading.line.em && !reading.line.isClause;
+    return isOff && rivals.some((rival) => Math.abs(middleOf(cell) - middleOf(rival)) < 1.5 * offset);
+  });
+}
+
 /** Where OCR misses a card's value, the next number down is a limit printed under the bar. */
 function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
   return (
@@ -63,6 +80,7 @@ export function ocrChecks(results: readonly Result[]): Check[] {
   return [
     ['weakPrint', isWeak],
     ['severalValues', mayBeEndOfBar],
+    ['offLine', (result) => isOffLine(result, numeric)],
     ['lostPoint', mayHaveLostPoint],
     ['oddRange', hasLopsidedRange],
     ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],

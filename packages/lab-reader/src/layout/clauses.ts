@@ -1,5 +1,5 @@
 import { isBiomarkerName } from '../catalogue';
-import { isLabel, keyOfTokens, textOf, type Token } from '../tokens/token';
+import { isLabel, isLimit, keyOfTokens, textOf, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { LEADS_UP_TO_NAME, LINKING_WORD, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
@@ -14,6 +14,8 @@ function wrapsInto(line: Line, next: Line, margin: number): boolean {
   if (line.cells.length > 1 || next.cells.length > 1) return false;
   if (Math.abs(next.left - line.left) > 3 * line.em || emsBelow(line, next) > PARAGRAPH_LEADING_EMS)
     return false;
+  const isComment = next.left - line.left > line.em && line.data.some(isLimit);
+  if (isComment) return false;
   const isFull =
     line.right - line.left > NARROWEST_PARAGRAPH_SHARE * line.page.width &&
     line.right + line.em + (next.words[0]?.width ?? 0) > margin;

@@ -107,3 +107,7 @@ export function emsBelow(upper: Line, lower: Line): number {
   const drop = lower.y - upper.y;
   return upper.page === lower.page && drop >= 0 ? drop / Math.max(upper.em, lower.em) : Infinity;
 }
+
+export function emsApart(a: Line, b: Line): number {
+  return Math.min(emsBelow(a, b), emsBelow(b, a));
+}

@@ -122,6 +122,24 @@ describe('columns', () => {
     ]);
   });
 
+  it('reads a share and a count that each have a range', () => {
+    expect(
+      read(`
+      Test                        Result    Unit    Biological Ref. Interval
+      Hemoglobin    Colorimetric  14.5      g/dL    13.0 - 16.5
+      Lymphocytes   Microscopic   L 19      %       20 - 40     2008  /cmm   1000 - 3000`).slice(1),
+    ).toEqual(['Lymphocytes = 19 % [20..40]', 'Lymphocytes = 2008 /cmm [1000..3000]']);
+  });
+
+  it('proposes the first of tiers in columns', () => {
+    expect(
+      read(`
+      Test            Result    Optimal    Moderate    High      Units
+      Cholesterol     166       <200       N/A         >=200     mg/dL
+      hs-CRP          <0.3      <1.0       1.0-3.0     >3.0      mg/L`),
+    ).toEqual(['Cholesterol = 166 mg/dL [..200] ?', 'hs-CRP = <0.3 mg/L [..1] ?']);
+  });
+
   it('carries a header over to the next page', () => {
     expect(
       read(`
@@ -206,6 +224,16 @@ describe('earlier results', () => {
       'Triglycérides = 2.06 mmol/L [..1.7]',
       'CRP = <1 mg/L [..5]',
     ]);
+  });
+
+  it('takes the latest row of a flowsheet', () => {
+    expect(
+      read(`
+      Date          Sodium     Potassium
+                    mmol/L     mmol/L
+      27/08/2024    141        4.4
+      01/02/2023    138        4.0`),
+    ).toEqual(['Sodium = 141 mmol/L', 'Potassium = 4.4 mmol/L']);
   });
 
   it('marks two numbers that no header tells apart', () => {

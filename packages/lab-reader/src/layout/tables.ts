@@ -2,7 +2,7 @@ import { isBiomarkerName } from '../catalogue';
 import { distance, spanOf, textOf, type Token } from '../tokens/token';
 import { type DateOrder, parseDate } from '../values/dates';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
-import { emsBelow, type Line } from './lines';
+import { emsApart, type Line } from './lines';
 
 const HEADER_LEADING_EMS = 2.4;
 const TALLEST_HEADER_LINES = 4;
@@ -67,7 +67,7 @@ function headerEnd(lines: readonly Line[], start: number, step: 1 | -1, limit: n
   while (end !== limit && Math.abs(end - start) < TALLEST_HEADER_LINES) {
     const [line, next] = [lines[end], lines[end + step]];
     if (!line || !next || !continuesHeader(next)) break;
-    if (Math.min(emsBelow(line, next), emsBelow(next, line)) > HEADER_LEADING_EMS) break;
+    if (emsApart(line, next) > HEADER_LEADING_EMS) break;
     end += step;
   }
   return end;

@@ -4,7 +4,7 @@ const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 
 /** Dot leaders, rules and the borders of tables drawn in characters. */
 const ORNAMENT =
-  /(?<!\d)\.{2,}|\.{2,}(?!\d)|\.{4,}|(?<!\d)…+|…+(?!\d)|_{2,}|-{4,}|={4,}|\*{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
+  /\.{4,}|(?<![\d.])\.{2,3}|\.{2,3}(?![\d.])|(?<!\d)…+|…+(?!\d)|_{2,}|-{4,}|={4,}|\*{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
 
 /** Some printouts run a range into its unit: "4.00-11.0010*9/L". */
 const PIECE = /\S*?\d(?=10[*^]\d\d?\/)|\S+/g;
@@ -18,6 +18,7 @@ function plainCharacters(text: string): string {
     .replace(/[\uff01-\uff5e\ufb00-\ufb06]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
     .replace(/[’´`]/g, "'")
+    .replace(/\u03bc/g, 'µ')
     .replace(/[≦⩽]/g, '≤')
     .replace(/[≧⩾]/g, '≥')
     .replace(/(?<=\d)·(?=\d)/g, '.');
@@ -41,9 +42,11 @@ function isWatermark({ height, text }: PlacedWord, usualHeight: number): boolean
   return height > WATERMARK_TIMES_USUAL_HEIGHT * usualHeight && !/\d/.test(text);
 }
 
-/** What OCR makes of a smudge or an arrowhead. */
+/** What OCR makes of a smudge, an arrowhead or a shaded bar. */
 function isSpeck({ height, text, confidence }: PlacedWord, usualHeight: number): boolean {
-  return text.length <= 2 && (confidence < 0.25 || (confidence < 0.8 && height < 0.6 * usualHeight));
+  return confidence < 0.25
+    ? !/\/|^[<>]?[\d.,]+$|[a-z]{4}/.test(text)
+    : text.length <= 2 && confidence < 0.8 && height < 0.6 * usualHeight;
 }
 
 /** A page's words without watermarks, leaders, rules and footnote numbers, and with one spelling for each sign. */

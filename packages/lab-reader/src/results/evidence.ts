@@ -1,4 +1,4 @@
-import { emsBelow } from '../layout/lines';
+import { emsApart, emsBelow } from '../layout/lines';
 import { isLabelled } from '../rows/anchors';
 import { keyOfTokens, type Span, spanOf } from '../tokens/token';
 import { isUnit } from '../units';
@@ -92,6 +92,21 @@ export function isFirm(result: Result): boolean {
 
 /** A row with no unit, range or known name still counts if it stands in line with a firm row next to it. */
 export function standsInLine(result: Result, neighbour: Result): boolean {
+  return isSetOff(result) ? continuesTable(result, neighbour) : continuesList(result, neighbour);
+}
+
+function continuesList(result: Result, neighbour: Result): boolean {
+  const [own, other] = [result.printed.reading.line, neighbour.printed.reading.line];
+  const isBare =
+    result.value !== null &&
+    result.comparator === null &&
+    result.unit.includes('/') &&
+    wordsAfterName(result) === 0;
+  const isNext = Math.abs(own.left - other.left) < own.em && emsApart(own, other) < NEXT_ROW_EMS;
+  return isBare && isNext && !own.isClause && !isSetOff(neighbour);
+}
+
+function continuesTable(result: Result, neighbour: Result): boolean {
   const { reading, name } = result.printed;
   if (result.comparator !== null || !isInResultColumn(result) || /^$|:/.test(keyOfTokens(name.tokens)))
     return false;

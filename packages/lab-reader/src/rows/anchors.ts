@@ -63,7 +63,12 @@ function restates(reading: Reading, previous: Anchor, between: readonly Reading[
   if (result.fields.units.some((other) => unitKey(other) === unitKey(unit))) return false;
   if (emsBelow(result.line, reading.line) > RESTATEMENT_REACH_EMS) return false;
   if (between.some(({ kind }) => kind === 'biomarker')) return false;
-  if (![reading, ...between].some(isNamed)) return true;
+  if (![reading, ...between].some(isNamed)) {
+    return (
+      matchBiomarker({ name: textOf(title.name), unit: unit.text })?.unitFits !== false ||
+      reading.line.page.source === 'text'
+    );
+  }
   // With unknown words in between, only the numbers can show that both lines give the same result.
   const [first = NaN, second = NaN] = [result, reading].map((each) => standardOf(each, textOf(title.name)));
   return reading.kind !== 'biomarker' && Math.abs(first / second - 1) < ROUNDING_SHARE;
@@ -104,7 +109,9 @@ function carriesResult(reading: Reading): boolean {
   const [value] = fields.values;
   if (isNamed(reading)) return hasResult(reading);
   if (kind === 'none' || kind === 'aside') {
-    if (kind === 'none' && line.label.some(isNumeric)) return false;
+    // A page's number, or an earlier result after its date.
+    if (kind === 'none' && line.label.some((token) => isNumeric(token) || token.kind === 'date'))
+      return false;
     if (value) return !METHOD_LABEL.test(keyOfTokens(reading.name)) || value.unit !== null;
     return (
       kind === 'none' &&

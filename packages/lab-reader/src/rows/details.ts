@@ -1,4 +1,4 @@
-import { emsBelow } from '../layout/lines';
+import { emsApart, emsBelow } from '../layout/lines';
 import { distance, isLabel, spanOf, type Token } from '../tokens/token';
 import type { Anchor } from './anchors';
 import type { Reading } from './readings';
@@ -15,8 +15,16 @@ function isBrief(tokens: readonly Token[]): boolean {
   );
 }
 
+/** Leaves out what OCR makes of ruled lines and smudges. */
+function saysAnything({ kind, line, fields }: Reading): boolean {
+  if (fields.ranges.length + fields.units.length > 0 || line.data.some(isLabel)) return true;
+  return kind !== 'none' && line.tokens.some(({ confidence }) => confidence > 0.6);
+}
+
 function hasRangeLabel({ line }: Reading): boolean {
-  return line.data.some(({ kind }) => kind === 'rangeLabel');
+  return (
+    line.data.find((token) => token.kind === 'rangeLabel' || token.kind === 'range')?.kind === 'rangeLabel'
+  );
 }
 
 /** Whether a line's ranges, or its lone unit, stand in a column of their own to the right of the name. */
@@ -24,7 +32,7 @@ function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
   const own = row.fields.ranges.flatMap(({ limits, qualifier }) => [limits, ...qualifier]);
   const [range] = fields.ranges;
   const cell = line.cells.find((tokens) =>
-    range ? tokens.includes(range.limits) : tokens[0]?.kind === 'unit',
+    range ? tokens.some(({ left }) => left === range.limits.left) : tokens[0]?.kind === 'unit',
   );
   if (!cell || spanOf(cell).left < (row.name.at(-1)?.right ?? row.line.left)) return false;
   if (!isBrief(cell)) return false;
@@ -41,7 +49,7 @@ function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
   let isListOpen = hasRangeLabel(row);
   for (const reading of lines.slice(0, MOST_DETAIL_LINES)) {
     const { line, fields, kind } = reading;
-    const step = Math.min(emsBelow(last.line, line), emsBelow(line, last.line));
+    const step = emsApart(last.line, line);
     if (step > STEP_EMS || line.tokens[0]?.kind === 'earlierLabel') break;
     const isOpening = needsRange && hasRangeLabel(reading);
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
@@ -80,21 +88,37 @@ function shareOfUpper(
   return isEven && linesAboveUpper > 0 ? linesAboveUpper : between.length;
 }
 
+/** Whether the last of the lines between two rows is the lower row's only range, set a little high. */
+function isOnlyRangeOf(lower: Reading, last: Reading): boolean {
+  const isPlain =
+    last.fields.ranges.length === 1 && last.fields.ranges.every(({ qualifier }) => qualifier.length === 0);
+  return isPlain && lower.fields.ranges.length === 0 && emsBelow(last.line, lower.line) < 1;
+}
+
 /** For each anchor, the other lines that hold its ranges or its unit. */
 export function gatherDetails(anchors: readonly Anchor[], readings: readonly Reading[]): Reading[][] {
-  let above = readings.slice(0, anchors[0]?.at ?? 0);
+  const linesFrom = (start: number, end?: number): Reading[] =>
+    readings.slice(start, end).filter(saysAnything);
+  let above = linesFrom(0, anchors[0]?.at ?? 0);
   return anchors.map(({ at, titleAt, result }, index) => {
-    const inBlock = titleAt > at ? readings.slice(titleAt, titleAt + 1) : readings.slice(titleAt, at);
+    const inBlock = titleAt > at ? linesFrom(titleAt, titleAt + 1) : linesFrom(titleAt, at);
     const higher = above.filter((reading) => !inBlock.includes(reading)).reverse();
     const nearest = higher.findIndex((reading) => !isInColumn(reading, result));
     const centred = detailsAmong(nearest < 0 ? higher : higher.slice(0, nearest), result).reverse();
 
     const next = anchors[index + 1];
-    const between = readings.slice(Math.max(at, titleAt) + 1, next && Math.min(next.at, next.titleAt));
+    const between = linesFrom(Math.max(at, titleAt) + 1, next && Math.min(next.at, next.titleAt));
     const lower = next && readings[Math.min(next.at, next.titleAt)];
     const last = between.at(-1);
-    const isContested = next && lower && last && isInColumn(last, next.result);
-    const share = isContested ? shareOfUpper(result, between, lower, centred.length) : between.length;
+    let share = between.length;
+    if (next && lower && last && isInColumn(last, next.result)) {
+      const hasRange =
+        between.length > 1 || [result, ...centred].some(({ fields }) => fields.ranges.length > 0);
+      share =
+        hasRange && isOnlyRangeOf(next.result, last)
+          ? share - 1
+          : shareOfUpper(result, between, lower, centred.length);
+    }
     above = between.slice(share);
     return [
       ...centred,

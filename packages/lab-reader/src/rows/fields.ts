@@ -2,13 +2,23 @@ import type { Doubt } from '../checks/doubts';
 import type { Guide } from '../layout/guide';
 import { isBeforeRange } from '../layout/lineParts';
 import type { Line } from '../layout/lines';
-import { cellsOf, isNumeric, keyOfTokens, restOfCell, spanOf, textOf, type Token } from '../tokens/token';
+import {
+  cellsOf,
+  isLabel,
+  isNumeric,
+  keyOfTokens,
+  restOfCell,
+  spanOf,
+  textOf,
+  type Token,
+} from '../tokens/token';
 import { repairUnit } from '../units';
 import { chooseValues, type Figure, figuresOf, isLoneLimit } from './chooseValues';
-import { type PrintedRange, rangeFromLimits, rangesIn } from './printedRanges';
+import { type PrintedRange, rangeAfterName, rangeFromLimits, rangesIn } from './printedRanges';
 import { isGrade, wordResultOf } from './wordResults';
 
 const BULLET = /^[-+<>]$/;
+const LONGEST_QUALIFIER_WORDS = 3;
 const LONGEST_UNIT_TOKENS = 3;
 /** In a sentence, a unit further from the value than this belongs to something else. */
 const NEARBY_TOKENS = 9;
@@ -80,11 +90,19 @@ function separateLimits(figures: readonly Figure[]): (Token | undefined)[] {
   return isParted ? parted : [under('low')[0], under('high')[0]];
 }
 
+/** A further range that only comes after many words belongs to a remark. */
+function isInRemark(data: readonly Token[], range: Token, previous: Token | undefined): boolean {
+  if (!previous) return false;
+  const between = data.slice(data.indexOf(previous), data.indexOf(range));
+  return between.filter(({ kind }) => kind === 'word').length > LONGEST_QUALIFIER_WORDS;
+}
+
 function hasUnreadRange(data: readonly Token[], values: readonly Figure[], guide: Guide): boolean {
   return data.some(
     (token, index) =>
       (token.kind === 'word' || token.kind === 'number' || token.kind === 'time') &&
       /\d/.test(token.key) &&
+      (data[index - 1]?.key !== ':' || isLabel(data[index - 2])) &&
       !values.some((value) => value.token === token) &&
       (guide.roleAt(token) === 'range' || data.slice(0, index).some(({ kind }) => kind === 'rangeLabel')),
   );
@@ -101,9 +119,12 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide):
   const words = isPlaced ? [] : inWords.result;
 
   const [low, high] = separateLimits(figures.filter((figure) => !values.includes(figure)));
-  const limits = choice.limits.filter((token) => !words.includes(token));
+  const limits = choice.limits.filter(
+    (token, index) => !words.includes(token) && !isInRemark(data, token, choice.limits[index - 1]),
+  );
   const beforeData = afterName.slice(0, afterName.length - line.data.length);
   const ranges = [...rangesIn([...beforeData, ...data], limits), ...rangeFromLimits(low, high)];
+  if (ranges.length === 0 && values.length > 0) ranges.push(...rangeAfterName(line.label));
 
   const doubts: Doubt[] = [];
   if (choice.hasRival) doubts.push('severalValues');

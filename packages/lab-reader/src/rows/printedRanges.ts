@@ -1,4 +1,4 @@
-import { isLabel, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
+import { isLabel, isLimit, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
 import { isQualifier } from '../vocabulary/qualifiers';
 
 /** A reference range with the words that say whom or which tier it is for. */
@@ -48,6 +48,12 @@ export function rangesIn(tokens: readonly Token[], limits: readonly Token[]): Pr
       qualifier: qualifierOf(tokens, place),
     };
   });
+}
+
+/** "MCV (N: 80-100)". Without its label, a range in a name may be part of it: "PTH (1-84)". */
+export function rangeAfterName(label: readonly Token[]): PrintedRange[] {
+  const at = label.findIndex(({ kind }, index) => kind === 'rangeLabel' && label[index - 1]?.key === '(');
+  return at < 0 ? [] : rangesIn(label, label.slice(at).filter(isLimit));
 }
 
 /** The range of a table that gives each limit its own column. */

@@ -51,6 +51,14 @@ describe('names', () => {
     expect(direct?.code).not.toBeNull();
   });
 
+  it('tells urine from blood by a specimen column', () => {
+    const codes = rowsOf('Glucose   Serum   95   mg/dL\nGlucose   Urine   15   mg/dL').map(
+      ({ code }) => code,
+    );
+    expect(codes).toEqual(rowsOf('Glucose   95   mg/dL\nUrine glucose   15   mg/dL').map(({ code }) => code));
+    expect(codes[0]).not.toBe(codes[1]);
+  });
+
   it('finds the unit in a name', () => {
     expect(
       read(`
@@ -91,6 +99,12 @@ describe('blocks', () => {
       'FERRITINA = 88.4 ng/mL [10..291]',
       'ZORBULINA LIVRE = 1.21 ng/dL [0.7..1.8]',
       'ANTI-HCV = Não reagente',
+    ]);
+  });
+
+  it('reads a record with a label for every field', () => {
+    expect(read('Test: Ferritin\nValue: 9\nUnit: ng/mL\nRange: 15-150')).toEqual([
+      'Ferritin = 9 ng/mL [15..150]',
     ]);
   });
 
@@ -173,6 +187,21 @@ describe('ranges on several lines', () => {
       'Triglycerides = 121 mg/dL [..150] ?',
       'Potassium = 4.1 mmol/L [3.5..5.1]',
     ]);
+  });
+
+  it('gives each row the limits that stand half a line above it', () => {
+    expect(
+      read(`
+      Test       Result    Unit     Reference range
+                                    11.9       15.4
+~     HGB        8.8       g/dL
+~                                   31         45
+~     HCT        24.8      %`),
+    ).toEqual(['HGB = 8.8 g/dL [11.9..15.4]', 'HCT = 24.8 % [31..45]']);
+  });
+
+  it('finds a labelled range in a name', () => {
+    expect(read('T.C.M.H. (N: 26 à 33) :    31,3 pg')).toEqual(['T.C.M.H. = 31.3 pg [26..33]']);
   });
 
   it('takes no age for a range', () => {

@@ -28,7 +28,9 @@ export interface Reading {
   readonly isInGuideline: boolean;
 }
 
-function trimmed(name: readonly Token[], line: Line): readonly Token[] {
+function trimmed(cell: readonly Token[], line: Line): readonly Token[] {
+  const range = cell.findIndex(({ key }, index) => key === '(' && cell[index + 1]?.kind === 'rangeLabel');
+  const name = range > 0 ? cell.slice(0, range) : cell;
   const isLink = ({ key, text }: Token): boolean =>
     /^[:=*.-]+$/.test(key) || (line.cells.length === 1 && line.data.length > 0 && LINKING_WORD.test(text));
   const start = name.findIndex(({ key }) => !/^[.,;:*-]+$/.test(key));
@@ -98,6 +100,19 @@ function announcedSpecimen(
   return isHeading && !/^\p{Ll}|\.$/u.test(textOf(name)) ? specimenOf(textOf(name)) : null;
 }
 
+/** Some tables have a column for the specimen. */
+function ownSpecimen({ cells, data }: Line, name: readonly Token[]): Specimen | null {
+  if (data.length === 0) return null;
+  const words = cells.filter(
+    (cell) => cell.length <= 2 && cell.every((token) => token.kind === 'word' && !name.includes(token)),
+  );
+  return (
+    words
+      .map((cell) => specimenOf(textOf(cell)))
+      .find((specimen) => specimen !== null && specimen !== 'blood') ?? null
+  );
+}
+
 function headsTiers({ cells, tokens }: Line): boolean {
   if (cells.length < 2 || tokens.some(isNumeric)) return false;
   const tiers = cells.map(keyOfTokens).filter((key) => isQualifier(key) && findingOf(key) === null);
@@ -116,7 +131,15 @@ export function readLines(tables: readonly Table[]): Reading[] {
       specimen = announcedSpecimen(line, name, kind, fields) ?? specimen;
       isInGuideline =
         headsTiers(line) || (isInGuideline && !fields.values.some(({ token }) => token.kind === 'number'));
-      return { line, guide, name, kind, fields, specimen, isInGuideline };
+      return {
+        line,
+        guide,
+        name,
+        kind,
+        fields,
+        specimen: ownSpecimen(line, name) ?? specimen,
+        isInGuideline,
+      };
     });
   });
 }

@@ -1,5 +1,5 @@
 import { matchBiomarker } from '../catalogue';
-import { emsBelow } from '../layout/lines';
+import { emsApart, emsBelow } from '../layout/lines';
 import { keyOfTokens, spanOf, textOf } from '../tokens/token';
 import { METHOD_LABEL, UNFINISHED } from '../vocabulary/notTests';
 import { type Anchor, isMethodLine } from './anchors';
@@ -31,7 +31,7 @@ function neighbours(anchor: Anchor, title: Reading, readings: readonly Reading[]
       break;
     const { line } = lines.at(-1) ?? title;
     const { left, right } = spanOf(reading.name);
-    const isClose = Math.min(emsBelow(line, reading.line), emsBelow(reading.line, line)) < WIDEST_LEADING_EMS;
+    const isClose = emsApart(line, reading.line) < WIDEST_LEADING_EMS;
     const isLabel = reading.line.tokens.at(-1)?.key === ':' || METHOD_LABEL.test(keyOfTokens(reading.name));
     if (!isClose || isLabel || right > edge || Math.abs(left - spanOf(title.name).left) > 2.5 * line.em)
       break;

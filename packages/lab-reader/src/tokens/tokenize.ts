@@ -17,7 +17,7 @@ const TIME = /(?:[<>≤≥]=? ?)?\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
 const FLAG_BEFORE_NUMBER = /(?:[*!↑↓▲▼]+|(?<=\t)[hl])(?=\d[\d.,]*(?:\s|$))/y;
 const WORD = /.[^\s()[\]{}:;,=<>≤≥]*/y;
-const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-](?![a-z\d])/y;
+const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s,;)\]])/y;
 const GAPS: Readonly<Record<string, Token['gap']>> = {
   '': 'cell',
   '\t': 'cell',
@@ -30,8 +30,8 @@ function separator(before: PlacedWord, word: PlacedWord): string {
   const gapEms = (word.x - before.x - before.width) / Math.min(before.height, word.height);
   if (gapEms > WIDE_GAP_EMS) return '\t\t';
   // OCR measures from ink to ink, which makes a monospace font's spaces wider than they are.
-  const letterEms =
-    word.confidence < 1 ? (before.width + word.width) / (before.text + word.text).length / word.height : 0;
+  const letters = Math.max(before.text.length + word.text.length, 5);
+  const letterEms = word.confidence < 1 ? (before.width + word.width) / letters / word.height : 0;
   return gapEms > Math.max(CELL_GAP_EMS, 1.6 * letterEms) ? '\t' : ' ';
 }
 

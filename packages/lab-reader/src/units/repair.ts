@@ -19,7 +19,7 @@ const MISREADINGS: readonly (readonly [RegExp, string])[] = [
   [/(?<=[a-zA-Z\d])[1Il|\\7J](?=[dmuµμn]?[lL]$)/g, '/'],
   [/(?<=g|mol|U|Eq)(?=[dm]?[lL]$)/g, '/'],
   [/^t(?=[lL]$)/g, 'f'],
-  [/^[,:;'|_]+|[,:;'|_]+$/g, ''],
+  [/^[,:;'|_]+|[,:;'|_-]+$/g, ''],
 ];
 
 /** Marks that OCR drops or blurs. Too bold to restore unless the biomarker's own units bear them out. */
@@ -63,7 +63,7 @@ function nearest(text: string, rules: typeof MISREADINGS, accepts: (unit: string
  * A real unit that no known misreading turns into an allowed one comes back unchanged.
  */
 export function repairUnit(text: string, allowed: readonly string[] = []): string | null {
-  const read = text.trim();
+  const read = text.trim().replace(/^milh[o6]es/, 'milhões');
   if (read.length > MAX_UNIT_CHARS || !/[\p{L}%‰]/u.test(read)) return null;
 
   const measures = new Set(allowed.flatMap(measuresOf));

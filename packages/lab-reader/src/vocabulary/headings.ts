@@ -44,7 +44,7 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
   [
     'name',
     exactly(`
-      tests?(?:name|description)?, investigations?, anal[iy][a-z]*, para?met[a-z]*, component[a-z]*, exam[a-z]*,
+      tests?(?:name|description|ler)?, investigations?, anal[iy][a-z]*, para?met[a-z]*, component[a-z]*, exam[a-z]*,
       descri[a-z]*, assay, untersuchung(?:en)?, bezeichnung, bestimmung, pruebas?, determina[a-z]*, estudios?, esam[ei],
       bepaling, onderzoek, tetkik[a-z]*, tahlil, badani[ea], pemeriksaan, исследование, показатель
     `),

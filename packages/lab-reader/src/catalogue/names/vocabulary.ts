@@ -46,7 +46,7 @@ export const FILLER_WORDS = `
   screening quantitative quant qualitative qual qn ql abs absolute absolus absolues assoluti percent percentage
   relative auto automated manual diff differential dosage dosagem dosaggio taux numeration recuento contagem
   conteggio conta anzahl wert valeur valor spiegel standardised aligned modified generation gen third spot
-  of in by the for with and im de du des del della di do da dos das en em la le au et ${METHOD_WORDS}`;
+  of in by the for using with and im de du des del della di do da dos das en em la le au et ${METHOD_WORDS}`;
 
 /** Words that pick a variant where the catalogue has one ("LDL, direct") and else change nothing ("HDL, direct"). */
 export const OPTIONAL_WORDS = `

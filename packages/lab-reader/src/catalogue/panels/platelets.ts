@@ -12,6 +12,7 @@ export const PLATELETS = definePanel({
       name: 'Platelets',
       aliases: [
         'PLT',
+        'Trombosit',
         'Plts',
         'Thrombocytes',
         'Thrombozytenzahl',

@@ -46,6 +46,8 @@ export const RED_CELLS = definePanel({
       name: 'Red blood cells',
       aliases: [
         'RBC',
+        'Eritrosit',
+        'Alyuvarlar',
         'RBCs',
         'RCC',
         'Erythrocytes',

@@ -17,6 +17,7 @@ const NEUTROPHIL_NAMES = [
   'Poly neutrophiles',
   'PNN',
   'Segmentados',
+  'Nötrofil',
 ];
 const LYMPHOCYTE_NAMES = [
   'Lymph',
@@ -29,7 +30,7 @@ const LYMPHOCYTE_NAMES = [
   'Lenfosit',
   'Limfocyty',
 ];
-const MONOCYTE_NAMES = ['Mono', 'Monos', 'Mon', 'MO', 'Monozyten', 'Monócitos'];
+const MONOCYTE_NAMES = ['Mono', 'Monos', 'Mon', 'MO', 'Monozyten', 'Monócitos', 'Monosit'];
 const EOSINOPHIL_NAMES = [
   'Eos',
   'Eo',
@@ -37,6 +38,7 @@ const EOSINOPHIL_NAMES = [
   'Eosinophile Granulozyten',
   'Polynucléaires éosinophiles',
   'Poly éosinophiles',
+  'Eozinofil',
 ];
 const BASOPHIL_NAMES = [
   'Baso',
@@ -46,6 +48,7 @@ const BASOPHIL_NAMES = [
   'Basophile Granulozyten',
   'Polynucléaires basophiles',
   'Poly basophiles',
+  'Bazofil',
 ];
 const IMMATURE_GRANULOCYTE_NAMES = [
   'IG',
@@ -81,6 +84,7 @@ export const WHITE_CELLS = definePanel({
         'Glóbulos brancos',
         'Globuli bianchi',
         'Lökosit',
+        'Akyuvarlar',
         'Total white count',
         'GB',
       ],
