@@ -1,10 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
-import type { Biomarker, Flag, UnitScale } from '../labs';
+import { type Biomarker, type Flag, flagOf, type UnitScale } from '../labs';
 import { foldText } from '../text';
-import { convert, type Reading, readingIn, readingLabel, scaleFor } from './convert';
+import { convert, type Reading, readingIn, readingLabel, scaleOfTrend } from './convert';
 import { printedScaleOf, type Trend, type TrendPoint } from './trend';
+import { dateInWords } from './words';
 
 export type Direction = 'rising' | 'falling' | 'steady' | 'unknown';
 
@@ -14,10 +12,10 @@ export interface Change {
   readonly direction: Direction;
   /** The size of the change with its unit, where both results are exact numbers that differ. */
   readonly amount: string | null;
+  /** How the sentence starts: "Down 1.2 mmol/L". */
+  readonly headline: string;
   readonly sentence: string;
 }
-
-type Movement = Pick<Change, 'direction' | 'amount'> & { readonly words: string };
 
 const PLACES: Readonly<Record<Flag, string>> = {
   low: 'below the range',
@@ -27,7 +25,7 @@ const PLACES: Readonly<Record<Flag, string>> = {
 };
 
 /** A value such as `<0.5` is an interval, which has a direction only from a value outside it. */
-function directionBetween(before: Reading, after: Reading): Direction {
+function directionOfReadings(before: Reading, after: Reading): Direction {
   if (before.value === null || after.value === null) return 'unknown';
   const [was, is] = [before.comparator?.[0], after.comparator?.[0]];
   if (before.value === after.value && was === is) return 'steady';
@@ -35,31 +33,13 @@ function directionBetween(before: Reading, after: Reading): Direction {
   return after.value <= before.value && was !== '<' && is !== '>' ? 'falling' : 'unknown';
 }
 
-function movement(from: TrendPoint, to: TrendPoint, scale: UnitScale): Movement {
-  const day = format(parseISO(from.sampleDate), 'd MMM yyyy');
-  const [before, after] = [readingIn(from.biomarker, scale), readingIn(to.biomarker, scale)];
-  const sameWords =
-    from.biomarker.text !== null && foldText(from.biomarker.text) === foldText(to.biomarker.text ?? '');
-  const direction = sameWords ? 'steady' : directionBetween(before, after);
-  if (direction === 'steady') return { direction, amount: null, words: `Unchanged since ${day}` };
-
-  const earlier = from.biomarker.text ?? `${readingLabel(before)} ${scale.unit}`.trim();
-  if (direction === 'unknown') return { direction, amount: null, words: `Was ${earlier} on ${day}` };
-
-  const way = direction === 'rising' ? 'Up' : 'Down';
-  if (before.comparator || after.comparator || before.value === null || after.value === null) {
-    return { direction, amount: null, words: `${way} from ${earlier} on ${day}` };
+/** Judged in the later report's unit, so that the unit on show has no say in it. */
+function directionOf(before: Biomarker, after: Biomarker): Direction {
+  if (before.value === null && after.value === null) {
+    return foldText(before.text ?? '') === foldText(after.text ?? '') ? 'steady' : 'unknown';
   }
-  const size = Math.abs(after.value - before.value).toFixed(Math.max(before.decimals, after.decimals));
-  const amount =
-    scale.unit === '%'
-      ? `${size} percentage ${size === '1' ? 'point' : 'points'}`
-      : `${size} ${scale.unit}`.trim();
-  return { direction, amount, words: `${way} ${amount} since ${day}` };
-}
-
-function rangeWords(before: Flag | null, after: Flag | null): string {
-  return after ? ` and ${before === after ? 'still' : 'now'} ${PLACES[after]}` : '';
+  const scale = printedScaleOf(after);
+  return directionOfReadings(readingIn(before, scale), readingIn(after, scale));
 }
 
 function exactValue(biomarker: Biomarker, scale: UnitScale): number | null {
@@ -67,36 +47,71 @@ function exactValue(biomarker: Biomarker, scale: UnitScale): number | null {
   return convert(biomarker.value, printedScaleOf(biomarker), scale);
 }
 
+/** The difference of the two figures on show, unless rounding has swallowed it. */
+function amountOf(before: Biomarker, after: Biomarker, scale: UnitScale): string | null {
+  const [first, second] = [exactValue(before, scale), exactValue(after, scale)];
+  if (first === null || second === null) return null;
+  const [was, is] = [readingIn(before, scale), readingIn(after, scale)];
+  const shown = (is.value ?? second) - (was.value ?? first);
+  const size =
+    shown * (second - first) > 0
+      ? Math.abs(shown).toFixed(Math.max(was.decimals, is.decimals))
+      : String(Number(Math.abs(second - first).toPrecision(1)));
+  if (scale.unit === '%') return `${size} percentage ${size === '1' ? 'point' : 'points'}`;
+  return `${size} ${scale.unit}`.trim();
+}
+
+function headlineOf(direction: Direction, amount: string | null, earlier: string): string {
+  if (direction === 'steady') return 'Unchanged';
+  if (direction === 'unknown') return `Was ${earlier}`;
+  return `${direction === 'rising' ? 'Up' : 'Down'} ${amount ?? `from ${earlier}`}`;
+}
+
+function rangeWords(before: Biomarker, after: Biomarker): string {
+  if (!after.flag) return '';
+  const place = after.flag === 'normal' && after.value === null ? 'as expected' : PLACES[after.flag];
+  if (!before.flag) return ` and ${place}`;
+  if (before.flag === after.flag) return ` and still ${place}`;
+
+  const { refLow, refHigh } = after;
+  const isDueToRange =
+    flagOf({ ...readingIn(before, printedScaleOf(after)), refLow, refHigh }) === after.flag;
+  return ` and now ${place}${isDueToRange ? ' (this report uses a different range)' : ''}`;
+}
+
 function variationWords(before: Biomarker, after: Biomarker): string {
   const variation = after.analyte?.variation;
   if (!variation) return '';
-  const scale = scaleFor(after, variation.unit);
+  const scale = after.analyte?.scales.find(({ unit }) => unit === variation.unit) ?? printedScaleOf(after);
   const [first, second] = [exactValue(before, scale), exactValue(after, scale)];
   if (first === null || second === null || first <= 0) return '';
 
   const percent = (second / first - 1) * 100;
-  const isLarge = percent > variation.risePercent || -percent > Math.abs(variation.fallPercent);
+  const isLarge = percent > variation.risePercent || -percent > variation.fallPercent;
   return `, a change ${isLarge ? 'larger than' : 'within'} usual short-term variation`;
 }
 
-/**
- * The one rule for what a change means: how one report's result, by default the latest, differs from the one before.
- * Null for a first result, and for a named report that holds several results of this test.
- */
-export function changeAt(trend: Trend, labResultId?: string, unit?: string): Change | null {
-  const id = labResultId ?? trend.latest.labResultId;
-  const first = trend.points.findIndex((point) => point.labResultId === id);
-  const from = trend.points[first - 1];
-  const to = labResultId ? trend.points[first] : trend.latest;
-  if (!from || !to || (labResultId && trend.points[first + 1]?.labResultId === id)) return null;
+/** The one rule for what a change means: how a point differs from the report before it. Null for the first. */
+export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | null {
+  const from = trend.points[trend.points.findIndex((point) => point.labResultId === to.labResultId) - 1];
+  if (!from) return null;
 
-  const { direction, amount, words } = movement(from, to, scaleFor(to.biomarker, unit));
-  const variation = amount ? variationWords(from.biomarker, to.biomarker) : '';
-  return {
-    from,
-    to,
-    direction,
-    amount,
-    sentence: `${words}${rangeWords(from.biomarker.flag, to.biomarker.flag)}${variation}.`,
-  };
+  const [before, after] = [from.biomarker, to.biomarker];
+  const scale = scaleOfTrend(trend, unit, to);
+  const direction = directionOf(before, after);
+  const amount = direction === 'steady' ? null : amountOf(before, after, scale);
+  const earlier =
+    before.value === null ? `“${before.text}”` : `${readingLabel(readingIn(before, scale))} ${scale.unit}`;
+  const headline = headlineOf(direction, amount, earlier.trim());
+  const when = `${amount || direction === 'steady' ? 'since' : 'on'} ${dateInWords(from.sampleDate)}`;
+  const variation = amount ? variationWords(before, after) : '';
+  const sentence = `${headline} ${when}${rangeWords(before, after)}${variation}.`;
+  return { from, to, direction, amount, headline, sentence };
+}
+
+/** The change at one report, by default the latest. Null where a named report holds this test several times. */
+export function changeAt(trend: Trend, labResultId?: string, unit?: string): Change | null {
+  if (!labResultId) return changeTo(trend, trend.latest, unit);
+  const [point, another] = trend.points.filter((each) => each.labResultId === labResultId);
+  return point && !another ? changeTo(trend, point, unit) : null;
 }

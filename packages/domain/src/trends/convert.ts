@@ -1,7 +1,8 @@
 import { type Biomarker, flagOf, type RangedValue, type UnitScale } from '../labs';
-import { printedScaleOf } from './trend';
+import { printedScaleOf, type Trend, type TrendPoint } from './trend';
 
-const MAX_DECIMALS = 6;
+const MAX_PRINTED_DECIMALS = 6;
+const MAX_DECIMALS = 12;
 
 /** A result and its range in some unit, rounded as they are shown. */
 export interface Reading extends RangedValue {
@@ -10,32 +11,67 @@ export interface Reading extends RangedValue {
 }
 
 function decimalsOf(value: number | null): number {
-  return (value ?? 0).toFixed(MAX_DECIMALS).replace(/0+$/, '').split('.')[1]?.length ?? 0;
+  return (value ?? 0).toFixed(MAX_PRINTED_DECIMALS).replace(/0+$/, '').split('.')[1]?.length ?? 0;
+}
+
+export function isSameScale(a: UnitScale, b: UnitScale): boolean {
+  return a.factor === b.factor && (a.offset ?? 0) === (b.offset ?? 0);
 }
 
 export function convert(value: number, from: UnitScale, to: UnitScale): number {
   return (value * from.factor + (from.offset ?? 0) - (to.offset ?? 0)) / to.factor;
 }
 
-/** The named unit, if this result can be shown in it, or else the printed one. */
-export function scaleFor(biomarker: Biomarker, unit?: string): UnitScale {
-  return biomarker.analyte?.scales.find((scale) => scale.unit === unit) ?? printedScaleOf(biomarker);
+/** A unit is no use to a line on which it means two things, as mg/dL does for urea and urea nitrogen. */
+function sharedScales({ points }: Trend, { biomarker }: TrendPoint): UnitScale[] {
+  const scalesByTest = new Map(
+    points.map((point) => [point.biomarker.code, point.biomarker.analyte?.scales]),
+  );
+  const all = [...scalesByTest.values()].flatMap((scales) => scales ?? []);
+  return (biomarker.analyte?.scales ?? []).filter((scale) =>
+    all.every((other) => other.unit !== scale.unit || isSameScale(other, scale)),
+  );
 }
 
-/** Keeps the precision that the laboratory printed, and adds to it where rounding would move a value onto a limit. */
+/** The chosen unit if the trend can be shown in it, or else the one that `point` was printed in. */
+export function scaleOfTrend(trend: Trend, unit?: string, point: TrendPoint = trend.latest): UnitScale {
+  const scales = sharedScales(trend, point);
+  const printed = printedScaleOf(point.biomarker);
+  const named = (name?: string): UnitScale | undefined => scales.find((scale) => scale.unit === name);
+  return named(unit) ?? named(printed.unit) ?? scales[0] ?? printed;
+}
+
+/** The units to choose from. Of those that give the same numbers, one is enough. */
+export function unitsOfTrend(trend: Trend, shown: UnitScale): string[] {
+  return sharedScales(trend, trend.latest)
+    .map((scale) => (isSameScale(scale, shown) ? shown : scale))
+    .filter((scale, index, all) => all.findIndex((other) => isSameScale(other, scale)) === index)
+    .map(({ unit }) => unit);
+}
+
+/** As precise as the laboratory printed it, and with two digits at least. */
+function fewestDecimals({ value, refLow, refHigh }: RangedValue, from: UnitScale, to: UnitScale): number {
+  const printed = Math.max(decimalsOf(value), decimalsOf(refLow), decimalsOf(refHigh));
+  if (isSameScale(from, to)) return printed;
+  const size = Math.abs(convert(value ?? 0, from, to));
+  const forTwoDigits = size === 0 ? 0 : 1 - Math.floor(Math.log10(size));
+  const likePrinted = Math.round(printed - Math.log10(from.factor / to.factor));
+  return Math.min(MAX_DECIMALS, Math.max(0, forTwoDigits, likePrinted));
+}
+
+/** Adds decimals where rounding would move a value onto a limit, so that no unit shows another flag. */
 export function readingIn(biomarker: Biomarker, scale: UnitScale): Reading {
   const { value, comparator, refLow, refHigh } = biomarker;
   const printed = printedScaleOf(biomarker);
-  const printedDecimals = Math.max(decimalsOf(value), decimalsOf(refLow), decimalsOf(refHigh));
-  const fewest = Math.round(printedDecimals - Math.log10(printed.factor / scale.factor));
 
-  for (let decimals = Math.max(0, fewest); ; decimals++) {
+  for (let decimals = fewestDecimals(biomarker, printed, scale); ; decimals++) {
     const shown = (number: number | null): number | null =>
       number === null ? null : Number(convert(number, printed, scale).toFixed(decimals));
     const reading = {
       value: shown(value),
       comparator,
-      refLow: shown(refLow),
+      // A range from zero has no floor, also on a scale with an offset.
+      refLow: refLow === 0 && (shown(value) ?? 0) * (value ?? 0) > 0 ? 0 : shown(refLow),
       refHigh: shown(refHigh),
       unit: scale.unit,
       decimals,

@@ -64,12 +64,22 @@ function orderOf({ sampleDate, reviewedAt, id }: LabResult): string {
   return `${sampleDate} ${reviewedAt ?? ''} ${id}`;
 }
 
-export function buildTrends(results: readonly LabResult[]): Map<string, Trend> {
-  const ready = results
+/** The approved results by sample date, whatever the order of their upload. */
+export function readyInOrder(results: readonly LabResult[]): LabResult[] {
+  return results
     .filter(({ status }) => status === 'ready')
     .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
+}
+
+/** A line of one test keeps that test's name: urea nitrogen must not pass for urea. */
+function nameOf(points: readonly TrendPoint[], { biomarker }: TrendPoint): string {
+  const isOneTest = points.every((point) => point.biomarker.code === biomarker.code);
+  return isOneTest ? biomarker.name : (biomarker.analyte?.trendName ?? biomarker.name);
+}
+
+export function buildTrends(results: readonly LabResult[]): Map<string, Trend> {
   const pointsByKey = new Map<string, TrendPoint[]>();
-  for (const { id, sampleDate, fasting, biomarkers = [] } of ready) {
+  for (const { id, sampleDate, fasting, biomarkers = [] } of readyInOrder(results)) {
     for (const biomarker of biomarkers) {
       const key = trendKeyOf(biomarker);
       const points = pointsByKey.get(key) ?? [];
@@ -86,13 +96,7 @@ export function buildTrends(results: readonly LabResult[]): Map<string, Trend> {
   const trends = new Map<string, Trend>();
   for (const [key, points] of pointsByKey) {
     const latest = points.at(-1);
-    if (latest)
-      trends.set(key, {
-        key,
-        name: latest.biomarker.analyte?.trendName ?? latest.biomarker.name,
-        points,
-        latest,
-      });
+    if (latest) trends.set(key, { key, name: nameOf(points, latest), points, latest });
   }
   return trends;
 }

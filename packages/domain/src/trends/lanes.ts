@@ -1,0 +1,124 @@
+import {
+  type Clock,
+  type Course,
+  dateIn,
+  type DateRange,
+  type DosePeriod,
+  dosePeriods,
+  instantAt,
+  type Plan,
+  tallyByDay,
+} from '../plan';
+import { dateOfDay, dayNumber } from '../plan/calendar';
+import { periodAt } from '../plan/course';
+import { slotsOn } from '../plan/slots';
+import type { Period } from '../plan/timeline';
+import type { CalendarDate, PlanItemType, Schedule } from '../records';
+import { dateInWords } from './words';
+
+const LANE_TYPES: readonly PlanItemType[] = ['medication', 'habit', 'exercise', 'nutrition'];
+const SUGGESTED_LANES = 3;
+/** Doses this far apart are drawn one by one. */
+const SPARSE_DAYS = 14;
+
+/** A time at one dose and schedule. A pause is the gap between two stretches. */
+export interface LaneStretch extends DateRange {
+  readonly dose: string | null;
+  /** False where it began before the dates that were asked for. */
+  readonly startsHere: boolean;
+  /** "as needed", "21 on, 7 off", or null for a plain routine. */
+  readonly rhythm: string | null;
+  /** The days on: all of a plain routine, parts of a cycle, and none where doses stand alone. */
+  readonly runs: readonly DateRange[];
+  readonly singleDoses: readonly CalendarDate[];
+}
+
+export type CutPeriod = DosePeriod & Pick<LaneStretch, 'from' | 'to' | 'startsHere'>;
+
+/** The medicines and habits that have started, medicines first. */
+export function laneCourses(plan: Plan, clock: Clock): Course[] {
+  return LANE_TYPES.flatMap((type) => plan.filter(({ item }) => item.type === type)).filter(
+    (course) => dosePeriods(course, clock).length > 0,
+  );
+}
+
+/** The person's own choice. Until they make one: the items of the goals that follow this trend, or else any. */
+export function chosenLanes(courses: Plan, trendKey: string, itemIds?: readonly string[]): Course[] {
+  if (itemIds) return courses.filter(({ item }) => itemIds.includes(item.id));
+  const linked = courses.filter(({ goal }) => goal.trendKey === trendKey);
+  return (linked.length > 0 ? linked : courses).slice(0, SUGGESTED_LANES);
+}
+
+/** The course's dose periods, cut to a range of dates. */
+export function periodsWithin(course: Course, range: DateRange, clock: Clock): CutPeriod[] {
+  const today = dateIn(clock.now, clock.zone);
+  return dosePeriods(course, clock)
+    .map((period) => ({
+      ...period,
+      startsHere: period.from >= range.from,
+      from: period.from > range.from ? period.from : range.from,
+      to: (period.to ?? today) < range.to ? (period.to ?? today) : range.to,
+    }))
+    .filter(({ from, to }) => from <= to);
+}
+
+/** Each dose in turn. One that goes on after a pause or on another schedule is named once. */
+export function dosesOf(periods: readonly Pick<DosePeriod, 'dose'>[]): string[] {
+  return periods.flatMap(({ dose }, index) => (dose && dose !== periods[index - 1]?.dose ? [dose] : []));
+}
+
+function rhythmOf({ asNeeded, cycle, intervalDays, intervalMonths }: Schedule): string | null {
+  if (asNeeded) return 'as needed';
+  if (cycle) return `${cycle.daysOn} on, ${cycle.daysOff} off`;
+  if (intervalMonths) return intervalMonths === 1 ? 'monthly' : `every ${intervalMonths} months`;
+  return intervalDays && intervalDays >= SPARSE_DAYS ? `every ${intervalDays} days` : null;
+}
+
+function daysOn(
+  { periods }: Course,
+  { pattern, fromMs, zone }: Period,
+  { from, to }: DateRange,
+): DateRange[] {
+  // Days from before the schedule was entered have no slots, but its pattern reaches back to them.
+  const enteredDay = dayNumber(dateIn(fromMs, zone));
+  const runs: [first: number, last: number][] = [];
+  for (let day = dayNumber(from), lastDay = dayNumber(to); day <= lastDay; day += 1) {
+    if (day <= enteredDay ? !pattern.stepOn(day) : slotsOn(periods, day).length === 0) continue;
+    const run = runs.at(-1);
+    if (run?.[1] === day - 1) run[1] = day;
+    else runs.push([day, day]);
+  }
+  return runs.map(([first, last]) => ({ from: dateOfDay(first), to: dateOfDay(last) }));
+}
+
+export function laneStretches(course: Course, range: DateRange, clock: Clock): LaneStretch[] {
+  return periodsWithin(course, range, clock).map(({ from, to, dose, startsHere }) => {
+    const period = periodAt(course.periods, instantAt(from, '23:59', clock.zone).getTime());
+    const stretch = {
+      from,
+      to,
+      dose,
+      startsHere,
+      rhythm: rhythmOf(period.schedule),
+      runs: [],
+      singleDoses: [],
+    };
+    if (!stretch.rhythm) return { ...stretch, runs: [{ from, to }] };
+    if (period.schedule.cycle) return { ...stretch, runs: daysOn(course, period, stretch) };
+    const days = tallyByDay([course], stretch, clock).filter(({ done, asNeeded }) => done + asNeeded > 0);
+    return { ...stretch, singleDoses: days.map(({ date }) => date) };
+  });
+}
+
+function datesOf({ from, to }: DosePeriod): string {
+  if (to === null) return `Since ${dateInWords(from)}`;
+  return from === to ? dateInWords(from) : `${dateInWords(from)} to ${dateInWords(to)}`;
+}
+
+/** A lane in words, oldest first: "Since 4 May 2027: 20 mg, every day at 21:00". */
+export function courseHistory(course: Course, clock: Clock): string[] {
+  return dosePeriods(course, clock).map((period) => {
+    const schedule = period.schedule.replace(/^(Every|Once|As)/, (word) => word.toLowerCase());
+    return `${datesOf(period)}: ${[period.dose, schedule].filter(Boolean).join(', ')}`;
+  });
+}
