@@ -1,0 +1,70 @@
+import { boxPath, circlePath, path, type PathShape, type Spot } from './shapes';
+import type { ChartPoint, Mark } from './spec';
+
+export type PlacedMark = Spot & Pick<ChartPoint, 'mark' | 'beyond' | 'fasting'>;
+
+function trianglePath({ x, y }: Spot, r: number, way: 1 | -1): string {
+  return path`M${x} ${y + way * r * 1.3}L${x + r * 1.2} ${y - way * r * 0.8}H${x - r * 1.2}z`;
+}
+
+const OUTLINES: Readonly<Record<Mark['shape'], (spot: Spot, radius: number) => string>> = {
+  circle: circlePath,
+  up: (spot, r) => trianglePath(spot, r, -1),
+  down: (spot, r) => trianglePath(spot, r, 1),
+  diamond: ({ x, y }, r) =>
+    path`M${x} ${y - r * 1.4}L${x + r * 1.4} ${y}L${x} ${y + r * 1.4}L${x - r * 1.4} ${y}z`,
+  square: ({ x, y }, r) =>
+    boxPath({ left: x - r * 0.9, right: x + r * 0.9, top: y - r * 0.9, bottom: y + r * 0.9 }),
+};
+
+/** Points to the side on which the true value lies. */
+function chevronPath({ x, y, beyond }: PlacedMark, r: number): string {
+  const way = beyond === 'below' ? 1 : -1;
+  return path`M${x - r * 0.8} ${y + way * r * 1.6}L${x} ${y + way * r * 2.3}L${x + r * 0.8} ${y + way * r * 1.6}`;
+}
+
+function groupShapes(
+  { mark, beyond }: PlacedMark,
+  group: readonly PlacedMark[],
+  radius: number,
+): PathShape[] {
+  const { shape, color } = mark;
+  const all = (draw: (each: PlacedMark) => string): string => group.map(draw).join('');
+  const rings = all((each) => (each.fasting ? circlePath(each, radius * 1.85) : ''));
+  const ring: PathShape = {
+    name: 'fasting',
+    d: rings,
+    fill: 'card',
+    stroke: color,
+    strokeWidth: radius / 4.5,
+  };
+  if (!beyond) {
+    const d = all((each) => OUTLINES[shape](each, radius * 1.15));
+    return [ring, { name: `points-${shape}`, d, fill: color, stroke: 'card', strokeWidth: radius / 3 }];
+  }
+  const hollow = { stroke: color, strokeWidth: radius / 2.5 };
+  return [
+    ring,
+    {
+      name: `points-${beyond}`,
+      d: all((each) => OUTLINES[shape](each, radius * 0.85)),
+      fill: 'card',
+      ...hollow,
+    },
+    { d: all((each) => chevronPath(each, radius)), ...hollow },
+  ];
+}
+
+/** All marks of one look make one path, so a thousand points cost the screen as much as ten. */
+export function markShapes(marks: readonly PlacedMark[], radius: number): PathShape[] {
+  const lookOf = ({ mark, beyond }: PlacedMark): string => `${mark.shape} ${mark.color} ${beyond}`;
+  return [...new Map(marks.map((each) => [lookOf(each), each]))]
+    .flatMap(([look, sample]) =>
+      groupShapes(
+        sample,
+        marks.filter((each) => lookOf(each) === look),
+        radius,
+      ),
+    )
+    .filter(({ d }) => d !== '');
+}

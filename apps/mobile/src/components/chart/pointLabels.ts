@@ -1,0 +1,73 @@
+import { type Box, type Canvas, clamp, type Spot, type TextShape, textWidth } from './shapes';
+import type { ChartPoint } from './spec';
+
+/** A longer line has only its latest, highest and lowest values written beside it. */
+const MAX_FULLY_LABELLED = 12;
+
+type Placed = ChartPoint & Spot;
+
+function overlap(a: Box, b: Box): boolean {
+  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+}
+
+/** Whether the line passes through the box. */
+function isCrossed(box: Box, line: readonly Spot[]): boolean {
+  return line.some((to, index) => {
+    const from = line[index - 1];
+    if (!from || to.x < box.left || from.x > box.right) return false;
+    const yAt = (x: number): number =>
+      from.y + ((to.y - from.y) * (clamp(x, from.x, to.x) - from.x)) / (to.x - from.x);
+    const ys = from.x === to.x ? [from.y, to.y] : [yAt(box.left), yAt(box.right)];
+    return Math.min(...ys) < box.bottom && Math.max(...ys) > box.top;
+  });
+}
+
+function inOrderOfInterest(line: readonly Placed[]): Placed[] {
+  const byValue = [...line].sort((a, b) => a.value - b.value);
+  const rest = line.length <= MAX_FULLY_LABELLED ? line : [];
+  return [...new Set([line.at(-1), byValue.at(-1), byValue[0], ...rest])].filter(
+    (point) => point !== undefined,
+  );
+}
+
+function reachOf({ fasting }: Placed, radius: number): number {
+  return radius * (fasting ? 2 : 1.5);
+}
+
+/** Above or below the point, or else a little to one side. */
+function placesFor(point: Placed, radius: number, plot: Box, canvas: Canvas): Box[] {
+  const [half, height] = [textWidth(point.label, canvas) / 2 + 1, canvas.fontSize * 0.9];
+  const gap = (side: 'above' | 'below'): number =>
+    (point.beyond === side ? radius * 2.5 : reachOf(point, radius)) + 2;
+  return [0, half, -half].flatMap((shift) => {
+    const x = clamp(point.x + shift, plot.left + half, plot.right - half);
+    const tops = [point.y - gap('above') - height, point.y + gap('below')];
+    return tops.map((top) => ({ left: x - half, right: x + half, top, bottom: top + height }));
+  });
+}
+
+/** Writes values beside their points, wherever that covers no line, mark or other value. */
+export function pointLabels(
+  lines: readonly (readonly Placed[])[],
+  radius: number,
+  plot: Box,
+  canvas: Canvas,
+): TextShape[] {
+  const taken = lines.flat().map((point): Box => {
+    const reach = reachOf(point, radius);
+    return { left: point.x - reach, right: point.x + reach, top: point.y - reach, bottom: point.y + reach };
+  });
+  const isFree = (box: Box): boolean =>
+    box.top >= 0 &&
+    box.bottom <= plot.bottom &&
+    !taken.some((other) => overlap(box, other)) &&
+    !lines.some((line) => isCrossed(box, line));
+
+  return lines.flatMap(inOrderOfInterest).flatMap((point): TextShape[] => {
+    const box = placesFor(point, radius, plot, canvas).find(isFree);
+    if (!box) return [];
+    taken.push({ ...box, left: box.left - 2, right: box.right + 2 });
+    const x = (box.left + box.right) / 2;
+    return [{ x, y: box.bottom - 1, text: point.label, color: 'text', anchor: 'middle', bold: true }];
+  });
+}
