@@ -6,6 +6,7 @@ export interface DemoGoal {
   readonly items: readonly ItemDraft[];
   /** A later change to the first item. */
   readonly change?: { readonly on: CalendarDate; readonly details: string };
+  readonly asNeededOn?: readonly CalendarDate[];
 }
 
 export function demoGoals(today: CalendarDate): DemoGoal[] {
@@ -53,6 +54,21 @@ export function demoGoals(today: CalendarDate): DemoGoal[] {
         item('habit', 'Walk after lunch', 290, { details: '30 minutes', times: ['13:00'] }),
         item('measurement', 'Weight', 290, { metric: 'weight', weekdays: [1], times: ['07:30'] }),
       ],
+    },
+    {
+      goal: { title: 'Settle my knee', kind: 'treatment', startDate: ago(405), trendKey: 'crp' },
+      items: [
+        item('medication', 'Prednisolone', 405, {
+          taper: ['15 mg', '10 mg', '5 mg'].map((dose) => ({ dose, days: 21 })),
+        }),
+        item('medication', 'Paracetamol', 405, {
+          details: '500 mg',
+          asNeeded: true,
+          times: [],
+          reminderOn: false,
+        }),
+      ],
+      asNeededOn: [404, 401, 396, 388, 371, 340, 262, 150, 143, 41, 4].map(ago),
     },
     {
       goal: { title: 'Top up vitamin D', kind: 'medication', startDate: ago(285), trendKey: 'vitaminD' },

@@ -4,15 +4,18 @@ import { createGoal } from '@steadwell/domain/goals';
 import {
   type Action,
   actionsBetween,
+  asNeededRecord,
   buildPlan,
   type Clock,
   dateIn,
   daysBetween,
   decisionRecord,
   editItem,
+  instantAt,
+  type Plan,
   type WriteContext,
 } from '@steadwell/domain/plan';
-import type { CalendarDate, Measurement } from '@steadwell/domain/records';
+import type { CalendarDate, Measurement, PlanAction } from '@steadwell/domain/records';
 
 import type { ApiClient } from '../apiClient';
 import { type DemoGoal, demoGoals } from './goals';
@@ -63,6 +66,16 @@ function readingFor(action: Action, today: CalendarDate): Measurement {
   };
 }
 
+function asNeededDoses(plan: Plan, { asNeededOn = [] }: DemoGoal, { zone }: Clock): PlanAction[] {
+  return plan
+    .filter(({ schedule }) => schedule.asNeeded)
+    .flatMap((course) =>
+      asNeededOn.map((date) =>
+        asNeededRecord(course, { ...contextOn(date, zone), now: instantAt(date, '15:00', zone) }),
+      ),
+    );
+}
+
 async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promise<void> {
   const { goal, items, revisions } = createGoal(
     demo.goal,
@@ -82,11 +95,8 @@ async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promi
   };
 
   const today = dateIn(clock.now, clock.zone);
-  const done = actionsBetween(
-    buildPlan(records, clock.zone),
-    { from: goal.startDate, to: today },
-    clock,
-  ).filter(
+  const plan = buildPlan(records, clock.zone);
+  const done = actionsBetween(plan, { from: goal.startDate, to: today }, clock).filter(
     (action) =>
       new Date(action.dueAt) < clock.now && luckOf(action) < (action.item.type === 'habit' ? 0.8 : 0.95),
   );
@@ -94,10 +104,10 @@ async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promi
   await patient.push('goals', records.goals);
   await patient.push('plan-items', records.items);
   await patient.push('plan-revisions', records.revisions);
-  await patient.push(
-    'plan-actions',
-    done.map((action) => decisionRecord(action, 'done', new Date(action.dueAt))),
-  );
+  await patient.push('plan-actions', [
+    ...done.map((action) => decisionRecord(action, 'done', new Date(action.dueAt))),
+    ...asNeededDoses(plan, demo, clock),
+  ]);
   await patient.push(
     'measurements',
     done.filter(({ item }) => item.metric).map((action) => readingFor(action, today)),

@@ -1,7 +1,14 @@
 import type { PrintedReport, PrintedRow } from '@steadwell/lab-reader/testing';
 
-/** How one laboratory prints a test: name, unit, range, decimals and the factor from SI units. */
-type Style = readonly [name: string, unit: string, range: string, decimals: number, factor?: number];
+/** How one laboratory prints a test: name, unit, range, decimals, and the factor and offset from SI units. */
+type Style = readonly [
+  name: string,
+  unit: string,
+  range: string,
+  decimals: number,
+  factor?: number,
+  offset?: number,
+];
 
 interface DemoTest {
   readonly si: Style;
@@ -41,7 +48,7 @@ const TESTS: readonly DemoTest[] = [
   },
   {
     si: ['HbA1c', 'mmol/mol', '20-41', 0],
-    conventional: ['Hemoglobin A1c', 'mmol/mol', '20-38', 0],
+    conventional: ['Hemoglobin A1c', '%', '4.0-5.6', 1, 0.09148, 2.152],
     values: [37, 38, 40, 43, 44, 42, 41, 39, 39],
   },
   {
@@ -81,8 +88,8 @@ const TESTS: readonly DemoTest[] = [
   },
 ];
 
-function rowOf([name, unit, range, decimals, factor = 1]: Style, value: number): PrintedRow {
-  return { name, unit, range, value: value === 0 ? '<0.5' : (value * factor).toFixed(decimals) };
+function rowOf([name, unit, range, decimals, factor = 1, offset = 0]: Style, value: number): PrintedRow {
+  return { name, unit, range, value: value === 0 ? '<0.5' : (value * factor + offset).toFixed(decimals) };
 }
 
 /** The invented report at this position in `REPORT_DAYS_AGO`. */

@@ -15,12 +15,13 @@ import {
   SkeletonList,
   Text,
 } from '@/components';
-import { formatDate, formatNumber } from '@/core/format';
+import { dotted, formatDate, formatNumber } from '@/core/format';
 import { GoalLabResults } from '@/features/labs';
 import { LogMeasurementSheet } from '@/features/measurements';
 import { GoalNotes } from '@/features/notes';
-import { dotted, ItemRow } from '@/features/planItems';
+import { ItemRow } from '@/features/planItems';
 import { GoalDocuments } from '@/features/records';
+import { GoalTrend } from '@/features/trends';
 import { useRecord } from '@/state/records';
 
 import { ClosedGoalBanner, GoalControls } from './GoalControls';
@@ -104,6 +105,7 @@ export function GoalDetailScreen(): ReactElement {
     >
       {goal.status !== 'active' && <ClosedGoalBanner goal={goal} plan={plan} />}
       <ProgressCard goal={goal} history={history} />
+      <GoalTrend goal={goal} />
       <PlanSection goal={goal} history={history} />
       <GoalDocuments goalId={id} />
       <GoalLabResults goalId={id} />

@@ -1,10 +1,10 @@
 import { measurementSeries, readingText, seriesKeyOf, type Series } from '@steadwell/domain/measurements';
+import type { Measurement } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import {
   Button,
-  Card,
   ChipGroup,
   Column,
   EmptyState,
@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/components';
 import { formatCount, formatMoment } from '@/core/format';
+import { MeasurementChart } from '@/features/trends';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/state/records';
 
@@ -28,18 +29,16 @@ function seriesLabel({ label, unit }: Series, all: readonly Series[]): string {
   return all.filter((other) => other.label === label).length > 1 ? `${label}, ${unit}` : label;
 }
 
-function SeriesCard({ series }: { readonly series: Series }): ReactElement {
+function ReadingLabel({ reading }: { readonly reading: Measurement }): ReactElement {
   const today = useToday();
   return (
-    <Card>
-      <Column gap="xs">
-        <Text variant="caption">Latest · {formatMoment(series.latest.takenAt, today)}</Text>
-        <Row wrap>
-          <Text variant="figure">{readingText(series.latest)}</Text>
-          <ReadingBadge reading={series.latest} />
-        </Row>
-      </Column>
-    </Card>
+    <Column gap="xs">
+      <Text variant="caption">{formatMoment(reading.takenAt, today)}</Text>
+      <Row wrap>
+        <Text variant="stat">{readingText(reading)}</Text>
+        <ReadingBadge reading={reading} />
+      </Row>
+    </Column>
   );
 }
 
@@ -66,7 +65,7 @@ export function MeasurementsScreen(): ReactElement {
         value={series.key}
         onChange={setChosen}
       />
-      <SeriesCard series={series} />
+      <MeasurementChart series={series} renderReading={(reading) => <ReadingLabel reading={reading} />} />
       <SectionLabel title={formatCount(newestFirst.length, 'reading')} />
     </>
   );

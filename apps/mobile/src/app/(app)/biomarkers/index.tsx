@@ -1,0 +1,1 @@
+export { BiomarkersScreen as default } from '@/features/trends/list/BiomarkersScreen';

@@ -1,0 +1,107 @@
+import type { Template } from '@steadwell/domain/content';
+import { addDays } from '@steadwell/domain/plan';
+import type { Trend } from '@steadwell/domain/trends';
+import { type Href, router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { ListGroup, ListRow, SectionLabel, Sheet } from '@/components';
+import { dotted } from '@/core/format';
+import { useToday } from '@/hooks/useClock';
+import { useContent } from '@/state/content';
+import { useRecords } from '@/state/records';
+
+/** Only where the editor's date starts. A critical result must not seem able to wait that long. */
+const RETEST_AFTER_DAYS = 91;
+
+function ownGoalLink({ name, key }: Trend): Href {
+  return { pathname: '/goal/edit', params: { title: `${name} in range`, kind: 'monitoring', trendKey: key } };
+}
+
+interface GoalChoicesProps {
+  readonly trend: Trend;
+  readonly plans: readonly Template[];
+  readonly onChoose: (link: Href) => void;
+}
+
+function GoalChoices({ trend, plans, onChoose }: GoalChoicesProps): ReactElement {
+  return (
+    <ListGroup>
+      {plans.map(({ id, title, problem }) => (
+        <ListRow
+          key={id}
+          icon="ribbon-outline"
+          title={title}
+          subtitle={dotted('Expert plan', problem)}
+          onPress={() => onChoose(`/expert-plans/${id}?trendKey=${trend.key}`)}
+        />
+      ))}
+      <ListRow
+        icon="create-outline"
+        title="My own goal"
+        subtitle="Start with an empty plan"
+        onPress={() => onChoose(ownGoalLink(trend))}
+      />
+    </ListGroup>
+  );
+}
+
+export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
+  const today = useToday();
+  const goals = useRecords('goals').records.filter(
+    ({ trendKey, status }) => trendKey === trend.key && status === 'active',
+  );
+  const plans = useContent('templates').data?.filter(({ trendKeys }) => trendKeys?.includes(trend.key)) ?? [];
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const planRetest = (): void => {
+    const date = addDays(today, trend.latest.biomarker.critical ? 1 : RETEST_AFTER_DAYS);
+    const params = {
+      type: 'examination',
+      title: `Retest ${trend.name}`,
+      date,
+      ...(goals[0] && { goalId: goals[0].id }),
+    };
+    router.push({ pathname: '/item/edit', params });
+  };
+  const open = (link: Href): void => {
+    setIsChoosing(false);
+    router.push(link);
+  };
+
+  return (
+    <>
+      <SectionLabel title="What next" />
+      <ListGroup>
+        <ListRow
+          icon="flask-outline"
+          title="Plan a retest"
+          subtitle="With a reminder. Ask your doctor when."
+          onPress={planRetest}
+        />
+        {goals.map(({ id, title }) => (
+          <ListRow
+            key={id}
+            icon="flag-outline"
+            title={title}
+            subtitle="Your goal for this biomarker"
+            onPress={() => open(`/goal/${id}`)}
+          />
+        ))}
+        {goals.length === 0 && (
+          <ListRow
+            icon="flag-outline"
+            title="Start a goal"
+            subtitle={plans.length > 0 ? 'From an expert plan, or your own' : 'It will show this trend'}
+            onPress={() => (plans.length > 0 ? setIsChoosing(true) : open(ownGoalLink(trend)))}
+          />
+        )}
+      </ListGroup>
+      {/* Unmounted at once: iOS can't present the editor while a sheet is still sliding away. */}
+      {isChoosing && (
+        <Sheet visible title="Start a goal" onClose={() => setIsChoosing(false)}>
+          <GoalChoices trend={trend} plans={plans} onChoose={open} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { changeTo, planBetween, type ShownPoint } from '@steadwell/domain/trends';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Divider, Icon, MIN_TARGET, Row, Text, Touchable } from '@/components';
+import { dotted, formatDate } from '@/core/format';
+import { FlagBadge } from '@/features/labs';
+
+import { DirectionIcon } from '../DirectionIcon';
+import { type LiveTrendView, sampleNotes } from '../trendView';
+
+/** Keeps its height from point to point, so that the chart stays still under the finger. */
+export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElement {
+  const { label, unit, range, printed, biomarker, labResultId } = point;
+  const date = formatDate(point.sampleDate);
+  return (
+    <View role="group" aria-label="Selected result">
+      <Row justify="space-between">
+        <Text variant="caption" weight="semibold" style={styles.shrinks}>
+          {dotted(date, sampleNotes(point))}
+        </Text>
+        <FlagBadge row={biomarker} />
+      </Row>
+      <Row justify="space-between">
+        <Text variant={biomarker.value === null ? 'stat' : 'figure'} style={styles.shrinks}>
+          {label}
+          <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
+        </Text>
+        <Touchable
+          role="link"
+          aria-label={`Report of ${date}`}
+          onPress={() => router.push(`/labs/${labResultId}`)}
+          style={styles.link}
+        >
+          <Text variant="label" weight="bold" color="action">
+            Report
+          </Text>
+          <Icon name="chevron-forward" size={16} color="action" />
+        </Touchable>
+      </Row>
+      <Text variant="caption">
+        {dotted(range ? `Range: ${range}` : 'No range given', printed && `Printed as ${printed}`)}
+      </Text>
+    </View>
+  );
+}
+
+function Remark({ icon, children }: { readonly icon: ReactNode; readonly children: string }): ReactElement {
+  return (
+    <Row align="flex-start">
+      {icon}
+      <Text variant="label" weight="regular" style={styles.shrinks}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+/** What changed on the way to a point, and what the person did meanwhile. */
+export function PointStory({
+  view,
+  point,
+}: {
+  readonly view: LiveTrendView;
+  readonly point: ShownPoint;
+}): ReactElement {
+  const change = changeTo(view.trend, point, view.scale.unit);
+  const plan = change && view.hasHistory ? planBetween(change, view.lanes, view.clock) : null;
+  return (
+    <Column>
+      <Divider />
+      {change ? (
+        <Remark icon={<DirectionIcon direction={change.direction} />}>{change.sentence}</Remark>
+      ) : (
+        <Remark icon={<Icon name="flag-outline" color="action" />}>
+          This is your first result for this test.
+        </Remark>
+      )}
+      {plan !== null && <Remark icon={<Icon name="calendar-outline" color="highlight" />}>{plan}</Remark>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TARGET },
+});

@@ -1,0 +1,71 @@
+import type { ShownPoint } from '@steadwell/domain/trends';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components';
+import { ChartTable, type TableColumn } from '@/components/chart';
+import { formatDate } from '@/core/format';
+import { FlagBadge } from '@/features/labs';
+
+import { resultText, sampleNotes, type TrendView } from '../trendView';
+
+function Note({
+  text,
+  align,
+}: {
+  readonly text: string | null;
+  readonly align?: 'right';
+}): ReactElement | null {
+  return text ? (
+    <Text variant="caption" align={align}>
+      {text}
+    </Text>
+  ) : null;
+}
+
+const COLUMNS: readonly TableColumn<ShownPoint>[] = [
+  {
+    title: 'Sample date',
+    cell: (point) => (
+      <>
+        <Text variant="label" weight="regular">
+          {formatDate(point.sampleDate)}
+        </Text>
+        <Note text={sampleNotes(point)} />
+      </>
+    ),
+  },
+  {
+    title: 'Result',
+    flex: 1.15,
+    cell: (point) => (
+      <>
+        <Text variant="label" weight="bold" tabular>
+          {resultText(point)}
+        </Text>
+        <Note text={point.printed && `Printed ${point.printed.replace(' ', '\u00a0')}`} />
+      </>
+    ),
+  },
+  {
+    title: 'Flag, range',
+    flex: 0.95,
+    cell: ({ biomarker, range }) => (
+      <>
+        <FlagBadge row={biomarker} />
+        <Note text={range} align="right" />
+      </>
+    ),
+  },
+];
+
+export function ResultsTable({ view }: { readonly view: TrendView }): ReactElement {
+  return (
+    <ChartTable
+      label={`${view.trend.name} results`}
+      columns={COLUMNS}
+      items={view.points}
+      onPress={({ labResultId }) => router.push(`/labs/${labResultId}`)}
+    />
+  );
+}

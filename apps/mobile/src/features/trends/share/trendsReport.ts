@@ -1,0 +1,84 @@
+import { flagLabel, flagTone } from '@steadwell/domain/labs';
+import { changeAt, courseHistory, planBetween, type ShownPoint, showPoint } from '@steadwell/domain/trends';
+
+import { drawLines, pictureMarkup } from '@/components/chart';
+import { dotted, formatCount, formatDate, NO_VALUE } from '@/core/format';
+import { type Content, html, type Markup } from '@/core/markup';
+
+import { trendChart } from '../trendChart';
+import { resultText, sampleNotes, type TrendView } from '../trendView';
+import { type PrintContext, printedMedicines, printedPage, printedTable, withNote } from './printedPage';
+
+const CANVAS = { width: 420, fontSize: 11 };
+const PLOT_HEIGHT = 170;
+const MAX_ROWS = 12;
+
+function cellsOf(point: ShownPoint): Content[] {
+  const { sampleDate, biomarker, printed, range } = point;
+  return [
+    withNote(html`<span class="unbroken">${formatDate(sampleDate)}</span>`, sampleNotes(point)),
+    withNote(html`<b>${resultText(point)}</b>`, printed && `printed ${printed}`),
+    range ?? NO_VALUE,
+    html`<span class="${flagTone(biomarker)}">${flagLabel(biomarker)}</span>`,
+  ];
+}
+
+function overview(views: readonly TrendView[]): Markup {
+  const rows = views.map(({ trend, scale }) => [
+    html`<b>${trend.name}</b>`,
+    ...cellsOf(showPoint(trend.latest, scale)),
+    changeAt(trend, undefined, scale.unit)?.headline ?? 'First result',
+  ]);
+  return html`<h2>Latest results</h2>
+    ${printedTable(['Test', 'Sample date', 'Result', 'Range', 'Flag', 'Since the test before'], rows)}`;
+}
+
+function trendSection(view: TrendView): Markup {
+  const { trend, scale, points, lanes, clock } = view;
+  const change = changeAt(trend, undefined, scale.unit);
+  const chart = trendChart(view, 'all');
+  const picture =
+    chart.points.length > 0 &&
+    html`<div class="wider">${pictureMarkup(drawLines(chart.spec, CANVAS, PLOT_HEIGHT))}</div>`;
+  const table = printedTable(
+    ['Sample date', 'Result', 'Range', 'Flag'],
+    points.slice(-MAX_ROWS).reverse().map(cellsOf),
+  );
+  const rest =
+    points.length > MAX_ROWS && html`<small>The latest ${MAX_ROWS} of ${points.length} results.</small>`;
+  return html`<section>
+    <h2>${trend.name} <small>${scale.unit}</small></h2>
+    ${change && html`<p>${change.sentence} ${planBetween(change, lanes, clock)}</p>`}
+    <div class="columns">
+      ${picture}
+      <div>${table}${rest}</div>
+    </div>
+  </section>`;
+}
+
+function planHistory(views: readonly TrendView[], { clock }: PrintContext): Content {
+  const rows = [...new Set(views.flatMap(({ lanes }) => lanes))].map((course) => [
+    html`<b>${course.item.title}</b>`,
+    courseHistory(course, clock).map((line) => html`<div>${line}</div>`),
+  ]);
+  return (
+    rows.length > 0 &&
+    html`<h2>The plan shown on the charts</h2>
+      ${printedTable(['Medicine or habit', 'History'], rows)}`
+  );
+}
+
+export function trendsReport(views: readonly TrendView[], context: PrintContext): string {
+  const dates = views.flatMap(({ points }) => points.map(({ sampleDate }) => sampleDate)).sort();
+  const span = [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])].map(formatDate).join(' to ');
+  const body = [
+    views.length > 1 && overview(views),
+    printedMedicines(context),
+    views.map(trendSection),
+    planHistory(views, context),
+  ];
+  return printedPage(
+    { title: 'Biomarker trends', subject: dotted(formatCount(views.length, 'test'), span), body },
+    context,
+  );
+}

@@ -1,0 +1,85 @@
+import { type Biomarker, type Flag, FLAG_LABELS } from '@steadwell/domain/labs';
+import { dateIn, type DateRange } from '@steadwell/domain/plan';
+import { laneStretches, methodChanges, methodOf, type ShownPoint } from '@steadwell/domain/trends';
+
+import {
+  type ChartLane,
+  type ChartPoint,
+  type ChartSpec,
+  type Mark,
+  noonMs,
+  spanOfDates,
+} from '@/components/chart';
+
+import { datesOf, type Period } from './periods';
+import type { TrendView } from './trendView';
+
+const MARKS: Readonly<Record<Flag | 'critical' | 'unrated', Mark>> = {
+  normal: { shape: 'circle', color: 'good', label: FLAG_LABELS.normal },
+  high: { shape: 'up', color: 'caution', label: FLAG_LABELS.high },
+  low: { shape: 'down', color: 'caution', label: FLAG_LABELS.low },
+  abnormal: { shape: 'square', color: 'caution', label: FLAG_LABELS.abnormal },
+  critical: { shape: 'diamond', color: 'error', label: 'Critical' },
+  unrated: { shape: 'square', color: 'textSecondary', label: 'Not rated' },
+};
+
+function sideOf({ comparator }: Biomarker): ChartPoint['beyond'] {
+  if (!comparator) return undefined;
+  return comparator.startsWith('<') ? 'below' : 'above';
+}
+
+/** Results in words have no place on a chart, and are left out. */
+export function chartPoints(points: readonly ShownPoint[]): ChartPoint[] {
+  return points.flatMap(({ sampleDate, reading: { value, refLow, refHigh }, label, biomarker, fasting }) => {
+    if (value === null) return [];
+    const mark = MARKS[biomarker.critical ? 'critical' : (biomarker.flag ?? 'unrated')];
+    return [
+      {
+        atMs: noonMs(sampleDate),
+        value,
+        label,
+        mark,
+        fasting,
+        beyond: sideOf(biomarker),
+        low: refLow,
+        high: refHigh,
+      },
+    ];
+  });
+}
+
+function lanesWithin(dates: DateRange, { lanes, clock }: TrendView): ChartLane[] {
+  return lanes
+    .map((course): ChartLane => ({
+      title: course.item.title,
+      color: course.item.type === 'medication' ? 'highlight' : 'info',
+      stretches: laneStretches(course, dates, clock),
+    }))
+    .filter(({ stretches }) => stretches.length > 0);
+}
+
+/** The chart of a period, and the results that its points stand for. */
+export function trendChart(view: TrendView, period: Period): { spec: ChartSpec; points: ShownPoint[] } {
+  const { trend, lanes, clock } = view;
+  const today = dateIn(clock.now, clock.zone);
+  const last = trend.latest.sampleDate;
+  // A medicine is often started because of the latest result, so lanes run on to today.
+  const all = {
+    from: view.points[0]?.sampleDate ?? last,
+    to: lanes.length > 0 && today > last ? today : last,
+  };
+  const dates = datesOf(period, today, all);
+  const points = view.points.filter(
+    ({ reading, sampleDate }) => reading.value !== null && sampleDate >= dates.from,
+  );
+  const spec: ChartSpec = {
+    span: spanOfDates(dates),
+    lines: [{ color: 'action', points: chartPoints(points) }],
+    events: methodChanges(points).map((point) => ({
+      atMs: noonMs(point.sampleDate),
+      label: `Changed to ${methodOf(point)}`,
+    })),
+    lanes: lanesWithin(dates, view),
+  };
+  return { spec, points };
+}
