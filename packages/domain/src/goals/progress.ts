@@ -23,7 +23,7 @@ export function measurementsOfGoal(
   );
 }
 
-export type WeightJourney = { start: number; latest: number; target: number };
+type WeightJourney = { start: number; latest: number; target: number };
 
 export function targetWeight({ kind, targetValue }: Goal): number | null {
   return kind === 'weight' ? (targetValue ?? null) : null;

@@ -29,16 +29,21 @@ export function readingText({ metric, value, value2, unit }: Reading): string {
   return `${figures} ${unit}`.trim();
 }
 
-function reaches({ metric, value, value2 }: Reading, systolic: number, diastolic: number): boolean {
+type Pressure = { readonly systolic: number; readonly diastolic: number };
+
+export const HIGH_PRESSURE: Pressure = { systolic: 140, diastolic: 90 };
+const CRISIS_PRESSURE: Pressure = { systolic: 180, diastolic: 120 };
+
+function reaches({ metric, value, value2 }: Reading, { systolic, diastolic }: Pressure): boolean {
   return metric === 'blood_pressure' && (value >= systolic || (value2 ?? 0) >= diastolic);
 }
 
 export function isHighPressure(reading: Reading): boolean {
-  return reaches(reading, 140, 90);
+  return reaches(reading, HIGH_PRESSURE);
 }
 
 export function isPressureCrisis(reading: Reading): boolean {
-  return reaches(reading, 180, 120);
+  return reaches(reading, CRISIS_PRESSURE);
 }
 
 /** What a measurement item asks for. One that doesn't say is judged by its title. */

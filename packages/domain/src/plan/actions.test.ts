@@ -10,6 +10,7 @@ import {
   lastDays,
   likelyDoneAt,
   missedMedication,
+  pastActions,
   pendingActions,
   streakOf,
   tally,
@@ -141,6 +142,19 @@ describe('what is still to do', () => {
     const visit = { type: 'doctor_visit', startDate: '2045-02-01', endDate: '2045-02-01' } as const;
     const phone = new PlanFixture('2027-06-07 07:00', visit);
     expect(comingVisits(phone.plan, phone.context)).toMatchObject([{ day: '2045-02-01' }]);
+  });
+});
+
+describe('an item’s history', () => {
+  it('starts with the newest settled action, however long ago the item was stopped', () => {
+    const phone = new PlanFixture('2027-06-07 07:00')
+      .at('2027-06-09 09:00')
+      .decide('2027-06-09')
+      .setState('stopped');
+    expect(pastActions(phone.course, phone.at('2029-01-01 07:00').context, 2)).toMatchObject([
+      { date: '2027-06-09', status: 'done' },
+      { date: '2027-06-08', status: 'missed' },
+    ]);
   });
 });
 

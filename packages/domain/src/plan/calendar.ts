@@ -41,7 +41,7 @@ export function wallTimeOf(wallMs: number): WallTime {
 
 /** The gaps that divide a day, and so give the same times on every day. */
 export const HOUR_INTERVALS = [2, 3, 4, 6, 8, 12] as const;
-export type HourInterval = (typeof HOUR_INTERVALS)[number];
+type HourInterval = (typeof HOUR_INTERVALS)[number];
 
 export function timesEvery(hours: HourInterval, first: WallTime): WallTime[] {
   return Array.from({ length: 24 / hours }, (_, index) =>

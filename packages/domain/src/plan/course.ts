@@ -19,7 +19,7 @@ export type Course = Period & {
 
 export type Plan = readonly Course[];
 
-export type PlanRecords = {
+type PlanRecords = {
   goals: readonly Goal[];
   items: readonly PlanItem[];
   revisions: readonly PlanRevision[];

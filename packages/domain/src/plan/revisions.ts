@@ -5,7 +5,7 @@ import { isSameSchedule, tidySchedule, withSlots } from './schedule';
 import { type Change, lastWith } from './timeline';
 
 export type WriteContext = Clock & { readonly newId: () => string };
-export type ItemRecords = { item: PlanItem; revisions: PlanRevision[] };
+type ItemRecords = { item: PlanItem; revisions: PlanRevision[] };
 
 /** Revisions made in quick succession are dated a millisecond apart, so they can run slightly ahead. */
 const LEEWAY_MS = MINUTE_MS;

@@ -17,8 +17,8 @@ import {
   SkeletonList,
   Text,
 } from '@/components';
-import { formatCount } from '@/core/format';
-import { dotted, PlanLinks } from '@/features/planItems';
+import { dotted, formatCount } from '@/core/format';
+import { PlanLinks } from '@/features/planItems';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useRecords } from '@/state/records';
 

@@ -10,6 +10,7 @@ import { Button, confirm, Sheet, Text } from '@/components';
 import { ChipsField, DateField, SubmitButton, TimeField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 import { attempt } from '@/components/overlay/attempt';
+import { dotted } from '@/core/format';
 import { newId } from '@/core/ids';
 import { useToday, useZone } from '@/hooks/useClock';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
@@ -101,9 +102,7 @@ export function ReadingSheet({ request, known, onSaved, onClose }: ReadingSheetP
   );
   return (
     <Sheet visible title={editing ? 'Edit reading' : 'Log measurement'} onClose={close} footer={footer}>
-      {action && (
-        <Text color="textSecondary">{[action.item.title, action.dose].filter(Boolean).join(' · ')}</Text>
-      )}
+      {action && <Text color="textSecondary">{dotted(action.item.title, action.dose)}</Text>}
       {isOpenChoice && <ChipsField control={control} name="choice" label="Metric" options={METRIC_OPTIONS} />}
       <ReadingFields form={form} known={isOpenChoice ? known : []} autoFocus={Boolean(action)} />
       {typed && isPressureCrisis(typed) && <CrisisAdvice reading={typed} />}

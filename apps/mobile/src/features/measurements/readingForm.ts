@@ -18,7 +18,7 @@ export const METRIC_OPTIONS: readonly Option<MetricChoice>[] = [
   { value: 'custom', label: 'Other', icon: 'pulse-outline' },
 ];
 
-export interface ReadingValues extends MomentValues {
+interface ReadingValues extends MomentValues {
   choice: MetricChoice;
   /** The name of a metric of the person's own. */
   metric: string;

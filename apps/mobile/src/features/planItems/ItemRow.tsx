@@ -10,9 +10,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow } from '@/components';
+import { dotted } from '@/core/format';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
-import { dotted, ITEM_TYPE_ICONS, STANDING_LABELS, streakText, supplyText } from './looks';
+import { ITEM_TYPE_ICONS, STANDING_LABELS, streakText, supplyText } from './looks';
 
 interface ItemRowProps {
   readonly course: Course;

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { Badge, EmptyState, IconButton, ListRow, ListScreen, SkeletonList, Text } from '@/components';
-import { formatDay } from '@/core/format';
+import { dotted, formatDay } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
 
-import { dotted, ITEM_TYPE_ICONS } from './looks';
+import { ITEM_TYPE_ICONS } from './looks';
 
 const SOON_DAYS = 14;
 const ADD = { label: 'Add a visit', onPress: (): void => router.push('/item/edit?type=doctor_visit') };

@@ -37,10 +37,6 @@ export function statusWord({ status, item }: Action): string {
   return { done: doneWord(item), skipped: 'Skipped', missed: 'Missed', pending: 'To do' }[status];
 }
 
-export function dotted(...parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function streakText({ days, mayBeLonger }: Streak): string {
   return `${days}${mayBeLonger ? '+' : ''} in a row`;
 }

@@ -3,8 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, Row, space, Text, themedStyles, Touchable } from '@/components';
+import { dotted } from '@/core/format';
 import { ActionReading } from '@/features/measurements';
-import { decide, doneText, dotted, ITEM_TYPE_ICONS, StatusBadge } from '@/features/planItems';
+import { decide, doneText, ITEM_TYPE_ICONS, StatusBadge } from '@/features/planItems';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
 import { TickCircle } from './TickCircle';

@@ -10,8 +10,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, ListGroup, ListRow, SectionLabel, Text } from '@/components';
-import { formatMoment } from '@/core/format';
-import { doneText, dotted, takeAsNeeded } from '@/features/planItems';
+import { dotted, formatMoment } from '@/core/format';
+import { doneText, takeAsNeeded } from '@/features/planItems';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlanHistory } from '@/state/plan';

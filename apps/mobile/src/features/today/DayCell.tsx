@@ -20,7 +20,7 @@ import { haptic } from '@/core/haptics';
 export const DAY_WIDTH = 48;
 const MAX_TEXT_SCALE = 1.3;
 
-export type DayMark = 'done' | 'missed' | 'open';
+type DayMark = 'done' | 'missed' | 'open';
 
 const MARKS: Readonly<Record<DayMark, { icon: IconName; size: number; color: ColorName; spoken: string }>> = {
   done: { icon: 'checkmark-circle', size: 13, color: 'good', spoken: 'all done' },

@@ -8,8 +8,7 @@ import { View } from 'react-native';
 
 import { ProgressRing, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
 import { fromCalendarDate } from '@/core/calendar';
-import { formatCount, formatPercent } from '@/core/format';
-import { dotted } from '@/features/planItems';
+import { dotted, formatCount, formatPercent } from '@/core/format';
 import { useNow, useToday } from '@/hooks/useClock';
 
 /** Short enough for one line, so the card keeps its height from day to day. */

@@ -34,7 +34,7 @@ describe('Today', () => {
     const write = jest.spyOn(deviceStore, 'write').mockRejectedValue(new Error('Database or disk is full'));
     fireEvent.press(checkbox);
 
-    expect(await screen.findByText(/space/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This could not be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox')).not.toBeChecked();
     write.mockRestore();
   });

@@ -15,12 +15,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, IconButton, ListGroup, ListRow, Screen, SkeletonList } from '@/components';
-import { formatCount, formatDay } from '@/core/format';
+import { dotted, formatCount, formatDay } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
 
-import { dotted, ITEM_TYPE_ICONS } from '../looks';
+import { ITEM_TYPE_ICONS } from '../looks';
 import { confirmDeletion, ItemControls, StandingBanner } from './ItemControls';
 import { ItemChanges, ItemFigures, ItemHistory } from './ItemHistory';
 import { MissingItem } from './MissingItem';

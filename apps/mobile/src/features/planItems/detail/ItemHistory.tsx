@@ -12,13 +12,13 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { Button, ListGroup, ListRow, NumberTile, Row, SectionLabel } from '@/components';
-import { formatDate, formatDay, formatPercent } from '@/core/format';
+import { dotted, formatDate, formatDay, formatPercent } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
 import { ActionSheet } from '../actions/ActionSheet';
 import { StatusBadge } from '../actions/StatusBadge';
-import { doneText, doneWord, dotted } from '../looks';
+import { doneText, doneWord } from '../looks';
 
 const RECENT_DAYS = 30;
 const FIRST_ROWS = 5;

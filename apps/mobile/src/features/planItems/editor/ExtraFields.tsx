@@ -5,10 +5,9 @@ import { useFormState } from 'react-hook-form';
 import { Card, Disclosure, SwitchRow } from '@/components';
 import { NumberField, SwitchField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
-import { formatDate } from '@/core/format';
+import { dotted, formatDate } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 
-import { dotted } from '../looks';
 import type { ItemFieldsProps } from './itemForm';
 import { recurs, usesTaper } from './itemValues';
 import { TaperFields } from './TaperFields';

@@ -9,12 +9,11 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, space, Text } from '@/components';
-import { formatDay } from '@/core/format';
+import { dotted, formatDay } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
-import { dotted } from '../looks';
 import { itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
 
