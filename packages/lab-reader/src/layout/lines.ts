@@ -29,7 +29,11 @@ interface GrowingLine {
 }
 
 function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+  const [first = 0] = values;
+  // On a text layer they are nearly always equal.
+  return values.every((value) => value === first)
+    ? first
+    : (values.toSorted((a, b) => a - b)[values.length >> 1] ?? first);
 }
 
 export function lineOf(
@@ -83,16 +87,18 @@ function rejoin(lines: readonly PlacedWord[][]): PlacedWord[][] {
 export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
   const lines: GrowingLine[] = [];
   for (const word of [...words].sort((a, b) => a.x - b.x)) {
-    const end = { y: word.y + word.height / 2, em: word.height, right: rightOf(word) };
+    const y = word.y + word.height / 2;
     const line = nearestLine(lines, word);
     if (!line) {
-      lines.push({ words: [word], ...end });
+      lines.push({ words: [word], y, em: word.height, right: rightOf(word) });
       continue;
     }
     line.words.push(word);
-    line.right = end.right;
+    line.right = rightOf(word);
     // Raised and lowered marks must not lead the line astray.
-    if (word.height > 0.8 * line.em) Object.assign(line, end);
+    if (word.height <= 0.8 * line.em) continue;
+    line.y = y;
+    line.em = word.height;
   }
   const tidy = page.source === 'ocr' ? mendOcr : withoutFootnoteMarks;
   return rejoin(lines.map((line) => line.words))

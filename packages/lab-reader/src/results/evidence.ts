@@ -1,5 +1,5 @@
 import { emsApart, emsBelow } from '../layout/lines';
-import { isLabelled } from '../rows/anchors';
+import { isLabelled } from '../rows/lineKinds';
 import { keyOfTokens, type Span, spanOf } from '../tokens/token';
 import { isUnit } from '../units';
 import { findingOf, isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';

@@ -30,8 +30,8 @@ export interface Result extends RangedValue {
   readonly doubts: readonly Doubt[];
 }
 
-export function figuresIn({ value, ranges }: PrintedResult): string[] {
-  return [...(value?.figures ?? []), ...ranges.flatMap(({ limits }) => limits.figures)];
+export function figuresIn({ value, ranges }: PrintedResult): readonly string[] {
+  return ranges.reduce((figures, { limits }) => figures.concat(limits.figures), value?.figures ?? []);
 }
 
 function unitOf({ unit, name, reading }: PrintedResult): string {
@@ -96,7 +96,7 @@ export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventi
   const match = matchBiomarker({
     name: printed.name.lookup,
     unit,
-    section: printed.specimen,
+    section: printed.reading.specimen,
     inWords: text !== null,
   });
   const { mark, isSure } = markFor(
@@ -107,14 +107,27 @@ export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventi
   const { range, doubt } = chooseRange(printed, sex);
 
   const [figure] = printed.value?.figures ?? [];
-  const measured: RangedValue = {
-    value: figure === undefined ? null : parseFigure(figure, mark),
-    comparator: printed.value?.comparator ?? null,
-    ...limitsOf(range?.limits, mark),
-  };
+  const value = figure === undefined ? null : parseFigure(figure, mark);
+  const comparator = printed.value?.comparator ?? null;
+  const { refLow, refHigh } = limitsOf(range?.limits, mark);
+  const measured = { value, comparator, refLow, refHigh };
+  const flag = text === null ? flagOf(measured) : flagOfWords(printed, measured);
+
   const doubts = [...printed.doubts];
   if (doubt) doubts.push(doubt);
   if (!isSure) doubts.push('ambiguousNumber');
-  const flag = text === null ? flagOf(measured) : flagOfWords(printed, measured);
-  return { ...measured, printed, text, unit, range, decimalMark: mark, flag, match, doubts };
+  return {
+    printed,
+    value,
+    comparator,
+    text,
+    unit,
+    refLow,
+    refHigh,
+    range,
+    decimalMark: mark,
+    flag,
+    match,
+    doubts,
+  };
 }

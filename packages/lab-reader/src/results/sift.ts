@@ -1,4 +1,4 @@
-import { isLabelled } from '../rows/anchors';
+import { isLabelled } from '../rows/lineKinds';
 import { keyOfTokens } from '../tokens/token';
 import { NOT_DONE } from '../vocabulary/resultWords';
 import { isFirm, provesLabReport, standsInLine } from './evidence';

@@ -35,6 +35,16 @@ export interface Fields {
   readonly doubts: readonly Doubt[];
 }
 
+const NO_FIELDS: Fields = {
+  values: [],
+  words: [],
+  referenceWords: [],
+  ranges: [],
+  units: [],
+  flags: [],
+  doubts: [],
+};
+
 function asUnit(words: readonly Token[]): Token[] {
   const confidence = Math.min(...words.map((word) => word.confidence));
   const joined = { ...spanOf(words), text: textOf(words), key: keyOfTokens(words), confidence };
@@ -64,13 +74,19 @@ function flagsIn(
   ranges: readonly PrintedRange[],
   figures: readonly Figure[],
 ): Token[] {
+  if (tokens.every(({ kind }) => kind !== 'flag')) return [];
   const tiers = ranges.length > 1 ? ranges.flatMap(({ qualifier }) => qualifier) : [];
   // Some reports draw the value's place in its range with characters: --(-*--)--
   const drawn = cellsOf(tokens)
     .filter((cell) => cell.length > 3 && !cell.some(isNumeric))
     .flat();
   return tokens.filter((token, index) => {
-    if (token.kind !== 'flag' || [...tiers, ...drawn].includes(token) || tokens[index + 1]?.key === ':')
+    if (
+      token.kind !== 'flag' ||
+      tiers.includes(token) ||
+      drawn.includes(token) ||
+      tokens[index + 1]?.key === ':'
+    )
       return false;
     const isInPhrase =
       restOfCell(tokens, index)[1]?.kind === 'word' ||
@@ -108,42 +124,53 @@ function hasUnreadRange(data: readonly Token[], values: readonly Figure[], guide
   );
 }
 
+function rangesOf(
+  line: Line,
+  tokens: readonly Token[],
+  limits: readonly Token[],
+  others: readonly Figure[],
+): PrintedRange[] {
+  const own = limits.filter((token, index) => !isInRemark(tokens, token, limits[index - 1]));
+  if (own.length > 0) return rangesIn(tokens, own);
+  const [low, high] = separateLimits(others);
+  return low || high ? rangeFromLimits(low, high) : rangeAfterName(line.label);
+}
+
 /** `afterName` are the line's tokens from the end of its name, which may be more than its data. */
 export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide): Fields {
+  if (afterName.length === 0) return NO_FIELDS;
   const data = withHiddenUnits(line, guide);
   const figures = figuresOf(data, guide);
   const choice = chooseValues(figures);
-  const values = isGrade(data) ? [] : choice.values;
-  const isPlaced = values.some(({ role, unit }) => role === 'result' || role === null || unit !== null);
-  const inWords = wordResultOf(afterName, guide);
-  const words = isPlaced ? [] : inWords.result;
+  const isNumber =
+    !isGrade(data) &&
+    choice.values.some(({ role, unit }) => role === 'result' || role === null || unit !== null);
+  const { result, reference } = wordResultOf(afterName, guide, isNumber);
+  const values = result.length > 0 ? [] : choice.values;
 
-  const [low, high] = separateLimits(figures.filter((figure) => !values.includes(figure)));
-  const limits = choice.limits.filter(
-    (token, index) => !words.includes(token) && !isInRemark(data, token, choice.limits[index - 1]),
+  const ranges = rangesOf(
+    line,
+    afterName.slice(0, afterName.length - line.data.length).concat(data),
+    choice.limits.filter((token) => !result.includes(token)),
+    figures.filter((figure) => !values.includes(figure)),
   );
-  const beforeData = afterName.slice(0, afterName.length - line.data.length);
-  const ranges = [...rangesIn([...beforeData, ...data], limits), ...rangeFromLimits(low, high)];
-  if (ranges.length === 0 && values.length > 0) ranges.push(...rangeAfterName(line.label));
+  const flags = line.lead
+    .filter(({ kind, key }) => kind === 'flag' && !BULLET.test(key))
+    .concat(flagsIn(data, ranges, figures));
 
-  const doubts: Doubt[] = [];
-  if (choice.hasRival) doubts.push('severalValues');
-  if (ranges.length === 0 && words.length === 0 && hasUnreadRange(data, values, guide))
-    doubts.push('unreadRange');
-  if (values.length + words.length === 0 && figures.some(({ role }) => role === 'earlier'))
-    doubts.push('onlyEarlier');
+  const doubts: Doubt[] = choice.hasRival ? ['severalValues'] : [];
+  if (ranges.length + result.length === 0 && hasUnreadRange(data, values, guide)) doubts.push('unreadRange');
+  const hasEarlier = figures.some(({ role }) => role === 'earlier');
+  if (hasEarlier && values.length + result.length === 0) doubts.push('onlyEarlier');
   return {
-    values: words.length > 0 ? [] : values,
-    words,
-    referenceWords: inWords.reference,
+    values,
+    words: result,
+    referenceWords: reference,
     ranges,
     units: data.filter(
       ({ kind }, index) => kind === 'unit' && (line.cells.length > 1 || index < NEARBY_TOKENS),
     ),
-    flags: [
-      ...line.lead.filter(({ kind, key }) => kind === 'flag' && !BULLET.test(key)),
-      ...flagsIn(data, ranges, figures),
-    ].filter((flag) => !words.includes(flag) && !inWords.reference.includes(flag)),
+    flags: flags.filter((flag) => !result.includes(flag) && !reference.includes(flag)),
     doubts,
   };
 }

@@ -4,7 +4,8 @@ import { isUnit, repairUnit } from '../units';
 import { SUBTYPE } from '../vocabulary/notTests';
 import { keyOf } from '../vocabulary/phrases';
 import type { Anchor } from './anchors';
-import { hasResult, type Reading } from './readings';
+import { hasResult } from './lineKinds';
+import type { Reading } from './readings';
 import { nameText } from './wrappedNames';
 
 const HEADING_REACH_LINES = 6;

@@ -1,4 +1,3 @@
-import type { Specimen } from '../catalogue';
 import type { Doubt } from '../checks/doubts';
 import type { Token } from '../tokens/token';
 import { readingsOf } from '../values/numbers';
@@ -19,7 +18,6 @@ export interface PrintedResult {
   readonly ranges: readonly PrintedRange[];
   readonly referenceWords: readonly Token[];
   readonly flags: readonly Token[];
-  readonly specimen: Specimen | null;
   readonly doubts: readonly Doubt[];
   /** The line that carries the value. */
   readonly reading: Reading;
@@ -57,28 +55,23 @@ function loneUnits({ line, fields }: Reading): readonly Token[] {
 
 function resultsOf({ result }: Anchor, name: Name, details: readonly Reading[]): PrintedResult[] {
   const lines = [result, ...details];
-  const { values, words } = result.fields;
-  const ranges = [...lines].sort((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
-  const shared = {
+  const { values, words, units, flags, doubts } = result.fields;
+  const ranges =
+    details.length === 0
+      ? result.fields.ranges
+      : lines.toSorted((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
+  return (values.length > 0 ? values : [undefined]).map((value) => ({
     name,
+    value: value?.token ?? null,
     words,
-    reading: result,
-    specimen: result.specimen,
-    referenceWords: lines.map(({ fields }) => fields.referenceWords).find((found) => found.length > 0) ?? [],
-    doubts: result.fields.doubts.filter((doubt) => doubt !== 'unreadRange' || ranges.length === 0),
-  };
-  const anyUnit = result.fields.units[0] ?? details.flatMap(loneUnits)[0] ?? null;
-  if (values.length === 0)
-    return [{ ...shared, value: null, unit: anyUnit, ranges, flags: result.fields.flags }];
-
-  const flagOwner = (flag: Token): Figure | undefined =>
-    values.findLast(({ token }) => token.left < flag.left) ?? values[0];
-  return values.map((value) => ({
-    ...shared,
-    value: value.token,
-    unit: value.unit ?? anyUnit,
+    unit: value?.unit ?? units[0] ?? details.flatMap(loneUnits)[0] ?? null,
     ranges: ranges.filter((range) => ownerOf(range, ranges, values) === value),
-    flags: result.fields.flags.filter((flag) => flagOwner(flag) === value),
+    referenceWords: lines.find(({ fields }) => fields.referenceWords.length > 0)?.fields.referenceWords ?? [],
+    flags: flags.filter(
+      (flag) => (values.findLast(({ token }) => token.left < flag.left) ?? values[0]) === value,
+    ),
+    doubts: doubts.filter((doubt) => doubt !== 'unreadRange' || ranges.length === 0),
+    reading: result,
   }));
 }
 

@@ -85,10 +85,6 @@ function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonl
   return line.label.length === 0 ? rest.filter((token) => !name.includes(token)) : rest;
 }
 
-export function hasResult({ fields }: Reading): boolean {
-  return fields.values.length + fields.words.length > 0;
-}
-
 function announcedSpecimen(
   line: Line,
   name: readonly Token[],

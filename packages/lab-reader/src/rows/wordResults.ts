@@ -1,5 +1,14 @@
 import type { Guide } from '../layout/guide';
-import { cellsOf, isLabel, isLimit, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
+import {
+  cellsOf,
+  isLabel,
+  isLimit,
+  isNumeric,
+  keyOfTokens,
+  restOfCell,
+  spanOf,
+  type Token,
+} from '../tokens/token';
 import { findingOf, isResultWord } from '../vocabulary/resultWords';
 
 const LONGEST_RESULT_TOKENS = 6;
@@ -24,11 +33,11 @@ function phraseOf(cell: readonly Token[]): readonly Token[] {
   return end < 0 ? words : words.slice(0, end);
 }
 
-/** "2+" on a test strip. Beside a unit or a range, the same plus is a flag for high. */
+/** "2+" on a test strip. Beside a range, the same plus is a flag for high. */
 export function isGrade(data: readonly Token[]): boolean {
-  const [first = []] = cellsOf(data);
-  const isMeasured = data.some(isLimit);
-  return !isMeasured && /^(?:[1-4] ?\+|\+[1-4])(?![.,\d])/.test(keyOfTokens(phraseOf(first)));
+  return (
+    !data.some(isLimit) && /^[:( ]*(?:[1-4] ?\+|\+[1-4])(?![.,\d])/.test(keyOfTokens(restOfCell(data, 0)))
+  );
 }
 
 function isResultCell(
@@ -59,9 +68,10 @@ function isResultCell(
   return role !== 'range' && role !== 'earlier' && role !== 'flag' && (isTitre || isResultWord(key));
 }
 
-/** The result in words among what follows a line's name, if there is one. */
-export function wordResultOf(tokens: readonly Token[], guide: Guide): WordResult {
-  const cells = cellsOf(tokens);
+/** The result in words among what follows a line's name, unless the line has a number for its result. */
+export function wordResultOf(tokens: readonly Token[], guide: Guide, hasNumber: boolean): WordResult {
+  if (hasNumber && tokens.every(({ kind }) => kind !== 'word')) return { result: [], reference: [] };
+  const cells = hasNumber ? [] : cellsOf(tokens);
   const result = phraseOf(cells.find((cell, index) => isResultCell(cell, index, cells, guide)) ?? []);
   const others = cellsOf(tokens.filter((token) => !result.includes(token)))
     .map(phraseOf)

@@ -2,8 +2,9 @@ import { matchBiomarker } from '../catalogue';
 import { emsApart, emsBelow } from '../layout/lines';
 import { keyOfTokens, spanOf, textOf } from '../tokens/token';
 import { METHOD_LABEL, UNFINISHED } from '../vocabulary/notTests';
-import { type Anchor, isMethodLine } from './anchors';
-import { hasResult, type Reading } from './readings';
+import type { Anchor } from './anchors';
+import { hasResult, isMethodLine } from './lineKinds';
+import type { Reading } from './readings';
 
 const MOST_EXTRA_LINES = 3;
 const WIDEST_LEADING_EMS = 1.65;

@@ -1,0 +1,75 @@
+import { isNumeric, keyOfTokens } from '../tokens/token';
+import { METHOD, METHOD_LABEL } from '../vocabulary/notTests';
+import { findingOf, isResultWord } from '../vocabulary/resultWords';
+import type { Reading } from './readings';
+
+export function hasResult({ fields }: Reading): boolean {
+  return fields.values.length + fields.words.length > 0;
+}
+
+/** Whether a line announces its value, as "Result: 98" does. */
+export function isLabelled({ line }: Reading): boolean {
+  const at = line.data.findIndex(({ kind }) => kind === 'resultLabel');
+  const next = line.data[at + 1];
+  if (at < 0 || line.data.slice(0, at).some(({ kind }) => kind === 'number')) return false;
+  return next?.key === ':' || next?.gap === 'cell' || line.data.every(({ kind }) => kind !== 'word');
+}
+
+/** A line under a name that says how the test was done. */
+export function isMethodLine(reading: Reading, named: Reading): boolean {
+  if (reading.kind === 'biomarker') return false;
+  const isSmaller = reading.line.page.source === 'text' && heightOf(reading) < 0.93 * heightOf(named);
+  return reading.kind === 'aside' || isSmaller || METHOD.test(keyOfTokens(reading.name));
+}
+
+function heightOf({ name: [first], line }: Reading): number {
+  return first ? first.bottom - first.top : line.em;
+}
+
+export function isNamed({ kind }: Reading): boolean {
+  return kind === 'biomarker' || kind === 'name';
+}
+
+export function carriesResult(reading: Reading): boolean {
+  const { kind, fields, line } = reading;
+  const [value] = fields.values;
+  if (isNamed(reading)) return hasResult(reading);
+  if (kind === 'none' || kind === 'aside') {
+    // A page's number, or an earlier result after its date.
+    if (kind === 'none' && line.label.some((token) => isNumeric(token) || token.kind === 'date'))
+      return false;
+    if (value) return !METHOD_LABEL.test(keyOfTokens(reading.name)) || value.unit !== null;
+    return (
+      kind === 'none' &&
+      fields.words.length > 0 &&
+      (isLabelled(reading) || findingOf(keyOfTokens(fields.words)) !== null)
+    );
+  }
+  // "Fasting" or "Patient" under a heading is a test if it is laid out as one.
+  const isMeasured = fields.units.length > 0 && fields.ranges.length > 0;
+  return kind !== 'prose' && value?.token.kind === 'number' && isMeasured;
+}
+
+/** A row whose result is missing or illegible. */
+export function lacksResult(reading: Reading): boolean {
+  const { kind, fields, guide, line } = reading;
+  if (!isNamed(reading) || hasResult(reading) || fields.ranges.length > 1 || line.cells.length < 2)
+    return false;
+  if (isResultWord(keyOfTokens(reading.name))) return false;
+  const [range] = fields.ranges;
+  const hasRange = range !== undefined && guide.roleAt(range.limits) === 'range';
+  const hasUnit = fields.units.some(({ gap }) => gap === 'cell');
+  if (kind === 'biomarker') return hasRange || hasUnit || fields.doubts.includes('onlyEarlier');
+  return hasRange && hasUnit && range.qualifier.length === 0;
+}
+
+/** A card of which OCR found the title and the range, but not the value. */
+export function isEmptyCard(title: Reading, below: Reading | undefined): boolean {
+  if (
+    title.kind !== 'biomarker' ||
+    title.line.data.length > 0 ||
+    below?.line.tokens[0]?.kind !== 'rangeLabel'
+  )
+    return false;
+  return title.line.page.source === 'ocr' && below.fields.ranges.length > 0 && !hasResult(below);
+}
