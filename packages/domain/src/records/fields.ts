@@ -10,10 +10,12 @@ export type CalendarDate = string;
 export const wallTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
 export type WallTime = string;
 
+const UTC_WITH_MILLISECONDS = /\.\d{3}Z$/;
+
 /** Any ISO timestamp comes out in UTC with milliseconds, so stamps compare as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((stamp) => new Date(stamp).toISOString());
+  .overwrite((stamp) => (UTC_WITH_MILLISECONDS.test(stamp) ? stamp : new Date(stamp).toISOString()));
 export type Timestamp = string;
 
 export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {

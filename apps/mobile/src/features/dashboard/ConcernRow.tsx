@@ -1,6 +1,7 @@
 import { type Concern, RECENT_DAYS } from '@steadwell/domain/health';
 import { flagLabel, resultLabel } from '@steadwell/domain/labs';
 import { readingText } from '@steadwell/domain/measurements';
+import { changeAt } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -21,7 +22,7 @@ function viewOf(concern: Concern): ConcernView {
       return {
         icon: 'flask-outline',
         title: `${name} is ${flagLabel(latest.biomarker).toLowerCase()}`,
-        subtitle: `${resultLabel(latest.biomarker)} on ${formatDate(latest.sampleDate)}`,
+        subtitle: `${resultLabel(latest.biomarker)} on ${formatDate(latest.sampleDate)}. ${changeAt(concern.trend)?.sentence ?? ''}`,
         source: `/biomarkers/${key}`,
       };
     }
