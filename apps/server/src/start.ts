@@ -1,6 +1,6 @@
 import 'reflect-metadata';
 
-import type { INestApplicationContext, LoggerService, LogLevel } from '@nestjs/common';
+import { ConsoleLogger, type INestApplicationContext, type LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 
@@ -22,7 +22,7 @@ export interface StartOptions {
   readonly runsJobs: boolean;
   readonly webDir?: string;
   readonly clock?: Clock;
-  readonly logger?: LoggerService | LogLevel[];
+  readonly logger?: LoggerService;
 }
 
 export interface Running {
@@ -34,12 +34,16 @@ export interface Running {
 
 type Undo = () => Promise<void>;
 
+function problemLogger(): LoggerService {
+  return new ConsoleLogger({ logLevels: ['fatal', 'error', 'warn'], colors: Boolean(process.stdout.isTTY) });
+}
+
 async function startParts(
   settings: Settings,
   options: StartOptions,
   undo: Undo[],
 ): Promise<Omit<Running, 'stop'>> {
-  const { clock = new Clock(), logger = ['fatal', 'error', 'warn'] } = options;
+  const { clock = new Clock(), logger = problemLogger() } = options;
   const store = await openBlobStore(settings);
   const database = await openDatabase(settings);
   undo.push(() => database.close());

@@ -15,6 +15,8 @@ function stopRequested(): Promise<unknown> {
 
 async function runUntilStopped(settings: Settings, options: StartOptions): Promise<void> {
   const { start } = await import('../start');
+  // A log that can't be written, as on a full disk, is no reason to stop.
+  for (const log of [process.stdout, process.stderr]) log.on('error', () => undefined);
   const stopping = stopRequested();
   const running = await start(settings, options);
   if (settings.reviewerEmails.length === 0) process.stderr.write(NO_REVIEWER);

@@ -8,6 +8,7 @@ import {
 } from '@nestjs/common';
 import { FILE_MIME_TYPES, storedFileSchema, type StoredFile } from '@steadwell/domain/api';
 import type { Request } from 'express';
+import pLimit from 'p-limit';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 
@@ -25,6 +26,9 @@ type Params = z.infer<typeof params>;
 
 @Controller()
 export class FilesController {
+  /** A photo is read into memory only when its turn has come. */
+  private readonly inTurn = pLimit(1);
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly files: FilesService,
@@ -74,7 +78,9 @@ export class FilesController {
     const file = await this.ownFile(caller, fileKey);
     if (file.mime !== 'image/heic') throw new UnsupportedMediaTypeException('This file is not a HEIC photo.');
     await this.rates.spend('conversions', caller.id);
-    const jpeg = await this.pictures.run('heicToJpeg', { bytes: await this.files.read(file) });
+    const jpeg = await this.inTurn(async () =>
+      this.pictures.run('heicToJpeg', { bytes: await this.files.read(file) }),
+    );
     return new StreamableFile(jpeg, { type: 'image/jpeg', disposition: 'attachment' });
   }
 

@@ -1,10 +1,17 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { Injectable, NotFoundException, ServiceUnavailableException, StreamableFile } from '@nestjs/common';
+import {
+  Injectable,
+  Logger,
+  NotFoundException,
+  ServiceUnavailableException,
+  StreamableFile,
+  type OnApplicationBootstrap,
+} from '@nestjs/common';
 import { idSchema } from '@steadwell/domain/records';
 import type { Response } from 'express';
-import type { EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 
 import { drain, type Bytes } from '../crypto/byteReader';
 import { seal, unseal } from '../crypto/envelope';
@@ -15,6 +22,8 @@ import { FileEntity } from './file.entity';
 import { BlobStore } from './stores/blobStore';
 
 export const NO_SUCH_FILE = 'This file is not on the server.';
+const WRONG_STORE =
+  "A file that the database lists can't be read. Check DATA_DIR and the S3_ settings: all processes must share one store.";
 const COLUMN_LABEL = 'column';
 
 export function storeFailure(cause: unknown): never {
@@ -25,11 +34,17 @@ export function storeFailure(cause: unknown): never {
 }
 
 @Injectable()
-export class FilesService {
+export class FilesService implements OnApplicationBootstrap {
   constructor(
+    private readonly dataSource: DataSource,
     private readonly settings: Settings,
     private readonly store: BlobStore,
   ) {}
+
+  async onApplicationBootstrap(): Promise<void> {
+    const [sample] = await this.dataSource.manager.find(FileEntity, { take: 1 });
+    if (sample && !(await this.isIntact(sample))) Logger.warn(WRONG_STORE, 'Files');
+  }
 
   /** A document may name any key, so a file is only ever looked up together with its owner. */
   async find(manager: EntityManager, ownerId: string, fileKey: string): Promise<FileEntity | null> {

@@ -22,7 +22,9 @@ const UNSTORABLE_VALUE_CODE = /^22\w{3}$/;
 const MISSING_PARENT_CODE = '23503';
 
 function isDatabaseOutage(error: unknown): boolean {
-  return OUTAGE_CODE.test(codeOf(error)) || (error instanceof Error && OUTAGE_MESSAGE.test(error.message));
+  if (!(error instanceof Error)) return false;
+  const endsConnection = 'severity' in error && (error.severity === 'FATAL' || error.severity === 'PANIC');
+  return endsConnection || OUTAGE_CODE.test(codeOf(error)) || OUTAGE_MESSAGE.test(error.message);
 }
 
 function explain(error: unknown): [message: string, status: HttpStatus] {

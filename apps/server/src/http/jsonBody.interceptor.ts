@@ -9,10 +9,15 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { json, type Request, type Response } from 'express';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Observable } from 'rxjs';
 
+import { MINUTE_MS } from '../clock';
 import { KB, MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES, MB } from '../limits/limits';
-import { routeOf } from './route';
+import { routeOf, type ApiRequest } from './route';
+
+const BODIES_AT_ONCE = 4;
+const SILENCE_LIMIT_MS = MINUTE_MS;
 
 function tooLarge(limitBytes: number): PayloadTooLargeException {
   const limit = limitBytes < MB ? `${limitBytes / KB} kB` : `${limitBytes / MB} MB`;
@@ -20,25 +25,46 @@ function tooLarge(limitBytes: number): PayloadTooLargeException {
 }
 
 async function readJson(request: Request, response: Response, limit: number): Promise<void> {
-  if (Number(request.headers['content-length']) > limit) throw tooLarge(limit);
+  if (!request.socket.readable) throw new BadRequestException('The request broke off.');
+  request.socket.setTimeout(SILENCE_LIMIT_MS);
   try {
-    await promisify(json({ limit }))(request, response);
+    // Whatever its label says: a body that was passed over would look like an empty one, and succeed.
+    await promisify(json({ limit, type: () => true }))(request, response);
   } catch (error) {
     if (error instanceof Error && error.name === 'PayloadTooLargeError') throw tooLarge(limit);
     throw new BadRequestException('The body is not valid JSON.');
+  } finally {
+    request.socket.setTimeout(0);
   }
 }
 
 /** Interceptors run after the guard, so that a stranger can't make the server parse a large body. */
 @Injectable()
 export class JsonBodyInterceptor implements NestInterceptor {
+  private readonly turnsByAccount = new Map<string, { readonly inTurn: LimitFunction; waiting: number }>();
+
   async intercept(context: ExecutionContext, next: CallHandler): Promise<Observable<unknown>> {
-    const { body, access, maxBodyBytes } = routeOf(context);
-    if (body) {
-      const http = context.switchToHttp();
-      const usualLimit = access === 'public' ? MAX_PUBLIC_BODY_BYTES : MAX_BODY_BYTES;
-      await readJson(http.getRequest(), http.getResponse(), maxBodyBytes ?? usualLimit);
-    }
+    const { body, maxBodyBytes = MAX_BODY_BYTES } = routeOf(context);
+    if (!body) return next.handle();
+
+    const request = context.switchToHttp().getRequest<ApiRequest>();
+    const limit = request.account ? maxBodyBytes : MAX_PUBLIC_BODY_BYTES;
+    if (Number(request.headers['content-length']) > limit) throw tooLarge(limit);
+    const read = (): Promise<void> => readJson(request, context.switchToHttp().getResponse(), limit);
+    await (request.account ? this.takeTurn(request.account.id, read) : read());
     return next.handle();
+  }
+
+  /** An account's further bodies wait unread, which caps the memory that it can take. */
+  private async takeTurn(accountId: string, read: () => Promise<void>): Promise<void> {
+    const turns = this.turnsByAccount.get(accountId) ?? { inTurn: pLimit(BODIES_AT_ONCE), waiting: 0 };
+    this.turnsByAccount.set(accountId, turns);
+    turns.waiting += 1;
+    try {
+      await turns.inTurn(read);
+    } finally {
+      turns.waiting -= 1;
+      if (turns.waiting === 0) this.turnsByAccount.delete(accountId);
+    }
   }
 }

@@ -3,7 +3,6 @@ import type { Server } from 'node:http';
 import { isIPv6 } from 'node:net';
 
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
 
 import { MINUTE_MS, SECOND_MS } from '../clock';
 import { codeOf, OperatorError } from '../failures';
@@ -20,7 +19,6 @@ const IDLE_CHECK_MS = 50;
 
 export function addMiddleware(app: NestExpressApplication, settings: Settings, webDir?: string): void {
   app.set('trust proxy', settings.proxyHops).disable('etag');
-  app.use(compression());
   if (webDir) app.use(webApp(webDir));
   app.use(apiHeaders);
 }

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 
+import compression from 'compression';
 import express, { Router, type Request, type Response } from 'express';
 
 import { webAppHeaders } from './headers';
@@ -30,7 +31,7 @@ export function webApp(webDir: string): Router {
 
   return Router()
     .get('/', webAppHeaders, (_request, response) => response.redirect('/app/'))
-    .use('/app', webAppHeaders, express.static(webDir, { redirect: false, setHeaders }))
+    .use('/app', webAppHeaders, compression(), express.static(webDir, { redirect: false, setHeaders }))
     .use(['/app/_expo', '/app/assets'], answerNotFound)
     .get(/^\/app(?:\/|$)/, sendPage);
 }

@@ -7,7 +7,7 @@ import { Clock } from '../clock';
 import { runPrepared } from '../database/driver';
 import { MB } from '../limits/limits';
 
-const PAGE_RECORDS = 2000;
+const PAGE_CHANGES = 5000;
 const PAGE_BYTES = 2 * MB;
 
 /** `history.number`. The history stands for one account in one epoch, since a number means nothing in another. */
@@ -15,6 +15,7 @@ export const cursorSchema = z
   .string()
   .regex(/^([0-9a-f]{16}\.\d{1,15})?$/, 'Send back the cursor of the last pull, or none.');
 
+/** A page is a range of numbers. With a LIMIT, the planner would sort all of an unusually large account for each page. */
 const READ_PAGE = {
   name: 'read changes',
   text: `SELECT epoch, history, page.changes, coalesce(page.last_number, start.number) AS last_number,
@@ -23,13 +24,15 @@ const READ_PAGE = {
            LATERAL (SELECT left(encode(sha256(uuid_send(epoch) || uuid_send($1)), 'hex'), 16) AS history) AS current,
            LATERAL (SELECT CASE WHEN history = $2 THEN $3::bigint ELSE 0 END AS number) AS start,
            LATERAL (
-             SELECT string_agg('{"record":"' || kind || '","data":' || data || '}', ',' ORDER BY change_number) AS changes,
+             SELECT string_agg(concat('{"record":"', kind, '","data":', data, '}'), ',') AS changes,
                max(change_number) AS last_number
              FROM (
                SELECT kind, data, change_number,
                  sum(octet_length(data)) OVER (ORDER BY change_number ROWS UNBOUNDED PRECEDING) AS bytes_so_far
                FROM records WHERE user_id = $1 AND change_number > start.number
-               ORDER BY change_number LIMIT ${PAGE_RECORDS}
+                 AND change_number < ${PAGE_CHANGES} +
+                   (SELECT min(change_number) FROM records WHERE user_id = $1 AND change_number > start.number)
+               ORDER BY change_number
              ) AS next
              WHERE bytes_so_far - octet_length(data) < ${PAGE_BYTES}
            ) AS page`,

@@ -44,6 +44,17 @@ it('says when there is no reviewer, and ends cleanly when it is interrupted at w
   await workload.expectNothingLost();
 });
 
+it('refuses a flood of wasteful bodies within a small heap', async () => {
+  const clinic = await deploy(undefined, { NODE_OPTIONS: '--max-old-space-size=512' });
+  await clinic.launch('serve');
+  const eve = await clinic.signIn();
+  const body = `{"records":[${'{},'.repeat(2_700_000)}{}]}`;
+  const replies = await Promise.all(Array.from({ length: 12 }, () => eve.put('/sync/notes', body)));
+
+  expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([413]));
+  expect((await eve.get('/health')).status).toBe(200);
+});
+
 it('says when the disk takes no more, and carries on without a restart once it does', async () => {
   const clinic = await deploy(undefined, { NODE_OPTIONS: IGNORE_FILE_SIZE_SIGNAL });
   const server = await clinic.launch('serve');
