@@ -82,7 +82,13 @@ export function readReport(pages: readonly Page[]): Report {
   const decimalMark = decimalMarkOf(measured.flatMap(figuresIn));
   const results = sift(printed.map((result) => interpret(result, { decimalMark, sex })));
 
-  const checks = { text: generalChecks(calendar), ocr: [...generalChecks(calendar), ...ocrChecks(results)] };
+  const checks = {
+    text: generalChecks(calendar),
+    ocr: [
+      ...generalChecks(calendar),
+      ...ocrChecks(results.filter(({ printed }) => printed.reading.line.page.source === 'ocr')),
+    ],
+  };
   return {
     sampleDate: results.length > 0 ? calendar.sampleDate : null,
     rows: results.map((result) => rowOf(result, checks[result.printed.reading.line.page.source])),

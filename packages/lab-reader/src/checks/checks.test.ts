@@ -62,6 +62,17 @@ describe('a row from a picture is marked', () => {
     expect(readReport(pages).rows.map(({ checkReasons }) => checkReasons)).toEqual([[], [DOUBTS.weakPrint]]);
   });
 
+  it('where much of its page is hard to read', () => {
+    const pages = typed(`${SOUND_ROWS}ALT  21  U/L  0-41\nAST  22  U/L  0-40`, 'ocr').map((page) => ({
+      ...page,
+      words: page.words.map((word) => ({
+        ...word,
+        confidence: /^(101|21|22)$/.test(word.text) ? 0.6 : 0.95,
+      })),
+    }));
+    expect(readReport(pages).rows[0]?.checkReasons).toEqual([DOUBTS.poorPage]);
+  });
+
   it("where a card's value is missing, and not given the end of its bar", () => {
     const card = 'Potassium\nNormal range: 3.5 - 5.1 mmol/L\n\n   3.5        5.1';
     expect(read(`${SOUND_ROWS}\n${card}`, 'ocr').at(-1)).toBe('Potassium = mmol/L [3.5..5.1] ?');

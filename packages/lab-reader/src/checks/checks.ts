@@ -1,6 +1,6 @@
 import { flagOf } from '@steadwell/domain/labs';
 
-import { isPlausible } from '../catalogue';
+import { isPlausible, matchBiomarker } from '../catalogue';
 import type { Calendar } from '../layout/tables';
 import type { Result } from '../results/interpret';
 import { keyOfTokens } from '../tokens/token';
@@ -16,14 +16,27 @@ function disagreesWithFlag({ flag, printed, value, refLow, refHigh }: Result): b
   const marks = printed.flags.filter(({ key }) => key !== '-').map(({ key }) => printedFlagOf(key));
   if (value === null || flag === null || marks.length === 0 || marks.includes(flag)) return false;
   if (marks.some((mark) => mark !== 'abnormal')) return true;
-  // A star or a letter may be a footnote, so it counts only at a limit, where "<5" and "up to 5" part ways.
-  return flag === 'normal' && (value === refLow || value === refHigh);
+  // A star or a letter may be a footnote. It counts where a digit could be misread, and right at a limit.
+  return (
+    flag === 'normal' && (printed.reading.line.page.source === 'ocr' || value === refLow || value === refHigh)
+  );
 }
 
 /** Some laboratories print < and > where others print L and H. */
 function hasLooseSign({ printed, flag, value, refLow, refHigh }: Result): boolean {
   const isOutside = flag !== 'normal' && flagOf({ value, comparator: null, refLow, refHigh }) === flag;
   return flag !== null && isOutside && /^[<>] /.test(printed.value?.text ?? '');
+}
+
+/** A correction inside brackets is to a method, if the rest of the name stands by itself. */
+function hasCorrectedName({ match, printed, unit }: Result): boolean {
+  if (match?.certainty !== 'close') return false;
+  const bare = matchBiomarker({
+    name: printed.name.lookup.replace(/\(.*/, ''),
+    unit,
+    section: printed.reading.specimen,
+  });
+  return bare?.certainty !== 'exact' || bare.entry !== match.entry;
 }
 
 function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
@@ -51,7 +64,8 @@ export function generalChecks(calendar: Calendar): Check[] {
     ['oddRange', ({ refLow, refHigh }) => refLow !== null && refHigh !== null && refLow > refHigh],
     ['signOrFlag', hasLooseSign],
     ['flagDisagrees', disagreesWithFlag],
+    ['undecided', ({ comparator, flag, range }) => comparator !== null && range !== null && flag === null],
     ['otherDate', (result) => hasOtherDate(result, calendar)],
-    ['correctedName', ({ match }) => match?.certainty === 'close'],
+    ['correctedName', hasCorrectedName],
   ];
 }

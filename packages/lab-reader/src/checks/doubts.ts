@@ -15,6 +15,7 @@ export const DOUBTS = {
   oddRange: 'The reference range looks misread.',
   ambiguousNumber: 'The report does not show whether its points and commas mark decimals or thousands.',
   weakPrint: 'Part of this line was hard to read in the picture.',
+  poorPage: 'Much of this page was hard to read, so this line may be wrong too.',
   correctedName: 'A letter of the name had to be corrected to match a known test.',
   lostPoint: 'The value may have lost its decimal point.',
   implausible: 'The value is outside what is plausible for this test.',
@@ -22,6 +23,7 @@ export const DOUBTS = {
   unitMisfit: 'The unit does not fit this test.',
   unknownUnit: 'The unit may be misread.',
   flagDisagrees: "The laboratory's own flag does not agree with the value and range as read.",
+  undecided: 'The value may lie inside or outside its range. Choose the flag.',
   flagMissing: 'The value reads as out of range, but the laboratory did not flag it.',
 } as const;
 

@@ -1,9 +1,13 @@
+import { isPlausible } from '../catalogue';
+import type { Page } from '../pages/page';
 import type { Result } from '../results/interpret';
+import { isLabelled } from '../rows/lineKinds';
 import type { Token } from '../tokens/token';
 import { isUnit } from '../units';
 import { decimalsOf } from '../values/numbers';
 import type { Check } from './checks';
 
+const POOR_PAGE_SHARE = 0.4;
 const WEAK_CONFIDENCE = 0.8;
 /** Names and units are checked against the catalogue, and one wrong letter in them does less harm. */
 const WEAK_WORD_CONFIDENCE = 0.55;
@@ -40,10 +44,17 @@ function hasLopsidedRange(result: Result): boolean {
   return refLow !== null && refHigh !== null && refLow > 0 && low > 0 && high === 0 && refHigh > 8 * refLow;
 }
 
+function hasImplausibleRange({ match, unit, refLow, refHigh }: Result): boolean {
+  return match !== null && [refLow, refHigh].some((limit) => limit && !isPlausible(match.entry, limit, unit));
+}
+
 /** On a bent page a cell can come out nearly as close to the next row's value as to its own. */
 function isOffLine(result: Result, rows: readonly Result[]): boolean {
   const { value, name, reading, ranges } = result.printed;
-  if (!value || reading.name.length === 0) return false;
+  if (!value) return false;
+  // Any line above may have been taken for the name, and only a known test's unit bears the choice out.
+  if (!name.tokens.some((token) => reading.name.includes(token)))
+    return !result.match && !isLabelled(reading);
   const middleOf = ({ top, bottom }: Token): number => (top + bottom) / 2;
   const index = rows.indexOf(result);
   const rivals = [rows[index - 1], rows[index + 1]]
@@ -64,6 +75,23 @@ function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
   );
 }
 
+const pageOf = ({ printed }: Result): Page => printed.reading.line.page;
+
+function isDamaged(result: Result): boolean {
+  const { value, text, match, printed } = result;
+  const hasMisfit = value !== null && result.unit !== '' && match?.unitFits === false;
+  return (value === null && text === null) || printed.name.printed === '' || hasMisfit || isWeak(result);
+}
+
+/** Where many rows are visibly damaged, OCR is also wrong in places where it is sure. */
+function poorPagesOf(results: readonly Result[]): Set<Page> {
+  const isPoor = (page: Page): boolean => {
+    const rows = results.filter((result) => pageOf(result) === page);
+    return rows.filter(isDamaged).length >= Math.max(3, POOR_PAGE_SHARE * rows.length);
+  };
+  return new Set([...new Set(results.map(pageOf))].filter(isPoor));
+}
+
 const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
 const isFlagged = ({ printed }: Result): boolean => printed.reading.fields.flags.length > 0;
 const hasReference = ({ printed }: Result): boolean =>
@@ -77,12 +105,14 @@ export function ocrChecks(results: readonly Result[]): Check[] {
   const printsFlags = isHabit(numeric.filter(isOutOfRange), isFlagged);
   const printsRanges = isHabit(numeric, hasReference);
   const printsUnits = isHabit(numeric, ({ unit }) => unit !== '');
+  const poorPages = poorPagesOf(results);
   return [
     ['weakPrint', isWeak],
+    ['poorPage', (result) => poorPages.has(pageOf(result)) && !isDamaged(result)],
     ['severalValues', mayBeEndOfBar],
     ['offLine', (result) => isOffLine(result, numeric)],
     ['lostPoint', mayHaveLostPoint],
-    ['oddRange', hasLopsidedRange],
+    ['oddRange', (result) => hasLopsidedRange(result) || hasImplausibleRange(result)],
     ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],
     ['unreadRange', (result) => printsRanges && result.value !== null && !hasReference(result)],
     ['noUnit', ({ value, unit, match }) => printsUnits && value !== null && unit === '' && !match],

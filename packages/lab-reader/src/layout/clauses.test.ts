@@ -47,6 +47,13 @@ describe('running text', () => {
     ]);
   });
 
+  it('takes no end of a name for the start of a range', () => {
+    expect(read('Thyroglobulin Ab 20 IU/mL 0-40\nBilirubina tot 0.7 mg/dL 0.2-1.2')).toEqual([
+      'Thyroglobulin Ab = 20 IU/mL [0..40]',
+      'Bilirubina tot = 0.7 mg/dL [0.2..1.2]',
+    ]);
+  });
+
   it('keeps the numbers that belong to names', () => {
     expect(
       read(`

@@ -43,18 +43,21 @@ function plainRowOf(line: Line, columns: readonly Column[]): PlainRow | null {
 
 function guideOf(line: Line, columns: readonly Column[], neighbours: readonly PlainRow[]): Guide {
   const reach = HEADING_REACH_EMS * line.em;
+  // Two photographs of one table need not line up.
+  const witnesses = neighbours.filter(
+    (row) => row.line !== line && (row.line.page === line.page || line.page.source === 'text'),
+  );
   return {
     roleAt(span) {
       const above = columnAt(columns, span, 0)?.role;
       if (above === 'earlier' || above === 'low' || above === 'high') return above;
-      let lead = 0;
-      for (const { line: other, value, range } of neighbours) {
-        // Two photographs of one table need not line up.
-        if (other === line || (other.page !== line.page && line.page.source === 'ocr')) continue;
-        if (distance(value, span) < 0) lead++;
-        if (range && distance(range, span) < 0) lead--;
-      }
-      if (lead !== 0) return lead > 0 ? 'result' : 'range';
+      const lead = witnesses.reduce(
+        (sum, { value, range }) =>
+          sum + Number(distance(value, span) < 0) - Number(range !== null && distance(range, span) < 0),
+        0,
+      );
+      // Where rows don't line up, a few of them cover any place by chance.
+      if (Math.abs(lead) > witnesses.length / 3) return lead > 0 ? 'result' : 'range';
       return columnAt(columns, span, reach)?.role ?? null;
     },
     isUnder: (role, span) => columnAt(columns, span, 0)?.role === role,

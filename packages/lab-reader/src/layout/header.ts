@@ -35,7 +35,7 @@ function roleOf(token: Token): HeadingRole | null {
 function headingsIn(cell: readonly Token[], line: Line): Heading[] {
   const key = keyOfTokens(cell);
   // Some reports sort their results into two columns, by whether they are normal.
-  const isSorted = key === 'normal' && line.cells.some((other) => keyOfTokens(other) === 'abnormal');
+  const isSorted = key === 'normal' && line.cells.some((other) => keyOfTokens(other).endsWith('abnormal'));
   if (isSorted || /^(?:in|within|out ?of|outside) ?range/.test(key))
     return [{ ...spanOf(cell), role: 'result' }];
   if (/ name$/.test(key) && /^(?:test|result)/.test(key)) return [{ ...spanOf(cell), role: 'name' }];

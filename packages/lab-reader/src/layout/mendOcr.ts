@@ -5,6 +5,8 @@ const SPLIT_NUMBER_GAP_EMS = 0.8;
 /** A number, bound or range in which some digits came out as the letters that look like them. */
 const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,-]*[)\]]?$/;
 
+const LOST_SPACE = /(?<=[A-Za-z]{3})(?=\d+[.,]\d)|(?<=^[HL*])(?=(?:[mnu]mol|[mn]g|I?U)\/)/;
+
 /** Names of that shape: O2, I131. */
 const NAME = /^\(?(?:O2|I\d{3})\)?$/;
 
@@ -34,10 +36,21 @@ function joined(before: PlacedWord, word: PlacedWord): PlacedWord {
   };
 }
 
+/** "Hemoglobin15.7" and "Lmmol/L": a name run into its value, or a flag into a unit. */
+function parted(word: PlacedWord): PlacedWord[] {
+  const at = word.text.search(LOST_SPACE);
+  if (at < 0) return [word];
+  const width = (word.width * at) / word.text.length;
+  return [
+    { ...word, text: word.text.slice(0, at), width },
+    { ...word, text: word.text.slice(at), x: word.x + width, width: word.width - width },
+  ];
+}
+
 /** Undoes the slips that OCR makes in a line's numbers, where only one reading is possible. */
 export function mendOcr(line: readonly PlacedWord[]): PlacedWord[] {
   const mended: PlacedWord[] = [];
-  for (const word of line.map(withDigits)) {
+  for (const word of line.flatMap(parted).map(withDigits)) {
     const before = mended.at(-1);
     if (before && isSplitNumber(before, word)) mended[mended.length - 1] = joined(before, word);
     else mended.push(word);

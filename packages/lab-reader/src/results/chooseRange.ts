@@ -45,6 +45,13 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
     return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
   }
 
+  // A row's own plain range outranks a table of tiers printed under it.
+  const isOwn = only.qualifier.length === 0 && result.reading.fields.ranges.includes(only);
+  const isTierBelow = (range: PrintedRange): boolean =>
+    range.qualifier.length > 0 && sexFor(range) === null && range.limits.top > only.limits.top;
+  if (isOwn && inUnit.slice(1).every(isTierBelow) && inUnit.some(tierFor))
+    return { range: only, doubt: null };
+
   // Only where both sexes are named: "H" and "M" are men and women in Spanish.
   const isBySex = sex !== null && new Set(inUnit.map(sexFor).filter(Boolean)).size === 2;
   const own = isBySex ? inUnit.filter((range) => (sexFor(range) ?? sex) === sex) : inUnit;

@@ -40,12 +40,13 @@ function withSentences(candidates: readonly Result[], firm: ReadonlySet<Result>)
 }
 
 function withNeighbours(candidates: readonly Result[], firm: ReadonlySet<Result>): Result[] {
-  return candidates.filter((result, index) => {
-    const neighbours = [candidates[index - 1], candidates[index + 1]];
-    return (
-      firm.has(result) || neighbours.some((other) => other && firm.has(other) && standsInLine(result, other))
-    );
+  const kept: Result[] = [];
+  candidates.forEach((result, index) => {
+    const neighbours = [kept.at(-1), candidates.slice(index + 1, index + 2).find((next) => firm.has(next))];
+    if (firm.has(result) || neighbours.some((other) => other && standsInLine(result, other)))
+      kept.push(result);
   });
+  return kept;
 }
 
 /** Keeps the candidates that are results, and none at all from a document that is no lab report. */

@@ -1,9 +1,10 @@
 import type { Guide } from '../layout/guide';
 import { standsAlone } from '../layout/lineParts';
-import { isLabel, isNumeric, keyOfTokens, type Token } from '../tokens/token';
+import { isLabel, isLimit, isNumeric, keyOfTokens, type Token } from '../tokens/token';
 import { canonicalUnit } from '../units';
 import type { ColumnRole } from '../vocabulary/headings';
 import { RESTATEMENT } from '../vocabulary/notTests';
+import { isQualifier } from '../vocabulary/qualifiers';
 import { isResultWord } from '../vocabulary/resultWords';
 
 /** A number, bound or range on a line, with what its place and its neighbours say about it. */
@@ -12,6 +13,8 @@ export interface Figure {
   readonly role: ColumnRole | null;
   /** The unit that follows it or heads its column. */
   readonly unit: Token | null;
+  /** Nothing but flags and punctuation parts it from a name. */
+  readonly followsName: boolean;
   /** Among words, as in a remark or a tier's description. */
   readonly isInProse: boolean;
 }
@@ -34,8 +37,10 @@ function nextAfter(data: readonly Token[], index: number, skipped: RegExp): Toke
   return data.find((token, place) => place > index && !skipped.test(token.kind));
 }
 
-export function figuresOf(data: readonly Token[], guide: Guide): Figure[] {
+/** `before` are the words between the line's name and its data, or null if it starts with its data. */
+export function figuresOf(before: readonly Token[] | null, data: readonly Token[], guide: Guide): Figure[] {
   const figures: Figure[] = [];
+  const isTier = isQualifier(keyOfTokens(before ?? []));
   let labelled: ColumnRole | undefined;
   let isInProse = false;
   data.forEach((token, index) => {
@@ -56,11 +61,14 @@ export function figuresOf(data: readonly Token[], guide: Guide): Figure[] {
       nextAfter(data, index, /flag|mark|unit/)?.kind === 'date' || data[index - 1]?.kind === 'date';
     const isEarlier =
       isDated && token.kind === 'number' && figures.some((figure) => figure.token.kind === 'number');
-    const placed = index === 0 && token.gap !== 'cell' ? null : guide.roleAt(token);
+    const isBesideName = data.slice(0, index + 1).every(({ gap }) => gap !== 'cell');
+    const column = isBesideName ? null : guide.roleAt(token);
+    const placed = isTier && token.kind === 'bound' ? 'range' : column;
     figures.push({
       token,
       role: labelled ?? (isEarlier && placed !== 'result' ? 'earlier' : placed),
       unit: next?.kind === 'unit' ? next : guide.unitAt(token),
+      followsName: before?.length === 0 && figures.length === 0 && !labelled && !isInProse,
       isInProse: isInProse || (figures.length > 0 && !standsAlone(data, index)),
     });
     if (labelled === 'result') labelled = undefined;
@@ -72,14 +80,17 @@ function mainValue(candidates: readonly Figure[], figures: readonly Figure[]): F
   const placed = candidates.find(({ role }) => role === 'result');
   if (placed) return placed;
   const hasRange = figures.some(({ token }) => token.kind === 'range');
-  const hasLimits = figures.some(({ token }) => token.kind !== 'number');
   const numbers = candidates.filter(({ token }) => token.kind === 'number');
   // Without a column to go by, "<5" is the range if the line has a number and no other range.
   const usable = hasRange || numbers.length === 0 ? candidates : numbers;
-  return usable.find(({ role, token, unit }) => {
-    if (role === 'range') return token.kind === 'number' && token === figures[0]?.token && hasLimits;
-    if (token.kind === 'bound' && role !== null && role !== 'flag') return hasRange;
-    return role !== 'other' || unit !== null || token === figures[0]?.token;
+  return usable.find((figure) => {
+    const { role, token, unit, followsName } = figure;
+    if (role === null || role === 'flag') return true;
+    // A header may have outlived its table, so a line that reads well by itself overrules it.
+    const hasLimits = figures.some((other) => other !== figure && isLimit(other.token));
+    if (token.kind === 'bound') return followsName && unit !== null && hasLimits;
+    if (role === 'range') return followsName && (unit !== null || hasLimits);
+    return role !== 'other' || unit !== null || followsName;
   });
 }
 

@@ -140,7 +140,8 @@ function rangesOf(
 export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide): Fields {
   if (afterName.length === 0) return NO_FIELDS;
   const data = withHiddenUnits(line, guide);
-  const figures = figuresOf(data, guide);
+  const beforeData = afterName.slice(0, afterName.length - line.data.length);
+  const figures = figuresOf(line.label.length > 0 ? beforeData : null, data, guide);
   const choice = chooseValues(figures);
   const isNumber =
     !isGrade(data) &&
@@ -150,7 +151,7 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide):
 
   const ranges = rangesOf(
     line,
-    afterName.slice(0, afterName.length - line.data.length).concat(data),
+    beforeData.concat(data),
     choice.limits.filter((token) => !result.includes(token)),
     figures.filter((figure) => !values.includes(figure)),
   );

@@ -55,7 +55,10 @@ export function lacksResult(reading: Reading): boolean {
   const { kind, fields, guide, line } = reading;
   if (!isNamed(reading) || hasResult(reading) || fields.ranges.length > 1 || line.cells.length < 2)
     return false;
-  if (isResultWord(keyOfTokens(reading.name))) return false;
+  const isAmongData = /result|flag|unit|range/.test(
+    guide.roleAt({ left: line.left, right: line.left + line.em }) ?? '',
+  );
+  if (isAmongData || isResultWord(keyOfTokens(reading.name))) return false;
   const [range] = fields.ranges;
   const hasRange = range !== undefined && guide.roleAt(range.limits) === 'range';
   const hasUnit = fields.units.some(({ gap }) => gap === 'cell');

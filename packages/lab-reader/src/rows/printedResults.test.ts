@@ -108,6 +108,29 @@ describe('blocks', () => {
     ]);
   });
 
+  it('reads a bound in words as a result, and those in a list of references as ranges', () => {
+    expect(
+      read(`
+      PROTEÍNA C REATIVA
+      Resultado: Inferior a 0,5 mg/L
+      Valores de referência:
+      Para processos inflamatórios: inferior a 5,0 mg/L
+      Para o coração: inferior a 2,0 mg/L`),
+    ).toEqual(['PROTEÍNA C REATIVA = <0.5 mg/L ?']);
+  });
+
+  it("reads a row that lies under another block's range heading", () => {
+    expect(
+      read(`
+      Glicose
+      RESULTADO             VALORES DE REFERÊNCIA
+      92 mg/dL              70 a 99 mg/dL
+
+      ÁCIDO ÚRICO           5,1 mg/dL
+      Valor de referência: 2,4 a 5,7 mg/dL`),
+    ).toEqual(['Glicose = 92 mg/dL [70..99]', 'ÁCIDO ÚRICO = 5.1 mg/dL [2.4..5.7]']);
+  });
+
   it('finds a title on the page before', () => {
     expect(
       read(`

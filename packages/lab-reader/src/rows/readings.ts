@@ -2,9 +2,26 @@ import { isBiomarkerName, type Specimen, specimenOf } from '../catalogue';
 import { type Guide, guideLines } from '../layout/guide';
 import type { Line } from '../layout/lines';
 import type { Table } from '../layout/tables';
-import { cellsOf, distance, isNumeric, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import {
+  cellsOf,
+  distance,
+  isLimit,
+  isNumeric,
+  keyOfTokens,
+  spanOf,
+  textOf,
+  type Token,
+} from '../tokens/token';
 import { headingRoleOf } from '../vocabulary/headings';
-import { LINKING_WORD, METHOD, METHOD_LABEL, PAPERWORK, REMARK, RESTATEMENT } from '../vocabulary/notTests';
+import {
+  LINKING_WORD,
+  METHOD,
+  METHOD_LABEL,
+  PAPERWORK,
+  REMARK,
+  RESTATEMENT,
+  VITAL_SIGN,
+} from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
@@ -76,6 +93,7 @@ function kindOf(name: readonly Token[], line: Line): LabelKind {
   if (isBiomarkerName(textOf(name))) return 'biomarker';
   if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
   if (isQualifier(key)) return 'qualifier';
+  if (VITAL_SIGN.test(key)) return 'prose';
   return PAPERWORK.test(key) ? 'paperwork' : 'name';
 }
 
@@ -85,12 +103,7 @@ function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonl
   return line.label.length === 0 ? rest.filter((token) => !name.includes(token)) : rest;
 }
 
-function announcedSpecimen(
-  line: Line,
-  name: readonly Token[],
-  kind: LabelKind,
-  fields: Fields,
-): Specimen | null {
+function announcedSpecimen({ line, name, kind, fields }: Reading): Specimen | null {
   if (kind === 'aside') return METHOD_LABEL.test(keyOfTokens(name)) ? specimenOf(textOf(line.tokens)) : null;
   const isHeading = (kind === 'name' || kind === 'biomarker') && line.data.length + fields.words.length === 0;
   return isHeading && !/^\p{Ll}|\.$/u.test(textOf(name)) ? specimenOf(textOf(name)) : null;
@@ -115,27 +128,38 @@ function headsTiers({ cells, tokens }: Line): boolean {
   return new Set(tiers).size > 1;
 }
 
+/** Whatever is written before a limit in a list under "Reference values:" says whom that limit is for. */
+function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefined): boolean {
+  const isListOpen = above?.kind === 'qualifier' || above?.line.data[0]?.kind === 'rangeLabel';
+  const numerics = line.data.filter(isNumeric);
+  return (
+    isListOpen &&
+    kind === 'name' &&
+    numerics.length === 1 &&
+    isLimit(numerics[0]) &&
+    line.data[0]?.key === ':'
+  );
+}
+
+function readLine(line: Line, guide: Guide, above: Reading | undefined, section: Specimen | null): Reading {
+  const name = nameOf(line, guide);
+  const ownKind = kindOf(name, line);
+  const kind = continuesRangeList(line, ownKind, above) ? 'qualifier' : ownKind;
+  const fields = fieldsOf(line, afterName(line, name, kind), guide);
+  const hasNumber = fields.values.some(({ token }) => token.kind === 'number');
+  const isInGuideline = headsTiers(line) || (above?.isInGuideline === true && !hasNumber);
+  return { line, guide, name, kind, fields, specimen: ownSpecimen(line, name) ?? section, isInGuideline };
+}
+
 export function readLines(tables: readonly Table[]): Reading[] {
-  let specimen: Specimen | null = null;
+  let section: Specimen | null = null;
   return tables.flatMap((table) => {
-    for (const { cells } of table.header) specimen = specimenOf(textOf(cells[0] ?? [])) ?? specimen;
-    let isInGuideline = false;
+    for (const { cells } of table.header) section = specimenOf(textOf(cells[0] ?? [])) ?? section;
+    let above: Reading | undefined;
     return guideLines(table).map(({ line, guide }) => {
-      const name = nameOf(line, guide);
-      const kind = kindOf(name, line);
-      const fields = fieldsOf(line, afterName(line, name, kind), guide);
-      specimen = announcedSpecimen(line, name, kind, fields) ?? specimen;
-      isInGuideline =
-        headsTiers(line) || (isInGuideline && !fields.values.some(({ token }) => token.kind === 'number'));
-      return {
-        line,
-        guide,
-        name,
-        kind,
-        fields,
-        specimen: ownSpecimen(line, name) ?? specimen,
-        isInGuideline,
-      };
+      above = readLine(line, guide, above, section);
+      section = announcedSpecimen(above) ?? section;
+      return above;
     });
   });
 }

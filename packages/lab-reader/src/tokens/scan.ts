@@ -11,7 +11,7 @@ const MARK = /[()[\]{}:;=]|[.,](?!\d)/y;
 const TIME = /(?:[<>≤≥]=? ?)?\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b/y;
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
 const FLAG_BEFORE_NUMBER = /(?:[*!↑↓▲▼]+|(?<=\t)[hl])(?=\d[\d.,]*(?:\s|$))/y;
-const WORD = /.[^\s()[\]{}:;,=<>≤≥]*/y;
+const WORD = /.(?:[^\s()[\]{}:;,=<>≤≥]|(?<=\d),(?=\d))*/y;
 const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s,;)\]])/y;
 /** As far ahead as the longest wording of a bound reaches: "greater than or equal to 60". */
 const DIGIT_AHEAD = /\D{0,26}\d/y;

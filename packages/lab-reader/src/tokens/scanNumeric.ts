@@ -1,7 +1,7 @@
 import type { Comparator } from '@steadwell/domain/labs';
 
 import { isFigure, readingsOf } from '../values/numbers';
-import { AT_LEAST, AT_MOST, TIME_SPAN } from '../vocabulary/labels';
+import { AT_LEAST, AT_MOST, LESS_THAN, MORE_THAN, TIME_SPAN } from '../vocabulary/labels';
 import { type Lexeme, matchAt } from './token';
 
 const PLAIN = String.raw`(?:\d{1,9}(?:[.,']\d{1,6}){0,3}|[.,]\d{1,6})(?![.,]?\d)`;
@@ -24,7 +24,10 @@ const BOUND = new RegExp(
   String.raw`(=?[<>≤≥])( ?(?:o[ru]? ?|/)?=)?(?: a)?${LIMIT}(?! ?[-÷] ?${PLAIN}(?![/:.-]\d))`,
   'y',
 );
-const BOUND_IN_WORDS = new RegExp(`(?:(${AT_MOST})|${AT_LEAST}):?${LIMIT}`, 'y');
+const BOUND_IN_WORDS = new RegExp(
+  `(?:(${LESS_THAN})|(${MORE_THAN})|(${AT_MOST})|${AT_LEAST}):?(?!\t)${LIMIT}`,
+  'y',
+);
 const OPEN_ENDED = new RegExp(
   `(${PLAIN}) (?:or|and|&|ou|o) (?:(less|lower|below|moins|menos)|more|greater|higher|above|over|plus|mas|mais)`,
   'y',
@@ -64,8 +67,10 @@ function scanOneSided(key: string, at: number): Lexeme | null {
   }
   const worded = matchAt(BOUND_IN_WORDS, key, at);
   if (worded) {
-    const [whole, atMost, figure = ''] = worded;
-    return { kind: 'range', end: at + whole.length, figures: [figure], comparator: atMost ? '<=' : '>=' };
+    const [whole, less, more, atMost, figure = ''] = worded;
+    const kind = (less ?? more) ? 'bound' : 'range';
+    const comparator = comparatorOf((less ?? atMost) ? '<' : '>', kind === 'range' || /[gq]u?al/.test(whole));
+    return { kind, end: at + whole.length, figures: [figure], comparator };
   }
   const openEnded = matchAt(OPEN_ENDED, key, at);
   if (!openEnded) return null;

@@ -27,18 +27,25 @@ export const EARLIER_LABEL = anyOf(`
   vor(?:wert|befund)e?, vorige(?: uitslag)?, onceki(?: sonuc[a-z]*)?, poprzedni(?: wynik)?
 `);
 
-export const AT_MOST = anyOf(`
-  up to, (?:less|lower) than(?: or equal to)?, below, under, max(?:imum|imo|\\.)?, bis(?: zu)?, unter,
-  kleiner(?: als)?, inf(?:\\.|erieure?s?|ior(?:es?|i)?|erior(?:es?|i)?)?(?: ou? (?:egale?|[iu]guale?))?(?: a)?,
-  jusqu.a, moins de, hasta, menor(?:es)?(?: ou? igual)?(?: a| de| que| do que)?, menos de, ate, abaixo de, fino a,
-  minore di, tot, do
+const OR_EQUAL = '(?: (?:or equal to|ou? (?:egale?|[iu]guale?)))?';
+
+/** These two say what < and > say, so they can give a result as well as a range. */
+export const LESS_THAN = anyOf(`
+  (?:less|lower) than${OR_EQUAL}, kleiner(?: als)?, inf(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?: a)?, moins de,
+  menor(?:es)?${OR_EQUAL}(?: a| de| que| do que)?, menos de, minore di
+`);
+export const MORE_THAN = anyOf(`
+  (?:greater|more|higher) than${OR_EQUAL}, gros+er(?: als)?, sup(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?: a)?,
+  plus de, ma[iy]or(?:es)?${OR_EQUAL}(?: a| de| que| do que)?, mas de, maggiore di
 `);
 
-export const AT_LEAST = anyOf(`
-  (?:greater|more|higher) than(?: or equal to)?, above, over, at least, ab, uber, gros+er(?: als)?,
-  sup(?:\\.|erieure?s?|erior(?:es?|i)?)?(?: ou? (?:egale?|[iu]guale?))?(?: a)?, plus de,
-  ma[iy]or(?:es)?(?: ou? igual)?(?: a| de| que| do que)?, mas de, acima de, maggiore di, oltre, vanaf
+/** After a word, "ab" is an antibody and "tot" a total. */
+const NOT_IN_NAME = '(?<![a-z)][^\\S\\t])';
+
+export const AT_MOST = anyOf(`
+  up to, below, under, ${NOT_IN_NAME}(?:max(?:imum|imo|\\.)?|tot|do), bis(?: zu)?, unter, jusqu.a, hasta, ate, abaixo de, fino a
 `);
+export const AT_LEAST = anyOf(`above, over, at least, ${NOT_IN_NAME}ab, uber, acima de, oltre, vanaf`);
 
 /** What follows a number that is an age or a time and not a measurement: "18-60 years". */
 export const TIME_SPAN = anyOf(`

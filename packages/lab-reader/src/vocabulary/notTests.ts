@@ -1,15 +1,20 @@
 import { containing, exactly, startingWith } from './phrases';
 
-/** Labels of the patient's, the order's and the laboratory's details, and of vital signs. */
+/** Labels of the patient's, the order's and the laboratory's details. */
 export const PAPERWORK = startingWith(`
   age, alter, edad, idade, eta, yas, leeftijd, wiek, sex[eo]?, gender, geschlecht, sesso, cinsiyeti?, dob, born, geb,
-  dat[aeu]m?, fecha, tarih, time, heure, hora, pages?, seite, pagina, pag, sayfa, strona, tel[a-z]*[fp]h?on[a-z]*, tel,
+  dat[aeu]m?, fecha, tarih, time, hours, heure, hora, pages?, seite, pagina, pag, sayfa, strona, tel[a-z]*[fp]h?on[a-z]*, tel,
   phone, fone, fax, mobile?, e-?mail, name, nom, nombre, nome, pa[tcz]ient[a-z]*, doctor, dr, physician, medecin, medico,
   arzt, address, adresse, direccion, endereco, room, bed, ward, suite, zip, id, pid, uhid, mrn, npi, nhs, cpf, cnpj, crm,
   dni, no, nr, number, account, accession, order[a-z]*, auftrag[a-z]*, dossier, requisition, proto[ck]ol[a-z]*,
   barcode, invoice, price, amount, version, lab (?:no|id|ref), (?:sample|specimen) (?:no|id|type), collect(?:ed|ion),
-  received, report[a-z]*, printed, signed, status, weight, height, bmi, poids, taille, gewicht, gros+e, peso, talla,
-  altura, altezza, pulse, heart rate, blood pressure, bp, temperature, dose, dosis, qty, quantity, refills?
+  received, report[a-z]*, printed, signed, status, dose, dosis, qty, quantity, refills?
+`);
+
+/** Measured on the patient and not in a sample, though some reports list them with a unit and a range. */
+export const VITAL_SIGN = startingWith(`
+  weight, height, (?:calculated )?bmi, imc, body mass, waist, poids, taille, gewicht, gros+e(?! [a-z]), peso(?! e?spec), talla, altura, altezza,
+  pulse, heart rate, (?:systolic|diastolic|blood pressure), bp, temperature
 `);
 
 /** The start of a remark, which may quote numbers of any kind. */

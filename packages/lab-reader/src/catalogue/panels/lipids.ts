@@ -131,6 +131,7 @@ export const LIPIDS = definePanel({
       name: 'Cholesterol/HDL ratio',
       aliases: [
         'TC/HDL ratio',
+        'TC/HDL-C ratio',
         'TC/HDL cholesterol ratio',
         'Chol/HDLC ratio',
         'Chol/HDL-C ratio',
