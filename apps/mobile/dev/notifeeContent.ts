@@ -41,12 +41,18 @@ function asHtml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/\n/g, '<br>');
 }
 
+/** Android shows even a private alert on the lock screen unless told not to, but folded. Names wait inside. */
 export function androidNotification(alert: Alert, quietly: boolean): Notification {
-  const body = asHtml(alert.body);
+  const folded = alert.discreet ?? alert;
+  const unfolded = {
+    type: AndroidStyle.BIGTEXT,
+    title: asHtml(alert.title),
+    text: asHtml(alert.body),
+  } as const;
   return {
     id: alert.id,
-    title: asHtml(alert.title),
-    body,
+    title: asHtml(folded.title),
+    body: asHtml(folded.body),
     data: { alert: JSON.stringify(alert) },
     android: {
       channelId: (quietly ? QUIET_CHANNEL : REMINDER_CHANNEL).id,
@@ -55,7 +61,7 @@ export function androidNotification(alert: Alert, quietly: boolean): Notificatio
       visibility: AndroidVisibility.PRIVATE,
       // Before Android 8 there are no channels to say this.
       ...(!quietly && { importance: AndroidImportance.HIGH, sound: 'default' }),
-      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
+      ...(alert.body !== '' && { style: unfolded }),
       timestamp: Date.parse(alert.fireAt),
       showTimestamp: true,
       pressAction: { id: 'default', launchActivity: 'default' },

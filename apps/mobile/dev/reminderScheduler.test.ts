@@ -39,6 +39,7 @@ function anAlert(fields: Partial<Alert> = {}): Alert {
     fireAt: '2027-06-07T07:50:00.000Z',
     title: 'Iron <b>& C',
     body: '<5 mg\nDue at 08:00',
+    discreet: { title: 'Time for your medicine', body: 'Due at 08:00' },
     actions: [{ id: idOf(1), planItemId: idOf(0), date: '2027-06-07', dueAt: '2027-06-07T08:00:00.000Z' }],
     buttons: [
       { id: 'done', label: 'All 4 taken' },
@@ -66,12 +67,9 @@ test('an alert becomes a punctual, private, one-time trigger whose buttons need 
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
   if (onAndroid) {
-    const android = { channelId: 'reminders', visibility: AndroidVisibility.PRIVATE };
-    expect(notification).toMatchObject({
-      title: 'Iron &lt;b&gt;&amp; C',
-      body: '&lt;5 mg<br>Due at 08:00',
-      android,
-    });
+    const style = { title: 'Iron &lt;b&gt;&amp; C', text: '&lt;5 mg<br>Due at 08:00' };
+    const android = { channelId: 'reminders', visibility: AndroidVisibility.PRIVATE, style };
+    expect(notification).toMatchObject({ title: 'Time for your medicine', body: 'Due at 08:00', android });
     expect(notification).toHaveProperty('android.actions', [
       { title: 'All 4 taken', pressAction: { id: 'done' } },
       { title: 'Log reading', pressAction: { id: 'log', launchActivity: 'default' } },

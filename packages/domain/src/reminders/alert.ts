@@ -15,6 +15,8 @@ export const alertSchema = z.object({
   fireAt: timestampSchema,
   title: z.string(),
   body: z.string(),
+  /** The same without names and doses, for where anyone can read it. */
+  discreet: z.object({ title: z.string(), body: z.string() }).optional(),
   actions: z.array(
     z.object({ id: idSchema, planItemId: idSchema, date: calendarDateSchema, dueAt: timestampSchema }),
   ),

@@ -85,6 +85,7 @@ export function actionAlert(
     fireAt,
     title: titleOf(kind, actions, hideNames),
     body: bodyOf(actions, hideNames),
+    discreet: { title: titleOf(kind, actions, true), body: bodyOf(actions, true) },
     actions: actions.map(({ id, item, date, dueAt }) => ({ id, planItemId: item.id, date, dueAt })),
     buttons: buttonsOf(actions),
   };
@@ -95,9 +96,10 @@ function notice(kind: Alert['kind'], at: Date, title: string, body: string): Ale
 }
 
 export function refillAlert(item: PlanItem, at: Date, daysLeft: number, hideNames: boolean): Alert {
-  const title = `Time to refill ${hideNames ? 'a medicine' : item.title}`;
   const body = `Your supply runs out ${daysLeft === 1 ? 'tomorrow' : `in ${daysLeft} days`}.`;
-  return { ...notice('refill', at, title, body), id: `${item.id}:refill`, planItemId: item.id };
+  const discreet = { title: 'Time to refill a medicine', body };
+  const title = hideNames ? discreet.title : `Time to refill ${item.title}`;
+  return { ...notice('refill', at, title, body), discreet, id: `${item.id}:refill`, planItemId: item.id };
 }
 
 export function lastAlert(at: Date): Alert {

@@ -61,7 +61,7 @@ export function RemindersScreen(): ReactElement {
       <Card>
         <SwitchRow
           label="Never name medicines"
-          hint="A locked phone hides names if it is set to hide previews. This leaves them out of every alert."
+          hint="Alerts then say only that something is due, even on an unlocked phone or a watch."
           value={hideNames}
           onChange={(value) => void attempt(changeChoices(() => ({ hideNames: value })))}
         />

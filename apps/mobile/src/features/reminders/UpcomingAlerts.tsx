@@ -29,7 +29,7 @@ export function UpcomingAlerts(): ReactElement {
         icon="notifications-outline"
         title="No reminders coming"
         message="Switch on the reminder of a plan item, and its alerts appear here."
-        action={{ label: 'Go to goals', onPress: () => router.navigate('/goals') }}
+        action={{ label: 'Go to goals', onPress: () => router.dismissTo('/goals') }}
       />
     );
   }
