@@ -8,6 +8,15 @@ import { formWith } from '@/services/files/localFile';
 /** Enough for 20 MB at 300 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 
+function pathOf(fileKey: string): string {
+  return `/files/${encodeURIComponent(fileKey)}`;
+}
+
+function nullIfMissing(error: unknown): null {
+  if (httpStatusOf(error) !== 404) throw error;
+  return null;
+}
+
 export const fileStorage: FileStorage = {
   async upload(file, { signal, onProgress }) {
     // `postForm` names the multipart type, without which Android refuses the request. The system adds the boundary.
@@ -19,17 +28,15 @@ export const fileStorage: FileStorage = {
     return storedFileSchema.parse(data);
   },
 
+  async has(fileKey, signal) {
+    return (await api.head(pathOf(fileKey), { signal }).catch(nullIfMissing)) !== null;
+  },
+
   async download(fileKey, rendition) {
-    const path = `/files/${encodeURIComponent(fileKey)}${rendition === 'jpeg' ? '/jpeg' : ''}`;
-    try {
-      const { data } = await api.get<ArrayBuffer>(path, {
-        responseType: 'arraybuffer',
-        timeout: TRANSFER_TIMEOUT_MS,
-      });
-      return new Uint8Array(data);
-    } catch (error) {
-      if (httpStatusOf(error) === 404) return null;
-      throw error;
-    }
+    const path = pathOf(fileKey) + (rendition === 'jpeg' ? '/jpeg' : '');
+    const reply = await api
+      .get<ArrayBuffer>(path, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS })
+      .catch(nullIfMissing);
+    return reply && new Uint8Array(reply.data);
   },
 };

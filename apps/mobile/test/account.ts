@@ -3,11 +3,8 @@ import type { Version } from '@steadwell/domain/sync';
 
 import { deviceStore } from '@/data/deviceStore';
 import { clearFileCache } from '@/services/files/fileCache';
-import { queryClient } from '@/state/queryClient';
-import { useReminders } from '@/state/reminders';
-import { beginSession, restoreSession, useSession } from '@/state/session';
-import { syncNow, useSyncStatus } from '@/state/sync';
-import { useUploadQueue } from '@/state/uploads';
+import { beginSession, leave, restoreSession, useSession } from '@/state/session';
+import { syncNow } from '@/state/sync';
 
 import { fileStorage } from './memoryFileStorage';
 import { syncStore } from './memorySyncStore';
@@ -25,12 +22,8 @@ export function aProfile(overrides: Partial<Profile> = {}): Profile {
 
 /** Forgets all that was in memory, as when the system ends the app. */
 export function closeApp(): void {
-  useSession.getState().account?.close();
+  leave();
   useSession.setState(useSession.getInitialState());
-  useSyncStatus.setState(useSyncStatus.getInitialState());
-  useUploadQueue.setState(useUploadQueue.getInitialState());
-  useReminders.setState(useReminders.getInitialState());
-  queryClient.clear();
 }
 
 export async function restartApp(): Promise<void> {

@@ -28,6 +28,10 @@ class MemoryFileStorage implements FileStorage {
     return { fileKey, mime, sizeBytes: bytes.length };
   }
 
+  async has(fileKey: string): Promise<boolean> {
+    return this.files.has(fileKey);
+  }
+
   async download(fileKey: string): Promise<Bytes | null> {
     return this.files.get(fileKey) ?? null;
   }

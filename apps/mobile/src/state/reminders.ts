@@ -77,6 +77,7 @@ async function bringUpToDate(account: Account): Promise<void> {
   const plan = await loadPlanSince(account, clock.now);
   const { wanted, denied, failed } = await reconcile(reminderScheduler, plan, deviceClock, choices);
   const permissions = await reminderScheduler.permissions();
+  if (account.signal.aborted) return;
   const isRefused = denied && permissions.notifications === 'granted';
   useReminders.setState({
     permissions: isRefused ? { ...permissions, notifications: 'denied' } : permissions,
@@ -103,10 +104,7 @@ export function rearmReminders(): Promise<void> {
 }
 
 export function clearReminders(): Promise<void> {
-  return inTurn(async () => {
-    useReminders.setState(useReminders.getInitialState());
-    await removeAllAlerts(reminderScheduler).catch(reportError);
-  });
+  return inTurn(() => removeAllAlerts(reminderScheduler).catch(reportError));
 }
 
 export async function changeChoices(

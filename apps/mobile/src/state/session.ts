@@ -13,7 +13,8 @@ import { readUploads, removeUpload } from '@/services/files/uploadQueue';
 import { eraseSession, readSession, writeSession, type SavedSession } from '@/services/savedSession';
 
 import { queryClient } from './queryClient';
-import { clearReminders } from './reminders';
+import { clearReminders, useReminders } from './reminders';
+import { useLosses } from './restoredFiles';
 import { SIGNED_OUT, useSession } from './sessionStore';
 import { publishSyncStatus, useSyncStatus } from './sync';
 import { loadUploads, useUploadQueue } from './uploads';
@@ -35,10 +36,13 @@ async function enter(account: Account, { profile, expired }: SavedSession): Prom
   useSession.setState({ status: expired ? 'signedOut' : 'signedIn', profile, expired, account });
 }
 
-function leave(): void {
+/** Closes the account and forgets all that was in memory about it. */
+export function leave(): void {
   useSession.getState().account?.close();
   useSession.setState(SIGNED_OUT);
   useSyncStatus.setState(useSyncStatus.getInitialState());
+  useLosses.setState(useLosses.getInitialState());
+  useReminders.setState(useReminders.getInitialState());
   useUploadQueue.setState(useUploadQueue.getInitialState());
   queryClient.clear();
 }

@@ -11,6 +11,7 @@ import { watchNetwork } from '@/services/network';
 
 import { setOnline } from './connection';
 import { rearmReminders, refreshReminders } from './reminders';
+import { checkFilesAfterRestore } from './restoredFiles';
 import { refreshProfile } from './session';
 import { syncNow, useSyncStatus } from './sync';
 import { sendUploads, useUploadQueue } from './uploads';
@@ -108,7 +109,8 @@ export function keepSyncing(account: Account): Stop {
   refreshProfile().catch(() => undefined);
   return stopAll([
     afterSave.stop,
-    useSyncStatus.subscribe(({ saveCount, failures }, before) => {
+    useSyncStatus.subscribe(({ saveCount, failures, phase }, before) => {
+      if (phase === 'idle' && before.phase !== 'idle') checkFilesAfterRestore().catch(reportError);
       if (saveCount > before.saveCount) afterSave.set(SETTLE_MS);
       if (failures < before.failures) void sendUploads();
     }),

@@ -3,8 +3,11 @@ import { useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components';
 import { formatCount } from '@/core/format';
+import { useLosses } from '@/state/restoredFiles';
 import { useSyncStatus } from '@/state/sync';
 
+import { FirstPullBanner } from './FirstPullBanner';
+import { LossBanner } from './LossBanner';
 import { RejectedSheet } from './RejectedSheet';
 
 const CLOCK_WARNING_MS = 5 * 60_000;
@@ -64,9 +67,13 @@ function RejectedBanner({ count }: { count: number }): ReactElement {
 
 export function SyncBanners(): ReactElement {
   const rejectedCount = useSyncStatus(({ rejected }) => rejected.length);
+  const isFirstPull = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt === null);
+  const hasLosses = useLosses(({ documentIds, labResultCount }) => documentIds.length + labResultCount > 0);
   return (
     <>
       <StorageBanner />
+      {isFirstPull && <FirstPullBanner />}
+      {hasLosses && <LossBanner />}
       <ClockBanner />
       {rejectedCount > 0 && <RejectedBanner count={rejectedCount} />}
     </>

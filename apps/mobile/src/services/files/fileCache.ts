@@ -1,9 +1,10 @@
 import { fileStorage } from '@impl/fileStorage';
+import { FILE_MIME_TYPES } from '@steadwell/domain/api';
 
 import { AppError } from '@/core/errors';
 
 import { clearTemporaryFiles, openFolder } from './deviceFolders';
-import type { Rendition } from './fileStorage';
+import type { LocalFile, Rendition } from './fileStorage';
 import { fileNameFor } from './fileName';
 
 export interface RemoteFile {
@@ -37,6 +38,13 @@ export async function cachedUri(
   const uri = await cache.uriOf(name);
   if (uri === null) throw new AppError(FILE_LOST);
   return uri;
+}
+
+export async function cachedOriginal(file: RemoteFile): Promise<LocalFile | null> {
+  const name = nameOf(file, 'original');
+  const uri = await cache.uriOf(name);
+  const mime = FILE_MIME_TYPES.find((type) => type === file.mime);
+  return uri !== null && mime ? { uri, name, mime } : null;
 }
 
 export function cacheUploadedFile(file: RemoteFile, sourceUri: string): Promise<void> {

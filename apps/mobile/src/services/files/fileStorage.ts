@@ -18,6 +18,7 @@ interface UploadOptions {
 export interface FileStorage {
   /** The same bytes get the same key, so an upload is safe to repeat. */
   upload(file: LocalFile, options: UploadOptions): Promise<StoredFile>;
+  has(fileKey: string, signal: AbortSignal): Promise<boolean>;
   /** Null when the store has no such file. */
   download(fileKey: string, rendition: Rendition): Promise<Uint8Array<ArrayBuffer> | null>;
 }

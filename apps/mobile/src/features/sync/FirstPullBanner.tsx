@@ -1,0 +1,24 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components';
+
+/** Most first pulls are over sooner, and a banner would only flash. */
+const PATIENCE_MS = 1500;
+
+/** The newest ticks arrive last, so until then a dose that was taken can look due. */
+export function FirstPullBanner(): ReactElement | null {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isSlow) return null;
+  return (
+    <Banner
+      icon="cloud-download-outline"
+      title="Still fetching your records"
+      message="Doses that you ticked on another device may not show as taken yet."
+    />
+  );
+}
