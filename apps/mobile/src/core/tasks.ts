@@ -1,7 +1,7 @@
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks in the order given, one at a time. A failure holds up none of the later ones. */
 export function createTaskQueue(): TaskQueue {

@@ -117,3 +117,9 @@ test('a deletion that the server never got erases nothing here', async () => {
   await expect(deleteAccount()).rejects.toThrow('Network Error');
   expect(await loadRecords('notes')).toHaveLength(1);
 });
+
+test('a device whose token was refused can still be cleared', async () => {
+  await meetRefusedToken();
+  await signOut();
+  expect([await deviceStore.keys(), reminderScheduler.pending.size]).toEqual([[], 0]);
+});

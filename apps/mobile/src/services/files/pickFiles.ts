@@ -8,7 +8,7 @@ import type { LocalFile } from './fileStorage';
 import { fileNameFor } from './fileName';
 import { inspectFile } from './localFile';
 
-export type FileSource = 'files' | 'camera' | 'photos';
+type FileSource = 'files' | 'camera' | 'photos';
 
 export interface PickedFile extends LocalFile {
   readonly sizeBytes: number;
