@@ -8,7 +8,7 @@ import { decimalsOf } from '../values/numbers';
 import type { Check } from './checks';
 
 const POOR_PAGE_SHARE = 0.4;
-const WEAK_CONFIDENCE = 0.8;
+const WEAK_CONFIDENCE = 0.87;
 /** Names and units are checked against the catalogue, and one wrong letter in them does less harm. */
 const WEAK_WORD_CONFIDENCE = 0.55;
 

@@ -3,9 +3,11 @@ import type { PlacedWord } from '../pages/page';
 const SPLIT_NUMBER_GAP_EMS = 0.8;
 
 /** A number, bound or range in which some digits came out as the letters that look like them. */
-const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,-]*[)\]]?$/;
+const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,=-]*[)\]]?$/;
 
 const LOST_SPACE = /(?<=[A-Za-z]{3})(?=\d+[.,]\d)|(?<=^[HL*])(?=(?:[mnu]mol|[mn]g|I?U)\/)/;
+
+const BEFORE_THREE_DIGITS = /(?<![\d.,])(\d{1,3})([.,])(?=\d{3}(?![.,]?\d))/g;
 
 /** Names of that shape: O2, I131. */
 const NAME = /^\(?(?:O2|I\d{3})\)?$/;
@@ -15,7 +17,13 @@ function withDigits(word: PlacedWord, index: number, line: readonly PlacedWord[]
   if (index > 0 && /^[oO]$/.test(text) && /^[%/-]/.test(line[index + 1]?.text ?? ''))
     return { ...word, text: '0' };
   if (!/\d/.test(text) || !NUMBER_WITH_LETTERS.test(text) || NAME.test(text)) return word;
-  return { ...word, text: text.replace(/[Oo]/g, '0').replace(/[lI]/g, '1') };
+  return {
+    ...word,
+    text: text
+      .replace(/[Oo]/g, '0')
+      .replace(/[lI]/g, '1')
+      .replace(/(?<=\d)=(?=\d)/, '-'),
+  };
 }
 
 /** "0 .86" and "0. 86", which the wide points of monospace type give. */
@@ -47,6 +55,18 @@ function parted(word: PlacedWord): PlacedWord[] {
   ];
 }
 
+/**
+ * OCR mixes up points and commas. That matters only before three digits, where one line uses them all alike:
+ * "3.775 (0,270-4.200)". A number below one shows best which was printed.
+ */
+function withOneSeparator(line: readonly PlacedWord[]): PlacedWord[] {
+  const found = line.flatMap(({ text }) => [...text.matchAll(BEFORE_THREE_DIGITS)]);
+  const [, , separator] = found.find(([, whole]) => whole === '0') ?? found.at(-1) ?? [];
+  return line.map((word) =>
+    separator ? { ...word, text: word.text.replace(BEFORE_THREE_DIGITS, `$1${separator}`) } : word,
+  );
+}
+
 /** Undoes the slips that OCR makes in a line's numbers, where only one reading is possible. */
 export function mendOcr(line: readonly PlacedWord[]): PlacedWord[] {
   const mended: PlacedWord[] = [];
@@ -55,5 +75,5 @@ export function mendOcr(line: readonly PlacedWord[]): PlacedWord[] {
     if (before && isSplitNumber(before, word)) mended[mended.length - 1] = joined(before, word);
     else mended.push(word);
   }
-  return mended.filter(({ text }) => text !== '.');
+  return withOneSeparator(mended.filter(({ text }) => text !== '.'));
 }

@@ -31,11 +31,11 @@ const OR_EQUAL = '(?: (?:or equal to|ou? (?:egale?|[iu]guale?)))?';
 
 /** These two say what < and > say, so they can give a result as well as a range. */
 export const LESS_THAN = anyOf(`
-  (?:less|lower) than${OR_EQUAL}, kleiner(?: als)?, inf(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?: a)?, moins de,
+  (?:less|lower) than${OR_EQUAL}, kleiner(?: als)?, inf(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?:\\s?a)?, moins de,
   menor(?:es)?${OR_EQUAL}(?: a| de| que| do que)?, menos de, minore di
 `);
 export const MORE_THAN = anyOf(`
-  (?:greater|more|higher) than${OR_EQUAL}, gros+er(?: als)?, sup(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?: a)?,
+  (?:greater|more|higher) than${OR_EQUAL}, gros+er(?: als)?, sup(?:\\.|erieure?s?|erior(?:es?|i)?)?${OR_EQUAL}(?:\\s?a)?,
   plus de, ma[iy]or(?:es)?${OR_EQUAL}(?: a| de| que| do que)?, mas de, maggiore di
 `);
 
