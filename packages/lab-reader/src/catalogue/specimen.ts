@@ -18,7 +18,7 @@ const SERUM = anyWordStarting(
 );
 const BLOOD = anyWordStarting(String.raw`
   blood blut sang h?a?emato hamato h?a?emogra emocromo cbc fbc fbe nfs differential leu[ck]ogra eritrogra
-  bio[ck]h?[ei]m bioquim biyokim lipid liver hepat leber kidney renal niere thyro tiro schilddr metabol
+  chemistry klinische bio[ck]h?[ei]m bioquim biyokim lipid liver hepat leber kidney renal niere thyro tiro schilddr metabol
   ele[ck]trol ionogra hormon ormon endo[ck]rin vitamin iron coagul gerinnung serolog im+unolog diabet`);
 
 /** The specimen that a heading or a "Specimen:" line announces, or null if it names none, or two. */

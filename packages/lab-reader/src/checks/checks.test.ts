@@ -35,6 +35,11 @@ describe('a row is marked', () => {
     expect(rows.map(({ checkReasons }) => checkReasons)).toEqual([[], [DOUBTS.otherDate]]);
   });
 
+  it('where a blood test may have been taken for a urine test', () => {
+    const rows = rowsOf('URINALYSIS\nGlucose  100  mg/dL  0-15\nSUNDRIES\nGlucose  95  mg/dL  70-99');
+    expect(rows.map(({ checkReasons }) => checkReasons)).toEqual([[], [DOUBTS.mayBeBlood]]);
+  });
+
   it('where nothing shows whether a comma marks decimals or thousands', () => {
     expect(rowsOf('Zorbulin   1,250   mg/L   1,100-1,900')[0]?.checkReasons).toEqual([
       DOUBTS.ambiguousNumber,

@@ -39,6 +39,14 @@ function hasCorrectedName({ match, printed, unit }: Result): boolean {
   return bare?.certainty !== 'exact' || bare.entry !== match.entry;
 }
 
+/** A urine section lasts until a heading that names another specimen, and not every heading does. */
+function mayBeBlood({ match, printed, unit, refLow, refHigh }: Result): boolean {
+  if (match?.entry.specimen !== 'urine' || !refLow || refHigh === null) return false;
+  const inBlood = matchBiomarker({ name: printed.name.lookup, unit, section: 'blood' });
+  if (inBlood?.entry.specimen !== 'blood' || !inBlood.unitFits) return false;
+  return isPlausible(inBlood.entry, refLow, unit) && isPlausible(inBlood.entry, refHigh, unit);
+}
+
 function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
   const date = printed.reading.line.lead.find(({ kind }) => kind === 'date');
   return (
@@ -65,6 +73,7 @@ export function generalChecks(calendar: Calendar): Check[] {
     ['signOrFlag', hasLooseSign],
     ['flagDisagrees', disagreesWithFlag],
     ['undecided', ({ comparator, flag, range }) => comparator !== null && range !== null && flag === null],
+    ['mayBeBlood', mayBeBlood],
     ['otherDate', (result) => hasOtherDate(result, calendar)],
     ['correctedName', hasCorrectedName],
   ];

@@ -19,6 +19,7 @@ export const DOUBTS = {
   correctedName: 'A letter of the name had to be corrected to match a known test.',
   lostPoint: 'The value may have lost its decimal point.',
   implausible: 'The value is outside what is plausible for this test.',
+  mayBeBlood: 'This stands under a urine heading, but its range looks like that of a blood test.',
   noUnit: 'No unit was found for this test.',
   unitMisfit: 'The unit does not fit this test.',
   unknownUnit: 'The unit may be misread.',

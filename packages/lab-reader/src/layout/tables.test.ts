@@ -45,6 +45,15 @@ describe('columns', () => {
     ).toEqual(['Hemoglobina = 11.2 g/dl [12..16]', 'MCV = 88 fl [80..98]', 'CRP = 2.1 mg/l [..5]']);
   });
 
+  it('reads ranges that are open at the dash', () => {
+    expect(
+      read(`
+      Test     Result   Unit      Reference
+      eGFR     88       mL/min    90 -
+      CRP      2        mg/L      - 5`),
+    ).toEqual(['eGFR = 88 mL/min [90..]', 'CRP = 2 mg/L [..5]']);
+  });
+
   it('passes over row numbers, codes and methods', () => {
     expect(
       read(`
@@ -223,6 +232,16 @@ describe('earlier results', () => {
       'Triglycérides = 1.82 g/L [..1.5]',
       'Triglycérides = 2.06 mmol/L [..1.7]',
       'CRP = <1 mg/L [..5]',
+    ]);
+  });
+
+  it('orders columns headed by months, and marks those headed by days without a year', () => {
+    const row = 'Sodium   mmol/L   135-145   138         141';
+    expect(read(`Test     Unit     Range     Sep 2023    Mar 2024\n${row}`)).toEqual([
+      'Sodium = 141 mmol/L [135..145]',
+    ]);
+    expect(read(`Test     Unit     Range     30.12.      02.01.\n${row}`)).toEqual([
+      'Sodium = 138 mmol/L [135..145] ?',
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { isBiomarkerName } from '../catalogue';
 import { distance, spanOf, textOf, type Token } from '../tokens/token';
-import { type DateOrder, parseDate } from '../values/dates';
+import { type DateOrder, sortableDate } from '../values/dates';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
 import { emsApart, type Line } from './lines';
 
@@ -75,7 +75,7 @@ function headerEnd(lines: readonly Line[], start: number, step: 1 | -1, limit: n
 
 /** Of columns headed by dates, the latest holds this report's results, unless words say that another does. */
 function withDates(named: readonly Column[], dates: readonly Token[], calendar: Calendar): Column[] {
-  const dayOf = ({ key }: Token): string => parseDate(key, calendar.order ?? 'dayFirst') ?? '';
+  const dayOf = ({ key }: Token): string => sortableDate(key, calendar.order);
   const days = dates.map(dayOf).sort();
   const today = days.find((day) => day === calendar.sampleDate) ?? days.at(-1);
   const hull = spanOf(dates);

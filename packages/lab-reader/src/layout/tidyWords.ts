@@ -9,8 +9,9 @@ const ORNAMENT =
 /** Some printouts run a range into its unit: "4.00-11.0010*9/L". */
 const PIECE = /\S*?\d(?=10[*^]\d\d?\/)|\S+/g;
 
-/** A raised number that is no power of ten or of a length. */
-const FOOTNOTE_NUMBER = /(?<!(?:^|[^a-z])(?:cu\.?|c|m|µ|u)?m|(?:^|[^\d.,])10)\^\d+(?:,\d+)*(?![\d/])/gi;
+/** A dagger, or a raised number that is no power of ten or of a length. */
+const FOOTNOTE_MARK =
+  /[†‡§]|(?<!(?:^|[^a-z])(?:cu\.?|c|m|µ|u)?m|µ|(?:^|[^\d.,])10|[⁰-⁹¹²³])(?:\^\d+(?:,\d+)*|[⁰-⁹¹²³]+)(?![\d/⁰-⁹¹²³])/gi;
 
 function plainCharacters(text: string): string {
   return text
@@ -30,7 +31,7 @@ function withoutOrnaments(word: PlacedWord): PlacedWord[] {
   return [...blanked.matchAll(PIECE)]
     .map(({ 0: text, index }) => ({
       ...word,
-      text: text.replace(FOOTNOTE_NUMBER, ''),
+      text: text.replace(FOOTNOTE_MARK, ''),
       x: word.x + index * letterWidth,
       width: text.length * letterWidth,
     }))

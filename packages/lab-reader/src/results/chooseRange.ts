@@ -1,5 +1,5 @@
 import type { Doubt } from '../checks/doubts';
-import { unitKey } from '../rows/chooseValues';
+import { unitKey } from '../rows/figures';
 import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf } from '../tokens/token';

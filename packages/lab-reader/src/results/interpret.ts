@@ -65,6 +65,14 @@ function markFor(
   return fitsUsual ? { mark, isSure: true } : { mark: otherMark(mark), isSure: (own ?? usual) === null };
 }
 
+function followsDash({ value, reading: { line } }: PrintedResult): boolean {
+  return (
+    value?.gap === 'space' &&
+    /^\d/.test(value.key) &&
+    line.tokens[line.tokens.indexOf(value) - 1]?.key === '-'
+  );
+}
+
 function limitsOf(limits: Token | undefined, mark: DecimalMark): Pick<RangedValue, 'refLow' | 'refHigh'> {
   const [first = null, second = null] = limits?.figures.map((figure) => parseFigure(figure, mark)) ?? [];
   return limits?.comparator?.startsWith('<')
@@ -107,9 +115,11 @@ export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventi
   const { range, doubt } = chooseRange(printed, sex);
 
   const [figure] = printed.value?.figures ?? [];
-  const value = figure === undefined ? null : parseFigure(figure, mark);
-  const comparator = printed.value?.comparator ?? null;
   const { refLow, refHigh } = limitsOf(range?.limits, mark);
+  // A dash with a space after it is a flag for low, unless the test can be negative.
+  const sign = refLow !== null && refLow < 0 && followsDash(printed) ? -1 : 1;
+  const value = figure === undefined ? null : sign * parseFigure(figure, mark);
+  const comparator = printed.value?.comparator ?? null;
   const measured = { value, comparator, refLow, refHigh };
   const flag = text === null ? flagOf(measured) : flagOfWords(printed, measured);
 

@@ -13,8 +13,9 @@ import {
   type Token,
 } from '../tokens/token';
 import { repairUnit } from '../units';
-import { chooseValues, type Figure, figuresOf, isLoneLimit } from './chooseValues';
-import { type PrintedRange, rangeAfterName, rangeFromLimits, rangesIn } from './printedRanges';
+import { chooseValues } from './chooseValues';
+import { type Figure, figuresOf, type Opening } from './figures';
+import { type PrintedRange, rangeAfterName, rangeFromNumbers, rangesIn } from './printedRanges';
 import { isGrade, wordResultOf } from './wordResults';
 
 const BULLET = /^[-+<>]$/;
@@ -95,17 +96,6 @@ function flagsIn(
   });
 }
 
-/** Limits in columns of their own, or the two of a range whose dash OCR lost. */
-function separateLimits(figures: readonly Figure[]): (Token | undefined)[] {
-  const under = (wanted: string): Token[] =>
-    figures
-      .filter((figure) => figure.role === wanted && (wanted === 'range' || isLoneLimit(figure)))
-      .map(({ token }) => token);
-  const parted = under('range');
-  const isParted = parted.length === 2 && parted.every(({ kind }) => kind === 'number');
-  return isParted ? parted : [under('low')[0], under('high')[0]];
-}
-
 /** A further range that only comes after many words belongs to a remark. */
 function isInRemark(data: readonly Token[], range: Token, previous: Token | undefined): boolean {
   if (!previous) return false;
@@ -132,8 +122,13 @@ function rangesOf(
 ): PrintedRange[] {
   const own = limits.filter((token, index) => !isInRemark(tokens, token, limits[index - 1]));
   if (own.length > 0) return rangesIn(tokens, own);
-  const [low, high] = separateLimits(others);
-  return low || high ? rangeFromLimits(low, high) : rangeAfterName(line.label);
+  return [...rangeFromNumbers(tokens, others), ...rangeAfterName(line.label)];
+}
+
+function openingOf({ label }: Line, beforeData: readonly Token[]): Opening {
+  if (!/[a-z]/.test(keyOfTokens(label))) return 'other';
+  if (beforeData.length === label.length) return 'qualifier';
+  return beforeData.length === 0 ? 'name' : 'other';
 }
 
 /** `afterName` are the line's tokens from the end of its name, which may be more than its data. */
@@ -141,7 +136,7 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide):
   if (afterName.length === 0) return NO_FIELDS;
   const data = withHiddenUnits(line, guide);
   const beforeData = afterName.slice(0, afterName.length - line.data.length);
-  const figures = figuresOf(line.label.length > 0 ? beforeData : null, data, guide);
+  const figures = figuresOf(data, openingOf(line, beforeData), guide);
   const choice = chooseValues(figures);
   const isNumber =
     !isGrade(data) &&

@@ -50,7 +50,7 @@ function withoutFootnote(name: string, isOcr: boolean): string {
 
 export function nameOf(parts: readonly Reading[], anchor: Anchor, readings: readonly Reading[]): Name {
   const isOcr = anchor.result.line.page.source === 'ocr';
-  const printed = withoutFootnote(nameText(parts).replace(/[*†‡]+$/, ''), isOcr);
+  const printed = withoutFootnote(nameText(parts).replace(/\*+$|(?<!\(.*) \d\)$/, ''), isOcr);
   const { unit, rest } = unitIn(withoutCode(printed), isOcr);
   return {
     printed,

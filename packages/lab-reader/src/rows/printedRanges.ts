@@ -1,5 +1,7 @@
-import { isLabel, isLimit, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
+import { cellsOf, isLabel, isLimit, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
+import type { ColumnRole } from '../vocabulary/headings';
 import { isQualifier } from '../vocabulary/qualifiers';
+import type { Figure } from './figures';
 
 /** A reference range with the words that say whom or which tier it is for. */
 export interface PrintedRange {
@@ -13,7 +15,7 @@ function isWordy(token: Token | undefined): token is Token {
 }
 
 function withLetters(tokens: readonly Token[]): readonly Token[] {
-  const first = tokens.findIndex(({ key }) => /[a-z]/.test(key));
+  const first = tokens.findIndex(({ key }) => /[a-z♀♂]/.test(key));
   return first < 0 ? [] : tokens.slice(first);
 }
 
@@ -56,8 +58,25 @@ export function rangeAfterName(label: readonly Token[]): PrintedRange[] {
   return at < 0 ? [] : rangesIn(label, label.slice(at).filter(isLimit));
 }
 
-/** The range of a table that gives each limit its own column. */
-export function rangeFromLimits(low: Token | undefined, high: Token | undefined): PrintedRange[] {
+/** The lower and upper limit among bare numbers. */
+function limitsAmong(tokens: readonly Token[], figures: readonly Figure[]): (Token | undefined)[] {
+  const under = (wanted: ColumnRole): Token[] =>
+    figures.filter(({ role, token }) => role === wanted && token.kind === 'number').map(({ token }) => token);
+  const numbers = under('range');
+  const [only] = numbers;
+  if (!only) return [under('low')[0], under('high')[0]];
+  if (numbers.length > 1) return numbers.length === 2 ? numbers : [];
+
+  const cell = keyOfTokens(cellsOf(tokens).find((each) => each.includes(only)) ?? []);
+  // In a picture, the other limit is more likely lost than left out.
+  if (only.confidence < 1) return [];
+  if (/^- [\d.,]+$/.test(cell)) return [undefined, only];
+  return /^[\d.,]+ ?[-+]$/.test(cell) ? [only] : [];
+}
+
+/** A range with a column for each limit, with a bar or nothing between its limits, or open at one end: "- 5". */
+export function rangeFromNumbers(tokens: readonly Token[], figures: readonly Figure[]): PrintedRange[] {
+  const [low, high] = limitsAmong(tokens, figures);
   const limits = low && high ? joinLimits(low, high) : (oneLimit(low, '>=') ?? oneLimit(high, '<='));
   return limits ? [{ limits, unit: null, qualifier: [] }] : [];
 }

@@ -2,7 +2,7 @@ import type { Doubt } from '../checks/doubts';
 import type { Token } from '../tokens/token';
 import { readingsOf } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
-import { type Figure, unitKey } from './chooseValues';
+import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';
 import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';

@@ -2,7 +2,7 @@ import { matchBiomarker, standardValue } from '../catalogue';
 import { emsBelow } from '../layout/lines';
 import { textOf } from '../tokens/token';
 import { readingsOf } from '../values/numbers';
-import { unitKey } from './chooseValues';
+import { unitKey } from './figures';
 import { isNamed } from './lineKinds';
 import type { Reading } from './readings';
 

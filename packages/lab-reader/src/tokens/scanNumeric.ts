@@ -13,7 +13,7 @@ function intervalPattern(figure: string): RegExp {
   // In "3.2 - 3.5 - 5.1" the first dash is a flag or an empty cell.
   const noThirdNumber = String.raw`(?! ?(?:-|to|a|bis) ?[-+]?${PLAIN}(?![/:.-]\d))`;
   return new RegExp(
-    String.raw`${opening}([-+]?${figure})(?: ?%)?(?!\t(?:-\d|${AT_MOST}))\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${noThirdNumber}`,
+    String.raw`${opening}([-+]?${figure})(?: ?%|\)(?= ?- ?\())?(?!\t(?:-\d|${AT_MOST}))\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${noThirdNumber}`,
     'y',
   );
 }

@@ -28,6 +28,7 @@ export const DATE = new RegExp(
     String.raw`${YEAR}[-/ ]${MONTH}[-/ ][0-3]?\d`,
     String.raw`[0-3]?\d(?:st|nd|rd|th|er|\.)?[-/ ]?(?:de )?${MONTH},?[-/ ]?(?:del? )?(?:${YEAR}|\d\d(?!:))`,
     String.raw`${MONTH}[-/ ]?[0-3]?\d(?:st|nd|rd|th)?,?[-/ ]?${YEAR}`,
+    String.raw`(?:${MONTH}[- ]|[01]\d/)${YEAR}`,
   ].join('|')})(?:(?![.,]?\\d)|(?=,?\\d\\d?:\\d\\d))`,
   'y',
 );
@@ -53,6 +54,11 @@ export function parseDate(key: string, order: DateOrder | null): string | null {
   if (dayFirst === null || monthFirst === null || dayFirst === monthFirst) return dayFirst ?? monthFirst;
   if (order === null) return key.includes('.') ? dayFirst : null;
   return order === 'dayFirst' ? dayFirst : monthFirst;
+}
+
+/** What to sort a column's date by. It may give only month and year. */
+export function sortableDate(key: string, order: DateOrder | null): string {
+  return parseDate(key, order ?? 'dayFirst') ?? parseDate(`1/${key}`, 'dayFirst') ?? '';
 }
 
 /** The order that a date gives away by itself, as 27/08/24 does. */

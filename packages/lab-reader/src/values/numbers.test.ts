@@ -34,6 +34,20 @@ describe('numbers', () => {
     expect(rows[1]).toMatchObject({ value: 2.05, refHigh: 4.2, needsCheck: false });
   });
 
+  it.each(['5.4²', '5.4^1', '5.4†', '5.4*', '5.4 [2]', '5.4 (b)', '*5.4'])(
+    'are read past the footnote in %s',
+    (value) => {
+      expect(rowsOf(`Glucose¹    ${value}    mmol/L    3.9-5.5`)).toMatchObject([
+        { printedName: 'Glucose', value: 5.4, unit: 'mmol/L', needsCheck: false },
+      ]);
+    },
+  );
+
+  it('take a loose dash for a minus only where the range goes below zero', () => {
+    const rows = rowsOf('Kalium   - 3.2   mmol/L   3.5 - 5.1\nBase excess   − 2.4   mmol/L   (−2) – (+2)');
+    expect(rows.map(({ value }) => value)).toEqual([3.2, -2.4]);
+  });
+
   it('go by what is plausible where the document gives no sign', () => {
     expect(rowsOf('Plaquetas  250.000  /mm3  150.000 a 450.000')).toMatchObject([
       { value: 250_000, flag: 'normal' },

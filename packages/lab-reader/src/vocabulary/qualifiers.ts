@@ -4,11 +4,11 @@ export type Sex = 'female' | 'male';
 
 const FEMALE_WORDS = `
   females?, wom[ae]n, frau(?:en)?, weibl(?:ich)?, femmes?, fem[ei]nin[oa]?, fem, mujer(?:es)?, mulher(?:es)?,
-  donn[ae], femmin[a-z]+, vrouw(?:en)?, kadin, kobiet[ay], f, w
+  donn[ae], femmin[a-z]+, vrouw(?:en)?, kadin, kobiet[ay], f, w, ♀
 `;
 const MALE_WORDS = `
   males?, m[ae]n, mann(?:er|l|lich)?, hommes?, masculin[oa]?, masc, hombres?, varon(?:es)?, home(?:m|ns),
-  uom(?:o|ini), maschi[a-z]*, mannen, erkek, mezczy[a-z]+, m, h
+  uom(?:o|ini), maschi[a-z]*, mannen, erkek, mezczy[a-z]+, m, h, ♂
 `;
 const HEALTHY_WORDS = `
   normal[ei]?, desirable, optim(?:al|um|o)e?, sufficien(?:t|cy|te|za), adequate, acceptable, recommended, low risk,

@@ -1,0 +1,91 @@
+import type { Guide } from '../layout/guide';
+import { standsAlone } from '../layout/lineParts';
+import { isLabel, isNumeric, keyOfTokens, type Token } from '../tokens/token';
+import { canonicalUnit } from '../units';
+import type { ColumnRole } from '../vocabulary/headings';
+import { RESTATEMENT } from '../vocabulary/notTests';
+import { isResultWord } from '../vocabulary/resultWords';
+
+/** What a line's data comes right after. A qualifier is a tier's label, such as "Desirable". */
+export type Opening = 'name' | 'qualifier' | 'other';
+
+/** A number, bound or range on a line, with what its place and its neighbours say about it. */
+export interface Figure {
+  readonly token: Token;
+  readonly role: ColumnRole | null;
+  /** The unit that follows it or heads its column. */
+  readonly unit: Token | null;
+  /** Nothing but flags and punctuation parts it from a name. */
+  readonly followsName: boolean;
+  /** Among words, as in a remark or a tier's description. */
+  readonly isInProse: boolean;
+}
+
+const LABEL_ROLES: Partial<Record<Token['kind'], ColumnRole>> = {
+  resultLabel: 'result',
+  rangeLabel: 'range',
+  earlierLabel: 'earlier',
+};
+
+function nextAfter(data: readonly Token[], index: number, skipped: RegExp): Token | undefined {
+  let next = index + 1;
+  while (skipped.test(data[next]?.kind ?? '')) next++;
+  return data[next];
+}
+
+/** The bracket in "Negative (0.21)". */
+function opensVerdictNumber(data: readonly Token[], index: number): boolean {
+  const isNumberNext = data[index + 1]?.kind === 'number' && data[index + 2]?.key !== '+';
+  return data[index]?.key === '(' && index < 3 && isNumberNext && isResultWord(keyOfTokens(data));
+}
+
+/** The 2 of "5.1 [2]" and "5.1 2)". */
+function isFootnote(data: readonly Token[], index: number): boolean {
+  const isDigit = /^\d$/.test(data[index]?.key ?? '');
+  return isDigit && /^[)\]]$/.test(data[index + 1]?.key ?? '');
+}
+
+function isDated(data: readonly Token[], index: number): boolean {
+  return nextAfter(data, index, /flag|mark|unit/)?.kind === 'date' || data[index - 1]?.kind === 'date';
+}
+
+export function figuresOf(data: readonly Token[], opening: Opening, guide: Guide): Figure[] {
+  const figures: Figure[] = [];
+  const secondCell = data.findIndex(({ gap }) => gap === 'cell');
+  const roleOf = (token: Token, index: number): ColumnRole | null => {
+    if (opening === 'qualifier' && token.kind === 'bound') return 'range';
+    const column = secondCell >= 0 && index >= secondCell ? guide.roleAt(token) : null;
+    const isFurther = token.kind === 'number' && figures.some((figure) => figure.token.kind === 'number');
+    return column !== 'result' && isFurther && isDated(data, index) ? 'earlier' : column;
+  };
+
+  let labelled: ColumnRole | undefined;
+  let followsWord = false;
+  data.forEach((token, index) => {
+    if (token.gap === 'cell' || isLabel(token) || opensVerdictNumber(data, index)) followsWord = false;
+    if (token.kind === 'word' && !RESTATEMENT.test(token.key)) followsWord = true;
+    labelled = LABEL_ROLES[token.kind] ?? labelled;
+    if (!isNumeric(token)) return;
+
+    const next = nextAfter(data, index, /flag|mark/);
+    const isFirst = figures.length === 0;
+    figures.push({
+      token,
+      role: labelled ?? roleOf(token, index),
+      unit: next?.kind === 'unit' ? next : guide.unitAt(token),
+      followsName: opening === 'name' && isFirst && !labelled && !followsWord,
+      isInProse: followsWord || (!isFirst && (!standsAlone(data, index) || isFootnote(data, index))),
+    });
+    if (labelled === 'result') labelled = undefined;
+  });
+  return figures;
+}
+
+/** A number in a column that holds only the lower or the upper limits. */
+export function isLoneLimit({ role, token }: Figure): boolean {
+  return token.kind === 'number' && (role === 'low' || role === 'high');
+}
+
+export function unitKey(unit: Token | null | undefined): string {
+  return unit ? (canonicalUnit(unit.text) ?? unit.key) : '';
+}
