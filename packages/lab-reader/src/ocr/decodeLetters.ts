@@ -55,9 +55,9 @@ interface Step {
   readonly visible: readonly [text: string, chance: number];
 }
 
-/** Wavering between `c` and `C`, or `l` and `I`, changes no meaning and is no doubt. */
+/** Wavering between `c` and `C`, `l` and `I`, or point and comma is no doubt: the row settles those. */
 function shapeOf(text: string): string {
-  return text.replace('I', 'l').replace('×', 'x').normalize('NFD').charAt(0).toLowerCase();
+  return text.replace('I', 'l').replace('×', 'x').replace(',', '.').normalize('NFD').charAt(0).toLowerCase();
 }
 
 /** Classes that read alike, such as full-width and plain brackets, pool their chances. */

@@ -1,21 +1,25 @@
 import { median, sum } from 'd3-array';
 
 import type { Box } from '../pages/page';
-import { centreOf, contains, grow, isWithin, union } from './frame';
+import { grow, isWithin, union } from './frame';
 import { cut, type Grey, levelAt } from './grey';
 import { inkMap, negative } from './inkMap';
 import { findPatches } from './patches';
 import { INK_SHARE, measureLine, type PrintedLine, strengthIn } from './printedLine';
+import { eraseBadges, findStrays, inOneRow, isSwollen } from './strays';
 
-const SAME_ROW_EMS = 0.35;
+export interface FoundLine extends PrintedLine {
+  /** False where the detector saw no text, and on dark ground, whose grain it often takes for text. */
+  readonly likely: boolean;
+}
+
 const JOIN_EMS = 0.75;
-const SWOLLEN_EMS = 1.4;
 
 /** Print covers less of its box than the ground does, so the usual level lies nearer the ground's. */
 function isLightOnDark(page: Grey, box: Box): boolean {
   const { data } = cut(page, grow(box, 0.2 * box.height, 0.1 * box.height));
   const usual = levelAt(data, 0.5);
-  return levelAt(data, 0.97) - usual > 1.3 * (usual - levelAt(data, 0.03));
+  return levelAt(data, 0.98) - usual > 1.3 * (usual - levelAt(data, 0.02));
 }
 
 /** For a heading in white on a dark band, or the reverse. */
@@ -28,29 +32,6 @@ function measureReversed(page: Grey, box: Box): PrintedLine | null {
   });
   const onPage = <T extends Box>(inner: T): T => ({ ...inner, x: inner.x + part.x, y: inner.y + part.y });
   return line && { ...onPage(line), ink: onPage(line.ink), glyphs: line.glyphs.map(onPage) };
-}
-
-function inOneRow(a: Box, b: Box, em: number): boolean {
-  return Math.abs(centreOf(a).y - centreOf(b).y) < SAME_ROW_EMS * em;
-}
-
-function isCharacterSized({ width, height }: Box, em: number): boolean {
-  const dash = height < 0.22 * em && width > Math.max(0.18 * em, 1.4 * height) && width < 1.1 * em;
-  return dash || (height > 0.38 * em && height < 1.2 * em && width < 6 * em);
-}
-
-function roughBoxOf(patch: Box, em: number): Box {
-  const height = Math.max(em, patch.height / 0.9);
-  return { x: patch.x, y: centreOf(patch).y - height / 2, width: patch.width, height };
-}
-
-/** A tall box full of ordinary print has taken in a frame, a watermark or a second line. */
-function isSwollen(box: Box, patches: readonly Box[], em: number): boolean {
-  if (box.height < SWOLLEN_EMS * em) return false;
-  const inside = patches.filter((patch) => patch.height > 0.38 * em && contains(box, centreOf(patch)));
-  return (
-    inside.filter((patch) => patch.height < Math.min(1.05 * em, 0.6 * box.height)).length > inside.length / 2
-  );
 }
 
 /** The detector marks a lone character with a mere dot. */
@@ -78,7 +59,7 @@ function joinGroup(ink: Grey, group: readonly (PrintedLine | Box)[]): PrintedLin
 }
 
 /** Turns the detector's rough boxes on a straightened page into measured lines, and adds what it missed. */
-export function findLines(straight: Grey, boxes: readonly Box[]): PrintedLine[] {
+export function findLines(straight: Grey, boxes: readonly Box[]): FoundLine[] {
   const light = new Set(boxes.filter((box) => isLightOnDark(straight, box)));
   const darkMode = sum(light, (box) => box.width) > sum(boxes, (box) => box.width) / 2;
   const page = darkMode ? negative(straight) : straight;
@@ -88,8 +69,10 @@ export function findLines(straight: Grey, boxes: readonly Box[]): PrintedLine[] 
 
   const ink = inkMap(page, em);
   const strength = median(usual, (box) => strengthIn(ink, box)) ?? 255;
-  const patches = Array.from(findPatches(ink, INK_SHARE * strength), ({ pixels, ...box }) => box);
-  const swollen = usual.filter((box) => isSwollen(box, patches, em));
+  const patches = [...findPatches(ink, INK_SHARE * strength)];
+  const inked = { ink, em, strength, patches };
+  eraseBadges(inked);
+  const swollen = usual.filter((box) => isSwollen(box, inked));
   const lines = usual
     .filter((box) => !swollen.includes(box))
     .flatMap((box) => measureLine(ink, fullHeight(box, em)) ?? []);
@@ -97,11 +80,12 @@ export function findLines(straight: Grey, boxes: readonly Box[]): PrintedLine[] 
     .filter((box) => light.has(box) !== darkMode)
     .flatMap((box) => measureReversed(page, box) ?? []);
 
-  // The detector overlooks characters that stand alone: a single digit, a flag, a `<`, the dash of a range.
-  const taken = [...lines, ...reversed].map((line) => line.ink);
-  const strays = patches
-    .filter((patch) => isCharacterSized(patch, em) && !isWithin(taken, patch))
-    .filter((patch) => isWithin(swollen, patch) || lines.some((line) => inOneRow(line, patch, em)))
-    .map((patch) => roughBoxOf(patch, em));
-  return [...gather([...lines, ...strays], em).flatMap((group) => joinGroup(ink, group) ?? []), ...reversed];
+  const strays = findStrays(inked, [...lines, ...reversed], swollen);
+  const joined = gather([...lines, ...strays], em).flatMap((group) => {
+    const line = joinGroup(ink, group);
+    return line
+      ? [{ ...line, likely: group.some((piece) => 'ink' in piece || isWithin(swollen, piece)) }]
+      : [];
+  });
+  return [...joined, ...reversed.map((line) => ({ ...line, likely: false }))];
 }

@@ -2,6 +2,8 @@ import { blank, type Grey } from './grey';
 
 /** Strokes up to four cells thick count as ink; anything broader is shadow or shading. */
 const CELL_EMS = 0.13;
+/** Keeps the noise in a blacked-out name from being raised to ink. */
+const DARKEST_PAPER = 80;
 
 function brightestOfCells(grey: Grey, cell: number): Grey {
   const cells = blank(Math.ceil(grey.width / cell), Math.ceil(grey.height / cell));
@@ -46,9 +48,10 @@ export function inkMap(grey: Grey, em: number): Grey {
   for (let y = 0, pixel = 0; y < grey.height; y++) {
     const rowEnd = pixel + grey.width;
     for (let at = Math.floor(y / cell) * paper.width; pixel < rowEnd; at++) {
-      const gain = 255 / ((paper.data[at] ?? 0) + 1);
+      const ground = paper.data[at] ?? 0;
+      const gain = 255 / Math.max(DARKEST_PAPER, ground);
       for (const end = Math.min(rowEnd, pixel + cell); pixel < end; pixel++) {
-        ink.data[pixel] = Math.max(0, 255 - ((grey.data[pixel] ?? 0) + 1) * gain);
+        ink.data[pixel] = Math.max(0, (ground - (grey.data[pixel] ?? 0)) * gain);
       }
     }
   }

@@ -32,7 +32,7 @@ const JOINT_NOISE_EMS = 0.07;
 const NEIGHBOUR_NOISE_EMS = 0.1;
 /** Under half of the tightest line spacing, so that no cell is tied to the row above or below. */
 const SAME_ROW_EMS = 0.5;
-const FLAT_ENOUGH_EMS = 0.25;
+const FLAT_ENOUGH_EMS = 0.18;
 /** Beyond the text there is nothing to fit, and powers would run away. */
 const REACH = 1.1;
 

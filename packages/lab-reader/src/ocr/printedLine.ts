@@ -59,6 +59,11 @@ function findGlyphs(ink: Grey & Point, [top, bottom]: Stretch, threshold: number
   return glyphs;
 }
 
+function isRulePiece(glyph: Box, line: Box): boolean {
+  const flat = glyph.height < 0.25 * line.height && glyph.width > 2 * glyph.height;
+  return flat && Math.abs(centreOf(glyph).y - centreOf(line).y) > 0.36 * line.height;
+}
+
 /** Ink thins out sharply under the baseline, where only tails and commas reach. */
 function measureHeight(counts: readonly number[], glyphs: readonly Box[], top: number, em: number): Stretch {
   const tall = glyphs.filter((glyph) => glyph.height > 0.3 * em);
@@ -90,7 +95,8 @@ export function measureLine(pageInk: Grey, rough: Box): PrintedLine | null {
   const top = Math.max(0, edgeRow(counts, middle, -1, em));
   const bottom = Math.min(around.height, edgeRow(counts, middle, 1, em));
   const glyphs = findGlyphs(around, [top, bottom], threshold).filter(
-    (glyph) => glyph.x < rough.x + rough.width && glyph.x + glyph.width > rough.x,
+    (glyph) =>
+      glyph.x < rough.x + rough.width && glyph.x + glyph.width > rough.x && !isRulePiece(glyph, rough),
   );
   const [first, last] = [glyphs[0], glyphs.at(-1)];
   if (!first || !last) return null;

@@ -2,18 +2,18 @@ import { maxIndex, pairs } from 'd3-array';
 
 import type { Box, PlacedWord } from '../pages/page';
 import type { Letter } from './decodeLetters';
+import { isSmudge, isTexture } from './dropSmudges';
+import type { FoundLine } from './findLines';
 import { union } from './frame';
 import type { Networks } from './networks';
 import type { PrintedLine } from './printedLine';
-import { FIRST_LOOK, type Look, readStrip } from './readStrip';
-import { SECOND_LOOK, settle } from './secondLook';
+import { type Look, readStrip } from './readStrip';
+import { type Care, SECOND_LOOK, settle } from './secondLook';
 import { isDash, withDashes } from './shapes';
 import { splitWords } from './splitWords';
 
 /** The recogniser was trained on short lines, and loses its way in long ones. */
 const MAX_PHRASE_EMS = 20;
-const SMUDGE_CONFIDENCE = 0.4;
-const THOROUGH_LOOK: Look = { ...FIRST_LOOK, stretch: 1.15 };
 
 /** Cuts a long line at its widest gaps, away from its ends. */
 function phrasesOf(glyphs: readonly Box[], em: number): Box[] {
@@ -36,11 +36,6 @@ async function readLetters(line: PrintedLine, look: Look, networks: Networks): P
   return (await Promise.all(phrases)).flat();
 }
 
-/** What specks, icons and the corners of a table read as. Anything that could be a figure or a flag is kept. */
-function isSmudge({ text, confidence }: PlacedWord): boolean {
-  return /^["'`_|]+$/.test(text) || (confidence < SMUDGE_CONFIDENCE && /^[^\d<>≤≥%HL-]$/.test(text));
-}
-
 /** A footnote mark belongs to the word before it, however far off it is set. */
 function attachMarks(words: readonly PlacedWord[]): PlacedWord[] {
   const joined: PlacedWord[] = [];
@@ -51,17 +46,13 @@ function attachMarks(words: readonly PlacedWord[]): PlacedWord[] {
   return joined;
 }
 
-export async function readLine(
-  line: PrintedLine,
-  thorough: boolean,
-  networks: Networks,
-): Promise<PlacedWord[]> {
-  const first = await readLetters(line, thorough ? THOROUGH_LOOK : FIRST_LOOK, networks);
+export async function readLine(line: FoundLine, care: Care, networks: Networks): Promise<PlacedWord[]> {
+  const first = await readLetters(line, care.look, networks);
   const letters = withDashes(first.length > 0 ? first : await readLetters(line, SECOND_LOOK, networks), line);
-  if (letters.length === 0) return [];
+  if (isTexture(letters, line.likely)) return [];
   const words = splitWords(letters, line).map(async (word) => {
     const { x, width } = union(word.glyphs);
-    return { ...(await settle(word, line, thorough, networks)), x, y: line.y, width, height: line.height };
+    return { ...(await settle(word, line, care, networks)), x, y: line.y, width, height: line.height };
   });
-  return attachMarks((await Promise.all(words)).filter((word) => !isSmudge(word)));
+  return attachMarks((await Promise.all(words)).filter((word) => !isSmudge(word, line.likely)));
 }

@@ -1,10 +1,13 @@
 import type { Box, Page, PageOptions, PagePicture, PlacedWord } from '../pages/page';
 import { edit, encodeJpeg, type Raster, scaleFor, toRaster } from '../pages/raster';
+import { withoutRepeats } from './dropSmudges';
 import { findLines } from './findLines';
 import { type Frame, frameOf, grow, isWithin, turning } from './frame';
 import { networksFor } from './networks';
 import { readLine } from './readLine';
+import { FIRST_LOOK } from './readStrip';
 import { resample } from './resample';
+import type { Care } from './secondLook';
 import { type Layout, straighten } from './straighten';
 
 export interface PictureOfPage {
@@ -18,6 +21,16 @@ const DETECTION_MEGAPIXELS = { quick: 1, thorough: 2.5 };
 const WORKING_EM_PIXELS = 32;
 const MAX_WORKING_MEGAPIXELS = 12;
 const SHOWN_EM_PIXELS = 24;
+/** Under this, a decimal point is a single pale pixel. */
+const COARSE_EM_PIXELS = 15;
+
+function careFor({ em }: Layout, thorough: boolean): Care {
+  if (em < COARSE_EM_PIXELS)
+    return { look: { ...FIRST_LOOK, stretch: 1.15, paperShare: 0.06 }, recheck: true };
+  return thorough
+    ? { look: { ...FIRST_LOOK, stretch: 1.15 }, recheck: true }
+    : { look: FIRST_LOOK, recheck: false };
+}
 
 function frameAt(layout: Layout, emPixels: number): Frame {
   const scale = Math.min(emPixels / layout.em, scaleFor(layout.view, MAX_WORKING_MEGAPIXELS));
@@ -69,7 +82,7 @@ export async function readPicture(picture: PictureOfPage, options: PageOptions):
   // The longest go first, so that the threads finish together.
   const reading = lines
     .toSorted((a, b) => b.width - a.width)
-    .map((line) => readLine(line, thorough, networks));
+    .map((line) => readLine(line, careFor(layout, thorough), networks));
   const [read] = await Promise.all([
     Promise.all(reading),
     onPicture && show(picture, layout).then(onPicture),
@@ -77,7 +90,7 @@ export async function readPicture(picture: PictureOfPage, options: PageOptions):
 
   const known = placeKnown(picture.known, frame);
   const covered = known.map((word) => grow(word, 0.3 * word.height, 0));
-  const seen = read.flat().filter((word) => !isWithin(covered, word));
+  const seen = withoutRepeats(read.flat()).filter((word) => !isWithin(covered, word));
   return {
     number: picture.number,
     width: frame.width,

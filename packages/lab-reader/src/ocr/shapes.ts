@@ -33,7 +33,15 @@ function isDot(glyph: Box, line: PrintedLine): boolean {
 
 /** Puts back the minus signs, and the dashes of ranges, that the recogniser passed over. */
 export function withDashes(letters: readonly Letter[], line: PrintedLine): Letter[] {
-  const read = letters.filter((letter) => /[-~_=·]/.test(letter.text));
+  // In coarse print a dash shrinks to a dot, but it stays above the baseline, and stands apart.
+  const mended = letters.map((letter) => {
+    const [glyph, ...others] = line.glyphs.filter(
+      (near) => Math.abs(centreOf(near).x - letter.x) < 0.4 * line.height + near.width / 2,
+    );
+    const dash = /[.·]/.test(letter.text) && glyph && others.length === 0 && isDash(glyph, line);
+    return dash ? { ...letter, text: '-', confidence: BY_SHAPE_CONFIDENCE } : letter;
+  });
+  const read = mended.filter((letter) => /[-~_=]/.test(letter.text));
   const missed = line.glyphs
     .filter((glyph) => isDash(glyph, line))
     .filter(
@@ -44,7 +52,7 @@ export function withDashes(letters: readonly Letter[], line: PrintedLine): Lette
       const confidence = leads ? LEADING_DASH_CONFIDENCE : BY_SHAPE_CONFIDENCE;
       return { text: '-', x: centreOf(glyph).x, confidence, spaceBefore: 0 };
     });
-  return sort([...letters, ...missed], (letter) => letter.x);
+  return sort([...mended, ...missed], (letter) => letter.x);
 }
 
 /** `<` or `>`, for a glyph that is a point at one side and wide open at the other. */
@@ -71,6 +79,14 @@ export function withFirstLetterChecked(word: ReadWord, line: PrintedLine): ReadW
   const shape = /^[<>vVAΛ∧^](\d|$)/.test(text) ? chevronOf(glyph, line) : zero;
   const confidence = Math.max(first.confidence, BY_SHAPE_CONFIDENCE);
   return shape ? { ...word, letters: [{ ...first, text: shape, confidence }, ...rest] } : word;
+}
+
+/** The foot of a last `L`, and the like, also read as a full stop. */
+export function withoutFalseStop(word: ReadWord, line: PrintedLine): ReadWord {
+  const [letter, glyph] = [word.letters.at(-1), word.glyphs.at(-1)];
+  if (!letter || !glyph || !/\p{L}\.$/u.test(textOf(word))) return word;
+  const real = isDot(glyph, line) || letter.confidence > BY_SHAPE_CONFIDENCE;
+  return real ? word : { ...word, letters: word.letters.slice(0, -1) };
 }
 
 /** Whether a number has more characters in the ink, or more decimal marks, than were read. */

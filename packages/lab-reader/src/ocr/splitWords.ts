@@ -26,10 +26,13 @@ function bearingEms({ text }: Letter): number {
 
 function isSpace(before: Letter, after: Letter, gapEms: number, gapBeforeEms: number): boolean {
   const clear = gapEms - bearingEms(before) - bearingEms(after);
-  // A typewriter's full stop has as much room before it as after.
-  if (/[.,:]/.test(after.text)) return clear > 0.36;
-  if (/^[.,:]\d$/.test(before.text + after.text))
-    return clear - gapBeforeEms > (after.spaceBefore > 0.3 ? 0.04 : 0.14);
+  // A full stop too faint to count as ink leaves a wide gap, and a typewriter's has room on both sides.
+  if (/[.,:]/.test(after.text)) return clear > 0.45;
+  if (/^[.,:]\d$/.test(before.text + after.text)) {
+    return clear - gapBeforeEms > (after.spaceBefore > 0.05 ? 0.06 : 0.4);
+  }
+  // A dash spaced on one side only would pass for a minus sign.
+  if (before.text === '-' && gapBeforeEms > 0.22 && gapEms > Math.max(0.22, gapBeforeEms - 0.08)) return true;
   if (after.spaceBefore > 0.3) return clear > 0.1;
   return clear > (after.spaceBefore > 0.02 ? 0.2 : 0.28);
 }

@@ -6,6 +6,7 @@ import { edit, type Raster, scaleFor, scaleSize, type Size, toRaster } from './r
 
 /** A phone's usual photo. More pixels than that cost memory and show no more print. */
 const KEPT_MEGAPIXELS = 12.6;
+const PIXELS_BOX = Buffer.from('mdat').readUInt32BE();
 
 /** heic-decode's published types lack the sizes and `dispose`. */
 type HeicImages = (Size & { decode(): Promise<Size & { data: Uint8ClampedArray }> })[] & { dispose(): void };
@@ -19,7 +20,22 @@ function shrink(image: Sharp, size: Size): Promise<Raster> {
   return toRaster(image.resize({ ...kept, fit: 'fill' }).toColourspace('srgb'));
 }
 
+/** A HEIC file is a row of boxes that start with their lengths. libheif would report this on standard output. */
+function endsInsideBox(bytes: Uint8Array): boolean {
+  const file = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let at = 0;
+  while (at + 16 <= bytes.length) {
+    const length = file.getUint32(at) === 1 ? Number(file.getBigUint64(at + 8)) : file.getUint32(at);
+    if (length < 8) return false;
+    // Some phones append data of their own after the pixels.
+    if (file.getUint32(at + 4) === PIXELS_BOX) return at + length > bytes.length;
+    at += length;
+  }
+  return at > bytes.length;
+}
+
 async function decodeHeic(bytes: Uint8Array): Promise<Raster> {
+  if (endsInsideBox(bytes)) throw new UnreadableFileError('damaged');
   const { default: heic } = await import('heic-decode');
   const images = (await heic.all({ buffer: bytes })) as HeicImages;
   try {

@@ -21,7 +21,7 @@ function isCutShort(bytes: Uint8Array): boolean {
   return end < 0 || file.includes(' 0 obj', end);
 }
 
-/** The caller destroys the document. Opened for its text, it decodes none of its pictures. */
+/** The caller destroys the document. Opened for its text, it loads no pictures and no stand-in fonts. */
 export async function openPdf(bytes: Uint8Array, purpose: 'text' | 'drawing'): Promise<PDFDocumentProxy> {
   if (isCutShort(bytes)) throw new UnreadableFileError('damaged');
   const task = getDocument({
@@ -30,7 +30,7 @@ export async function openPdf(bytes: Uint8Array, purpose: 'text' | 'drawing'): P
     isEvalSupported: false,
     maxImageSize: purpose === 'text' ? 0 : MAX_MEGAPIXELS * 1e6,
     cMapUrl: `${ASSETS}/cmaps/`,
-    standardFontDataUrl: `${ASSETS}/standard_fonts/`,
+    standardFontDataUrl: purpose === 'text' ? undefined : `${ASSETS}/standard_fonts/`,
     wasmUrl: `${ASSETS}/wasm/`,
     verbosity: VerbosityLevel.ERRORS,
   });
