@@ -4,16 +4,17 @@ import {
   type LabReceipt,
   type LabRequest,
   type LabResult,
+  type LabStatus,
 } from '@steadwell/domain/labs';
-import { useQueries } from '@tanstack/react-query';
+import { type Query, useQueries } from '@tanstack/react-query';
 
 import { labsApi } from '@/services/api/labsApi';
 
 import { useRecords } from './records';
 import { dropLostLabResult, syncNow, useSyncStatus } from './sync';
 
-const READING_POLL_MS = 1500;
-const REVIEW_POLL_MS = 15_000;
+const QUICK_POLL_MS = 1500;
+const SLOW_POLL_MS = 15_000;
 /** One pull brings news of all results, so a long backlog is watched through a few of them. */
 const MAX_POLLED_RESULTS = 5;
 
@@ -41,7 +42,8 @@ export function useStatusPolling(results: readonly LabResult[]): void {
   useQueries({
     queries: polled.map(({ id, status }) => ({
       queryKey: ['lab-status', id, status],
-      refetchInterval: isBeingRead(status) ? READING_POLL_MS : REVIEW_POLL_MS,
+      refetchInterval: ({ state }: Query<LabStatus>) =>
+        isBeingRead(status) && !state.error ? QUICK_POLL_MS : SLOW_POLL_MS,
       notifyOnChangeProps: [],
       queryFn: async () => {
         const latest = await labsApi.get(id);

@@ -59,12 +59,16 @@ describe('before approval', () => {
 });
 
 describe('a reviewer', () => {
-  it("sees the pages of a result, and none of the patient's files or records", async () => {
+  it("sees what was sent for interpretation, and none of the patient's other files", async () => {
     const ann = await server.signIn();
     const { path } = await submitRows(ann, [HIGH_GLUCOSE]);
+    const sent = (await ann.pull()).changes.find(({ record }) => record === 'documents').data;
     const otherDocument = await ann.addDocument(await reportPdf({ rows: [] }));
 
     expect((await reviewer.get(`${path}/pages/1`)).body.uri).toMatch(/^data:image\/jpeg/);
+    expect((await reviewer.get(`/files/${sent.fileKey}`)).status).toBe(200);
+    expect((await reviewer.get(`${path}/log`)).body).toHaveLength(2);
+    expect((await (await server.signIn()).get(`/files/${sent.fileKey}`)).status).toBe(404);
 
     expect((await reviewer.get(`${path}/pages/2`)).status).toBe(404);
     expect((await reviewer.get(`/files/${otherDocument.fileKey}`)).status).toBe(404);

@@ -13,5 +13,6 @@ import { ReviewService } from './review.service';
   imports: [ReadingModule],
   controllers: [LabResultsController, ReviewController],
   providers: [LabResultsService, LabStore, PagesService, ReadingService, ReviewService],
+  exports: [ReviewService],
 })
 export class LabsModule {}

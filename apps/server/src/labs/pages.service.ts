@@ -13,7 +13,7 @@ function toPicture({ jpeg, width, height }: Jpeg): Picture {
   return { uri: `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`, width, height };
 }
 
-/** The original as reviewers see it. They get pictures of a result's pages, and no way to any other file. */
+/** The original as the review screen shows it: pictures of a result's pages, and of their rows. */
 @Injectable()
 export class PagesService {
   constructor(

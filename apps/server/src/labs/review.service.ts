@@ -3,15 +3,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { ConflictException, ForbiddenException, Injectable } from '@nestjs/common';
 import type { LogEntry, LoggedAction, Review, ReviewChange, SendBack } from '@steadwell/domain/labs';
-import type { EntityManager } from 'typeorm';
+import { idSchema } from '@steadwell/domain/records';
+import { DataSource, type EntityManager } from 'typeorm';
 
 import { UserEntity } from '../accounts/user.entity';
 import type { Account } from '../auth/account';
 import { Clock } from '../clock';
+import { FileEntity } from '../files/file.entity';
 import { MailService } from '../mail/mail.service';
 import { applyChange, describeChange } from './draft/applyChange';
 import { type Draft, keptRows, redraft } from './draft/draft';
-import type { LabResultEntity } from './labResult.entity';
+import { LabResultEntity } from './labResult.entity';
 import { LabStore, noSuchResult, setDraft, setStatus, wrongStatus } from './labStore.service';
 import { AMENDED_MAIL, READY_MAIL, SENT_BACK_MAIL } from './mails';
 import { loadHistory } from './patientHistory';
@@ -51,6 +53,7 @@ async function seenDraft(
 @Injectable()
 export class ReviewService {
   constructor(
+    private readonly dataSource: DataSource,
     private readonly store: LabStore,
     private readonly mail: MailService,
     private readonly clock: Clock,
@@ -80,8 +83,8 @@ export class ReviewService {
     return this.review(reviewer, id, async (sitting) => {
       const { result } = sitting;
       const isAmendment = result.status === 'ready';
-      if (isAmendment && !result.amending) return;
       const draft = await seenDraft(sitting, revision);
+      if (isAmendment && !result.amending) return;
       assertApprovable(draft);
 
       if (!isAmendment) setStatus(result, 'ready');
@@ -123,6 +126,22 @@ export class ReviewService {
       await this.log(sitting, 'viewed_page', `page ${page}`);
       return sitting.result;
     });
+  }
+
+  /** A file that someone sent for interpretation, if the caller is a reviewer. Opening it is logged. */
+  async admitToFile(caller: Account, key: string): Promise<FileEntity | null> {
+    if (caller.role !== 'reviewer' || !idSchema.safeParse(key).success) return null;
+    const { manager } = this.dataSource;
+    const file = await manager.findOneBy(FileEntity, { key });
+    if (!file) return null;
+    const results = await manager.find(LabResultEntity, {
+      select: { id: true, fileKeys: true },
+      where: { userId: file.userId },
+    });
+    const result = results.find(({ fileKeys }) => fileKeys.includes(key));
+    if (!result) return null;
+    await this.sit(caller, result.id, (sitting) => this.log(sitting, 'viewed_page', 'the original file'));
+    return file;
   }
 
   history(reviewer: Account, id: string): Promise<LogEntry[]> {

@@ -83,6 +83,7 @@ export function reviewView(result: LabResultEntity, { patient, earlier }: Patien
     sampleDate: draft?.sampleDate ?? result.sampleDate,
     printedDate: draft?.printedDate ?? null,
     patient,
+    fileKeys: result.fileKeys,
     pageCount: result.pageCounts.reduce((sum, count) => sum + count, 0),
     summary: draft?.summary.text ?? '',
     summaryEdited: draft?.summary.edited ?? false,

@@ -50,7 +50,7 @@ export const labResultSchema = z.object({
 });
 export type LabResult = z.infer<typeof labResultSchema>;
 
-/** Reviewers never see a name, so patient and clinic speak of a result by this. */
+/** The queue shows no names, so patient and clinic speak of a result by this. */
 export function referenceOf(resultId: string): string {
   return resultId.slice(0, 8).toUpperCase();
 }

@@ -21,6 +21,10 @@ describe('a row in words', () => {
     expect(resultLabel(row({ value: null, text: 'Negative', unit: '' }))).toBe('Negative');
   });
 
+  it('keeps a power of ten apart from the value', () => {
+    expect(resultLabel(row({ value: 6.1, unit: '10^9/L' }))).toBe('6.1 ×10^9/L');
+  });
+
   it.each([
     [{ refLow: 3.9, refHigh: 5.5 }, '3.9–5.5'],
     [{ refLow: -2, refHigh: 2 }, '-2 to 2'],

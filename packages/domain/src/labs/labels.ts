@@ -22,8 +22,13 @@ export function valueLabel({ value, comparator, text }: Valued): string {
   return `${comparator ? COMPARATOR_SIGNS[comparator] : ''}${value}`;
 }
 
+/** Without the sign, `6.1 10^9/L` is easily read as 6.110. */
+export function unitLabel(unit: string): string {
+  return unit.replace(/^10(?!0)/, '×10');
+}
+
 export function resultLabel(row: Valued & Pick<Biomarker, 'unit'>): string {
-  return `${valueLabel(row)} ${row.unit}`.trim();
+  return `${valueLabel(row)} ${unitLabel(row.unit)}`.trim();
 }
 
 export function rangeLabel({ refLow, refHigh, refText }: Ranged): string | null {

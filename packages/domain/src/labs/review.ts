@@ -73,6 +73,7 @@ export const reviewSchema = z.object({
     comment: z.string().nullable(),
     medicines: z.array(z.string()).nullable(),
   }),
+  fileKeys: z.array(z.string()),
   pageCount: z.int(),
   summary: z.string(),
   summaryEdited: z.boolean(),

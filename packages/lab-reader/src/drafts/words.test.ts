@@ -36,9 +36,9 @@ function draftsWhere(isFaulty: (draft: (typeof DRAFTS)[number]) => boolean) {
 }
 
 function gradeOf(text: string) {
-  const words = text.split(' ');
+  const words = text.split(/\s+/);
   return fleschKincaid({
-    sentence: text.split(/(?<=\.) /).length,
+    sentence: text.split(/(?<=\.)\s+/).length,
     word: words.length,
     syllable: words.reduce((sum, word) => sum + Math.max(1, syllable(word)), 0),
   });

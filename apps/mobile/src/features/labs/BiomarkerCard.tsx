@@ -1,4 +1,4 @@
-import { type Biomarker, rangeCaption, valueLabel } from '@steadwell/domain/labs';
+import { type Biomarker, rangeCaption, unitLabel, valueLabel } from '@steadwell/domain/labs';
 import { foldText } from '@steadwell/domain/text';
 import { trendKeyOf } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
@@ -36,7 +36,7 @@ export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement
           {valueLabel(row)}
           {row.unit !== '' && (
             <Text variant="label" color="textSecondary">
-              {` ${row.unit}`}
+              {` ${unitLabel(row.unit)}`}
             </Text>
           )}
         </Text>

@@ -50,9 +50,9 @@ const useStyles = themedStyles(({ colors }) => ({
     height: TRACK_HEIGHT,
     borderRadius: radius.pill,
     overflow: 'hidden',
-    backgroundColor: colors.track,
+    backgroundColor: colors.outline,
   },
-  band: { height: TRACK_HEIGHT, opacity: 0.4, backgroundColor: colors.good },
+  band: { height: TRACK_HEIGHT, opacity: 0.5, backgroundColor: colors.good },
   marker: {
     position: 'absolute',
     alignItems: 'center',

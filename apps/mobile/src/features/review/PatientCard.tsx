@@ -8,8 +8,8 @@ import { formatCount, formatDate, formatList } from '@/core/format';
 const SEX_WORDS = { female: 'Female', male: 'Male', other: 'Other sex' } as const;
 
 function describePatient({ sex, ageYears, pregnant }: Review['patient']): string {
-  const age = ageYears === null ? 'age not given' : formatCount(ageYears, 'year');
-  return `${sex === null ? 'Sex not given' : SEX_WORDS[sex]}, ${age}${pregnant ? ', pregnant' : ''}`;
+  const age = ageYears === null ? 'age unknown' : formatCount(ageYears, 'year');
+  return `${sex === null ? 'Sex unknown' : SEX_WORDS[sex]}, ${age}${pregnant ? ', pregnant' : ''}`;
 }
 
 function describeSample({ sampleDate, patient: { fasting } }: Review): string {

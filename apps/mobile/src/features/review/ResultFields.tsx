@@ -45,7 +45,7 @@ export function ResultFields({
           control={control}
           name="flag"
           label="Flag"
-          hint="No numbers decide this one."
+          hint="No numbers decide this one. If you change the result, choose its flag."
           options={FLAG_OPTIONS}
         />
       ) : (

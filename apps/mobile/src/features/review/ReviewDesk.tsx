@@ -102,7 +102,7 @@ export function ReviewDesk({ review }: { readonly review: Review }): ReactElemen
   );
   return (
     <Screen
-      title={`Report ${referenceOf(review.id)}`}
+      title={`#${referenceOf(review.id)}`}
       subtitle={`${formatCount(review.biomarkers.length, 'result')} · ${saveState}`}
       backTo="/review"
       wide={isWide}

@@ -1,10 +1,4 @@
-import {
-  blocksApproval,
-  rangeCaption,
-  resultLabel,
-  type ReviewRow,
-  valueLabel,
-} from '@steadwell/domain/labs';
+import { blocksApproval, rangeCaption, type ReviewRow, unitLabel, valueLabel } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -56,7 +50,7 @@ function Decision({ row, onEdit, onConfirm, onRemove }: ReviewRowCardProps): Rea
         { label: 'Enter result', onPress: onEdit },
       ]
     : [
-        { label: 'Correct', onPress: onEdit },
+        { label: 'Edit', onPress: onEdit },
         { label: 'Confirm', onPress: onConfirm },
       ];
   return (
@@ -84,7 +78,6 @@ export function ReviewRowCard(props: ReviewRowCardProps): ReactElement {
   const styles = useStyles();
   const isUnread = valueLabel(row) === '';
   const isDoubtful = blocksApproval(row);
-  const result = isUnread ? 'Not read' : resultLabel(row);
   return (
     <Card
       role="group"
@@ -102,7 +95,8 @@ export function ReviewRowCard(props: ReviewRowCardProps): ReactElement {
             {row.name}
           </Text>
           <Text weight="extrabold" tabular align="right" style={styles.result}>
-            {result}
+            {isUnread ? 'Not read' : valueLabel(row)}
+            {!isUnread && <Text weight="regular">{` ${unitLabel(row.unit)}`.trimEnd()}</Text>}
           </Text>
         </Row>
         <Row justify="space-between" align="flex-start">

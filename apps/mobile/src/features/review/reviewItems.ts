@@ -11,7 +11,7 @@ function section(label: ReviewItem, kind: 'row' | 'removed', rows: readonly Revi
 
 /**
  * Doubtful rows come first, then critical ones, and the rest as printed. A row keeps its place once it is
- * confirmed, so that the next tap doesn't land on another row's button.
+ * confirmed, so that the reviewer doesn't lose sight of it.
  */
 export function useReviewItems({ biomarkers, removed }: Review): ReviewItem[] {
   const [firstIds, setFirstIds] = useState<readonly string[]>([]);

@@ -22,7 +22,13 @@ const COMPARATOR_OF_SIGN: Readonly<Record<string, Comparator>> = {
 
 const { printedName, code, unit, flag, text, refText, explanation } = rowFieldsSchema.shape;
 export const blankAsNull = z.string().transform((typed) => typed.trim() || null);
-const sharedFields = { printedName, code, unit, flag, explanation: blankAsNull.pipe(explanation) };
+const sharedFields = {
+  printedName,
+  code,
+  unit,
+  flag: flag.optional(),
+  explanation: blankAsNull.pipe(explanation),
+};
 
 const typedReading = z.string().transform((typed, context) => {
   const number = typedNumber.safeParse(typed.replace(SIGN, ''));
@@ -66,8 +72,8 @@ export function rowInput(row: ReviewRow | undefined): RowInput {
     refLow: String(row?.refLow ?? ''),
     refHigh: String(row?.refHigh ?? ''),
     refText: row?.refText ?? '',
-    // A flag that the numbers gave is not the reviewer's choice, and must not outlive them.
-    flag: row && flagOf(row) === null ? row.flag : null,
+    // Left unchosen, so that "Negative" corrected to "Positive" can't stay normal by oversight.
+    flag: undefined,
     explanation: row?.explanation ?? '',
   };
 }

@@ -57,6 +57,14 @@ describe('a corrected value', () => {
     expect(rowAfter({}, { flag: 'normal' }).facts.flag).toBe('high');
   });
 
+  it('in words is normal only while it is what the reference expects', () => {
+    const negative = { value: null, text: 'Negative', refText: 'Negative', flag: 'normal' };
+
+    expect(rowAfter(negative, { text: 'Positive' }).facts.flag).toBeNull();
+    expect(rowAfter(negative, { text: 'Positive', flag: 'abnormal' }).facts.flag).toBe('abnormal');
+    expect(rowAfter(negative, { text: 'Positive' }, { text: 'negative' }).facts.flag).toBe('normal');
+  });
+
   it('can become a result in words', () => {
     expect(rowAfter({}, { text: 'Haemolysed' }).facts).toMatchObject({
       value: null,

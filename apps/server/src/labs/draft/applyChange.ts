@@ -35,6 +35,20 @@ export function applyChange(draft: Draft, change: ReviewChange, history: Patient
   };
 }
 
+const FIELD_NAMES: Readonly<Record<string, string>> = {
+  code: 'catalogue match',
+  printedName: 'name',
+  refLow: 'lower limit',
+  refHigh: 'upper limit',
+  refText: 'reference',
+  sampleDate: 'sample date',
+  summaryConfirmed: 'summary confirmed',
+};
+
+function namesOf(fields: object): string[] {
+  return Object.keys(fields).map((field) => FIELD_NAMES[field] ?? field);
+}
+
 /** For the log: which fields of which rows a change names, without their content. */
 export function describeChange(
   draft: Draft,
@@ -42,7 +56,7 @@ export function describeChange(
 ): string {
   const rows = biomarkers.map(({ id, ...rowFields }) => {
     const number = draft.rows.findIndex((row) => row.id === id) + 1;
-    return `row ${number}: ${Object.keys(rowFields).join(', ')}`;
+    return `row ${number}: ${namesOf(rowFields).join(', ')}`;
   });
-  return [...Object.keys(fields), ...rows].join('; ');
+  return [...namesOf(fields), ...rows].join('; ');
 }

@@ -1,5 +1,6 @@
 import { BadRequestException } from '@nestjs/common';
 import { type Flag, flagOf, resultLabel, type RowChange } from '@steadwell/domain/labs';
+import { foldText } from '@steadwell/domain/text';
 import { analyteOf, entryByCode, isPlausible, matchBiomarker } from '@steadwell/lab-reader/catalogue';
 
 import { type PrintedFacts, type Row, withCatalogueFacts } from './draft';
@@ -72,7 +73,8 @@ function flagAfter(
   chosen: Flag | null | undefined,
 ): Flag | null {
   if (!('flag' in corrections) && !RATED_FIELDS.some((field) => field in corrections)) return facts.flag;
-  return flagOf(facts) ?? chosen ?? null;
+  const isAsExpected = facts.text !== null && foldText(facts.text) === foldText(facts.refText ?? '');
+  return flagOf(facts) ?? chosen ?? (isAsExpected && chosen === undefined ? 'normal' : null);
 }
 
 function faultIn(facts: PrintedFacts): string | null {

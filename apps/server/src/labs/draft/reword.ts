@@ -1,6 +1,5 @@
 import { Logger } from '@nestjs/common';
 import { isOutOfRange } from '@steadwell/domain/labs';
-import { foldText } from '@steadwell/domain/text';
 import { keepsFacts } from '@steadwell/lab-reader/drafts';
 import { z } from 'zod';
 

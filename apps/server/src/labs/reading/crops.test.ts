@@ -29,6 +29,14 @@ describe("a row's crop", () => {
     expect(marked.width).toBeGreaterThan(plain.width);
   });
 
+  it('breaks a long line in two between its columns', async () => {
+    const [short, long] = [await cropOf(columns), await cropOf(word(100, 350) + word(550, 350))];
+
+    expect(long.height).toBe(2 * short.height);
+    expect(long.width).toBeGreaterThan(350);
+    expect(long.width).toBeLessThan(400);
+  });
+
   it('is still a picture for a box at the very edge of a blank page', async () => {
     const { jpeg, width, height } = await cropOf('', { x: 1, y: 1, width: 0.1, height: 0 });
 

@@ -1,9 +1,8 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 
 import { OcrProcess, PictureProcess, TextProcess } from './readerProcesses';
 
 const PROCESSES = [TextProcess, OcrProcess, PictureProcess];
 
-@Global()
 @Module({ providers: PROCESSES, exports: PROCESSES })
 export class ReadingModule {}

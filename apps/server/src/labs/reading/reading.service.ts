@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 
 import { UserEntity } from '../../accounts/user.entity';
@@ -75,8 +75,9 @@ export class ReadingService implements OnModuleInit {
       if (readings) await this.sendToReview(result, readings, stopping);
       else await this.ifStillWanted(job, (_, manager) => this.enqueue(manager, job, 'lab-ocr'));
     } catch (error) {
-      if (!(error instanceof ReadingFailure)) throw error;
-      await this.fail(job, error.message);
+      if (error instanceof ReadingFailure) return this.fail(job, error.message);
+      if (error instanceof NotFoundException) return this.fail(job, CAUSES.fileGone);
+      throw error;
     }
   }
 
@@ -110,7 +111,7 @@ export class ReadingService implements OnModuleInit {
 
   private async findFile({ userId }: LabResultEntity, key: string): Promise<FileEntity> {
     const file = await this.files.find(this.dataSource.manager, userId, key);
-    if (!file) throw new ReadingFailure(CAUSES.fileGone);
+    if (!file) throw new NotFoundException();
     return file;
   }
 
