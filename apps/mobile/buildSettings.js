@@ -1,3 +1,4 @@
+/* global __dirname */
 const path = require('node:path');
 
 /** The versions of each interface, by the value of its setting. The first is the default. */

@@ -66,6 +66,7 @@ const review: Review = {
   printedDate: null,
   patient: { sex: 'female', ageYears: 66, fasting: true, pregnant: null, comment: null, medicines: [] },
   pageCount: 1,
+  fileKeys: [],
   summary: '',
   summaryEdited: false,
   summarySecondLook: false,

@@ -8,20 +8,23 @@ export function useBrowserExitGuard(hasEdits: boolean, ask: () => Promise<boolea
 
   useEffect(() => {
     if (!hasEdits) return undefined;
+    const guarding = new AbortController();
+    const { signal } = guarding;
 
-    // The address has changed by now. The router hears of it only once the edits are given up.
-    function holdBack(event: PopStateEvent): void {
-      if (!isFocused || !event.isTrusted || location.pathname.endsWith(pathname)) return;
-      event.stopImmediatePropagation();
-      void ask().then((discard) =>
-        discard ? dispatchEvent(new PopStateEvent('popstate', event)) : history.forward(),
-      );
+    async function holdBack(event: NavigateEvent): Promise<void> {
+      const { url, key } = event.destination;
+      const isLeaving =
+        isFocused && event.navigationType === 'traverse' && !new URL(url).pathname.endsWith(pathname);
+      if (!isLeaving || !event.cancelable) return;
+      event.preventDefault();
+      if (!(await ask())) return;
+      guarding.abort();
+      navigation.traverseTo(key);
     }
 
-    const listening = new AbortController();
-    const options = { capture: true, signal: listening.signal };
-    addEventListener('popstate', holdBack, options);
-    addEventListener('beforeunload', (event) => event.preventDefault(), options);
-    return () => listening.abort();
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    // Browsers from before 2026 may lack it.
+    window.navigation?.addEventListener('navigate', holdBack, { signal });
+    return () => guarding.abort();
   }, [hasEdits, ask, isFocused, pathname]);
 }

@@ -12,4 +12,3 @@ export {
 export { GoalField } from './GoalField';
 export { DateInput, SelectInput, TimeInput } from './PickerInputs';
 export { SubmitButton } from './SubmitButton';
-export { TextBox } from './TextBox';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
@@ -10,11 +10,10 @@ import { scrollerProps } from './scrollerProps';
 interface ScreenProps extends FrameProps {
   /** When false the children fill the height, and the title moves into the top bar. */
   readonly scroll?: boolean;
-  readonly scrollRef?: Ref<ScrollView>;
   readonly children?: ReactNode;
 }
 
-export function Screen({ scroll = true, scrollRef, children, ...frame }: ScreenProps): ReactElement {
+export function Screen({ scroll = true, children, ...frame }: ScreenProps): ReactElement {
   const { isPastTitle, onScroll } = useTitleScroll();
   const content = [pageColumn(frame), styles.content, { paddingBottom: useEndPadding(frame) }];
   const { onRefresh, refreshing = false } = frame;
@@ -33,7 +32,6 @@ export function Screen({ scroll = true, scrollRef, children, ...frame }: ScreenP
     <ScreenFrame frame={frame} barTitle={isPastTitle ? 'echo' : 'none'}>
       <ScrollView
         {...scrollerProps}
-        ref={scrollRef}
         onScroll={onScroll}
         scrollEventThrottle={32}
         refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}

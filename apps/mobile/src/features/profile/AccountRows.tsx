@@ -1,39 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import {
-  Banner,
-  Button,
-  confirm,
-  ListGroup,
-  ListRow,
-  Sheet,
-  showFailure,
-  showToast,
-  SwitchRow,
-  Text,
-} from '@/components';
+import { Banner, Button, ListGroup, ListRow, Sheet, showToast, SwitchRow, Text } from '@/components';
 import { describeError } from '@/core/errors';
-import { formatCount } from '@/core/format';
-import { deleteAccount, signOut } from '@/state/session';
-import { useUnsentCount } from '@/state/unsent';
-
-function confirmSignOut(unsentCount: number): Promise<boolean> {
-  if (unsentCount === 0) {
-    return confirm({
-      title: 'Sign out?',
-      message: 'Reminders stop on this device. Your records stay in your account.',
-      confirmLabel: 'Sign out',
-    });
-  }
-  return confirm({
-    title: `${formatCount(unsentCount, 'change has', 'changes have')} not been sent`,
-    message: 'What has not reached your account is lost if you sign out now. Connect first to keep it.',
-    confirmLabel: 'Sign out anyway',
-    cancelLabel: 'Stay signed in',
-    destructive: true,
-  });
-}
+import { useSignOut } from '@/hooks/useSignOut';
+import { deleteAccount } from '@/state/session';
 
 function DeleteAccountSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const deletion = useMutation({
@@ -72,22 +43,13 @@ function DeleteAccountSheet({ onClose }: { readonly onClose: () => void }): Reac
 }
 
 export function AccountRows(): ReactElement {
-  const unsentCount = useUnsentCount();
+  const askAndSignOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
-
-  async function askAndSignOut(): Promise<void> {
-    if (await confirmSignOut(unsentCount)) await signOut();
-  }
 
   return (
     <>
       <ListGroup>
-        <ListRow
-          icon="log-out-outline"
-          tone="neutral"
-          title="Sign out"
-          onPress={() => askAndSignOut().catch(showFailure)}
-        />
+        <ListRow icon="log-out-outline" tone="neutral" title="Sign out" onPress={askAndSignOut} />
         <ListRow
           icon="trash-outline"
           tone="error"

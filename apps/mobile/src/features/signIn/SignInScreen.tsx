@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Banner, space, Text, themedStyles } from '@/components';
 import { Logo } from '@/components/Logo';
+import { useSignOut } from '@/hooks/useSignOut';
 import { useSession } from '@/state/session';
 
 import { AddressStep } from './AddressStep';
@@ -13,6 +14,7 @@ export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const hasExpired = useSession((session) => session.expired);
   const knownEmail = useSession((session) => session.profile?.email);
+  const askAndSignOut = useSignOut();
   const [email, setEmail] = useState(knownEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -35,7 +37,10 @@ export function SignInScreen(): ReactElement {
             </Text>
           </View>
           {hasExpired && !isCodeSent && (
-            <Banner message="Please sign in again. Your unsent changes and your reminders are kept." />
+            <Banner
+              message="Please sign in again. Your unsent changes and your reminders are kept."
+              action={{ label: 'Sign out and clear this device', onPress: askAndSignOut }}
+            />
           )}
           {isCodeSent ? (
             <CodeStep email={email} onChangeAddress={() => setIsCodeSent(false)} />
