@@ -1,0 +1,14 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { promisify } from 'node:util';
+
+import { EXPO_ENV } from '../../../scripts/paths';
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Runs Expo's command as a release build with no settings would. */
+export async function runExpo(cwd: string, args: string[]) {
+  const inherited = Object.entries(process.env).filter(([name]) => !/^(APP_|NODE_ENV$)/.test(name));
+  const env = { ...Object.fromEntries(inherited), ...EXPO_ENV };
+  await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd, env });
+}

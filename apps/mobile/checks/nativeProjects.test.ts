@@ -1,0 +1,121 @@
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { MOBILE_DIR, ROOT } from '../../../scripts/paths';
+import { dependencies } from '../package.json';
+import { runExpo } from './expo';
+
+const MODULES = join(ROOT, 'node_modules');
+const CONFIGURATION = ['app.config.ts', 'assets', 'buildSettings.js', 'package.json', 'plugins'];
+
+const project = mkdtempSync(join(tmpdir(), 'steadwell-prebuild-'));
+
+function generated(path: string) {
+  return readFileSync(join(project, path), 'utf8');
+}
+
+beforeAll(async () => {
+  for (const name of CONFIGURATION) cpSync(join(MOBILE_DIR, name), join(project, name), { recursive: true });
+  symlinkSync(MODULES, join(project, 'node_modules'), 'junction');
+  await runExpo(project, ['prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz')]);
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('the Android project', () => {
+  const manifest = () => generated('android/app/src/main/AndroidManifest.xml');
+
+  /** What is left once Gradle has merged the libraries' manifests into the app's. */
+  function mergedPermissions() {
+    const libraries = Object.keys(dependencies)
+      .map((name) => join(MODULES, name, 'android/src/main/AndroidManifest.xml'))
+      .filter((path) => existsSync(path))
+      .map((path) => readFileSync(path, 'utf8'));
+    const tags = [
+      ...[manifest(), ...libraries].join('').matchAll(/<uses-permission\s[^>]*?name="[\w.]+\.(\w+)"[^>]*>/g),
+    ];
+    const removed = tags.filter(([tag]) => tag.includes('tools:node="remove"')).map(([, name]) => name);
+    return [...new Set(tags.map(([, name]) => name))].filter((name) => !removed.includes(name)).sort();
+  }
+
+  it('asks only for the permissions that the app uses', () => {
+    expect(mergedPermissions()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'CAMERA',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('keeps records and files out of backups and phone-to-phone transfers', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+
+    const rules = manifest().match(/android:dataExtractionRules="@(xml\/\w+)"/)?.[1];
+    const included = readFileSync(
+      join(MODULES, `expo-secure-store/android/src/main/res/${rules}.xml`),
+      'utf8',
+    ).match(/<include domain="\w+"/g);
+    expect(included).toEqual(['<include domain="sharedpref"', '<include domain="sharedpref"']);
+  });
+
+  it('allows no unencrypted traffic in a release', () => {
+    expect(manifest()).not.toContain('usesCleartextTraffic');
+  });
+
+  it('has room for years of history', () => {
+    expect(generated('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
+  });
+
+  it('has its own id, links and icons', () => {
+    expect(generated('android/app/build.gradle')).toContain("applicationId 'app.steadwell'");
+    expect(manifest()).toContain('android:scheme="steadwell"');
+    expect(generated('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
+    expect(generated('android/app/src/main/res/drawable-xxxhdpi/ic_notification.png')).toContain('PNG');
+  });
+});
+
+describe('the iOS project', () => {
+  const plist = (name: string) => generated(`ios/Steadwell/${name}`).replace(/>\s+</g, '><');
+
+  it('asks for the camera and photos in its own words, and for nothing else', () => {
+    const reasons = [...plist('Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(\S+)/g)];
+    expect(reasons.map(([, subject, firstWord]) => [subject, firstWord])).toEqual([
+      ['Camera', 'Steadwell'],
+      ['PhotoLibrary', 'Steadwell'],
+    ]);
+  });
+
+  it('keeps records and files out of backups and the Files app', () => {
+    expect(plist('Info.plist')).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><true/>');
+    expect(plist('Info.plist')).not.toContain('UIFileSharingEnabled');
+    expect(generated('ios/Steadwell/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]+isExcludedFromBackup = true/,
+    );
+  });
+
+  it('allows no unencrypted traffic beyond the local network', () => {
+    expect(plist('Info.plist')).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
+  });
+
+  it('may renew reminders in the background, and sound them during a Focus', () => {
+    expect(plist('Info.plist')).toMatch(
+      /<key>UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>processing</,
+    );
+    expect(plist('Info.plist')).toContain('BGTaskSchedulerPermittedIdentifiers');
+    expect(plist('Steadwell.entitlements')).toContain('usernotifications.time-sensitive</key><true/>');
+  });
+
+  it('stays awake to record a reminder’s button that launched it', () => {
+    expect(generated('ios/Steadwell/AppDelegate.swift')).toContain('performExpiringActivity');
+  });
+});
