@@ -19,7 +19,6 @@ function nullIfMissing(error: unknown): null {
 
 export const fileStorage: FileStorage = {
   async upload(file, { signal, onProgress }) {
-    // `postForm` names the multipart type, without which Android refuses the request. The system adds the boundary.
     const { data } = await api.postForm('/files', await formWith(file), {
       signal,
       timeout: TRANSFER_TIMEOUT_MS,

@@ -24,8 +24,14 @@ interface SentDocument {
   readonly uri: string;
 }
 
-/** Spares a retry the files that got through. It isn't stored, since the server sweeps files that no record names. */
+/** Spares a retry the files that got through. */
 const storedFiles = new WeakMap<QueuedDocument, StoredFile>();
+
+/** Between two attempts the server may have been restored, or have swept a file that no record names. */
+async function stillStored(document: QueuedDocument, signal: AbortSignal): Promise<StoredFile | null> {
+  const stored = storedFiles.get(document);
+  return stored && (await fileStorage.has(stored.fileKey, signal)) ? stored : null;
+}
 
 async function sendFiles(
   { documents }: QueuedUpload,
@@ -39,7 +45,8 @@ async function sendFiles(
     const report = (fraction: number): void =>
       onProgress((sentBytes + fraction * document.sizeBytes) / totalBytes);
     const stored =
-      storedFiles.get(document) ?? (await fileStorage.upload(file, { signal, onProgress: report }));
+      (await stillStored(document, signal)) ??
+      (await fileStorage.upload(file, { signal, onProgress: report }));
     storedFiles.set(document, stored);
     sent.push({ document, stored, uri: file.uri });
     sentBytes += document.sizeBytes;

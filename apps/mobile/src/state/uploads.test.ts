@@ -69,6 +69,18 @@ test('the copy stays until the server has the document’s record too', async ()
   expect(ownCopies()).toEqual([]);
 });
 
+test('a file that the server lost between two attempts is sent again', async () => {
+  const down = jest.spyOn(syncStore, 'push').mockRejectedValue(noConnection());
+  await upload({ documents: [aPickedPdf()] });
+
+  down.mockRestore();
+  fileStorage.files.clear();
+  await sendUploads();
+
+  const [document] = await loadRecords('documents');
+  expect([fileStorage.files.has(document!.fileKey), uploads()]).toEqual([true, []]);
+});
+
 test('a lost reply repeats the same lab request, and the same file picked again adds nothing', async () => {
   const submit = jest.spyOn(labsApi, 'submit').mockRejectedValue(noConnection());
   const firstId = await upload({ documents: [aPickedPdf()], labRequest: LAB });
