@@ -8,8 +8,6 @@ import { isWithin, joinSpans, periodOf, spanAround, type Span } from './periods'
 import { MAX_VALUE_CHARS, type Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 
-export const MIRROR_PREFIX = 'records/';
-
 /** Years of history load in steps, between which the screen can answer a touch. */
 const SHARDS_PER_READ = 120;
 
@@ -37,7 +35,7 @@ export class Mirror {
     storedKeys: readonly string[],
     private readonly onChange: (ids: readonly string[]) => void,
   ) {
-    this.prefix = `${MIRROR_PREFIX}${kind}/`;
+    this.prefix = `records/${kind}/`;
     for (const key of storedKeys) {
       if (!key.startsWith(this.prefix)) continue;
       this.periodsOfUnread.set(key, key.slice(this.prefix.length, key.lastIndexOf('/')));

@@ -7,7 +7,7 @@ import { chunksOf } from './chunks';
 import { MAX_VALUE_CHARS, type Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 
-const PREFIX = 'outbox/';
+export const OUTBOX_PREFIX = 'outbox/';
 const SEQUENCE_DIGITS = 10;
 
 const partSchema = z.array(z.object({ kind: z.enum(RECORD_KINDS), version: z.unknown() }));
@@ -57,7 +57,7 @@ export class Outbox {
   ) {}
 
   async load(storedKeys: readonly string[]): Promise<void> {
-    const keys = storedKeys.filter((key) => key.startsWith(PREFIX)).sort();
+    const keys = storedKeys.filter((key) => key.startsWith(OUTBOX_PREFIX)).sort();
     const parts = await this.shelf.read(keys, readPart);
     const unfinished: string[] = [];
     for (const key of keys) {
@@ -66,7 +66,7 @@ export class Outbox {
       const batch = this.batches.at(-1);
       if (batch?.name === name) batch.parts.set(key, parts.get(key) ?? []);
       else unfinished.push(key);
-      this.sequence = parseInt(key.slice(PREFIX.length), 10);
+      this.sequence = parseInt(key.slice(OUTBOX_PREFIX.length), 10);
     }
     await this.shelf.remove(unfinished);
     this.announce(this.batches.flatMap(changesOf));
@@ -111,7 +111,7 @@ export class Outbox {
     this.sequence += 1;
     // Two browser tabs can reach the same number, and must not share a key.
     const suffix = Math.random().toString(36).slice(2, 8);
-    const name = `${PREFIX}${String(this.sequence).padStart(SEQUENCE_DIGITS, '0')}-${suffix}`;
+    const name = `${OUTBOX_PREFIX}${String(this.sequence).padStart(SEQUENCE_DIGITS, '0')}-${suffix}`;
     const parts = new Map(
       chunksOf(changes, MAX_VALUE_CHARS).map((part, index) => [`${name}/${index}`, part]),
     );

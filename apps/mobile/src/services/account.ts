@@ -2,10 +2,12 @@ import { syncStore } from '@impl/syncStore';
 
 import { deviceStore } from '@/data/deviceStore';
 import { withPrefix, type KeyValueStore } from '@/data/keyValueStore';
-import { MIRROR_PREFIX } from '@/data/mirror';
+import { OUTBOX_PREFIX } from '@/data/outbox';
 import { RecordStore } from '@/data/recordStore';
 import { Shelf } from '@/data/shelf';
 import { POSITION_KEY, SyncEngine } from '@/data/syncEngine';
+
+import { UPLOADS_PREFIX } from './files/uploadQueue';
 
 /** Small, and needed by the first screen and by every reminder. */
 const ALWAYS_LOADED = ['goals', 'plan-items', 'plan-revisions'] as const;
@@ -37,15 +39,19 @@ export async function openAccount(email: string, onUnreadable: () => void): Prom
   return { shelf, records, sync, signal, close: () => lifetime.abort() };
 }
 
-export async function eraseAccountData(email: string): Promise<void> {
+/** The position goes first, so that what an interruption leaves is never taken for a whole mirror. */
+async function eraseExcept(email: string, keptFolders: readonly string[]): Promise<void> {
   const store = storeOf(email);
   await store.remove([POSITION_KEY]);
-  await store.remove(await store.keys());
+  const keys = await store.keys();
+  await store.remove(keys.filter((key) => !keptFolders.some((folder) => key.includes(folder))));
 }
 
-/** Erases what the server also has. Unsent work waits for its owner's return. */
-export async function eraseSyncedData(email: string): Promise<void> {
-  const store = storeOf(email);
-  await store.remove([POSITION_KEY]);
-  await store.remove((await store.keys()).filter((key) => key.startsWith(MIRROR_PREFIX)));
+export function eraseAccountData(email: string): Promise<void> {
+  return eraseExcept(email, []);
+}
+
+/** Unsent work waits for its owner's return. */
+export function eraseAllButUnsent(email: string): Promise<void> {
+  return eraseExcept(email, [OUTBOX_PREFIX, UPLOADS_PREFIX]);
 }

@@ -14,8 +14,9 @@ import { reminderScheduler } from '../../test/recordingScheduler';
 import { idOf, noteChange } from '../../test/testDevice';
 import { loadRecords, saveChanges } from './records';
 import { refreshReminders } from './reminders';
-import { beginSession, deleteAccount, signOut, useSession } from './session';
+import { beginSession, deleteAccount, refreshProfile, signOut, useSession } from './session';
 import { syncNow } from './sync';
+import { saveTrendChoice } from './trendChoices';
 import { queueUpload, sendUploads } from './uploads';
 
 const filesIn = (folder: string) => new Directory(Paths.document, folder).list();
@@ -55,6 +56,7 @@ test('a late refusal of the previous token does not end the new session', async 
 });
 
 test('another person neither sees nor sends that queue, which still waits for its owner', async () => {
+  await saveTrendChoice('troponin', { pinned: true });
   await meetRefusedToken();
   syncStore.clear();
   await beginSession({ token: 'bob', profile: aProfile({ id: idOf(2), email: 'bob@example.org' }) });
@@ -66,7 +68,7 @@ test('another person neither sees nor sends that queue, which still waits for it
     [],
   ]);
   expect(reminderScheduler.pending.size).toBe(0);
-  expect(JSON.stringify(await deviceStore.read(await deviceStore.keys()))).not.toContain('Ramipril');
+  expect(JSON.stringify(await deviceStore.read(await deviceStore.keys()))).not.toMatch(/Ramipril|troponin/);
 
   await signOut();
   await beginSession({ token: 'third', profile: aProfile() });
@@ -111,6 +113,42 @@ test('signing out offline leaves no record, file, token or reminder, even with a
   expect(useSession.getState()).toMatchObject({ status: 'signedOut', profile: null });
   expect([await deviceStore.keys(), filesIn('documents'), filesIn('outgoing')]).toEqual([[], [], []]);
   expect([await readToken(), reminderScheduler.pending.size]).toEqual([null, 0]);
+});
+
+test('a profile that arrives during the sign-out does not bring the session back', async () => {
+  api.defaults.adapter = async (config) => ({
+    data: aProfile(),
+    config,
+    status: 200,
+    statusText: '',
+    headers: {},
+  });
+  const { remove } = deviceStore;
+  const slowly = jest.spyOn(deviceStore, 'remove').mockImplementation(async (keys) => {
+    await remove(keys);
+    if (keys.includes('session')) await refreshProfile();
+  });
+  await signOut();
+  slowly.mockRestore();
+
+  expect(await deviceStore.keys()).toEqual([]);
+});
+
+test('a sign-out that was cut short leaves no queued file once it is repeated', async () => {
+  const offline = jest.spyOn(fileStorage, 'upload').mockRejectedValue(noConnection());
+  await queueUpload({ documents: [aPickedPdf()] });
+  const { remove } = deviceStore;
+  const ended = jest.spyOn(deviceStore, 'remove').mockImplementation(async (keys) => {
+    await remove(keys);
+    if (keys.some((key) => key.includes('/uploads/'))) throw new Error('The app was ended.');
+  });
+  await expect(signOut()).rejects.toThrow('ended');
+  ended.mockRestore();
+  await restartApp();
+  await signOut();
+  offline.mockRestore();
+
+  expect(filesIn('outgoing')).toEqual([]);
 });
 
 test('a deletion that the server never got erases nothing here', async () => {

@@ -3,13 +3,13 @@ import type { Profile, ProfileChange } from '@steadwell/domain/api';
 import { z } from 'zod';
 
 import { createTaskQueue } from '@/core/tasks';
-import { eraseAccountData, eraseSyncedData, openAccount, type Account } from '@/services/account';
+import { eraseAccountData, eraseAllButUnsent, openAccount, type Account } from '@/services/account';
 import * as accountApi from '@/services/api/accountApi';
 import { whenTokenIsRefused } from '@/services/api/client';
 import { eraseToken, readToken, writeToken } from '@/services/api/tokenVault';
 import { reportError } from '@/services/crashReports';
 import { clearFileCache } from '@/services/files/fileCache';
-import { readUploads, removeUpload } from '@/services/files/uploadQueue';
+import { removeUnqueuedCopies } from '@/services/files/uploadQueue';
 import { eraseSession, readSession, writeSession, type SavedSession } from '@/services/savedSession';
 
 import { queryClient } from './queryClient';
@@ -48,11 +48,10 @@ export function leave(): void {
 }
 
 async function erase(account: Account, { email }: Profile): Promise<void> {
-  const uploads = await readUploads(account.shelf);
   account.close();
   await clearReminders();
   await eraseAccountData(email);
-  for (const upload of uploads) await removeUpload(account.shelf, upload);
+  await removeUnqueuedCopies();
   await clearFileCache();
 }
 
@@ -83,7 +82,7 @@ export function beginSession({ token, profile }: { token: string; profile: Profi
       leave();
       await clearReminders();
       await eraseSession();
-      await eraseSyncedData(previous.email);
+      await eraseAllButUnsent(previous.email);
       await clearFileCache();
     }
     await writeToken(token);
@@ -104,8 +103,8 @@ export async function verifyCode(email: string, code: string): Promise<void> {
 }
 
 async function adoptProfile(profile: Profile): Promise<void> {
-  const { profile: current, expired } = useSession.getState();
-  if (current?.id !== profile.id) return;
+  const { profile: current, expired, account } = useSession.getState();
+  if (current?.id !== profile.id || account?.signal.aborted) return;
   useSession.setState({ profile });
   await writeSession({ profile, expired });
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { AppError } from '@/core/errors';
 import { newId } from '@/core/ids';
+import { deviceStore } from '@/data/deviceStore';
 import type { Shelf } from '@/data/shelf';
 
 import { reportError } from '../crashReports';
@@ -13,7 +14,7 @@ import type { LocalFile } from './fileStorage';
 import { fileNameFor } from './fileName';
 import type { PickedFile } from './pickFiles';
 
-const PREFIX = 'uploads/';
+export const UPLOADS_PREFIX = 'uploads/';
 
 const fieldsSchema = documentSchema.pick({
   title: true,
@@ -56,7 +57,7 @@ function nameOf({ id, mime }: QueuedDocument): string {
 }
 
 export async function readUploads(shelf: Shelf): Promise<QueuedUpload[]> {
-  const keys = (await shelf.keys()).filter((key) => key.startsWith(PREFIX));
+  const keys = (await shelf.keys()).filter((key) => key.startsWith(UPLOADS_PREFIX));
   const uploads = await shelf.read(keys, (data) => queuedUploadSchema.parse(data));
   return [...uploads.values()].sort((a, b) => Date.parse(a.queuedAt) - Date.parse(b.queuedAt));
 }
@@ -75,7 +76,7 @@ export async function addUpload(shelf: Shelf, request: UploadRequest, now: Date)
   });
   try {
     for (const document of documents) await outgoing.copyIn(nameOf(document), document.uri, document.mime);
-    await shelf.set(PREFIX + upload.id, upload);
+    await shelf.set(UPLOADS_PREFIX + upload.id, upload);
     return upload;
   } catch (error) {
     reportError(error);
@@ -85,8 +86,18 @@ export async function addUpload(shelf: Shelf, request: UploadRequest, now: Date)
 }
 
 export async function removeUpload(shelf: Shelf, upload: QueuedUpload): Promise<void> {
-  await shelf.remove([PREFIX + upload.id]);
+  await shelf.remove([UPLOADS_PREFIX + upload.id]);
   await removeCopies(upload);
+}
+
+/** Goes by what is still queued, for any account, so it also finds what an interrupted run left behind. */
+export async function removeUnqueuedCopies(): Promise<void> {
+  const keys = (await deviceStore.keys()).filter((key) => key.includes(`/${UPLOADS_PREFIX}`));
+  const queued = await deviceStore.read(keys);
+  for (const name of await outgoing.names()) {
+    const documentId = name.replace(/\.\w+$/, '');
+    if (!queued.some(([, upload]) => upload.includes(documentId))) await outgoing.remove(name);
+  }
 }
 
 export async function copyOf(document: QueuedDocument): Promise<LocalFile> {
