@@ -3,7 +3,6 @@ const http = jest.requireActual('node:http');
 const { text } = jest.requireActual('node:stream/consumers');
 
 interface Request {
-  method: string;
   socket: { destroy(): void };
 }
 
@@ -13,7 +12,7 @@ export async function startHttpMock() {
   let isDropping = false;
   const server = http.createServer(async (request: Request, response: { end(): void }) => {
     if (isDropping) request.socket.destroy();
-    else if (request.method === 'POST') posted.push(await text(request));
+    else posted.push(await text(request));
     isDropping = false;
     response.end();
   });
@@ -33,7 +32,7 @@ export async function startHttpMock() {
   return {
     url,
     posted,
-    dropNextConnection: () => (isDropping = true),
+    dropNextReport: () => (isDropping = true),
     isDropping: () => isDropping,
     close: () => new Promise((resolve) => server.close(resolve)),
   };

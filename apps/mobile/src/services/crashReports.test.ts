@@ -68,7 +68,7 @@ describe('with a key', () => {
   });
 
   test('a report is dropped while Bugsnag is down, and is not sent later', async () => {
-    bugsnag.dropNextConnection();
+    bugsnag.dropNextReport();
     reportError(new SyntaxError('While down'));
     await waitFor(() => expect(bugsnag.isDropping()).toBe(false));
     reportError(new TypeError('Once it is back'));

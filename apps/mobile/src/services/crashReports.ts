@@ -5,7 +5,8 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 import { isAxiosError, type AxiosError } from 'axios';
 
 const BUGSNAG_URL = 'https://notify.bugsnag.com';
-const PROBE_TIMEOUT_MS = 3000;
+const NOTIFIER = { name: 'Bugsnag Expo', version: '57', url: 'https://github.com/bugsnag/bugsnag-expo' };
+const SEND_TIMEOUT_MS = 3000;
 const REPEAT_AFTER_MS = 10 * 60_000;
 const MESSAGE_WITHHELD = 'The message is withheld, since it could quote health data.';
 
@@ -24,7 +25,7 @@ function describeRequest({ config, response, code }: AxiosError): string {
 }
 
 /** Leaves the error's class, its place in the code, and the kind of device. */
-function scrub(event: Event): void {
+function scrubbed(event: Event): Event {
   const cause: unknown = event.originalError;
   for (const error of event.errors) {
     // A line of the message such as "at 08:00" is parsed as a frame.
@@ -32,15 +33,28 @@ function scrub(event: Event): void {
     error.errorMessage = isAxiosError(cause) ? describeRequest(cause) : MESSAGE_WITHHELD;
   }
   if (isAxiosError(cause)) event.groupingHash = describeRequest(cause);
+  return event;
 }
 
-/** Bugsnag would keep an undelivered event on the disk and go on retrying it. */
-async function isReachable(url: string): Promise<boolean> {
+/** Metadata is where a thrown value that isn't an error is put. */
+function withoutMetadata(key: string, value: unknown): unknown {
+  return key === 'metaData' ? undefined : value;
+}
+
+/** One try at Bugsnag's reporting API. The library's own delivery always keeps a failed event on the disk. */
+async function sendOrDrop(event: Event, apiKey: string, url: string): Promise<void> {
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), PROBE_TIMEOUT_MS);
-  const reply = await fetch(url, { method: 'HEAD', signal: limit.signal }).catch(() => null);
-  clearTimeout(timer);
-  return reply !== null && reply.status < 500;
+  const timer = setTimeout(() => limit.abort(), SEND_TIMEOUT_MS);
+  await fetch(url, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      'Bugsnag-Api-Key': apiKey,
+      'Bugsnag-Payload-Version': '4',
+    },
+    body: JSON.stringify({ apiKey, notifier: NOTIFIER, events: [scrubbed(event)] }, withoutMetadata),
+    signal: limit.signal,
+  }).finally(() => clearTimeout(timer));
 }
 
 export function startCrashReports({ bugsnagKey, bugsnagUrl = BUGSNAG_URL }: CrashReportSettings): void {
@@ -54,12 +68,11 @@ export function startCrashReports({ bugsnagKey, bugsnagUrl = BUGSNAG_URL }: Cras
       // Breadcrumbs hold addresses with their queries, and whatever was logged.
       enabledBreadcrumbTypes: [],
       maxBreadcrumbs: 0,
-      // This covers all metadata, where a thrown value that isn't an error is put.
-      redactedKeys: [/./],
       logger: null,
-      onError(event) {
-        scrub(event);
-        return isReachable(bugsnagUrl);
+      async onError(event) {
+        // Were this to throw, the library would deliver the event as it is.
+        await sendOrDrop(event, bugsnagKey, bugsnagUrl).catch(() => undefined);
+        return false;
       },
     });
   } catch {
