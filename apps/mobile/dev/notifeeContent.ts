@@ -6,8 +6,10 @@ import {
   type AndroidChannel,
   type IOSNotificationCategory,
   type Notification,
+  type NotificationAndroid,
 } from '@notifee/react-native';
 import { alertSchema, type Alert } from '@steadwell/domain/reminders';
+import escapeHtml from 'escape-html';
 
 export const REMINDER_CHANNEL: AndroidChannel = {
   id: 'reminders',
@@ -21,7 +23,7 @@ export const REMINDER_CHANNEL: AndroidChannel = {
 export const QUIET_CHANNEL: AndroidChannel = {
   id: 'still-open',
   name: 'Still to do',
-  description: 'What is left of a reminder that you have partly answered',
+  description: 'The names and doses behind a reminder, and what is left of one that you have partly answered',
   importance: AndroidImportance.LOW,
   visibility: AndroidVisibility.PRIVATE,
   vibration: false,
@@ -38,21 +40,19 @@ export function categoryOf({ buttons }: Alert): IOSNotificationCategory {
 
 /** On Android notifee reads every text as HTML, which would swallow "<5 mg" and the line breaks. */
 function asHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/\n/g, '<br>');
+  return escapeHtml(text).replace(/\n/g, '<br>');
 }
 
-/** Android shows even a private alert on the lock screen unless told not to, but folded. Names wait inside. */
+function unfolding(body: string): Pick<NotificationAndroid, 'style'> {
+  return body === '' ? {} : { style: { type: AndroidStyle.BIGTEXT, text: asHtml(body) } };
+}
+
 export function androidNotification(alert: Alert, quietly: boolean): Notification {
-  const folded = alert.discreet ?? alert;
-  const unfolded = {
-    type: AndroidStyle.BIGTEXT,
-    title: asHtml(alert.title),
-    text: asHtml(alert.body),
-  } as const;
+  const { title, body } = alert.discreet ?? alert;
   return {
     id: alert.id,
-    title: asHtml(folded.title),
-    body: asHtml(folded.body),
+    title: asHtml(title),
+    body: asHtml(body),
     data: { alert: JSON.stringify(alert) },
     android: {
       channelId: (quietly ? QUIET_CHANNEL : REMINDER_CHANNEL).id,
@@ -61,7 +61,7 @@ export function androidNotification(alert: Alert, quietly: boolean): Notificatio
       visibility: AndroidVisibility.PRIVATE,
       // Before Android 8 there are no channels to say this.
       ...(!quietly && { importance: AndroidImportance.HIGH, sound: 'default' }),
-      ...(alert.body !== '' && { style: unfolded }),
+      ...unfolding(body),
       timestamp: Date.parse(alert.fireAt),
       showTimestamp: true,
       pressAction: { id: 'default', launchActivity: 'default' },
@@ -70,6 +70,26 @@ export function androidNotification(alert: Alert, quietly: boolean): Notificatio
         pressAction: id === 'log' ? { id, launchActivity: 'default' } : { id },
       })),
     },
+  };
+}
+
+export function namesIdOf(alertId: string): string {
+  return `${alertId}:names`;
+}
+
+/**
+ * By default Android shows even a private notification in full on the lock screen, and a secret one not at
+ * all. So the one that rings names nothing, and this silent, secret one stands beside it.
+ */
+export function androidNames(alert: Alert): Notification | null {
+  if (!alert.discreet || alert.discreet.title === alert.title) return null;
+  const { data, android } = androidNotification(alert, true);
+  return {
+    id: namesIdOf(alert.id),
+    title: asHtml(alert.title),
+    body: asHtml(alert.body),
+    data,
+    android: { ...android, ...unfolding(alert.body), visibility: AndroidVisibility.SECRET },
   };
 }
 

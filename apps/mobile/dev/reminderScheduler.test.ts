@@ -1,4 +1,4 @@
-import { AlarmType, AndroidVisibility, EventType } from '@notifee/react-native';
+import { AlarmType, AndroidVisibility, EventType, IOSShowPreviewsSetting } from '@notifee/react-native';
 import type { Alert } from '@steadwell/domain/reminders';
 import { DeviceEventEmitter, Linking, Platform, TurboModuleRegistry } from 'react-native';
 
@@ -13,6 +13,9 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 const onAndroid = Platform.OS === 'android';
 const settings = { authorizationStatus: 1, android: { alarm: 1 }, ios: {} };
 const triggers = new Map<string, { notification: object; trigger: object }>();
+const displayed = new Map<string, object>();
+const DISPLAYED = 1;
+const listener = jest.fn(async () => {});
 const native = {
   getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
   addListener: jest.fn(),
@@ -22,13 +25,18 @@ const native = {
   createChannels: jest.fn(async () => {}),
   setNotificationCategories: jest.fn(async (_categories: object[]) => {}),
   getTriggerNotifications: async () => [...triggers.values()],
-  getDisplayedNotifications: async () => [{ notification: { id: 'group summary', data: {} } }],
+  getDisplayedNotifications: async () =>
+    [{ id: 'group summary', data: {} }, ...displayed.values()].map((notification) => ({ notification })),
   createTriggerNotification: jest.fn(async (notification: { id: string }, trigger: object) => {
     triggers.set(notification.id, { notification, trigger });
   }),
-  displayNotification: jest.fn(async (_notification: object) => {}),
+  displayNotification: jest.fn(async (notification: { id: string }) => {
+    displayed.set(notification.id, notification);
+  }),
+  cancelDisplayedNotificationsWithIds: async (ids: string[]) => ids.forEach((id) => displayed.delete(id)),
   cancelTriggerNotification: async (id: string) => triggers.delete(id),
-  cancelAllNotificationsWithIds: async ([id]: string[]) => triggers.delete(id!),
+  cancelAllNotificationsWithIds: async (ids: string[], type: number) =>
+    ids.forEach((id) => (type === DISPLAYED ? displayed : triggers).delete(id)),
   openAlarmPermissionSettings: jest.fn(async () => {}),
 };
 
@@ -49,11 +57,28 @@ function anAlert(fields: Partial<Alert> = {}): Alert {
   };
 }
 
+function emit(type: EventType, notification: unknown, button?: string) {
+  const name = `app.notifee.notification-event${onAndroid ? '' : '-background'}`;
+  DeviceEventEmitter.emit(name, { type, detail: { notification, pressAction: { id: button } } });
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+async function display(alert: Alert, quietly = false) {
+  await scheduler.show(alert, { quietly });
+  await emit(EventType.DELIVERED, displayed.get(alert.id));
+}
+
+beforeAll(() => {
+  jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue(native);
+  scheduler.listen(listener);
+});
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-06-07T07:00:00Z') });
-  jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue(native);
-  Object.assign(settings, { authorizationStatus: 1, android: { alarm: 1 } });
+  Object.assign(settings, { authorizationStatus: 1, android: { alarm: 1 }, ios: {} });
   triggers.clear();
+  displayed.clear();
+  listener.mockClear();
 });
 
 test('an alert becomes a punctual, private, one-time trigger whose buttons need no screen', async () => {
@@ -67,7 +92,7 @@ test('an alert becomes a punctual, private, one-time trigger whose buttons need 
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
   if (onAndroid) {
-    const style = { title: 'Iron &lt;b&gt;&amp; C', text: '&lt;5 mg<br>Due at 08:00' };
+    const style = { text: 'Due at 08:00' };
     const android = { channelId: 'reminders', visibility: AndroidVisibility.PRIVATE, style };
     expect(notification).toMatchObject({ title: 'Time for your medicine', body: 'Due at 08:00', android });
     expect(notification).toHaveProperty('android.actions', [
@@ -138,31 +163,24 @@ test('without exact alarms an alert is still set, and the setting can be opened'
   expect(onAndroid ? native.openAlarmPermissionSettings : Linking.openSettings).toHaveBeenCalled();
 });
 
-test('after a force-stop or an update Android’s coming alarms are set again, and no past one', async () => {
+test('after a force-stop or a journey the coming alerts are set again, and no past one', async () => {
   await scheduleAlert(scheduler, anAlert({ fireAt: '2027-06-07T09:00:00.000Z' }));
   await scheduleAlert(scheduler, anAlert({ id: idOf(2), fireAt: '2027-06-07T15:00:00.000Z' }));
   jest.setSystemTime(new Date('2027-06-07T12:00:00Z'));
   native.createTriggerNotification.mockClear();
   await scheduler.rearm();
 
-  expect(native.createTriggerNotification.mock.calls.map(([{ id }]) => id)).toEqual(
-    onAndroid ? [idOf(2)] : [],
-  );
+  expect(native.createTriggerNotification.mock.calls.map(([{ id }]) => id)).toEqual([idOf(2)]);
 });
 
 test('presses and deliveries reach the listener, and our own scheduling does not', async () => {
-  const listener = jest.fn(async () => {});
-  scheduler.listen(listener);
   await scheduleAlert(scheduler, anAlert());
   const { notification } = triggers.get(idOf(1))!;
-  const name = `app.notifee.notification-event${onAndroid ? '' : '-background'}`;
-  const emit = (type: EventType, id?: string) =>
-    DeviceEventEmitter.emit(name, { type, detail: { notification, pressAction: { id } } });
 
-  emit(EventType.TRIGGER_NOTIFICATION_CREATED);
-  emit(EventType.DELIVERED);
-  emit(EventType.ACTION_PRESS, 'done');
-  emit(EventType.PRESS, 'default');
+  await emit(EventType.TRIGGER_NOTIFICATION_CREATED, notification);
+  await emit(EventType.DELIVERED, notification);
+  await emit(EventType.ACTION_PRESS, notification, 'done');
+  await emit(EventType.PRESS, notification, 'default');
 
   expect(listener.mock.calls).toEqual([
     [null],
@@ -170,3 +188,56 @@ test('presses and deliveries reach the listener, and our own scheduling does not
     [{ alert: anAlert(), choice: 'open' }],
   ]);
 });
+
+test('an alert on display is held once, and leaves nothing when it is dismissed', async () => {
+  await display(anAlert());
+  expect((await scheduler.held()).shown).toEqual([anAlert()]);
+
+  await scheduler.dismiss(idOf(1));
+  expect(displayed.size).toBe(0);
+});
+
+test('an iPhone that always shows previews counts as readable when locked', async () => {
+  settings.ios = { showPreviews: IOSShowPreviewsSetting.ALWAYS };
+  expect((await scheduler.permissions()).readableWhenLocked).toBe(!onAndroid);
+});
+
+if (onAndroid) {
+  const NAMES_ID = `${idOf(1)}:names`;
+
+  test('names and doses are shown only in a secret notification, whose buttons work too', async () => {
+    await display(anAlert());
+
+    expect(JSON.stringify({ ...displayed.get(idOf(1)), data: null })).not.toMatch(/Iron|5 mg/);
+    expect(displayed.get(NAMES_ID)).toMatchObject({
+      title: 'Iron &lt;b&gt;&amp; C',
+      android: {
+        channelId: 'still-open',
+        visibility: AndroidVisibility.SECRET,
+        style: { text: '&lt;5 mg<br>Due at 08:00' },
+      },
+    });
+    await emit(EventType.ACTION_PRESS, displayed.get(NAMES_ID), 'done');
+    expect(listener).toHaveBeenLastCalledWith({ alert: anAlert(), choice: 'done' });
+  });
+
+  test('the names follow a rewording, and go when they are hidden or the alert is swiped away', async () => {
+    await display(anAlert());
+    await scheduler.show(anAlert({ title: 'Zinc' }), { quietly: true });
+    expect((await scheduler.held()).shown).toEqual([anAlert()]);
+    await emit(EventType.DELIVERED, displayed.get(idOf(1)));
+    expect(displayed.get(NAMES_ID)).toMatchObject({ title: 'Zinc' });
+
+    await display(anAlert(anAlert().discreet), true);
+    expect(displayed.has(NAMES_ID)).toBe(false);
+
+    await display(anAlert());
+    await emit(EventType.DISMISSED, displayed.get(idOf(1)));
+    expect(displayed.has(NAMES_ID)).toBe(false);
+  });
+
+  test('a rewording starts no further pass, which would go on for ever if its channel is blocked', async () => {
+    await display(anAlert(), true);
+    expect(listener).not.toHaveBeenCalled();
+  });
+}

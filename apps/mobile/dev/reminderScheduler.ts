@@ -3,12 +3,15 @@ import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
   EventType,
+  IOSShowPreviewsSetting,
   TriggerType,
   type Event,
+  type Notification,
 } from '@notifee/react-native';
 import { alertButtonIdSchema, type Alert, type HeldAlerts } from '@steadwell/domain/reminders';
 import { Linking, Platform } from 'react-native';
 
+import { reportError } from '@/services/crashReports';
 import {
   toAlert,
   type AlertAnswer,
@@ -18,9 +21,11 @@ import {
 
 import {
   alertIn,
+  androidNames,
   androidNotification,
   categoryOf,
   iosNotification,
+  namesIdOf,
   QUIET_CHANNEL,
   REMINDER_CHANNEL,
 } from './notifeeContent';
@@ -34,14 +39,22 @@ const toNotification = IS_IOS ? iosNotification : androidNotification;
 
 let preparedCategories = new Set<string>();
 
+/** Each alert once. Where Android shows it twice, the names count, so that stale ones get reworded. */
+function alertsIn(list: readonly { notification: Notification }[]): Alert[] {
+  const alerts = new Map<string, Alert>();
+  for (const { notification } of list) {
+    const alert = alertIn(notification);
+    if (alert && (!alerts.has(alert.id) || notification.id === namesIdOf(alert.id)))
+      alerts.set(alert.id, alert);
+  }
+  return [...alerts.values()];
+}
+
 async function held(): Promise<HeldAlerts> {
   // Asked in this order, an alert that rings in between is in both lists, and never in neither.
   const pending = await notifee.getTriggerNotifications();
   const shown = await notifee.getDisplayedNotifications();
-  return {
-    pending: pending.flatMap(({ notification }) => alertIn(notification) ?? []),
-    shown: shown.flatMap(({ notification }) => alertIn(notification) ?? []),
-  };
+  return { pending: alertsIn(pending), shown: alertsIn(shown) };
 }
 
 async function prepare(alert: Alert): Promise<void> {
@@ -66,15 +79,36 @@ async function setTrigger(alert: Alert): Promise<void> {
   });
 }
 
-async function permissions(): Promise<ReminderPermissions> {
-  const { authorizationStatus, android } = await notifee.getNotificationSettings();
-  const exactAlarms = android.alarm !== AndroidNotificationSetting.DISABLED;
-  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED)
-    return { notifications: 'unasked', exactAlarms };
+async function consent(status: AuthorizationStatus): Promise<ReminderPermissions['notifications']> {
+  if (status === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
   const isDenied =
-    authorizationStatus === AuthorizationStatus.DENIED ||
-    (await notifee.isChannelBlocked(REMINDER_CHANNEL.id));
-  return { notifications: isDenied ? 'denied' : 'granted', exactAlarms };
+    status === AuthorizationStatus.DENIED || (await notifee.isChannelBlocked(REMINDER_CHANNEL.id));
+  return isDenied ? 'denied' : 'granted';
+}
+
+async function permissions(): Promise<ReminderPermissions> {
+  const { authorizationStatus, android, ios } = await notifee.getNotificationSettings();
+  return {
+    notifications: await consent(authorizationStatus),
+    exactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
+    readableWhenLocked: IS_IOS && ios.showPreviews === IOSShowPreviewsSetting.ALWAYS,
+  };
+}
+
+/** On Android the names come and go with the notification that rings. */
+async function keepNamesBeside({ type, detail: { notification } }: Event): Promise<void> {
+  const alert = alertIn(notification);
+  if (IS_IOS || !alert || notification?.id !== alert.id || type === EventType.TRIGGER_NOTIFICATION_CREATED)
+    return;
+  const names = type === EventType.DELIVERED ? androidNames(alert) : null;
+  if (names) await notifee.displayNotification(names);
+  else await notifee.cancelDisplayedNotification(namesIdOf(alert.id));
+}
+
+/** Answering our own steps would never end: a rewording counts as delivered even if its channel is blocked. */
+function isEcho({ type, detail }: Event): boolean {
+  const isQuiet = detail.notification?.android?.channelId === QUIET_CHANNEL.id;
+  return type === EventType.TRIGGER_NOTIFICATION_CREATED || (type === EventType.DELIVERED && isQuiet);
 }
 
 function answerIn({ type, detail }: Event): AlertAnswer | null {
@@ -103,13 +137,13 @@ export const reminderScheduler: ReminderScheduler = {
     await notifee.displayNotification(toNotification(alert, quietly));
   },
 
-  dismiss: (id) => notifee.cancelDisplayedNotification(id),
+  dismiss: (id) => notifee.cancelDisplayedNotifications([id, namesIdOf(id)]),
 
   // A force-stop, or taking away exact alarms, erases Android's alarms while notifee keeps its list of them.
+  // On iOS a trigger is a time on the wall clock, which is another instant in another zone.
   async rearm() {
-    if (IS_IOS) return;
     for (const alert of (await held()).pending)
-      if (Date.parse(alert.fireAt) > Date.now()) await setTrigger(alert);
+      if (Date.parse(alert.fireAt) > Date.now() + SOONEST_MS) await setTrigger(alert);
   },
 
   async requestPermission() {
@@ -125,8 +159,8 @@ export const reminderScheduler: ReminderScheduler = {
 
   listen(listener) {
     const handle = async (event: Event): Promise<void> => {
-      // Our own scheduling is reported too, and answering that would never end.
-      if (event.type !== EventType.TRIGGER_NOTIFICATION_CREATED) await listener(answerIn(event));
+      await keepNamesBeside(event).catch(reportError);
+      if (!isEcho(event)) await listener(answerIn(event));
     };
     notifee.onBackgroundEvent(handle);
     // On iOS this also connects notifee to its native side, which then hands over a press that launched the app.

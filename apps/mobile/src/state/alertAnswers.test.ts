@@ -60,6 +60,29 @@ test('one alert that the system refuses is reported, holds up no other, and is s
   expect([scheduler.pending.size, useReminders.getState().failed]).toEqual([3, false]);
 });
 
+test('alerts whose time a journey leaves alone are set again, since iOS holds them by the wall clock', async () => {
+  await planWith({});
+  const rearm = jest.spyOn(scheduler, 'rearm');
+  await refreshReminders();
+  expect(rearm).not.toHaveBeenCalled();
+
+  const abroad = jest.spyOn(calendar, 'deviceZone').mockReturnValue('Asia/Tokyo');
+  await refreshReminders();
+  abroad.mockRestore();
+  expect(rearm).toHaveBeenCalledTimes(1);
+});
+
+test('names are left out for as long as the lock screen would show them', async () => {
+  const titles = () => [...scheduler.pending.values()].map(({ title }) => title).join();
+  scheduler.allowed = { ...scheduler.allowed, readableWhenLocked: true };
+  await planWith({});
+  expect(titles()).toMatch(/^(?!.*Ramipril)Time for your medicine/);
+
+  scheduler.allowed = { ...scheduler.allowed, readableWhenLocked: false };
+  await refreshReminders();
+  expect(titles()).toContain('Ramipril');
+});
+
 test('Taken with the app closed saves one record with the time of the press, and cancels the follow-up', async () => {
   await planWith({});
   const alert = await pressWithAppClosed('08:04', 'done');

@@ -5,7 +5,6 @@ import { runPeriodically } from '@/services/backgroundTask';
 import { startCrashReports } from '@/services/crashReports';
 
 import { catchUpInBackground, handleAlertEvent } from './alertAnswers';
-import { rearmReminders } from './reminders';
 import { restoreSession } from './session';
 import { sendUploads } from './uploads';
 
@@ -17,7 +16,6 @@ reminderScheduler.listen(handleAlertEvent);
 
 runPeriodically(async () => {
   await restoreSession();
-  await rearmReminders();
   await catchUpInBackground();
   await sendUploads();
 });

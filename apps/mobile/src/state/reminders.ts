@@ -42,6 +42,7 @@ export const useReminders = create<Reminders>(() => ({
 }));
 
 const inTurn = createTaskQueue();
+const armedInZone = new WeakMap<Account, string>();
 
 export function deviceClock(): Clock {
   return { now: new Date(), zone: deviceZone() };
@@ -70,13 +71,22 @@ async function followZone(account: Account, clock: Clock, { arrivedAt }: DeviceC
   await saveChanges(revisions.map((save) => ({ kind: 'plan-revisions', save })));
 }
 
+/** Once for each start of the app, and again on arriving in another zone. */
+async function rearmIfDue(account: Account, { zone }: Clock): Promise<void> {
+  if (armedInZone.get(account) === zone) return;
+  await reminderScheduler.rearm();
+  armedInZone.set(account, zone);
+}
+
 async function bringUpToDate(account: Account): Promise<void> {
   const clock = deviceClock();
   const choices = await readChoices(account.shelf, clock);
   await followZone(account, clock, choices).catch(reportError);
   const plan = await loadPlanSince(account, clock.now);
-  const { wanted, denied, failed } = await reconcile(reminderScheduler, plan, deviceClock, choices);
   const permissions = await reminderScheduler.permissions();
+  const options = { ...choices, hideNames: choices.hideNames || permissions.readableWhenLocked === true };
+  const { wanted, denied, failed } = await reconcile(reminderScheduler, plan, deviceClock, options);
+  if (permissions.notifications === 'granted') await rearmIfDue(account, clock).catch(reportError);
   if (account.signal.aborted) return;
   const isRefused = denied && permissions.notifications === 'granted';
   useReminders.setState({
@@ -98,10 +108,6 @@ export const refreshReminders = coalesce(() =>
     });
   }),
 );
-
-export function rearmReminders(): Promise<void> {
-  return inTurn(() => reminderScheduler.rearm().catch(reportError));
-}
 
 export function clearReminders(): Promise<void> {
   return inTurn(() => removeAllAlerts(reminderScheduler).catch(reportError));

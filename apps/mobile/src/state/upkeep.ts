@@ -10,7 +10,7 @@ import { keepOnlyCached } from '@/services/files/fileCache';
 import { watchNetwork } from '@/services/network';
 
 import { setOnline } from './connection';
-import { rearmReminders, refreshReminders } from './reminders';
+import { refreshReminders } from './reminders';
 import { checkFilesAfterRestore } from './restoredFiles';
 import { refreshProfile } from './session';
 import { syncNow, useSyncStatus } from './sync';
@@ -86,7 +86,7 @@ export function keepReminding(account: Account): Stop {
     records.list('plan-revisions'),
     records.actionMonths(),
   ];
-  void rearmReminders().then(refresh);
+  refresh();
   return stopAll([
     afterChangesTo(account, plan, refreshReminders),
     onEnteringOrLeaving(refresh),

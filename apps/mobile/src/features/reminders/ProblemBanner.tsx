@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
 import { reportError } from '@/services/crashReports';
-import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
+import type { SettingsPage } from '@/services/reminders/reminderScheduler';
 import {
   askForReminderPermission,
   openReminderSettings,
@@ -12,7 +12,7 @@ import {
 
 import { HOW_TO_ALLOW } from './platformWording';
 
-function settingsAction(page: keyof ReminderPermissions): { label: string; onPress: () => void } | undefined {
+export function settingsAction(page: SettingsPage): { label: string; onPress: () => void } | undefined {
   const open = openReminderSettings;
   return open && { label: 'Open settings', onPress: () => void open(page).catch(reportError) };
 }

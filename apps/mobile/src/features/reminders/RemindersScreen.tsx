@@ -2,6 +2,7 @@ import { FOLLOW_UP_MINUTES } from '@steadwell/domain/reminders';
 import { useEffect, type ReactElement } from 'react';
 
 import {
+  Banner,
   Button,
   Card,
   Column,
@@ -23,7 +24,7 @@ import {
 } from '@/state/reminders';
 
 import { WHEN_THEY_RING } from './platformWording';
-import { ProblemBanner } from './ProblemBanner';
+import { ProblemBanner, settingsAction } from './ProblemBanner';
 import { UpcomingAlerts } from './UpcomingAlerts';
 
 function test(): void {
@@ -50,6 +51,7 @@ function AllowedCard(): ReactElement {
 export function RemindersScreen(): ReactElement {
   const notifications = useReminders(({ permissions }) => permissions?.notifications);
   const hideNames = useReminders((reminders) => reminders.hideNames);
+  const isExposed = useReminders(({ permissions }) => permissions?.readableWhenLocked);
   useEffect(() => void refreshReminders(), []);
 
   return (
@@ -66,6 +68,14 @@ export function RemindersScreen(): ReactElement {
           onChange={(value) => void attempt(changeChoices(() => ({ hideNames: value })))}
         />
       </Card>
+      {isExposed && !hideNames && (
+        <Banner
+          icon="lock-closed-outline"
+          title="Names are left out"
+          message="This phone shows alerts in full while it is locked. To have names, set Show Previews to When Unlocked for Steadwell."
+          action={settingsAction('notifications')}
+        />
+      )}
       <SectionLabel title="Next alerts" />
       {notifications === undefined ? <SkeletonList rows={3} /> : <UpcomingAlerts />}
     </Screen>

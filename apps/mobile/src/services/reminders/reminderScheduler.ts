@@ -8,7 +8,11 @@ export interface ReminderPermissions {
   readonly notifications: 'granted' | 'denied' | 'unasked';
   /** Without them Android may deliver an alert late. */
   readonly exactAlarms: boolean;
+  /** The system shows an alert's text to anyone, and has no private place for it. */
+  readonly readableWhenLocked?: boolean;
 }
+
+export type SettingsPage = 'notifications' | 'exactAlarms';
 
 /** The user pressed the alert itself, which is `open`, or one of its buttons. */
 export interface AlertAnswer {
@@ -35,12 +39,12 @@ export interface ReminderScheduler {
   /** Takes an alert that has rung off the screen. */
   dismiss(id: string): Promise<void>;
   held(): Promise<HeldAlerts>;
-  /** Sets the pending alerts again, where the system can drop them and still list them. */
+  /** Sets the pending alerts again, where the system can drop or move them and still list them. */
   rearm(): Promise<void>;
   permissions(): Promise<ReminderPermissions>;
   requestPermission(): Promise<void>;
   /** Absent where an app can't open the system's settings. */
-  openSettings?(page: keyof ReminderPermissions): Promise<void>;
+  openSettings?(page: SettingsPage): Promise<void>;
   /** Call once, as the app's code loads: the system may have started it only to deliver an answer. */
   listen(listener: AlertListener): void;
 }
