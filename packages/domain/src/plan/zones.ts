@@ -34,11 +34,18 @@ export function isKnownZone(zone: string): boolean {
   }
 }
 
+/** On iOS the phone's 12-hour setting can overrule the format, and some engines print midnight as 24:00. */
+function hourOfDay(hour: number, printed: string): number {
+  if (/pm/i.test(printed)) return (hour % 12) + 12;
+  return hour % (/am/i.test(printed) ? 12 : 24);
+}
+
 function measureOffsetMs({ format }: ZoneRules, instantMs: number): number {
-  const printed = format.format(instantMs).match(/\d+/g) ?? [];
-  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = printed.map(Number);
-  // Some engines print midnight as 24:00.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
+  const printed = format.format(instantMs);
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] =
+    printed.match(/\d+/g)?.map(Number) ?? [];
+  const wallMs = Date.UTC(year, month - 1, day, hourOfDay(hour, printed), minute);
+  return wallMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 }
 
 function offsetAtStartOf(day: number, rules: ZoneRules): number {

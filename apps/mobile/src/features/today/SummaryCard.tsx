@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import { ProgressRing, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
 import { fromCalendarDate } from '@/core/calendar';
-import { dotted, formatCount, formatPercent } from '@/core/format';
+import { dotted, formatCount, formatPercent, formatTime } from '@/core/format';
 import { useNow, useToday } from '@/hooks/useClock';
 
 /** Short enough for one line, so the card keeps its height from day to day. */
@@ -38,7 +38,7 @@ interface SummaryCardProps {
 export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hour = useNow().getHours();
+  const hour = Number(formatTime(useNow()).slice(0, 2));
   const daysAhead = daysBetween(useToday(), day);
   const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
   const percent = planned?.length ? (done * 100) / planned.length : null;
