@@ -59,9 +59,26 @@ function findGlyphs(ink: Grey & Point, [top, bottom]: Stretch, threshold: number
   return glyphs;
 }
 
+function gapBetween(a: Box, b: Box): number {
+  return Math.max(a.x - b.x - b.width, b.x - a.x - a.width);
+}
+
 function isRulePiece(glyph: Box, line: Box): boolean {
   const flat = glyph.height < 0.25 * line.height && glyph.width > 2 * glyph.height;
   return flat && Math.abs(centreOf(glyph).y - centreOf(line).y) > 0.36 * line.height;
+}
+
+/** Those that the box touches, and the rest of their words: half a number would still read as a number. */
+function glyphsOfLine(nearby: readonly Box[], rough: Box): Box[] {
+  const em = rough.height;
+  const glyphs = nearby.filter((glyph) => !isRulePiece(glyph, rough));
+  const touches = (glyph: Box): boolean => gapBetween(glyph, rough) < 0;
+  const continues = (inner?: Box, outer?: Box): boolean =>
+    !!inner && !!outer && gapBetween(inner, outer) < 0.2 * em && outer.height < 1.05 * em;
+  let [first, last] = [glyphs.findIndex(touches), glyphs.findLastIndex(touches)];
+  while (continues(glyphs[first], glyphs[first - 1])) first--;
+  while (continues(glyphs[last], glyphs[last + 1])) last++;
+  return glyphs.slice(first, last + 1);
 }
 
 /** Ink thins out sharply under the baseline, where only tails and commas reach. */
@@ -94,10 +111,7 @@ export function measureLine(pageInk: Grey, rough: Box): PrintedLine | null {
   const middle = Math.round(centreOf(inner).y);
   const top = Math.max(0, edgeRow(counts, middle, -1, em));
   const bottom = Math.min(around.height, edgeRow(counts, middle, 1, em));
-  const glyphs = findGlyphs(around, [top, bottom], threshold).filter(
-    (glyph) =>
-      glyph.x < rough.x + rough.width && glyph.x + glyph.width > rough.x && !isRulePiece(glyph, rough),
-  );
+  const glyphs = glyphsOfLine(findGlyphs(around, [top, bottom], threshold), rough);
   const [first, last] = [glyphs[0], glyphs.at(-1)];
   if (!first || !last) return null;
 

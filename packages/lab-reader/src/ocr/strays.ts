@@ -12,7 +12,7 @@ export interface InkedPage {
   readonly patches: readonly Patch[];
 }
 
-const SWOLLEN_EMS = 1.4;
+const SWOLLEN_EMS = 1.3;
 const MIN_LETTER_EMS = 0.38;
 
 function levelsApart(a: Box, b: Box): number {
