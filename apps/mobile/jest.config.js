@@ -28,6 +28,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,adapters,dev,test}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
+    // The preset leaves .mjs files alone.
+    transform: { '[.]mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
