@@ -5,6 +5,9 @@ import { readLabReport, type Report, UnreadableFileError } from '@steadwell/lab-
 import { codeOf, describeFailure } from '../failures';
 import { tableOf } from './readLabTable';
 
+/** Taken before pdf.js loads, because its polyfill for this is many times slower. */
+const { stringify } = JSON;
+
 const FILE_FAULTS: Readonly<Record<string, string>> = {
   ENOENT: 'There is no such file.',
   EISDIR: 'This is a folder, not a file.',
@@ -47,7 +50,7 @@ export async function readLabCommand(
   for (const file of files) {
     const report = await reportOf(file);
     if (report.error) exitCode = 1;
-    if (json) console.log(JSON.stringify(report));
+    if (json) console.log(stringify(report));
     else if (report.error) console.error(`${file}: ${report.error}\n`);
     else console.log(tableOf(file, report));
   }

@@ -1,10 +1,9 @@
 import { flagOf } from '@steadwell/domain/labs';
 
 import { isPlausible, matchBiomarker } from '../catalogue';
-import type { Calendar } from '../layout/tables';
 import type { Result } from '../results/interpret';
 import { keyOfTokens } from '../tokens/token';
-import { parseDate } from '../values/dates';
+import { type Calendar, parseDate } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
 import { NO_RESULT_YET } from '../vocabulary/resultWords';
 import type { Doubt } from './doubts';

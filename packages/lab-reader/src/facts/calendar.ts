@@ -1,11 +1,10 @@
-import type { Line } from '../layout/lines';
-import { emsBelow } from '../layout/lines';
-import type { Calendar } from '../layout/tables';
+import { emsBelow, type Line } from '../layout/lines';
 import { distance, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
-import { type DateOrder, evidentOrder, parseDate } from '../values/dates';
+import { type Calendar, type DateOrder, evidentOrder, parseDate } from '../values/dates';
 import { anyOf, containing } from '../vocabulary/phrases';
 
 const LABEL_TOKENS = 8;
+const LABEL_REACH_EMS = 2.2;
 const DAY_MS = 86_400_000;
 
 /** Stems of the labels of a collection date, the surest first. */
@@ -38,25 +37,22 @@ interface PrintedDate {
   readonly label: string;
 }
 
-/** The words before a date, and those above it, where a form prints its labels over their values. */
-function labelsOf(line: Line, index: number, above: Line | undefined): string[] {
-  const date = line.tokens.slice(index, index + 1);
-  const before = line.tokens.slice(0, index);
+function wordsBefore({ tokens }: Line, index: number): string {
   // One label serves a whole row of dates.
-  while (/date|time/.test(before.at(-1)?.kind ?? '')) before.pop();
+  const end = tokens.slice(0, index).findLastIndex(({ kind }) => kind !== 'date' && kind !== 'time') + 1;
+  const before = tokens.slice(Math.max(0, end - LABEL_TOKENS), end);
   const start = before.findLastIndex(
     ({ gap, kind }) => kind === 'date' || (gap === 'cell' && kind !== 'mark'),
   );
-  const own = keyOfTokens(before.slice(Math.max(start, before.length - LABEL_TOKENS, 0)));
-  const isClose =
-    above !== undefined &&
-    emsBelow(above, line) < 2.2 &&
-    above.tokens.every(({ kind }) => kind !== 'earlierLabel');
-  const heading = isClose ? above.cells.find((cell) => distance(spanOf(cell), spanOf(date)) < 0) : undefined;
-  const isOwnEnough = OTHER_EVENT.test(own) || LABELS.some((pattern) => pattern.test(own));
-  return isOwnEnough || !heading || heading.some(({ kind }) => kind === 'date')
-    ? [own]
-    : [keyOfTokens(heading)];
+  return keyOfTokens(before.slice(Math.max(start, 0)));
+}
+
+/** A form prints its labels over their values. Beside earlier results, "Date" heads their dates. */
+function wordsAbove(date: Token, line: Line, above: Line | undefined): string | null {
+  if (!above || emsBelow(above, line) > LABEL_REACH_EMS) return null;
+  if (above.tokens.some(({ kind }) => kind === 'earlierLabel')) return null;
+  const heading = above.cells.find((cell) => distance(spanOf(cell), date) < 0);
+  return heading?.every(({ kind }) => kind !== 'date') ? keyOfTokens(heading) : null;
 }
 
 function printedDates(lines: readonly Line[]): PrintedDate[] {
@@ -64,7 +60,9 @@ function printedDates(lines: readonly Line[]): PrintedDate[] {
   lines.forEach((line, place) => {
     line.tokens.forEach((token, index) => {
       if (token.kind !== 'date') return;
-      dates.push(...labelsOf(line, index, lines[place - 1]).map((label) => ({ token, label })));
+      const own = wordsBefore(line, index);
+      const namesEvent = [OTHER_EVENT, ...LABELS].some((pattern) => pattern.test(own));
+      dates.push({ token, label: namesEvent ? own : (wordsAbove(token, line, lines[place - 1]) ?? own) });
     });
   });
   return dates;
@@ -96,7 +94,7 @@ function names(label: string, event: RegExp): boolean {
   return at >= 0 && !OTHER_EVENT.test(label.slice(Math.max(0, at - 9)));
 }
 
-/** How the report writes dates, and when its sample was collected. Of several samples, the latest counts. */
+/** Of several samples, the latest counts. */
 export function calendarOf(lines: readonly Line[]): Calendar {
   const dates = printedDates(lines);
   const order = orderOf(dates, lines);

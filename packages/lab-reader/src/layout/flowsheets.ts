@@ -1,8 +1,7 @@
 import { isBiomarkerName } from '../catalogue';
 import { textOf } from '../tokens/token';
-import { parseDate } from '../values/dates';
+import { type Calendar, parseDate } from '../values/dates';
 import { type Line, linesOf } from './lines';
-import type { Calendar } from './tables';
 
 /** A flowsheet's units and ranges may stand between its names and its first date. */
 const MOST_HEAD_LINES = 3;

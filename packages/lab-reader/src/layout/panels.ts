@@ -16,14 +16,15 @@ function isMeasured(data: readonly Token[]): boolean {
 }
 
 function startsSecondRow({ label, data }: Line, index: number): boolean {
+  if (data[index]?.kind !== 'word' && !isLabel(data[index])) return false;
   const [before, rest] = [data.slice(0, index), data.slice(index)];
   if (isLabel(rest[0])) {
     const isFilled =
       rest[1] !== undefined && rest[1].gap !== 'cell' && (rest[1].key === ':' || isNumeric(rest[1]));
     return isFilled && rest.length > 2 && before.length > 2 && before[0]?.kind === rest[0]?.kind;
   }
-  if (rest[0]?.kind !== 'word' || (label.length === 0 && !isMeasured(partsOf(rest).data))) return false;
   const second = partsOf(rest);
+  if (label.length === 0 && !isMeasured(second.data)) return false;
   const key = keyOfTokens(second.label);
   const isOneCell = second.label.every((token, place) => place === 0 || token.gap !== 'cell');
   if (

@@ -1,6 +1,7 @@
 import { isBiomarkerName } from '../catalogue';
-import { distance, spanOf, textOf, type Token } from '../tokens/token';
-import { type DateOrder, sortableDate } from '../values/dates';
+import { distance, spanOf, textOf } from '../tokens/token';
+import type { Calendar } from '../values/dates';
+import { columnDates, headsResults, withDates } from './datedColumns';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
 import { emsApart, type Line } from './lines';
 
@@ -13,29 +14,6 @@ export interface Table {
   readonly header: readonly Line[];
   readonly columns: readonly Column[];
   readonly lines: readonly Line[];
-}
-
-export interface Calendar {
-  readonly order: DateOrder | null;
-  readonly sampleDate: string | null;
-}
-
-/** Dates that stand in cells of their own, side by side, and not each after its label. */
-function columnDates(line: Line): Token[] {
-  if (!line.tokens.some(({ kind }) => kind === 'date')) return [];
-  const dated = line.cells.map((cell) =>
-    cell.every(({ kind }) => kind !== 'word') ? cell.find(({ kind }) => kind === 'date') : undefined,
-  );
-  return dated.filter((date) => date !== undefined);
-}
-
-function headsResults(dates: readonly Token[], below: readonly Line[]): boolean {
-  const isUnderDate = (token: Token): boolean =>
-    token.kind === 'number' && dates.some((date) => distance(date, token) < 0);
-  return (
-    dates.length > 1 &&
-    below.some(({ label, data }) => label.length > 0 && data.filter(isUnderDate).length > 1)
-  );
 }
 
 function startsHeader(lines: readonly Line[], index: number): boolean {
@@ -71,31 +49,6 @@ function headerEnd(lines: readonly Line[], start: number, step: 1 | -1, limit: n
     end += step;
   }
   return end;
-}
-
-/** Of columns headed by dates, the latest holds this report's results, unless words say that another does. */
-function withDates(named: readonly Column[], dates: readonly Token[], calendar: Calendar): Column[] {
-  const dayOf = ({ key }: Token): string => sortableDate(key, calendar.order);
-  const days = dates.map(dayOf).sort();
-  const today = days.find((day) => day === calendar.sampleDate) ?? days.at(-1);
-  const hull = spanOf(dates);
-  const apart = named.filter((column) => column.role !== 'result' || distance(column, hull) >= 0);
-  const isCurrent = (date: Token): boolean =>
-    dayOf(date) === today &&
-    !apart.some(
-      (column) => column.role === 'result' || (column.role === 'earlier' && distance(column, date) < 0),
-    ) &&
-    (apart.length < named.length ||
-      today === calendar.sampleDate ||
-      !apart.some(
-        ({ role, left }) =>
-          (role === 'earlier' || (role === 'range' && dates.length === 1)) && left < date.right,
-      ));
-  const dated = dates.map((date): Column => ({
-    ...spanOf([date]),
-    role: isCurrent(date) ? 'result' : 'earlier',
-  }));
-  return [...apart.filter((column) => !dated.some((date) => distance(column, date) < 0)), ...dated];
 }
 
 /** Units that head columns by themselves, as "%" and "/mm³" do over a differential count. */

@@ -2,6 +2,9 @@ import type { Page, PlacedWord } from '../pages/page';
 
 const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 
+/** Nearly every word, and nothing to tidy in it. */
+const PLAIN_WORD = /^(?:[a-z\dà-ÿµ/%:;,()[\]<>+]|[.*=-](?![.*=-]))+$/i;
+
 /** Dot leaders, rules and the borders of tables drawn in characters. */
 const ORNAMENT =
   /\.{4,}|(?<![\d.])\.{2,3}|\.{2,3}(?![\d.])|(?<!\d)…+|…+(?!\d)|_{2,}|-{4,}|={4,}|\*{4,}|[|¦·•■□●\u2500-\u259f\s]+/g;
@@ -57,7 +60,7 @@ export function tidyWords(page: Page): PlacedWord[] {
   const words: PlacedWord[] = [];
   for (const word of page.words) {
     if (isWatermark(word, usualHeight) || isSpeck(word, usualHeight)) continue;
-    if (/^[\w(<>]?(?:[a-z\d/%:,()]|[.-](?![.-]))+$/i.test(word.text)) words.push(word);
+    if (PLAIN_WORD.test(word.text)) words.push(word);
     else words.push(...withoutOrnaments({ ...word, text: plainCharacters(word.text) }));
   }
   return words;

@@ -70,6 +70,7 @@ function hasOwnName({ kind, line }: Reading, above: Reading | undefined): boolea
 function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | undefined): Anchor | null {
   const result = readings[at];
   if (!result || !carriesResult(result)) return null;
+  if (result.kind === 'biomarker') return { at, result, titleAt: at, title: result };
   const from = Math.max((previous?.at ?? -1) + 1, at - LABELLED_TITLE_REACH_LINES);
   const above = readings.slice(from, at);
   if (previous && restates(result, previous, above)) {

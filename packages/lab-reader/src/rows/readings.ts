@@ -98,6 +98,8 @@ function kindOf(name: readonly Token[], line: Line): LabelKind {
 }
 
 function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonly Token[] {
+  if (kind === 'paperwork' && !line.data.some(isLimit)) return [];
+  if (name.length === line.label.length && (kind === 'biomarker' || kind === 'name')) return line.data;
   const last = kind === 'qualifier' || kind === 'none' ? undefined : name.at(-1);
   const rest = [...line.label.slice(last ? line.label.indexOf(last) + 1 : 0), ...line.data];
   return line.label.length === 0 ? rest.filter((token) => !name.includes(token)) : rest;

@@ -23,6 +23,7 @@ function standardOf({ fields: { values, units } }: Reading, name: string): numbe
 
 /** Whether a line gives the result above it again, in another unit. */
 export function restates(reading: Reading, previous: NamedResult, between: readonly Reading[]): boolean {
+  if (reading.kind === 'biomarker') return false;
   const unit = reading.fields.values[0]?.unit ?? reading.fields.units[0];
   const { title, result } = previous;
   if (!unit || !title || reading.fields.values.length === 0 || result.fields.values.length === 0)
@@ -38,5 +39,5 @@ export function restates(reading: Reading, previous: NamedResult, between: reado
   }
   // With unknown words in between, only the numbers can show that both lines give the same result.
   const [first = NaN, second = NaN] = [result, reading].map((each) => standardOf(each, textOf(title.name)));
-  return reading.kind !== 'biomarker' && Math.abs(first / second - 1) < ROUNDING_SHARE;
+  return Math.abs(first / second - 1) < ROUNDING_SHARE;
 }

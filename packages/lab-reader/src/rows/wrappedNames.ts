@@ -110,8 +110,8 @@ export function nameLines(
     lines.every((line) => around.includes(line)) && isParagraph(lines, around);
 
   const fits = (lines: readonly Reading[]): boolean => {
-    const entry = entryOf(lines);
     if (readsOn(lines)) return true;
+    const entry = entryOf(lines);
     if (entry === own) return isSetAsOne(lines) && (own === undefined || lines[0] === title);
     if (entry === undefined) return false;
     // A known name above a known name is a heading.

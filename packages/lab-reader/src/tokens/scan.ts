@@ -15,6 +15,8 @@ const WORD = /.(?:[^\s()[\]{}:;,=<>≤≥]|(?<=\d),(?=\d))*/y;
 const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s,;)\]])/y;
 /** As far ahead as the longest wording of a bound reaches: "greater than or equal to 60". */
 const DIGIT_AHEAD = /\D{0,26}\d/y;
+/** The commonest token that no cache has seen: a plain value that ends its text. */
+const LAST_NUMBER = /\d{1,6}(?:[.,]\d{1,3})?$/y;
 const GAPS: Readonly<Record<string, Token['gap']>> = {
   '': 'cell',
   '\t': 'cell',
@@ -67,6 +69,8 @@ function mayStartUnit(key: string, at: number, before: readonly Scanned[], follo
 
 function scanAt(text: string, key: string, at: number, mayBeUnit: boolean): Lexeme {
   if (key.charAt(at) === ',' && /\S/.test(key.charAt(at - 1))) return { kind: 'mark', end: at + 1 };
+  const figure = matchAt(LAST_NUMBER, key, at)?.[0];
+  if (figure !== undefined) return { kind: 'number', end: key.length, figures: [figure] };
   const hasDigit = scanPattern('number', DIGIT_AHEAD, key, at) !== null;
   return (
     (hasDigit ? (scanPattern('date', DATE, key, at) ?? scanPattern('time', TIME, key, at)) : null) ??

@@ -55,10 +55,8 @@ export function keyOfTokens(tokens: readonly Token[]): string {
 
 export function cellsOf(tokens: readonly Token[]): Token[][] {
   const cells: Token[][] = [];
-  for (const token of tokens) {
-    const cell = cells.at(-1);
-    if (cell && token.gap !== 'cell') cell.push(token);
-    else cells.push([token]);
+  for (let start = 0; start < tokens.length; start += cells.at(-1)?.length ?? 1) {
+    cells.push(restOfCell(tokens, start));
   }
   return cells;
 }

@@ -1,5 +1,11 @@
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
+/** How a report writes its dates, and when its sample was collected. */
+export interface Calendar {
+  readonly order: DateOrder | null;
+  readonly sampleDate: string | null;
+}
+
 /** English, German, French, Spanish, Portuguese, Italian, Dutch and Turkish, in full and cut short. */
 const MONTHS = [
   'jan(?:uary?|uari|vier|v|eiro|ner)?|ene(?:ro)?|gen(?:naio)?|ocak',

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { exactly } from './phrases';
 
 export type ColumnRole = 'name' | 'result' | 'earlier' | 'unit' | 'range' | 'low' | 'high' | 'flag' | 'other';
@@ -62,7 +63,7 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
 ];
 
 /** What a word in a table's header says about its column. */
-export function headingRoleOf(key: string): HeadingRole | null {
+export const headingRoleOf = remember((key): HeadingRole | null => {
   const letters = key.replace(/[^a-zа-я]/g, '');
   return HEADINGS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
-}
+});
