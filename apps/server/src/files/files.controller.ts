@@ -15,6 +15,7 @@ import { z } from 'zod';
 import type { Account } from '../auth/account';
 import { Caller, Input, Route } from '../http/route';
 import { PictureProcess } from '../labs/reading/readerProcesses';
+import { ReviewService } from '../labs/review.service';
 import { RateLimitsService } from '../limits/rateLimits.service';
 import type { FileEntity } from './file.entity';
 import { FilesService, NO_SUCH_FILE } from './files.service';
@@ -35,6 +36,7 @@ export class FilesController {
     private readonly uploads: UploadsService,
     private readonly rates: RateLimitsService,
     private readonly pictures: PictureProcess,
+    private readonly reviews: ReviewService,
   ) {}
 
   @Route({
@@ -60,7 +62,7 @@ export class FilesController {
     produces: FILE_MIME_TYPES,
   })
   async download(@Caller() caller: Account, @Input('params') { fileKey }: Params): Promise<StreamableFile> {
-    return this.files.download(await this.ownFile(caller, fileKey));
+    return this.files.download(await this.fileOpenTo(caller, fileKey));
   }
 
   @Route({
@@ -75,7 +77,7 @@ export class FilesController {
     @Caller() caller: Account,
     @Input('params') { fileKey }: Params,
   ): Promise<StreamableFile> {
-    const file = await this.ownFile(caller, fileKey);
+    const file = await this.fileOpenTo(caller, fileKey);
     if (file.mime !== 'image/heic') throw new UnsupportedMediaTypeException('This file is not a HEIC photo.');
     await this.rates.spend('conversions', caller.id);
     const jpeg = await this.inTurn(async () =>
@@ -84,8 +86,10 @@ export class FilesController {
     return new StreamableFile(jpeg, { type: 'image/jpeg', disposition: 'attachment' });
   }
 
-  private async ownFile(caller: Account, fileKey: string): Promise<FileEntity> {
-    const file = await this.files.find(this.dataSource.manager, caller.id, fileKey);
+  /** The caller's own file or, for a reviewer, one that was sent for interpretation. */
+  private async fileOpenTo(caller: Account, fileKey: string): Promise<FileEntity> {
+    const own = await this.files.find(this.dataSource.manager, caller.id, fileKey);
+    const file = own ?? (await this.reviews.admitToFile(caller, fileKey));
     if (!file) throw new NotFoundException(NO_SUCH_FILE);
     return file;
   }

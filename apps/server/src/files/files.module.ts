@@ -1,5 +1,6 @@
 import { Global, Module } from '@nestjs/common';
 
+import { LabsModule } from '../labs/labs.module';
 import { ReadingModule } from '../labs/reading/reading.module';
 import { FilesController } from './files.controller';
 import { FilesService } from './files.service';
@@ -8,7 +9,7 @@ import { UploadsService } from './uploads.service';
 
 @Global()
 @Module({
-  imports: [ReadingModule],
+  imports: [LabsModule, ReadingModule],
   controllers: [FilesController],
   providers: [FilesService, UploadsService, FileSweeper],
   exports: [FilesService, FileSweeper],
