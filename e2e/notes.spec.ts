@@ -38,12 +38,12 @@ test('typed text is never cut short, nor lost without a question', async ({ pati
 
   await press(page, 'Close');
   await answer(page, 'Keep editing');
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await answer(page, 'Keep editing');
   await expect(page).toHaveURL(/\/notes\/edit$/);
   await expect(noteField(page)).toHaveValue(tooLong);
 
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await answer(page, 'Discard');
   await expect(page.getByRole('heading', { name: 'No notes yet' })).toBeVisible();
 });
