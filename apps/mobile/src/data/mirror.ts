@@ -81,10 +81,11 @@ export class Mirror {
     if (keys.length === 0) return;
     const parse = (data: unknown): Version[] =>
       listSchema.parse(data).map((item) => readVersion(this.kind, item));
-    const stored: [string, Version[]][] = [];
-    for (let start = 0; start < keys.length; start += SHARDS_PER_READ) {
-      stored.push(...(await this.shelf.read(keys.slice(start, start + SHARDS_PER_READ), parse)));
-    }
+    const readFrom = (start: number): Promise<Map<string, Version[]>> =>
+      this.shelf.read(keys.slice(start, start + SHARDS_PER_READ), parse);
+    // All are asked for at once, so that storage fetches the next step while this one is parsed.
+    const starts = [...keys.keys()].filter((index) => index % SHARDS_PER_READ === 0);
+    const stored = (await Promise.all(starts.map(readFrom))).flatMap((step) => [...step]);
     for (const [key, versions] of stored) this.adopt(key, versions);
     for (const key of keys) this.periodsOfUnread.delete(key);
     this.onChange(stored.flatMap(([, versions]) => versions.map(({ id }) => id)));
