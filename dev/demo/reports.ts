@@ -78,7 +78,7 @@ const TESTS: readonly DemoTest[] = [
   },
   {
     si: ['Vitamin D (25-OH)', 'nmol/L', '50-125', 0],
-    conventional: ['Vitamin D, 25-Hydroxy', 'ng/mL', '30-100', 0, 0.4006],
+    conventional: ['Vitamin D, 25-Hydroxy', 'ng/mL', '20-60', 0, 0.4006],
     values: [44, 47, 55, 41, 32, 61, 78, 82, 84],
   },
   {

@@ -2,6 +2,7 @@ import type { Clock } from '@steadwell/domain/plan';
 
 import { ApiClient } from '../apiClient';
 import type { MailCatcher } from '../mailCatcher';
+import { seedCheckIn } from './checkIn';
 import { seedLabs } from './labs';
 import { seedPlan } from './plan';
 
@@ -27,5 +28,6 @@ export async function signInDemoAccounts(url: string, mail: MailCatcher): Promis
 export async function seedDemo({ patient, reviewer }: DemoAccounts, clock: Clock): Promise<void> {
   await patient.request('PATCH', '/me', { sex: 'female', birthDate: '1969-04-12', heightCm: 168 });
   await seedPlan(patient, clock);
+  await seedCheckIn(patient, clock);
   await seedLabs(patient, reviewer, clock);
 }

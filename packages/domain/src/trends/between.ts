@@ -8,9 +8,9 @@ import {
   type Plan,
   tally,
 } from '../plan';
+import { dateInWords, listed } from '../text';
 import type { Change } from './change';
 import { type CutPeriod, dosesOf, periodsWithin } from './lanes';
-import { dateInWords, listed } from './words';
 
 function deedOf({ item }: Course, periods: readonly CutPeriod[]): string {
   if (item.type !== 'medication') return `did “${item.title}”`;
@@ -54,6 +54,10 @@ function clauseOf(course: Course, range: DateRange, clock: Clock): string[] {
  */
 export function planBetween({ from, to }: Change, courses: Plan, clock: Clock): string | null {
   const range = { from: from.sampleDate, to: addDays(to.sampleDate, -1) };
-  const clauses = courses.flatMap((course) => clauseOf(course, range, clock));
+  const clauses = courses
+    .flatMap((course) => clauseOf(course, range, clock))
+    .map((clause, index, all) =>
+      all[index - 1]?.startsWith('took ') ? clause.replace(/^took /, '') : clause,
+    );
   return clauses.length > 0 ? `Between these tests you ${listed(clauses)}.` : null;
 }

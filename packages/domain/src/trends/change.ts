@@ -1,8 +1,7 @@
 import { type Biomarker, type Flag, flagOf, type UnitScale } from '../labs';
-import { foldText } from '../text';
+import { dateInWords, foldText } from '../text';
 import { convert, type Reading, readingIn, readingLabel, scaleOfTrend } from './convert';
 import { printedScaleOf, type Trend, type TrendPoint } from './trend';
-import { dateInWords } from './words';
 
 export type Direction = 'rising' | 'falling' | 'steady' | 'unknown';
 

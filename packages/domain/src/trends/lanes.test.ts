@@ -107,7 +107,7 @@ describe('a lane', () => {
       ...statin.plan,
     ];
     const titles = (key: string, ids?: string[]) =>
-      chosenLanes(laneCourses(plan, statin.context), key, ids).map(({ item }) => item.title);
+      chosenLanes(laneCourses(plan, statin.context), key, statin.context, ids).map(({ item }) => item.title);
     expect([titles('ldl'), titles('tsh'), titles('ldl', [])]).toEqual([['Statin'], ['Statin', 'Walk'], []]);
   });
 });

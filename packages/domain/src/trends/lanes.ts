@@ -7,6 +7,7 @@ import {
   dosePeriods,
   instantAt,
   type Plan,
+  standingOf,
   tallyByDay,
 } from '../plan';
 import { dateOfDay, dayNumber } from '../plan/calendar';
@@ -14,10 +15,11 @@ import { periodAt } from '../plan/course';
 import { slotsOn } from '../plan/slots';
 import type { Period } from '../plan/timeline';
 import type { CalendarDate, PlanItemType, Schedule } from '../records';
-import { dateInWords } from './words';
+import { dateInWords } from '../text';
 
 const LANE_TYPES: readonly PlanItemType[] = ['medication', 'habit', 'exercise', 'nutrition'];
-const SUGGESTED_LANES = 3;
+const LINKED_LANES = 4;
+const OTHER_LANES = 2;
 /** Doses this far apart are drawn one by one. */
 const SPARSE_DAYS = 14;
 
@@ -42,11 +44,19 @@ export function laneCourses(plan: Plan, clock: Clock): Course[] {
   );
 }
 
-/** The person's own choice. Until they make one: the items of the goals that follow this trend, or else any. */
-export function chosenLanes(courses: Plan, trendKey: string, itemIds?: readonly string[]): Course[] {
+/** The person's own choice. Until they make one: the items of goals that follow this trend, or else current routines. */
+export function chosenLanes(
+  courses: Plan,
+  trendKey: string,
+  clock: Clock,
+  itemIds?: readonly string[],
+): Course[] {
   if (itemIds) return courses.filter(({ item }) => itemIds.includes(item.id));
   const linked = courses.filter(({ goal }) => goal.trendKey === trendKey);
-  return (linked.length > 0 ? linked : courses).slice(0, SUGGESTED_LANES);
+  if (linked.length > 0) return linked.slice(0, LINKED_LANES);
+  return courses
+    .filter((course) => standingOf(course, clock) === 'running' && !course.schedule.asNeeded)
+    .slice(0, OTHER_LANES);
 }
 
 /** The course's dose periods, cut to a range of dates. */

@@ -1,7 +1,13 @@
 import { type Box, boxPath, path, type PathShape, type Spot } from './shapes';
 import type { ChartPoint } from './spec';
 
-export const BAND_LOOK = { fill: 'good', opacity: 0.13 } as const;
+/** The tint alone is too faint on a dark card. */
+export function bandFill(d: string, name?: string): PathShape[] {
+  return [
+    { name, d, fill: 'goodTint' },
+    { d, fill: 'good', opacity: 0.035 },
+  ];
+}
 
 interface Step {
   readonly left: number;
@@ -51,7 +57,7 @@ export function bandShapes(
     );
   if (boxes.length === 0) return [];
   return [
-    { name: 'reference-band', d: boxes.join(''), ...BAND_LOOK },
+    ...bandFill(boxes.join(''), 'reference-band'),
     {
       name: 'reference-limits',
       d: edgePath(steps, 'low', y) + edgePath(steps, 'high', y),

@@ -1,9 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 
-import type { ColorName } from '../theme';
 import { axisHeight, gridShapes, gutterFor, timeAxisShapes } from './frame';
 import { type Legend, legendShapes, swatchPath } from './legend';
-import { boxPath, type Canvas, type ChartDrawing, type PathShape, textWidth } from './shapes';
+import { boxPath, type Canvas, type ChartDrawing, type PathShape, type Spot, textWidth } from './shapes';
 
 const TOP = 8;
 const TICK_COUNT = 3;
@@ -14,9 +13,7 @@ const LABEL_GAP = 10;
 
 interface BarPart {
   readonly label: string;
-  readonly color: ColorName;
-  /** Tells parts apart without colour. */
-  readonly hollow?: boolean;
+  readonly look: Omit<PathShape, 'd'>;
   /** One for each bar. */
   readonly counts: readonly number[];
 }
@@ -27,25 +24,23 @@ export interface BarsSpec {
   readonly parts: readonly BarPart[];
 }
 
-function lookOf({ color, hollow }: BarPart): Omit<PathShape, 'd'> {
-  return hollow ? { stroke: color, strokeWidth: 1.25 } : { fill: color };
-}
-
 /** Counts for equal stretches of time, stacked. */
 export function drawBars({ labels, parts }: BarsSpec, canvas: Canvas, plotHeight: number): ChartDrawing {
   const stacked = (bar: number, partCount: number): number =>
     parts.slice(0, partCount).reduce((sum, { counts }) => sum + (counts[bar] ?? 0), 0);
   const tallest = Math.max(1, ...labels.map((_, bar) => stacked(bar, parts.length)));
   const y = scaleLinear([0, tallest], [TOP + plotHeight, TOP]);
-  const ticks = y.ticks(TICK_COUNT).filter(Number.isInteger);
-  const plot = { left: gutterFor(ticks.map(String), canvas), right: canvas.width, top: TOP, bottom: y(0) };
+  const ticks = y
+    .ticks(TICK_COUNT)
+    .filter(Number.isInteger)
+    .map((tick) => ({ y: y(tick), label: String(tick) }));
+  const plot = { left: gutterFor(ticks, canvas), right: canvas.width, top: TOP, bottom: y(0) };
   const slot = (plot.right - plot.left) / labels.length;
   const half = Math.min(MAX_BAR_WIDTH, slot * BAR_SHARE) / 2;
   const stops = labels.map((label, bar) => ({
     label,
     x: plot.left + slot * (bar + 0.5),
     y: TOP,
-    barWidth: Math.min(slot, 3.2 * half),
   }));
 
   const bars = parts.map((part, index): PathShape => {
@@ -54,21 +49,17 @@ export function drawBars({ labels, parts }: BarsSpec, canvas: Canvas, plotHeight
       const box = { left: x - half, right: x + half, top, bottom: Math.max(top + 1, bottom - PART_GAP) };
       return part.counts[bar] ? boxPath(box, Math.min(4, half / 2)) : '';
     });
-    return { d: boxes.join(''), ...lookOf(part) };
+    return { d: boxes.join(''), ...part.look };
   });
   const present = parts.filter(({ counts }) => counts.some(Boolean));
   const entries: Legend = new Map(
-    present.map((part) => [part.label, (centre) => [{ d: swatchPath(centre), ...lookOf(part) }]]),
+    present.map((part) => [part.label, (centre) => [{ d: swatchPath(centre), ...part.look }]]),
   );
   const legend = legendShapes(entries, plot.bottom + axisHeight(canvas) + 4, canvas);
   const step = Math.ceil((Math.max(...labels.map((label) => textWidth(label, canvas))) + LABEL_GAP) / slot);
 
   const shapes = [
-    ...gridShapes(
-      ticks.map((tick) => ({ y: y(tick), label: String(tick) })),
-      plot,
-      canvas,
-    ),
+    ...gridShapes(ticks, plot, canvas),
     ...timeAxisShapes(
       stops.filter((_, bar) => (stops.length - 1 - bar) % step === 0),
       plot,
@@ -77,5 +68,14 @@ export function drawBars({ labels, parts }: BarsSpec, canvas: Canvas, plotHeight
     ...bars,
     ...legend.shapes,
   ];
-  return { ...canvas, height: legend.bottom, shapes, stops, cursorBottom: plot.bottom };
+  const reach = Math.min(slot / 2, 1.6 * half);
+  const cursorAt = ({ x }: Spot): PathShape[] => [
+    {
+      name: 'cursor',
+      d: boxPath({ ...plot, top: 0, left: x - reach, right: x + reach }, 5),
+      fill: 'action',
+      opacity: 0.13,
+    },
+  ];
+  return { ...canvas, height: legend.bottom, shapes, stops, cursorAt };
 }

@@ -2,21 +2,25 @@ import { scaleLinear } from 'd3-scale';
 
 import { bandShapes } from './band';
 import { axisHeight, gridShapes, gutterFor, timeAxisShapes } from './frame';
-import { laneHeight, laneShapes } from './lanes';
+import { laneShapes, laneTrack, type ToX } from './lanes';
 import { legendOf, legendShapes, zigzagPath } from './legend';
 import { markShapes } from './marks';
 import { pointLabels } from './pointLabels';
 import {
   type Box,
+  boxPath,
   type Canvas,
   type ChartDrawing,
+  circlePath,
   clamp,
   linePath,
   path,
+  type PathShape,
   type Shape,
+  type Spot,
   textWidth,
 } from './shapes';
-import type { ChartSpec } from './spec';
+import type { ChartPoint, ChartSpec } from './spec';
 import { timeTicks } from './timeAxis';
 import { type ValueAxis, valueAxis } from './valueAxis';
 
@@ -27,7 +31,11 @@ const LEGEND_GAP = 8;
 const MAX_RADIUS = 4.5;
 const MIN_RADIUS = 1.5;
 
-type ToX = (atMs: number) => number;
+type Placed = ChartPoint & Spot;
+
+function radiusFor(spacing: number): number {
+  return clamp(spacing / 3, MIN_RADIUS, MAX_RADIUS);
+}
 
 function guideShapes(
   { levels = [], events = [] }: ChartSpec,
@@ -58,65 +66,88 @@ function guideShapes(
   return [...levelLines, ...eventLines, ...cut];
 }
 
+/** Two results of one day that would cover each other step aside. */
+function placePoints(points: readonly ChartPoint[], x: ToX, axis: ValueAxis, radius: number): Placed[] {
+  return points.map((point, index) => {
+    const y = axis.y(point.value);
+    const isCoveredBy = (other?: ChartPoint): boolean =>
+      other?.atMs === point.atMs && Math.abs(axis.y(other.value) - y) < 3 * radius;
+    const step = Number(isCoveredBy(points[index - 1])) - Number(isCoveredBy(points[index + 1]));
+    return { ...point, x: x(point.atMs) + step * 1.5 * radius, y };
+  });
+}
+
+function lineShapes({ lines: specs }: ChartSpec, lines: readonly Placed[][], spacing: number): Shape[] {
+  const strokeWidth = clamp(spacing / 3, 1, 2);
+  // With under a pixel for each point, marks in the line's own colour would only thicken it.
+  const marked = lines.flatMap((line, index) =>
+    line.filter(({ mark }) => spacing >= 1 || mark.color !== specs[index]?.color),
+  );
+  return [
+    ...lines.map((line, index) => ({
+      name: 'line',
+      d: linePath(line),
+      stroke: specs[index]?.color,
+      strokeWidth,
+    })),
+    ...markShapes(marked, radiusFor(spacing)),
+  ];
+}
+
+/** A ring, a plumb line to the date, and over the lanes the time since the point before. */
+function cursorShapes(stop: Spot, before: Spot, plot: Box, tracks: readonly Box[]): PathShape[] {
+  const since = { left: before.x - 1, right: stop.x + 1 };
+  const underlines = tracks.map(({ bottom }) => boxPath({ ...since, top: bottom, bottom: bottom + 2.5 }, 1));
+  return [
+    { name: 'cursor', d: circlePath(stop, 9), stroke: 'action', strokeWidth: 5, opacity: 0.28 },
+    {
+      d: path`M${stop.x} ${Math.min(stop.y + 12, plot.bottom)}V${plot.bottom + 4}`,
+      stroke: 'action',
+      opacity: 0.45,
+    },
+    { d: tracks.map((track) => boxPath({ ...track, ...since })).join(''), fill: 'action', opacity: 0.14 },
+    { d: underlines.join(''), fill: 'action' },
+  ];
+}
+
 /** The one line chart: a true time axis, the reference band, marked points, and the plan's lanes beneath. */
 export function drawLines(spec: ChartSpec, canvas: Canvas, plotHeight: number): ChartDrawing {
   const { span, lanes = [] } = spec;
   const axis = valueAxis(spec, TOP, TOP + plotHeight);
-  const left = gutterFor(
-    axis.ticks.map(({ label }) => label),
-    canvas,
-  );
-  const plot = { left, right: canvas.width, top: TOP, bottom: TOP + plotHeight };
-  const x = scaleLinear([span.fromMs, span.toMs], [left + SIDE_INSET, plot.right - SIDE_INSET]);
+  const levels = axis.ticks.map(({ value, label }) => ({ y: axis.y(value), label }));
+  const plot = { left: gutterFor(levels, canvas), right: canvas.width, top: TOP, bottom: TOP + plotHeight };
+  const [start, end] = [plot.left + SIDE_INSET, plot.right - SIDE_INSET];
+  const x = scaleLinear([span.fromMs, span.toMs], [start, end]);
+  const dates = timeTicks(span, (end - start) / canvas.fontSize).map((tick) => ({
+    ...tick,
+    x: x(tick.atMs),
+  }));
 
-  const lines = spec.lines.map(({ points }) =>
-    points.map((point) => ({ ...point, x: x(point.atMs), y: axis.y(point.value) })),
-  );
+  const spacing = (plot.right - plot.left) / (spec.lines[0]?.points.length || 1);
+  const lines = spec.lines.map(({ points }) => placePoints(points, x, axis, radiusFor(spacing)));
   const [stops = []] = lines;
-  const room = (plot.right - left) / Math.max(1, stops.length);
-  const radius = clamp(room / 3, MIN_RADIUS, MAX_RADIUS);
   const band = bandShapes(stops, plot, axis.y);
 
-  const laneTop = (index: number): number => plot.bottom + axisHeight(canvas) + index * laneHeight(canvas);
-  const has = { band: band.length > 0, cut: axis.cutY !== null };
-  const legend = legendShapes(legendOf(spec, has), laneTop(lanes.length) + LEGEND_GAP, canvas);
-  const ticks = timeTicks(span, (plot.right - left - 2 * SIDE_INSET) / canvas.fontSize);
+  const lanesTop = plot.bottom + axisHeight(canvas);
+  const trackAt = (index: number): Box => laneTrack(index, { ...plot, top: lanesTop }, canvas);
+  const tracks = lanes.map((_, index) => trackAt(index));
+  const entries = legendOf(spec, { band: band.length > 0, cut: axis.cutY !== null });
+  const legend = legendShapes(entries, (tracks.at(-1)?.bottom ?? lanesTop) + LEGEND_GAP, canvas);
 
-  const shapes = [
-    ...gridShapes(
-      axis.ticks.map(({ value, label }) => ({ y: axis.y(value), label })),
-      plot,
-      canvas,
-    ),
-    ...band,
-    ...guideShapes(spec, plot, x, axis, canvas),
-    ...timeAxisShapes(
-      ticks.map((tick) => ({ ...tick, x: x(tick.atMs) })),
-      plot,
-      canvas,
-    ),
-    ...lines.map((line, index) => ({
-      name: 'line',
-      d: linePath(line),
-      stroke: spec.lines[index]?.color,
-      strokeWidth: clamp(room / 3, 1, 2),
-    })),
-    // With under a pixel for each, marks would only blot out the line.
-    ...markShapes(
-      lines.flatMap((line) => (room < 0.75 ? line.slice(-1) : line)),
-      radius,
-    ),
-    ...pointLabels(lines, radius, plot, canvas),
-    ...lanes.flatMap((lane, index) =>
-      laneShapes(lane, { ...plot, top: laneTop(index), bottom: laneTop(index + 1) }, x, canvas),
-    ),
-    ...legend.shapes,
-  ];
   return {
     ...canvas,
     height: legend.bottom,
-    shapes,
     stops,
-    cursorBottom: lanes.length > 0 ? laneTop(lanes.length) : plot.bottom,
+    cursorAt: (stop, index) => cursorShapes(stop, stops[index - 1] ?? stop, plot, tracks),
+    shapes: [
+      ...band,
+      ...gridShapes(levels, plot, canvas),
+      ...guideShapes(spec, plot, x, axis, canvas),
+      ...timeAxisShapes(dates, plot, canvas),
+      ...lineShapes(spec, lines, spacing),
+      ...pointLabels(lines, radiusFor(spacing), plot, canvas),
+      ...lanes.flatMap((lane, index) => laneShapes(lane, trackAt(index), x, canvas)),
+      ...legend.shapes,
+    ],
   };
 }

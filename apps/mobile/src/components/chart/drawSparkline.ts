@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 
-import { BAND_LOOK } from './band';
+import { bandFill } from './band';
 import { markShapes } from './marks';
-import { boxPath, clamp, type Drawing, linePath, type PathShape } from './shapes';
+import { boxPath, clamp, type Drawing, linePath } from './shapes';
 import type { ChartPoint } from './spec';
 
 const SIZE = { width: 76, height: 36, fontSize: 0 };
@@ -26,11 +26,11 @@ export function drawSparkline(points: readonly ChartPoint[]): Drawing {
   const { low = null, high = null } = last;
   const top = high === null ? 0 : clamp(y(high), 0, SIZE.height);
   const bottom = low === null ? SIZE.height : clamp(y(low), 0, SIZE.height);
-  const band: PathShape = { d: boxPath({ left: 0, right: SIZE.width, top, bottom }, 4), ...BAND_LOOK };
+  const band = bandFill(boxPath({ left: 0, right: SIZE.width, top, bottom }, 4));
   return {
     ...SIZE,
     shapes: [
-      ...(low === null && high === null ? [] : [band]),
+      ...(low === null && high === null ? [] : band),
       { d: linePath(spots), stroke: 'action', strokeWidth: 1.75 },
       ...markShapes(spots.slice(-1), RADIUS),
     ],

@@ -4,8 +4,8 @@ const LABEL_GAP = 7;
 const AXIS_EM = 1.9;
 
 /** The room to the left of the plot. */
-export function gutterFor(labels: readonly string[], canvas: Canvas): number {
-  return Math.ceil(Math.max(0, ...labels.map((label) => textWidth(label, canvas) * 1.08))) + LABEL_GAP;
+export function gutterFor(ticks: readonly { readonly label: string }[], canvas: Canvas): number {
+  return Math.ceil(Math.max(0, ...ticks.map(({ label }) => textWidth(label, canvas) + 1))) + LABEL_GAP;
 }
 
 export function axisHeight({ fontSize }: Canvas): number {
@@ -20,8 +20,8 @@ export function gridShapes(
   return [
     {
       d: ticks.map(({ y }) => path`M${plot.left} ${y}H${plot.right}`).join(''),
-      stroke: 'outline',
-      opacity: 0.7,
+      stroke: 'textSecondary',
+      opacity: 0.14,
     },
     ...ticks.map(({ y, label }): Shape => ({
       x: plot.left - LABEL_GAP,

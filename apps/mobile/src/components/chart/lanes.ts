@@ -24,10 +24,12 @@ const START_WIDTH = 2.5;
 const DOSE_RADIUS = 3;
 const DOSE_INSET = 7;
 
-type ToX = (atMs: number) => number;
+export type ToX = (atMs: number) => number;
 
-export function laneHeight({ fontSize }: Canvas): number {
-  return Math.round(fontSize * (TITLE_EM + BAR_EM));
+/** Where the bars of a lane go, with room above them for its title. */
+export function laneTrack(index: number, area: Box, { fontSize }: Canvas): Box {
+  const bottom = area.top + (index + 1) * Math.round(fontSize * (TITLE_EM + BAR_EM));
+  return { ...area, top: bottom - Math.round(fontSize * BAR_EM), bottom };
 }
 
 function boxOf(range: DateRange, track: Box, x: ToX): Box {
@@ -51,17 +53,16 @@ function titleOf({ title, stretches }: ChartLane, written: readonly TextShape[])
 }
 
 /** A tinted bar for the days on, a dot for each dose that stands alone, and a notch at each start or change. */
-export function laneShapes(lane: ChartLane, row: Box, x: ToX, canvas: Canvas): Shape[] {
+export function laneShapes(lane: ChartLane, track: Box, x: ToX, canvas: Canvas): Shape[] {
   const { stretches, color } = lane;
-  const track = { ...row, top: row.top + canvas.fontSize * TITLE_EM };
   const y = (track.top + track.bottom) / 2;
   const all = (draw: (box: Box, stretch: LaneStretch) => string | string[]): string =>
     stretches.flatMap((stretch) => draw(boxOf(stretch, track, x), stretch)).join('');
   const doses = stretches.flatMap((stretch) => doseLabel(stretch, boxOf(stretch, track, x), canvas));
-  const title = cutToFit(titleOf(lane, doses), row.right - row.left, canvas);
+  const title = cutToFit(titleOf(lane, doses), track.right - track.left, canvas);
 
   return [
-    { x: row.left, y: track.top - canvas.fontSize * 0.45, text: title, color: 'text', bold: true },
+    { x: track.left, y: track.top - canvas.fontSize * 0.55, text: title, color: 'text', bold: true },
     { d: boxPath(track, 4), fill: 'track', opacity: 0.6 },
     {
       d: all(({ left, right }, { rhythm }) => (rhythm ? path`M${left} ${y}H${right}` : '')),

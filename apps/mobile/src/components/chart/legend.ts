@@ -1,4 +1,4 @@
-import { BAND_LOOK } from './band';
+import { bandFill } from './band';
 import { markShapes, type PlacedMark } from './marks';
 import { boxPath, type Canvas, path, type PathShape, type Shape, type Spot, textWidth } from './shapes';
 import type { ChartSpec, Mark } from './spec';
@@ -31,7 +31,7 @@ export function legendOf({ lines, levels = [] }: ChartSpec, has: { band: boolean
 
   if (has.band) {
     legend.set('Reference range', (centre) => [
-      { d: swatchPath(centre), ...BAND_LOOK },
+      ...bandFill(swatchPath(centre)),
       { d: swatchPath(centre), stroke: 'good', opacity: 0.55 },
     ]);
   }

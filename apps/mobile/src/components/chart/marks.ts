@@ -1,10 +1,13 @@
 import { boxPath, circlePath, path, type PathShape, type Spot } from './shapes';
 import type { ChartPoint, Mark } from './spec';
 
+/** Around smaller marks, which stand close, a margin would break up the line. */
+const MIN_RADIUS_FOR_MARGIN = 3;
+
 export type PlacedMark = Spot & Pick<ChartPoint, 'mark' | 'beyond' | 'fasting'>;
 
 function trianglePath({ x, y }: Spot, r: number, way: 1 | -1): string {
-  return path`M${x} ${y + way * r * 1.3}L${x + r * 1.2} ${y - way * r * 0.8}H${x - r * 1.2}z`;
+  return path`M${x} ${y + way * r * 1.4}L${x + r * 1.25} ${y - way * r * 0.8}H${x - r * 1.25}z`;
 }
 
 const OUTLINES: Readonly<Record<Mark['shape'], (spot: Spot, radius: number) => string>> = {
@@ -30,17 +33,12 @@ function groupShapes(
 ): PathShape[] {
   const { shape, color } = mark;
   const all = (draw: (each: PlacedMark) => string): string => group.map(draw).join('');
-  const rings = all((each) => (each.fasting ? circlePath(each, radius * 1.85) : ''));
-  const ring: PathShape = {
-    name: 'fasting',
-    d: rings,
-    fill: 'card',
-    stroke: color,
-    strokeWidth: radius / 4.5,
-  };
+  const rings = all((each) => (each.fasting ? circlePath(each, radius * 1.9) : ''));
+  const ring: PathShape = { name: 'fasting', d: rings, stroke: color, strokeWidth: radius / 4.5 };
   if (!beyond) {
-    const d = all((each) => OUTLINES[shape](each, radius * 1.15));
-    return [ring, { name: `points-${shape}`, d, fill: color, stroke: 'card', strokeWidth: radius / 3 }];
+    const d = all((each) => OUTLINES[shape](each, radius));
+    const margin: PathShape = { d: radius < MIN_RADIUS_FOR_MARGIN ? '' : d, stroke: 'card', strokeWidth: 3 };
+    return [margin, ring, { name: `points-${shape}`, d, fill: color }];
   }
   const hollow = { stroke: color, strokeWidth: radius / 2.5 };
   return [

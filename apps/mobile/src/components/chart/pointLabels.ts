@@ -3,6 +3,11 @@ import type { ChartPoint } from './spec';
 
 /** A longer line has only its latest, highest and lowest values written beside it. */
 const MAX_FULLY_LABELLED = 12;
+/** On a still longer one nobody could tell which point a value belongs to, unless it is the latest. */
+const MAX_WITH_EXTREMES = 250;
+
+/** Clears the mark and the cursor's ring. */
+const GAP = 12;
 
 type Placed = ChartPoint & Spot;
 
@@ -23,6 +28,7 @@ function isCrossed(box: Box, line: readonly Spot[]): boolean {
 }
 
 function inOrderOfInterest(line: readonly Placed[]): Placed[] {
+  if (line.length > MAX_WITH_EXTREMES) return line.slice(-1);
   const byValue = [...line].sort((a, b) => a.value - b.value);
   const rest = line.length <= MAX_FULLY_LABELLED ? line : [];
   return [...new Set([line.at(-1), byValue.at(-1), byValue[0], ...rest])].filter(
@@ -31,17 +37,17 @@ function inOrderOfInterest(line: readonly Placed[]): Placed[] {
 }
 
 function reachOf({ fasting }: Placed, radius: number): number {
-  return radius * (fasting ? 2 : 1.5);
+  return radius * (fasting ? 2 : 1.4);
 }
 
 /** Above or below the point, or else a little to one side. */
-function placesFor(point: Placed, radius: number, plot: Box, canvas: Canvas): Box[] {
+function placesFor(point: Placed, clearance: number, plot: Box, canvas: Canvas): Box[] {
   const [half, height] = [textWidth(point.label, canvas) / 2 + 1, canvas.fontSize * 0.9];
-  const gap = (side: 'above' | 'below'): number =>
-    (point.beyond === side ? radius * 2.5 : reachOf(point, radius)) + 2;
+  const gap = (side: 'above' | 'below'): number => clearance + (point.beyond === side ? 2 : 0);
   return [0, half, -half].flatMap((shift) => {
     const x = clamp(point.x + shift, plot.left + half, plot.right - half);
-    const tops = [point.y - gap('above') - height, point.y + gap('below')];
+    const above = point.y - gap('above') - height;
+    const tops = [above, point.y + gap('below'), above - clearance / 2];
     return tops.map((top) => ({ left: x - half, right: x + half, top, bottom: top + height }));
   });
 }
@@ -64,7 +70,8 @@ export function pointLabels(
     !lines.some((line) => isCrossed(box, line));
 
   return lines.flatMap(inOrderOfInterest).flatMap((point): TextShape[] => {
-    const box = placesFor(point, radius, plot, canvas).find(isFree);
+    const isLatest = lines.some((line) => line.at(-1) === point);
+    const box = placesFor(point, isLatest ? GAP : Math.min(GAP, 3 * radius), plot, canvas).find(isFree);
     if (!box) return [];
     taken.push({ ...box, left: box.left - 2, right: box.right + 2 });
     const x = (box.left + box.right) / 2;

@@ -1,7 +1,9 @@
 import type { ColorName, Theme } from '../theme';
 
-/** Wide enough for the app's typeface and for a printer's sans-serif. */
-const CHARACTER_WIDTH_EM = 0.52;
+/** SVG text can't be measured before it is drawn. These fit the app's typeface and a printer's sans-serif. */
+const WIDTH_EM = { narrow: 0.28, usual: 0.55, wide: 0.85 };
+const NARROW = /[iljtfrI .,:·’/()]/g;
+const WIDE = /[mwMW→…%]/g;
 
 export interface PathShape {
   readonly d: string;
@@ -45,23 +47,21 @@ export interface Drawing extends Canvas {
   readonly shapes: readonly Shape[];
 }
 
-/** Where the cursor can rest: on a point, or on a bar of this width. */
-export interface Stop extends Spot {
-  readonly barWidth?: number;
-}
-
 export interface ChartDrawing extends Drawing {
-  readonly stops: readonly Stop[];
-  readonly cursorBottom: number;
+  /** Where the cursor can rest. */
+  readonly stops: readonly Spot[];
+  readonly cursorAt: (stop: Spot, index: number) => PathShape[];
 }
 
 export function textWidth(text: string, { fontSize }: Canvas): number {
-  return text.length * fontSize * CHARACTER_WIDTH_EM;
+  const [narrow, wide] = [text.match(NARROW)?.length ?? 0, text.match(WIDE)?.length ?? 0];
+  const usual = text.length - narrow - wide;
+  return fontSize * (narrow * WIDTH_EM.narrow + usual * WIDTH_EM.usual + wide * WIDTH_EM.wide);
 }
 
 export function cutToFit(text: string, width: number, canvas: Canvas): string {
-  if (textWidth(text, canvas) <= width) return text;
-  return `${[...text].slice(0, Math.floor(width / textWidth('…', canvas)) - 1).join('')}…`;
+  const share = width / textWidth(text, canvas);
+  return share >= 1 ? text : `${[...text].slice(0, Math.floor(text.length * share) - 2).join('')}…`;
 }
 
 export function clamp(value: number, min: number, max: number): number {

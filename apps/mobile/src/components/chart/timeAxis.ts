@@ -13,7 +13,7 @@ const DAY_STEPS = [1, 2, 3, 7, 14, 21];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240];
 /** The room for one label and the gap after it, in ems. */
 const DAY_LABEL_EM = 4.2;
-const MONTH_LABEL_EM = 3.6;
+const MONTH_LABEL_EM = 3.1;
 
 export interface TimeTick {
   readonly atMs: number;

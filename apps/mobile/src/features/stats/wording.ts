@@ -48,11 +48,16 @@ export function barsSpec({ buckets, bucketSize }: PlanStats): BarsSpec {
   const countsOf = (key: keyof Tally): number[] => buckets.map((bucket) => bucket[key]);
   return {
     labels: buckets.map(({ from }) => format(fromCalendarDate(from), pattern)),
+    // Filled, outlined and dotted, so that they differ without colour too.
     parts: [
-      { label: 'Done', color: 'good', counts: countsOf('done') },
-      { label: 'Skipped', color: 'dashes', counts: countsOf('skipped') },
-      { label: 'Missed', color: 'caution', hollow: true, counts: countsOf('missed') },
-      { label: 'To do', color: 'outline', counts: countsOf('pending') },
+      { label: 'Done', look: { fill: 'good' }, counts: countsOf('done') },
+      { label: 'Skipped', look: { fill: 'dashes' }, counts: countsOf('skipped') },
+      {
+        label: 'Missed',
+        look: { fill: 'cautionTint', stroke: 'caution', strokeWidth: 1.25 },
+        counts: countsOf('missed'),
+      },
+      { label: 'To do', look: { stroke: 'textSecondary', dashes: '2 3' }, counts: countsOf('pending') },
     ],
   };
 }

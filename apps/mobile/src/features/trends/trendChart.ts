@@ -1,5 +1,5 @@
 import { type Biomarker, type Flag, FLAG_LABELS } from '@steadwell/domain/labs';
-import { dateIn, type DateRange } from '@steadwell/domain/plan';
+import { addDays, dateIn, type DateRange, daysBetween } from '@steadwell/domain/plan';
 import { laneStretches, methodChanges, methodOf, type ShownPoint } from '@steadwell/domain/trends';
 
 import {
@@ -64,10 +64,10 @@ export function trendChart(view: TrendView, period: Period): { spec: ChartSpec; 
   const today = dateIn(clock.now, clock.zone);
   const last = trend.latest.sampleDate;
   // A medicine is often started because of the latest result, so lanes run on to today.
-  const all = {
-    from: view.points[0]?.sampleDate ?? last,
-    to: lanes.length > 0 && today > last ? today : last,
-  };
+  const to = lanes.length > 0 && today > last ? today : last;
+  const first = view.points[0]?.sampleDate ?? last;
+  // A lone result gets as much time before it as after, so that it stands in the middle.
+  const all = { from: first === last ? addDays(last, -daysBetween(last, to)) : first, to };
   const dates = datesOf(period, today, all);
   const points = view.points.filter(
     ({ reading, sampleDate }) => reading.value !== null && sampleDate >= dates.from,

@@ -22,6 +22,8 @@ export interface TrendView {
   readonly trend: Trend;
   readonly scale: UnitScale;
   readonly points: readonly ShownPoint[];
+  /** False where all results are in words. */
+  readonly hasChart: boolean;
   readonly lanes: Plan;
   readonly clock: Clock;
 }
@@ -34,7 +36,9 @@ export function trendView(
 ): TrendView {
   const scale = scaleOfTrend(trend, choice?.unit);
   const points = trend.points.map((point) => showPoint(point, scale));
-  return { trend, scale, points, lanes: chosenLanes(courses, trend.key, choice?.laneItemIds), clock };
+  const hasChart = points.some(({ reading }) => reading.value !== null);
+  const lanes = hasChart ? chosenLanes(courses, trend.key, clock, choice?.laneItemIds) : [];
+  return { trend, scale, points, hasChart, lanes, clock };
 }
 
 export interface LiveTrendView extends TrendView {

@@ -75,7 +75,7 @@ export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
         <ListRow
           icon="flask-outline"
           title="Plan a retest"
-          subtitle="With a reminder. Ask your doctor when."
+          subtitle="Ask your doctor when it is due"
           onPress={planRetest}
         />
         {goals.map(({ id, title }) => (

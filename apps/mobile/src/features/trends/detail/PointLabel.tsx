@@ -10,6 +10,9 @@ import { FlagBadge } from '@/features/labs';
 import { DirectionIcon } from '../DirectionIcon';
 import { type LiveTrendView, sampleNotes } from '../trendView';
 
+/** A line must not break between a number and its unit or month. */
+const SPACE_AFTER_NUMBER = /\b(\d{1,3}) /g;
+
 /** Keeps its height from point to point, so that the chart stays still under the finger. */
 export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElement {
   const { label, unit, range, printed, biomarker, labResultId } = point;
@@ -40,7 +43,10 @@ export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElem
         </Touchable>
       </Row>
       <Text variant="caption">
-        {dotted(range ? `Range: ${range}` : 'No range given', printed && `Printed as ${printed}`)}
+        {dotted(
+          range ? `Reference: ${range}` : 'Nothing to compare with',
+          printed && `Printed as ${printed}`,
+        )}
       </Text>
     </View>
   );
@@ -51,7 +57,7 @@ function Remark({ icon, children }: { readonly icon: ReactNode; readonly childre
     <Row align="flex-start">
       {icon}
       <Text variant="label" weight="regular" style={styles.shrinks}>
-        {children}
+        {children.replace(SPACE_AFTER_NUMBER, '$1\u00a0')}
       </Text>
     </Row>
   );

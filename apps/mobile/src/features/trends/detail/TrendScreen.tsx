@@ -56,7 +56,7 @@ function TrendDetail({
   const view = useTrendView(trend);
   const [period, setPeriod] = useState<Period>('all');
   const [isSharing, setIsSharing] = useState(false);
-  const hasChart = view.points.some(({ reading }) => reading.value !== null);
+  const { hasChart } = view;
 
   const actions = (
     <>
@@ -78,12 +78,13 @@ function TrendDetail({
     >
       {hasChart && <Segments label="Period" options={TREND_PERIODS} value={period} onChange={setPeriod} />}
       <TrendCard view={view} period={period} />
-      <LaneChoice view={view} />
+      {hasChart && <LaneChoice view={view} />}
       {hasChart && <UnitChoice view={view} />}
       <KeptApart trend={trend} />
-      <NextSteps trend={trend} />
+      {hasChart && <NextSteps trend={trend} />}
       <SectionLabel title="All results" />
       <ResultsTable view={view} />
+      {!hasChart && <NextSteps trend={trend} />}
       <Text variant="caption" align="center">
         {DISCLAIMER}
       </Text>

@@ -8,6 +8,7 @@ import {
   describeDates,
   describeSchedule,
   describeTaper,
+  dosePeriods,
   type Plan,
 } from '@steadwell/domain/plan';
 
@@ -82,7 +83,12 @@ export function printedMedicines({ plan, clock }: PrintContext): Markup {
       currentDose(course, clock) ?? NO_VALUE,
       schedule.taper && describeTaper(schedule.taper),
     );
-    return [html`<b>${item.title}</b>`, dose, describeSchedule(schedule), describeDates(schedule)];
+    const change = dosePeriods(course, clock).slice(1).at(-1);
+    const dates = withNote(
+      describeDates(schedule),
+      change && `This dose and schedule since ${formatDate(change.from)}`,
+    );
+    return [html`<b>${item.title}</b>`, dose, describeSchedule(schedule), dates];
   });
   const list =
     rows.length > 0
