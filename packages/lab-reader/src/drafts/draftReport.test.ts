@@ -108,7 +108,7 @@ describe('the rest of the report', () => {
 
   it('reads TSH by its free T4', () => {
     expect(firstText([highTsh, numberRow('FT4', 8, 'pmol/L', [12, 22])])).toMatch(
-      /typical of a slow thyroid.*within a week/,
+      /typical of a slow thyroid.*within a week/s,
     );
     expect(firstText([highTsh, numberRow('FT4', 15, 'pmol/L', [12, 22])])).toMatch(
       /still making enough.*next visit/,
@@ -123,7 +123,7 @@ describe('the rest of the report', () => {
 
   it('lets a count in range settle its percentage', () => {
     const rows = [numberRow('Lymphocytes', 48, '%', [20, 40]), numberRow('Lymphocytes', 2.4, '/nl', [1, 3])];
-    expect(firstText(rows)).toMatch(/actual count of these cells is in range.*no action/);
+    expect(firstText(rows)).toMatch(/actual count of these cells is in range.*no action/s);
   });
 });
 
