@@ -1,20 +1,27 @@
+import { dateIn } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A moment in time: a date, an ISO timestamp or milliseconds since 1970. */
 export type Instant = Date | string | number;
 
+let knownZone: string | undefined;
+
+/** Intl is slow on phones, so one answer serves a whole render. */
 export function deviceZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  if (knownZone === undefined) void Promise.resolve().then(() => (knownZone = undefined));
+  return (knownZone ??= new Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
-/** The day that the device's calendar shows at that moment. */
+/**
+ * The day that the device's calendar shows at that moment. `Date` can't say: in Hermes it keeps the zone
+ * that the app was started in.
+ */
 export function toCalendarDate(at: Instant): CalendarDate {
-  return lightFormat(at, 'yyyy-MM-dd');
+  return dateIn(at, deviceZone());
 }
 
-/** Noon on that day in the device's zone. Midnight is avoided because some clock changes skip it. */
+/** Noon on that day, for date-fns to format. Midnight is avoided because some clock changes skip it. */
 export function fromCalendarDate(date: CalendarDate): Date {
   return parseISO(`${date}T12:00`);
 }

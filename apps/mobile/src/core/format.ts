@@ -1,8 +1,9 @@
+import { timeIn } from '@steadwell/domain/plan';
 import type { CalendarDate, WallTime } from '@steadwell/domain/records';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
-import { fromCalendarDate, type Instant, toCalendarDate } from './calendar';
+import { deviceZone, fromCalendarDate, type Instant, toCalendarDate } from './calendar';
 
 export const NO_VALUE = '—';
 
@@ -40,7 +41,7 @@ export function formatDay(date: CalendarDate, today: CalendarDate): string {
 
 /** `20:00`. Doses are always shown on the 24-hour clock, which can't be misread by half a day. */
 export function formatTime(at: Instant): WallTime {
-  return format(at, 'HH:mm');
+  return timeIn(at, deviceZone());
 }
 
 /** `4 May 2027, 08:00` */

@@ -1,8 +1,8 @@
+import { instantAt } from '@steadwell/domain/plan';
 import { clamp } from 'date-fns/clamp';
-import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 
-import { fromCalendarDate, toCalendarDate } from '@/core/calendar';
+import { deviceZone, toCalendarDate } from '@/core/calendar';
 import { formatDate, formatTime } from '@/core/format';
 
 import { PickerButton } from './InputBox';
@@ -14,11 +14,20 @@ const ORDINARY_DAY = '2025-01-15';
 const EARLIEST_DATE = '1900-01-01';
 const LATEST_DATE = '2099-12-31';
 
+function at(date: string, time: string): Date {
+  return instantAt(date, time, deviceZone());
+}
+
 const MODES = {
-  date: { icon: 'calendar-outline', read: fromCalendarDate, write: toCalendarDate, show: formatDate },
+  date: {
+    icon: 'calendar-outline',
+    read: (date: string): Date => at(date, '12:00'),
+    write: toCalendarDate,
+    show: formatDate,
+  },
   time: {
     icon: 'time-outline',
-    read: (time: string): Date => parseISO(`${ORDINARY_DAY}T${time}`),
+    read: (time: string): Date => at(ORDINARY_DAY, time),
     write: formatTime,
     show: String,
   },
@@ -34,8 +43,8 @@ export function DateTimeControl({
 }: DateTimeControlProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { icon, read, write, show } = MODES[mode];
-  const start = parseISO(`${min || EARLIEST_DATE}T00:00`);
-  const end = parseISO(`${max || LATEST_DATE}T23:59:59`);
+  const start = at(min || EARLIEST_DATE, '00:00');
+  const end = at(max || LATEST_DATE, '23:59');
   return (
     <>
       <PickerButton
