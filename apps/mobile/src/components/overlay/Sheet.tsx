@@ -10,6 +10,7 @@ import { PAGE_MAX_WIDTH } from '../screen/frame';
 import { scrollerProps } from '../screen/scrollerProps';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
+import { OneAtATime } from './OneAtATime';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -56,16 +57,18 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!props.visible) return null;
   // It closes without animation, because iOS refuses to present a picker or an editor while one runs.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.title}
-      onRequestClose={() => props.onClose()}
-    >
-      <OpenSheet {...props} />
-    </Modal>
+    <OneAtATime>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={['portrait', 'landscape']}
+        aria-label={props.title}
+        onRequestClose={() => props.onClose()}
+      >
+        <OpenSheet {...props} />
+      </Modal>
+    </OneAtATime>
   );
 }
 
