@@ -81,6 +81,7 @@ const config: ExpoConfig = {
     './plugins/withPrivateStorage',
     './plugins/withNotificationIcon',
     './plugins/withTimeToAnswer',
+    './plugins/withAlarmsAfterUpdate',
   ],
 };
 

@@ -17,6 +17,10 @@ function generated(path: string) {
   return readFileSync(join(project, path), 'utf8');
 }
 
+function notifeeSource(path: string) {
+  return readFileSync(join(MODULES, '@notifee/react-native', path), 'utf8');
+}
+
 beforeAll(async () => {
   for (const name of CONFIGURATION) cpSync(join(MOBILE_DIR, name), join(project, name), { recursive: true });
   symlinkSync(MODULES, join(project, 'node_modules'), 'junction');
@@ -72,6 +76,16 @@ describe('the Android project', () => {
     expect(manifest()).not.toContain('usesCleartextTraffic');
   });
 
+  it('has notifee set its alarms again after an update', () => {
+    expect(manifest()).toMatch(/"\.UpdateReceiver"[^/]+android\.intent\.action\.MY_PACKAGE_REPLACED/);
+    expect(generated('android/app/src/main/java/app/steadwell/UpdateReceiver.kt')).toMatch(
+      /^package app\.steadwell\n.*class UpdateReceiver : RebootBroadcastReceiver/s,
+    );
+    expect(notifeeSource('android/src/main/java/app/notifee/core/RebootBroadcastReceiver.java')).toMatch(
+      /public class RebootBroadcastReceiver .*public void onReceive.*ACTION_BOOT_COMPLETED/s,
+    );
+  });
+
   it('has room for years of history', () => {
     expect(generated('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
   });
@@ -115,7 +129,17 @@ describe('the iOS project', () => {
     expect(plist('Steadwell.entitlements')).toContain('usernotifications.time-sensitive</key><true/>');
   });
 
-  it('stays awake to record a reminder’s button that launched it', () => {
-    expect(generated('ios/Steadwell/AppDelegate.swift')).toContain('performExpiringActivity');
+  it('asks for time to record a reminder’s button, around a method that notifee has', () => {
+    const delegate = generated('ios/Steadwell/AppDelegate.swift');
+    const [, selector, className] = delegate.match(
+      /NSSelectorFromString\("(.+?)"\).*NSClassFromString\("(\w+)"\).*beginBackgroundTask/s,
+    )!;
+
+    expect(notifeeSource('ios/NotifeeCore/NotifeeCore+UNUserNotificationCenter.m')).toMatch(
+      new RegExp(
+        `@implementation ${className}\\n.*- \\(void\\)${selector!.replaceAll(':', ':[^:{]+')}{`,
+        's',
+      ),
+    );
   });
 });

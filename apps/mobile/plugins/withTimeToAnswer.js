@@ -1,12 +1,22 @@
 const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
 
-const STAY_AWAKE = `    ProcessInfo.processInfo.performExpiringActivity(withReason: "Answer a reminder") { expired in
-      if !expired { Thread.sleep(forTimeInterval: 15) }
+// Notifee makes itself the notification delegate again and again, and passes none of its own notifications
+// on, so its method is wrapped. Should that method ever be renamed, this does nothing.
+const STAY_AWAKE = `    let onAnswer = NSSelectorFromString("userNotificationCenter:didReceiveNotificationResponse:withCompletionHandler:")
+    if let method = class_getInstanceMethod(NSClassFromString("NotifeeCoreUNUserNotificationCenter"), onAnswer) {
+      typealias Receive = @convention(c) (AnyObject, Selector, AnyObject, AnyObject, AnyObject) -> Void
+      let receive = unsafeBitCast(method_getImplementation(method), to: Receive.self)
+      let receiveAwake: @convention(block) (AnyObject, AnyObject, AnyObject, AnyObject) -> Void = { notifee, center, response, done in
+        let task = application.beginBackgroundTask(withName: "Answer a reminder", expirationHandler: nil)
+        DispatchQueue.main.asyncAfter(deadline: .now() + 15) { application.endBackgroundTask(task) }
+        receive(notifee, onAnswer, center, response, done)
+      }
+      method_setImplementation(method, imp_implementationWithBlock(receiveAwake))
     }`;
 
 /**
- * Notifee tells iOS at once that a notification button has been handled. Where that press launched the
- * app, iOS could then suspend it before the JavaScript has loaded and saved the answer.
+ * Notifee tells iOS at once that a notification button has been handled, and iOS may then suspend the app
+ * before the JavaScript has saved the answer. This asks for time at each press, from any state of the app.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
