@@ -10,7 +10,7 @@ import { endsOf, type Streak, textAngle, traceSpines, usualEm } from './spines';
 
 const BLOCK_PIXELS = 32;
 /** A worker's memory never shrinks, and grows with the largest tile that it has seen. */
-const MAX_TILE_PIXELS = 280_000;
+const MAX_TILE_PIXELS = 360_000;
 const MAX_MEGAPIXELS = 10;
 const EDGE_LEVEL = 0.3 * 255;
 const CORE_LEVEL = 0.6 * 255;

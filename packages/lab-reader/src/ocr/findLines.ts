@@ -17,7 +17,10 @@ const JOIN_EMS = 0.75;
 
 /** Print covers less of its box than the ground does, so the usual level lies nearer the ground's. */
 function isLightOnDark(page: Grey, box: Box): boolean {
-  const { data } = cut(page, grow(box, 0.2 * box.height, 0.1 * box.height));
+  const { data } = cut(
+    page,
+    grow(box, (box.width < 2 * box.height ? 0.6 : 0.2) * box.height, 0.1 * box.height),
+  );
   const usual = levelAt(data, 0.5);
   return levelAt(data, 0.98) - usual > 1.3 * (usual - levelAt(data, 0.02));
 }

@@ -8,7 +8,6 @@ import type { Grey } from './grey';
 import { findModelFiles } from './modelFiles';
 
 export interface Networks {
-  readonly threads: number;
   /** For each pixel, from 0 to 255, how surely it lies on the spine of a line. Sides are multiples of 32. */
   detect(tile: Grey): Promise<Grey>;
   /** Reads one line of dark print, 48 pixels high. */
@@ -16,13 +15,15 @@ export interface Networks {
 }
 
 /** Each thread holds its own copy of the models; more than this many would pass 1 GB. */
-const MAX_THREADS = 4;
+const MAX_THREADS = 3;
+
+export const DEFAULT_THREADS = Math.min(MAX_THREADS, availableParallelism());
 
 const started = new Map<string, Networks>();
 
 /** Started once and kept for later files. Idle threads don't hold the process open. */
 export function networksFor(options: PageOptions): Networks {
-  const { modelDir, threads = Math.min(MAX_THREADS, availableParallelism()) } = options;
+  const { modelDir, threads = DEFAULT_THREADS } = options;
   const key = `${threads} ${modelDir}`;
   const networks = started.get(key) ?? start(threads, modelDir);
   started.set(key, networks);
@@ -38,7 +39,6 @@ function start(threads: number, modelDir: string | undefined): Networks {
     maxThreads: threads,
   });
   return {
-    threads,
     detect: (tile) => pool.run(tile, { name: 'detect' }),
     recognise: (strip) => pool.run(strip),
   };

@@ -24,9 +24,15 @@ const RECOGNITION_CHANNELS: Channels = [
 env.wasm.numThreads = 1;
 env.logLevel = 'error';
 
+async function load(file: string): Promise<InferenceSession> {
+  // The further optimisations take longer to apply than they save on a report.
+  return InferenceSession.create(await readFile(file), { graphOptimizationLevel: 'basic' });
+}
+
 const files: ModelFiles = workerData;
-const detector = await InferenceSession.create(await readFile(files.detection));
-const recogniser = await InferenceSession.create(await readFile(files.recognition));
+// The larger first, so that the smaller fits in the memory that parsing it frees.
+const recogniser = await load(files.recognition);
+const detector = await load(files.detection);
 const alphabet = alphabetOf(await readFile(files.dictionary, 'utf8'));
 
 /** The network's output, cut along its last dimension. */

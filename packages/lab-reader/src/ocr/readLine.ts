@@ -14,6 +14,7 @@ import { splitWords } from './splitWords';
 
 /** The recogniser was trained on short lines, and loses its way in long ones. */
 const MAX_PHRASE_EMS = 20;
+const SHORT_CELL_EMS = 3;
 
 /** Cuts a long line at its widest gaps, away from its ends. */
 function phrasesOf(glyphs: readonly Box[], em: number): Box[] {
@@ -48,7 +49,8 @@ function attachMarks(words: readonly PlacedWord[]): PlacedWord[] {
 
 export async function readLine(line: FoundLine, care: Care, networks: Networks): Promise<PlacedWord[]> {
   const first = await readLetters(line, care.look, networks);
-  const letters = withDashes(first.length > 0 ? first : await readLetters(line, SECOND_LOOK, networks), line);
+  const retry = isTexture(first, line.likely) && line.width < SHORT_CELL_EMS * line.height;
+  const letters = withDashes(retry ? await readLetters(line, SECOND_LOOK, networks) : first, line);
   if (isTexture(letters, line.likely)) return [];
   const words = splitWords(letters, line).map(async (word) => {
     const { x, width } = union(word.glyphs);

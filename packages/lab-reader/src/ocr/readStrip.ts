@@ -56,7 +56,9 @@ function drawStrip(ink: Grey, view: Box, width: number): Grey {
 function onWhite(strip: Grey, strength: number, paperShare: number): Grey {
   const paper = paperShare * strength;
   const gain = (255 - INK_LEVEL) / (strength - paper);
-  return { ...strip, data: strip.data.map((level) => clamp(255 - (level - paper) * gain, 0, 255)) };
+  const { data } = strip;
+  for (let i = 0; i < data.length; i++) data[i] = clamp(255 - ((data[i] ?? 0) - paper) * gain, 0, 255);
+  return strip;
 }
 
 /** Reads the stretch of a line that `part` spans. The letters' places are on the page. */
