@@ -1,7 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { create } from 'zustand';
 
+import { deviceStore } from '@/data/deviceStore';
 import { handleAlertEvent } from '@/state/alertAnswers';
+import { loadRecords } from '@/state/records';
 import { refreshReminders } from '@/state/reminders';
 
 import { signInForTest } from '../../test/account';
@@ -34,3 +36,21 @@ test.each([
     expect(screen.getByRole('heading', { name: 'Log measurement' })).toBeTruthy();
   },
 );
+
+test('Taken is kept, and the session resumes, after a launch at which storage could not be read', async () => {
+  jest.useFakeTimers({ now: onTheDay('07:00') });
+  await signInForTest();
+  await savePlanWith({});
+  await refreshReminders();
+  jest.spyOn(deviceStore, 'read').mockRejectedValueOnce(new Error('The file is protected.'));
+  mockUseFontsLoaded.setState(true);
+  const app = await launchApp('/');
+  expect(app.getPathname()).toBe('/sign-in');
+
+  jest.setSystemTime(onTheDay('08:01'));
+  await act(() => handleAlertEvent({ alert: reminderScheduler.ring(new Date())[0]!, choice: 'done' }));
+  await settle();
+
+  expect(app.getPathname()).toBe('/');
+  expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'done' }]);
+});

@@ -5,7 +5,7 @@ import { reportError } from '@/services/crashReports';
 import { useAlertRoute } from '@/state/alertAnswers';
 import { restoreSession } from '@/state/session';
 import { SIGNED_OUT, useSession } from '@/state/sessionStore';
-import { keepReminding, keepSyncing } from '@/state/upkeep';
+import { keepReminding, keepSyncing, onEnteringOrLeaving } from '@/state/upkeep';
 
 /** Nothing is erased, so signing in again opens the same data. */
 function fallBackToSignIn(error: unknown): void {
@@ -20,7 +20,10 @@ export function useAppStart(): void {
   const route = useAlertRoute((request) => request.route);
 
   useEffect(() => {
-    restoreSession().catch(fallBackToSignIn);
+    const restore = (): void => void restoreSession().catch(fallBackToSignIn);
+    restore();
+    // iOS can start the app before the phone's first unlock, when its files can't be read.
+    return onEnteringOrLeaving(restore);
   }, []);
   useEffect(() => (account ? keepReminding(account) : undefined), [account]);
   useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);

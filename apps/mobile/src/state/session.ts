@@ -65,10 +65,10 @@ async function wasDeleted({ shelf, sync }: Account, profile: Profile): Promise<b
   return (await syncStore.pull(null)).epoch === sync.position?.epoch;
 }
 
-/** Opens the stored session, with no need of the network or the keychain. Later calls do nothing. */
+/** Opens the stored session, with no need of the network or the keychain. Does nothing while one is open. */
 export function restoreSession(): Promise<void> {
   return inTurn(async () => {
-    if (useSession.getState().status !== 'starting') return;
+    if (useSession.getState().account) return;
     const saved = await readSession();
     if (saved) await enter(await open(saved.profile), saved);
     else useSession.setState(SIGNED_OUT);

@@ -66,7 +66,7 @@ function afterChangesTo(
 }
 
 /** Runs on leaving too, because timers stop in the background. */
-function onEnteringOrLeaving(task: () => void): Stop {
+export function onEnteringOrLeaving(task: () => void): Stop {
   const subscription = AppState.addEventListener('change', task);
   return () => subscription.remove();
 }
