@@ -13,6 +13,7 @@ describe('a row is marked', () => {
   it.each([
     ['implausible', 'Potassium     42.0     mmol/L     3.5-5.1'],
     ['unitMisfit', 'Potassium     4.2      U/L        3.5-5.1'],
+    ['unitMisfit', 'Platelets 250 KaL (Normal 150-450)'],
     ['noUnit', 'Potassium     4.2                 3.5-5.1'],
     ['flagDisagrees', 'Potassium     4.2 H    mmol/L     3.5-5.1'],
     ['oddRange', 'Potassium     4.2      mmol/L     35-5.1'],
@@ -52,6 +53,7 @@ describe('a row from a picture is marked', () => {
     ['lostPoint', 'CRP           23       mg/L       0.0-5.0'],
     ['oddRange', 'Potassium     4.2      mmol/L     3.5-51'],
     ['unreadRange', 'CRP           2.3      mg/L'],
+    ['unreadRange', 'HDL           42       mg/dL      VO'],
     ['unknownUnit', 'Zorbulin      2.3      xq/L       1.0-5.0'],
     ['flagMissing', 'ALT           61 H     U/L        0-41\nCreatinine    6.66     mg/dL      0.50-1.10'],
   ] as const)('as %s, which the same text in a PDF is not', (doubt, line) => {

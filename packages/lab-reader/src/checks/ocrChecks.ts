@@ -95,7 +95,9 @@ function poorPagesOf(results: readonly Result[]): Set<Page> {
 const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
 const isFlagged = ({ printed }: Result): boolean => printed.reading.fields.flags.length > 0;
 const hasReference = ({ printed }: Result): boolean =>
-  printed.ranges.length + printed.reading.fields.ranges.length + printed.referenceWords.length > 0;
+  printed.ranges.length + printed.reading.fields.ranges.length > 0 ||
+  // "Not established" is a reference, but a letter or two is a misread one.
+  printed.referenceWords.some(({ key }) => /[a-z]{4}/.test(key));
 
 /** The checks for what OCR gets wrong. Some compare a row with the habits of the report's other rows. */
 export function ocrChecks(results: readonly Result[]): Check[] {

@@ -1,5 +1,14 @@
 import { isBiomarkerName } from '../catalogue';
-import { cellsOf, isLabel, isNumeric, keyOfTokens, restOfCell, textOf, type Token } from '../tokens/token';
+import {
+  cellsOf,
+  isLabel,
+  isLimit,
+  isNumeric,
+  keyOfTokens,
+  restOfCell,
+  textOf,
+  type Token,
+} from '../tokens/token';
 import { NAME_LABEL } from '../vocabulary/labels';
 import { isResultWord } from '../vocabulary/resultWords';
 
@@ -17,8 +26,7 @@ export interface LineParts {
 
 /** A word between a number and its range is a unit, known or not: "12 GPL (0-15)". */
 export function isBeforeRange(tokens: readonly Token[], index: number): boolean {
-  const [bracket, inside] = tokens.slice(index + 1, index + 3);
-  return /^[([]$/.test(bracket?.key ?? '') && /range|bound/.test(inside?.kind ?? '');
+  return /^[([]$/.test(tokens[index + 1]?.key ?? '') && tokens.slice(index + 2, index + 5).some(isLimit);
 }
 
 /** Whether the number at `index` stands by itself, unlike those in "25 OH vitamin D" and "CA 125 12 U/mL". */

@@ -48,7 +48,7 @@ function isFirmBound(result: Result): boolean {
     const isStated = fits && isSetOff(result) && isTerse(result);
     return reading.name.length > 0 && (isStated || (match !== null && isInResultColumn(result)));
   }
-  if (fits || (isUnit(unit) && isSetOff(result))) return true;
+  if (isSetOff(result) ? fits || isUnit(unit) : fits && isTerse(result)) return true;
   return isInResultColumn(result) && (match !== null || unit !== '' || ranges[0]?.limits.kind === 'range');
 }
 

@@ -63,7 +63,10 @@ function nearest(text: string, rules: typeof MISREADINGS, accepts: (unit: string
  * A real unit that no known misreading turns into an allowed one comes back unchanged.
  */
 export function repairUnit(text: string, allowed: readonly string[] = []): string | null {
-  const read = text.trim().replace(/^milh[o6]es/, 'milhões');
+  const read = text
+    .trim()
+    .replace(/^milh[o6]es/, 'milhões')
+    .replace(/^(?=[uµμ]L$)/i, '/');
   if (read.length > MAX_UNIT_CHARS || !/[\p{L}%‰]/u.test(read)) return null;
 
   const measures = new Set(allowed.flatMap(measuresOf));
