@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, lstatSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { ByteReader, type Bytes } from '../crypto/byteReader';
 import { EnvelopeError, seal, unseal } from '../crypto/envelope';
 import { flushToDisk, OWNER_ONLY_FILE } from '../dataDir';
+import { OperatorError } from '../failures';
 
 /*
  * A backup is one envelope. Inside are a version byte and then the entries, each a four-byte length,
@@ -56,6 +57,9 @@ export async function writeArchive(
   secretKey: Buffer,
   entries: AsyncIterable<Entry>,
 ): Promise<void> {
+  if (lstatSync(path, { throwIfNoEntry: false })?.isFile() === false) {
+    throw new OperatorError(`${path} is a folder, a link or a device. Name a file for the backup.`);
+  }
   const draft = `${path}.${process.pid}.partial`;
   const handle = await open(draft, 'w', OWNER_ONLY_FILE);
   try {

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { readFile, stat, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -101,6 +101,13 @@ it('makes no backup of a folder that holds no data', async () => {
   const settings = readStorageSettings({ ...server.env, DATABASE_URL: '', DATA_DIR: `${path}.mistyped` });
   await expect(backUp(settings, `${path}.empty`, new Date())).rejects.toThrow('no data to back up');
   expect(existsSync(`${path}.empty`)).toBe(false);
+});
+
+it('puts no backup in the place of something that is not a file', async () => {
+  await symlink(path, `${path}.link`);
+  await expect(backUp(readStorageSettings(server.env), `${path}.link`, new Date())).rejects.toThrow(
+    'Name a file',
+  );
 });
 
 it('opens a backup of version 1', async () => {

@@ -14,7 +14,7 @@ export class CoreMigration implements MigrationInterface {
         birth_date date,
         height_cm double precision,
         created_at timestamptz NOT NULL,
-        change_count bigint NOT NULL DEFAULT 0,
+        last_change bigint NOT NULL DEFAULT 0,
         record_bytes bigint NOT NULL DEFAULT 0
       );
 

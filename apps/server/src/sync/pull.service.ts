@@ -7,8 +7,7 @@ import { Clock } from '../clock';
 import { runPrepared } from '../database/driver';
 import { MB } from '../limits/limits';
 
-const PAGE_CHANGES = 5000;
-const PAGE_BYTES = 2 * MB;
+const PAGE_BYTES = MB;
 
 /** `history.number`. The history stands for one account in one epoch, since a number means nothing in another. */
 export const cursorSchema = z
@@ -27,14 +26,12 @@ const READ_PAGE = {
              SELECT string_agg(concat('{"record":"', kind, '","data":', data, '}'), ',') AS changes,
                max(change_number) AS last_number
              FROM (
-               SELECT kind, data, change_number,
-                 sum(octet_length(data)) OVER (ORDER BY change_number ROWS UNBOUNDED PRECEDING) AS bytes_so_far
+               SELECT kind, data, change_number
                FROM records WHERE user_id = $1 AND change_number > start.number
-                 AND change_number < ${PAGE_CHANGES} +
+                 AND change_number < ${PAGE_BYTES} +
                    (SELECT min(change_number) FROM records WHERE user_id = $1 AND change_number > start.number)
                ORDER BY change_number
              ) AS next
-             WHERE bytes_so_far - octet_length(data) < ${PAGE_BYTES}
            ) AS page`,
 };
 

@@ -13,22 +13,31 @@ export interface Shelf {
 
 /** Some records of a shelf, and the account's counters at the same instant. */
 export interface Reading {
-  readonly changeCount: string;
+  readonly lastChange: string;
   readonly accountBytes: number;
   readonly held: ReadonlyMap<string, Held & { readonly sizeBytes: number }>;
 }
 
 interface ReadRow {
-  readonly change_count: string;
+  readonly last_change: string;
   readonly record_bytes: string;
   readonly data: string | null;
   readonly pulled_back: string[] | null;
 }
 
+interface WriteRow {
+  readonly place: number;
+  readonly id: string;
+  readonly deleted: boolean;
+  readonly data: string;
+  readonly file_key?: string;
+  readonly pulled_back?: readonly string[];
+}
+
 /** `OFFSET 0` keeps it at one look-up for each id, whatever the planner believed when the table was small. */
 const READ = {
   name: 'read records',
-  text: `SELECT change_count, record_bytes, data, pulled_back
+  text: `SELECT last_change, record_bytes, data, pulled_back
          FROM users CROSS JOIN unnest($3::uuid[]) AS wanted (id)
          LEFT JOIN LATERAL (
            SELECT data, pulled_back FROM records WHERE user_id = $1 AND kind = $2 AND id = wanted.id OFFSET 0
@@ -43,8 +52,8 @@ const READ = {
 const WRITE = {
   name: 'write records',
   text: `WITH account AS (
-           UPDATE users SET change_count = change_count + $4, record_bytes = record_bytes + $5
-           WHERE id = $1 RETURNING change_count - $4 AS last_number
+           UPDATE users SET last_change = last_change + $4, record_bytes = record_bytes + $5
+           WHERE id = $1 RETURNING last_change - $4 AS last_number
          )
          INSERT INTO records (user_id, kind, id, change_number, deleted, data, file_key, pulled_back)
          SELECT $1, $2, id, last_number + place, deleted, data, file_key, pulled_back
@@ -76,7 +85,7 @@ export async function readRecords(
       : [],
   );
   return {
-    changeCount: rows[0].change_count,
+    lastChange: rows[0].last_change,
     accountBytes: Number(rows[0].record_bytes),
     held: new Map(found.map((held) => [held.version.id, held])),
   };
@@ -84,6 +93,23 @@ export async function readRecords(
 
 function fileKeyOf(version: Version): string | undefined {
   return 'fileKey' in version ? idSchema.safeParse(version.fileKey).data : undefined;
+}
+
+/** A change takes as many numbers as it has bytes, so that a range of numbers is a page of known size. */
+function rowsFor(userId: string, writes: readonly Held[]): WriteRow[] {
+  let place = 0;
+  return writes.map(({ version, pulledBack }) => {
+    const data = JSON.stringify({ ...version, userId });
+    place += Buffer.byteLength(data);
+    return {
+      place,
+      id: version.id,
+      deleted: isTombstone(version),
+      data,
+      file_key: fileKeyOf(version),
+      pulled_back: pulledBack.length > 0 ? pulledBack : undefined,
+    };
+  });
 }
 
 /** Writes in one statement, and returns the ids that another request changed first. */
@@ -94,21 +120,14 @@ export async function writeRecords(
   writes: readonly Held[],
 ): Promise<string[]> {
   if (writes.length === 0) return [];
-  const rows = writes.map(({ version, pulledBack }, index) => ({
-    place: index + 1,
-    id: version.id,
-    deleted: isTombstone(version),
-    data: JSON.stringify({ ...version, userId }),
-    file_key: fileKeyOf(version),
-    pulled_back: pulledBack.length > 0 ? pulledBack : undefined,
-  }));
-  const growthOf = (some: typeof rows): number =>
+  const rows = rowsFor(userId, writes);
+  const growthOf = (some: readonly WriteRow[]): number =>
     some.reduce(
       (sum, { id, data }) => sum + Buffer.byteLength(data) - (reading.held.get(id)?.sizeBytes ?? 0),
       0,
     );
 
-  const values = [userId, kind, reading.changeCount, rows.length, growthOf(rows), JSON.stringify(rows)];
+  const values = [userId, kind, reading.lastChange, rows.at(-1)?.place, growthOf(rows), JSON.stringify(rows)];
   const written = new Set((await runPrepared<{ id: string }>(manager, WRITE, values)).map(({ id }) => id));
   const overtaken = rows.filter(({ id }) => !written.has(id));
   if (overtaken.length > 0) {

@@ -175,7 +175,7 @@ describe('a pull', () => {
   });
 
   it.each([
-    ['many', 8, 'Short'],
+    ['many', 12, 'Short'],
     ['large', 1, 'x'.repeat(5000)],
   ])('splits %s records into pages and loses none', async (_, batches, body) => {
     const ann = await server.signIn();
