@@ -22,8 +22,9 @@ describe('the clock', () => {
     expect(result.current).toMatchObject({ now: '2027-06-09T22:00:00.000Z', today: '2027-06-10' });
   });
 
-  it('catches up with the time and the zone when the app comes back after a flight', () => {
+  it('catches up with the time and the zone when the app comes back after a flight', async () => {
     const { result } = watchClock('2027-06-10T12:00:00Z');
+    await jest.advanceTimersByTimeAsync(1000);
     jest.setSystemTime(new Date('2027-06-11T01:30:00Z'));
     travelTo('America/New_York');
 

@@ -46,7 +46,7 @@ export function FileSources({ onPick }: FileSourcesProps): ReactElement {
       </ListGroup>
       {picking.isPending && <SkeletonList rows={1} />}
       <Text variant="caption" align="center">
-        PDF, JPEG, PNG or HEIC, up to 20 MB
+        PDF, JPEG, PNG or HEIC, up to 20&nbsp;MB
       </Text>
     </>
   );

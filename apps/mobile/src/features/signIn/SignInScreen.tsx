@@ -32,9 +32,11 @@ export function SignInScreen(): ReactElement {
             <Text variant="figure" role="heading" style={styles.name}>
               Steadwell
             </Text>
-            <Text color="textSecondary" align="center" style={styles.promise}>
-              Follow your plan, keep your records and understand your lab results.
-            </Text>
+            {!isCodeSent && (
+              <Text color="textSecondary" align="center" style={styles.promise}>
+                Follow your plan, keep your records and understand your lab results.
+              </Text>
+            )}
           </View>
           {hasExpired && !isCodeSent && (
             <Banner
