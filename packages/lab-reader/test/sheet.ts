@@ -2,8 +2,8 @@ import { PDFDocument, StandardFontEmbedder, StandardFonts, rgb } from 'pdf-lib';
 
 import type { Page, PlacedWord } from '../src/pages/page';
 
-export const SHEET_WIDTH = 595;
-export const SHEET_HEIGHT = 842;
+const SHEET_WIDTH = 595;
+const SHEET_HEIGHT = 842;
 
 /** Text on a baseline `y`, in points from the sheet's top left corner. */
 export interface Run {

@@ -3,7 +3,7 @@ import type { Page, PlacedWord } from '../pages/page';
 const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 
 /** Nearly every word, and nothing to tidy in it. */
-const PLAIN_WORD = /^(?:[a-z\dà-ÿµ/%:;,()[\]<>+]|[.*=-](?![.*=-]))+$/i;
+const PLAIN_WORD = /^(?:[a-z\dà-ÿ/%:;,()[\]<>+]|[.=-](?![.=-]))+$/i;
 
 /** Dot leaders, rules and the borders of tables drawn in characters. */
 const ORNAMENT =

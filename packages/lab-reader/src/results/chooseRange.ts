@@ -5,7 +5,7 @@ import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf } from '../tokens/token';
 import { isQualifier, type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
 
-export interface RangeChoice {
+interface RangeChoice {
   readonly range: PrintedRange | null;
   readonly doubt: Doubt | null;
 }

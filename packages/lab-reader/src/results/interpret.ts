@@ -13,7 +13,7 @@ import { findingOf, isResultWord } from '../vocabulary/resultWords';
 import { chooseRange } from './chooseRange';
 
 /** What holds for a whole document. */
-export interface Conventions {
+interface Conventions {
   readonly decimalMark: DecimalMark | null;
   readonly sex: Sex | null;
 }

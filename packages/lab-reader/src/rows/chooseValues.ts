@@ -1,7 +1,7 @@
 import { isLimit, type Token } from '../tokens/token';
 import { type Figure, isLoneLimit, unitKey } from './figures';
 
-export interface ValueChoice {
+interface ValueChoice {
   /** More than one where a result is printed in two units, or as a share and a count. */
   readonly values: readonly Figure[];
   readonly limits: readonly Token[];

@@ -30,7 +30,7 @@ const LONGEST_NAME_WORDS = 10;
 const WIDE_SPACE_EMS = 1.3;
 
 /** `aside` is a method, or a word such as "soit"; `name` could be a test's name or a heading. */
-export type LabelKind = 'none' | 'biomarker' | 'name' | 'aside' | 'qualifier' | 'paperwork' | 'prose';
+type LabelKind = 'none' | 'biomarker' | 'name' | 'aside' | 'qualifier' | 'paperwork' | 'prose';
 
 /** One line, read by itself. */
 export interface Reading {

@@ -13,7 +13,7 @@ import { findingOf, isResultWord } from '../vocabulary/resultWords';
 
 const LONGEST_RESULT_TOKENS = 6;
 
-export interface WordResult {
+interface WordResult {
   readonly result: readonly Token[];
   /** The expected result, where the reference is in words too. */
   readonly reference: readonly Token[];

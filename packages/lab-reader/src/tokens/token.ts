@@ -1,6 +1,6 @@
 import type { Comparator } from '@steadwell/domain/labs';
 
-export type TokenKind =
+type TokenKind =
   | 'word'
   /** Brackets, colons and commas. */
   | 'mark'
