@@ -111,7 +111,7 @@ describe('the rest of the report', () => {
       /typical of a slow thyroid.*within a week/s,
     );
     expect(firstText([highTsh, numberRow('FT4', 15, 'pmol/L', [12, 22])])).toMatch(
-      /still making enough.*next visit/,
+      /still making enough.*next visit/s,
     );
     expect(firstText([highTsh])).not.toContain('free T4');
   });
