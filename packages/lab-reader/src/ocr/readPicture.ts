@@ -25,11 +25,8 @@ const SHOWN_EM_PIXELS = 24;
 const COARSE_EM_PIXELS = 15;
 
 function careFor({ em }: Layout, thorough: boolean): Care {
-  if (em < COARSE_EM_PIXELS)
-    return { look: { ...FIRST_LOOK, stretch: 1.15, paperShare: 0.06 }, recheck: true };
-  return thorough
-    ? { look: { ...FIRST_LOOK, stretch: 1.15 }, recheck: true }
-    : { look: FIRST_LOOK, recheck: false };
+  const recheck = thorough || em < COARSE_EM_PIXELS;
+  return { look: thorough ? { ...FIRST_LOOK, stretch: 1.15 } : FIRST_LOOK, recheck };
 }
 
 function frameAt(layout: Layout, emPixels: number): Frame {
