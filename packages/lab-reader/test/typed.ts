@@ -30,7 +30,7 @@ export function typed(text: string, source: Page['source'] = 'text'): Page[] {
 }
 
 /** A row in short: "Glucose = 5.8 mmol/L [3.9..5.5]", with a question mark if it needs a check. */
-export function brief(row: ReportRow): string {
+function brief(row: ReportRow): string {
   const result = row.value === null ? row.text : `${row.comparator ?? ''}${row.value}`;
   const range = (row.refLow ?? row.refHigh) === null ? '' : `[${row.refLow ?? ''}..${row.refHigh ?? ''}]`;
   return [row.printedName, '=', result, row.unit, range, row.needsCheck && '?'].filter(Boolean).join(' ');

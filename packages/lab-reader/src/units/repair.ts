@@ -66,7 +66,7 @@ export function repairUnit(text: string, allowed: readonly string[] = []): strin
   const read = text
     .trim()
     .replace(/^milh[o6]es/, 'milhões')
-    .replace(/^(?=[uµμ]L$)/i, '/');
+    .replace(/^(?=[uµμ]L$)/, '/');
   if (read.length > MAX_UNIT_CHARS || !/[\p{L}%‰]/u.test(read)) return null;
 
   const measures = new Set(allowed.flatMap(measuresOf));

@@ -9,7 +9,7 @@ import { table, tablesSideBySide } from './tables';
 
 const LAYOUTS = [table, table, table, table, table, table, tablesSideBySide, blocks, cards, runningText];
 
-export interface GeneratedReport {
+interface GeneratedReport {
   sheets: Sheet[];
   sampleDate: string;
   answers: Answer[];

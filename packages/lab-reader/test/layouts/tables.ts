@@ -22,7 +22,7 @@ function merged(samples: Sample[], { random }: Style, unitPlaces: Field[]): Samp
     if (!hasFlagColumn) Object.assign(cells, { flag: '', result: `${sample.result} ${sample.flag}`.trim() });
     if (unitIn === 'unit' || sample.unit === '') return cells;
     const text = `${cells[unitIn]} ${unitIn === 'name' ? `(${sample.unit})` : sample.unit}`;
-    if (unitIn === 'name') sample.answer.printedName = text;
+    if (unitIn === 'name') sample.answer = { ...sample.answer, printedName: text };
     return { ...cells, unit: '', [unitIn]: text };
   });
 }
