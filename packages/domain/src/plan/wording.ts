@@ -1,7 +1,5 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
-import type { CalendarDate, PlanItemType, Regimen, Schedule, TaperStep } from '../records';
+import type { PlanItemType, Regimen, Schedule, TaperStep } from '../records';
+import { dateInWords, listed } from '../text';
 import { dateOfDay } from './calendar';
 import { doseSteps } from './pattern';
 import { tidyWeekdays } from './schedule';
@@ -30,20 +28,12 @@ export const WEEKDAY_NAMES = [
 /** An expert plan's items have no dates. */
 type Describable = Regimen & Partial<Schedule>;
 
-function listed(words: readonly string[]): string {
-  return words.join(', ').replace(/, (?=[^,]*$)/, ' and ');
-}
-
 function dayCount(days: number): string {
   return days === 1 ? '1 day' : `${days} days`;
 }
 
 function every(count: number, unit: string): string {
   return count === 1 ? `Every ${unit}` : `Every ${count} ${unit}s`;
-}
-
-function dateInWords(date: CalendarDate): string {
-  return format(parseISO(date), 'd MMM yyyy');
 }
 
 export function isOneOff({ startDate, endDate, asNeeded }: Describable): boolean {

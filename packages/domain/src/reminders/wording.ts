@@ -1,5 +1,6 @@
 import type { Action } from '../plan';
 import type { PlanItem } from '../records';
+import { listed } from '../text';
 import { type Alert, SNOOZE_MINUTES } from './alert';
 
 /** Android shows about this much, and a shared alert must have room to name every action. */
@@ -9,12 +10,6 @@ type Heading = Pick<Alert, 'id' | 'kind' | 'fireAt'>;
 
 function isMedicine({ item }: Action): boolean {
   return item.type === 'medication';
-}
-
-function listed(names: readonly string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}`
-    : names.join('');
 }
 
 function detailOf({ dose }: Action): string {
