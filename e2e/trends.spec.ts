@@ -17,7 +17,6 @@ const ldl = (value: string) => ({ name: 'LDL cholesterol', value, unit: 'mmol/L'
 const SODIUM = { name: 'Sodium', value: '140', unit: 'mmol/L', range: '135-145' };
 
 const selected = (page: Page) => page.getByRole('group', { name: 'Selected result' });
-const biomarker = (page: Page, name: string) => page.getByRole('button', { name: `${name}, ` });
 
 async function openList(page: Page) {
   await openTab(page, 'Records');
@@ -26,7 +25,7 @@ async function openList(page: Page) {
 
 async function openTrend(page: Page, name: string) {
   await openList(page);
-  await biomarker(page, name).click();
+  await row(page, name).click();
 }
 
 async function downloaded(page: Page, title: string) {
@@ -95,7 +94,7 @@ test('pins and units outlast a restart, but not a sign-out', async ({ stack, ope
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
 
   await open('/biomarkers');
-  await expect(page.getByRole('button', { name: /, 15 Jun 2026/ })).toHaveText([
+  await expect(page.getByRole('button', { name: /15\sJun\s2026/ })).toHaveText([
     /LDL/,
     /Glucose.*90 mg\/dL/,
     /Sodium/,
@@ -107,7 +106,7 @@ test('pins and units outlast a restart, but not a sign-out', async ({ stack, ope
   await page.waitForURL('**/sign-in');
   await signIn(page, stack, email);
   await openList(page);
-  await expect(biomarker(page, 'Glucose')).toContainText('5.0 mmol/L');
+  await expect(row(page, 'Glucose')).toContainText('5.0 mmol/L');
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeHidden();
 });
 
@@ -120,7 +119,7 @@ test('the list, its search and a trend work offline', async ({ stack, openPhone 
 
   await openList(page);
   await field(page, 'Search biomarkers').fill('sgpt');
-  await expect(biomarker(page, 'Sodium')).toBeHidden();
+  await expect(row(page, 'Sodium')).toBeHidden();
   await page.getByRole('button', { name: '22 U/L' }).click();
   await expect(chartOf(page, 'ALT')).toBeVisible();
 });

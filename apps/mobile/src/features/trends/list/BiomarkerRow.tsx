@@ -1,4 +1,3 @@
-import { flagLabel } from '@steadwell/domain/labs';
 import { changeAt, scaleOfTrend, showPoint, type Trend } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -12,7 +11,6 @@ import type { TrendChoice } from '@/state/trendChoices';
 
 import { DirectionIcon } from '../DirectionIcon';
 import { chartPoints } from '../trendChart';
-import { resultText } from '../trendView';
 
 const SPARKLINE_POINTS = 12;
 
@@ -27,14 +25,9 @@ export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: Biomar
   const recent = chartPoints(trend.points.slice(-SPARKLINE_POINTS).map((point) => showPoint(point, scale)));
   const change = changeAt(trend, undefined, scale.unit);
   const date = formatDate(latest.sampleDate);
-  const spoken = `${trend.name}, ${resultText(latest)}, ${flagLabel(latest.biomarker)}, ${date}. ${change?.sentence ?? ''}`;
 
   return (
-    <Card
-      aria-label={spoken.trim()}
-      onPress={() => router.push(`/biomarkers/${trend.key}`)}
-      style={styles.card}
-    >
+    <Card onPress={() => router.push(`/biomarkers/${trend.key}`)} style={styles.card}>
       <Row align="flex-start" justify="space-between">
         <Row gap="xs" style={styles.shrinks}>
           <Text weight="bold" style={styles.shrinks}>

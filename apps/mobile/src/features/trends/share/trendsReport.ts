@@ -13,22 +13,22 @@ const CANVAS = { width: 420, fontSize: 11 };
 const PLOT_HEIGHT = 170;
 const MAX_ROWS = 12;
 
-function cellsOf(point: ShownPoint): Content[] {
+function cellsOf(point: ShownPoint, result: string): Content[] {
   const { sampleDate, biomarker, printed, range } = point;
   return [
     withNote(html`<span class="unbroken">${formatDate(sampleDate)}</span>`, sampleNotes(point)),
-    withNote(html`<b>${resultText(point)}</b>`, printed && `printed ${printed}`),
+    withNote(html`<b>${result}</b>`, printed && `printed ${printed}`),
     range ?? NO_VALUE,
     html`<span class="${flagTone(biomarker)}">${flagLabel(biomarker)}</span>`,
   ];
 }
 
 function overview(views: readonly TrendView[]): Markup {
-  const rows = views.map(({ trend, scale }) => [
-    html`<b>${trend.name}</b>`,
-    ...cellsOf(showPoint(trend.latest, scale)),
-    changeAt(trend, undefined, scale.unit)?.headline ?? 'First result',
-  ]);
+  const rows = views.map(({ trend, scale }) => {
+    const latest = showPoint(trend.latest, scale);
+    const change = changeAt(trend, undefined, scale.unit)?.headline ?? 'First result';
+    return [html`<b>${trend.name}</b>`, ...cellsOf(latest, resultText(latest)), change];
+  });
   return html`<h2>Latest results</h2>
     ${printedTable(['Test', 'Sample date', 'Result', 'Range', 'Flag', 'Since the test before'], rows)}`;
 }
@@ -41,8 +41,11 @@ function trendSection(view: TrendView): Markup {
     chart.points.length > 0 &&
     html`<div class="wider">${pictureMarkup(drawLines(chart.spec, CANVAS, PLOT_HEIGHT))}</div>`;
   const table = printedTable(
-    ['Sample date', 'Result', 'Range', 'Flag'],
-    points.slice(-MAX_ROWS).reverse().map(cellsOf),
+    ['Sample date', scale.unit || 'Result', 'Range', 'Flag'],
+    points
+      .slice(-MAX_ROWS)
+      .reverse()
+      .map((point) => cellsOf(point, point.label)),
   );
   const rest =
     points.length > MAX_ROWS && html`<small>The latest ${MAX_ROWS} of ${points.length} results.</small>`;
