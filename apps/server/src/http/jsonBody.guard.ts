@@ -4,13 +4,11 @@ import {
   BadRequestException,
   Injectable,
   PayloadTooLargeException,
-  type CallHandler,
+  type CanActivate,
   type ExecutionContext,
-  type NestInterceptor,
 } from '@nestjs/common';
 import { json, type Request, type Response } from 'express';
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Observable } from 'rxjs';
 
 import { MINUTE_MS } from '../clock';
 import { KB, MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES, MB } from '../limits/limits';
@@ -38,21 +36,21 @@ async function readJson(request: Request, response: Response, limit: number): Pr
   }
 }
 
-/** Interceptors run after the guard, so that a stranger can't make the server parse a large body. */
+/** Reads the body after the access check, so that a stranger can't make the server parse a large body. */
 @Injectable()
-export class JsonBodyInterceptor implements NestInterceptor {
+export class JsonBodyGuard implements CanActivate {
   private readonly turnsByAccount = new Map<string, { readonly inTurn: LimitFunction; waiting: number }>();
 
-  async intercept(context: ExecutionContext, next: CallHandler): Promise<Observable<unknown>> {
+  async canActivate(context: ExecutionContext): Promise<boolean> {
     const { body, maxBodyBytes = MAX_BODY_BYTES } = routeOf(context);
-    if (!body) return next.handle();
+    if (!body) return true;
 
     const request = context.switchToHttp().getRequest<ApiRequest>();
     const limit = request.account ? maxBodyBytes : MAX_PUBLIC_BODY_BYTES;
     if (Number(request.headers['content-length']) > limit) throw tooLarge(limit);
     const read = (): Promise<void> => readJson(request, context.switchToHttp().getResponse(), limit);
     await (request.account ? this.takeTurn(request.account.id, read) : read());
-    return next.handle();
+    return true;
   }
 
   /** An account's further bodies wait unread, which caps the memory that it can take. */
