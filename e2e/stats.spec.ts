@@ -28,7 +28,7 @@ test('acceptance check 5: three actions done and one missed show as 75% for 7 da
   for (const index of [0, 1, 2]) await actionCheckbox(page, 'Ramipril').nth(index).check();
   await waitUntil(page, '2027-06-07T14:00:00+02:00');
 
-  await press(page, 'Stats and reports');
+  await press(page, 'Stats & reports');
   await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
   await expect(tile(page, 'Adherence')).toContainText('75%');
   await expect(row(page, '3 done · 1 missed')).toBeVisible();

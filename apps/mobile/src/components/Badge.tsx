@@ -9,15 +9,22 @@ interface BadgeProps {
   readonly label: string;
   readonly tone?: Tone;
   readonly icon?: IconName;
+  readonly maxLines?: number;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, maxLines }: BadgeProps): ReactElement {
   const { tones } = useTheme();
   return (
     <View style={styles.holder}>
       <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
         {icon && <Icon name={icon} size={14} color={toneColor(tone)} />}
-        <Text variant="caption" weight="bold" color={toneColor(tone)} style={styles.label}>
+        <Text
+          variant="caption"
+          weight="bold"
+          color={toneColor(tone)}
+          numberOfLines={maxLines}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

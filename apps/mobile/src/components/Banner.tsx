@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName, LineIcon } from './Icon';
 import { Text } from './Text';
 import { MIN_TARGET, radius, space, type Tone, toneColor, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -40,7 +40,7 @@ export function Banner({
   useAnnouncement(isError ? message : undefined);
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon ?? TONE_ICONS[tone]} color={color} />
+      <LineIcon name={icon ?? TONE_ICONS[tone]} color={color} />
       <View style={styles.words}>
         {title !== undefined && (
           <Text variant="label" weight="bold" color={color}>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: MIN_TARGET,
     minWidth: MIN_TARGET,
+    paddingVertical: space.md,
     marginTop: -6,
     marginBottom: -space.md,
   },

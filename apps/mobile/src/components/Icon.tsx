@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PillGlyph } from './PillGlyph';
-import { type ColorName, radius, type Tone, toneColor, useTheme } from './theme';
+import { type ColorName, radius, textScaleLimit, type Tone, toneColor, useTheme } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'pill';
 
@@ -18,6 +18,16 @@ export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): R
   const { colors } = useTheme();
   if (name === 'pill') return <PillGlyph size={size} color={colors[color]} />;
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
+
+/** Stays level with the first line of the text beside it, however large. `size` is that line's usual height. */
+export function LineIcon({ size = 20, ...icon }: IconProps): ReactElement {
+  const height = size * Math.min(useWindowDimensions().fontScale, textScaleLimit.content);
+  return (
+    <View style={[styles.line, { minHeight: height }]}>
+      <Icon {...icon} size={size} />
+    </View>
+  );
 }
 
 interface IconTileProps {
@@ -36,5 +46,6 @@ export function IconTile({ name, tone = 'action', size = 38 }: IconTileProps): R
 }
 
 const styles = StyleSheet.create({
+  line: { justifyContent: 'center' },
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
 });

@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,9 @@ import { Divider } from './Layout';
 import { Text } from './Text';
 import { space, type Tone } from './theme';
 import { Touchable } from './Touchable';
+
+/** A value of more characters would squeeze the title beside it. */
+const SHORT_VALUE_LENGTH = 12;
 
 interface ListGroupProps {
   readonly children: ReactNode;
@@ -52,28 +56,42 @@ interface ListRowProps {
   readonly children?: ReactNode;
 }
 
+/** With large text the words get the whole width: the icon goes, and the value moves under the title. */
 function RowContent(props: ListRowProps): ReactElement {
   const { title, subtitle, value, icon, tone, trailing, maxLines, onPress, children } = props;
+  const isCramped = useIsCramped();
+  const isValueBelow = isCramped || (value ?? '').length > SHORT_VALUE_LENGTH;
+  const lines = maxLines && isCramped ? 2 * maxLines : maxLines;
+  const shownValue = Boolean(value) && (
+    <Text variant="label" color="textSecondary" tabular>
+      {value}
+    </Text>
+  );
+
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text weight="semibold" numberOfLines={maxLines}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={maxLines}>
-            {subtitle}
+      {icon && !isCramped && <IconTile name={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={[styles.words, isCramped && styles.wideWords]}>
+          <Text
+            weight="semibold"
+            color={isCramped && tone === 'error' ? 'error' : 'text'}
+            numberOfLines={lines}
+          >
+            {title}
           </Text>
-        )}
-        {Children.toArray(children).length > 0 && <View style={styles.extras}>{children}</View>}
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          )}
+          {isValueBelow && shownValue}
+          {Children.toArray(children).length > 0 && <View style={styles.extras}>{children}</View>}
+        </View>
+        {!isValueBelow && shownValue}
+        {trailing}
       </View>
-      {Boolean(value) && (
-        <Text variant="label" color="textSecondary" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} />}
     </>
   );
 }
@@ -103,7 +121,16 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   empty: { padding: 14 },
-  words: { flex: 1 },
+  // What trails the words drops under them before it squeezes them below their basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+  wideWords: { flexBasis: 180 },
   extras: { gap: space.xs, marginTop: space.xs },
-  value: { maxWidth: '45%' },
 });

@@ -2,7 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { fonts, MIN_TARGET, OUTLINE_WIDTH, radius, space, themedStyles, useTheme } from './theme';
+import {
+  fonts,
+  MIN_TARGET,
+  OUTLINE_WIDTH,
+  radius,
+  space,
+  textScaleLimit,
+  themedStyles,
+  useTheme,
+} from './theme';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
@@ -24,6 +33,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={textScaleLimit.content}
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

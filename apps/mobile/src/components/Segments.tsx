@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,9 +9,6 @@ import { Text } from './Text';
 import { MIN_TARGET, radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** The segments share one line, so their labels have little room to grow. */
-const MAX_TEXT_SCALE = 1.3;
-
 interface SegmentsProps<Value> {
   /** Names the group for screen readers. */
   readonly label: string;
@@ -19,9 +17,10 @@ interface SegmentsProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** A few views of one thing, side by side: a chart's periods, for example. */
+/** A few views of one thing, side by side: a chart's periods, for example. Large text sets them in pairs. */
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -36,15 +35,10 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             role="radio"
             aria-checked={isChosen}
             onPress={choose}
-            style={styles.target}
+            style={[styles.target, isCramped && styles.half]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
-              <Text
-                variant="label"
-                align="center"
-                color={isChosen ? 'onAction' : 'text'}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              >
+              <Text variant="label" align="center" color={isChosen ? 'onAction' : 'text'}>
                 {option.label}
               </Text>
             </View>
@@ -56,8 +50,14 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: MIN_TARGET / 2,
+    backgroundColor: colors.track,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET, minWidth: MIN_TARGET, padding: space.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.pill },
+  half: { flexBasis: '50%' },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.action },
 }));

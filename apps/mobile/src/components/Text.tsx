@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { textLayout } from './textLayout';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, fonts, type FontWeight, useTheme } from './theme';
+import { type ColorName, fonts, type FontWeight, textScaleLimit, useTheme } from './theme';
 
 interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof variants;
@@ -14,7 +15,13 @@ interface TextProps extends NativeTextProps {
 
 /** Large styles grow less with the system's text size, as the system's own titles do. */
 const LARGE_VARIANTS: readonly string[] = ['figure', 'title', 'stat'];
-const LARGE_MAX_SCALE = 1.4;
+
+const ScaleLimit = createContext<number>(textScaleLimit.content);
+
+/** Goes around a bar that stays in view, so that large text leaves room for the content. */
+export function BarText({ children }: { readonly children: ReactNode }): ReactElement {
+  return <ScaleLimit value={textScaleLimit.bar}>{children}</ScaleLimit>;
+}
 
 export function Text({
   variant = 'body',
@@ -26,13 +33,15 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const limit = use(ScaleLimit);
   const usualColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   return (
     <NativeText
       role={variant === 'title' ? 'heading' : undefined}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? LARGE_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? textScaleLimit.title : limit}
       {...rest}
       style={[
+        styles.text,
         variants[variant],
         { color: colors[color ?? usualColor] },
         weight && { fontFamily: fonts[weight] },
@@ -61,4 +70,7 @@ const variants = StyleSheet.create({
   },
 });
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  text: textLayout,
+  tabular: { fontVariant: ['tabular-nums'] },
+});

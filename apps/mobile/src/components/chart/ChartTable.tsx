@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +29,7 @@ interface ChartTableProps<Item> {
 /** A chart's data in rows, newest first, for screen readers and for anyone who prefers figures. */
 export function ChartTable<Item>({ label, columns, items, onPress }: ChartTableProps<Item>): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsCramped();
   const [count, setCount] = useState(FIRST_ROWS);
 
   const cells = (
@@ -40,7 +42,11 @@ export function ChartTable<Item>({ label, columns, items, onPress }: ChartTableP
         <View
           key={column.title}
           role={role}
-          style={[{ flex: column.flex ?? 1 }, index === columns.length - 1 && styles.last]}
+          style={
+            isStacked
+              ? styles.stacked
+              : [{ flex: column.flex ?? 1 }, index === columns.length - 1 && styles.last]
+          }
         >
           {typeof content === 'object' ? (
             content
@@ -96,7 +102,9 @@ const useStyles = themedStyles(({ colors }) => {
   const line = {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
     paddingHorizontal: 14,
     paddingVertical: 10,
   } as const;
@@ -104,6 +112,7 @@ const useStyles = themedStyles(({ colors }) => {
     card: { gap: 0, padding: 0 },
     head: line,
     row: { ...line, minHeight: MIN_TARGET, borderTopWidth: 1, borderTopColor: colors.outline },
+    stacked: { width: '100%', alignItems: 'flex-start' },
     last: { alignItems: 'flex-end' },
   };
 });

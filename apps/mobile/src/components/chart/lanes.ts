@@ -23,6 +23,7 @@ const LEAST_WIDTH = 1;
 const START_WIDTH = 2.5;
 const DOSE_RADIUS = 3;
 const DOSE_INSET = 7;
+const BOLD_WIDENING = 1.08;
 
 export type ToX = (atMs: number) => number;
 
@@ -59,7 +60,7 @@ export function laneShapes(lane: ChartLane, track: Box, x: ToX, canvas: Canvas):
   const all = (draw: (box: Box, stretch: LaneStretch) => string | string[]): string =>
     stretches.flatMap((stretch) => draw(boxOf(stretch, track, x), stretch)).join('');
   const doses = stretches.flatMap((stretch) => doseLabel(stretch, boxOf(stretch, track, x), canvas));
-  const title = cutToFit(titleOf(lane, doses), track.right - track.left, canvas);
+  const title = cutToFit(titleOf(lane, doses), (track.right - track.left) / BOLD_WIDENING, canvas);
 
   return [
     { x: track.left, y: track.top - canvas.fontSize * 0.55, text: title, color: 'text', bold: true },

@@ -47,7 +47,7 @@ function placesFor(point: Placed, clearance: number, plot: Box, canvas: Canvas):
   return [0, half, -half].flatMap((shift) => {
     const x = clamp(point.x + shift, plot.left + half, plot.right - half);
     const above = point.y - gap('above') - height;
-    const tops = [above, point.y + gap('below'), above - clearance / 2];
+    const tops = [above, point.y + gap('below'), above - clearance / 2, above - clearance];
     return tops.map((top) => ({ left: x - half, right: x + half, top, bottom: top + height }));
   });
 }
@@ -55,6 +55,7 @@ function placesFor(point: Placed, clearance: number, plot: Box, canvas: Canvas):
 /** Writes values beside their points, wherever that covers no line, mark or other value. */
 export function pointLabels(
   lines: readonly (readonly Placed[])[],
+  levelYs: readonly number[],
   radius: number,
   plot: Box,
   canvas: Canvas,
@@ -68,10 +69,12 @@ export function pointLabels(
     box.bottom <= plot.bottom &&
     !taken.some((other) => overlap(box, other)) &&
     !lines.some((line) => isCrossed(box, line));
+  const isClearOfLevels = ({ top, bottom }: Box): boolean => levelYs.every((y) => y < top || y > bottom);
 
   return lines.flatMap(inOrderOfInterest).flatMap((point): TextShape[] => {
     const isLatest = lines.some((line) => line.at(-1) === point);
-    const box = placesFor(point, isLatest ? GAP : Math.min(GAP, 3 * radius), plot, canvas).find(isFree);
+    const places = placesFor(point, isLatest ? GAP : Math.min(GAP, 3 * radius), plot, canvas).filter(isFree);
+    const box = places.find(isClearOfLevels) ?? (isLatest ? places[0] : undefined);
     if (!box) return [];
     taken.push({ ...box, left: box.left - 2, right: box.right + 2 });
     const x = (box.left + box.right) / 2;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Icon } from '../Icon';
+import { LineIcon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { space } from '../theme';
@@ -18,7 +18,7 @@ export function FieldError({ message }: { readonly message: string }): ReactElem
   useAnnouncement(message);
   return (
     <Row role="alert" gap="xs" align="flex-start">
-      <Icon name="alert-circle" size={17} color="error" />
+      <LineIcon name="alert-circle" size={18} color="error" />
       <Text variant="caption" weight="semibold" color="error" style={styles.error}>
         {message}
       </Text>

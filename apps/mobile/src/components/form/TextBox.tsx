@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Text } from '../Text';
-import { fonts, radius, space, themedStyles, useTheme } from '../theme';
+import { fonts, radius, space, textScaleLimit, themedStyles, useTheme } from '../theme';
 import { FieldFrame, type Labelled } from './FieldFrame';
 import { INPUT_HEIGHT, INPUT_PADDING, InputBox } from './InputBox';
 
@@ -27,6 +27,7 @@ export function TextBox(props: TextBoxProps): ReactElement {
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? hint ?? unit}
           placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={textScaleLimit.content}
           {...input}
           onChangeText={onChange}
           onFocus={(event) => {

@@ -8,7 +8,7 @@ import { IconButton } from '../Button';
 import { Row } from '../Layout';
 import { PAGE_MAX_WIDTH } from '../screen/frame';
 import { scrollerProps } from '../screen/scrollerProps';
-import { Text } from '../Text';
+import { BarText, Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
 import { OneAtATime } from './OneAtATime';
 import { useSheetMotion } from './useSheetMotion';
@@ -38,16 +38,18 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
         <View {...dragHandlers}>
           <View style={styles.handle} />
           <Row style={styles.header}>
-            <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
+            <BarText>
+              <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+            </BarText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
         </View>
         <ScrollView {...scrollerProps} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        <BarText>{Boolean(footer) && <View style={styles.footer}>{footer}</View>}</BarText>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -94,5 +96,11 @@ const useStyles = themedStyles(({ colors }) => ({
   header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
 }));

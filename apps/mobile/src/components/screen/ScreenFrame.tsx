@@ -7,11 +7,9 @@ import { useIsTyping } from '@/hooks/useIsTyping';
 
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
-import { Text } from '../Text';
+import { BarText, Text } from '../Text';
 import { space, themedStyles } from '../theme';
 import { type FrameProps, pageColumn, useCoveredHeight } from './frame';
-
-const BAR_MAX_TEXT_SCALE = 1.3;
 
 interface TopBarProps {
   readonly frame: FrameProps;
@@ -22,7 +20,7 @@ interface TopBarProps {
 function TopBar({ frame, barTitle }: TopBarProps): ReactElement {
   const styles = useStyles();
   const isEditor = frame.kind === 'editor';
-  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_TEXT_SCALE };
+  const titleLines = barTitle === 'only' && frame.subtitle === undefined ? 2 : 1;
   return (
     <View style={[styles.bar, barTitle === 'echo' && styles.barOverContent]}>
       <Row style={pageColumn(frame)}>
@@ -33,12 +31,12 @@ function TopBar({ frame, barTitle }: TopBarProps): ReactElement {
         />
         <View aria-hidden={barTitle !== 'only'} style={styles.barTitle}>
           {barTitle !== 'none' && (
-            <Text variant="heading" role="heading" {...oneLine}>
+            <Text variant="heading" role="heading" numberOfLines={titleLines}>
               {frame.title}
             </Text>
           )}
           {barTitle === 'only' && frame.subtitle !== undefined && (
-            <Text variant="caption" {...oneLine}>
+            <Text variant="caption" numberOfLines={1}>
               {frame.subtitle}
             </Text>
           )}
@@ -75,9 +73,9 @@ export function ScreenFrame({
       behavior="padding"
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {frame.kind !== 'tab' && <TopBar frame={frame} barTitle={barTitle} />}
+      <BarText>{frame.kind !== 'tab' && <TopBar frame={frame} barTitle={barTitle} />}</BarText>
       {children}
-      {Boolean(frame.footer) && <Footer frame={frame} />}
+      <BarText>{Boolean(frame.footer) && <Footer frame={frame} />}</BarText>
     </KeyboardAvoidingView>
   );
 }

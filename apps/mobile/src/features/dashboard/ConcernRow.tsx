@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type IconName, ListRow } from '@/components';
-import { formatCount, formatDate, formatDateTime } from '@/core/format';
+import { dotted, formatCount, formatDate, formatDateTime } from '@/core/format';
 
 interface ConcernView {
   readonly icon: IconName;
@@ -22,7 +22,10 @@ function viewOf(concern: Concern): ConcernView {
       return {
         icon: 'flask-outline',
         title: `${name} is ${flagLabel(latest.biomarker).toLowerCase()}`,
-        subtitle: `${resultLabel(latest.biomarker)} on ${formatDate(latest.sampleDate)}. ${changeAt(concern.trend)?.sentence ?? ''}`,
+        subtitle: dotted(
+          `${resultLabel(latest.biomarker)} on ${formatDate(latest.sampleDate)}`,
+          changeAt(concern.trend)?.headline,
+        ),
         source: `/biomarkers/${key}`,
       };
     }
@@ -35,7 +38,7 @@ function viewOf(concern: Concern): ConcernView {
       };
     case 'medication':
       return {
-        icon: 'medkit-outline',
+        icon: 'pill',
         title: `Missed ${concern.item.title}`,
         subtitle: `${formatCount(concern.missed, 'dose')} in the last ${RECENT_DAYS} days`,
         source: `/item/${concern.item.id}`,

@@ -37,6 +37,7 @@ function Overview({ responses, concerns, advice }: HealthOverview): ReactElement
           </Column>
         </Card>
       ))}
+      {isUrgent && <SectionLabel title="Health scores" />}
       {isUrgent && <ScoresCard responses={responses} />}
     </>
   );

@@ -48,7 +48,7 @@ export function GoalStats({
         ))}
         <ListRow
           icon="stats-chart-outline"
-          title="Stats and reports"
+          title="Stats & reports"
           subtitle="Any period, with a PDF to share"
           onPress={() => router.push(`/stats?goalId=${goal.id}`)}
         />

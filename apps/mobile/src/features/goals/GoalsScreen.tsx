@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { GOAL_KIND_LABELS, GOAL_STATUS_LABELS, planOfGoal } from '@steadwell/domain/goals';
 import type { Goal } from '@steadwell/domain/records';
 import { router } from 'expo-router';
@@ -29,11 +30,12 @@ const NEW_GOAL = { label: 'New goal', onPress: (): void => router.push('/goal/ed
 
 function GoalCard({ goal, history }: { readonly goal: Goal; readonly history: GoalHistory }): ReactElement {
   const { id, title, kind, status } = goal;
+  const isCramped = useIsCramped();
   const items = planOfGoal(history.plan, id).length;
   return (
     <Card onPress={() => router.push(`/goal/${id}`)}>
       <Row gap="md" align="flex-start">
-        <IconTile name={GOAL_ICONS[kind]} tone={STATUS_TONES[status]} size={44} />
+        {!isCramped && <IconTile name={GOAL_ICONS[kind]} tone={STATUS_TONES[status]} size={44} />}
         <Column grow gap="xs">
           <Text variant="heading">{title}</Text>
           <Row wrap>

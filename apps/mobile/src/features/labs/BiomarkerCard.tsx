@@ -18,6 +18,7 @@ interface BiomarkerCardProps {
 
 export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement {
   const styles = useStyles();
+  const comparison = change ?? 'No earlier result to compare with.';
   return (
     <Card role="group" aria-label={row.name} style={[styles.card, row.critical && styles.critical]}>
       <Row align="flex-start" justify="space-between" wrap>
@@ -48,12 +49,12 @@ export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement
       <Paragraphs text={row.explanation} />
       <Touchable
         role="link"
-        aria-label={`${row.name} trend. ${change ?? ''}`.trim()}
+        aria-label={`${row.name}: ${comparison} Trend`}
         onPress={() => router.push(`/biomarkers/${trendKeyOf(row)}`)}
         style={styles.trend}
       >
         <Text variant="caption" style={styles.change}>
-          {change ?? 'No earlier result to compare with'}
+          {comparison}
         </Text>
         <Text variant="label" weight="bold" color="action">
           Trend

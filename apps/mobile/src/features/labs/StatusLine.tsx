@@ -55,7 +55,7 @@ export function DoNotWait(): ReactElement {
   return (
     <Banner
       icon="medkit"
-      title="Feeling unwell? Don't wait"
+      title="Feeling unwell? Don’t wait"
       message="Contact your doctor without waiting for this result. In an emergency, call emergency services."
     />
   );

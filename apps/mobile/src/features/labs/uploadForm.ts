@@ -21,7 +21,7 @@ export function uploadSchema(today: CalendarDate, needsFiles: boolean): z.ZodTyp
   const { files, sampleDate } = fieldsSchema.shape;
   return fieldsSchema.extend({
     files: files.min(needsFiles ? 1 : 0, 'Add the report as a PDF or as photos.'),
-    sampleDate: sampleDate.refine((date) => date <= today, "The sample date can't be in the future."),
+    sampleDate: sampleDate.refine((date) => date <= today, 'The sample date can’t be in the future.'),
   });
 }
 

@@ -1,9 +1,10 @@
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Note, NOTE_MAX_LENGTH, noteSchema } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AbsentRecordScreen, confirm, IconButton, Screen, showFailure, showToast } from '@/components';
 import { GoalField, SubmitButton, TextField } from '@/components/form';
@@ -16,6 +17,9 @@ import { saveChanges } from '@/state/records';
 
 /** The count of characters appears once the limit is near. */
 const COUNT_FROM = NOTE_MAX_LENGTH * 0.8;
+
+/** Of the window's height. A taller box would put the line being typed under the keyboard. */
+const BODY_SHARE = 0.27;
 
 const noteFormSchema = noteSchema
   .pick({ goalId: true })
@@ -33,6 +37,8 @@ function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
     defaultValues: { body: note?.body ?? '', goalId },
   });
   const { length } = useWatch({ control: form.control, name: 'body' });
+  const bodyHeight = useWindowDimensions().height * BODY_SHARE;
+  const isTyping = useIsTyping();
   const { isDirty } = form.formState;
   const leave = useDiscardGuard(isDirty);
   const close = (): void => leave(() => goBack('/notes'));
@@ -71,7 +77,7 @@ function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
         hint={length >= COUNT_FROM ? `${length} of ${NOTE_MAX_LENGTH} characters` : undefined}
         multiline
         autoFocus={!note}
-        style={styles.body}
+        style={{ minHeight: bodyHeight, maxHeight: isTyping ? bodyHeight : undefined }}
       />
       <GoalField control={form.control} name="goalId" />
     </Screen>
@@ -85,5 +91,3 @@ export function NoteEditorScreen(): ReactElement {
     return <AbsentRecordScreen kind="editor" title="Note" backTo="/notes" isLoading={isLoading} />;
   return <NoteForm key={id} note={note} goalId={note?.goalId ?? goalId ?? null} />;
 }
-
-const styles = StyleSheet.create({ body: { minHeight: 220, maxHeight: 320 } });

@@ -1,7 +1,19 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Card, Column, IconTile, ListGroup, ListRow, Row, Screen, SectionLabel, Text } from '@/components';
+import {
+  Card,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SectionLabel,
+  Text,
+  textScaleLimit,
+} from '@/components';
 import { SyncBanners, SyncStatus } from '@/features/sync';
 import { useSession } from '@/state/session';
 
@@ -33,14 +45,17 @@ function SpecialistSection(): ReactElement {
 
 export function ProfileScreen(): ReactElement | null {
   const profile = useSession((session) => session.profile);
+  const isCramped = useIsCramped();
   if (!profile) return null;
   return (
     <Screen kind="tab" title="Profile">
       <Card>
         <Row gap="md">
-          <IconTile name="person" size={48} />
+          {!isCramped && <IconTile name="person" size={48} />}
           <Column gap="xs" grow>
-            <Text variant="heading">{profile.email}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={textScaleLimit.title}>
+              {profile.email}
+            </Text>
             <SyncStatus justify="flex-start" />
           </Column>
         </Row>
@@ -60,7 +75,7 @@ export function ProfileScreen(): ReactElement | null {
           onPress={() => router.push('/reminders')}
         />
         <ListRow
-          icon="bar-chart-outline"
+          icon="stats-chart-outline"
           title="Stats & reports"
           subtitle="Adherence, charts and a PDF for your doctor"
           onPress={() => router.push('/stats')}

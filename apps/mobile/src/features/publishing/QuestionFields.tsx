@@ -1,10 +1,11 @@
+import { RemovableField } from '@/components/form/RemovableField';
 import { MAX_OPTIONS, MIN_OPTIONS, QUESTION_KINDS } from '@steadwell/domain/content';
 import { DOMAIN_LABELS } from '@steadwell/domain/health';
 import { HEALTH_DOMAINS } from '@steadwell/domain/records';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 
-import { Button, Card, Column, Disclosure, Divider, IconButton, optionsOf, Row } from '@/components';
+import { Button, Card, Disclosure, Divider, optionsOf, Row } from '@/components';
 import { ChipsField, NumberField, SelectField, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 
@@ -33,19 +34,9 @@ function OptionFields({
   return (
     <>
       <Divider />
-      <Row align="flex-end">
-        <Column grow>
-          <TextField control={control} name={`${name}.label`} label={`Answer ${index + 1}`} />
-        </Column>
-        {onRemove && (
-          <IconButton
-            icon="trash-outline"
-            variant="plain"
-            label={`Remove answer ${index + 1}`}
-            onPress={onRemove}
-          />
-        )}
-      </Row>
+      <RemovableField label={`Remove answer ${index + 1}`} onRemove={onRemove}>
+        <TextField control={control} name={`${name}.label`} label={`Answer ${index + 1}`} />
+      </RemovableField>
       <FieldPair minWidth={120}>
         <SelectField control={control} name={`${name}.domain`} label="Domain" options={DOMAINS} />
         <NumberField control={control} name={`${name}.points`} label="Points" />
@@ -84,6 +75,7 @@ export function QuestionFields({ control, index, onRemove }: FieldsProps): React
           {fields.length < MAX_OPTIONS && (
             <Button
               label="Add answer"
+              icon="add"
               variant="tinted"
               compact
               onPress={() => append(blankOption(firstDomain, fields.length))}

@@ -50,7 +50,7 @@ export function TemplateItemFields({ control, index, onRemove }: TemplateItemFie
             noneLabel="What the name says"
           />
         )}
-        <TextField control={control} name={`${name}.details`} label="Dose or details" />
+        <TextField control={control} name={`${name}.details`} label="Dose or details" multiline />
         <ChipsField control={control} name={`${name}.scheduleKind`} label="Schedule" options={SCHEDULES} />
         {scheduleKind === 'weekdays' && (
           <MultiChipsField

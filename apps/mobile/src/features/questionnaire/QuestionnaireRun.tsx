@@ -53,6 +53,7 @@ export function QuestionnaireRun({
       key={page}
       kind="editor"
       title={title}
+      hideTitle
       backTo="/dashboard"
       footer={
         <>
@@ -75,8 +76,13 @@ export function QuestionnaireRun({
         </>
       }
     >
-      <ProgressBar value={(page + 1) / questions.length} label="Progress" />
-      <Text variant="caption">{place}</Text>
+      <Column gap="sm">
+        <Text variant="overline" role="heading">
+          {title}
+        </Text>
+        <ProgressBar value={(page + 1) / questions.length} label="Progress" />
+        <Text variant="caption">{place}</Text>
+      </Column>
       <QuestionPage
         question={question}
         chosen={chosen}

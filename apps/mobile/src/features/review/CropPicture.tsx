@@ -13,7 +13,7 @@ const MAX_SCALE = 0.7;
 export function CropPicture({ crop }: { readonly crop: Crop }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.mat}>
+    <View aria-busy={crop === 'loading'} style={styles.mat}>
       {typeof crop === 'string' ? (
         <Text variant="caption" align="center">
           {crop === 'loading' ? 'Loading the original…' : 'The original is not available'}

@@ -106,7 +106,7 @@ export function PagePane({
         {data && <PagePicture picture={data} width={width * zoom} box={box} />}
         {error && <ErrorState message={describeError(error)} onRetry={() => refetch()} />}
         {!data && !error && (
-          <Text variant="caption" align="center">
+          <Text aria-busy variant="caption" align="center">
             Loading the page…
           </Text>
         )}

@@ -90,7 +90,7 @@ export function ReviewRowCard(props: ReviewRowCardProps): ReactElement {
         </Touchable>
       )}
       <Touchable accessibilityHint="Edits this row" onPress={onEdit} style={styles.reading}>
-        <Row justify="space-between" align="flex-start">
+        <Row wrap justify="space-between" align="flex-start" style={styles.line}>
           <Text weight="semibold" style={styles.words}>
             {row.name}
           </Text>
@@ -99,7 +99,7 @@ export function ReviewRowCard(props: ReviewRowCardProps): ReactElement {
             {!isUnread && <Text weight="regular">{` ${unitLabel(row.unit)}`.trimEnd()}</Text>}
           </Text>
         </Row>
-        <Row justify="space-between" align="flex-start">
+        <Row wrap justify="space-between" align="flex-start" style={styles.line}>
           <View style={styles.words}>
             <Text variant="caption">{remarksOn(row)}</Text>
             {row.earlier.length > 0 && <Text variant="caption">Earlier: {earlierLabel(row)}</Text>}
@@ -118,8 +118,9 @@ const useStyles = themedStyles(({ colors }) => ({
   doubtful: { borderColor: colors.info },
   critical: { borderColor: colors.error },
   reading: { gap: 3, paddingHorizontal: 10, paddingVertical: space.sm },
-  words: { flex: 1 },
-  result: { maxWidth: '55%' },
+  line: { rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  result: { flexShrink: 1 },
   decision: { padding: space.sm, paddingTop: 0 },
   choice: { flexGrow: 1 },
 }));

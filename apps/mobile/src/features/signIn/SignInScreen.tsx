@@ -1,3 +1,4 @@
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { type ReactElement, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,6 +15,8 @@ export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const hasExpired = useSession((session) => session.expired);
   const knownEmail = useSession((session) => session.profile?.email);
+  // On a small phone the logo would push the field and its button under the keyboard.
+  const isTyping = useIsTyping();
   const askAndSignOut = useSignOut();
   const [email, setEmail] = useState(knownEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -28,11 +31,11 @@ export function SignInScreen(): ReactElement {
       <SafeAreaView style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.brand}>
-            <Logo size={76} />
+            {!isTyping && <Logo size={76} />}
             <Text variant="figure" role="heading" style={styles.name}>
               Steadwell
             </Text>
-            {!isCodeSent && (
+            {!isCodeSent && !isTyping && (
               <Text color="textSecondary" align="center" style={styles.promise}>
                 Follow your plan, keep your records and understand your lab results.
               </Text>

@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { type Action, canBeDone, placeOfZone, timeIn } from '@steadwell/domain/plan';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ function homeTime({ item: { homeZone }, dueAt, time }: Action): string | null {
 function PlainActionRow({ action, streak, onOpen, onLog }: ActionRowProps): ReactElement {
   const { item, status, dose, time } = action;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const isDone = status === 'done';
   const isMeasurement = item.type === 'measurement';
   const isDoable = canBeDone(action, usePlanClock());
@@ -80,7 +82,7 @@ function PlainActionRow({ action, streak, onOpen, onLog }: ActionRowProps): Reac
             {streak !== undefined && <Badge label={streak} tone="good" icon="flame" />}
           </Row>
         </View>
-        <Icon name={ITEM_TYPE_ICONS[item.type]} />
+        {!isCramped && <Icon name={ITEM_TYPE_ICONS[item.type]} />}
         <Icon name="ellipsis-vertical" size={16} />
       </Touchable>
     </View>

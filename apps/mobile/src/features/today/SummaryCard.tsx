@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { type Action, daysBetween } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
 import { format } from 'date-fns/format';
@@ -13,6 +14,7 @@ import { useNow, useToday } from '@/hooks/useClock';
 
 /** Short enough for one line, so the card keeps its height from day to day. */
 const DATE_PATTERN = 'EEEE, d\u00a0MMM';
+const CRAMPED_DATE_PATTERN = 'EEE, d\u00a0MMM';
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 function greeting(daysAhead: number, hour: number): string {
@@ -39,6 +41,7 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const hour = Number(formatTime(useNow()).slice(0, 2));
+  const datePattern = useIsCramped() ? CRAMPED_DATE_PATTERN : DATE_PATTERN;
   const daysAhead = daysBetween(useToday(), day);
   const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
   const percent = planned?.length ? (done * 100) / planned.length : null;
@@ -49,13 +52,13 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
           {greeting(daysAhead, hour)}
         </Text>
         <Text variant="stat" weight="extrabold" role="heading" color="onHero">
-          {format(fromCalendarDate(day), DATE_PATTERN)}
+          {format(fromCalendarDate(day), datePattern)}
         </Text>
         <Text color="onHero" tabular>
           {planned ? standing(planned, done, daysAhead > 0) : ' '}
         </Text>
       </View>
-      <Touchable aria-label="Stats and reports" onPress={() => router.push('/stats')}>
+      <Touchable aria-label="Stats & reports" onPress={() => router.push('/stats')}>
         <ProgressRing
           label="Done on this day"
           value={(percent ?? 0) / 100}

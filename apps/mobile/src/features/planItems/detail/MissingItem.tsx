@@ -1,17 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState, Screen } from '@/components';
+import { AbsentRecordScreen } from '@/components';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 
 export function MissingItem(): ReactElement {
-  return (
-    <Screen title="Plan item">
-      <EmptyState
-        icon="search-outline"
-        title="This item is not in your plan"
-        message="It may have been deleted on another device."
-        action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
-      />
-    </Screen>
-  );
+  return <AbsentRecordScreen title="Plan item" isLoading={useIsFirstSync()} />;
 }

@@ -1,10 +1,10 @@
+import { RemovableField } from '@/components/form/RemovableField';
 import { HOUR_INTERVALS, timesEvery } from '@steadwell/domain/plan';
 import { MAX_DAILY_TIMES, type WallTime } from '@steadwell/domain/records';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, ChipGroup, Column, IconButton, Row } from '@/components';
+import { Button, ChipGroup, Column, Row } from '@/components';
 import { FieldError, FieldFrame, TimeInput } from '@/components/form';
 import type { Bound } from '@/components/form/Fields';
 
@@ -43,24 +43,17 @@ export function TimesField<Values extends FieldValues, Output>(
   return (
     <Column gap="sm">
       {times.map((time, index) => (
-        <Row key={index} align="flex-end">
-          <Column grow>
-            <TimeInput
-              label={times.length > 1 ? `Time ${index + 1}` : 'Time'}
-              value={time}
-              onChange={(next) => change(index, next)}
-            />
-          </Column>
-          {times.length > 1 && (
-            <View style={styles.remove}>
-              <IconButton
-                icon="remove"
-                label={`Remove ${time}`}
-                onPress={() => onChange(times.filter((_, at) => at !== index))}
-              />
-            </View>
-          )}
-        </Row>
+        <RemovableField
+          key={index}
+          label={`Remove ${time}`}
+          onRemove={times.length > 1 ? () => onChange(times.filter((_, at) => at !== index)) : undefined}
+        >
+          <TimeInput
+            label={times.length > 1 ? `Time ${index + 1}` : 'Time'}
+            value={time}
+            onChange={(next) => change(index, next)}
+          />
+        </RemovableField>
       ))}
       {fieldState.error && <FieldError message={fieldState.error.message ?? 'Fill in each time.'} />}
       {!isOneOff && (
@@ -91,6 +84,3 @@ export function TimesField<Values extends FieldValues, Output>(
     </Column>
   );
 }
-
-// Centres the button on the input beside it.
-const styles = StyleSheet.create({ remove: { marginBottom: 7 } });

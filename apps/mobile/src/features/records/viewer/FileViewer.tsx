@@ -1,12 +1,13 @@
 import type { MedicalDocument } from '@steadwell/domain/records';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { ErrorState, OUTLINE_WIDTH, radius, themedStyles, useTheme } from '@/components';
+import { ErrorState, OUTLINE_WIDTH, radius, themedStyles } from '@/components';
 import { AppError, describeError, isUnreachable } from '@/core/errors';
 import { viewableFileUri } from '@/state/documentFiles';
 
+import { Opening } from './Opening';
 import { PdfView } from './PdfView';
 import { PictureView } from './PictureView';
 
@@ -32,7 +33,6 @@ function FetchFailure({
 
 export function FileViewer({ document }: FileViewerProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [problem, setProblem] = useState<string | null>(null);
   const onUnreadable = useCallback(
     (cause: unknown) => setProblem(cause instanceof AppError ? cause.message : UNREADABLE),
@@ -58,7 +58,7 @@ export function FileViewer({ document }: FileViewerProps): ReactElement {
   return (
     <View style={styles.frame}>
       {file.isPending ? (
-        <ActivityIndicator size="large" color={colors.action} aria-label="Loading" />
+        <Opening />
       ) : (
         <FileView uri={file.data} title={document.title} onUnreadable={onUnreadable} />
       )}

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { drawWhileVisible, openPdf } from './browserPdf';
 import { BrowserZoom } from './BrowserZoom';
+import { Opening } from './Opening';
 import type { FileViewProps } from './viewProps';
 
 interface PdfPageProps extends Pick<FileViewProps, 'onUnreadable'> {
@@ -38,6 +39,7 @@ export function PdfView({ uri, title, onUnreadable }: FileViewProps): ReactEleme
     return () => void opening.then((task) => task.destroy(), onUnreadable);
   }, [uri, onUnreadable]);
 
+  if (pages.length === 0) return <Opening />;
   return (
     <BrowserZoom title={title}>
       {pages.map((page) => (

@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { changeTo, planBetween, type ShownPoint } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -16,10 +17,11 @@ const SPACE_AFTER_NUMBER = /\b(\d{1,3}) /g;
 /** Keeps its height from point to point, so that the chart stays still under the finger. */
 export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElement {
   const { label, unit, range, printed, biomarker, labResultId } = point;
+  const isCramped = useIsCramped();
   const date = formatDate(point.sampleDate);
   return (
     <View role="group" aria-label="Selected result">
-      <Row justify="space-between">
+      <Row justify="space-between" wrap={isCramped}>
         <Text variant="caption" weight="semibold" style={styles.shrinks}>
           {dotted(date, sampleNotes(point))}
         </Text>

@@ -37,7 +37,7 @@ const COLUMNS: readonly TableColumn<ShownPoint>[] = [
   },
   {
     title: 'Result',
-    flex: 1.15,
+    flex: 1.1,
     cell: (point) => (
       <>
         <Text variant="label" weight="bold" tabular>
@@ -49,7 +49,7 @@ const COLUMNS: readonly TableColumn<ShownPoint>[] = [
   },
   {
     title: 'Flag, range',
-    flex: 0.95,
+    flex: 1.2,
     cell: ({ biomarker, range }) => (
       <>
         <FlagBadge row={biomarker} />

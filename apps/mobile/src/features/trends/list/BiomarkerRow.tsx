@@ -28,7 +28,7 @@ export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: Biomar
 
   return (
     <Card onPress={() => router.push(`/biomarkers/${trend.key}`)} style={styles.card}>
-      <Row align="flex-start" justify="space-between">
+      <Row wrap align="flex-start" justify="space-between" style={styles.heading}>
         <Row gap="xs" style={styles.shrinks}>
           <Text weight="bold" style={styles.shrinks}>
             {trend.name}
@@ -61,6 +61,7 @@ export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: Biomar
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md },
+  heading: { rowGap: 2 },
   words: { flex: 1 },
   shrinks: { flexShrink: 1 },
 });

@@ -1,0 +1,2 @@
+/** On a phone, text in a row needs no help. */
+export const textLayout = {};
