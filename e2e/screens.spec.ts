@@ -1,0 +1,101 @@
+import { readdirSync } from 'node:fs';
+import { join, sep } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { MOBILE_DIR } from '../scripts/paths';
+import { faultsOn } from './screens/audit';
+import { type SeededIds, seedScreens } from './screens/seed';
+import {
+  EMPTY_STOPS,
+  pathOf,
+  PATIENT_STOPS,
+  REVIEWER_STOPS,
+  SIGNED_OUT_STOPS,
+  type Stop,
+  take,
+} from './screens/stops';
+import { PHONE } from './support/phone';
+import { expect, test } from './support/test';
+
+test.describe.configure({ timeout: 600_000 });
+
+let email: string;
+let ids: SeededIds;
+
+test.beforeAll(async ({ stack }) => {
+  email = stack.newEmail();
+  const accounts = {
+    patient: await stack.signIn(email),
+    reviewer: await stack.signIn(stack.newReviewerEmail()),
+  };
+  ids = await seedScreens(accounts, { now: new Date(), zone: PHONE.timezoneId });
+});
+
+async function faultsAlong(page: Page, stops: readonly Stop[]) {
+  const faults: string[] = [];
+  const check = async (place: string) =>
+    faults.push(...(await faultsOn(page)).map((fault) => `${place}, ${fault}`));
+
+  for (const stop of stops) {
+    await test.step(stop.route, async () => {
+      const path = `/app${pathOf(stop, ids)}`;
+      await page.goto(path);
+      await check(stop.route);
+      await expect(page.getByRole('heading', { name: /Something went wrong|isn’t here/ })).toBeHidden();
+      for (const [index, step] of (stop.steps ?? []).entries()) {
+        const closesSheet = step === 'Close' && (await page.getByRole('dialog').isVisible());
+        await take(page, step);
+        if (!closesSheet) await check(`${stop.route} after step ${index + 1}`);
+      }
+    });
+  }
+  return faults;
+}
+
+test('every route has a stop', () => {
+  const routes = readdirSync(join(MOBILE_DIR, 'src/app'), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => file.slice(0, -'.tsx'.length).split(sep))
+    .map((parts) => `/${parts.filter((part) => part !== 'index' && !part.startsWith('(')).join('/')}`);
+  const visited = [...PATIENT_STOPS, ...REVIEWER_STOPS, ...SIGNED_OUT_STOPS].map(({ route }) => route);
+
+  expect(new Set(visited)).toEqual(new Set(routes));
+});
+
+test('the checks notice faint, clipped, split and raw text, and a small button', async ({ page }) => {
+  await page.setContent(`<main>
+    <p style="color: #bbb; background: #fff">Faint</p>
+    <p style="width: 40px; overflow: hidden">Hydrochlorothiazide</p>
+    <p style="width: 30px; overflow-wrap: break-word">Normal</p>
+    <p>doctor_visit</p>
+    <button style="width: 60px; height: 40px">Low</button>
+  </main>`);
+
+  const faults = (await faultsOn(page)).join('\n');
+
+  expect(faults).toContain('color-contrast');
+  expect(faults).toContain('"Hydrochlorothiazide" overflows or is clipped');
+  expect(faults).toContain('"Normal" is split over two lines');
+  expect(faults).toContain('"doctor_visit" shows a raw value');
+  expect(faults).toContain('"Low" is only 60 by 40');
+});
+
+test("a patient's screens are accessible and fit a narrow phone", async ({ openPhone }) => {
+  const { page } = await openPhone({ email });
+  await page.getByText('Everything is synced').waitFor();
+
+  expect(await faultsAlong(page, PATIENT_STOPS)).toEqual([]);
+});
+
+test("a new account's empty screens are accessible and fit a narrow phone", async ({ patient }) => {
+  expect(await faultsAlong(patient.page, EMPTY_STOPS)).toEqual([]);
+});
+
+test("a reviewer's screens are accessible and fit a narrow phone", async ({ reviewer }) => {
+  expect(await faultsAlong(reviewer.page, REVIEWER_STOPS)).toEqual([]);
+});
+
+test('signing in is accessible and fits a narrow phone', async ({ page }) => {
+  expect(await faultsAlong(page, SIGNED_OUT_STOPS)).toEqual([]);
+});

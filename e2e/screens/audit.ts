@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { PHONE } from '../support/phone';
+import { layoutFaults } from './layoutFaults';
+
+/** The narrow phone is tall, so that lists draw far more than their first rows. */
+const LOOKS = [
+  { colorScheme: 'dark', viewport: { width: 320, height: 2000 } },
+  { colorScheme: 'light', viewport: PHONE.viewport },
+] as const;
+
+const STILL_FRAMES = 4;
+
+/** Waits until nothing is loading, and the page has stopped changing. */
+export async function untilStill(page: Page) {
+  await page.evaluate(async (wanted) => {
+    let frames = 0;
+    const observer = new MutationObserver(() => (frames = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (frames++ < wanted) {
+      await new Promise(requestAnimationFrame);
+      const waits = [...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]')];
+      if (!document.querySelector('main') || waits.some((wait) => wait.checkVisibility())) frames = 0;
+    }
+    observer.disconnect();
+  }, STILL_FRAMES);
+}
+
+async function accessFaults(page: Page) {
+  // The content policy refuses a script tag.
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run({ resultTypes: ['violations'], preload: false }).then(({ violations }) => ({ violations }))`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}
+
+/** All that is wrong with what the page shows now, in either theme and at either width. */
+export async function faultsOn(page: Page) {
+  const faults = new Set<string>();
+  for (const { colorScheme, viewport } of LOOKS) {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.setViewportSize(viewport);
+    await untilStill(page);
+    for (const fault of [...(await page.evaluate(layoutFaults)), ...(await accessFaults(page))]) {
+      faults.add(`${colorScheme}, ${viewport.width} wide: ${fault}`);
+    }
+  }
+  return [...faults];
+}

@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+
+import { LONG_MEDICINE, type SeededIds } from './seed';
+
+/** A pattern for the start of a button's name, or anything else that a person does. */
+type Step = string | ((page: Page) => Promise<unknown>);
+
+export interface Stop {
+  /** As the route's file names it. */
+  readonly route: string;
+  /** The record that fills `[id]`, or else `?id=`. */
+  readonly id?: keyof SeededIds;
+  readonly key?: string;
+  /** Taken one after another. What each leaves on the screen is checked too. */
+  readonly steps?: readonly Step[];
+}
+
+const pick = (name: string) => (page: Page) => page.getByRole('radio', { name }).first().click();
+const flip = (name: string) => (page: Page) => page.getByRole('switch', { name }).click();
+const type = (label: string, text: string) => (page: Page) =>
+  page.getByRole('textbox', { name: label }).first().fill(text);
+
+export const PATIENT_STOPS: readonly Stop[] = [
+  {
+    route: '/',
+    steps: [LONG_MEDICINE, 'Close', 'Choose an earlier day', 'Close', 'Log a measurement', 'Save'],
+  },
+  { route: '/goals' },
+  { route: '/goal/[id]', id: 'goal', steps: ['Delete goal'] },
+  { route: '/goal/edit', steps: ['Save', type('Title', 'Sleep better'), 'Close'] },
+  { route: '/item/[id]', id: 'item', steps: ['Stop'] },
+  {
+    route: '/item/edit',
+    id: 'item',
+    steps: ['More options', flip('Change the dose in steps'), flip('Count my supply')],
+  },
+  { route: '/medicines' },
+  { route: '/visits' },
+  { route: '/measurements', steps: [pick('Blood pressure'), '\\d+/\\d+'] },
+  { route: '/expert-plans' },
+  { route: '/expert-plans/[id]', id: 'template' },
+  { route: '/records' },
+  { route: '/document/[id]', id: 'document', steps: ['Edit document'] },
+  { route: '/document/edit' },
+  { route: '/labs' },
+  { route: '/labs/upload', steps: ['Add details', 'Upload'] },
+  { route: '/labs/[id]', id: 'readyLab' },
+  { route: '/labs/[id]', id: 'waitingLab' },
+  { route: '/labs/[id]', id: 'failedLab' },
+  { route: '/biomarkers', steps: ['Share'] },
+  { route: '/biomarkers/[key]', key: 'hba1c', steps: ['Start a goal'] },
+  { route: '/biomarkers/[key]', key: 'sodium' },
+  { route: '/notes' },
+  { route: '/notes/edit', id: 'note' },
+  { route: '/dashboard' },
+  { route: '/questionnaire' },
+  { route: '/stats', steps: [pick('Custom'), 'Actions as a table'] },
+  { route: '/profile', steps: ['Theme', 'Close', 'Delete account'] },
+  { route: '/profile/edit' },
+  { route: '/reminders' },
+  { route: '/about' },
+  { route: '/+not-found' },
+];
+
+export const REVIEWER_STOPS: readonly Stop[] = [
+  { route: '/review' },
+  {
+    route: '/review/[id]',
+    id: 'waitingLab',
+    steps: ['History', 'Close', 'Show the original', 'Close', 'Send back', 'Close', 'Edit: '],
+  },
+  { route: '/publishing' },
+  { route: '/publishing/plan', id: 'template', steps: ['Item 1'] },
+  { route: '/publishing/questionnaire', id: 'questionnaire', steps: ['Question 1'] },
+];
+
+export const SIGNED_OUT_STOPS: readonly Stop[] = [{ route: '/sign-in', steps: ['Send code', requestCode] }];
+
+/** The lists, as a new account finds them. */
+export const EMPTY_STOPS: readonly Stop[] = [
+  ...['/', '/goals', '/medicines', '/visits', '/measurements', '/records', '/labs', '/biomarkers'],
+  ...['/notes', '/dashboard', '/stats'],
+].map((route) => ({ route }));
+
+async function requestCode(page: Page) {
+  await type('E-mail address', 'alexandra.featherstonehaugh@hospital.example.org')(page);
+  await take(page, 'Send code');
+  await page.getByRole('textbox', { name: 'Code' }).waitFor();
+}
+
+export function pathOf({ route, id, key = '' }: Stop, ids: SeededIds) {
+  if (id === undefined) return route.replace('[key]', key);
+  return route.includes('[id]') ? route.replace('[id]', ids[id]) : `${route}?id=${ids[id]}`;
+}
+
+export async function take(page: Page, step: Step) {
+  if (typeof step !== 'string') return step(page);
+  const name = new RegExp(`^${step}`);
+  const sheet = page.getByRole('dialog');
+  const front = (await sheet.count()) > 0 ? sheet : page;
+  return front.getByRole('button', { name }).first().click();
+}
