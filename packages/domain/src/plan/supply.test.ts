@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { PlanFixture } from '../../test/planFixture';
 import type { ItemDraft } from '../records';
-import { asNeededRecord, refillRevision, supplyOf, supplyRevision } from '.';
+import { asNeededRecord, refillRevision, supplyHistoryFrom, supplyOf, supplyRevision } from '.';
 
 const supply = (phone: PlanFixture) => supplyOf(phone.course, phone.context);
 const count = (phone: PlanFixture, units: number | null) =>
@@ -52,6 +52,31 @@ describe('supply', () => {
     phone.at('2027-08-01 08:00').decide('2027-08-01');
     refill(tablet.at('2027-08-02 12:00'), 30);
     expect([supply(phone.pull(tablet))?.left, supply(tablet.pull(phone))?.left]).toEqual([39, 39]);
+  });
+
+  it('adds up refills that two devices recorded offline', () => {
+    const phone = stocked(10).decide('2027-06-01');
+    const tablet = phone.secondDevice();
+    refill(phone.at('2027-08-01 12:00'), 30);
+    refill(tablet.at('2027-08-02 12:00'), 20);
+    expect([supply(phone.pull(tablet))?.left, supply(tablet.pull(phone))?.left]).toEqual([59, 59]);
+  });
+
+  it('adds a refill to a recount that its device had not seen', () => {
+    const phone = stocked(10);
+    const tablet = phone.secondDevice();
+    count(phone.at('2027-06-02 12:00'), 4);
+    refill(tablet.at('2027-06-03 12:00'), 30);
+    expect(supply(tablet.pull(phone))?.left).toBe(34);
+  });
+
+  it('counts each refill once over months, and stops reading old history', () => {
+    const phone = stocked(10);
+    for (const date of ['2027-06-01', '2027-06-20', '2027-07-10', '2027-12-01']) {
+      refill(phone.at(`${date} 12:00`).decide(date), 30);
+    }
+    expect(supply(phone)?.left).toBe(126);
+    expect(supplyHistoryFrom(phone.plan, phone.context)).toBe('2027-10-02');
   });
 
   it('starts a refill from nothing when more was taken than counted', () => {

@@ -4,7 +4,6 @@ import type { Course, Plan } from './course';
 import { takenAtMs } from './decisionLog';
 import { pendingEntries } from './entries';
 import { revise, type WriteContext } from './revisions';
-import { lastWith } from './timeline';
 import { dayIn } from './zones';
 
 const REFILL_NOTICE_DAYS = 7;
@@ -23,12 +22,24 @@ export type Supply = {
   low: boolean;
 };
 
-type Stock = { count: number; countedMs: number };
+type Refill = { added: number; atMs: number };
+type Stock = { count: number; countedMs: number; refills: readonly Refill[] };
 
+/** The latest count, with every refill since then, whichever device recorded it. */
 function stockOf(course: Course): Stock | null {
-  const supply = lastWith(course.revisions, 'supply')?.supply;
-  if (!supply || supply.count === null) return null;
-  return { count: supply.count, countedMs: Date.parse(supply.countedAt) };
+  return course.revisions.reduce<Stock | null>((stock, { supply, effectiveAt, updatedAt }) => {
+    if (!supply) return stock;
+    const { count, countedAt, added } = supply;
+    if (count === null) return null;
+    const counted = { count, countedMs: Date.parse(countedAt), refills: [] };
+    if (typeof added !== 'number') return counted;
+    const latest = stock && stock.countedMs >= counted.countedMs ? stock : counted;
+    const recordedMs = Math.min(Date.parse(effectiveAt), Date.parse(updatedAt));
+    // A dose ticked in that same instant came out of the old stock.
+    const refill = { added, atMs: Math.max(recordedMs + 1, latest.countedMs) };
+    const earlier = stock?.refills.filter(({ atMs }) => atMs >= latest.countedMs) ?? [];
+    return { ...latest, refills: [...earlier, refill] };
+  }, null);
 }
 
 /** The earliest date whose decisions `supplyOf` reads. It is today when nothing is counted. */
@@ -46,12 +57,12 @@ function rounded(units: number): number {
   return Math.round(units * 1000) / 1000;
 }
 
-function unitsTakenSince(course: Course, sinceMs: number, now: Date): number {
+function unitsTaken(course: Course, sinceMs: number, untilMs: number, now: Date): number {
   const lastDay = Math.floor(now.getTime() / DAY_MS) + LATE_DOSE_DAYS;
   let units = 0;
   for (let day = firstDayCounted(sinceMs); day <= lastDay; day += 1) {
     for (const record of course.decisions.on(day)) {
-      if (record.status === 'done' && takenAtMs(record) >= sinceMs) {
+      if (record.status === 'done' && takenAtMs(record) >= sinceMs && takenAtMs(record) < untilMs) {
         units += record.units ?? course.schedule.unitsPerDose ?? 1;
       }
     }
@@ -59,8 +70,15 @@ function unitsTakenSince(course: Course, sinceMs: number, now: Date): number {
   return units;
 }
 
-function unitsLeft(course: Course, { count, countedMs }: Stock, now: Date): number {
-  return Math.max(0, rounded(count - unitsTakenSince(course, countedMs, now)));
+/** Doses ticked with nothing left are not held against the next refill. */
+function unitsLeft(course: Course, stock: Stock, now: Date, untilMs = Infinity): number {
+  const refills = stock.refills.filter(({ atMs }) => atMs < untilMs);
+  let { count: left, countedMs: sinceMs } = stock;
+  for (const { added, atMs } of [...refills, { added: 0, atMs: untilMs }]) {
+    left = Math.max(0, left - unitsTaken(course, sinceMs, atMs, now)) + added;
+    sinceMs = atMs;
+  }
+  return rounded(left);
 }
 
 function firstUncoveredDay(course: Course, left: number, { now, zone }: Clock): number | null {
@@ -100,12 +118,15 @@ export function supplyRevision(course: Course, count: number | null, context: Wr
   return revise(course, { supply: { count, countedAt: context.now.toISOString() } }, context);
 }
 
-/** The new count is dated some weeks back, so that doses which another phone has yet to send still come off. */
+/**
+ * A refill also carries the count forward, so that old history need not be read. That count is dated some weeks
+ * back, which leaves room for the doses and refills that another phone has yet to send.
+ */
 export function refillRevision(course: Course, added: number, context: WriteContext): PlanRevision {
   const stock = stockOf(course);
   if (!stock) return supplyRevision(course, added, context);
   const { now } = context;
   const countedMs = Math.max(stock.countedMs, now.getTime() - LATE_DOSE_DAYS * DAY_MS);
-  const count = rounded(unitsLeft(course, stock, now) + added + unitsTakenSince(course, countedMs, now));
-  return revise(course, { supply: { count, countedAt: new Date(countedMs).toISOString() } }, context);
+  const count = unitsLeft(course, stock, now, countedMs);
+  return revise(course, { supply: { count, countedAt: new Date(countedMs).toISOString(), added } }, context);
 }

@@ -91,8 +91,14 @@ export const planRevisionSchema = z.object({
   zone: zoneSchema.nullish(),
   state: runningStateSchema.nullish(),
   goalActive: z.boolean().nullish(),
-  /** The stock at one moment. A null count ends the counting. */
-  supply: z.object({ count: z.number().min(0).nullable(), countedAt: timestampSchema }).nullish(),
+  /** The stock at one moment, and what this refill `added` to it since. A null count ends the counting. */
+  supply: z
+    .object({
+      count: z.number().min(0).nullable(),
+      countedAt: timestampSchema,
+      added: supplyCountSchema.nullish(),
+    })
+    .nullish(),
   /** Earlier changes that a fast clock dated after this one. They take effect just before it. */
   overtakes: z.array(idSchema).max(1000).nullish(),
 });
