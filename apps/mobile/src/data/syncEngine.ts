@@ -22,6 +22,8 @@ const positionSchema = z.object({
   setAsideCount: z.int(),
   /** Null until the first pull has reached its end. */
   syncedAt: z.string().nullable(),
+  /** The server's clock at the last pull. */
+  serverTime: z.string().optional(),
   lostLabResultIds: z.array(z.string()),
 });
 type Position = z.infer<typeof positionSchema>;
@@ -168,11 +170,16 @@ export class SyncEngine {
   }
 
   private async advance(
-    { epoch, cursor, more }: Pick<Position, 'epoch' | 'cursor'> & { more: boolean },
+    {
+      epoch,
+      cursor,
+      serverTime,
+      more,
+    }: Pick<Position, 'epoch' | 'cursor' | 'serverTime'> & { more: boolean },
     state: Pick<Position, 'setAsideCount' | 'lostLabResultIds'>,
   ): Promise<void> {
     const syncedAt = more ? (this.position?.syncedAt ?? null) : this.parts.now().toISOString();
-    const position = { ...state, epoch, cursor, syncedAt };
+    const position = { ...state, epoch, cursor, serverTime, syncedAt };
     await this.parts.shelf.set(POSITION_KEY, position);
     this.position = position;
   }

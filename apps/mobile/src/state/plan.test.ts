@@ -1,14 +1,87 @@
+import { actionsBetween, buildPlan, decisionRecord, editItem } from '@steadwell/domain/plan';
+
 import { newId } from '@/core/ids';
 
-import { closeApp, signInForTest } from '../../test/account';
-import { savePlanWith } from '../../test/planItems';
-import { deleteGoal } from './plan';
+import { closeApp, restartApp, signInForTest } from '../../test/account';
+import { syncStore } from '../../test/memorySyncStore';
+import { onTheDay, savePlanWith } from '../../test/planItems';
+import { deleteGoal, deleteReading, devicePlan, savePlanRecords, writeContext } from './plan';
 import { loadRecords, saveChanges } from './records';
+import { syncNow } from './sync';
 
 const AT = '2027-06-07T06:00:00.000Z';
 
-beforeEach(() => signInForTest());
+const FIRST_DAYS = { from: '2027-06-07', to: '2027-06-10' };
+
+async function storedRecords() {
+  return {
+    actions: {},
+    goals: await loadRecords('goals'),
+    items: await loadRecords('plan-items'),
+    revisions: await loadRecords('plan-revisions'),
+  };
+}
+
+const storedPlan = async () => devicePlan(await storedRecords());
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: onTheDay('07:00'), advanceTimers: true });
+  return signInForTest();
+});
 afterEach(closeApp);
+
+describe('an edit on a phone whose clock is slow', () => {
+  it('shows there at once, and leaves the doses that were really missed as they were', async () => {
+    await savePlanWith({});
+    const now = new Date('2027-06-10T07:00');
+    const serverClock = jest.spyOn(syncStore, 'now').mockReturnValue(now);
+    await syncNow();
+    await restartApp();
+
+    const course = (await storedPlan())[0]!;
+    await savePlanRecords(editItem(course, { ...course.item, details: '10 mg' }, writeContext()));
+    serverClock.mockRestore();
+
+    expect(actionsBetween(await storedPlan(), FIRST_DAYS, writeContext())[0]?.dose).toBe('10 mg');
+    const { zone } = writeContext();
+    const actions = actionsBetween(buildPlan(await storedRecords(), zone), FIRST_DAYS, { now, zone });
+    expect(actions.map(({ dose, status }) => `${dose} ${status}`)).toEqual([
+      '5 mg missed',
+      '5 mg missed',
+      '5 mg missed',
+      '10 mg pending',
+    ]);
+  });
+});
+
+describe('deleting a reading', () => {
+  it('opens its action again once no other reading completes it', async () => {
+    await savePlanWith({ type: 'measurement', title: 'Weigh in' });
+    const action = actionsBetween(await storedPlan(), FIRST_DAYS, writeContext())[0]!;
+    const reading = {
+      metric: 'weight',
+      value: 80,
+      unit: 'kg',
+      takenAt: AT,
+      updatedAt: AT,
+      actionId: action.id,
+    };
+    const [first, second] = [
+      { ...reading, id: newId() },
+      { ...reading, id: newId() },
+    ];
+    await savePlanRecords({
+      measurements: [first, second],
+      actions: [decisionRecord(action, 'done', new Date())],
+    });
+
+    await deleteReading(first);
+    expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'done' }]);
+    await deleteReading(second);
+    expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'pending', doneAt: null }]);
+    expect(await loadRecords('measurements')).toEqual([]);
+  });
+});
 
 describe('deleting a goal', () => {
   it('removes its plan and history, unlinks the rest, and leaves other goals alone', async () => {

@@ -1,4 +1,11 @@
-import { addDays, buildPlan, type DateRange, type Plan, type WriteContext } from '@steadwell/domain/plan';
+import {
+  addDays,
+  buildPlan,
+  type DateRange,
+  type Plan,
+  type PlanRecords,
+  type WriteContext,
+} from '@steadwell/domain/plan';
 import type { Goal, Measurement, PlanAction, PlanItem, PlanRevision } from '@steadwell/domain/records';
 import { useMemo } from 'react';
 
@@ -6,6 +13,7 @@ import { deviceZone } from '@/core/calendar';
 import { newId } from '@/core/ids';
 
 import { type Change, loadRecords, saveChanges, useActionMonths, useRecords } from './records';
+import { useSession } from './sessionStore';
 
 /** Decisions are stored by UTC day, and a day's agenda also reads the dates around it. */
 const MARGIN_DAYS = 3;
@@ -32,13 +40,19 @@ export function usePlan(range: Partial<DateRange> = {}): { plan: Plan; loaded: b
   const revisions = useRecords('plan-revisions').records;
   const { months, loaded } = useDecisions(range);
   return useMemo(
-    () => ({ plan: buildPlan({ goals, items, revisions, actions: months }, deviceZone()), loaded }),
+    () => ({ plan: devicePlan({ goals, items, revisions, actions: months }), loaded }),
     [goals, items, revisions, months, loaded],
   );
 }
 
 export function writeContext(): WriteContext {
-  return { now: new Date(), zone: deviceZone(), newId };
+  const serverTime = useSession.getState().account?.sync.position?.serverTime;
+  return { now: new Date(), zone: deviceZone(), newId, serverTime };
+}
+
+export function devicePlan(records: PlanRecords): Plan {
+  const context = writeContext();
+  return buildPlan(records, context.zone, context);
 }
 
 interface PlanSave {
@@ -58,6 +72,19 @@ export function savePlanRecords(records: PlanSave): Promise<void> {
     ...actions.map((save): Change => ({ kind: 'plan-actions', save })),
     ...measurements.map((save): Change => ({ kind: 'measurements', save })),
   ]);
+}
+
+/** The action that the reading completed opens again, unless another reading completes it too. */
+export async function deleteReading({ id, actionId }: Measurement): Promise<void> {
+  const changes: Change[] = [{ kind: 'measurements', remove: id }];
+  const others = (await loadRecords('measurements')).filter((other) => other.id !== id);
+  if (actionId && !others.some((other) => other.actionId === actionId)) {
+    const action = (await loadRecords('plan-actions')).find((each) => each.id === actionId);
+    if (action?.status === 'done') {
+      changes.push({ kind: 'plan-actions', save: { ...action, status: 'pending', doneAt: null } });
+    }
+  }
+  await saveChanges(changes);
 }
 
 async function itemRemovals(itemIds: readonly string[]): Promise<Change[]> {

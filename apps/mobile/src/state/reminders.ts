@@ -1,5 +1,5 @@
 import { reminderScheduler } from '@impl/reminders';
-import { buildPlan, supplyHistoryFrom, zoneRevisions, type Clock, type Plan } from '@steadwell/domain/plan';
+import { supplyHistoryFrom, zoneRevisions, type Clock, type Plan } from '@steadwell/domain/plan';
 import { testAlert, type Alert } from '@steadwell/domain/reminders';
 import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
@@ -16,6 +16,7 @@ import { readChoices, writeChoices, type DeviceChoices } from '@/services/remind
 import { reconcile, removeAllAlerts, scheduleAlert } from '@/services/reminders/reconcile';
 import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
 
+import { devicePlan } from './plan';
 import { saveChanges } from './records';
 import { currentAccount, useSession } from './sessionStore';
 import { useSyncStatus } from './sync';
@@ -56,7 +57,7 @@ export async function loadPlanSince({ records }: Account, since: Date): Promise<
       records.list('plan-items'),
       records.list('plan-revisions'),
     ];
-    return buildPlan({ goals, items, revisions, actions: records.actionMonths() }, deviceZone());
+    return devicePlan({ goals, items, revisions, actions: records.actionMonths() });
   };
   const from = subDays(min([since, supplyHistoryFrom(build(), deviceClock())]), MARGIN_DAYS);
   await records.load('plan-actions', spanOfDays(from));

@@ -3,7 +3,14 @@ import { DAY_MS } from './calendar';
 import { type ActionsByMonth, type DecisionLog, decisionLog } from './decisionLog';
 import { groupBy } from './groupBy';
 import { tidySchedule } from './schedule';
-import { impliedRevisions, inOrderOfEffect, type Period, periodsOf } from './timeline';
+import {
+  type ClockReadings,
+  impliedRevisions,
+  inOrderOfEffect,
+  onSlowClock,
+  type Period,
+  periodsOf,
+} from './timeline';
 
 /** A plan item with its whole history. Its own period fields are those of its latest period. */
 export type Course = Period & {
@@ -19,7 +26,7 @@ export type Course = Period & {
 
 export type Plan = readonly Course[];
 
-type PlanRecords = {
+export type PlanRecords = {
   goals: readonly Goal[];
   items: readonly PlanItem[];
   revisions: readonly PlanRevision[];
@@ -41,11 +48,12 @@ export function buildCourse(
   goal: Goal,
   { revisions: stored, actions }: Pick<PlanRecords, 'revisions' | 'actions'>,
   deviceZone: string,
+  clocks?: ClockReadings,
 ): Course {
   const ordered = inOrderOfEffect(stored);
   const unsaved = impliedRevisions(item, goal, ordered);
   const revisions = unsaved.length > 0 ? inOrderOfEffect([...stored, ...unsaved]) : ordered;
-  const periods = periodsOf(revisions, deviceZone);
+  const periods = periodsOf(clocks ? onSlowClock(revisions, clocks) : revisions, deviceZone);
   const latest = periodAt(periods, Infinity);
   return {
     ...latest,
@@ -60,7 +68,11 @@ export function buildCourse(
 }
 
 /** Items in order of title. One whose goal is deleted, or has not arrived yet, is left out. */
-export function buildPlan({ goals, items, revisions, actions }: PlanRecords, deviceZone: string): Plan {
+export function buildPlan(
+  { goals, items, revisions, actions }: PlanRecords,
+  deviceZone: string,
+  clocks?: ClockReadings,
+): Plan {
   const goalsById = new Map(goals.map((goal) => [goal.id, goal]));
   const revisionsByItem = groupBy(revisions, (revision) => revision.planItemId);
   const sortKey = (item: PlanItem): string => `${item.title.toLowerCase()}\n${item.id}`;
@@ -69,6 +81,6 @@ export function buildPlan({ goals, items, revisions, actions }: PlanRecords, dev
     .flatMap((item) => {
       const goal = goalsById.get(item.goalId);
       const own = { revisions: revisionsByItem.get(item.id) ?? [], actions };
-      return goal ? [buildCourse(item, goal, own, deviceZone)] : [];
+      return goal ? [buildCourse(item, goal, own, deviceZone, clocks)] : [];
     });
 }

@@ -1,7 +1,7 @@
 export { type Action, actionsBetween, findAction, pendingActions } from './actions';
 export { type Agenda, agendaOn, canBeDone, likelyDoneAt, type TimeGroup } from './agenda';
 export { addDays, type Clock, type DateRange, daysBetween, HOUR_INTERVALS, timesEvery } from './calendar';
-export { buildPlan, type Course, type Plan } from './course';
+export { buildPlan, type Course, type Plan, type PlanRecords } from './course';
 export { type ActionsByMonth, groupByMonth } from './decisionLog';
 export { asNeededRecord, type Decision, decisionRecord, lastTakenAt, undoRecord } from './decisions';
 export type { ActionStatus } from './entries';

@@ -1,24 +1,21 @@
 import type { ItemDraft, PlanItem, PlanRevision, RunningState, Timestamp } from '../records';
-import { type Clock, MINUTE_MS } from './calendar';
+import type { Clock } from './calendar';
 import type { Course, Plan } from './course';
 import { isSameSchedule, tidySchedule, withSlots } from './schedule';
-import { type Change, lastWith } from './timeline';
+import { type Change, type ClockReadings, lastWith, LEEWAY_MS } from './timeline';
 
-export type WriteContext = Clock & { readonly newId: () => string };
+export type WriteContext = Clock & ClockReadings & { readonly newId: () => string };
 type ItemRecords = { item: PlanItem; revisions: PlanRevision[] };
-
-/** Revisions made in quick succession are dated a millisecond apart, so they can run slightly ahead. */
-const LEEWAY_MS = MINUTE_MS;
 
 /**
  * A moment after all that has really happened, whichever clock is wrong. The server pulls `updatedAt` back from
  * the future, so a revision is trusted to have happened no later than that.
  */
-function momentAfter(seen: readonly PlanRevision[], now: Date): Timestamp {
+function momentAfter(seen: readonly PlanRevision[], { now, serverTime }: WriteContext): Timestamp {
   const happened = seen.map(({ effectiveAt, updatedAt }) =>
     Math.min(Date.parse(effectiveAt), Date.parse(updatedAt)),
   );
-  const presentMs = Math.max(now.getTime(), ...happened);
+  const presentMs = Math.max(now.getTime(), serverTime ? Date.parse(serverTime) : -Infinity, ...happened);
   const followers = seen
     .map(({ effectiveAt }) => Date.parse(effectiveAt) + 1)
     .filter((ms) => ms <= presentMs + LEEWAY_MS);
@@ -26,8 +23,9 @@ function momentAfter(seen: readonly PlanRevision[], now: Date): Timestamp {
 }
 
 /** A revision that takes effect after every one that this device has seen. */
-export function revise(course: Course, change: Change, { now, newId }: WriteContext): PlanRevision {
-  const effectiveAt = momentAfter(course.revisions, now);
+export function revise(course: Course, change: Change, context: WriteContext): PlanRevision {
+  const { now, newId } = context;
+  const effectiveAt = momentAfter(course.revisions, context);
   const overtakes = course.revisions.filter((seen) => seen.effectiveAt >= effectiveAt).map((seen) => seen.id);
   return {
     id: newId(),

@@ -1,6 +1,7 @@
 import { v5 as derivedId } from 'uuid';
 
-import type { Goal, PlanItem, PlanRevision, RunningState, SlottedSchedule } from '../records';
+import type { Goal, PlanItem, PlanRevision, RunningState, SlottedSchedule, Timestamp } from '../records';
+import { MINUTE_MS } from './calendar';
 import { type Pattern, patternOf } from './pattern';
 import { recall } from './recall';
 import { isSameSchedule, withSlots } from './schedule';
@@ -14,6 +15,15 @@ const sharedIds = new Map<string, string>();
 export function sharedId(...facts: readonly (string | number)[]): string {
   return recall(sharedIds, facts.join('/'), (name) => derivedId(name, ID_NAMESPACE));
 }
+
+/** Revisions made in quick succession are dated a millisecond apart, so they can run slightly ahead. */
+export const LEEWAY_MS = MINUTE_MS;
+
+export type ClockReadings = {
+  readonly now: Date;
+  /** The server's clock when it was last heard from. That moment has passed, whatever `now` says. */
+  readonly serverTime?: Timestamp;
+};
 
 export type Change = Pick<PlanRevision, 'schedule' | 'zone' | 'state' | 'goalActive' | 'supply'>;
 
@@ -47,6 +57,25 @@ export function inOrderOfEffect(revisions: readonly PlanRevision[]): PlanRevisio
       return { ...revision, effectiveAt: new Date(Date.parse(overtaker.effectiveAt) - 1).toISOString() };
     })
     .sort(byEffect);
+}
+
+/**
+ * A phone with a slow clock dates its changes by the server's. Until its own clock gets there, it follows them
+ * from when it made them, or it would go on asking for a dose that was just changed or stopped.
+ */
+export function onSlowClock(
+  ordered: readonly PlanRevision[],
+  { now, serverTime }: ClockReadings,
+): readonly PlanRevision[] {
+  if (!serverTime || Date.parse(serverTime) <= now.getTime()) return ordered;
+  let previousMs = -Infinity;
+  return ordered.map((revision) => {
+    const effectiveMs = Date.parse(revision.effectiveAt);
+    const isAhead = effectiveMs > now.getTime() && effectiveMs <= Date.parse(serverTime) + LEEWAY_MS;
+    const madeMs = Math.max(Date.parse(revision.updatedAt), previousMs + 1);
+    previousMs = isAhead ? Math.min(effectiveMs, madeMs) : effectiveMs;
+    return { ...revision, effectiveAt: new Date(previousMs).toISOString() };
+  });
 }
 
 /**

@@ -16,8 +16,7 @@ import { useToday, useZone } from '@/hooks/useClock';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useRevalidation } from '@/hooks/useRevalidation';
 import { useSubmit } from '@/hooks/useSubmit';
-import { savePlanRecords, writeContext } from '@/state/plan';
-import { saveChanges } from '@/state/records';
+import { deleteReading, savePlanRecords, writeContext } from '@/state/plan';
 
 import { CrisisAdvice } from './CrisisAdvice';
 import { ReadingFields } from './ReadingFields';
@@ -87,11 +86,16 @@ export function ReadingSheet({ request, known, onSaved, onClose }: ReadingSheetP
     if (!hasTyped || (await confirmDiscard())) onClose();
   }
 
-  async function remove({ id }: Measurement): Promise<void> {
-    if (!(await confirm({ title: 'Delete this reading?', confirmLabel: 'Delete', destructive: true })))
-      return;
+  async function remove(reading: Measurement): Promise<void> {
+    const isSure = await confirm({
+      title: 'Delete this reading?',
+      message: reading.actionId ? 'It will no longer count towards your plan.' : undefined,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!isSure) return;
     onClose();
-    await attempt(saveChanges([{ kind: 'measurements', remove: id }]), 'Reading deleted');
+    await attempt(deleteReading(reading), 'Reading deleted');
   }
 
   const footer = (
