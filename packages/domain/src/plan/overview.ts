@@ -3,6 +3,8 @@ import { type Action, inOrderDue, pendingActions, toAction } from './actions';
 import { type Clock, dateOfDay, dayNumber } from './calendar';
 import { type Course, firstDayOf, type Plan } from './course';
 import { entriesOn } from './entries';
+import { slotsOn } from './slots';
+import type { Period } from './timeline';
 import { describeSchedule } from './wording';
 import { dayIn } from './zones';
 
@@ -33,8 +35,10 @@ export function currentDose({ pattern }: Course, { now, zone }: Clock): string |
   return pattern.steps.find((step) => step.lastDay >= day)?.dose ?? null;
 }
 
+/** With its schedule, since a weekly dose must not pass for a daily one. */
 export function medicineLabel(course: Course, clock: Clock): string {
-  return [course.item.title, currentDose(course, clock)].filter(Boolean).join(' ');
+  const medicine = [course.item.title, currentDose(course, clock)].filter(Boolean).join(' ');
+  return `${medicine} · ${describeSchedule(course.schedule)}`;
 }
 
 /** An item's next actions, however far off they are. */
@@ -74,13 +78,24 @@ export type DosePeriod = {
 };
 type Stretch = Omit<DosePeriod, 'from' | 'to'> & { firstDay: number; lastDay: number };
 
+/** A change made after the day's last dose fell due begins with the next day. */
+function startDayOf(period: Period, earlier: readonly Period[]): number {
+  const day = dayIn(period.fromMs, period.zone);
+  const slots = slotsOn([...earlier, period], day);
+  return slots.length > 0 && slots.every((slot) => slot.period !== period) ? day + 1 : day;
+}
+
+function lastDayBefore(next: Period | undefined, earlier: readonly Period[]): number {
+  if (!next) return Infinity;
+  return next.running ? startDayOf(next, earlier) - 1 : dayIn(next.fromMs, next.zone);
+}
+
 function stretchesOf({ periods }: Course): Stretch[] {
   return periods.flatMap((period, index) => {
     if (!period.running) return [];
-    const next = periods[index + 1];
     // A start date from before the item was entered says since when the person has been taking it.
-    const fromDay = index === 0 ? -Infinity : dayIn(period.fromMs, period.zone);
-    const toDay = next ? dayIn(next.fromMs, next.zone) - Number(next.running) : Infinity;
+    const fromDay = index === 0 ? -Infinity : startDayOf(period, periods.slice(0, index));
+    const toDay = lastDayBefore(periods[index + 1], periods.slice(0, index + 1));
     return period.pattern.steps.map((step) => ({
       firstDay: Math.max(step.firstDay, fromDay),
       lastDay: Math.min(step.lastDay, toDay),

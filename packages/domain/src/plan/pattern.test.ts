@@ -33,7 +33,7 @@ describe('regimens', () => {
     expect(phone.actions('2027-06-01', '2027-06-30').map(({ dose }) => dose)).toEqual(
       TAPER.flatMap(({ dose }) => Array<string>(5).fill(dose)),
     );
-    expect(medicineLabel(phone.course, phone.context)).toBe('Prednisolone 20 mg');
+    expect(medicineLabel(phone.course, phone.context)).toBe('Prednisolone 20 mg · Every day at 08:00');
     expect(dosePeriods(phone.course, phone.context)).toMatchObject([
       { from: '2027-06-01', to: '2027-06-05', dose: '40 mg' },
       { from: '2027-06-06', to: null, dose: '20 mg' },

@@ -109,6 +109,20 @@ describe('resting', () => {
   });
 });
 
+describe('a new dose', () => {
+  it.each([
+    [['08:00'], '2027-06-10', '2027-06-11'],
+    [['08:00', '20:00'], '2027-06-09', '2027-06-10'],
+  ])('entered at 15:00 for %j is dated from the day it is first due', (times, to, from) => {
+    const phone = new PlanFixture('2027-06-07 07:00', { times });
+    phone.at('2027-06-10 15:00').edit({ details: '10 mg' }).at('2027-06-12 07:00');
+    expect(dosePeriods(phone.course, phone.context)).toMatchObject([
+      { to, dose: '5 mg' },
+      { from, dose: '10 mg' },
+    ]);
+  });
+});
+
 describe('a second device', () => {
   it('cannot undo a new dose by renaming the item or travelling while out of date', () => {
     const phone = new PlanFixture('2027-06-07 07:00');

@@ -3,7 +3,6 @@ import { type Control, useFormState } from 'react-hook-form';
 
 import { Disclosure } from '@/components';
 import { ChipsField, GoalField, SwitchField, TextField } from '@/components/form';
-import { formatList } from '@/core/format';
 import { useSession } from '@/state/session';
 
 import type { UploadInput, UploadValues } from './uploadForm';
@@ -48,7 +47,7 @@ export function UploadExtras({ control, medicines }: UploadExtrasProps): ReactEl
           control={control}
           name="shareMedicines"
           label="Show the specialist my current medicines"
-          hint={formatList(medicines)}
+          hint={medicines.join('\n')}
         />
       )}
       <TextField

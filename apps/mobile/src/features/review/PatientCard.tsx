@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, IconButton, Row, space, Text } from '@/components';
-import { formatCount, formatDate, formatList } from '@/core/format';
+import { formatCount, formatDate } from '@/core/format';
 
 const SEX_WORDS = { female: 'Female', male: 'Male', other: 'Other sex' } as const;
 
@@ -50,7 +50,9 @@ export function PatientCard({ review, onEditDate }: PatientCardProps): ReactElem
           onPress={onEditDate}
         />
       </Row>
-      {medicines !== null && <Remark label="Medicines" text={formatList(medicines) || 'none'} />}
+      {medicines !== null && (
+        <Remark label="Medicines" text={medicines.map((medicine) => `\n${medicine}`).join('') || 'none'} />
+      )}
       {comment !== null && <Remark label="Comment" text={comment} />}
     </Card>
   );

@@ -84,15 +84,16 @@ export function printedMedicines({ plan, clock }: PrintContext): Markup {
       schedule.taper && describeTaper(schedule.taper),
     );
     const change = dosePeriods(course, clock).slice(1).at(-1);
+    const hasBegun = change?.to === null;
     const dates = withNote(
       describeDates(schedule),
-      change && `This dose and schedule since ${formatDate(change.from)}`,
+      hasBegun ? `This dose and schedule since ${formatDate(change.from)}` : null,
     );
     return [html`<b>${item.title}</b>`, dose, describeSchedule(schedule), dates];
   });
   const list =
     rows.length > 0
-      ? printedTable(['Medicine', 'Dose today', 'Schedule', 'Dates'], rows)
+      ? printedTable(['Medicine', 'Dose', 'Schedule', 'Dates'], rows)
       : html`<p>None in the plan.</p>`;
   return html`<h2>Current medicines</h2>
     ${list}`;
