@@ -53,6 +53,12 @@ describe('urgency', () => {
     expect(explanations[1]).not.toMatch(/fasted|after food|within a week/);
   });
 
+  it('gives no other row leave to wait beside a critical value', () => {
+    const rows = [numberRow('Haematocrit', 19.5, '%', [42, 52]), numberRow('Hb', 6.5, 'g/dL', [14, 18])];
+    expect(firstText(rows)).toContain('when you contact a clinician');
+    expect(firstText(rows)).not.toMatch(/within a week|next visit/);
+  });
+
   it('finds a critical value without a printed range', () => {
     expect(firstText([numberRow('Potassium', 6.8, 'mmol/L')])).toMatch(/^Contact a clinician now/);
   });
@@ -100,8 +106,8 @@ describe('the rest of the report', () => {
     expect(explanations[0]).toContain('Your haemoglobin is low too');
     expect(explanations[1]).toContain('Your ferritin is low too');
     expect(summary).toBe(
-      '1 of your 3 results is in range. Below range: ferritin and haemoglobin. ' +
-        'Low haemoglobin with low ferritin often comes from a lack of iron. ' +
+      '1 of your 3 results is in range.\n\nBelow range: ferritin and haemoglobin. ' +
+        'Low haemoglobin with low ferritin often comes from a lack of iron.\n\n' +
         'Speak to your doctor about this report within a week.',
     );
   });

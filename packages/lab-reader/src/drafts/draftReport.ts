@@ -17,9 +17,10 @@ export function draftReport(input: DraftInput): ReportDraft {
   const findings = rows.map(findingOf);
   const assessments = findings.map((finding) => assess(finding, findings, patient));
   const history = historyOf(input);
+  const isUrgent = assessments.some(({ urgency }) => urgency === 'now');
   return {
     explanations: assessments.map((result) =>
-      explain(result, patient, historyText(result, history, sampleDate)),
+      explain(result, patient, historyText(result, history, sampleDate), isUrgent),
     ),
     summary: summarise(assessments, patient),
   };

@@ -6,6 +6,7 @@ import { standingText } from './standing';
 export const EMERGENCY_ADVICE = 'If you feel very unwell, call emergency services.';
 
 const ALERT = 'Contact a clinician now about this result, even if you feel well.';
+const MENTION_TOO = 'Mention this result too when you contact a clinician.';
 const UNREAD = 'This result could not be read from the report. Please look at the original, or ask the lab.';
 
 const TIMING: Readonly<Record<Urgency, string>> = {
@@ -48,30 +49,43 @@ function closingOf(
 }
 
 /** The next step and its timing, with any warning last, where it overrides the timing. */
-function adviceOf(assessment: Assessment, patient: PatientContext): string[] {
-  const { notes, meaning, critical } = assessment;
+function adviceOf(assessment: Assessment, patient: PatientContext, isReportUrgent: boolean): string[] {
+  const { notes, meaning, critical, urgency } = assessment;
+  // "Within a week" on one row would read as leave to wait, when another row can't.
+  const joinsUrgentCall = isReportUrgent && (urgency === 'routine' || urgency === 'soon');
   const nextStep = [...notes, meaning].find((source) => source?.nextStep !== undefined)?.nextStep ?? '';
   const steps = critical ? [] : nextStep.split(/(?<=\.) /);
   const isWarning = (step: string): boolean => WARNING.test(step);
   return [
     ...steps.filter((step) => !isWarning(step)),
-    closingOf(assessment, patient),
+    joinsUrgentCall ? MENTION_TOO : closingOf(assessment, patient),
     ...steps.filter(isWarning),
   ];
 }
 
+export function inParagraphs(
+  paragraphs: readonly (readonly (string | false | null | undefined)[])[],
+): string {
+  return paragraphs
+    .map((sentences) => sentences.filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 /** One row's explanation: what it measures, where it stands, how it has moved, why, and what to do. */
-export function explain(assessment: Assessment, patient: PatientContext, history: string | null): string {
+export function explain(
+  assessment: Assessment,
+  patient: PatientContext,
+  history: string | null,
+  isReportUrgent: boolean,
+): string {
   const { row, words, notes, urgency, critical, outcome } = assessment;
   if (outcome === 'unread') return `${words.about} ${UNREAD}`;
   const paragraphs = [
     [urgency === 'now' && ALERT],
     [words.about, standingText(row, critical), history],
     [forSex(reasonsOf(assessment), patient), ...notes.map(({ text }) => text)],
-    adviceOf(assessment, patient),
+    adviceOf(assessment, patient, isReportUrgent),
   ];
-  return paragraphs
-    .map((sentences) => sentences.filter(Boolean).join(' '))
-    .filter(Boolean)
-    .join('\n\n');
+  return inParagraphs(paragraphs);
 }

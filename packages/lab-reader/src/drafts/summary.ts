@@ -1,5 +1,5 @@
 import type { Assessment } from './assess';
-import { EMERGENCY_ADVICE } from './explain';
+import { EMERGENCY_ADVICE, inParagraphs } from './explain';
 import type { PatientContext } from './input';
 import { byUrgency, isTrait, mostUrgent, type Urgency } from './meaning';
 import { isChild } from './notes';
@@ -74,17 +74,12 @@ export function summarise(assessments: readonly Assessment[], patient: PatientCo
     listed('To follow up:', inGroup('notable')),
   ].filter(Boolean);
   const headlines = new Set(results.flatMap(({ notes }) => notes.flatMap(({ headline }) => headline ?? [])));
-  const sentences = [
-    listed(
-      'Contact a clinician now about',
-      results.filter(({ urgency }) => urgency === 'now'),
-    ),
-    tallyText(inGroup('expected'), results.length),
-    ...lists,
-    ...[...headlines].slice(0, MAX_HEADLINES),
-    lists.length > 0 && CLOSING[mostUrgent(results.flatMap(({ urgency }) => urgency ?? []))],
-    unjudgedText(inGroup('unjudged').length),
-    rangeCaveat(patient),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  const critical = results.filter(({ urgency }) => urgency === 'now');
+  const closing = CLOSING[mostUrgent(results.flatMap(({ urgency }) => urgency ?? []))];
+  return inParagraphs([
+    [listed('Contact a clinician now about', critical)],
+    [tallyText(inGroup('expected'), results.length), unjudgedText(inGroup('unjudged').length)],
+    [...lists, ...[...headlines].slice(0, MAX_HEADLINES)],
+    [lists.length > 0 && closing, rangeCaveat(patient)],
+  ]);
 }
