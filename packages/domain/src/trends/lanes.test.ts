@@ -110,6 +110,19 @@ describe('a lane', () => {
       chosenLanes(laneCourses(plan, statin.context), key, statin.context, ids).map(({ item }) => item.title);
     expect([titles('ldl'), titles('tsh'), titles('ldl', [])]).toEqual([['Statin'], ['Statin', 'Walk'], []]);
   });
+
+  it('start with the medicines that the test monitors', () => {
+    const phones = ['Aspirin', 'Atorvastatin', 'METFORMIN XR', 'Ramipril'].map(
+      (title) => new PlanFixture('2027-01-01 07:00', { title }),
+    );
+    const plan = phones.flatMap((phone) => phone.plan);
+    const titles = (key: string) => chosenLanes(plan, key, phones[0]!.context).map(({ item }) => item.title);
+    expect(['ldl', 'hba1c', 'potassium'].map(titles)).toEqual([
+      ['Atorvastatin'],
+      ['METFORMIN XR'],
+      ['Ramipril'],
+    ]);
+  });
 });
 
 describe('the plan between two tests', () => {

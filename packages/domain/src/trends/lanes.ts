@@ -16,6 +16,7 @@ import { slotsOn } from '../plan/slots';
 import type { Period } from '../plan/timeline';
 import type { CalendarDate, PlanItemType, Schedule } from '../records';
 import { dateInWords } from '../text';
+import { isMonitoredBy } from './monitored';
 
 const LANE_TYPES: readonly PlanItemType[] = ['medication', 'habit', 'exercise', 'nutrition'];
 const LINKED_LANES = 4;
@@ -44,7 +45,10 @@ export function laneCourses(plan: Plan, clock: Clock): Course[] {
   );
 }
 
-/** The person's own choice. Until they make one: the items of goals that follow this trend, or else current routines. */
+/**
+ * The person's own choice. Until they make one: the items of goals that follow this trend, or else the medicines
+ * that this test monitors, or else current routines.
+ */
 export function chosenLanes(
   courses: Plan,
   trendKey: string,
@@ -54,6 +58,8 @@ export function chosenLanes(
   if (itemIds) return courses.filter(({ item }) => itemIds.includes(item.id));
   const linked = courses.filter(({ goal }) => goal.trendKey === trendKey);
   if (linked.length > 0) return linked.slice(0, LINKED_LANES);
+  const monitored = courses.filter(({ item }) => isMonitoredBy(item.title, trendKey));
+  if (monitored.length > 0) return monitored.slice(0, LINKED_LANES);
   return courses
     .filter((course) => standingOf(course, clock) === 'running' && !course.schedule.asNeeded)
     .slice(0, OTHER_LANES);
