@@ -8,13 +8,16 @@ import { readTextLayer } from './textLayer';
 
 const PICTURE_MEGAPIXELS = 2.8;
 
+/** pdf.js draws on this library's canvas under Node, but its types name only a browser's. */
+type PdfCanvas = Parameters<PDFPageProxy['render']>[0]['canvas'];
+
 /** Sized by area, not by dots per inch: PDFs made from photos declare pages of any size. */
 async function draw(page: PDFPageProxy, rotation: number, megapixels: number): Promise<Raster> {
   const scale = scaleFor(page.getViewport({ scale: 1, rotation }), megapixels);
   const viewport = page.getViewport({ scale, rotation });
   const [width, height] = [Math.ceil(viewport.width), Math.ceil(viewport.height)];
   const canvas = createCanvas(width, height);
-  await page.render({ canvas, viewport }).promise.catch(rejectPdf);
+  await page.render({ canvas: canvas as unknown as PdfCanvas, viewport }).promise.catch(rejectPdf);
   page.cleanup();
   return { data: new Uint8Array(canvas.data()), width, height, channels: 4 };
 }
