@@ -8,8 +8,9 @@ import { splitRunningText } from './layout/clauses';
 import { trimFlowsheets } from './layout/flowsheets';
 import { linesOf } from './layout/lines';
 import { unfoldPanels } from './layout/panels';
-import { tablesOf } from './layout/tables';
+import { resultDateOf, tablesOf } from './layout/tables';
 import { tidyWords } from './layout/tidyWords';
+import { joinWrappedCells } from './layout/wrappedCells';
 import type { Box, Page } from './pages/page';
 import type { Report, ReportRow } from './report';
 import { referenceText } from './results/chooseRange';
@@ -74,9 +75,10 @@ export function readReport(pages: readonly Page[]): Report {
   const sex = patientSexOf(linesByPage[0] ?? []);
 
   const lines = linesByPage.flatMap((pageLines) =>
-    splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar))),
+    joinWrappedCells(splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar)))),
   );
-  const printed = gatherResults(readLines(tablesOf(lines, calendar)));
+  const tables = tablesOf(lines, calendar);
+  const printed = gatherResults(readLines(tables));
 
   const measured = printed.filter(({ unit, ranges }) => unit !== null || ranges.length > 0);
   const decimalMark = decimalMarkOf(measured.flatMap(figuresIn));
@@ -90,7 +92,7 @@ export function readReport(pages: readonly Page[]): Report {
     ],
   };
   return {
-    sampleDate: results.length > 0 ? calendar.sampleDate : null,
+    sampleDate: results.length > 0 ? (calendar.sampleDate ?? resultDateOf(tables)) : null,
     rows: results.map((result) => rowOf(result, checks[result.printed.reading.line.page.source])),
   };
 }

@@ -226,3 +226,17 @@ describe('specimenOf', () => {
     expect(specimenOf(heading)).toBe(specimen);
   });
 });
+
+describe('specimens and shorthand in a name', () => {
+  it.each([
+    ['Colesterol HDL / suero', 'mg/dL', 'hdl'],
+    ['T.I.B.C', 'µmol/L', 'tibc'],
+    ['SR. CREATININE', 'mg/dL', 'creatinine'],
+    ['81499 S_Kreatinin', 'µmol/L', 'creatinine'],
+    ['81499 U_Kreatinin', 'mmol/L', 'urineCreatinine'],
+    ['Sodium Lvl', 'mmol/L', 'sodium'],
+    ['pH, UA', '', 'urinePh'],
+  ])('reads %s in %s as %s', (name, unit, id) => {
+    expect(matchBiomarker({ name, unit })?.entry.id).toBe(id);
+  });
+});

@@ -68,9 +68,9 @@ function doubtAbout(
   rival: CatalogueEntry | undefined,
   { unexplained }: NameReading,
 ): string | null {
-  if (rival) return `The report doesn't say whether this is ${entry.name} or ${rival.name}.`;
+  if (rival) return `The report doesn’t say whether this is ${entry.name} or ${rival.name}.`;
   return unexplained
-    ? `Matched as ${entry.name}. Check that “${unexplained}” doesn't make it another test.`
+    ? `Matched as ${entry.name}. Check that “${unexplained}” doesn’t make it another test.`
     : null;
 }
 

@@ -106,7 +106,6 @@ export function ocrChecks(results: readonly Result[]): Check[] {
     rows.length > 0 && rows.filter(has).length >= rows.length / 2;
   const printsFlags = isHabit(numeric.filter(isOutOfRange), isFlagged);
   const printsRanges = isHabit(numeric, hasReference);
-  const printsUnits = isHabit(numeric, ({ unit }) => unit !== '');
   const poorPages = poorPagesOf(results);
   return [
     ['weakPrint', isWeak],
@@ -117,7 +116,6 @@ export function ocrChecks(results: readonly Result[]): Check[] {
     ['oddRange', (result) => hasLopsidedRange(result) || hasImplausibleRange(result)],
     ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],
     ['unreadRange', (result) => printsRanges && result.value !== null && !hasReference(result)],
-    ['noUnit', ({ value, unit, match }) => printsUnits && value !== null && unit === '' && !match],
     ['unknownUnit', ({ unit, match }) => unit !== '' && !match && !isUnit(unit)],
   ];
 }

@@ -1,5 +1,5 @@
 import { emsBelow, type Line } from '../layout/lines';
-import { distance, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { distance, isLimit, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
 import { type Calendar, type DateOrder, evidentOrder, parseDate } from '../values/dates';
 import { anyOf, containing } from '../vocabulary/phrases';
 
@@ -9,10 +9,11 @@ const DAY_MS = 86_400_000;
 
 /** Stems of the labels of a collection date, the surest first. */
 const LABELS = [
-  `collect, drawn, sampl(?:ed|ing), (?:sample|specimen|draw) (?:date|taken), date of (?:sample|specimen), taken, entnahme,
+  `collect, coll(?![a-z]), drawn, sampl(?:ed|ing), (?:sample|specimen|draw) (?:date|taken), date of (?:sample|specimen), taken, entnahme,
   abnahme, entnommen, probendatum, prelev, prelie?v, recueil, toma, extraccion, recolec, obtencion, colet, colheita,
-  afname, numune al, ornek al, alinma, alim, pobrani`,
-  `date of service, service date, (?:test|exam|visit|observation) date, date of test, performed, fecha de (?:la )?muestra,
+  afname, numune al, ornek al, alinma, alim, pobrani, odber, recolt, prov(?:tag|etak)ning,
+  pengambilan, взят`,
+  `date of service, service date, (?:test|exam|visit|observation) date, date of test, tested, performed, fecha de (?:la )?muestra,
   data do exame, data esame, untersuchungsdatum`,
   `receiv, regist, eingang, recu, recep, ingreso, entrada, atendimento, cadastro, accettazione, kabul, ontvang`,
   String.raw`^\W*(?:date|datum|fecha|data|tarih)(?: ?[/&] ?time)?\W*$`,
@@ -29,7 +30,7 @@ const AMERICAN_ADDRESS =
   /\b(?!(?:ID|NO|NR|OP|IP|MR|UR)\b)[A-Z]{2},? \d{5}(?:-\d{4})?\b|\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}-\d{3}-\d{4}|\b(?:CLIA|NPI)\b/;
 const NOT_AMERICAN = containing(`
   haem[a-z]+, nhs, fecha, data, datum, tarihi?, resultats?, resultados?, risultat[oi], prelev[a-z]+, ergebnis, cumm,
-  pathology, nabl, sgpt
+  pathology, nabl, sgpt, sesso, sex[eo], pa[cz]iente
 `);
 
 interface PrintedDate {
@@ -99,12 +100,17 @@ export function calendarOf(lines: readonly Line[]): Calendar {
   const dates = printedDates(lines);
   const order = orderOf(dates, lines);
   const labelled = LABELS.map((event) => dates.filter(({ label }) => names(label, event)));
-  const days = labelled.find((found) => found.length > 0)?.map(({ token }) => parseDate(token.key, order));
+  // A practice's printout has no such label, and opens each row with its date.
+  const ofRows = lines
+    .filter(({ data }) => data.some(isLimit))
+    .flatMap(({ lead }) => lead.filter(({ kind }) => kind === 'date'));
+  const tokens = labelled.find((found) => found.length > 0)?.map(({ token }) => token) ?? ofRows;
+  const days = tokens.map(({ key }) => parseDate(key, order));
   return {
     order,
     sampleDate:
       days
-        ?.filter((day) => day !== null)
+        .filter((day) => day !== null)
         .sort()
         .at(-1) ?? null,
   };

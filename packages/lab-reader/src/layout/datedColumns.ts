@@ -1,5 +1,5 @@
 import { distance, spanOf, type Token } from '../tokens/token';
-import { type Calendar, sortableDate } from '../values/dates';
+import { type Calendar, parseDate, sortableDate } from '../values/dates';
 import type { Column } from './header';
 import type { Line } from './lines';
 
@@ -39,17 +39,30 @@ function mayBeCurrent(
   );
 }
 
+/** Samples of one day are in the same order as the days are. */
+function isLastOfDay(days: readonly string[], index: number): boolean {
+  const step = Math.sign((days.at(-1) ?? '').localeCompare(days[0] ?? ''));
+  return step === 0 || days[index + step] !== days[index];
+}
+
 /** Of columns headed by dates, the latest holds this report's results, unless words say that another does. */
 export function withDates(
   named: readonly Column[],
-  dates: readonly Token[],
+  printedDates: readonly Token[],
   { order, sampleDate }: Calendar,
 ): Column[] {
+  // A date that stands over the ranges or the units is the last line of the patient's box.
+  const dates = printedDates.filter(
+    (date) => !named.some((column) => /name|range|unit/.test(column.role) && distance(column, date) < 0),
+  );
   const days = dates.map(({ key }) => sortableDate(key, order));
   const today = days.find((day) => day === sampleDate) ?? days.toSorted().at(-1);
   const dated = dates.map((date, index): Column => {
-    const isCurrent = days[index] === today && mayBeCurrent(date, dates, named, today === sampleDate);
-    return { left: date.left, right: date.right, role: isCurrent ? 'result' : 'earlier' };
+    const isCurrent =
+      days[index] === today &&
+      isLastOfDay(days, index) &&
+      mayBeCurrent(date, dates, named, today === sampleDate);
+    return { ...spanOf([date]), role: isCurrent ? 'result' : 'earlier', day: parseDate(date.key, order) };
   });
   const isReplaced = (column: Column): boolean =>
     (column.role === 'result' ? [spanOf(dates)] : dates).some((span) => distance(column, span) < 0);

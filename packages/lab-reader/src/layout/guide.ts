@@ -6,12 +6,17 @@ import type { Table } from './tables';
 
 const NEIGHBOURS_EACH_WAY = 4;
 const HEADING_REACH_EMS = 3;
+const ALIGNED_EMS = 0.3;
 
 /** What a line's surroundings say about the places along it. */
 export interface Guide {
+  /** Whether a header or other rows show that there are columns here at all. */
+  readonly hasColumns: boolean;
   roleAt(span: Span): ColumnRole | null;
   /** Whether a place lies right under a heading. */
   isUnder(role: ColumnRole, span: Span): boolean;
+  /** Whether a place starts just where a heading does. */
+  startsColumn(span: Span): boolean;
   /** The unit in the heading above a place. */
   unitAt(span: Span): Token | null;
 }
@@ -48,6 +53,7 @@ function guideOf(line: Line, columns: readonly Column[], neighbours: readonly Pl
     (row) => row.line !== line && (row.line.page === line.page || line.page.source === 'text'),
   );
   return {
+    hasColumns: columns.length + witnesses.length > 1,
     roleAt(span) {
       const above = columnAt(columns, span, 0)?.role;
       if (above === 'earlier' || above === 'low' || above === 'high') return above;
@@ -61,6 +67,7 @@ function guideOf(line: Line, columns: readonly Column[], neighbours: readonly Pl
       return columnAt(columns, span, reach)?.role ?? null;
     },
     isUnder: (role, span) => columnAt(columns, span, 0)?.role === role,
+    startsColumn: (span) => columns.some(({ left }) => Math.abs(left - span.left) < ALIGNED_EMS * line.em),
     unitAt: (span) => columnAt(columns, span, reach)?.unit ?? null,
   };
 }

@@ -1,5 +1,5 @@
 import { distance, isNumeric, keyOfTokens, type Span, spanOf, type Token } from '../tokens/token';
-import { type ColumnRole, headingRoleOf, type HeadingRole } from '../vocabulary/headings';
+import { type ColumnRole, headingRoleOf, type HeadingRole, SORTED_RESULTS } from '../vocabulary/headings';
 import { findingOf } from '../vocabulary/resultWords';
 import type { Line } from './lines';
 
@@ -9,6 +9,8 @@ export interface Column extends Span {
   readonly role: ColumnRole;
   /** A unit printed in the heading, which holds for the whole column. */
   readonly unit?: Token;
+  /** The date that heads it, as YYYY-MM-DD. */
+  readonly day?: string | null;
 }
 
 interface Heading extends Span {
@@ -19,6 +21,7 @@ interface Heading extends Span {
 function sharedRole(a: HeadingRole, b: HeadingRole): HeadingRole | null {
   const has = (...roles: HeadingRole[]): boolean => roles.includes(a) || roles.includes(b);
   if (a === b) return a;
+  if (a === 'value' && b === 'other') return null;
   if (has('value', 'other')) return a === 'value' || a === 'other' ? b : a;
   if (has('earlier') && has('result', 'name')) return 'earlier';
   if (has('name') && has('result')) return 'result';
@@ -36,8 +39,7 @@ function headingsIn(cell: readonly Token[], line: Line): Heading[] {
   const key = keyOfTokens(cell);
   // Some reports sort their results into two columns, by whether they are normal.
   const isSorted = key === 'normal' && line.cells.some((other) => keyOfTokens(other).endsWith('abnormal'));
-  if (isSorted || /^(?:in|within|out ?of|outside) ?range/.test(key))
-    return [{ ...spanOf(cell), role: 'result' }];
+  if (isSorted || SORTED_RESULTS.test(key)) return [{ ...spanOf(cell), role: 'result' }];
   if (/ name$/.test(key) && /^(?:test|result)/.test(key)) return [{ ...spanOf(cell), role: 'name' }];
   if (/: ?\S/.test(key)) return [];
 
@@ -70,7 +72,8 @@ export function mayBeHeader({ tokens }: Line): boolean {
 /** The columns that a line's words name, whether or not it turns out to be a header. */
 export function namedColumns(line: Line): Column[] {
   const columns = line.cells.flatMap((cell) => {
-    const unit = cell.find(({ kind }) => kind === 'unit');
+    // The s of "Result(s)" is not seconds.
+    const unit = cell.find(({ kind, key }) => kind === 'unit' && key !== 's');
     return headingsIn(cell, line).map(({ left, right, role }): Column => ({
       left,
       right,
@@ -92,10 +95,17 @@ export function makeHeader(columns: readonly Column[], hasDates: boolean): boole
   );
 }
 
+/** The second line of "Out of range" or "Outside normal limits". */
+function endsResultHeading({ role, left, right }: Column, above: Column): boolean {
+  const middle = (left + right) / 2;
+  return role === 'range' && above.role === 'result' && above.left < middle && middle < above.right;
+}
+
 /** Joins the headings of a header's lines: "Previous" above "result" is one column. */
 export function stackColumns(columns: readonly Column[]): Column[] {
   const stacked: Column[] = [];
   for (const column of columns) {
+    if (stacked.some((above) => endsResultHeading(column, above))) continue;
     const index = stacked.findIndex(
       (other) => distance(other, column) < 0 && sharedRole(other.role, column.role),
     );

@@ -10,7 +10,8 @@ import {
   type Token,
 } from '../tokens/token';
 import { NAME_LABEL } from '../vocabulary/labels';
-import { isResultWord } from '../vocabulary/resultWords';
+import { LEADS_UP_TO_NAME } from '../vocabulary/notTests';
+import { isResultWord, TITRE_OR_DURATION } from '../vocabulary/resultWords';
 
 /** Names are short. Past this many tokens a line is prose, and looking further would only cost time. */
 const LONGEST_LABEL_TOKENS = 30;
@@ -68,15 +69,30 @@ function isWorkingLabel(tokens: readonly Token[], index: number): boolean {
   const [label, next] = tokens.slice(index, index + 2);
   if (label?.kind === 'resultLabel' && next?.key !== ':') {
     const words = restOfCell(tokens, index).filter(({ kind }) => kind === 'word');
-    if (/^\p{Ll}/u.test(label.text) || words.length > 2) return false;
+    const isInSentence =
+      label.gap !== 'cell' && LEADS_UP_TO_NAME.test(tokens[index - 1]?.key ?? '') && index > 3;
+    if (isInSentence || /^\p{Ll}/u.test(label.text) || words.length > 2) return false;
   }
   return next?.kind !== 'word' || next.gap === 'cell' || opensWithResultWord(tokens, index + 1);
+}
+
+/** "A/G ratio" only looks like one. */
+function opensWithUnit(tokens: readonly Token[]): boolean {
+  const [first] = tokens;
+  if (first?.kind !== 'unit' || !/[/%]|^fl$/.test(first.key)) return false;
+  return opensDataCell(tokens, 0) && !isBiomarkerName(textOf(restOfCell(tokens, 0)));
+}
+
+/** "(Normal range: 3.5-5.1)" and "(Men: 13-17)", unlike a method with a number in it. */
+function isRangeInBrackets(tokens: readonly Token[]): boolean {
+  const at = tokens.findIndex((token) => isLimit(token) || token.key === ')');
+  return isLimit(tokens[at]) && (tokens[at - 1]?.key === ':' || tokens[at - 1]?.kind === 'rangeLabel');
 }
 
 function findData(tokens: readonly Token[]): number {
   if (isNumeric(tokens[0]) && (standsAlone(tokens, 0) || tokens.every(({ kind }) => kind !== 'number')))
     return 0;
-  if (tokens[0]?.kind === 'unit' && /[/%]|^fl$/.test(tokens[0].key) && opensDataCell(tokens, 0)) return 0;
+  if (opensWithUnit(tokens)) return 0;
   if (tokens[0]?.kind === 'mark' && isNumeric(tokens[1]) && opensDataCell(tokens, 0)) return 0;
   let depth = 0;
   for (const [index, token] of tokens.slice(0, LONGEST_LABEL_TOKENS).entries()) {
@@ -84,13 +100,14 @@ function findData(tokens: readonly Token[]): number {
     if (token.gap === 'cell') depth = 0;
     if (depth === 0 && isLabel(token) && isWorkingLabel(tokens, index)) return index;
     if (before && token.gap === 'cell' && opensDataCell(tokens, index)) return index;
-    if (token.key === '(' || token.key === '[') depth++;
+    if ((token.key === '(' || token.key === '[') && (before || !isRangeInBrackets(tokens))) depth++;
     if (token.key === ')' || token.key === ']') depth = Math.max(0, depth - 1);
     if (!before || depth > 0) continue;
 
     if (before.key === ':' || before.key === '=') {
       if (
         isNumeric(token) ||
+        TITRE_OR_DURATION.test(token.key) ||
         (token.kind === 'unit' && index === tokens.length - 1) ||
         opensWithResultWord(tokens, index)
       )
@@ -131,7 +148,9 @@ function leadLength(tokens: readonly Token[]): number {
   if (second.gap !== 'cell' || rest.length === 0) return 0;
   const numerics = rest.flat().filter(isNumeric);
   const hasOwnResult = numerics.length === 0 || numerics.some(({ kind }) => kind === 'number');
-  return (second.kind === 'word' && hasOwnResult) || isBiomarkerName(textOf(name)) ? 1 : 0;
+  return (second.kind === 'word' && hasOwnResult && /^\d+$/.test(first.key)) || isBiomarkerName(textOf(name))
+    ? 1
+    : 0;
 }
 
 /** Parts a line by what its tokens can be, before anything is known about its neighbours. */

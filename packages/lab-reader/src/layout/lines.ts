@@ -7,6 +7,7 @@ import { withoutFootnoteMarks } from './tidyWords';
 
 /** How far a word's middle may lie from its neighbour's on one line. */
 const SAME_LINE_EMS = 0.45;
+const SPACE_EMS = 0.7;
 
 export interface Line extends Span, LineParts {
   readonly page: Page;
@@ -20,6 +21,8 @@ export interface Line extends Span, LineParts {
   /** Cut out of running text. */
   readonly isClause: boolean;
 }
+
+type Phrase = [PlacedWord, ...PlacedWord[]];
 
 interface GrowingLine {
   readonly words: PlacedWord[];
@@ -83,18 +86,33 @@ function rejoin(lines: readonly PlacedWord[][]): PlacedWord[][] {
   return whole.map(({ words }) => words);
 }
 
+/** Words set together, from the left. No line may take part of one, as large type beside two small lines would. */
+function phrasesOf(words: readonly PlacedWord[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const word of words.toSorted((a, b) => a.y - b.y || a.x - b.x)) {
+    const phrase = phrases.at(-1);
+    const last = phrase?.at(-1);
+    const gap = last?.y === word.y && last.height === word.height ? word.x - rightOf(last) : Infinity;
+    if (phrase && gap >= 0 && gap < SPACE_EMS * word.height) phrase.push(word);
+    else phrases.push([word]);
+  }
+  return phrases.sort((a, b) => a[0].x - b[0].x);
+}
+
 /** Groups words into lines, from the top. Each line grows from left to right, so it can follow a slight bend. */
 export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
   const lines: GrowingLine[] = [];
-  for (const word of [...words].sort((a, b) => a.x - b.x)) {
+  for (const phrase of phrasesOf(words)) {
+    const [word] = phrase;
     const y = word.y + word.height / 2;
+    const right = rightOf(phrase.at(-1) ?? word);
     const line = nearestLine(lines, word);
     if (!line) {
-      lines.push({ words: [word], y, em: word.height, right: rightOf(word) });
+      lines.push({ words: phrase, y, em: word.height, right });
       continue;
     }
-    line.words.push(word);
-    line.right = rightOf(word);
+    line.words.push(...phrase);
+    line.right = right;
     // Raised and lowered marks must not lead the line astray.
     if (word.height <= 0.8 * line.em) continue;
     line.y = y;
@@ -116,4 +134,8 @@ export function emsBelow(upper: Line, lower: Line): number {
 
 export function emsApart(a: Line, b: Line): number {
   return Math.min(emsBelow(a, b), emsBelow(b, a));
+}
+
+export function endsSentence({ tokens }: Line): boolean {
+  return tokens.at(-1)?.key.endsWith('.') === true;
 }

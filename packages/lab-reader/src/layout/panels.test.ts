@@ -90,3 +90,14 @@ describe('panels side by side', () => {
     ]);
   });
 });
+
+describe('cards with a code in the corner', () => {
+  it('parts them at the second name', () => {
+    expect(
+      read(`
+      Iron                         MCR      Ferritin                   MCR
+      28 mcg/dL        Reference Value      9 mcg/L        Reference Value
+^                               35-145                              11-328`),
+    ).toEqual(['Iron = 28 mcg/dL [35..145]', 'Ferritin = 9 mcg/L [11..328]']);
+  });
+});

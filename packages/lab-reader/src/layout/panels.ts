@@ -9,6 +9,7 @@ import { type Line, linesOf } from './lines';
 /** How far left of its tests' names a panel's headings may start. */
 const INDENT_EMS = 2.5;
 const MOST_PANELS = 5;
+const NARROWEST_CARD_EMS = 12;
 
 function isMeasured(data: readonly Token[]): boolean {
   const [value, ...rest] = data.filter((token) => isNumeric(token) || token.kind === 'unit');
@@ -37,15 +38,45 @@ function startsSecondRow({ label, data }: Line, index: number): boolean {
   return (isMeasured(before) && isMeasured(second.data)) || isBiomarkerName(textOf(second.label));
 }
 
-/** Where a second row or card starts on a line that already has one. */
-function gutterOf(line: Line): number | null {
-  const { cells, data } = line;
-  const isRowOfTitles =
-    cells.length > 1 && data.length === 0 && cells.every((cell) => isBiomarkerName(textOf(cell)));
-  if (isRowOfTitles) return cells[1]?.[0]?.left ?? null;
-  const start = data.find(
-    (token, index) => index > 0 && token.gap === 'cell' && startsSecondRow(line, index),
+/** Cards side by side start with a line of names, each perhaps with a code in its corner. */
+function secondTitleOf({ cells, data }: Line): Token | undefined {
+  if (cells.length < 2 || data.length > 0) return undefined;
+  const titles = cells.filter((cell) => isBiomarkerName(textOf(cell)));
+  const codes = cells.filter((cell, index) => index % 2 === 1 && cell.length === 1 && !titles.includes(cell));
+  const haveCodes = codes.length === titles.length && cells.length === 2 * titles.length;
+  return haveCodes || titles.length === cells.length ? titles[1]?.[0] : undefined;
+}
+
+function startsAt([first]: readonly Token[], edge: number, { em }: Line): boolean {
+  return first !== undefined && Math.abs(first.left - edge) < em / 2;
+}
+
+/**
+ * Where a page's second column of cards starts: names and the labels of ranges line up there, as they do in the
+ * first. This holds where a wrapped name has put the cards out of step.
+ */
+function cardEdgeOf(lines: readonly Line[]): number | undefined {
+  const labels = lines.flatMap(({ data }) =>
+    data.filter(({ kind, gap }) => kind === 'rangeLabel' && gap === 'cell'),
   );
+  const [first, ...rest] = labels
+    .filter(({ left }) =>
+      lines.some((line) =>
+        line.cells.some((cell) => startsAt(cell, left, line) && isBiomarkerName(textOf(cell))),
+      ),
+    )
+    .sort((a, b) => a.left - b.left);
+  return rest.find(({ left }) => first && left - first.left > NARROWEST_CARD_EMS * (first.bottom - first.top))
+    ?.left;
+}
+
+/** Where a second row or card starts on a line that already has one. */
+function gutterOf(line: Line, cardEdge: number | undefined): number | null {
+  if (cardEdge !== undefined && line.cells.some((cell) => startsAt(cell, cardEdge, line))) return cardEdge;
+  const { data } = line;
+  const start =
+    secondTitleOf(line) ??
+    data.find((token, index) => index > 0 && token.gap === 'cell' && startsSecondRow(line, index));
   return start?.left ?? null;
 }
 
@@ -66,13 +97,19 @@ function readsAcross(line: Line, gutter: number): boolean {
 }
 
 /** The last line, going up or down from `start`, that the gutter divides. */
-function bandEnd(lines: readonly Line[], start: number, step: 1 | -1, gutter: number): number {
+function bandEnd(
+  lines: readonly Line[],
+  start: number,
+  step: 1 | -1,
+  gutter: number,
+  cardEdge?: number,
+): number {
   let end = start;
   let isInterrupted = false;
   for (let index = start + step; ; index += step) {
     const line = lines[index];
     if (!line || crosses(line, gutter)) return end;
-    const isPaired = Math.abs((gutterOf(line) ?? Infinity) - gutter) < INDENT_EMS * line.em;
+    const isPaired = Math.abs((gutterOf(line, cardEdge) ?? Infinity) - gutter) < INDENT_EMS * line.em;
     isInterrupted = !isPaired && (isInterrupted || readsAcross(line, gutter));
     if (!isInterrupted) end = index;
   }
@@ -93,13 +130,14 @@ function halves(band: readonly Line[], gutter: number): Line[][] {
 /** A page's lines in reading order: where tables or cards stand side by side, all of the left one comes first. */
 export function unfoldPanels(lines: readonly Line[], panelsToTheLeft = 0): Line[] {
   const unfolded: Line[] = [];
+  const cardEdge = cardEdgeOf(lines);
   let rest = lines;
   while (panelsToTheLeft < MOST_PANELS) {
-    const paired = rest.find((line) => gutterOf(line) !== null);
-    const gutter = paired ? gutterOf(paired) : null;
+    const paired = rest.find((line) => gutterOf(line, cardEdge) !== null);
+    const gutter = paired ? gutterOf(paired, cardEdge) : null;
     if (!paired || gutter === null) break;
-    const top = bandEnd(rest, rest.indexOf(paired), -1, gutter);
-    const bottom = bandEnd(rest, rest.indexOf(paired), 1, gutter);
+    const top = bandEnd(rest, rest.indexOf(paired), -1, gutter, cardEdge);
+    const bottom = bandEnd(rest, rest.indexOf(paired), 1, gutter, cardEdge);
     const [left = [], right = []] = halves(rest.slice(top, bottom + 1), gutter);
     unfolded.push(...rest.slice(0, top), ...left, ...unfoldPanels(right, panelsToTheLeft + 1));
     rest = rest.slice(bottom + 1);

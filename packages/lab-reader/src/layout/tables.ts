@@ -88,12 +88,32 @@ function fitToRows(columns: readonly Column[], lines: readonly Line[]): Column[]
   return [...columns];
 }
 
+/** Where no other column holds the results, "Low", "Normal" and "High" do, and not the limits. */
+function withSortedResults(columns: readonly Column[]): readonly Column[] {
+  const ends = columns.filter(({ role }) => role === 'low' || role === 'high');
+  const sorted = columns.filter((column) => distance(column, spanOf(ends)) < 0);
+  const hasOwnResults = columns.some((column) => column.role === 'result' && !sorted.includes(column));
+  if (ends.length !== 2 || sorted.length !== 3 || hasOwnResults) return columns;
+  return columns.map((column) => (sorted.includes(column) ? { ...column, role: 'result' } : column));
+}
+
 function tableOf(header: readonly Line[], lines: readonly Line[], calendar: Calendar): Table {
-  const named = stackColumns(header.flatMap(namedColumns));
+  const named = withSortedResults(stackColumns(header.flatMap(namedColumns)));
   const hasBothLimits = ['low', 'high'].every((limit) => named.some(({ role }) => role === limit));
   const sound = named.filter(({ role }) => hasBothLimits || (role !== 'low' && role !== 'high'));
   const columns = withUnits(withDates(sound, header.flatMap(columnDates), calendar), header);
   return { header, columns: fitToRows(columns, lines), lines };
+}
+
+/** The latest date that heads a column of results, which is all that a cumulative report says of its sample. */
+export function resultDateOf(tables: readonly Table[]): string | null {
+  const columns = tables.flatMap((table) => table.columns).filter(({ role }) => role === 'result');
+  return (
+    columns
+      .flatMap(({ day }) => day ?? [])
+      .sort()
+      .at(-1) ?? null
+  );
 }
 
 export function tablesOf(lines: readonly Line[], calendar: Calendar): Table[] {

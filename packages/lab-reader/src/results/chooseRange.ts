@@ -41,6 +41,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   const [only] = inUnit;
   if (!only) return { range: null, doubt: null };
   if (inUnit.length === 1) {
+    if (only.isGuessed) return { range: only, doubt: 'guessedRange' };
     const isDoubtful = result.ranges.length === 1 && isForOthers(only, sex);
     return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
   }

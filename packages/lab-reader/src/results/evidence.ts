@@ -1,8 +1,8 @@
 import { emsApart, emsBelow } from '../layout/lines';
 import { isLabelled } from '../rows/lineKinds';
-import { keyOfTokens, type Span, spanOf } from '../tokens/token';
+import { isLimit, keyOfTokens, type Span, spanOf } from '../tokens/token';
 import { isUnit } from '../units';
-import { findingOf, isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';
+import { findingOf, isResultWord, NO_RESULT_YET, TITRE_OR_DURATION } from '../vocabulary/resultWords';
 import type { Result } from './interpret';
 
 const NEXT_ROW_EMS = 4;
@@ -21,6 +21,15 @@ function isInResultColumn(result: Result): boolean {
   return isSetOff(result) && result.printed.reading.guide.roleAt(placeOf(result)) === 'result';
 }
 
+/** Whether a row's unit or range stands in a cell of its own, right under the heading for it. */
+function fillsColumn(result: Result, role: 'unit' | 'range'): boolean {
+  const { unit, reading } = result.printed;
+  const token = role === 'unit' ? unit : reading.fields.ranges[0]?.limits;
+  return (
+    token?.gap === 'cell' && reading.name.length > 0 && isSetOff(result) && reading.guide.isUnder(role, token)
+  );
+}
+
 function wordsAfterName({ printed }: Result): number {
   return printed.reading.line.data.filter(({ kind }) => kind === 'word').length;
 }
@@ -30,7 +39,7 @@ function isTerse(result: Result): boolean {
 }
 
 function isConcentration({ unit }: Result): boolean {
-  return (isUnit(unit) && /\/.*l|mm3|cumm/i.test(unit)) || /\/[дм]?л$/.test(unit);
+  return (isUnit(unit) && /\/.*l|mm3|cumm/i.test(unit)) || /\/[дм]?л$/i.test(unit);
 }
 
 /** Guidelines and comments are full of bounds, so a bound needs more behind it than a number does. */
@@ -41,12 +50,18 @@ function isFirmBound(result: Result): boolean {
     reading.fields.ranges.filter(({ qualifier }) => qualifier.length === 0).length >
     reading.fields.values.length;
   const hasUnitColumn = match?.unitFits === true && printed.unit?.gap === 'cell';
-  if ((reading.isInGuideline || isRowOfLimits) && !(hasUnitColumn && ranges.length > 2)) return false;
+  if (isRowOfLimits && !(hasUnitColumn && ranges.length > 2)) return false;
+  if (reading.isInGuideline && !(hasUnitColumn && ranges.length > 0)) return false;
   if (isLabelled(reading)) return match !== null || unit !== '';
   const fits = match?.unitFits === true;
   if (ranges.length === 0) {
     const isStated = fits && isSetOff(result) && isTerse(result);
-    return reading.name.length > 0 && (isStated || (match !== null && isInResultColumn(result)));
+    return (
+      reading.name.length > 0 &&
+      (isStated ||
+        ((match !== null || (fillsColumn(result, 'unit') && isConcentration(result))) &&
+          isInResultColumn(result)))
+    );
   }
   if (isSetOff(result) ? fits || isUnit(unit) : fits && isTerse(result)) return true;
   return isInResultColumn(result) && (match !== null || unit !== '' || ranges[0]?.limits.kind === 'range');
@@ -56,14 +71,20 @@ function isFirmNumber(result: Result): boolean {
   const { printed, match, unit } = result;
   const hasRange = printed.ranges.length > 0;
   if (isLabelled(printed.reading)) return hasRange || match !== null || unit !== '';
-  if (hasRange) {
-    return (
-      match !== null || isInResultColumn(result) || (isUnit(unit) && (isSetOff(result) || isTerse(result)))
-    );
+  // A row of bare numbers is a conversion table, unless a header says what they are.
+  const { line, guide } = printed.reading;
+  const numbers = line.data.filter(({ kind }) => kind === 'number');
+  if (
+    printed.unit === null &&
+    !line.tokens.some(isLimit) &&
+    numbers.length > 2 &&
+    !(numbers.length === 3 && fillsColumn(result, 'range'))
+  ) {
+    return numbers.some((token) => guide.isUnder('earlier', token) || guide.isUnder('low', token));
   }
-  // A row of bare numbers is a conversion table.
-  if (printed.unit === null && printed.reading.line.data.filter(({ kind }) => kind === 'number').length > 2) {
-    return printed.reading.line.data.some((token) => printed.reading.guide.isUnder('earlier', token));
+  if (hasRange) {
+    const isInTable = isInResultColumn(result) || fillsColumn(result, 'unit') || fillsColumn(result, 'range');
+    return match !== null || isInTable || (isUnit(unit) && (isSetOff(result) || isTerse(result)));
   }
   if (match?.unitFits) return isSetOff(result) || (isTerse(result) && !printed.reading.line.isClause);
   if (isInResultColumn(result)) return match !== null || (isUnit(unit) && isTerse(result));
@@ -75,7 +96,12 @@ function isFirmText(result: Result): boolean {
   const { reading, words } = printed;
   const key = keyOfTokens(words);
   const hasReference = reading.fields.ranges.length > 0 || isResultWord(keyOfTokens(printed.referenceWords));
-  if (isResultWord(key) || NO_RESULT_YET.test(key) || /^\d+ ?(?:-|a|to) ?\d+$|^[<>]?1:\d+$/.test(key)) {
+  if (
+    isResultWord(key) ||
+    NO_RESULT_YET.test(key) ||
+    /^\d+ ?(?:-|a|to) ?\d+$/.test(key) ||
+    TITRE_OR_DURATION.test(key)
+  ) {
     return match !== null || hasReference || isLabelled(reading) || isInResultColumn(result);
   }
   if (match) return hasReference || isLabelled(reading) || match.entry.inWords === true;
@@ -121,7 +147,7 @@ function continuesTable(result: Result, neighbour: Result): boolean {
 }
 
 /** Whether a result could come from nowhere but a laboratory, unlike a dose or a size on a scan. */
-export function provesLabReport(result: Result): boolean {
+function provesLabReport(result: Result, areNamesKnown: boolean): boolean {
   const { printed, match, value, text, unit } = result;
   if (text !== null)
     return match?.unitFits === true || findingOf(keyOfTokens(printed.referenceWords)) !== null;
@@ -130,5 +156,22 @@ export function provesLabReport(result: Result): boolean {
   const isAnnounced = isLabelled(printed.reading) || printed.reading.guide.isUnder('result', placeOf(result));
   // A dose comes with words: "100 U/mL, 10-12 units".
   const hasBareRange = printed.ranges.length > 0 && wordsAfterName(result) === 0;
-  return (isAnnounced || hasBareRange) && (isConcentration(result) || (match !== null && !isUnit(unit)));
+  return (
+    (isAnnounced || hasBareRange) &&
+    (isConcentration(result) || (areNamesKnown && match !== null && !isUnit(unit)))
+  );
+}
+
+export function isLabReport(results: readonly Result[]): boolean {
+  // One known name without its unit proves little: TLC is a count of white cells, and a volume of the lungs.
+  const areNamesKnown = results.filter(({ match }) => match !== null).length >= results.length / 3;
+  return results.some((result) => provesLabReport(result, areNamesKnown));
+}
+
+/** A row with neither a known name nor a unit, and next to none that has one, may belong to a guideline. */
+export function standsApart(result: Result, neighbours: readonly Result[]): boolean {
+  const isBare = ({ match, unit }: Result): boolean => match === null && unit === '';
+  const isNear = (other: Result): boolean =>
+    emsApart(other.printed.reading.line, result.printed.reading.line) < NEXT_ROW_EMS;
+  return result.value !== null && isBare(result) && neighbours.filter(isNear).every(isBare);
 }

@@ -88,3 +88,27 @@ describe('tests that the catalogue lacks', () => {
     ]);
   });
 });
+
+describe('look-alikes', () => {
+  it('finds nothing in a lung function report, though TLC is also a white cell count', () => {
+    expect(
+      read(`
+      Parameter     Result     Unit      Normal range
+      FVC           3.41       L         3.10 - 4.60
+      FEV1/FVC      71         %         > 70
+      PEF           402        L/min     380 - 520
+      TLC           5.4        L         4.8 - 6.9`),
+    ).toEqual([]);
+  });
+
+  it('keeps a result below the limit of detection that follows a guideline table', () => {
+    expect(
+      read(`
+      Cholesterol       188        mg/dL       < 200
+      Interpretation
+                        Desirable  Borderline  High
+      Triglycerides     <150       150-199     >200
+      CRP               <0.5       mg/L        < 5`),
+    ).toEqual(['Cholesterol = 188 mg/dL [..200]', 'CRP = <0.5 mg/L [..5]']);
+  });
+});

@@ -1,7 +1,7 @@
 import { isLabelled } from '../rows/lineKinds';
 import { keyOfTokens } from '../tokens/token';
 import { NOT_DONE } from '../vocabulary/resultWords';
-import { isFirm, provesLabReport, standsInLine } from './evidence';
+import { isFirm, isLabReport, standsApart, standsInLine } from './evidence';
 import type { Result } from './interpret';
 
 /** Reports often give a result twice: in a summary and in full, or in a table and in a comment. */
@@ -57,5 +57,10 @@ export function sift(all: readonly Result[]): Result[] {
     ({ printed: { reading } }) => reading.line.isClause && !isLabelled(reading),
   );
   const results = isLetter ? withSentences(candidates, firm) : withNeighbours(candidates, firm);
-  return results.some(provesLabReport) ? withoutRepeats(results) : [];
+  if (!isLabReport(results)) return [];
+  return withoutRepeats(results).map((result, index, rows) =>
+    standsApart(result, rows.slice(Math.max(0, index - 1), index + 2))
+      ? { ...result, doubts: [...result.doubts, 'mayBeNoResult'] }
+      : result,
+  );
 }

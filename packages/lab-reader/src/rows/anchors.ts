@@ -1,5 +1,7 @@
-import { emsBelow } from '../layout/lines';
-import { keyOfTokens } from '../tokens/token';
+import { matchBiomarker } from '../catalogue';
+import { emsApart, emsBelow, endsSentence } from '../layout/lines';
+import { keyOfTokens, spanOf, textOf } from '../tokens/token';
+import { REMARK } from '../vocabulary/notTests';
 import {
   carriesResult,
   hasResult,
@@ -39,6 +41,24 @@ function isScale({ line }: Reading, above: readonly Reading[]): boolean {
   );
 }
 
+/** A card may describe its test between the title and the value, which then needs the test's unit to count. */
+function titleOverDescription(
+  { fields, specimen, line }: Reading,
+  above: readonly Reading[],
+): Reading | null {
+  const title = above.findLast(isNamed);
+  const last = above.at(-1);
+  if (title?.kind !== 'biomarker' || !last || fields.values[0]?.token !== line.tokens[0]) return null;
+  const hasRemark = above.slice(above.indexOf(title)).some(({ name }) => REMARK.test(keyOfTokens(name)));
+  const endsProse = last.kind === 'prose' && !endsSentence(last.line) && line.em < 1.2 * last.line.em;
+  const match = matchBiomarker({
+    name: textOf(title.name),
+    unit: fields.units[0]?.text ?? '',
+    section: specimen,
+  });
+  return match?.unitFits && !hasRemark && !endsProse ? title : null;
+}
+
 function findTitle(reading: Reading, above: readonly Reading[]): Reading | null {
   const remark = above.findLastIndex(({ kind }) => kind === 'prose');
   const titles = above
@@ -52,19 +72,25 @@ function findTitle(reading: Reading, above: readonly Reading[]): Reading | null 
   );
   const isTitle = (title: Reading, index: number): boolean => {
     const higher = near[index + 1];
-    return !higher || !(isMethodLine(title, higher) || /: ?\S/.test(keyOfTokens(title.name)));
+    const isField = /: ?\S/.test(
+      keyOfTokens(title.kind === 'name' ? (title.line.cells[0] ?? []) : title.name),
+    );
+    return !higher || !(isMethodLine(title, higher) || isField);
   };
   const isPageHead = reading.line.page !== above[0]?.line.page && isLabelled(reading);
   const carriedOver = isPageHead ? titles.find(({ kind }) => kind === 'biomarker') : undefined;
-  return carriedOver ?? near.find(isTitle) ?? null;
+  return carriedOver ?? near.find(isTitle) ?? titleOverDescription(reading, above);
 }
 
 /** Beside a name that wraps around its row, a line opens with whatever the next column holds. */
-function hasOwnName({ kind, line }: Reading, above: Reading | undefined): boolean {
-  if (kind !== 'name' || line.isClause) return kind !== 'none' && kind !== 'aside';
-  return (
-    !above || !isNamed(above) || above.line.right > line.left || emsBelow(above.line, line) > HALF_LINE_EMS
-  );
+function hasOwnName({ kind, line }: Reading, neighbours: readonly Reading[]): boolean {
+  if (kind === 'none' || kind === 'aside') return false;
+  const isNameBeside = (other: Reading): boolean =>
+    isNamed(other) &&
+    !hasResult(other) &&
+    spanOf(other.name).right <= line.left &&
+    emsApart(other.line, line) <= HALF_LINE_EMS;
+  return line.isClause || !neighbours.some(isNameBeside);
 }
 
 function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | undefined): Anchor | null {
@@ -76,7 +102,8 @@ function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | u
   if (previous && restates(result, previous, above)) {
     return { at, result, titleAt: at, title: previous.title, restates: previous.restates ?? previous };
   }
-  if (hasOwnName(result, above.at(-1))) return { at, result, titleAt: at, title: result };
+  if (hasOwnName(result, [...above.slice(-1), ...readings.slice(at + 1, at + 2)]))
+    return { at, result, titleAt: at, title: result };
 
   const isHistory = above.slice(-2).some(({ line }) => line.tokens[0]?.kind === 'earlierLabel');
   if (isScale(result, above) || (isHistory && !isLabelled(result))) return null;

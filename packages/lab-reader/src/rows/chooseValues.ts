@@ -5,8 +5,8 @@ interface ValueChoice {
   /** More than one where a result is printed in two units, or as a share and a count. */
   readonly values: readonly Figure[];
   readonly limits: readonly Token[];
-  /** Another number on the line could as well be the result. */
-  readonly hasRival: boolean;
+  /** Other numbers on the line that could as well be the result. */
+  readonly rivals: readonly Figure[];
 }
 
 function mainValue(candidates: readonly Figure[], figures: readonly Figure[]): Figure | undefined {
@@ -56,12 +56,14 @@ export function chooseValues(figures: readonly Figure[]): ValueChoice {
     if (other.unit && values.every(({ unit }) => unit && unitKey(unit) !== unitKey(other.unit)))
       values.push(other);
   }
-  const limits = current
-    .filter((figure) => isLimit(figure.token) && !values.includes(figure))
+  const printedLimits = current.filter((figure) => isLimit(figure.token) && !values.includes(figure));
+  // After the column of ranges, a limit in one of remarks doesn't count.
+  const limits = printedLimits
+    .filter(({ role, isInProse }) => role !== 'other' || !isInProse || printedLimits[0]?.role !== 'range')
     .map(({ token }) => token);
   return {
     values: current.filter((figure) => values.includes(figure)),
     limits,
-    hasRival: others.some((other) => main && !values.includes(other) && rivals(other, main, limits)),
+    rivals: others.filter((other) => main && !values.includes(other) && rivals(other, main, limits)),
   };
 }

@@ -5,6 +5,7 @@ import type { Reading } from './readings';
 
 /** The widest step from one line of a row to its next. */
 const STEP_EMS = 2.8;
+const LABELLED_STEP_EMS = 6;
 const MOST_DETAIL_LINES = 14;
 const LONGEST_QUALIFIER_WORDS = 6;
 
@@ -41,29 +42,42 @@ function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
   return !range || guide.roleAt(spanOf(cell)) === 'range' || distance(spanOf(own), spanOf(cell)) < 0;
 }
 
+/** Whether a line has the unit that a row lacks, by itself or right under the value. */
+function givesUnit({ kind, fields, line }: Reading, row: Reading): boolean {
+  const [unit] = fields.units;
+  if (kind === 'prose' || !unit || row.fields.units.length > 0) return false;
+  const isUnderValue =
+    unit.gap === 'cell' && row.fields.values.some(({ token }) => distance(token, unit) < 0);
+  return isUnderValue || (kind === 'none' && line.data.length <= 2);
+}
+
 /** Of the lines that lead away from a row, those that give its unit or more of its ranges. */
 function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
   const details: Reading[] = [];
   const needsRange = row.fields.ranges.length === 0;
   let last = row;
   let isListOpen = hasRangeLabel(row);
-  for (const reading of lines.slice(0, MOST_DETAIL_LINES)) {
+  const labelledAt = needsRange
+    ? lines.findIndex((reading) => reading.kind === 'none' && hasRangeLabel(reading))
+    : -1;
+  for (const [index, reading] of lines.slice(0, MOST_DETAIL_LINES).entries()) {
     const { line, fields, kind } = reading;
     const step = emsApart(last.line, line);
-    if (step > STEP_EMS || line.tokens[0]?.kind === 'earlierLabel') break;
     const isOpening = needsRange && hasRangeLabel(reading);
+    if (step > (isOpening ? LABELLED_STEP_EMS : STEP_EMS) || line.tokens[0]?.kind === 'earlierLabel') break;
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
     const isBare =
       needsRange &&
       (kind === 'none' || kind === 'qualifier') &&
       !line.data.some(isLabel) &&
       isBrief(line.tokens);
-    const isMissingUnit =
-      kind === 'none' && row.fields.units.length === 0 && fields.units.length > 0 && line.data.length <= 2;
     const isDetail =
-      isOpening || isMissingUnit || isInColumn(reading, row) || (isListed && (isListOpen || isBare));
+      isOpening ||
+      givesUnit(reading, row) ||
+      isInColumn(reading, row) ||
+      (isListed && (isListOpen || isBare));
     if (isDetail) details.push(reading);
-    else if (kind === 'prose' && line.left < row.line.right) break;
+    else if (kind === 'prose' && line.left < row.line.right && index > labelledAt) break;
     isListOpen = isOpening || (isListOpen && isDetail);
     last = reading;
   }

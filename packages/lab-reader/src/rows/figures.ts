@@ -1,10 +1,11 @@
 import type { Guide } from '../layout/guide';
 import { standsAlone } from '../layout/lineParts';
-import { isLabel, isNumeric, keyOfTokens, type Token } from '../tokens/token';
+import { isLabel, isLimit, isNumeric, keyOfTokens, type Token } from '../tokens/token';
 import { canonicalUnit } from '../units';
+import { isRising } from '../values/numbers';
 import type { ColumnRole } from '../vocabulary/headings';
 import { RESTATEMENT } from '../vocabulary/notTests';
-import { isResultWord } from '../vocabulary/resultWords';
+import { CELL_COUNT, isResultWord } from '../vocabulary/resultWords';
 
 /** What a line's data comes right after. A qualifier is a tier's label, such as "Desirable". */
 export type Opening = 'name' | 'qualifier' | 'other';
@@ -39,22 +40,40 @@ function opensVerdictNumber(data: readonly Token[], index: number): boolean {
   return data[index]?.key === '(' && index < 3 && isNumberNext && isResultWord(keyOfTokens(data));
 }
 
-/** The 2 of "5.1 [2]" and "5.1 2)". */
+/** The 2 of "5.1 [2]", "5.1 2)" and "5.1 *2". */
 function isFootnote(data: readonly Token[], index: number): boolean {
-  const isDigit = /^\d$/.test(data[index]?.key ?? '');
-  return isDigit && /^[)\]]$/.test(data[index + 1]?.key ?? '');
+  const isDigit = /^\d(?:,\d)?$/.test(data[index]?.key ?? '');
+  const followsStar =
+    data[index]?.gap === 'none' && data[index - 1]?.key === '*' && data[index - 1]?.gap !== 'cell';
+  return isDigit && (followsStar || /^[)\]]$/.test(data[index + 1]?.key ?? ''));
 }
 
 function isDated(data: readonly Token[], index: number): boolean {
-  return nextAfter(data, index, /flag|mark|unit/)?.kind === 'date' || data[index - 1]?.kind === 'date';
+  return (
+    nextAfter(data, index, /flag|mark|unit/)?.kind === 'date' ||
+    data[index - (data[index - 1]?.key === ':' ? 2 : 1)]?.kind === 'date'
+  );
+}
+
+/** Under the earlier results, only a count such as "0-2" beside the row's own range is one of them. */
+function mayBeEarlierCount(range: Token, data: readonly Token[]): boolean {
+  const hasNumber = data.some(({ kind }) => kind === 'number');
+  return CELL_COUNT.test(range.key) && !hasNumber && data.some((token) => token !== range && isLimit(token));
+}
+
+function isPairOfLimits([low, high, ...rest]: readonly Token[]): boolean {
+  return (
+    low?.kind === 'number' && high?.kind === 'number' && rest.length === 0 && isRising(low.key, high.key)
+  );
 }
 
 export function figuresOf(data: readonly Token[], opening: Opening, guide: Guide): Figure[] {
   const figures: Figure[] = [];
   const secondCell = data.findIndex(({ gap }) => gap === 'cell');
   const roleOf = (token: Token, index: number): ColumnRole | null => {
-    if (opening === 'qualifier' && token.kind === 'bound') return 'range';
+    if (opening === 'qualifier' && (token.kind === 'bound' || isPairOfLimits(data))) return 'range';
     const column = secondCell >= 0 && index >= secondCell ? guide.roleAt(token) : null;
+    if (column === 'earlier' && token.kind === 'range' && !mayBeEarlierCount(token, data)) return 'range';
     const isFurther = token.kind === 'number' && figures.some((figure) => figure.token.kind === 'number');
     return column !== 'result' && isFurther && isDated(data, index) ? 'earlier' : column;
   };
@@ -66,6 +85,8 @@ export function figuresOf(data: readonly Token[], opening: Opening, guide: Guide
     if (token.kind === 'word' && !RESTATEMENT.test(token.key)) followsWord = true;
     labelled = LABEL_ROLES[token.kind] ?? labelled;
     if (!isNumeric(token)) return;
+    // "Normal: <150" in the column of ranges says nothing about the column of results after it.
+    if (labelled === 'range' && figures.length > 0 && guide.isUnder('result', token)) labelled = undefined;
 
     const next = nextAfter(data, index, /flag|mark/);
     const isFirst = figures.length === 0;

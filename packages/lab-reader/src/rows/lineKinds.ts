@@ -30,6 +30,11 @@ export function isNamed({ kind }: Reading): boolean {
   return kind === 'biomarker' || kind === 'name';
 }
 
+function isCountWithRange({ fields, guide }: Reading): boolean {
+  const [count] = fields.words;
+  return count?.kind === 'range' && guide.isUnder('result', count) && fields.ranges.length === 1;
+}
+
 export function carriesResult(reading: Reading): boolean {
   const { kind, fields, line } = reading;
   const [value] = fields.values;
@@ -42,12 +47,14 @@ export function carriesResult(reading: Reading): boolean {
     return (
       kind === 'none' &&
       fields.words.length > 0 &&
-      (isLabelled(reading) || findingOf(keyOfTokens(fields.words)) !== null)
+      (isLabelled(reading) || findingOf(keyOfTokens(fields.words)) !== null || isCountWithRange(reading))
     );
   }
   // "Fasting" or "Patient" under a heading is a test if it is laid out as one.
   const isMeasured = fields.units.length > 0 && fields.ranges.length > 0;
-  return kind !== 'prose' && value?.token.kind === 'number' && isMeasured;
+  // The 4 of "Stage 4 15-29 mL/min" belongs to the tier's label.
+  const isInLabel = line.data[0]?.gap === 'space' && line.data[0] === value?.token && value.unit === null;
+  return kind !== 'prose' && value?.token.kind === 'number' && isMeasured && !isInLabel;
 }
 
 /** A row whose result is missing or illegible. */

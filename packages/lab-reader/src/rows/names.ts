@@ -20,7 +20,8 @@ export interface Name {
 
 /** "Glucose (mg/dL)", "Glucose, mg/dL" and "Neutrophils %". */
 function unitIn(name: string, isOcr: boolean): { unit: string | null; rest: string } {
-  const match = /[([]([^()[\]]+)[)\]]$|(?:, ?| (?:in |en )?)([^\s([]*\/[^\s)\]]+|fL|pg)$/i.exec(name);
+  const match =
+    /[([]([^()[\]]+(?:\/\([^()]+\))?)[)\]]$|(?:, ?| (?:in |en )?)([^\s([]*\/[^\s)\]]+|fL|pg)$/i.exec(name);
   const unit = (match?.[1] ?? match?.[2] ?? '').trim();
   const isReadable = isUnit(unit) || (isOcr && unit.includes('/') && repairUnit(unit) !== null);
   if (match && isReadable && !/^(?:ratio|index|s|%)$/i.test(unit))
@@ -28,9 +29,9 @@ function unitIn(name: string, isOcr: boolean): { unit: string | null; rest: stri
   return { unit: name.includes('%') ? '%' : null, rest: name };
 }
 
-/** British printouts put each test's Read code after its name: "(XE2q0)", "(44I4.)". */
+/** A test's code may follow its name: "(XE2q0)" and "(44I4.)" in Britain, "(ICD-9: L43)" in Poland. */
 function withoutCode(name: string): string {
-  return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4})\)$/, '');
+  return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/, '');
 }
 
 function underHeading(name: string, { titleAt }: Anchor, readings: readonly Reading[]): string {
@@ -43,7 +44,7 @@ function underHeading(name: string, { titleAt }: Anchor, readings: readonly Read
 
 /** OCR sets a raised footnote number on the line, and often misreads it: "Platelets 02", "Platelets2". */
 function withoutFootnote(name: string, isOcr: boolean): string {
-  const bare = name.replace(isOcr ? /(?<=[a-z]{3}|[.)]) ?[0o°]?\d$/i : /(?<=\D) 0\d$/, '');
+  const bare = name.replace(isOcr ? /(?<=[a-z]{3}|[.)]) ?[0o°]?\d$|(?<=\D) 0\d$/i : /(?<=\D) 0\d$/, '');
   if (bare === name || isBiomarkerName(name)) return name;
   return /0\d$/.test(name) || isBiomarkerName(bare) ? bare : name;
 }

@@ -1,4 +1,6 @@
+import type { Guide } from '../layout/guide';
 import { cellsOf, isLabel, isLimit, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
+import { isRising } from '../values/numbers';
 import type { ColumnRole } from '../vocabulary/headings';
 import { isQualifier } from '../vocabulary/qualifiers';
 import type { Figure } from './figures';
@@ -8,6 +10,8 @@ export interface PrintedRange {
   readonly limits: Token;
   readonly unit: Token | null;
   readonly qualifier: readonly Token[];
+  /** Made of two bare numbers that no heading or label calls a range. */
+  readonly isGuessed?: boolean;
 }
 
 function isWordy(token: Token | undefined): token is Token {
@@ -58,6 +62,19 @@ export function rangeAfterName(label: readonly Token[]): PrintedRange[] {
   return at < 0 ? [] : rangesIn(label, label.slice(at).filter(isLimit));
 }
 
+/** Two rising numbers that are all that follows a value and its unit, as at the ends of a bar. */
+function pairAfterUnit(tokens: readonly Token[], figures: readonly Figure[]): Token[] | null {
+  const bare = figures.filter(({ token, role }) => token.kind === 'number' && role !== 'earlier');
+  const [low, high, third] = bare;
+  if (!low || !high || third || bare.some(({ token, unit }) => token.gap !== 'cell' || unit !== null))
+    return null;
+  const at = tokens.indexOf(low.token);
+  const followsUnit = tokens[at - 1]?.kind === 'unit' && tokens.slice(0, at).some(isNumeric);
+  return followsUnit && tokens[at + 1] === high.token && isRising(low.token.key, high.token.key)
+    ? [low.token, high.token]
+    : null;
+}
+
 /** The lower and upper limit among bare numbers. */
 function limitsAmong(tokens: readonly Token[], figures: readonly Figure[]): (Token | undefined)[] {
   const under = (wanted: ColumnRole): Token[] =>
@@ -75,10 +92,17 @@ function limitsAmong(tokens: readonly Token[], figures: readonly Figure[]): (Tok
 }
 
 /** A range with a column for each limit, with a bar or nothing between its limits, or open at one end: "- 5". */
-export function rangeFromNumbers(tokens: readonly Token[], figures: readonly Figure[]): PrintedRange[] {
-  const [low, high] = limitsAmong(tokens, figures);
+export function rangeFromNumbers(
+  tokens: readonly Token[],
+  figures: readonly Figure[],
+  guide: Guide,
+): PrintedRange[] {
+  const [low, high] = pairAfterUnit(tokens, figures) ?? limitsAmong(tokens, figures);
   const limits = low && high ? joinLimits(low, high) : (oneLimit(low, '>=') ?? oneLimit(high, '<='));
-  return limits ? [{ limits, unit: null, qualifier: [] }] : [];
+  if (!limits) return [];
+  const isHeaded = [low, high].some((limit) => limit && /range|low|high/.test(guide.roleAt(limit) ?? ''));
+  const isGuessed = !isHeaded && tokens.every(({ kind }) => kind !== 'rangeLabel');
+  return [{ limits, unit: null, qualifier: [], isGuessed }];
 }
 
 function joinLimits(low: Token, high: Token): Token {

@@ -1,13 +1,17 @@
 import type { Doubt } from '../checks/doubts';
-import type { Token } from '../tokens/token';
+import { emsApart } from '../layout/lines';
+import { isLimit, type Token } from '../tokens/token';
 import { readingsOf } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';
+import { hasResult } from './lineKinds';
 import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';
 import type { Reading } from './readings';
 import { nameLines } from './wrappedNames';
+
+const STRAY_REACH_EMS = 7;
 
 /** Everything printed about one result, gathered from its lines and not yet interpreted. */
 export interface PrintedResult {
@@ -53,13 +57,30 @@ function loneUnits({ line, fields }: Reading): readonly Token[] {
   return first?.kind === 'unit' && line.cells[0]?.length === 1 ? [first] : fields.units;
 }
 
-function resultsOf({ result }: Anchor, name: Name, details: readonly Reading[]): PrintedResult[] {
+/** The ends of a bar only repeat a range that is printed in full. */
+function rangesOn(lines: readonly Reading[]): PrintedRange[] {
+  const ranges = lines.toSorted((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
+  const stated = ranges.filter(({ isGuessed }) => !isGuessed);
+  return stated.length > 0 ? stated : ranges;
+}
+
+function hasUnreadLabel({ line, fields }: Reading): boolean {
+  return fields.doubts.includes('unreadRange') && line.data.some(({ kind }) => kind === 'rangeLabel');
+}
+
+function resultsOf(
+  { result }: Anchor,
+  name: Name,
+  details: readonly Reading[],
+  hasStrayRange: boolean,
+): PrintedResult[] {
   const lines = [result, ...details];
-  const { values, words, units, flags, doubts } = result.fields;
-  const ranges =
-    details.length === 0
-      ? result.fields.ranges
-      : lines.toSorted((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
+  const { values, words, units, flags } = result.fields;
+  const doubts: readonly Doubt[] =
+    hasStrayRange || details.some(hasUnreadLabel)
+      ? [...result.fields.doubts, 'unreadRange']
+      : result.fields.doubts;
+  const ranges = details.length === 0 ? result.fields.ranges : rangesOn(lines);
   return (values.length > 0 ? values : [undefined]).map((value) => ({
     name,
     value: value?.token ?? null,
@@ -75,6 +96,30 @@ function resultsOf({ result }: Anchor, name: Name, details: readonly Reading[]):
   }));
 }
 
+/** A bound after unknown words, as in "Aim for: <130", may be a range and no result. */
+function isSurelyOwnRow({ result: { fields }, title }: Anchor): boolean {
+  return title?.kind === 'biomarker' || fields.ranges.length > 0 || fields.values[0]?.token.kind !== 'bound';
+}
+
+/** A range that no result took, on a line next to a value, may well be that value's. */
+function isBesideStrayRange(
+  { at, result }: Anchor,
+  readings: readonly Reading[],
+  claimed: ReadonlySet<Reading>,
+): boolean {
+  if (result.fields.values.length === 0 || result.fields.ranges.length > 0) return false;
+  const below = readings.slice(at + 1, at + 5);
+  const end = below.findIndex((other) => claimed.has(other) && hasResult(other));
+  const isStray = (other: Reading): boolean =>
+    other !== result &&
+    !claimed.has(other) &&
+    !/prose|paperwork|biomarker/.test(other.kind) &&
+    other.line.tokens.some(isLimit);
+  return [...readings.slice(Math.max(0, at - 1), at), ...(end < 0 ? below : below.slice(0, end))].some(
+    (other) => isStray(other) && emsApart(result.line, other.line) < STRAY_REACH_EMS,
+  );
+}
+
 /** Puts lines together into results: each value with its name, unit, ranges and flags, wherever they are printed. */
 export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
   const anchors = findAnchors(readings);
@@ -85,12 +130,13 @@ export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
       result.line.tokens.length > 1 || details[index]?.some(({ fields }) => fields.ranges.length > 0),
   );
   const taken = new Set(sound.flatMap(({ title }) => title ?? []));
+  const claimed = new Set([...anchors.filter(isSurelyOwnRow).map(({ result }) => result), ...details.flat()]);
   const names = new Map<Anchor | undefined, Name>();
   return anchors.flatMap((anchor, index) => {
     const lines = anchor.restates ? [] : nameLines(anchor, readings, taken);
     for (const line of lines) taken.add(line);
     const name = names.get(anchor.restates) ?? nameOf(lines, anchor, readings);
     names.set(anchor, name);
-    return resultsOf(anchor, name, details[index] ?? []);
+    return resultsOf(anchor, name, details[index] ?? [], isBesideStrayRange(anchor, readings, claimed));
   });
 }

@@ -1,36 +1,13 @@
-import { isBiomarkerName, type Specimen, specimenOf } from '../catalogue';
+import { type Specimen, specimenOf } from '../catalogue';
 import { type Guide, guideLines } from '../layout/guide';
-import type { Line } from '../layout/lines';
+import { endsSentence, type Line } from '../layout/lines';
 import type { Table } from '../layout/tables';
-import {
-  cellsOf,
-  distance,
-  isLimit,
-  isNumeric,
-  keyOfTokens,
-  spanOf,
-  textOf,
-  type Token,
-} from '../tokens/token';
-import { headingRoleOf } from '../vocabulary/headings';
-import {
-  LINKING_WORD,
-  METHOD,
-  METHOD_LABEL,
-  PAPERWORK,
-  REMARK,
-  RESTATEMENT,
-  VITAL_SIGN,
-} from '../vocabulary/notTests';
+import { isLimit, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
+import { METHOD_LABEL } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
-
-const LONGEST_NAME_WORDS = 10;
-const WIDE_SPACE_EMS = 1.3;
-
-/** `aside` is a method, or a word such as "soit"; `name` could be a test's name or a heading. */
-type LabelKind = 'none' | 'biomarker' | 'name' | 'aside' | 'qualifier' | 'paperwork' | 'prose';
+import { kindOf, type LabelKind, nameIn, withNumberInLabel } from './labels';
 
 /** One line, read by itself. */
 export interface Reading {
@@ -43,62 +20,13 @@ export interface Reading {
   readonly specimen: Specimen | null;
   /** Under a header of tiers, such as "Desirable, Borderline, High". */
   readonly isInGuideline: boolean;
-}
-
-function trimmed(cell: readonly Token[], line: Line): readonly Token[] {
-  const range = cell.findIndex(({ key }, index) => key === '(' && cell[index + 1]?.kind === 'rangeLabel');
-  const name = range > 0 ? cell.slice(0, range) : cell;
-  const isLink = ({ key, text }: Token): boolean =>
-    /^[:=*.-]+$/.test(key) || (line.cells.length === 1 && line.data.length > 0 && LINKING_WORD.test(text));
-  const start = name.findIndex(({ key }) => !/^[.,;:*-]+$/.test(key));
-  return start < 0 ? [] : name.slice(start, name.findLastIndex((token) => !isLink(token)) + 1);
-}
-
-/** A row may open with a code, a panel or a method as well as with the name, or print the name after the value. */
-function nameOf(line: Line, guide: Guide): readonly Token[] {
-  const cells = cellsOf(line.label)
-    .map((cell) => trimmed(cell, line))
-    .filter((cell) => /\p{L}/u.test(textOf(cell)));
-  const isInNameColumn = (cell: readonly Token[]): boolean =>
-    cell[0]?.kind === 'word' && guide.isUnder('name', spanOf(cell));
-  if (cells.length === 0) return line.cells.find(isInNameColumn) ?? [];
-  const [first = [], second = []] = cells;
-  if (cells.length === 1) return first;
-  // A wide space, as after a point in monospace type, parts no columns.
-  const isOneName = distance(spanOf(first), spanOf(second)) < WIDE_SPACE_EMS * line.em;
-  const joined = [...first, ...second];
-  if (
-    isOneName &&
-    !METHOD.test(keyOfTokens(second)) &&
-    (isBiomarkerName(textOf(joined)) || !isBiomarkerName(textOf(first)))
-  )
-    return joined;
-  if (line.data.length === 0) return first;
-  return cells.find((cell) => isBiomarkerName(textOf(cell))) ?? cells.find(isInNameColumn) ?? first;
-}
-
-/** "Negative" under a card's title. In small letters it ends a wrapped name, as in "Proteína C reactiva". */
-function isLoneFinding({ tokens }: Line): boolean {
-  return (
-    tokens.length <= 2 && /^[A-Z][^\d]*$/.test(textOf(tokens)) && findingOf(keyOfTokens(tokens)) !== null
-  );
-}
-
-function kindOf(name: readonly Token[], line: Line): LabelKind {
-  const key = keyOfTokens(name);
-  if (!/\p{L}/u.test(key) || isLoneFinding(line)) return 'none';
-  if (name.filter(({ kind }) => kind === 'word').length > LONGEST_NAME_WORDS || REMARK.test(key))
-    return 'prose';
-  if (/^\([^()]*\)?$/.test(key) || METHOD_LABEL.test(key) || RESTATEMENT.test(key)) return 'aside';
-  if (isBiomarkerName(textOf(name))) return 'biomarker';
-  if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
-  if (isQualifier(key)) return 'qualifier';
-  if (VITAL_SIGN.test(key)) return 'prose';
-  return PAPERWORK.test(key) ? 'paperwork' : 'name';
+  /** A value or a label such as "Reference value" has come, and no range for it yet. */
+  readonly awaitsRange: boolean;
 }
 
 function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonly Token[] {
-  if (kind === 'paperwork' && !line.data.some(isLimit)) return [];
+  if (kind === 'paperwork' && !line.data.some((token) => isLimit(token) || token.kind === 'rangeLabel'))
+    return [];
   if (name.length === line.label.length && (kind === 'biomarker' || kind === 'name')) return line.data;
   const last = kind === 'qualifier' || kind === 'none' ? undefined : name.at(-1);
   const rest = [...line.label.slice(last ? line.label.indexOf(last) + 1 : 0), ...line.data];
@@ -126,7 +54,9 @@ function ownSpecimen({ cells, data }: Line, name: readonly Token[]): Specimen | 
 
 function headsTiers({ cells, tokens }: Line): boolean {
   if (cells.length < 2 || tokens.some(isNumeric)) return false;
-  const tiers = cells.map(keyOfTokens).filter((key) => isQualifier(key) && findingOf(key) === null);
+  const tiers = cells
+    .map(keyOfTokens)
+    .filter((key) => /[a-z]/.test(key) && isQualifier(key) && findingOf(key) === null);
   return new Set(tiers).size > 1;
 }
 
@@ -143,14 +73,29 @@ function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefi
   );
 }
 
-function readLine(line: Line, guide: Guide, above: Reading | undefined, section: Specimen | null): Reading {
-  const name = nameOf(line, guide);
-  const ownKind = kindOf(name, line);
-  const kind = continuesRangeList(line, ownKind, above) ? 'qualifier' : ownKind;
-  const fields = fieldsOf(line, afterName(line, name, kind), guide);
+function kindAfter(above: Reading | undefined, line: Line, ownKind: LabelKind): LabelKind {
+  if (continuesRangeList(line, ownKind, above)) return 'qualifier';
+  const mayEndSentence = above?.kind === 'prose' && line.data.length === 0 && !endsSentence(above.line);
+  return mayEndSentence && /^\p{Ll}/u.test(textOf(line.label)) ? 'prose' : ownKind;
+}
+
+function readLine(
+  line: Line,
+  guide: Guide,
+  above: Reading | undefined,
+  below: Line | undefined,
+  section: Specimen | null,
+): Reading {
+  const name = nameIn(line, guide);
+  const kind = kindAfter(above, line, kindOf(name, line, guide, below));
+  const isRangeDue = above?.awaitsRange === true && (kind === 'none' || kind === 'aside');
+  const fields = fieldsOf(line, afterName(line, name, kind), guide, isRangeDue);
   const hasNumber = fields.values.some(({ token }) => token.kind === 'number');
   const isInGuideline = headsTiers(line) || (above?.isInGuideline === true && !hasNumber);
-  return { line, guide, name, kind, fields, specimen: ownSpecimen(line, name) ?? section, isInGuideline };
+  const endsInLabel = line.data.findLast((token) => token.kind !== 'mark')?.kind === 'rangeLabel';
+  const awaitsRange = fields.ranges.length === 0 && (hasNumber || endsInLabel || isRangeDue);
+  const specimen = ownSpecimen(line, name) ?? section;
+  return { line, guide, name, kind, fields, specimen, isInGuideline, awaitsRange };
 }
 
 export function readLines(tables: readonly Table[]): Reading[] {
@@ -158,8 +103,8 @@ export function readLines(tables: readonly Table[]): Reading[] {
   return tables.flatMap((table) => {
     for (const { cells } of table.header) section = specimenOf(textOf(cells[0] ?? [])) ?? section;
     let above: Reading | undefined;
-    return guideLines(table).map(({ line, guide }) => {
-      above = readLine(line, guide, above, section);
+    return guideLines(table).map(({ line, guide }, index) => {
+      above = readLine(withNumberInLabel(line, guide), guide, above, table.lines[index + 1], section);
       section = announcedSpecimen(above) ?? section;
       return above;
     });

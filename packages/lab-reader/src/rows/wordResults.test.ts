@@ -59,3 +59,13 @@ describe('results in words', () => {
     ).toBe('Potassium = Haemolysed mmol/L [3.5..5.1] ?');
   });
 });
+
+describe('results in digits that are not one number', () => {
+  it('reads a count after a colon, and a titre without its flag', () => {
+    expect(
+      read(`
+      Pus cells:      5-8 /hpf
+      ANA             1:160 H`),
+    ).toEqual(['Pus cells = 5-8 /hpf', 'ANA = 1:160']);
+  });
+});

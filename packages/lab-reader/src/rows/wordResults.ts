@@ -9,9 +9,10 @@ import {
   spanOf,
   type Token,
 } from '../tokens/token';
-import { findingOf, isResultWord } from '../vocabulary/resultWords';
+import { CELL_COUNT, findingOf, isResultWord, TITRE_OR_DURATION } from '../vocabulary/resultWords';
 
 const LONGEST_RESULT_TOKENS = 6;
+const FLAG_AFTER_WORDS = /^(?:[hl*!]|abn)$/;
 
 interface WordResult {
   readonly result: readonly Token[];
@@ -19,7 +20,7 @@ interface WordResult {
   readonly reference: readonly Token[];
 }
 
-/** A cell's words, from after any label up to a unit, a bracket or a second finding. */
+/** A cell's words, from after any label up to a unit, a flag, a bracket or a second finding. */
 function phraseOf(cell: readonly Token[]): readonly Token[] {
   const start = cell.findIndex((token) => token.kind !== 'mark' && !isLabel(token));
   const words = start < 0 ? [] : cell.slice(start);
@@ -27,7 +28,7 @@ function phraseOf(cell: readonly Token[]): readonly Token[] {
     (token, index) =>
       token.kind === 'unit' ||
       isLabel(token) ||
-      (index > 0 && token.key === words[0]?.key) ||
+      (index > 0 && (token.key === words[0]?.key || FLAG_AFTER_WORDS.test(token.key))) ||
       (/^[([]$/.test(token.key) && !words[index + 1]?.key.startsWith('+')),
   );
   return end < 0 ? words : words.slice(0, end);
@@ -51,21 +52,36 @@ function isResultCell(
   if (!first || phrase.length > LONGEST_RESULT_TOKENS) return false;
   const label = [...(cells[index - 1] ?? []), ...cell.slice(0, cell.indexOf(first))].findLast(isLabel);
   if (label)
-    return label.kind === 'resultLabel' && (cell[0] === first || cell.some(({ key }) => key === ':'));
+    return (
+      label.kind === 'resultLabel' &&
+      !isLabel(cell.at(-1)) &&
+      cell.at(-1)?.key !== ':' &&
+      (cell[0] === first || cell.some(({ key }) => key === ':'))
+    );
 
   const role = guide.roleAt(spanOf(phrase));
   const key = keyOfTokens(phrase);
   if (phrase.some(isLimit)) {
-    // Cells are counted under the microscope as "2-4" a field.
-    const isCount = first.kind === 'range' && /^\d\d? ?(?:-|a|to) ?\d\d?$/.test(first.key) && index === 0;
+    const isCount =
+      first.kind === 'range' &&
+      CELL_COUNT.test(first.key) &&
+      cells
+        .slice(0, index)
+        .flat()
+        .every(({ kind }) => kind === 'mark');
     return (
       isCount && (role === 'result' || (role === null && /pf|camp|champ/.test(keyOfTokens(cells.flat()))))
     );
   }
-  if (role === 'result')
-    return first.kind !== 'date' && (first.kind !== 'flag' || phrase.length > 1 || isResultWord(key));
-  const isTitre = first.kind === 'time' && /^1:\d*[02468]$/.test(key);
-  return role !== 'range' && role !== 'earlier' && role !== 'flag' && (isTitre || isResultWord(key));
+  // A lone letter is a flag, unless it is a blood group.
+  const isFlag = first.kind === 'flag' && phrase.length === 1 && !/^[ab]$/.test(key) && !isResultWord(key);
+  if (role === 'result') return first.kind !== 'date' && !isFlag;
+  return (
+    role !== 'range' &&
+    role !== 'earlier' &&
+    role !== 'flag' &&
+    (TITRE_OR_DURATION.test(key) || isResultWord(key))
+  );
 }
 
 /** The result in words among what follows a line's name, unless the line has a number for its result. */

@@ -22,8 +22,10 @@ function isUnitLine({ kind, name }: Reading): boolean {
 
 /** The lines, leading away from a name, that lie close enough and stop short of the value. */
 function neighbours(anchor: Anchor, title: Reading, readings: readonly Reading[], step: 1 | -1): Reading[] {
-  const edge =
-    anchor.result.line.cells.length > 1 ? (anchor.result.line.data[0]?.left ?? Infinity) : Infinity;
+  const { cells, data } = anchor.result.line;
+  const dataLeft = data[0]?.left ?? Infinity;
+  // A card's value stands under its name, and sets it no bounds.
+  const edge = cells.length > 1 && dataLeft > title.line.left + title.line.em ? dataLeft : Infinity;
   const lines: Reading[] = [];
   for (let index = anchor.titleAt + step; lines.length < MOST_EXTRA_LINES; index += step) {
     const reading = readings[index];
@@ -117,6 +119,7 @@ export function nameLines(
     // A known name above a known name is a heading.
     return (
       own === undefined ||
+      lines[0]?.kind === 'name' ||
       isSetAsOne(lines) ||
       lines.every((line) => line === title || line.kind !== 'biomarker')
     );

@@ -8,7 +8,8 @@ import { scanUnit } from './scanUnit';
 import { type Lexeme, matchAt, type Token } from './token';
 
 const MARK = /[()[\]{}:;=]|[.,](?!\d)/y;
-const TIME = /(?:[<>≤≥]=? ?)?\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b/y;
+const TIME =
+  /(?:[<>≤≥]=? ?)?(?!(?:[2-9]|\d\d):1\b)\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b|(?<=\d\/\d{2,4} )0\d[0-5]\d\b|\d\d? ?min[a-z.]* \d\d? ?se[cgk][a-z]*/y;
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
 const FLAG_BEFORE_NUMBER = /(?:[*!↑↓▲▼]+|(?<=\t)[hl])(?=\d[\d.,]*(?:\s|$))/y;
 const WORD = /.(?:[^\s()[\]{}:;,=<>≤≥]|(?<=\d),(?=\d))*/y;
@@ -16,7 +17,7 @@ const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s
 /** As far ahead as the longest wording of a bound reaches: "greater than or equal to 60". */
 const DIGIT_AHEAD = /\D{0,26}\d/y;
 /** The commonest token that no cache has seen: a plain value that ends its text. */
-const LAST_NUMBER = /\d{1,6}(?:[.,]\d{1,3})?$/y;
+const LAST_NUMBER = /(?!0\d)\d{1,6}(?:[.,]\d{1,3})?$/y;
 const GAPS: Readonly<Record<string, Token['gap']>> = {
   '': 'cell',
   '\t': 'cell',
@@ -83,6 +84,19 @@ function scanAt(text: string, key: string, at: number, mayBeUnit: boolean): Lexe
   );
 }
 
+/** Portals print the unit after both limits: "12.0 g/dL - 16.0 g/dL". */
+function withRangeJoined(tokens: readonly Scanned[]): readonly Scanned[] {
+  const [low, lowUnit, to, high, unit] = tokens;
+  if (low?.kind !== 'number' || high?.kind !== 'number' || !unit || unit.key !== lowUnit?.key) return tokens;
+  if (!to || !/^(?:-|to|a|bis)$/.test(to.key) || tokens.slice(1).some(({ gap }) => gap === 'cell'))
+    return tokens;
+  const text = `${low.text} - ${high.text}`;
+  return [
+    { ...low, kind: 'range', text, key: text, figures: [...low.figures, ...high.figures], end: high.end },
+    unit,
+  ];
+}
+
 function scanAll(text: string, startsAfterNumber: boolean): Scanned[] {
   const key = keyOf(text).replaceAll('\n', ' ');
   const [flatText, flatKey] = [text.replace(/[\t\n]/g, ' '), key.replaceAll('\t', ' ')];
@@ -105,6 +119,7 @@ function scanAll(text: string, startsAfterNumber: boolean): Scanned[] {
     });
     followsNumber ||= kind === 'number';
     start = end - 1;
+    if (kind === 'unit') found.splice(-5, 5, ...withRangeJoined(found.slice(-5)));
   }
   return found;
 }

@@ -1,19 +1,21 @@
 import type { Comparator } from '@steadwell/domain/labs';
 
-import { isFigure, readingsOf } from '../values/numbers';
+import { isFigure, isRising } from '../values/numbers';
 import { AT_LEAST, AT_MOST, LESS_THAN, MORE_THAN, TIME_SPAN } from '../vocabulary/labels';
 import { type Lexeme, matchAt } from './token';
 
 const PLAIN = String.raw`(?:\d{1,9}(?:[.,']\d{1,6}){0,3}|[.,]\d{1,6})(?![.,]?\d)`;
 const SPACED = String.raw`[1-9]\d{0,2}(?: \d{3}){1,2}(?:[.,]\d{1,3})?(?![.,]?\d)`;
 const TO = String.raw`(?:-{1,2}|~|÷|\.{2,3}|…|to|a|bis|ate|hasta|al|tot|et|e|y|and|und)`;
+/** A ratio may be printed as "12:1". */
+const TO_ONE = String.raw`(?::1(?![.,]?\d))?`;
 
 function intervalPattern(figure: string): RegExp {
   const opening = String.raw`(?:(?:de|da|von|from|entre|between|tra) )?`;
   // In "3.2 - 3.5 - 5.1" the first dash is a flag or an empty cell.
   const noThirdNumber = String.raw`(?! ?(?:-|to|a|bis) ?[-+]?${PLAIN}(?![/:.-]\d))`;
   return new RegExp(
-    String.raw`${opening}([-+]?${figure})(?: ?%|\)(?= ?- ?\())?(?!\t(?:-\d|${AT_MOST}))\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${noThirdNumber}`,
+    String.raw`${opening}([-+]?${figure})${TO_ONE}(?: ?%|\)(?= ?- ?\())?(?!\t(?:-\d|${AT_MOST}))\s?${TO}\s?\(?((?:\+ ?|-)?${figure})${TO_ONE}${noThirdNumber}`,
     'y',
   );
 }
@@ -32,7 +34,7 @@ const OPEN_ENDED = new RegExp(
   `(${PLAIN}) (?:or|and|&|ou|o) (?:(less|lower|below|moins|menos)|more|greater|higher|above|over|plus|mas|mais)`,
   'y',
 );
-const NUMBER = new RegExp(`[-+]?${PLAIN}`, 'y');
+const NUMBER = new RegExp(`([-+]?${PLAIN})${TO_ONE}`, 'y');
 const SPACED_NUMBER = new RegExp(String.raw`${SPACED}(?! ?${TO} ?\d)`, 'y');
 const LOINC_CODE = /\d{3,}-\d(?![\d.,])/y;
 const PER_VOLUME = /\s?(?:\/|mm|cel|el)/y;
@@ -43,9 +45,8 @@ function scanInterval(key: string, at: number): Lexeme | null {
     const match = matchAt(pattern, key, at);
     if (!match) return null;
     const [whole, low = '', high = ''] = match;
-    const isRising = Math.min(...readingsOf(low)) <= Math.max(...readingsOf(high));
     // "140 135-145" is a value and its range; "45 - 5.5" is a range that lost a point, which the checks report.
-    if (isRising || !(low.includes(' ') || whole.includes('\t'))) {
+    if (isRising(low, high) || !(low.includes(' ') || whole.includes('\t'))) {
       return { kind: 'range', end: at + whole.length, figures: [low, high] };
     }
   }
@@ -84,8 +85,8 @@ function scanNumber(key: string, at: number): Lexeme | null {
   const isOneNumber =
     spaced !== undefined &&
     (/^$|[\t:]/.test(key.slice(Math.max(0, at - 2), at)) || matchAt(PER_VOLUME, key, at + spaced.length));
-  const figure = isOneNumber ? spaced : matchAt(NUMBER, key, at)?.[0];
-  return figure === undefined ? null : { kind: 'number', end: at + figure.length, figures: [figure] };
+  const [whole, figure = ''] = isOneNumber ? [spaced, spaced] : (matchAt(NUMBER, key, at) ?? []);
+  return whole === undefined ? null : { kind: 'number', end: at + whole.length, figures: [figure] };
 }
 
 /** The number, bound or range that starts at a place in a line's key. */

@@ -1,11 +1,11 @@
 import { isUnit } from '../units';
 import { type Lexeme, matchAt } from './token';
 
-const MOST_WORDS = 5;
+const MOST_WORDS = 7;
 const LONGEST_PLAIN_UNIT = 10;
 
-/** A word of a unit. Brackets and commas count only where they belong to a number: "10(3)", "1,73". */
-const UNIT_WORD = / ?(?:\(\d{1,2}\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
+/** A word of a unit. Brackets and commas count only where they belong to it: "10(3)", "1,73", "µmol/(l*s)". */
+const UNIT_WORD = / ?(?:\(\d{1,2}\)|(?<=\/)\(l\W?s\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
 
 /** Anything over a volume or a mass: a unit that is rare, or that OCR has spoilt. */
 const UNIT_SHAPED =
@@ -27,7 +27,7 @@ export function scanUnit(text: string, key: string, at: number): Lexeme | null {
     if (word === undefined) break;
     end += word.length;
     const candidate = text.slice(at, end).replace(/\.$/, '');
-    const isCompound = /[/%^]/.test(candidate);
+    const isCompound = /[/%^]|^mm /i.test(candidate);
     if (!isCompound && (count > 1 || candidate.length > LONGEST_PLAIN_UNIT)) break;
     if (/^(?!L |[.-]|\*(?!10))/.test(candidate) && /[^\s*+.-]$/.test(candidate) && isUnit(candidate))
       found = at + candidate.length;

@@ -5,7 +5,7 @@ type TokenKind =
   /** Brackets, colons and commas. */
   | 'mark'
   | 'date'
-  /** A time of day, or a titre such as 1:80. */
+  /** A time of day, a titre such as 1:80, or minutes and seconds. */
   | 'time'
   | 'number'
   /** `<5`, which may be a result or a range. */

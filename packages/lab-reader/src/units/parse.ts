@@ -75,7 +75,7 @@ function readingsOf(text: string): readonly string[] {
   // Reports set in capitals print grams as G, which elsewhere means 10^9 cells.
   if (GRAMS_OR_GIGA.test(text)) return ['g/L', 'G/L'];
   // "mil" is a thousand in Spain and Brazil, and a million in the United States.
-  if (/^mil ?\//i.test(text)) return [text, text.replace(/^mil/i, 'million')];
+  if (/^mil\.? ?\//i.test(text)) return [text, text.replace(/^mil/i, 'million')];
   return [text];
 }
 

@@ -48,7 +48,7 @@ export const AMOUNTS = bySpelling([
   ['L', 'L', 1, 'l'],
   ['mL', 'L', 1e-3, 'ml'],
   ['', 'count', 1, ' cells cell cel celulas cellules cellule zellen ery leu leuko wbc rbc'],
-  ['10^3', 'count', 1e3, 'k th thou thous thousand thousands thsd tsd mil mila miles bin 1000'],
+  ['10^3', 'count', 1e3, 'k th thou thous thousand thousands thsd tsd mil mila miles bin tys 1000'],
   ['lakh', 'count', 1e5, 'lakh lakhs lac lacs'],
   ['10^6', 'count', 1e6, 'm mill mili milli million millions mio mln millones milhoes milioni milyon'],
   ['10^9', 'count', 1e9, 'giga gpt bil billion'],
@@ -76,7 +76,12 @@ export const DIVISORS = bySpelling([
 
 /** Units that are not an amount over a divisor. */
 export const WHOLE_UNITS = bySpelling([
-  ['%', '%', 1, '% percent vol% %hb %totalhb %oftotalhgb %oftotalhb %oftotal %ngsp %dcct rel%'],
+  [
+    '%',
+    '%',
+    1,
+    '% percent vol% %hb %totalhb %oftotalhgb %oftotalhb %oftotal %ngsp %dcct rel% %bywt %activity %ofnormal',
+  ],
   ['/100 WBC', '%', 1, '/100wbc /100wbcs /100leuk /100leu /100leucocitos /100cells'],
   ['/µL', 'count/L', 1e6, 'cumm cmm mm3 ul'],
   ['/hpf', 'count/hpf', 1, 'hpf p/campo porcampo'],
@@ -94,6 +99,7 @@ export const WHOLE_UNITS = bySpelling([
   ['ratio', 'ratio', 1, 'ratio'],
   ['index', 'ratio', 1, 'index indice indexvalue coi ai'],
   ['S/CO', 'ratio', 1, 's/co s/coratio'],
+  ['SD', 'SD', 1, 'sd'],
   ['titre', 'titre', 1, 'titre titer titulo titolo'],
 ]);
 
@@ -105,7 +111,7 @@ export const PATTERN_UNITS: readonly (readonly [RegExp, UnitPart])[] = [
   ],
   [/^ml\/s(ec)?\/1,?73(m2?)?$/, { symbol: 'mL/s/1.73m²', base: 'filtration', size: 60 }],
   [
-    /^mm(\/?(in|at|na)?(1(st|ere|re|ra|a)?|ist|first)?(h|hrs?|hour|heure|hora|ora|std|stunde|saat|sa))?$/,
+    /^mm(\/?(in|at|atthe|at(the)?endof|na|ala)?(1(st|ere|re|ra|a)?|ist|first)?(h|hrs?|hour|heure|hora|ora|std|stunde|uur|saat|sa))?$/,
     { symbol: 'mm/h', base: 'mm/h', size: 1 },
   ],
 ];

@@ -48,6 +48,11 @@ export function readingsOf(figure: string): number[] {
     : [parseFigure(figure, '.')];
 }
 
+/** Whether two figures can be a lower and an upper limit. */
+export function isRising(low: string, high: string): boolean {
+  return Math.min(...readingsOf(low)) <= Math.max(...readingsOf(high));
+}
+
 export function decimalsOf(figure: string, usualMark: DecimalMark): number {
   return figure.split(evidentMark(figure) ?? usualMark)[1]?.length ?? 0;
 }

@@ -1,5 +1,5 @@
 import { remember } from '../remember';
-import { exactly } from './phrases';
+import { exactly, startingWith } from './phrases';
 
 export type ColumnRole = 'name' | 'result' | 'earlier' | 'unit' | 'range' | 'low' | 'high' | 'flag' | 'other';
 
@@ -46,21 +46,34 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
     'name',
     exactly(`
       tests?(?:name|description|ler)?, investigations?, anal[iy][a-z]*, para?met[a-z]*, component[a-z]*, exam[a-z]*,
-      descri[a-z]*, assay, untersuchung(?:en)?, bezeichnung, bestimmung, pruebas?, determina[a-z]*, estudios?, esam[ei],
+      descri[a-z]*, assay, procedure, (?:bio)?markers?, untersuchung(?:en)?, bezeichnung, bestimmung, pruebas?, determina[a-z]*, estudios?, esam[ei],
       bepaling, onderzoek, tetkik[a-z]*, tahlil, badani[ea], pemeriksaan, исследование, показатель
     `),
   ],
   ['flag', exactly('flags?, abn, status, bewertung, indicator, estado, durum, flaga')],
-  ['low', exactly('min(?:imum|imo)?, low(?:er)?, untergrenze, inferior')],
-  ['high', exactly('max(?:imum|imo)?, massimo, high, upper, obergrenze, superior')],
+  [
+    'low',
+    exactly('min(?:imum|imo)?, low(?:er)?, unter(?:e|grenze), ondergrens, inferior, inferieure?, dolna'),
+  ],
+  [
+    'high',
+    exactly(
+      'max(?:imum|imo)?, massimo, high, upper, ober(?:e|grenze), bovengrens, superior, superieure?, gorna',
+    ),
+  ],
   [
     'other',
     exactly(`
-      meth?od[a-z]*, technolog[a-z]*, technique, lab, site, loinc, codes?, codigo, specimen, material, sample, dat[aeu]m?,
-      fecha, tarih, time, comment[a-z]*, remarks?, notes?, change, delta, trend, target, optimal
+      meth?od[a-z]*, technolog[a-z]*, technique, lab, site, loinc, codes?, codigo, kurzel, specimen, material, sample, dat[aeu]m?,
+      fecha, tarih, time, comment[a-z]*, remarks?, bemerkung(?:en)?, kommentar, observac[a-z]*, keterangan, notes?, change, delta, trend, target, optimal
     `),
   ],
 ];
+
+/** Heads one of the columns into which some reports sort their results. */
+export const SORTED_RESULTS = startingWith(
+  '(?:in|within|out of|outside) range, out of, within, outside, dentro, fuera, hors',
+);
 
 /** What a word in a table's header says about its column. */
 export const headingRoleOf = remember((key): HeadingRole | null => {

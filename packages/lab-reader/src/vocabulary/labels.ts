@@ -13,16 +13,16 @@ export const RESULT_LABEL = anyOf(`
 
 /** What announces a reference range: "Normal range: 70-99". */
 export const RANGE_LABEL = anyOf(`
-  (?:bio(?:logical|\\.)? )?(?:ref(?:erence|\\.)?|normal|standard|expected) (?:range|interval|value|limit)s?,
-  (?:val(?:eur|or|ore|ori)?s?\\.?|interval+[eo]s?|rangos?|faixa|limites?|range) (?:d[ei] )?(?:referenc[a-z]*|riferimento|r[ei]f\\.?|norma[a-z]*|usuel[a-z]*),
+  (?:bio(?:logical|\\.)? )?(?:ref(?:erence|\\.)?|normal|standard|expected|healthy|usual|typical) (?:range|interval|value|limit)s?,
+  (?:val(?:eur|or|ore|ori)?s?\\.?|interval+[eo]s?|rangos?|faixa|limites?|range) (?:d[ei] )?(?:referenc[a-z]*|riferimento|r[ei]f\\.?|norma[a-z]*|usuel[a-z]*|esperad[oa]s?|attes[oi]),
   (?:referenz|ref\\.?|norm(?:al)?)-?(?:bereich|werte?), referentie(?:waarden?)?, normaalwaarden?,
   referans(?: araligi| degeri?)?, zakres(?: referencyjny)?, referenc(?:e|ia)s?, referenz, riferimento, rang[eo],
-  r[ei]f\\.?, v\\.? [rn]\\.?, n\\.?[rv]\\.?(?= :), (?:normal(?:es?)?|normes?|norma?|n)(?= :)
+  r[ei]f\\.?, v\\.? [rn]\\.?, n\\.?[rv]\\.?(?= :), (?:normal(?:es?)?|normes?|norma?|n|expected)(?= :)
 `);
 
 /** What announces the result of an earlier sample. */
 export const EARLIER_LABEL = anyOf(`
-  (?:previous(?:ly)?|prev\\.?|prior|last|earlier)(?: results?| values?)?, historic[a-z]*,
+  (?:previous(?:ly)?|prev\\.?|prior|last|earlier)(?: results?| values?| readings?| tests?| time)?, historic[a-z]*,
   (?:(?:r[ei]sult|val)[a-z]* )?(?:anterior[a-z]*|anterieur[a-z]*|precedent[a-z]*|previos?),
   vor(?:wert|befund)e?, vorige(?: uitslag)?, onceki(?: sonuc[a-z]*)?, poprzedni(?: wynik)?
 `);

@@ -14,13 +14,18 @@ export const PAPERWORK = startingWith(`
 /** Measured on the patient and not in a sample, though some reports list them with a unit and a range. */
 export const VITAL_SIGN = startingWith(`
   weight, height, (?:calculated )?bmi, imc, body mass, waist, poids, taille, gewicht, gros+e(?! [a-z]), peso(?! e?spec), talla, altura, altezza,
-  pulse, heart rate, (?:systolic|diastolic|blood pressure), bp, temperature
+  pulse, heart rate, (?:systolic|diastolic|blood pressure), bp, temperature, o/e, alcohol (?:consumption|intake|units)
 `);
 
 /** The start of a remark, which may quote numbers of any kind. */
 export const REMARK = startingWith(`
   notes?, nota, comments?, commentaires?, comentarios?, commento, remarks?, remarque, interpret[a-z]+, obs,
   observac[a-z]+, hinweis, bemerkung, beurteilung, kommentar, clinical (?:notes?|info[a-z]*|details|significance)
+`);
+
+/** Words that a sentence has and a test's name has not. */
+export const SENTENCE_WORD = containing(`
+  is, are, your, this, that, which, can, ist, sind, ihre?[mnrs]?, sont, votre, que, puede, pode, sono, che
 `);
 
 /** The start of a line that says how, or in what, a test was measured. */

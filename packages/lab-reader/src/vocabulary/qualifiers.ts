@@ -13,12 +13,12 @@ const MALE_WORDS = `
 const HEALTHY_WORDS = `
   normal[ei]?, desirable, optim(?:al|um|o)e?, sufficien(?:t|cy|te|za), adequate, acceptable, recommended, low risk,
   non\\W*diabetics?, negati[vf][eoa]?, wunschenswert, souhaitable, deseable, desejavel, otimo, desiderabile, ottimale,
-  suficien[a-z]+
+  suficien[a-z]+, immune
 `;
 const UNHEALTHY_WORDS = `
   borderline, (?:very )?high, low(?! risk), (?:near|above) optimal, moderate, elevated, increased, undesirable,
   defici[a-z]+, insuf+i[cs][a-z]+, toxic[a-z]*, intoxication, (?<!non\\W*)(?:pre-?)?diabet[a-z]+, impaired,
-  positi[vf][eoa]?, equivocal, critical, grenzwertig, erhoht, hoch, mangel, limite, eleve, carenc[a-z]+, carenza,
+  positi[vf][eoa]?, equivocal, non\\W*immune, critical, grenzwertig, erhoht, hoch, mangel, limite, eleve, carenc[a-z]+, carenza,
   limitrofe, alto, bajo, baixo, basso, elevado, elevato, moderado
 `;
 const CIRCUMSTANCE_WORDS = `

@@ -21,6 +21,12 @@ const DESCRIPTION = startingWith(`
   turv[oa], transparente, clar[oa], giallo, paglierino, torbido
 `);
 
+/** Cells are counted under the microscope as "2-4" a field. */
+export const CELL_COUNT = /^\d\d? ?(?:-|a|to) ?\d\d?$/;
+
+/** Results in digits that are not one number: "1:80", "2 min 30 sec". */
+export const TITRE_OR_DURATION = /^(?:[<>≤≥]=? ?)?1:\d*[02468]$|^\d+ ?min\S* \d+ ?se\S+$/;
+
 /** Printed where a test that belongs to a panel was not done. */
 export const NOT_DONE = exactly(`
   dnr, tnp, n/?a, n\\.a\\.?, not (?:applicable|done|performed|reported|given|ordered), entfallt, [-–.*_/]+

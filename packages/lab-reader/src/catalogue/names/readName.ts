@@ -24,12 +24,12 @@ const OTHER_SPECIMENS = termSet(OTHER_SPECIMEN_WORDS);
 const METHOD_ENDING = /metr(?:y|i)|lumines|graph(?:y|ie)|oxidase/;
 const BRACKETS = /[([][^()[\]]*(?:[)\]]|$)/g;
 const ABBREVIATION = /^.[A-Z\d./ *-]{0,7}.$/;
-/** A row number, or a specimen's initial as in "S-Kreatinin" and "Sodium, S". */
-const AFFIX = /^\s*(?:\d{1,2}[.)] |(?:f?[SPBU]|Sr|Se)(?:[-.] ?| ))(?=\p{L})|, ?[SPBU]\s*$/u;
-const URINE_AFFIX = /^\s*U[-. ]|[,(] ?U\)?\s*$/;
+/** A row number or billing code, or a specimen's initial as in "S-Kreatinin" and "Sodium, S". */
+const AFFIX = /^\s*(?:\d{1,2}[.)] |\d{5,} )?(?:(?:f?[SPBU]|Sr|Se)(?:[-._] ?| ))?(?=\p{L})|, ?[SPBU]\s*$/giu;
+const URINE_AFFIX = /^[\s\d.)]*U[-._ ]|[,(] ?U\)?\s*$/i;
 /** After these, an unknown bracket names an allergen or a germ. */
 const ANTIBODY_CLASS = /^\s*ig[aegm]\s*$/i;
-const QUOTIENT = /[\p{L}\d.)] ?[/:] ?\p{L}/u;
+const DIVISOR = /[\p{L}\d.)] ?[/:] ?(\p{L}.*)/u;
 
 function specimenIn(terms: readonly string[]): Specimen | null {
   if (terms.some((term) => OTHER_SPECIMENS.has(term))) return 'other';
@@ -37,6 +37,11 @@ function specimenIn(terms: readonly string[]): Specimen | null {
   if (terms.includes('stool')) return 'stool';
   // "Blood" is no sign, since urine is tested for blood and for red blood cells.
   return terms.includes('serum') ? 'blood' : null;
+}
+
+/** "Cholesterol/HDL" does, and "Colesterol HDL / suero" does not. */
+function namesQuotient(text: string): boolean {
+  return wordsOf(DIVISOR.exec(text)?.[1] ?? '').some((word) => !FILLERS.has(termOf(word)));
 }
 
 /** Tries the terms as they are, then without each optional one, then without them all. */
@@ -61,7 +66,7 @@ function readWords(text: string, first: 'joined' | 'misspelt'): NameReading | nu
     corrected ||= correction !== null;
     terms.push(...found);
   }
-  const entries = entriesFor(terms, QUOTIENT.test(text));
+  const entries = entriesFor(terms, namesQuotient(text));
   return entries.length > 0 ? { entries, specimen: specimenIn(terms), corrected } : null;
 }
 

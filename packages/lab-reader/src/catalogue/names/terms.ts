@@ -12,6 +12,7 @@ const SYMBOLS: Readonly<Record<string, string>> = {
   γ: ' gamma ',
   œ: 'oe',
   ı: 'i',
+  ł: 'l',
   ß: 'ss',
   '++': ' 2 ',
 };
@@ -60,11 +61,11 @@ export function termSet(list: string): ReadonlySet<string> {
 export const wordsOf = remember((name: string): readonly string[] => {
   const text = foldText(name.replace(/(?<=\p{Ll}{4})(?=\p{Lu})/gu, ' '))
     .replace(/(?<![a-z])ß/g, ' beta ')
-    .replace(/[αβγœıß]|\+\+/g, (symbol) => SYMBOLS[symbol] ?? symbol)
-    .replace(/\bi\. ?[spb]\b/, ' serum ')
+    .replace(/[αβγœıłß]|\+\+/g, (symbol) => SYMBOLS[symbol] ?? symbol)
+    .replace(/(?<!\b[a-z]\.)\bi\. ?[spb]\b/, ' serum ')
     .replace(/\bi\. ?u\b/, ' urine ')
-    .replace(/\b(?:w\/|with )? ?(?:reflex|rfx)\b.*|\/ ?1[.,]73.*/, '')
+    .replace(/\b(?:w\/|with )? ?(?:reflex|rfx)\b.*|(?:\/|per) ?1[.,]73.*/, '')
     .replace(/\b[a-z](?:\. ?[a-z]\b)+/g, (dotted) => dotted.replace(/[. ]/g, ''))
-    .replace(/\b(?:[2-5](?:nd|rd|th|a|e|eme)?\.? ?gen[a-z]*|a (?=jeun|digiuno)|[dl]['’])/g, ' ');
+    .replace(/\b(?:[2-5](?:nd|rd|th|a|e|eme)?\.? ?gen[a-z]*|a (?=jeun|digiuno)|[dl]['’])|['’]s\b/g, ' ');
   return text.match(/\p{L}+|\d+/gu) ?? [];
 });

@@ -1,10 +1,11 @@
 /** Words that mean the same in a test's name, in the catalogue's six languages. The first stands for them all. */
 export const SYNONYMS: readonly string[] = [
   'free frei freies freie freier libre libres livre libero libera serbest',
-  'total gesamt ges totale totales totaux totais totali tot',
+  'total gesamt ges totale totales totaux totais totali tot totaal calkowity calkowita',
   'fasting fasted nuchtern nuechtern jeun ayunas ayuno jejum digiuno aclik',
   'ratio quotient rapport cociente relacion relacao razao rapporto',
   'index indice',
+  'estimated est estimado estimada estime stimato',
   'antibody antibodies anti ab ak antikorper anticorps anticuerpos anticorpos anticorpi autoantibodies',
   'antigen ag antigene antigeno',
   'calculated calc calculation berechnet errechnet calcule calculee calculado calcolato friedewald computed',
@@ -17,7 +18,7 @@ export const SYNONYMS: readonly string[] = [
   'vitamin vit vitamina vitamine',
   'distribution dist distrib distribut',
   'haemoglobin hb hgb',
-  'mean average mittleres mittlere mittlerer moyen moyenne medio media',
+  'mean average avg mittleres mittlere mittlerer moyen moyenne medio media',
   'cell cells corpusc corpuscular corpusculaire corpuscolare korpuskulares korpuskulare globulaire globulare corp zellen cellules celulas corpuscles',
   'volume vol volumen',
   'concentration conc konzentration concentracion concentracao concentrazione',
@@ -25,28 +26,28 @@ export const SYNONYMS: readonly string[] = [
   'acid acide acido',
   'hydroxy oh hidroxi idrossi',
   'hour hours h hr hrs std heure heures hora horas ora ore',
-  'urine urin urinary urinaire urinaires urines orina urina urinario urinaria ur harn idrar',
+  'urine urin urinary urinaire urinaires urines orina urina urinario urinaria ur ua harn idrar',
   'stool stools faecal fecal faeces feces stuhl selles heces fezes feci fecale fecali',
-  'serum plasma serique plasmatique serico serica suero soro siero sierico sierica plasmatico ser',
+  'serum plasma serique plasmatique serico serica suero soro siero sierico sierica plasmatico ser seric srm',
 ];
 
 export const METHOD_WORDS = `
-  method methode metodo enzymatic enzymatique enzymatisch kinetic cinetique colorimetric photometry photometric
+  method methode metodo enz enzymatic enzymatique enzymatisch kinetic cinetique colorimetric photometry photometric
   spectrophotometry turbidimetry turbidimetric immunoturbidimetry immunoturbidimetric nephelometry immunoassay
   chemiluminescence impedance electrical electrode optical flow cytometry microscopy microscopic dipstick strip
   hexokinase jaffe picrate urease uricase biuret diazo arsenazo ferrozine ferene molybdate bromocresol xylidyl
   cyanmethemoglobin westergren wintrobe clauss latex agglutination rapid card roche abbott siemens beckman
   hplc ifcc ngsp dcct idms ise clia eclia cmia elisa eia elfa ria ifa lcms bcg bcp god pod chod gpo pap gldh uv
-  ia lc ms naf formula formel formule equation`;
+  ia lc ms phot naf formula formel formule equation`;
 
 /** Words that never tell one test from another: specimen, method and grammar. */
 export const FILLER_WORDS = `
   serum blood whole venous edta fluoride citrated heparin blut vollblut sang sanguin sangre sangue total
-  level levels test assay result value count counts number estimation determination measurement measured screen
+  specimen level levels lvl test assay result value count counts number estimation determination measurement measured screen
   screening quantitative quant qualitative qual qn ql abs absolute absolus absolues assoluti percent percentage
-  relative auto automated manual diff differential dosage dosagem dosaggio taux numeration recuento contagem
-  conteggio conta anzahl wert valeur valor spiegel standardised aligned modified generation gen third spot
-  of in by the for using with and im de du des del della di do da dos das en em la le au et ${METHOD_WORDS}`;
+  rel relative auto automated manual diff differential dosage dosagem dosaggio taux numeration recuento contagem
+  conteggio conta anzahl numar wert valeur valor spiegel standardised aligned modified generation gen third spot
+  of in by the for using selon with and im de du des del della di do da dos das en em la le au et ${METHOD_WORDS}`;
 
 /** Words that pick a variant where the catalogue has one ("LDL, direct") and else change nothing ("HDL, direct"). */
 export const OPTIONAL_WORDS = `

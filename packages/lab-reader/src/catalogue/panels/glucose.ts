@@ -58,6 +58,7 @@ export const GLUCOSE = definePanel({
         'BZ nüchtern',
         'Glukoz açlık',
         'Glucose nuchter',
+        'Glucose AC',
       ],
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.05551, 'g/L': 5.551 },

@@ -44,6 +44,7 @@ export const KIDNEY = definePanel({
         'Taxa de filtração glomerular',
         'VFG',
         'Filtrato glomerulare',
+        'DFGe',
       ],
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },

@@ -18,6 +18,7 @@ export const THYROID = definePanel({
         'Hormona estimulante de tiroides',
         'Hormônio tireoestimulante',
         'Ormone tireostimolante',
+        'Tirotrofina',
       ],
       unit: 'mIU/L',
       otherUnits: { 'µIU/mL': 1 },

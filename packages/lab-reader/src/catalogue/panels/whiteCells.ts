@@ -87,6 +87,7 @@ export const WHITE_CELLS = definePanel({
         'Akyuvarlar',
         'Total white count',
         'GB',
+        'Total leucocytic count',
       ],
       unit: '10^9/L',
       otherUnits: { '10^3/µL': 1, '/µL': 0.001 },

@@ -1,0 +1,114 @@
+import { isBiomarkerName } from '../catalogue';
+import type { Guide } from '../layout/guide';
+import type { Line } from '../layout/lines';
+import { cellsOf, distance, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { headingRoleOf } from '../vocabulary/headings';
+import {
+  LINKING_WORD,
+  METHOD,
+  METHOD_LABEL,
+  PAPERWORK,
+  REMARK,
+  RESTATEMENT,
+  SENTENCE_WORD,
+  VITAL_SIGN,
+} from '../vocabulary/notTests';
+import { isQualifier } from '../vocabulary/qualifiers';
+import { findingOf } from '../vocabulary/resultWords';
+
+const LONGEST_NAME_WORDS = 10;
+const WIDE_SPACE_EMS = 1.3;
+const CODE = /^[A-Z\d-]{1,5}$/;
+
+/** `aside` is a method, or a word such as "soit"; `name` could be a test's name or a heading. */
+export type LabelKind = 'none' | 'biomarker' | 'name' | 'aside' | 'qualifier' | 'paperwork' | 'prose';
+
+function trimmed(cell: readonly Token[], line: Line): readonly Token[] {
+  const range = cell.findIndex(({ key }, index) => key === '(' && cell[index + 1]?.kind === 'rangeLabel');
+  const name = range > 0 ? cell.slice(0, range) : cell;
+  const isLink = ({ key, text }: Token): boolean =>
+    /^[:=*.-]+$/.test(key) || (line.cells.length === 1 && line.data.length > 0 && LINKING_WORD.test(text));
+  const start = name.findIndex(({ key }) => !/^[.,;:*=>\p{So}-]+$/u.test(key));
+  return start < 0 ? [] : name.slice(start, name.findLastIndex((token) => !isLink(token)) + 1);
+}
+
+/** A narrow column of letters, such as F for final, may all but touch the names. */
+function withoutStatus(cell: readonly Token[], guide: Guide): readonly Token[] {
+  const [letter, next] = cell;
+  const isStatus = letter && next?.gap === 'space' && /^[FCP]$/.test(letter.text) && guide.startsColumn(next);
+  return isStatus ? cell.slice(1) : cell;
+}
+
+/** A row may open with a code, a panel or a method as well as with the name, or print the name after the value. */
+export function nameIn(line: Line, guide: Guide): readonly Token[] {
+  const cells = cellsOf(line.label)
+    .map((cell) => trimmed(cell, line))
+    .filter((cell) => /\p{L}/u.test(textOf(cell)));
+  const isInNameColumn = (cell: readonly Token[]): boolean =>
+    cell[0]?.kind === 'word' && guide.isUnder('name', spanOf(cell));
+  if (cells.length === 0) return line.cells.find(isInNameColumn) ?? [];
+  const [first = [], second = []] = cells;
+  if (cells.length === 1) return withoutStatus(first, guide);
+  // A wide space, as after a point in monospace type, parts no columns.
+  const isOneName = distance(spanOf(first), spanOf(second)) < WIDE_SPACE_EMS * line.em;
+  const joined = [...first, ...second];
+  if (
+    isOneName &&
+    !METHOD.test(keyOfTokens(second)) &&
+    (isBiomarkerName(textOf(joined)) || !isBiomarkerName(textOf(first)))
+  )
+    return joined;
+  if (line.data.length === 0) return first;
+  // A laboratory's code may be another test's name, as in "BNP | NT-proBNP".
+  const headed = cells.filter(isInNameColumn);
+  const known = cells.filter((cell) => isBiomarkerName(textOf(cell)));
+  const [fullest] = known
+    .filter((cell) => headed.length === 0 || headed.includes(cell))
+    .sort((a, b) => textOf(b).length - textOf(a).length);
+  return fullest ?? known.find((cell) => cell !== first || !CODE.test(textOf(cell))) ?? headed[0] ?? first;
+}
+
+/** "Negative" under a card's title. In small letters it ends a wrapped name, as in "Proteína C reactiva". */
+function isLoneFinding({ tokens }: Line): boolean {
+  return (
+    tokens.length <= 2 && /^[A-Z][^\d]*$/.test(textOf(tokens)) && findingOf(keyOfTokens(tokens)) !== null
+  );
+}
+
+/** "Absolute" restates the row above it, unless "Eosinophil count" follows on a line with no result. */
+function wrapsOnto(name: readonly Token[], below: Line | undefined): boolean {
+  if (!below || below.data.some(({ kind }) => kind === 'number')) return false;
+  const rest = below.cells[0] ?? [];
+  return (
+    /^abs/.test(keyOfTokens(name)) &&
+    Math.abs(below.left - spanOf(name).left) < below.em / 2 &&
+    isBiomarkerName(textOf([...name, ...rest]))
+  );
+}
+
+export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: Line | undefined): LabelKind {
+  const key = keyOfTokens(name);
+  if (!/\p{L}/u.test(key) || isLoneFinding(line)) return 'none';
+  if (findingOf(key) !== null && guide.isUnder('result', spanOf(name))) return 'none';
+  if (RESTATEMENT.test(key)) return wrapsOnto(name, below) ? 'name' : 'aside';
+  if (name.filter(({ kind }) => kind === 'word').length > LONGEST_NAME_WORDS || REMARK.test(key))
+    return 'prose';
+  if (/^\([^()]*$/.test(key) && line.data.length > 0 && isQualifier(key)) return 'qualifier';
+  if (/^\([^()]*\)?$/.test(key) || METHOD_LABEL.test(key)) return 'aside';
+  if (isBiomarkerName(textOf(name))) return 'biomarker';
+  if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
+  if (isQualifier(key)) return 'qualifier';
+  const isSentence = line.data.length === 0 && name.length > 3 && SENTENCE_WORD.test(key);
+  if (isSentence || VITAL_SIGN.test(key)) return 'prose';
+  return PAPERWORK.test(key) ? 'paperwork' : 'name';
+}
+
+/** In a table, a bare number that ends some words outside the results is one of them: "Cobas 8000". */
+export function withNumberInLabel(line: Line, guide: Guide): Line {
+  const { label, data } = line;
+  const [number] = data;
+  if (data.length > 1 || number?.kind !== 'number' || number.gap !== 'space' || !guide.hasColumns)
+    return line;
+  if (guide.roleAt(number) === 'result' || isBiomarkerName(textOf(label))) return line;
+  return { ...line, label: [...label, number], data: [] };
+}
