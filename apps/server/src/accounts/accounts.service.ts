@@ -32,7 +32,7 @@ export class AccountsService {
   async change(account: Account, change: ProfileChange): Promise<Profile> {
     // The caller's zone is unknown, and it may be tomorrow there.
     if (change.birthDate && new Date(change.birthDate) > this.clock.fromNow(DAY_MS)) {
-      throw new BadRequestException("A birth date can't be in the future.");
+      throw new BadRequestException('A birth date can’t be in the future.');
     }
     if (Object.keys(change).length > 0) await this.dataSource.manager.update(UserEntity, account.id, change);
     return this.profileOf(account);

@@ -28,7 +28,7 @@ const COLUMN_LABEL = 'column';
 
 export function storeFailure(cause: unknown): never {
   if (isDiskFull(cause)) throw cause;
-  throw new ServiceUnavailableException("The server can't reach its file store. Try again in a moment.", {
+  throw new ServiceUnavailableException('The server can’t reach its file store. Try again in a moment.', {
     cause,
   });
 }

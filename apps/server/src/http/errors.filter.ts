@@ -32,14 +32,14 @@ function explain(error: unknown): [message: string, status: HttpStatus] {
     return ['The server has run out of space. Try again later.', HttpStatus.INSUFFICIENT_STORAGE];
   }
   if (isDatabaseOutage(error)) {
-    return ["The server can't reach its database. Try again in a moment.", HttpStatus.SERVICE_UNAVAILABLE];
+    return ['The server can’t reach its database. Try again in a moment.', HttpStatus.SERVICE_UNAVAILABLE];
   }
   if (error instanceof URIError || UNSTORABLE_VALUE_CODE.test(codeOf(error))) {
-    return ["The request holds a character or a value that can't be used.", HttpStatus.BAD_REQUEST];
+    return ['The request holds a character or a value that can’t be used.', HttpStatus.BAD_REQUEST];
   }
   if (error instanceof EnvelopeError) {
     return [
-      "The server's copy of this file is damaged. Add the file again.",
+      'The server’s copy of this file is damaged. Add the file again.',
       HttpStatus.INTERNAL_SERVER_ERROR,
     ];
   }

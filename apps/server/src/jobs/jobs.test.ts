@@ -98,7 +98,7 @@ describe('while the mail server is down', () => {
     for (let tries = 0; tries <= RATES.codesPerEmail.points; tries += 1) {
       expect(await server.stranger.post('/auth/request-code', { email })).toMatchObject({
         status: 503,
-        body: { message: expect.stringContaining("Mail can't be sent") },
+        body: { message: expect.stringContaining('Mail can’t be sent') },
       });
     }
 

@@ -55,9 +55,9 @@ export class MailService implements OnModuleInit {
       await this.deliver(mail);
     } catch (cause) {
       if (refusedRecipientSchema.safeParse(cause).success) {
-        throw new BadRequestException("Mail can't be sent to this address. Check its spelling.");
+        throw new BadRequestException('Mail can’t be sent to this address. Check its spelling.');
       }
-      throw new ServiceUnavailableException("Mail can't be sent just now. Try again in a moment.", { cause });
+      throw new ServiceUnavailableException('Mail can’t be sent just now. Try again in a moment.', { cause });
     }
   }
 

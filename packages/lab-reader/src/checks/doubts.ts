@@ -25,7 +25,7 @@ export const DOUBTS = {
   noUnit: 'No unit was found for this test.',
   unitMisfit: 'The unit does not fit this test.',
   unknownUnit: 'The unit may be misread.',
-  flagDisagrees: "The laboratory's own flag does not agree with the value and range as read.",
+  flagDisagrees: 'The laboratory’s own flag does not agree with the value and range as read.',
   undecided: 'The value may lie inside or outside its range. Choose the flag.',
   flagMissing: 'The value reads as out of range, but the laboratory did not flag it.',
 } as const;

@@ -17,8 +17,8 @@ export interface Assessment extends Finding {
 
 const DEPENDS_ON_PURPOSE = 'How much that matters depends on why the test was done.';
 const UNKNOWN_TEST: Words = {
-  about: "We have no notes on this test, so we can't say what it measures.",
-  high: routine(DEPENDS_ON_PURPOSE, "Don't wait if you feel unwell."),
+  about: 'We have no notes on this test, so we can’t say what it measures.',
+  high: routine(DEPENDS_ON_PURPOSE, 'Don’t wait if you feel unwell.'),
   positive: soon(DEPENDS_ON_PURPOSE),
 };
 const BORDERLINE = soon('The test gave no clear answer either way.', 'It often needs to be repeated.');

@@ -15,12 +15,12 @@ const normalSodium = numberRow('Sodium', 140, 'mmol/L', [135, 145]);
 
 describe('where a result stands', () => {
   it.each([
-    [highGlucose, "7.1 mmol/L, is above this report's range of 3.9 to 5.5."],
+    [highGlucose, '7.1 mmol/L, is above this report’s range of 3.9 to 5.5.'],
     [numberRow('Platelets', 455, '10^9/L', [150, 450]), '455 × 10^9/L, is just above'],
-    [numberRow('eGFR', 52, 'mL/min', [60, null]), "is below this report's limit of 60."],
+    [numberRow('eGFR', 52, 'mL/min', [60, null]), 'is below this report’s limit of 60.'],
     [
       numberRow('CRP', 0.5, 'mg/L', [null, 5], '<'),
-      "less than 0.5 mg/L, is within this report's range, which ends at 5.",
+      'less than 0.5 mg/L, is within this report’s range, which ends at 5.',
     ],
     [numberRow('TSH', 5, 'mIU/L', [0.4, 4], '<'), 'not exact enough to compare'],
     [{ ...highGlucose, flag: 'normal' as const }, 'Your result is 7.1 mmol/L. That is as expected'],
@@ -37,7 +37,7 @@ describe('where a result stands', () => {
 
   it('admits that it does not know a test, and repeats no printed name', () => {
     const { explanations, summary } = draftOf([numberRow('Zonulin', 80, 'ng/mL', [null, 48])]);
-    expect(explanations[0]).toMatch(/no notes on this test.*above this report's limit of 48/);
+    expect(explanations[0]).toMatch(/no notes on this test.*above this report’s limit of 48/);
     expect(summary).toContain('Above range: 1 test.');
   });
 });

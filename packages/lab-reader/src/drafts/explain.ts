@@ -17,7 +17,7 @@ const TIMING: Readonly<Record<Urgency, string>> = {
   now: EMERGENCY_ADVICE,
 };
 
-const WARNING = /\bget (?:care|it checked)|emergency|don't wait|today/i;
+const WARNING = /\bget (?:care|it checked)|emergency|don’t wait|today/i;
 const OTHER_SEX_SENTENCE = { female: /In men, [^.]*\. ?/g, male: /In women, [^.]*\. ?/g };
 
 function forSex(text: string | undefined, { sex }: PatientContext): string | undefined {

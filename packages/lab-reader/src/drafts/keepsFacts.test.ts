@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { keepsFacts } from './keepsFacts';
 
 const DRAFT =
-  "Glucose is the sugar in your blood. Your result, 7.1 mmol/L, is above this report's range of 3.9 to 5.5. " +
+  'Glucose is the sugar in your blood. Your result, 7.1 mmol/L, is above this report’s range of 3.9 to 5.5. ' +
   'It is down from 8 mmol/L in March. Your HbA1c is in range. Please contact your doctor today.';
 
 describe('keepsFacts', () => {

@@ -63,9 +63,9 @@ function placeText(row: DraftRow, flag: Flag): string {
 
 function whyUnjudged({ value, refLow, refHigh, refText }: DraftRow): string {
   const hasLimits = refLow !== null || refHigh !== null;
-  if (hasLimits) return "That is not exact enough to compare with this report's range.";
-  if (refText) return "The report has no single range that clearly applies, so it can't be judged here.";
-  return value === null ? '' : "The report prints no range for it, so it can't be judged here.";
+  if (hasLimits) return 'That is not exact enough to compare with this report’s range.';
+  if (refText) return 'The report has no single range that clearly applies, so it can’t be judged here.';
+  return value === null ? '' : 'The report prints no range for it, so it can’t be judged here.';
 }
 
 /** Where a result stands against this report's own range. */
@@ -73,7 +73,7 @@ export function standingText(row: DraftRow, critical: boolean): string {
   const byRange = flagOf(row);
   // A reviewer's flag overrules the numbers, and then the numbers must not be quoted against it.
   if (byRange !== null && byRange === row.flag) {
-    const place = `${placeText(row, byRange)} this report's ${rangeText(row, byRange)}`;
+    const place = `${placeText(row, byRange)} this report’s ${rangeText(row, byRange)}`;
     return `Your result, ${amountText(row)}, is ${place}.`;
   }
   const shown = row.value === null ? quotedText(row) : amountText(row);

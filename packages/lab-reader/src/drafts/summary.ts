@@ -55,7 +55,7 @@ function unjudgedText(count: number): string | null {
 
 function rangeCaveat(patient: PatientContext): string | null {
   if (patient.pregnant) return 'Many ranges shift in pregnancy, so share this with your maternity team.';
-  return isChild(patient) ? "These notes are written for adults, and a child's results can differ." : null;
+  return isChild(patient) ? 'These notes are written for adults, and a child’s results can differ.' : null;
 }
 
 /** A few sentences to head the report, with whatever is most pressing first. */

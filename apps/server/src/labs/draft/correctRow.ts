@@ -95,7 +95,7 @@ function doubtsAbout(facts: PrintedFacts): string[] {
   if (!entry || facts.value === null) return [];
   if (analyteOf(entry, facts.unit) === null) {
     return [
-      `The unit doesn't fit ${entry.name}, so this value gets no critical check and stays out of that trend.`,
+      `The unit doesn’t fit ${entry.name}, so this value gets no critical check and stays out of that trend.`,
     ];
   }
   return isPlausible(entry, facts.value, facts.unit)

@@ -3,7 +3,7 @@ import { harmless, routine, soon, type PanelWords } from '../meaning';
 export const AUTOANTIBODIES_WORDS = {
   rheumatoidFactor: {
     about: 'Rheumatoid factor is an antibody that is linked to some kinds of arthritis.',
-    negative: harmless("Having little or none is the usual result, though it can't rule out arthritis."),
+    negative: harmless('Having little or none is the usual result, though it can’t rule out arthritis.'),
     positive: routine(
       'It is seen in rheumatoid arthritis, but also with infections and in many healthy older people.',
       'Mention any swollen joints or stiff mornings.',
@@ -11,14 +11,14 @@ export const AUTOANTIBODIES_WORDS = {
   },
   antiCcp: {
     about: 'Anti-CCP is an antibody that is closely linked to rheumatoid arthritis.',
-    negative: harmless("Having little or none is the usual result, though it can't rule out arthritis."),
+    negative: harmless('Having little or none is the usual result, though it can’t rule out arthritis.'),
     positive: soon(
       'It makes rheumatoid arthritis more likely, now or later. Early care protects the joints well.',
       'Mention any swollen joints or stiff mornings.',
     ),
   },
   ana: {
-    about: "ANA are antibodies that react to your body's own cells.",
+    about: 'ANA are antibodies that react to your body’s own cells.',
     negative: harmless('This makes lupus and related conditions less likely.'),
     positive: routine(
       'Many healthy people have them, more so with age. They matter mainly when there are symptoms too.',
@@ -38,7 +38,7 @@ export const AUTOANTIBODIES_WORDS = {
     negative: harmless('This makes coeliac disease less likely, as long as you were eating gluten.'),
     positive: soon(
       'It can be a sign of coeliac disease, which needs to be confirmed.',
-      "Don't cut out gluten yet, as that can hide it in the next tests.",
+      'Don’t cut out gluten yet, as that can hide it in the next tests.',
     ),
   },
   endomysialIga: {
@@ -46,7 +46,7 @@ export const AUTOANTIBODIES_WORDS = {
     negative: harmless('This makes coeliac disease less likely, as long as you were eating gluten.'),
     positive: soon(
       'It is closely linked to coeliac disease.',
-      "Don't cut out gluten yet, as that can hide it in the next tests.",
+      'Don’t cut out gluten yet, as that can hide it in the next tests.',
     ),
   },
   cardiolipinIgg: {

@@ -6,16 +6,16 @@ export const CLOTTING_WORDS = {
     low: harmless('A slightly quick time is rarely a concern.'),
     high: soon(
       'Blood thinners such as warfarin are meant to slow it. A lack of vitamin K or liver trouble can too.',
-      "Get care at once for bleeding that won't stop.",
+      'Get care at once for bleeding that won’t stop.',
     ),
   },
   prothrombinActivity: {
-    about: "This gives your blood's clotting power as a share of the usual.",
+    about: 'This gives your blood’s clotting power as a share of the usual.',
     low: soon(
       'Your blood clots more slowly. Blood thinners are meant to do this. A lack of vitamin K or liver trouble can too.',
-      "Get care at once for bleeding that won't stop.",
+      'Get care at once for bleeding that won’t stop.',
     ),
-    high: harmless("Clotting a little faster than the lab's standard is rarely a concern."),
+    high: harmless('Clotting a little faster than the lab’s standard is rarely a concern.'),
   },
   inr: {
     about: 'INR compares how long your blood takes to clot with the usual time.',
@@ -25,7 +25,7 @@ export const CLOTTING_WORDS = {
     ),
     high: soon(
       'Warfarin is meant to raise it, and then your own target applies. Liver trouble or a lack of vitamin K can also raise it.',
-      "Get care at once for bleeding that won't stop.",
+      'Get care at once for bleeding that won’t stop.',
     ),
     caveat: 'If you take warfarin, go by your own target and not by this range.',
   },
@@ -60,7 +60,7 @@ export const CLOTTING_WORDS = {
     about: 'D-dimer is a scrap left over when your body clears a blood clot.',
     low: harmless('A low level makes a fresh clot less likely.'),
     high: today(
-      "Age, infection, injury and surgery all raise it. So can a clot, and this test can't tell which.",
+      'Age, infection, injury and surgery all raise it. So can a clot, and this test can’t tell which.',
       'Call emergency services if you have chest pain or are short of breath.',
     ),
     caveat: 'Still get care at once for chest pain, trouble breathing or a swollen leg.',
@@ -69,13 +69,13 @@ export const CLOTTING_WORDS = {
     about: 'D-dimer is a small piece of protein that is set free as a blood clot dissolves.',
     low: harmless('A low level makes a fresh clot less likely.'),
     high: today(
-      "Age, infection, injury and surgery all raise it. So can a clot, and this test can't tell which.",
+      'Age, infection, injury and surgery all raise it. So can a clot, and this test can’t tell which.',
       'Call emergency services if you have chest pain or are short of breath.',
     ),
     caveat: 'Still get care at once for chest pain, trouble breathing or a swollen leg.',
   },
   antithrombin: {
-    about: "Antithrombin is one of your body's own brakes on clotting.",
+    about: 'Antithrombin is one of your body’s own brakes on clotting.',
     low: soon(
       'Heparin, a recent clot, and liver or kidney trouble can lower it. A lack that runs in families makes clots more likely.',
       'It needs a repeat test before it means anything lasting.',

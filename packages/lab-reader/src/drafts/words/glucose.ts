@@ -2,7 +2,7 @@ import { routine, soon, type PanelWords } from '../meaning';
 
 export const GLUCOSE_WORDS = {
   glucose: {
-    about: "Glucose is the sugar in your blood, and your body's main fuel.",
+    about: 'Glucose is the sugar in your blood, and your body’s main fuel.',
     low: soon(
       'A long gap without food, hard exercise, alcohol or diabetes medicine can lower it. So can a delay in testing the sample.',
       'Mention any spells of shaking, sweating or feeling faint.',

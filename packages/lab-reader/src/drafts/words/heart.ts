@@ -31,7 +31,7 @@ export const HEART_WORDS = {
     high: now(
       'It can mean the heart is hurt or under strain. Kidney trouble and very hard exercise can also raise it.',
     ),
-    caveat: "One test can't rule out a heart problem, so call emergency services if you have chest pain.",
+    caveat: 'One test can’t rule out a heart problem, so call emergency services if you have chest pain.',
   },
   hsTroponinI: {
     about: 'This fine test finds tiny amounts of troponin I, a protein from heart muscle.',
@@ -39,19 +39,19 @@ export const HEART_WORDS = {
     high: now(
       'It can mean the heart is hurt or under strain. Kidney trouble and very hard exercise can also raise it.',
     ),
-    caveat: "One test can't rule out a heart problem, so call emergency services if you have chest pain.",
+    caveat: 'One test can’t rule out a heart problem, so call emergency services if you have chest pain.',
   },
   troponinT: {
     about: 'Troponin T is a protein that leaks into the blood when heart muscle is hurt.',
     low: harmless('Little or none is the expected result.'),
     high: now('It can mean the heart is hurt or under strain. Kidney or muscle trouble can also raise it.'),
-    caveat: "One test can't rule out a heart problem, so call emergency services if you have chest pain.",
+    caveat: 'One test can’t rule out a heart problem, so call emergency services if you have chest pain.',
   },
   hsTroponinT: {
     about: 'This fine test finds tiny amounts of troponin T, a protein from heart muscle.',
     low: harmless('Little or none is the expected result.'),
     high: now('It can mean the heart is hurt or under strain. Kidney or muscle trouble can also raise it.'),
-    caveat: "One test can't rule out a heart problem, so call emergency services if you have chest pain.",
+    caveat: 'One test can’t rule out a heart problem, so call emergency services if you have chest pain.',
   },
   bnp: {
     about: 'BNP is a hormone that your heart gives off when it is stretched.',

@@ -38,7 +38,7 @@ export const IMMUNITY_WORDS = {
     about: 'IgE is the antibody behind allergic reactions.',
     low: harmless('Many healthy people have very little.'),
     high: routine(
-      "Hay fever, asthma, eczema and parasites can raise it. It can't show what you react to.",
+      'Hay fever, asthma, eczema and parasites can raise it. It can’t show what you react to.',
       'Mention any allergy symptoms.',
     ),
   },

@@ -108,7 +108,7 @@ export const INFECTIONS_WORDS = {
     about: 'This shows whether you have ever met H. pylori, a germ that can cause stomach ulcers.',
     negative: harmless('No sign of contact with this germ was found.'),
     positive: routine(
-      "It can't tell a past infection from a current one.",
+      'It can’t tell a past infection from a current one.',
       'A breath or stool test shows if the germ is still there.',
     ),
   },

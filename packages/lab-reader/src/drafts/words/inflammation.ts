@@ -5,7 +5,7 @@ export const INFLAMMATION_WORDS = {
     about: 'CRP is a protein that shows if there is inflammation somewhere in your body.',
     low: harmless('This test shows no sign of inflammation.'),
     high: routine(
-      "An infection, even a cold, is the most common reason. Injury and long-term conditions also raise it. It can't show where the cause is.",
+      'An infection, even a cold, is the most common reason. Injury and long-term conditions also raise it. It can’t show where the cause is.',
       'Get care the same day if you have a fever or feel very unwell.',
     ),
   },
@@ -21,7 +21,7 @@ export const INFLAMMATION_WORDS = {
     about: 'ESR shows how fast red cells settle in a tube. It is a broad sign of inflammation.',
     low: harmless('Slow settling is common in healthy people.'),
     high: routine(
-      "It rises with infection, inflammation, anaemia and age. It can't show the cause.",
+      'It rises with infection, inflammation, anaemia and age. It can’t show the cause.',
       'Get care the same day for a new, bad headache or a change in your sight.',
     ),
   },

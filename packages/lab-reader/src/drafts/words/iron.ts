@@ -58,7 +58,7 @@ export const IRON_WORDS = {
     ),
   },
   transferrinSaturation: {
-    about: "This shows how full your blood's iron carriers are.",
+    about: 'This shows how full your blood’s iron carriers are.',
     low: routine(
       'Little iron is reaching your cells. Empty stores and inflammation are the usual reasons.',
       'Ferritin helps to tell these apart.',

@@ -40,7 +40,7 @@ export const LIVER_WORDS = {
     about: 'Bilirubin is a yellow waste from old red blood cells. Your liver clears it.',
     low: harmless('A low level is not known to do harm.'),
     high: routine(
-      "A common, harmless trait called Gilbert's syndrome raises it, more so after fasting. Liver or bile trouble can too.",
+      'A common, harmless trait called Gilbert’s syndrome raises it, more so after fasting. Liver or bile trouble can too.',
       'Get care the same day if your skin or eyes turn yellow.',
     ),
   },
@@ -56,7 +56,7 @@ export const LIVER_WORDS = {
     about: 'This is the part of bilirubin that your liver has yet to process.',
     low: harmless('It means your liver is keeping pace, which is fine.'),
     high: routine(
-      "Fasting and a harmless trait called Gilbert's syndrome are the usual reasons. Less often, red cells are wearing out early.",
+      'Fasting and a harmless trait called Gilbert’s syndrome are the usual reasons. Less often, red cells are wearing out early.',
       'A blood count helps to tell these apart.',
     ),
   },
@@ -64,7 +64,7 @@ export const LIVER_WORDS = {
     about: 'LDH is an enzyme found in almost all cells. It leaks out when they are damaged.',
     low: harmless('A low level is very rarely a problem.'),
     high: routine(
-      "Cells that broke in the tube, or hard exercise, often raise it. So can many illnesses, and it can't show which.",
+      'Cells that broke in the tube, or hard exercise, often raise it. So can many illnesses, and it can’t show which.',
       'A repeat test is often the first step.',
     ),
   },

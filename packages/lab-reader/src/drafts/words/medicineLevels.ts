@@ -4,8 +4,8 @@ export const MEDICINE_LEVELS_WORDS = {
   lithium: {
     about: 'This is the amount of your lithium medicine in the blood.',
     low: soon(
-      "A missed tablet or the timing of the test can lower it. Your own target may differ from the lab's.",
-      "Don't change how you take it on your own.",
+      'A missed tablet or the timing of the test can lower it. Your own target may differ from the lab’s.',
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'Being short of fluid, other medicines, or a test soon after a tablet can raise it. Too much can do harm.',
@@ -16,7 +16,7 @@ export const MEDICINE_LEVELS_WORDS = {
     about: 'This is the amount of the heart medicine digoxin in your blood.',
     low: routine(
       'A missed tablet can lower it. For some heart conditions, a low level is the aim.',
-      "Don't change how you take it on your own.",
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'A test soon after a tablet, slow kidneys or other medicines can raise it. Too much can upset the heartbeat.',
@@ -27,44 +27,44 @@ export const MEDICINE_LEVELS_WORDS = {
     about: 'This is the amount of the medicine valproate in your blood.',
     low: soon(
       'A missed tablet, other medicines or the timing of the test can lower it.',
-      "Don't change how you take it on your own.",
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'A test soon after a tablet can raise it. Too much can make you drowsy, shaky or sick.',
-      "Don't stop it on your own.",
+      'Don’t stop it on your own.',
     ),
   },
   carbamazepine: {
     about: 'This is the amount of the medicine carbamazepine in your blood.',
     low: soon(
       'A missed tablet can lower it. The body also learns to clear it faster in the first weeks.',
-      "Don't change how you take it on your own.",
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'Other medicines and grapefruit can raise it. Too much can make you dizzy or see double.',
-      "Don't stop it on your own.",
+      'Don’t stop it on your own.',
     ),
   },
   phenytoin: {
     about: 'This is the amount of the seizure medicine phenytoin in your blood.',
     low: soon(
       'A missed tablet or other medicines can lower it. It also reads low when albumin is low.',
-      "Don't change how you take it on your own.",
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'Small changes, or a new medicine, can raise it a lot. Too much can make you unsteady or slur your words.',
-      "Don't stop it on your own.",
+      'Don’t stop it on your own.',
     ),
   },
   tacrolimus: {
     about: 'This is the amount of the immune medicine tacrolimus in your blood.',
     low: today(
-      "A missed capsule or other medicines can lower it. Your own target may differ from the lab's.",
-      "Don't change how you take it on your own.",
+      'A missed capsule or other medicines can lower it. Your own target may differ from the lab’s.',
+      'Don’t change how you take it on your own.',
     ),
     high: today(
       'Other medicines, grapefruit, diarrhoea or a test soon after a capsule can raise it. Too much strains the kidneys.',
-      "Don't change how you take it on your own.",
+      'Don’t change how you take it on your own.',
     ),
     caveat: 'Your care team may have set a narrower target for you.',
   },

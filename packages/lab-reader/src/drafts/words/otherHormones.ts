@@ -8,7 +8,7 @@ export const OTHER_HORMONES_WORDS = {
       'Get care at once if you feel faint, very weak or keep being sick.',
     ),
     high: routine(
-      "Stress, illness, poor sleep and oestrogen all raise it. One sample can't show a lasting excess.",
+      'Stress, illness, poor sleep and oestrogen all raise it. One sample can’t show a lasting excess.',
       'Mention the time of the test and any steroids you use.',
     ),
   },
@@ -19,7 +19,7 @@ export const OTHER_HORMONES_WORDS = {
       'Get care at once if you feel faint, very weak or keep being sick.',
     ),
     high: routine(
-      "Stress, illness, a bad night and oestrogen all raise it. One sample can't show a lasting excess.",
+      'Stress, illness, a bad night and oestrogen all raise it. One sample can’t show a lasting excess.',
       'Mention any steroids or hormones you use.',
     ),
   },

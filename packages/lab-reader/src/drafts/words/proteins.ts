@@ -92,7 +92,7 @@ export const PROTEINS_WORDS = {
     low: routine('Some medicines and immune conditions lower it.', 'Mention it if you often get infections.'),
     high: routine(
       'The share grows with long-term infection, inflammation or liver trouble.',
-      "The shape of the lab's curve shows if more tests are needed.",
+      'The shape of the lab’s curve shows if more tests are needed.',
     ),
   },
   gamma: {
@@ -103,7 +103,7 @@ export const PROTEINS_WORDS = {
     ),
     high: routine(
       'They rise with long-term infection, inflammation or liver trouble. Less often, one antibody is made in excess.',
-      "The shape of the lab's curve shows if more tests are needed.",
+      'The shape of the lab’s curve shows if more tests are needed.',
     ),
   },
   paraprotein: {

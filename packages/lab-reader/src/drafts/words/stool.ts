@@ -25,7 +25,7 @@ export const STOOL_WORDS = {
     about: 'Calprotectin in stool shows whether the lining of your gut is inflamed.',
     low: harmless('This makes an inflamed bowel less likely.'),
     high: soon(
-      "A gut infection or painkillers such as ibuprofen can raise it. So can Crohn's disease and colitis.",
+      'A gut infection or painkillers such as ibuprofen can raise it. So can Crohn’s disease and colitis.',
       'Mention any blood in your stool or weight loss.',
     ),
   },

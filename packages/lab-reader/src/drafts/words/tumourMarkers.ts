@@ -28,10 +28,10 @@ export const TUMOUR_MARKERS_WORDS = {
     about: 'CEA is a protein used mainly to follow bowel cancer after treatment.',
     low: harmless('A low level is the usual result.'),
     high: soon(
-      "Smoking, gut inflammation and liver trouble can raise it, as can some cancers. On its own, it can't show cancer.",
+      'Smoking, gut inflammation and liver trouble can raise it, as can some cancers. On its own, it can’t show cancer.',
       'The trend says more than one result.',
     ),
-    caveat: "This test alone can't rule out cancer.",
+    caveat: 'This test alone can’t rule out cancer.',
   },
   afp: {
     about: 'AFP is a protein made by the liver, in large amounts only before birth.',
@@ -45,28 +45,28 @@ export const TUMOUR_MARKERS_WORDS = {
     about: 'CA 125 is a protein that is used in checks of the ovaries.',
     low: harmless('A low level is the usual result.'),
     high: soon(
-      "Periods, fibroids and endometriosis often raise it. Less often, ovarian cancer does. On its own, it can't show cancer.",
+      'Periods, fibroids and endometriosis often raise it. Less often, ovarian cancer does. On its own, it can’t show cancer.',
       'A scan is the usual next step.',
     ),
-    caveat: "This test alone can't rule out cancer, so mention bloating or pain that lasts.",
+    caveat: 'This test alone can’t rule out cancer, so mention bloating or pain that lasts.',
   },
   ca199: {
     about: 'CA 19-9 is a marker used to follow conditions of the pancreas and bile ducts.',
     low: harmless('A low level is the usual result. Some people make none at all.'),
     high: soon(
-      "Gallstones, liver trouble and diabetes can raise it, as can some cancers. On its own, it can't show cancer.",
+      'Gallstones, liver trouble and diabetes can raise it, as can some cancers. On its own, it can’t show cancer.',
       'The trend says more than one result.',
     ),
-    caveat: "This test alone can't rule out cancer.",
+    caveat: 'This test alone can’t rule out cancer.',
   },
   ca153: {
     about: 'CA 15-3 is a marker used mainly to follow breast cancer during treatment.',
     low: harmless('A low level is the usual result.'),
     high: soon(
-      "Harmless breast and liver conditions can raise it, as can some cancers. On its own, it can't show cancer.",
+      'Harmless breast and liver conditions can raise it, as can some cancers. On its own, it can’t show cancer.',
       'The trend says more than one result.',
     ),
-    caveat: "This test alone can't rule out cancer.",
+    caveat: 'This test alone can’t rule out cancer.',
   },
   beta2Microglobulin: {
     about: 'This is a small protein that immune cells shed and your kidneys clear.',

@@ -87,7 +87,7 @@ export const URINE_CHEMISTRY_WORDS = {
   urineOsmolality: {
     about: 'This shows how well your kidneys concentrate urine.',
     low: routine(
-      "Drinking a lot is the usual reason. Less often, the kidneys can't hold on to water.",
+      'Drinking a lot is the usual reason. Less often, the kidneys can’t hold on to water.',
       'Mention it if you are always thirsty.',
     ),
     high: routine('It mostly means you were short of fluid.', 'It needs to be read with your blood sodium.'),

@@ -74,7 +74,7 @@ export const URINE_STRIP_WORDS = {
   },
   urobilinogen: {
     about: 'Urobilinogen is made from bile in your gut. A little leaves in your urine.',
-    low: harmless("A strip can't judge small amounts well, so this rarely matters."),
+    low: harmless('A strip can’t judge small amounts well, so this rarely matters.'),
     high: routine(
       'It can rise with liver trouble, or when red cells wear out early. Strong urine also reads high.',
       'Liver blood tests can explain it.',
