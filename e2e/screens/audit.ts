@@ -10,21 +10,23 @@ const LOOKS = [
   { colorScheme: 'light', viewport: PHONE.viewport },
 ] as const;
 
-const STILL_FRAMES = 4;
+const STILL = { wantedFrames: 4, limitMs: 60_000 };
 
 /** Waits until nothing is loading, and the page has stopped changing. */
-export async function untilStill(page: Page) {
-  await page.evaluate(async (wanted) => {
+async function untilStill(page: Page) {
+  await page.evaluate(async ({ wantedFrames, limitMs }) => {
+    const start = performance.now();
     let frames = 0;
     const observer = new MutationObserver(() => (frames = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (frames++ < wanted) {
+    while (frames++ < wantedFrames) {
+      if (performance.now() - start > limitMs) throw new Error(`${location.pathname} never came to rest.`);
       await new Promise(requestAnimationFrame);
       const waits = [...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]')];
       if (!document.querySelector('main') || waits.some((wait) => wait.checkVisibility())) frames = 0;
     }
     observer.disconnect();
-  }, STILL_FRAMES);
+  }, STILL);
 }
 
 async function accessFaults(page: Page) {

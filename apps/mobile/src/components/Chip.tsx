@@ -6,8 +6,11 @@ import { haptic } from '@/core/haptics';
 import { Icon, type IconName } from './Icon';
 import type { Option } from './options';
 import { Text } from './Text';
-import { MIN_TARGET, OUTLINE_WIDTH, radius, space, themedStyles } from './theme';
+import { MIN_TARGET, OUTLINE_WIDTH, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
+
+/** A pill while the label has one line. A full pill's curve would cut into a label of several. */
+const RADIUS = 30;
 
 interface ChipProps {
   readonly label: string;
@@ -132,7 +135,7 @@ const useStyles = themedStyles(({ colors }) => ({
     maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: RADIUS,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,

@@ -8,7 +8,7 @@ import { describeError } from '@/core/errors';
 
 import { Icon } from '../Icon';
 import { pageColumn, TAB_BAR_HEIGHT } from '../screen/frame';
-import { Text } from '../Text';
+import { BarText, Text } from '../Text';
 import { CONTROL_HEIGHT, MIN_TARGET, radius, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
 
@@ -60,7 +60,13 @@ function Notice({ text1, isVisible, hide, props }: ToastConfigParams<ToastOption
   );
 }
 
-const config: ToastConfig = { notice: (params) => <Notice {...params} /> };
+const config: ToastConfig = {
+  notice: (params) => (
+    <BarText>
+      <Notice {...params} />
+    </BarText>
+  ),
+};
 
 export function ToastHost(): ReactElement {
   const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.xl;
