@@ -100,7 +100,7 @@ export const THYROID_WORDS = {
     about: 'These antibodies can switch the thyroid on when it should rest.',
     negative: harmless('Having few or none is the usual result.'),
     positive: soon(
-      "They are linked to Graves' disease, a treatable cause of a fast thyroid.",
+      'They are linked to Graves’ disease, a treatable cause of a fast thyroid.',
       'Mention any racing heart or sore eyes.',
     ),
   },
