@@ -4,7 +4,7 @@ import { tokenize } from '../tokens/tokenize';
 import { LEADS_UP_TO_NAME, LINKING_WORD, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { standsAlone } from './lineParts';
-import { emsBelow, type Line, lineOf } from './lines';
+import { emsBelow, endsSentence, type Line, lineOf } from './lines';
 
 const PARAGRAPH_LEADING_EMS = 2;
 const NARROWEST_PARAGRAPH_SHARE = 0.55;
@@ -14,6 +14,7 @@ function wrapsInto(line: Line, next: Line, margin: number): boolean {
   if (line.cells.length > 1 || next.cells.length > 1) return false;
   if (Math.abs(next.left - line.left) > 3 * line.em || emsBelow(line, next) > PARAGRAPH_LEADING_EMS)
     return false;
+  if (endsSentence(line) && isLabel(next.tokens[0])) return false;
   const isComment = next.left - line.left > line.em && line.data.some(isLimit);
   if (isComment) return false;
   const isFull =

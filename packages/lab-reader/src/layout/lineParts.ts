@@ -67,7 +67,7 @@ function opensDataCell(tokens: readonly Token[], index: number): boolean {
 /** "Result: 98" has a label. "Result status", "Ref. by" and a sentence's "a value >125" only look like one. */
 function isWorkingLabel(tokens: readonly Token[], index: number): boolean {
   const [label, next] = tokens.slice(index, index + 2);
-  if (label?.kind === 'resultLabel' && next?.key !== ':') {
+  if (label?.kind === 'resultLabel' && next?.key !== ':' && !/^Your .* (?:is|was)$/i.test(label.text)) {
     const words = restOfCell(tokens, index).filter(({ kind }) => kind === 'word');
     const isInSentence =
       label.gap !== 'cell' && LEADS_UP_TO_NAME.test(tokens[index - 1]?.key ?? '') && index > 3;
@@ -141,6 +141,8 @@ function leadLength(tokens: readonly Token[]): number {
   const isBeforeName =
     second.kind === 'word' || (!isNumeric(second) && third?.kind === 'word' && third.gap !== 'cell');
   if (first.kind === 'flag' && isBeforeName) return second.gap === 'cell' || !/[a-z]/.test(first.key) ? 1 : 0;
+  if (first.kind === 'flag' && second.kind === 'number')
+    return /^(?:hh?|ll?|[*!↑↓▲▼]+)$/.test(first.key) ? 1 : 0;
   if (first.kind !== 'number') return 0;
   if (/^[.)]$/.test(second.key) && third?.kind === 'word') return 2;
 

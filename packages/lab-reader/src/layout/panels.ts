@@ -52,22 +52,29 @@ function startsAt([first]: readonly Token[], edge: number, { em }: Line): boolea
 }
 
 /**
- * Where a page's second column of cards starts: names and the labels of ranges line up there, as they do in the
+ * Where a page's second column of cards starts: names and labels such as "Range" line up there, as they do in the
  * first. This holds where a wrapped name has put the cards out of step.
  */
 function cardEdgeOf(lines: readonly Line[]): number | undefined {
   const labels = lines.flatMap(({ data }) =>
-    data.filter(({ kind, gap }) => kind === 'rangeLabel' && gap === 'cell'),
+    data.filter(({ kind, gap }) => kind.endsWith('Label') && gap === 'cell'),
   );
-  const [first, ...rest] = labels
-    .filter(({ left }) =>
-      lines.some((line) =>
-        line.cells.some((cell) => startsAt(cell, left, line) && isBiomarkerName(textOf(cell))),
-      ),
-    )
-    .sort((a, b) => a.left - b.left);
-  return rest.find(({ left }) => first && left - first.left > NARROWEST_CARD_EMS * (first.bottom - first.top))
-    ?.left;
+  const isRightOf = (label: Token, other: Token): boolean =>
+    label.kind === other.kind && label.left - other.left > NARROWEST_CARD_EMS * (other.bottom - other.top);
+  const isUnderName = ({ left }: Token): boolean =>
+    lines.some((line) =>
+      line.cells.some((cell) => startsAt(cell, left, line) && isBiomarkerName(textOf(cell))),
+    );
+  const places = [
+    ...new Map(labels.map((label) => [`${label.kind} ${Math.round(label.left)}`, label])).values(),
+  ];
+  return places
+    .sort((a, b) => a.left - b.left)
+    .find(
+      (label) =>
+        places.some((other) => isRightOf(label, other) && (other.key === label.key || isUnderName(other))) &&
+        isUnderName(label),
+    )?.left;
 }
 
 /** Where a second row or card starts on a line that already has one. */

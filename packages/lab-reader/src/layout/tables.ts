@@ -1,5 +1,5 @@
 import { isBiomarkerName } from '../catalogue';
-import { distance, spanOf, textOf } from '../tokens/token';
+import { distance, isNumeric, spanOf, textOf } from '../tokens/token';
 import type { Calendar } from '../values/dates';
 import { columnDates, headsResults, withDates } from './datedColumns';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
@@ -20,8 +20,11 @@ function startsHeader(lines: readonly Line[], index: number): boolean {
   const line = lines[index];
   if (!line || !mayBeHeader(line) || (line.cells.length === 1 && line.tokens.length > 8)) return false;
   const [columns, dates] = [namedColumns(line), columnDates(line)];
-  // French reports head only the column of earlier results, far to the right.
-  if (columns.length === 1 && columns[0]?.role === 'earlier') return columns[0].left > line.page.width / 2;
+  // A row may end in words that a header has too: "In range", then its date.
+  if (line.data[0]?.kind === 'number' && columns.every(({ left }) => left > line.left)) return false;
+  // French reports head only the column of earlier results, far to the right. A card has its value right below.
+  if (columns.length === 1 && columns[0]?.role === 'earlier')
+    return columns[0].left > line.page.width / 2 && !isNumeric(lines[index + 1]?.tokens[0]);
   return makeHeader(columns, dates.length > 0) || headsResults(dates, lines.slice(index + 1, index + 9));
 }
 

@@ -1,4 +1,4 @@
-import { distance, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
+import { distance, isLimit, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { isRising } from '../values/numbers';
 import { findingOf } from '../vocabulary/resultWords';
@@ -11,9 +11,13 @@ const MAY_GO_ON = /\d ?(?:-|to|a|bis)$|\/\S*(?: sq)?$|(?:^| )mm\b|: [<>]=?$|^(?:
 
 type Cell = readonly Token[];
 
-function mayGoOn(cell: Cell, below: Line | undefined): boolean {
+function isWholeRow({ data }: Line): boolean {
+  return data.some(isLimit) && data.some(({ kind }) => kind === 'number');
+}
+
+function mayGoOn(cell: Cell, below: Line): boolean {
   if (cell.at(-1)?.kind !== 'number') return MAY_GO_ON.test(keyOfTokens(cell));
-  return below?.cells.some(([first, second]) => first?.key === '-' && second?.kind === 'number') ?? false;
+  return below.cells.some(([first, second]) => first?.key === '-' && second?.kind === 'number');
 }
 
 function withCells(line: Line, cells: readonly Cell[]): Line {
@@ -27,9 +31,13 @@ function wordsOf({ words }: Line, cell: Cell): Line['words'] {
   );
 }
 
-/** Without a value and with no other range beside it, "48 -" is a result flagged as low. */
+/** In a row with no other value, or with another range, "48 -" is a result flagged as low. */
 function mayBeRangeOf(others: readonly Token[], { figures: [low = '', high = low] }: Token): boolean {
-  return isRising(low, high) && others.some(isNumeric) && others.every(({ kind }) => kind !== 'range');
+  return (
+    isRising(low, high) &&
+    (others.length === 0 || others.some(isNumeric)) &&
+    others.every(({ kind }) => kind !== 'range')
+  );
 }
 
 /** Whether the two halves of a cell make one unit, range or finding, given the rest of their row. */
@@ -47,10 +55,12 @@ function joinCell(cell: Cell, lines: readonly Line[]): Line[] | null {
   if (!rest) return null;
   const othersOn = ({ cells }: Line): Cell[] =>
     cells.filter(([first]) => first !== cell[0] && first !== rest[0]);
-  const [row = lines.at(-2), nextRow] = lines.filter((line) =>
+  const rows = lines.filter((line) =>
     line.data.some((token) => isNumeric(token) && !cell.includes(token) && !rest.includes(token)),
   );
-  if (!row || nextRow || (row === lower && isNumeric(cell[0]) && upper.label.length > 0)) return null;
+  const row = rows[0] ?? lines.at(-2);
+  const isUpperOwnRow = row !== lower || (isNumeric(cell[0]) && upper.label.length > 0);
+  if (!row || (rows.includes(lower) && isUpperOwnRow)) return null;
 
   const whole = tokenize([...wordsOf(upper, cell), ...wordsOf(lower, rest)]);
   if (!readsAsOne(whole, othersOn(row).flat(), upper, lower)) return null;
@@ -60,8 +70,10 @@ function joinCell(cell: Cell, lines: readonly Line[]): Line[] | null {
 /** Puts together the ranges, units and findings that a narrow column has broken over two lines. */
 export function joinWrappedCells(pageLines: readonly Line[]): Line[] {
   const lines = [...pageLines];
-  for (const [index, { cells, isClause }] of lines.entries()) {
-    for (const cell of isClause ? [] : cells.filter((each) => mayGoOn(each, lines[index + 1]))) {
+  for (const [index, line] of lines.entries()) {
+    const below = lines[index + 1];
+    if (!below || line.isClause || (isWholeRow(line) && isWholeRow(below))) continue;
+    for (const cell of line.cells.filter((each) => mayGoOn(each, below))) {
       const joined =
         joinCell(cell, lines.slice(index, index + 2)) ?? joinCell(cell, lines.slice(index, index + 3));
       if (joined) lines.splice(index, joined.length, ...joined);

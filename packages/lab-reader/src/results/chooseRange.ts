@@ -32,6 +32,11 @@ function isForOthers(range: PrintedRange, sex: Sex | null): boolean {
   return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
 }
 
+/** "Female:" with its range on another line, where the range for men may have been lost. */
+function namesSexAlone({ referenceWords }: PrintedResult): boolean {
+  return referenceWords.at(-1)?.key === ':' && sexOf(keyOfTokens(referenceWords)) !== null;
+}
+
 /** The range that applies. The unit and the patient's sex settle it; a tier is only ever a proposal. */
 export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice {
   const distinct = result.ranges.filter(
@@ -42,7 +47,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   if (!only) return { range: null, doubt: null };
   if (inUnit.length === 1) {
     if (only.isGuessed) return { range: only, doubt: 'guessedRange' };
-    const isDoubtful = result.ranges.length === 1 && isForOthers(only, sex);
+    const isDoubtful = result.ranges.length === 1 && (isForOthers(only, sex) || namesSexAlone(result));
     return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
   }
 

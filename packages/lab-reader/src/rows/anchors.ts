@@ -105,7 +105,8 @@ function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | u
   if (hasOwnName(result, [...above.slice(-1), ...readings.slice(at + 1, at + 2)]))
     return { at, result, titleAt: at, title: result };
 
-  const isHistory = above.slice(-2).some(({ line }) => line.tokens[0]?.kind === 'earlierLabel');
+  const sinceTitle = above.slice(above.findLastIndex(isNamed) + 1);
+  const isHistory = sinceTitle.slice(-2).some(({ line }) => line.tokens[0]?.kind === 'earlierLabel');
   if (isScale(result, above) || (isHistory && !isLabelled(result))) return null;
   // On a bent page a value may come out just above its own row.
   const below = readings[at + 1];

@@ -1,7 +1,16 @@
 import { isBiomarkerName } from '../catalogue';
 import type { Guide } from '../layout/guide';
 import type { Line } from '../layout/lines';
-import { cellsOf, distance, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import {
+  cellsOf,
+  distance,
+  isLabel,
+  isLimit,
+  keyOfTokens,
+  spanOf,
+  textOf,
+  type Token,
+} from '../tokens/token';
 import { headingRoleOf } from '../vocabulary/headings';
 import {
   LINKING_WORD,
@@ -86,6 +95,11 @@ function wrapsOnto(name: readonly Token[], below: Line | undefined): boolean {
   );
 }
 
+function isDescription({ cells, tokens, data }: Line): boolean {
+  const statesResult = data.some((token) => isLimit(token) || isLabel(token));
+  return cells.length === 1 && tokens.length > 3 && !statesResult && SENTENCE_WORD.test(keyOfTokens(tokens));
+}
+
 export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: Line | undefined): LabelKind {
   const key = keyOfTokens(name);
   if (!/\p{L}/u.test(key) || isLoneFinding(line)) return 'none';
@@ -98,8 +112,7 @@ export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: 
   if (isBiomarkerName(textOf(name))) return 'biomarker';
   if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
   if (isQualifier(key)) return 'qualifier';
-  const isSentence = line.data.length === 0 && name.length > 3 && SENTENCE_WORD.test(key);
-  if (isSentence || VITAL_SIGN.test(key)) return 'prose';
+  if (isDescription(line) || VITAL_SIGN.test(key)) return 'prose';
   return PAPERWORK.test(key) ? 'paperwork' : 'name';
 }
 

@@ -12,7 +12,10 @@ export function isLabelled({ line }: Reading): boolean {
   const at = line.data.findIndex(({ kind }) => kind === 'resultLabel');
   const next = line.data[at + 1];
   if (at < 0 || line.data.slice(0, at).some(({ kind }) => kind === 'number')) return false;
-  return next?.key === ':' || next?.gap === 'cell' || line.data.every(({ kind }) => kind !== 'word');
+  const opensLine = line.tokens[0] === line.data[at] && isNumeric(next);
+  return (
+    opensLine || next?.key === ':' || next?.gap === 'cell' || line.data.every(({ kind }) => kind !== 'word')
+  );
 }
 
 /** A line under a name that says how the test was done. */

@@ -26,7 +26,8 @@ function withLetters(tokens: readonly Token[]): readonly Token[] {
 function wordsBefore(tokens: readonly Token[], index: number): readonly Token[] {
   let start = index;
   while (isWordy(tokens[start - 1]) && (!isLabel(tokens[start - 1]) || tokens[start - 1]?.key === 'normal')) {
-    if (tokens[--start]?.gap === 'cell') break;
+    // Dot leaders leave a gap before the colon.
+    if (tokens[--start]?.gap === 'cell' && tokens[start]?.key !== ':') break;
   }
   const words = withLetters(tokens.slice(start, index));
   return tokens[index]?.gap !== 'cell' || isQualifier(keyOfTokens(words)) || words.at(-1)?.key === ':'

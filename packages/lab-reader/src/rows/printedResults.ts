@@ -6,6 +6,7 @@ import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';
 import { hasResult } from './lineKinds';
+import { shareNamedRanges } from './namedRanges';
 import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';
 import type { Reading } from './readings';
@@ -132,11 +133,12 @@ export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
   const taken = new Set(sound.flatMap(({ title }) => title ?? []));
   const claimed = new Set([...anchors.filter(isSurelyOwnRow).map(({ result }) => result), ...details.flat()]);
   const names = new Map<Anchor | undefined, Name>();
-  return anchors.flatMap((anchor, index) => {
+  const results = anchors.flatMap((anchor, index) => {
     const lines = anchor.restates ? [] : nameLines(anchor, readings, taken);
     for (const line of lines) taken.add(line);
     const name = names.get(anchor.restates) ?? nameOf(lines, anchor, readings);
     names.set(anchor, name);
     return resultsOf(anchor, name, details[index] ?? [], isBesideStrayRange(anchor, readings, claimed));
   });
+  return shareNamedRanges(results);
 }

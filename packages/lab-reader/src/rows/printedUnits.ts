@@ -24,7 +24,7 @@ function isValueAndWord([value, word, ...rest]: readonly Token[]): boolean {
   return (
     isShaped &&
     word?.kind === 'word' &&
-    /^[a-z]{3,}$/.test(word.key) &&
+    /^[a-z.]{3,}$/.test(word.key) &&
     !isResultWord(word.key) &&
     !isQualifier(word.key)
   );

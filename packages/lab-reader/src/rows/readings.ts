@@ -75,6 +75,9 @@ function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefi
 
 function kindAfter(above: Reading | undefined, line: Line, ownKind: LabelKind): LabelKind {
   if (continuesRangeList(line, ownKind, above)) return 'qualifier';
+  const endsAside =
+    above?.kind === 'aside' && ownKind === 'name' && /^[^(]*\)$/.test(keyOfTokens(line.label));
+  if (endsAside) return 'aside';
   const mayEndSentence = above?.kind === 'prose' && line.data.length === 0 && !endsSentence(above.line);
   return mayEndSentence && /^\p{Ll}/u.test(textOf(line.label)) ? 'prose' : ownKind;
 }

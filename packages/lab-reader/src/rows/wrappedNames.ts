@@ -30,6 +30,14 @@ function neighbours(anchor: Anchor, title: Reading, readings: readonly Reading[]
   for (let index = anchor.titleAt + step; lines.length < MOST_EXTRA_LINES; index += step) {
     const reading = readings[index];
     if (reading === anchor.result && !isUnitLine(reading)) continue;
+    // Other columns' cells may wrap half a line out of step with the name.
+    if (
+      reading &&
+      !hasResult(reading) &&
+      reading.line.left > spanOf(title.name).right &&
+      emsApart(title.line, reading.line) < 1
+    )
+      continue;
     if (!reading || (hasResult(reading) && reading !== anchor.result) || /none|prose/.test(reading.kind))
       break;
     const { line } = lines.at(-1) ?? title;

@@ -119,7 +119,8 @@ function scanAll(text: string, startsAfterNumber: boolean): Scanned[] {
     });
     followsNumber ||= kind === 'number';
     start = end - 1;
-    if (kind === 'unit') found.splice(-5, 5, ...withRangeJoined(found.slice(-5)));
+    if (kind === 'unit' && found.at(-4)?.kind === 'unit')
+      found.splice(-5, 5, ...withRangeJoined(found.slice(-5)));
   }
   return found;
 }

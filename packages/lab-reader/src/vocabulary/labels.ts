@@ -7,12 +7,14 @@ export const NAME_LABEL = new RegExp(
 
 /** What announces a result in a block or card: "Resultado: 98". */
 export const RESULT_LABEL = anyOf(`
+  your (?:result|value|level) (?:is|was),
   (?:your |test |current |observed |patient )?(?:result|value)s?, resultados?, resultats?, resultaat, ergebnis,
   messwert, wert, risultato, esito, valeur, valore?(?: encontrado| obtido| hallado| obtenido)?, uitslag, sonuc, wynik
 `);
 
 /** What announces a reference range: "Normal range: 70-99". */
 export const RANGE_LABEL = anyOf(`
+  the (?:reference|normal|healthy) range is,
   (?:bio(?:logical|\\.)? )?(?:ref(?:erence|\\.)?|normal|standard|expected|healthy|usual|typical) (?:range|interval|value|limit)s?,
   (?:val(?:eur|or|ore|ori)?s?\\.?|interval+[eo]s?|rangos?|faixa|limites?|range) (?:d[ei] )?(?:referenc[a-z]*|riferimento|r[ei]f\\.?|norma[a-z]*|usuel[a-z]*|esperad[oa]s?|attes[oi]),
   (?:referenz|ref\\.?|norm(?:al)?)-?(?:bereich|werte?), referentie(?:waarden?)?, normaalwaarden?,

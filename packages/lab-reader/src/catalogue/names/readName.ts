@@ -25,7 +25,7 @@ const METHOD_ENDING = /metr(?:y|i)|lumines|graph(?:y|ie)|oxidase/;
 const BRACKETS = /[([][^()[\]]*(?:[)\]]|$)/g;
 const ABBREVIATION = /^.[A-Z\d./ *-]{0,7}.$/;
 /** A row number or billing code, or a specimen's initial as in "S-Kreatinin" and "Sodium, S". */
-const AFFIX = /^\s*(?:\d{1,2}[.)] |\d{5,} )?(?:(?:f?[SPBU]|Sr|Se)(?:[-._] ?| ))?(?=\p{L})|, ?[SPBU]\s*$/giu;
+const AFFIX = /^\s*(?:\d{1,2}[.)] |\d{5,} )?(?:(?:f?[SPBU]|S[reg])(?:[-._] ?| ))?(?=\p{L})|, ?[SPBU]\s*$/giu;
 const URINE_AFFIX = /^[\s\d.)]*U[-._ ]|[,(] ?U\)?\s*$/i;
 /** After these, an unknown bracket names an allergen or a germ. */
 const ANTIBODY_CLASS = /^\s*ig[aegm]\s*$/i;

@@ -24,7 +24,7 @@ export const SYNONYMS: readonly string[] = [
   'concentration conc konzentration concentracion concentracao concentrazione',
   'time zeit temps tiempo tempo',
   'acid acide acido',
-  'hydroxy oh hidroxi idrossi',
+  'hydroxy oh hidroxi hidroksi idrossi',
   'hour hours h hr hrs std heure heures hora horas ora ore',
   'urine urin urinary urinaire urinaires urines orina urina urinario urinaria ur ua harn idrar',
   'stool stools faecal fecal faeces feces stuhl selles heces fezes feci fecale fecali',

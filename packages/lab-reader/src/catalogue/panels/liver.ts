@@ -165,6 +165,7 @@ export const LIVER = definePanel({
         'Desidrogenase láctica',
         'Lattato deidrogenasi',
         'Laktat dehidrogenaz',
+        'Deshidrogenasa láctica',
       ],
       unit: 'U/L',
       otherUnits: { 'µkat/L': 60 },
