@@ -20,6 +20,8 @@ describe('the collection date', () => {
     ['Collected:27/08/202408:20', '2024-08-27'],
     ['Birth date      Collected       Printed\n1970-01-01      2024-03-04      2024-03-09', '2024-03-04'],
     ['Received: 2024-03-05', '2024-03-05'],
+    ['COLL: 08/27/24-1410     RECD: 08/28/24-0622', '2024-08-27'],
+    ['17-Sep-2024    Potassium    4.1    mmol/L    3.5 - 5.3', '2024-09-17'],
   ])('in "%s" is %s', (head, date) => {
     expect(dateIn(head)).toBe(date);
   });

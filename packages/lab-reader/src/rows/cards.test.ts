@@ -36,6 +36,16 @@ describe('cards and blocks', () => {
     ).toEqual(['Thyroid Stimulating Hormone = 2.3 mIU/L [0.5..4.8]', 'Haemoglobin = 13.9 g/dL [13..17]']);
   });
 
+  it('marks a row whose range is only in a scale of tiers under its description', () => {
+    expect(
+      read(`
+      Vitamin D                          44 nmol/L
+      Keeps bones and muscles healthy.
+         Low           Normal          High
+^        < 50          50 - 175        > 175`),
+    ).toEqual(['Vitamin D = 44 nmol/L ?']);
+  });
+
   it('shares out a list of ranges by the names in it', () => {
     expect(
       read(`

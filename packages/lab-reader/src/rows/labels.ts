@@ -27,6 +27,7 @@ import { findingOf } from '../vocabulary/resultWords';
 
 const LONGEST_NAME_WORDS = 10;
 const WIDE_SPACE_EMS = 1.3;
+const SENTENCE_END = /(?: \p{Ll}+){3}\.$/u;
 const CODE = /^[A-Z\d-]{1,5}$/;
 
 /** `aside` is a method, or a word such as "soit"; `name` could be a test's name or a heading. */
@@ -97,7 +98,8 @@ function wrapsOnto(name: readonly Token[], below: Line | undefined): boolean {
 
 function isDescription({ cells, tokens, data }: Line): boolean {
   const statesResult = data.some((token) => isLimit(token) || isLabel(token));
-  return cells.length === 1 && tokens.length > 3 && !statesResult && SENTENCE_WORD.test(keyOfTokens(tokens));
+  if (cells.length > 1 || tokens.length <= 3 || statesResult) return false;
+  return SENTENCE_WORD.test(keyOfTokens(tokens)) || (data.length === 0 && SENTENCE_END.test(textOf(tokens)));
 }
 
 export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: Line | undefined): LabelKind {

@@ -98,7 +98,8 @@ function resultsOf(
 }
 
 /** A bound after unknown words, as in "Aim for: <130", may be a range and no result. */
-function isSurelyOwnRow({ result: { fields }, title }: Anchor): boolean {
+function isSurelyOwnRow({ result: { fields, isInGuideline }, title }: Anchor): boolean {
+  if (isInGuideline) return false;
   return title?.kind === 'biomarker' || fields.ranges.length > 0 || fields.values[0]?.token.kind !== 'bound';
 }
 
