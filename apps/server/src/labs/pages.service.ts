@@ -1,8 +1,10 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
-import type { Crops, Picture } from '@steadwell/domain/labs';
+import { type Crops, type Picture, rangeLabel } from '@steadwell/domain/labs';
+import type { Box } from '@steadwell/lab-reader/pages';
 import { DataSource, type EntityManager } from 'typeorm';
 
 import { FilesService } from '../files/files.service';
+import type { Row } from './draft/draft';
 import { LabPictureEntity, type LabResultEntity } from './labResult.entity';
 import type { Jpeg } from './reading/crops';
 import { pagePlaces } from './reading/joinReports';
@@ -11,6 +13,11 @@ import type { FileReading } from './reading/tasks';
 
 function toPicture({ jpeg, width, height }: Jpeg): Picture {
   return { uri: `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`, width, height };
+}
+
+/** What the reader missed or passed over lies outside its box, so such a row is shown to the end of its line. */
+function shownBox({ checkReasons, facts }: Row, box: Box): Box {
+  return checkReasons.length > 0 || rangeLabel(facts) === null ? { ...box, width: 1 - box.x } : box;
 }
 
 /** The original as the review screen shows it: pictures of a result's pages, and of their rows. */
@@ -43,7 +50,9 @@ export class PagesService {
   async crops(result: LabResultEntity, page: number): Promise<Crops> {
     const { jpeg } = await this.draw(result, page);
     const rows =
-      result.draft?.rows.flatMap(({ id, source }) => (source?.page === page ? { id, ...source } : [])) ?? [];
+      result.draft?.rows.flatMap((row) =>
+        row.source?.page === page ? { id: row.id, box: shownBox(row, row.source.box) } : [],
+      ) ?? [];
     const crops = await this.pictures.run('crop', { jpeg, boxes: rows.map((row) => row.box) });
     return Object.fromEntries(crops.map((crop, index) => [rows[index]?.id, toPicture(crop)]));
   }

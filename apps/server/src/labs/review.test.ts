@@ -1,4 +1,5 @@
 import { reviewSchema } from '@steadwell/domain/labs';
+import { pdfOf } from '@steadwell/lab-reader/testing';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../test';
@@ -8,7 +9,9 @@ import {
   HIGH_GLUCOSE,
   NORMAL_SODIUM,
   pulledResults,
+  submitFiles,
   submitRows,
+  untilRead,
 } from '../../test/support/labs';
 
 const server = useTestServer();
@@ -27,6 +30,25 @@ async function opened(rows, fields?) {
   const review = reviewSchema.parse((await reviewer.get(path)).body);
   return { id, path, review, rowId: review.biomarkers[0].id };
 }
+
+describe('the picture of a row without a range', () => {
+  async function cropWidth(remark) {
+    const cells = (y, texts) => texts.map((text, index) => ({ text, x: 40 + index * 120, y }));
+    const runs = [
+      ...cells(100, ['Test', 'Result', 'Unit', 'Reference range', 'Comment']),
+      ...cells(120, ['Glucose', '7.1', 'mmol/L', '', remark]),
+      ...cells(140, ['Sodium', '140', 'mmol/L', '135-145']),
+    ];
+    const { id, path } = await submitFiles(ann, [await pdfOf([{ runs }])]);
+    await untilRead(ann, id);
+    const [glucose] = (await reviewer.get(path)).body.biomarkers;
+    return (await reviewer.get(`${path}/pages/1/crops`)).body[glucose.id].width;
+  }
+
+  it('shows the rest of its line, where a range may have been missed', async () => {
+    expect(await cropWidth('below six')).toBeGreaterThan(await cropWidth(''));
+  });
+});
 
 describe('the queue', () => {
   it('puts critical values first and then the oldest, and mails the reviewers without health data', async () => {
