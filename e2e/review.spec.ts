@@ -10,7 +10,8 @@ test('a clean report of thirty rows takes three taps from the queue to approval'
 }) => {
   const { page } = reviewer;
   const { id } = await reportInReview(patient, CHECK_UP);
-  await reviewer.open('/review');
+  await reviewer.open('/');
+  await page.getByRole('button', { name: /Review lab reports.*\d reports? waiting/ }).click();
 
   await openFromQueue(page, id);
   await press(page, 'Approve');

@@ -77,6 +77,20 @@ test('a skip is corrected to taken at an earlier time', async ({ openPhone }) =>
   await expect(shown(page, '100%')).toBeVisible();
 });
 
+test('a corrected time is not dropped without a question', async ({ openPhone }) => {
+  const { page } = await openPhone({ time: '2027-06-07T09:00:00+02:00' });
+  await addMedication(page, { name: 'Ramipril' });
+  await row(page, 'Ramipril').click();
+  await field(page, 'Time taken').fill('08:20');
+  await press(page, 'Close');
+  await answer(page, 'Keep editing');
+  await expect(field(page, 'Time taken')).toHaveValue('08:20');
+
+  await press(page, 'Close');
+  await answer(page, 'Discard');
+  await expect(actionCheckbox(page, 'Ramipril')).not.toBeChecked();
+});
+
 test('the day rolls over, and last night’s dose can still be ticked', async ({ openPhone }) => {
   const { page } = await openPhone({ time: '2027-06-07T22:00:00+02:00' });
   await addMedication(page, { name: 'Melatonin', times: ['23:30'] });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -11,10 +11,9 @@ import {
   SkeletonList,
 } from '@/components';
 import { describeError } from '@/core/errors';
-import { reviewApi } from '@/services/api/reviewApi';
 
 import { QueueRow } from './QueueRow';
-import { QUEUE_KEY } from './useReview';
+import { useQueue } from './useReview';
 
 const QUEUE_POLL_MS = 5000;
 
@@ -33,7 +32,7 @@ const WHEN_EMPTY = {
   ready: {
     icon: 'search-outline',
     title: 'No approved reports found',
-    message: "To amend an older report, search for the reference shown on the patient's result.",
+    message: 'To amend an older report, search for the reference shown on the patient’s result.',
   },
 } as const;
 
@@ -41,11 +40,7 @@ export function QueueScreen(): ReactElement {
   const [status, setStatus] = useState<ListStatus>('in_review');
   const [typed, setTyped] = useState('');
   const reference = status === 'ready' ? typed : '';
-  const { data, error, refetch } = useQuery({
-    queryKey: [QUEUE_KEY, status, reference],
-    queryFn: () => reviewApi.queue(status, reference),
-    refetchInterval: QUEUE_POLL_MS,
-  });
+  const { data, error, refetch } = useQueue(status, reference, QUEUE_POLL_MS);
   const refresh = useMutation({ mutationFn: () => refetch() });
   const whileMissing = error ? (
     <ErrorState message={describeError(error)} onRetry={() => refetch()} />

@@ -1,4 +1,4 @@
-import type { Review, ReviewChange } from '@steadwell/domain/labs';
+import type { LabStatus, QueueEntry, Review, ReviewChange } from '@steadwell/domain/labs';
 import {
   useIsMutating,
   useMutation,
@@ -10,10 +10,19 @@ import {
 import { httpStatusOf } from '@/core/errors';
 import { reviewApi, type ReviewStep } from '@/services/api/reviewApi';
 
-export const QUEUE_KEY = 'review-queue';
+const QUEUE_KEY = 'review-queue';
 
 /** Other people's results stay in memory only while a screen shows them, and never change there unasked. */
 export const WHILE_SHOWN = { staleTime: Infinity, gcTime: 0 } as const;
+
+export function useQueue(status: LabStatus, reference: string, pollMs: number): UseQueryResult<QueueEntry[]> {
+  return useQuery({
+    queryKey: [QUEUE_KEY, status, reference],
+    queryFn: () => reviewApi.queue(status, reference),
+    staleTime: 0,
+    refetchInterval: pollMs,
+  });
+}
 
 export function useReview(id: string): UseQueryResult<Review> {
   return useQuery({ ...WHILE_SHOWN, queryKey: ['review', id], queryFn: () => reviewApi.open(id) });

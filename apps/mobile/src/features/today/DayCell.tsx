@@ -20,17 +20,19 @@ import { haptic } from '@/core/haptics';
 export const DAY_WIDTH = 48;
 const MAX_TEXT_SCALE = 1.3;
 
-type DayMark = 'done' | 'missed' | 'open';
+type DayMark = 'done' | 'missed' | 'skipped' | 'open';
 
 const MARKS: Readonly<Record<DayMark, { icon: IconName; size: number; color: ColorName; spoken: string }>> = {
   done: { icon: 'checkmark-circle', size: 13, color: 'good', spoken: 'all done' },
   missed: { icon: 'alert-circle', size: 13, color: 'caution', spoken: 'something missed' },
+  skipped: { icon: 'remove-circle', size: 13, color: 'textSecondary', spoken: 'something skipped' },
   open: { icon: 'ellipse', size: 6, color: 'textSecondary', spoken: 'has actions' },
 };
 
 export function markOf({ done, skipped, missed, pending }: Tally): DayMark | undefined {
   if (missed > 0) return 'missed';
-  if (pending + skipped > 0) return 'open';
+  if (pending > 0) return 'open';
+  if (skipped > 0) return 'skipped';
   return done > 0 ? 'done' : undefined;
 }
 

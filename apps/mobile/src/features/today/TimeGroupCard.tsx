@@ -1,4 +1,4 @@
-import { canBeDone, placeOfZone, type TimeGroup, timeIn } from '@steadwell/domain/plan';
+import { type Action, canBeDone, placeOfZone, type TimeGroup, timeIn } from '@steadwell/domain/plan';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +21,13 @@ interface TimeGroupCardProps extends ActionHandlers {
   readonly streaks: ReadonlyMap<string, string>;
 }
 
+function tickAllLabel(actions: readonly Action[]): string {
+  const all = `all ${actions.length}`;
+  if (actions.some(({ item }) => item.type !== 'medication')) return `Tick ${all}`;
+  // "Take" would read as advice to catch up on missed doses.
+  return actions.some(({ status }) => status === 'missed') ? `Mark ${all} as taken` : `Take ${all}`;
+}
+
 function GroupHeader({
   group,
   isLastNight,
@@ -36,7 +43,7 @@ function GroupHeader({
       action.item.type !== 'measurement' &&
       canBeDone(action, clock),
   );
-  const label = `${tickable.every(({ item }) => item.type === 'medication') ? 'Take' : 'Tick'} all ${tickable.length}`;
+  const label = tickAllLabel(tickable);
   return (
     <Row wrap style={styles.header}>
       <Text variant="heading" role="heading" tabular>

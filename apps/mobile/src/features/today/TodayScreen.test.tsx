@@ -48,6 +48,14 @@ describe('Today', () => {
     expect(screen.getByRole('checkbox', { name: /Weigh in/ })).not.toBeChecked();
   });
 
+  it('offers to record missed doses, and never to take them', async () => {
+    await savePlanWith({}, { title: 'Aspirin' });
+    jest.setSystemTime(onTheDay('22:00'));
+    await launchApp('/');
+
+    expect(await screen.findByText('Mark all 2 as taken')).toBeOnTheScreen();
+  });
+
   it('opens the sheet of the measurement that a reminder names, and completes it', async () => {
     const saved = await savePlanWith({ type: 'measurement', title: 'Weigh in', details: null });
     const clock = writeContext();

@@ -10,10 +10,12 @@ import { ReadyNotice } from '@/features/labs';
 import { LogMeasurementSheet } from '@/features/measurements';
 import { ActionSheet, PlanLinks } from '@/features/planItems';
 import { RemindersBanner } from '@/features/reminders';
+import { QueueNotice } from '@/features/review';
 import { SyncBanners, SyncStatus } from '@/features/sync';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
+import { useSession } from '@/state/session';
 import { syncNow } from '@/state/sync';
 
 import { AlertMeasurement } from './AlertMeasurement';
@@ -39,6 +41,7 @@ function useChosenDay(today: CalendarDate): [CalendarDate, (day: CalendarDate) =
 export function TodayScreen(): ReactElement {
   const clock = usePlanClock();
   const today = useToday();
+  const isReviewer = useSession(({ profile }) => profile?.role === 'reviewer');
   const [day, chooseDay] = useChosenDay(today);
   const { plan, loaded } = usePlan({ from: day, to: day });
   const agenda = useMemo(() => (loaded ? agendaOn(plan, day, clock) : undefined), [loaded, plan, day, clock]);
@@ -83,6 +86,7 @@ export function TodayScreen(): ReactElement {
         <SummaryCard day={day} planned={agenda?.planned} />
         {plan.length > 0 && <DayStrip plan={plan} day={day} onSelect={chooseDay} />}
         <SyncBanners />
+        {isReviewer && <QueueNotice />}
         <ReadyNotice />
         <TravelNotice plan={plan} />
         <RemindersBanner />

@@ -15,6 +15,7 @@ import {
   pastMomentSchema,
 } from '@/features/measurements';
 import { useToday } from '@/hooks/useClock';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useRevalidation } from '@/hooks/useRevalidation';
 import { writeContext } from '@/state/plan';
@@ -42,6 +43,7 @@ export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): 
       formSchema((values: MomentValues, read) => read(pastMomentSchema(offeredAt, zone), values)),
     ),
   });
+  const { isDirty } = form.formState;
   useRevalidation(form);
   const done = doneWord(item).toLowerCase();
   const needsReading = item.type === 'measurement' && status !== 'done';
@@ -50,6 +52,10 @@ export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): 
   function settle(decision: Decision, doneAt?: Date): void {
     onClose();
     decide([action], decision, doneAt);
+  }
+
+  async function leave(next: () => void): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) next();
   }
 
   if (isLogging) return <LogMeasurementSheet action={action} onClose={onClose} />;
@@ -79,14 +85,14 @@ export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): 
     </>
   );
   return (
-    <Sheet visible title={item.title} onClose={onClose} footer={footer}>
+    <Sheet visible title={item.title} onClose={() => leave(onClose)} footer={footer}>
       <ListRow
         card
         icon={ITEM_TYPE_ICONS[item.type]}
         title={asNeeded ? 'As needed' : `${formatDay(action.day, today)}, ${action.time}`}
         subtitle={action.dose}
         value={onOpenItem && 'Details'}
-        onPress={onOpenItem}
+        onPress={onOpenItem && (() => leave(onOpenItem))}
       >
         {status !== 'pending' && <StatusBadge action={action} />}
       </ListRow>
