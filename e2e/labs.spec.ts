@@ -32,7 +32,7 @@ for (const [kind, makeFile] of Object.entries(FILES)) {
     await patient.open('/labs/upload');
     const id = await uploadReport(page, await makeFile());
     await untilInReview(page);
-    await expect(page.getByText("Feeling unwell? Don't wait")).toBeVisible();
+    await expect(page.getByText('Feeling unwell? Don’t wait')).toBeVisible();
     await expect(page.getByText('7.1')).toHaveCount(0);
 
     await reviewer.open('/review');
@@ -65,6 +65,36 @@ test('a file without results fails with the cause, and Retry reads it again', as
 
   await expect(page.getByRole('listitem', { name: /(Pending|Processing): now/ })).toBeVisible();
   await expect(failure).toBeVisible(READING_TIME);
+});
+
+test('a result whose goal was deleted passes no goal on to the next upload', async ({ patient }) => {
+  const { page } = patient;
+  const api = await patient.api();
+  const updatedAt = '2026-03-01T08:00:00Z';
+  const kept = {
+    id: crypto.randomUUID(),
+    updatedAt,
+    title: 'Heart',
+    kind: 'treatment',
+    status: 'active',
+    startDate: '2026-03-01',
+  };
+  const deleted = { ...kept, id: crypto.randomUUID() };
+  await api.push('goals', [kept, deleted]);
+  const id = await api.submitLab(await reportPdf({ rows: [] }), '2026-03-02', { goalId: deleted.id });
+  await api.push('goals', [{ id: deleted.id, updatedAt, deletedAt: updatedAt }]);
+  await api.waitForLab(id);
+
+  await patient.open(`/labs/${id}`);
+  await press(page, 'Upload another file');
+  await page.getByRole('button', { name: 'Add details' }).click();
+
+  await expect(page.getByLabel('Goal', { exact: true }).locator('option:checked')).toHaveAccessibleName(
+    'No goal',
+  );
+  const next = await uploadReport(page, await FILES.PDF());
+  await untilInReview(page);
+  expect(await api.waitForLab(next)).toMatchObject({ goalId: null });
 });
 
 test('an upload made offline waits, survives a restart and then goes through', async ({ patient }) => {

@@ -1,4 +1,5 @@
 import { DISCLAIMER, flagLabel, type LabResult, referenceOf } from '@steadwell/domain/labs';
+import { daysBetween } from '@steadwell/domain/plan';
 import { changeAt, trendKeyOf } from '@steadwell/domain/trends';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Card, Divider, Icon, ListScreen, Row, SectionLabel, Text } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
+import { useToday } from '@/hooks/useClock';
 import { useTrends } from '@/state/trends';
 
 import { BiomarkerCard } from './BiomarkerCard';
@@ -15,11 +17,18 @@ import { OriginalFiles } from './OriginalFiles';
 import { Paragraphs } from './Paragraphs';
 import { type ReportItem, reportItems } from './reportSections';
 
+/** People upload and reread reports long after they were dealt with. */
+const OLD_SAMPLE_DAYS = 30;
+
 interface ResultProps {
   readonly result: LabResult;
 }
 
-function Warnings({ result: { biomarkers = [], amendedAt } }: ResultProps): ReactElement {
+function Warnings({ result: { biomarkers = [], amendedAt, sampleDate } }: ResultProps): ReactElement {
+  const isOld = daysBetween(sampleDate, useToday()) > OLD_SAMPLE_DAYS;
+  const call = isOld
+    ? `This sample is from ${formatDate(sampleDate)}. Unless a clinician has already acted on it, call`
+    : 'Call';
   const critical = biomarkers
     .filter((row) => row.critical)
     .map((row) => `${row.name} is ${flagLabel(row).toLowerCase()}.`);
@@ -30,7 +39,7 @@ function Warnings({ result: { biomarkers = [], amendedAt } }: ResultProps): Reac
           tone="error"
           icon="warning"
           title="Contact a clinician now"
-          message={`${[...new Set(critical)].join(' ')} Call your doctor or an urgent care line, even if you feel well. If you feel very ill, call emergency services.`}
+          message={`${[...new Set(critical)].join(' ')} ${call} your doctor or an urgent care line, even if you feel well. If you feel very ill, call emergency services.`}
         />
       )}
       {amendedAt !== undefined && (

@@ -28,7 +28,7 @@ const THUMBNAIL_SIZE = 48;
 const SOURCES = [
   { source: 'files', label: 'Choose a file', icon: 'document-attach-outline' },
   { source: 'camera', label: 'Take a photo', icon: 'camera-outline' },
-  { source: 'photos', label: 'Photo library', icon: 'images-outline' },
+  { source: 'photos', label: 'Choose a photo', icon: 'images-outline' },
 ] as const;
 
 function FileRow({

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ALREADY_UPLOADED } from '@steadwell/domain/labs';
 import { currentMedicines, medicineLabel } from '@steadwell/domain/plan';
-import { idSchema, type MedicalDocument } from '@steadwell/domain/records';
+import type { MedicalDocument } from '@steadwell/domain/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -16,6 +16,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { interpretDocuments } from '@/state/labResults';
 import { usePlan } from '@/state/plan';
 import { useRecord } from '@/state/records';
+import { useSession } from '@/state/session';
 import { queueUpload } from '@/state/uploads';
 
 import { ReportFiles } from './ReportFiles';
@@ -43,6 +44,22 @@ async function send(
   return receipt.id;
 }
 
+/** Many ranges depend on age and sex, and nothing else in the app asks for them. */
+function MissingDetails(): ReactElement | null {
+  const profile = useSession((session) => session.profile);
+  const missing = [!profile?.birthDate && 'age', !profile?.sex && 'sex'].filter(Boolean);
+  if (missing.length === 0) return null;
+  return (
+    <ListRow
+      card
+      icon="person-outline"
+      title={`Add your ${missing.join(' and ')}`}
+      subtitle="Optional. It helps the specialist judge your results."
+      onPress={() => router.push('/profile/edit')}
+    />
+  );
+}
+
 function UploadForm({ document, goalId }: UploadFormProps): ReactElement {
   const today = useToday();
   const clock = usePlanClock();
@@ -53,7 +70,7 @@ function UploadForm({ document, goalId }: UploadFormProps): ReactElement {
       files: [],
       // Today would be a poor default: a date left wrong puts every value at the wrong place in its trend.
       sampleDate: null,
-      goalId: goalId ?? document?.goalId ?? null,
+      goalId: goalId ?? null,
       fasting: null,
       pregnant: false,
       shareMedicines: false,
@@ -83,6 +100,7 @@ function UploadForm({ document, goalId }: UploadFormProps): ReactElement {
         max={today}
       />
       <UploadExtras control={control} medicines={medicines} />
+      <MissingDetails />
       <Text variant="caption">
         The specialist sees this report, your age and sex, what you add here and your earlier lab values. They
         see nothing else in your records.
@@ -94,6 +112,8 @@ function UploadForm({ document, goalId }: UploadFormProps): ReactElement {
 export function UploadScreen(): ReactElement {
   const { goalId, documentId } = useLocalSearchParams<{ goalId?: string; documentId?: string }>();
   const { record: document, loaded } = useRecord('documents', documentId);
+  // A result keeps the id of its goal after that goal is deleted.
+  const { record: goal } = useRecord('goals', goalId ?? document?.goalId);
   if (documentId !== undefined && !loaded) return <Screen {...FRAME} />;
-  return <UploadForm document={document} goalId={idSchema.safeParse(goalId).data} />;
+  return <UploadForm document={document} goalId={goal?.id} />;
 }

@@ -42,6 +42,17 @@ describe('a ready result', () => {
     expect(screen.getByText('Information only, not a diagnosis')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['2027-01-04', /\. Call your doctor/],
+    ['2014-02-10', /from 10 Feb 2014\. Unless a clinician has already acted on it, call your doctor/],
+  ])('words the call for a critical sample of %s by its age', async (sampleDate, advice) => {
+    await receiveFromServer('lab-results', [aReadyResult({ sampleDate, biomarkers: [CRITICAL] })]);
+
+    await launchApp(RESULT_URL);
+
+    expect(screen.getByText(advice)).toBeOnTheScreen();
+  });
+
   it('says that a row has no range, and draws no bar for it', async () => {
     await receiveFromServer('lab-results', [aReadyResult({ biomarkers: [UNRATED, aBiomarker()] })]);
 

@@ -13,6 +13,12 @@ describe('the range bar', () => {
     expect(marker).toBeLessThan(1);
   });
 
+  it('tells a mild rise from an extreme one', () => {
+    const markerOf = (value: number) => rangeGeometry(aBiomarker({ value }))!.marker;
+
+    expect(markerOf(25) - markerOf(6.5)).toBeGreaterThan(0.05);
+  });
+
   it('leaves the band open at the top for a lower limit alone', () => {
     const geometry = rangeGeometry(aBiomarker({ value: 52, refLow: 60, refHigh: null, flag: 'low' }))!;
 

@@ -26,6 +26,13 @@ function placeOf(value: number, refLow: number | null, refHigh: number | null): 
   );
 }
 
+/** Beyond a limit the scale shrinks, so that only an extreme value reaches the end of the bar. */
+function eased(place: number, bandStart: number, bandEnd: number): number {
+  const nearest = Math.min(Math.max(place, bandStart), bandEnd);
+  const beyond = place - nearest;
+  return nearest + (LOW_LIMIT_AT * beyond) / (LOW_LIMIT_AT + Math.abs(beyond));
+}
+
 /** Null where there is nothing honest to draw: no number, no range or no verdict. */
 export function rangeGeometry({ value, refLow, refHigh, flag }: Placed): RangeGeometry | null {
   if (value === null || flag === null || flag === 'abnormal' || (refLow === null && refHigh === null))
@@ -39,6 +46,7 @@ export function rangeGeometry({ value, refLow, refHigh, flag }: Placed): RangeGe
     normal: { from: bandStart, to: bandEnd },
     high: { from: bandEnd, to: 1 },
   }[flag];
-  const marker = Math.min(Math.max(placeOf(value, refLow, refHigh), from + CLEARANCE), to - CLEARANCE);
+  const place = eased(placeOf(value, refLow, refHigh), bandStart, bandEnd);
+  const marker = Math.min(Math.max(place, from + CLEARANCE), to - CLEARANCE);
   return { bandStart, bandEnd, marker };
 }

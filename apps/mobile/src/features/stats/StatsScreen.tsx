@@ -2,7 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyState, ListGroup, Screen, SectionLabel, showFailure, SkeletonList } from '@/components';
+import {
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionLabel,
+  showFailure,
+  SkeletonList,
+} from '@/components';
 import { useToday } from '@/hooks/useClock';
 import { sharePdf } from '@/services/files/share';
 import { useRecords } from '@/state/records';
@@ -69,6 +78,20 @@ function StatsBody({ stats }: { readonly stats: Stats }): ReactElement {
   );
 }
 
+function LabResultsLink(): ReactElement | null {
+  const hasResults = useRecords('lab-results').records.some(({ status }) => status === 'ready');
+  if (!hasResults) return null;
+  return (
+    <ListRow
+      card
+      icon="flask-outline"
+      title="Lab results have their own PDF"
+      subtitle="Choose which biomarkers to share with your doctor"
+      onPress={() => router.push('/biomarkers')}
+    />
+  );
+}
+
 export function StatsScreen(): ReactElement {
   const params = useLocalSearchParams<{ goalId?: string }>();
   const today = useToday();
@@ -81,13 +104,14 @@ export function StatsScreen(): ReactElement {
 
   return (
     <Screen
-      title="Stats and reports"
+      title="Stats & reports"
       subtitle={isValid ? rangeText(period.range) : 'Choose the dates'}
       footer={<ExportButton stats={isValid ? stats : null} />}
     >
       <PeriodFilter period={period} />
       <GoalFilter goals={goals} goalId={goal?.id ?? null} leadingId={params.goalId} onChange={setGoalId} />
       {isValid && (stats ? <StatsBody stats={stats} /> : <SkeletonList />)}
+      <LabResultsLink />
     </Screen>
   );
 }
