@@ -181,6 +181,9 @@ test('a result leads to a retest with a reminder, and to a goal that shows its t
   await openTrend(page, 'LDL cholesterol');
 
   await row(page, 'Plan a retest').click();
+  const date = page.getByLabel('Date', { exact: true });
+  await expect(date).toHaveValue('');
+  await date.fill('2026-12-31');
   await saveAndClose(page);
   await expect
     .poll(async () => (await patient.pullAll()).find(({ record }) => record === 'plan-items')?.data)

@@ -46,8 +46,8 @@ export function laneCourses(plan: Plan, clock: Clock): Course[] {
 }
 
 /**
- * The person's own choice. Until they make one: the items of goals that follow this trend, or else the medicines
- * that this test monitors, or else current routines.
+ * The person's own choice. Until they make one: the medicines that this test monitors and the items of goals
+ * that follow it, or else current routines.
  */
 export function chosenLanes(
   courses: Plan,
@@ -57,9 +57,9 @@ export function chosenLanes(
 ): Course[] {
   if (itemIds) return courses.filter(({ item }) => itemIds.includes(item.id));
   const linked = courses.filter(({ goal }) => goal.trendKey === trendKey);
-  if (linked.length > 0) return linked.slice(0, LINKED_LANES);
   const monitored = courses.filter(({ item }) => isMonitoredBy(item.title, trendKey));
-  if (monitored.length > 0) return monitored.slice(0, LINKED_LANES);
+  const related = [...new Set([...monitored, ...linked])];
+  if (related.length > 0) return related.slice(0, LINKED_LANES);
   return courses
     .filter((course) => standingOf(course, clock) === 'running' && !course.schedule.asNeeded)
     .slice(0, OTHER_LANES);

@@ -94,7 +94,7 @@ function lineShapes({ lines: specs }: ChartSpec, lines: readonly Placed[][], spa
   ];
 }
 
-/** A ring, a plumb line to the date, and over the lanes the time since the point before. */
+/** A ring, a plumb line to the date, and under the lanes the time since the point before. */
 function cursorShapes(stop: Spot, before: Spot, plot: Box, tracks: readonly Box[]): PathShape[] {
   const since = { left: before.x - 1, right: stop.x + 1 };
   const underlines = tracks.map(({ bottom }) => boxPath({ ...since, top: bottom, bottom: bottom + 2.5 }, 1));
@@ -105,7 +105,6 @@ function cursorShapes(stop: Spot, before: Spot, plot: Box, tracks: readonly Box[
       stroke: 'action',
       opacity: 0.45,
     },
-    { d: tracks.map((track) => boxPath({ ...track, ...since })).join(''), fill: 'action', opacity: 0.14 },
     { d: underlines.join(''), fill: 'action' },
   ];
 }

@@ -50,11 +50,13 @@ export function chartPoints(points: readonly ShownPoint[]): ChartPoint[] {
 
 function lanesWithin(dates: DateRange, { lanes, clock }: TrendView): ChartLane[] {
   return lanes
-    .map((course): ChartLane => ({
-      title: course.item.title,
-      color: course.item.type === 'medication' ? 'highlight' : 'info',
-      stretches: laneStretches(course, dates, clock),
-    }))
+    .map((course): ChartLane => {
+      const { title, type } = course.item;
+      const stretches = laneStretches(course, dates, clock);
+      if (type === 'medication') return { title, color: 'highlight', stretches };
+      // A habit's details are instructions, too long for a label.
+      return { title, color: 'info', stretches: stretches.map((stretch) => ({ ...stretch, dose: null })) };
+    })
     .filter(({ stretches }) => stretches.length > 0);
 }
 

@@ -25,7 +25,7 @@ const paramsSchema = z.object({
   goalId: z.string().optional().catch(undefined),
   type: z.enum(PLAN_ITEM_TYPES).optional().catch(undefined),
   title: z.string().catch(''),
-  date: calendarDateSchema.optional().catch(undefined),
+  date: calendarDateSchema.nullish().catch(null),
 });
 
 const LIKELY_TYPES: Readonly<Partial<Record<GoalKind, PlanItemType>>> = {
@@ -49,7 +49,7 @@ function NewItem(params: Readonly<z.infer<typeof paramsSchema>>): ReactElement {
     goalId,
     type,
     title: params.title,
-    startDate: params.date ?? today,
+    startDate: params.date === undefined ? today : params.date,
     homeZone: zone,
   });
   return <ItemEditor start={start} goalChoices={given ? [] : goals} />;

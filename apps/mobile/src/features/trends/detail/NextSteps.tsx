@@ -1,17 +1,12 @@
 import type { Template } from '@steadwell/domain/content';
-import { addDays } from '@steadwell/domain/plan';
 import type { Trend } from '@steadwell/domain/trends';
 import { type Href, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { ListGroup, ListRow, SectionLabel, Sheet } from '@/components';
 import { dotted } from '@/core/format';
-import { useToday } from '@/hooks/useClock';
 import { useContent } from '@/state/content';
 import { useRecords } from '@/state/records';
-
-/** Only where the editor's date starts. A critical result must not seem able to wait that long. */
-const RETEST_AFTER_DAYS = 91;
 
 function ownGoalLink({ name, key }: Trend): Href {
   return { pathname: '/goal/edit', params: { title: `${name} in range`, kind: 'monitoring', trendKey: key } };
@@ -46,7 +41,6 @@ function GoalChoices({ trend, plans, onChoose }: GoalChoicesProps): ReactElement
 }
 
 export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
-  const today = useToday();
   const goals = useRecords('goals').records.filter(
     ({ trendKey, status }) => trendKey === trend.key && status === 'active',
   );
@@ -54,11 +48,11 @@ export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const planRetest = (): void => {
-    const date = addDays(today, trend.latest.biomarker.critical ? 1 : RETEST_AFTER_DAYS);
     const params = {
       type: 'examination',
       title: `Retest ${trend.name}`,
-      date,
+      // A prefilled date would read as advice, and some results can't wait for months.
+      date: 'none',
       ...(goals[0] && { goalId: goals[0].id }),
     };
     router.push({ pathname: '/item/edit', params });
