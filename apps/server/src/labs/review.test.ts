@@ -2,6 +2,7 @@ import { reviewSchema } from '@steadwell/domain/labs';
 import { pdfOf } from '@steadwell/lab-reader/testing';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { CHECK_UP } from '../../../../dev/checkUp';
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../test';
 import {
   CRITICAL_POTASSIUM,
@@ -36,17 +37,20 @@ describe('the picture of a row without a range', () => {
     const cells = (y, texts) => texts.map((text, index) => ({ text, x: 40 + index * 120, y }));
     const runs = [
       ...cells(100, ['Test', 'Result', 'Unit', 'Reference range', 'Comment']),
-      ...cells(120, ['Glucose', '7.1', 'mmol/L', '', remark]),
-      ...cells(140, ['Sodium', '140', 'mmol/L', '135-145']),
+      ...cells(120, ['Lipase', '41', 'U/L', '', remark]),
+      ...CHECK_UP.slice(0, 12).flatMap(({ name, value, unit, range }, index) =>
+        cells(140 + index * 20, [name, `${value}`, unit, range]),
+      ),
     ];
     const { id, path } = await submitFiles(ann, [await pdfOf([{ runs }])]);
     await untilRead(ann, id);
-    const [glucose] = (await reviewer.get(path)).body.biomarkers;
-    return (await reviewer.get(`${path}/pages/1/crops`)).body[glucose.id].width;
+    const [lipase] = (await reviewer.get(path)).body.biomarkers;
+    expect(lipase).toMatchObject({ name: 'Lipase', refHigh: null });
+    return (await reviewer.get(`${path}/pages/1/crops`)).body[lipase.id].width;
   }
 
   it('shows the rest of its line, where a range may have been missed', async () => {
-    expect(await cropWidth('below six')).toBeGreaterThan(await cropWidth(''));
+    expect(await cropWidth('below sixty')).toBeGreaterThan(await cropWidth(''));
   });
 });
 
