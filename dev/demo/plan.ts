@@ -43,6 +43,7 @@ function readingFor(action: Action, today: CalendarDate): Measurement {
   const daysAgo = daysBetween(action.date, today);
   const noise = luckOf(action) - 0.5;
   const common = {
+    actionId: action.id,
     id: randomUUID(),
     updatedAt: action.dueAt,
     takenAt: action.dueAt,

@@ -4,7 +4,7 @@ import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
 
 import type { Phone } from '../support/phone';
 
-export const SAMPLE_DATE = '2026-03-02';
+const SAMPLE_DATE = '2026-03-02';
 /** OCR gives way to everything else on a busy machine. */
 export const READING_TIME = { timeout: 150_000 };
 

@@ -1,3 +1,3 @@
-export { TestClient, type Reply } from './support/client';
+export { TestClient } from './support/client';
 export * from './support/records';
-export { startTestServer, TestServer, useTestServer } from './support/server';
+export { startTestServer, useTestServer } from './support/server';

@@ -2,7 +2,7 @@ import { type PageOptions, readPages } from './pages';
 import { readReport } from './readReport';
 import type { Report } from './report';
 
-export { OcrNeededError, UnreadableFileError, type PageOptions } from './pages';
+export { UnreadableFileError, type PageOptions } from './pages';
 export { readReport } from './readReport';
 export type { Report, ReportRow } from './report';
 

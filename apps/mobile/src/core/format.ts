@@ -1,19 +1,17 @@
 import { timeIn } from '@steadwell/domain/plan';
 import type { CalendarDate, WallTime } from '@steadwell/domain/records';
+import { formatDate } from '@steadwell/domain/text';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 import { deviceZone, fromCalendarDate, type Instant, toCalendarDate } from './calendar';
 
+export { formatDate, formatList } from '@steadwell/domain/text';
+
 export const NO_VALUE = '—';
 
 const NEAR_DAYS: Readonly<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const KILOBYTE = 1024;
-
-/** `4 May 2027` */
-export function formatDate(date: CalendarDate): string {
-  return format(fromCalendarDate(date), 'd MMM yyyy');
-}
 
 /** `4 May` */
 export function formatShortDate(date: CalendarDate): string {
@@ -66,12 +64,6 @@ export function formatPercent(percent: number | null): string {
 /** `1 dose`, `3 doses` */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
-}
-
-/** `a, b and c` */
-export function formatList(items: readonly string[]): string {
-  if (items.length < 2) return items.join('');
-  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
 export function formatBytes(bytes: number): string {

@@ -25,7 +25,7 @@ class MovableClock extends Clock {
 }
 
 /** The real server inside the test's process, on a real database and a real SMTP server. */
-export class TestServer {
+class TestServer {
   readonly clock = new MovableClock();
   readonly stranger = new TestClient(this);
   /** The warnings and errors that the server has logged. */

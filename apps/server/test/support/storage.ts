@@ -11,7 +11,7 @@ import { ROOT } from '../../../../scripts/paths';
 import manifest from '../../package.json' with { type: 'json' };
 import { databaseFolder } from '../../src/database/embedded/places';
 
-export const SECRET_KEY = '5e'.repeat(32);
+const SECRET_KEY = '5e'.repeat(32);
 const TEMPLATE = join(ROOT, '.cache', `pglite-${manifest.dependencies['@electric-sql/pglite']}`);
 
 /** Creating a database takes seconds and copying one doesn't, so it is created once for all test files. */

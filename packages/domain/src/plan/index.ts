@@ -2,14 +2,13 @@ export { type Action, actionsBetween, findAction, pendingActions } from './actio
 export { type Agenda, agendaOn, canBeDone, likelyDoneAt, type TimeGroup } from './agenda';
 export { addDays, type Clock, type DateRange, daysBetween, HOUR_INTERVALS, timesEvery } from './calendar';
 export { buildPlan, type Course, type Plan, type PlanRecords } from './course';
-export { type ActionsByMonth, groupByMonth } from './decisionLog';
+export { groupByMonth } from './decisionLog';
 export { asNeededRecord, type Decision, decisionRecord, lastTakenAt, undoRecord } from './decisions';
 export type { ActionStatus } from './entries';
 export { type CloserDoses, type Journey, recentJourney } from './journey';
 export * from './overview';
 export { previewActions } from './preview';
 export * from './revisions';
-export { MISSED_AFTER_MS } from './slots';
 export * from './supply';
 export * from './tally';
 export * from './wording';

@@ -1,5 +1,5 @@
 import type { PlanItemType, Regimen, Schedule, TaperStep } from '../records';
-import { dateInWords, listed } from '../text';
+import { formatDate, formatList } from '../text';
 import { dateOfDay } from './calendar';
 import { doseSteps } from './pattern';
 import { tidyWeekdays } from './schedule';
@@ -43,7 +43,7 @@ export function isOneOff({ startDate, endDate, asNeeded }: Describable): boolean
 function describeWeekdays(weekdays: readonly number[]): string {
   if (weekdays.length === 7) return 'Every day';
   if (weekdays.join('') === '12345') return 'Monday to Friday';
-  const names = listed(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
+  const names = formatList(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)));
   return weekdays.length === 1 ? `Once a week, on ${names}` : `Every ${names}`;
 }
 
@@ -54,7 +54,7 @@ function describeInterval({ intervalDays, intervalMonths: months }: Regimen): st
 }
 
 function describeDays(schedule: Describable): string {
-  if (schedule.startDate && isOneOff(schedule)) return `Once, on ${dateInWords(schedule.startDate)}`;
+  if (schedule.startDate && isOneOff(schedule)) return `Once, on ${formatDate(schedule.startDate)}`;
   if (schedule.scheduleKind === 'weekdays') return describeWeekdays(tidyWeekdays(schedule.weekdays));
   return schedule.scheduleKind === 'interval' ? describeInterval(schedule) : 'Every day';
 }
@@ -65,7 +65,7 @@ export function describeSchedule(schedule: Describable): string {
   if (asNeeded) return 'As needed';
   const clock = homeZone ? ` ${placeOfZone(homeZone)} time` : '';
   const breaks = cycle ? `, ${dayCount(cycle.daysOn)} on and ${dayCount(cycle.daysOff)} off` : '';
-  return `${describeDays(schedule)} at ${listed([...times].sort())}${clock}${breaks}`;
+  return `${describeDays(schedule)} at ${formatList([...times].sort())}${clock}${breaks}`;
 }
 
 /** "40 mg for 5 days, then 20 mg for 5 days" */
@@ -76,6 +76,6 @@ export function describeTaper(steps: readonly TaperStep[]): string {
 /** "From 4 May 2027 to 18 May 2027" */
 export function describeDates(schedule: Schedule): string {
   const lastDay = Math.max(...doseSteps(schedule).map((step) => step.lastDay));
-  const end = lastDay === Infinity ? ', with no end date' : ` to ${dateInWords(dateOfDay(lastDay))}`;
-  return `From ${dateInWords(schedule.startDate)}${end}`;
+  const end = lastDay === Infinity ? ', with no end date' : ` to ${formatDate(dateOfDay(lastDay))}`;
+  return `From ${formatDate(schedule.startDate)}${end}`;
 }

@@ -1,6 +1,6 @@
 import type { Action } from '../plan';
 import type { PlanItem } from '../records';
-import { listed } from '../text';
+import { formatList } from '../text';
 import { type Alert, SNOOZE_MINUTES } from './alert';
 
 /** Android shows about this much, and a shared alert must have room to name every action. */
@@ -25,13 +25,13 @@ function titleOf(kind: Alert['kind'], actions: readonly Action[], hideNames: boo
     if (kind === 'followUp') return 'Have you taken your medicine?';
     return areMedicines ? 'Time for your medicine' : 'Something in your plan is due';
   }
-  const names = listed([...new Set(actions.map(({ item }) => item.title))]);
+  const names = formatList([...new Set(actions.map(({ item }) => item.title))]);
   return kind === 'followUp' ? `Have you taken ${names}?` : names;
 }
 
 function bodyOf(actions: readonly Action[], hideNames: boolean): string {
   const times = [...new Set(actions.map(({ time }) => time))];
-  const due = `Due at ${listed(times)}`;
+  const due = `Due at ${formatList(times)}`;
   if (hideNames) return due;
   if (actions.length === 1) return [...actions.map(detailOf), due].filter(Boolean).join(' · ');
   const lines = actions.map((action) =>

@@ -8,7 +8,7 @@ import {
   type Plan,
   tally,
 } from '../plan';
-import { dateInWords, listed } from '../text';
+import { formatDate, formatList } from '../text';
 import type { Change } from './change';
 import { type CutPeriod, dosesOf, periodsWithin } from './lanes';
 
@@ -30,8 +30,8 @@ function coverageOf(
   const to = periods.at(-1)?.to ?? range.to;
   const hasPause = periods.some((period, index) => (periods[index + 1]?.from ?? '') > addDays(period.to, 1));
   const notes = [
-    from > range.from && from <= range.to && `from ${dateInWords(from)}`,
-    to < range.to && `until ${dateInWords(to)}`,
+    from > range.from && from <= range.to && `from ${formatDate(from)}`,
+    to < range.to && `until ${formatDate(to)}`,
     hasPause && 'with a pause',
   ].filter(Boolean);
   return notes.length > 0 ? ` (${notes.join(' ')})` : '';
@@ -59,5 +59,5 @@ export function planBetween({ from, to }: Change, courses: Plan, clock: Clock): 
     .map((clause, index, all) =>
       all[index - 1]?.startsWith('took ') ? clause.replace(/^took /, '') : clause,
     );
-  return clauses.length > 0 ? `Between these tests you ${listed(clauses)}.` : null;
+  return clauses.length > 0 ? `Between these tests you ${formatList(clauses)}.` : null;
 }

@@ -1,5 +1,5 @@
 import { type Biomarker, type Flag, flagOf, type UnitScale } from '../labs';
-import { dateInWords, foldText } from '../text';
+import { formatDate, foldText } from '../text';
 import { convert, type Reading, readingIn, readingLabel, scaleOfTrend } from './convert';
 import { printedScaleOf, type Trend, type TrendPoint } from './trend';
 
@@ -102,7 +102,7 @@ export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | 
   const earlier =
     before.value === null ? `“${before.text}”` : `${readingLabel(readingIn(before, scale))} ${scale.unit}`;
   const headline = headlineOf(direction, amount, earlier.trim());
-  const when = `${amount || direction === 'steady' ? 'since' : 'on'} ${dateInWords(from.sampleDate)}`;
+  const when = `${amount || direction === 'steady' ? 'since' : 'on'} ${formatDate(from.sampleDate)}`;
   const variation = amount ? variationWords(before, after) : '';
   const sentence = `${headline} ${when}${rangeWords(before, after)}${variation}.`;
   return { from, to, direction, amount, headline, sentence };

@@ -15,7 +15,7 @@ import { periodAt } from '../plan/course';
 import { slotsOn } from '../plan/slots';
 import type { Period } from '../plan/timeline';
 import type { CalendarDate, PlanItemType, Schedule } from '../records';
-import { dateInWords } from '../text';
+import { formatDate } from '../text';
 import { isMonitoredBy } from './monitored';
 
 const LANE_TYPES: readonly PlanItemType[] = ['medication', 'habit', 'exercise', 'nutrition'];
@@ -127,8 +127,8 @@ export function laneStretches(course: Course, range: DateRange, clock: Clock): L
 }
 
 function datesOf({ from, to }: DosePeriod): string {
-  if (to === null) return `Since ${dateInWords(from)}`;
-  return from === to ? dateInWords(from) : `${dateInWords(from)} to ${dateInWords(to)}`;
+  if (to === null) return `Since ${formatDate(from)}`;
+  return from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
 }
 
 /** A lane in words, oldest first: "Since 4 May 2027: 20 mg, every day at 21:00". */

@@ -1,3 +1,3 @@
 export { draftReport, type ReportDraft } from './draftReport';
-export type { DraftInput, DraftRow, EarlierReport, PatientContext } from './input';
+export type { DraftRow, EarlierReport, PatientContext } from './input';
 export { keepsFacts } from './keepsFacts';

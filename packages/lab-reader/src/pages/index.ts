@@ -1,3 +1,3 @@
 export { OcrNeededError, UnreadableFileError } from './errors';
-export type { Box, Page, PageOptions, PagePicture, PlacedWord } from './page';
+export type { Box, PageOptions, PagePicture } from './page';
 export { heicToJpeg, readPages, renderTextPages } from './readPages';
