@@ -39,6 +39,8 @@ await withApp(async ({ stack, openPhone }) => {
 
   const { page, open } = await openPhone({ email: patient.email, permissions: ['notifications'] });
   await page.getByRole('button', { name: 'Dismiss' }).first().click();
+  for (const takeAll of await page.getByText('Take all').all()) await takeAll.click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
   const shots = [await framed(page, 'Ramipril')];
 
   await open('/labs');
