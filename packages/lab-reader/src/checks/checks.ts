@@ -2,10 +2,11 @@ import { flagOf } from '@steadwell/domain/labs';
 
 import { isPlausible, matchBiomarker } from '../catalogue';
 import type { Result } from '../results/interpret';
-import { keyOfTokens } from '../tokens/token';
+import { keyOfTokens, restOfCell } from '../tokens/token';
 import { type Calendar, parseDate } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
-import { NO_RESULT_YET } from '../vocabulary/resultWords';
+import { isQualifier } from '../vocabulary/qualifiers';
+import { isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';
 import type { Doubt } from './doubts';
 
 export type Check = readonly [Doubt, (result: Result) => boolean];
@@ -23,6 +24,7 @@ function disagreesWithFlag({ flag, printed, value, refLow, refHigh }: Result): b
 
 /** Some laboratories print < and > where others print L and H. */
 function hasLooseSign({ printed, flag, value, refLow, refHigh }: Result): boolean {
+  if (printed.flags.some(({ key }) => /[a-z]/.test(key) && printedFlagOf(key) === flag)) return false;
   const isOutside = flag !== 'normal' && flagOf({ value, comparator: null, refLow, refHigh }) === flag;
   return flag !== null && isOutside && /^[<>] /.test(printed.value?.text ?? '');
 }
@@ -44,6 +46,16 @@ function mayBeBlood({ match, printed, unit, refLow, refHigh }: Result): boolean 
   const inBlood = matchBiomarker({ name: printed.name.lookup, unit, section: 'blood' });
   if (inBlood?.entry.specimen !== 'blood' || !inBlood.unitFits) return false;
   return isPlausible(inBlood.entry, refLow, unit) && isPlausible(inBlood.entry, refHigh, unit);
+}
+
+/** Where the catalogue doesn't vouch for the unit, a word that closes its cell or the value's may belong to it. */
+function hasLooseUnitWord({ printed: { unit, value, reading }, match }: Result): boolean {
+  if (value === null || match?.unitFits) return false;
+  const { data, cells } = reading.line;
+  const at = data.indexOf(unit ?? value);
+  const [, word, further] = at < 0 || cells.length < 2 ? [] : restOfCell(data, at);
+  if (word?.kind === 'unit') return true;
+  return word?.kind === 'word' && !further && !isResultWord(word.key) && !isQualifier(word.key);
 }
 
 function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
@@ -68,6 +80,7 @@ export function generalChecks(calendar: Calendar): Check[] {
     ],
     ['noUnit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit === ''],
     ['unitMisfit', ({ match, value, unit }) => value !== null && match?.unitFits === false && unit !== ''],
+    ['unknownUnit', hasLooseUnitWord],
     ['oddRange', ({ refLow, refHigh }) => refLow !== null && refHigh !== null && refLow > refHigh],
     ['signOrFlag', hasLooseSign],
     ['flagDisagrees', disagreesWithFlag],

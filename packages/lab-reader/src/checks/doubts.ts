@@ -5,6 +5,8 @@ export const DOUBTS = {
   noResultYet: 'The report gives no result for this test.',
   noName: 'No name was found for this result.',
   mayBeNoResult: 'This line has no known name and no unit, so it may not be a result.',
+  outOfLine: 'This line is set differently from the report’s results, so it may be part of a comment.',
+  printedTwice: 'This test is printed more than once, with different values. One may be from another sample.',
   severalValues: 'More than one number here could be the result.',
   signOrFlag: 'The sign before the value may be a flag and not part of the result.',
   fromSentence: 'This was read from a sentence, with no reference range beside it.',

@@ -1,5 +1,6 @@
+import { casedText } from '../layout/letterCase';
 import { emsBelow, type Line } from '../layout/lines';
-import { distance, isLimit, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
+import { distance, isLimit, keyOfTokens, spanOf, type Token } from '../tokens/token';
 import { type Calendar, type DateOrder, evidentOrder, parseDate } from '../values/dates';
 import { anyOf, containing } from '../vocabulary/phrases';
 
@@ -85,7 +86,7 @@ function orderOf(dates: readonly PrintedDate[], lines: readonly Line[]): DateOrd
   const evident = dates.map(({ token }) => evidentOrder(token.key)).find((order) => order !== null);
   const order = evident ?? closerOrder(dates);
   if (order !== null || dates.every(({ token }) => parseDate(token.key, null) !== null)) return order;
-  if (lines.some(({ tokens }) => AMERICAN_ADDRESS.test(textOf(tokens)))) return 'monthFirst';
+  if (lines.some(({ tokens, page }) => AMERICAN_ADDRESS.test(casedText(tokens, page)))) return 'monthFirst';
   return lines.some(({ tokens }) => NOT_AMERICAN.test(keyOfTokens(tokens))) ? 'dayFirst' : null;
 }
 

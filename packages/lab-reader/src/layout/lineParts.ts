@@ -11,6 +11,7 @@ import {
 } from '../tokens/token';
 import { NAME_LABEL } from '../vocabulary/labels';
 import { LEADS_UP_TO_NAME } from '../vocabulary/notTests';
+import { isQualifier } from '../vocabulary/qualifiers';
 import { isResultWord, TITRE_OR_DURATION } from '../vocabulary/resultWords';
 
 /** Names are short. Past this many tokens a line is prose, and looking further would only cost time. */
@@ -71,7 +72,8 @@ function isWorkingLabel(tokens: readonly Token[], index: number): boolean {
     const words = restOfCell(tokens, index).filter(({ kind }) => kind === 'word');
     const isInSentence =
       label.gap !== 'cell' && LEADS_UP_TO_NAME.test(tokens[index - 1]?.key ?? '') && index > 3;
-    if (isInSentence || /^\p{Ll}/u.test(label.text) || words.length > 2) return false;
+    const isAmongWords = label.gap !== 'cell' || words.length > 0 || tokens.at(-1)?.key === '.';
+    if (isInSentence || (isAmongWords && /^\p{Ll}/u.test(label.text)) || words.length > 2) return false;
   }
   return next?.kind !== 'word' || next.gap === 'cell' || opensWithResultWord(tokens, index + 1);
 }
@@ -114,6 +116,8 @@ function findData(tokens: readonly Token[]): number {
         return index - 1;
     } else if (token.kind === 'number' || token.kind === 'bound') {
       if (isValueBesideName(tokens, index)) return index;
+    } else if (token.kind === 'range') {
+      if (isQualifier(keyOfTokens(cellsOf(tokens.slice(0, index)).at(-1) ?? []))) return index;
     } else if (tokens.length <= 8 && isResultAfterName(tokens, index)) return index;
   }
   return tokens.length;

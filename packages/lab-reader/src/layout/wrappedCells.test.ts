@@ -44,4 +44,13 @@ describe('cells that a narrow column has wrapped', () => {
       Ferritin     52          µg/l`),
     ).toEqual(['Eisen = 48 µg/dl [59..158]', 'Ferritin = 52 µg/l']);
   });
+
+  it('does not join a line of tiers with the next name', () => {
+    expect(
+      read(`
+      Toxoplasma IgG          0.2 IU/mL
+^     Negative: < 1 IU/mL
+^     PAPP-A                  2.41 IU/L`).at(-1),
+    ).toBe('PAPP-A = 2.41 IU/L');
+  });
 });

@@ -43,7 +43,7 @@ function mayBeRangeOf(others: readonly Token[], { figures: [low = '', high = low
 /** Whether the two halves of a cell make one unit, range or finding, given the rest of their row. */
 function readsAsOne(whole: Cell, others: readonly Token[], upper: Line, lower: Line): boolean {
   const broken = whole.find(({ top, bottom }) => top < upper.y && bottom > lower.y);
-  if (!broken) return findingOf(keyOfTokens(whole)) === 'absent';
+  if (!broken) return !whole.some(isNumeric) && findingOf(keyOfTokens(whole)) === 'absent';
   return broken.kind === 'unit' || (isNumeric(broken) && mayBeRangeOf(others, broken));
 }
 

@@ -1,9 +1,10 @@
 import type { Doubt } from '../checks/doubts';
 import { unitKey } from '../rows/figures';
-import type { PrintedRange } from '../rows/printedRanges';
+import { isQualified, type PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf } from '../tokens/token';
-import { isQualifier, type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
+import { decimalMarkOf, parseFigure } from '../values/numbers';
+import { STAGE_OF_LIFE, type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
 
 interface RangeChoice {
   readonly range: PrintedRange | null;
@@ -22,19 +23,25 @@ function narrow(
   return passing.length > 0 ? passing : ranges;
 }
 
-/** Beside a result's only range, other words are a remark, and a bare "High" is the result's flag. */
-function isQualified({ qualifier }: PrintedRange): boolean {
-  return qualifier.some(({ kind }) => kind !== 'flag') && isQualifier(keyOfTokens(qualifier));
-}
-
 function isForOthers(range: PrintedRange, sex: Sex | null): boolean {
   if (!isQualified(range)) return false;
+  if (STAGE_OF_LIFE.test(keyOfTokens(range.qualifier))) return true;
   return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
 }
 
 /** "Female:" with its range on another line, where the range for men may have been lost. */
 function namesSexAlone({ referenceWords }: PrintedResult): boolean {
   return referenceWords.at(-1)?.key === ':' && sexOf(keyOfTokens(referenceWords)) !== null;
+}
+
+/** Tiers in columns of their own start with the best. An optimal range gives way to the standard one around it. */
+function amongColumns([first, second]: readonly PrintedRange[]): PrintedRange | null {
+  const figures = [first, second].flatMap((range) => range?.limits.figures ?? []);
+  const mark = decimalMarkOf(figures) ?? '.';
+  const [low = NaN, high = NaN, outerLow = NaN, outerHigh = NaN] = figures.map((figure) =>
+    parseFigure(figure, mark),
+  );
+  return (outerLow <= low && high <= outerHigh ? second : first) ?? null;
 }
 
 /** The range that applies. The unit and the patient's sex settle it; a tier is only ever a proposal. */
@@ -64,12 +71,11 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   if (own.length === 1) return { range: own[0] ?? null, doubt: null };
   const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
   const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);
-  // Tiers in columns of their own start with the best.
   const areColumns = own.every(
     ({ limits, qualifier }) => qualifier.length === 0 && result.reading.line.data.includes(limits),
   );
   return {
-    range: proposed.length === 1 || areColumns ? (proposed[0] ?? null) : null,
+    range: proposed.length === 1 || areColumns ? amongColumns(proposed) : null,
     doubt: 'severalRanges',
   };
 }

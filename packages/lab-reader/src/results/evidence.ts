@@ -1,4 +1,5 @@
 import { emsApart, emsBelow } from '../layout/lines';
+import { unitKey } from '../rows/figures';
 import { isLabelled } from '../rows/lineKinds';
 import { isLimit, keyOfTokens, type Span, spanOf } from '../tokens/token';
 import { isUnit } from '../units';
@@ -55,12 +56,12 @@ function isFirmBound(result: Result): boolean {
   if (isLabelled(reading)) return match !== null || unit !== '';
   const fits = match?.unitFits === true;
   if (ranges.length === 0) {
+    const hasAssayUnit =
+      printed.unit?.gap === 'cell' &&
+      (isConcentration(result) || /^(?:index|S\/CO)$/.test(unitKey(printed.unit)));
     const isStated = fits && isSetOff(result) && isTerse(result);
     return (
-      reading.name.length > 0 &&
-      (isStated ||
-        ((match !== null || (fillsColumn(result, 'unit') && isConcentration(result))) &&
-          isInResultColumn(result)))
+      reading.name.length > 0 && (isStated || ((match !== null || hasAssayUnit) && isInResultColumn(result)))
     );
   }
   if (isSetOff(result) ? fits || isUnit(unit) : fits && isTerse(result)) return true;
@@ -118,6 +119,7 @@ export function isFirm(result: Result): boolean {
 
 /** A row with no unit, range or known name still counts if it stands in line with a firm row next to it. */
 export function standsInLine(result: Result, neighbour: Result): boolean {
+  if (result.printed.reading === neighbour.printed.reading && result.unit === '%') return isSetOff(result);
   return isSetOff(result) ? continuesTable(result, neighbour) : continuesList(result, neighbour);
 }
 
@@ -149,6 +151,7 @@ function continuesTable(result: Result, neighbour: Result): boolean {
 /** Whether a result could come from nowhere but a laboratory, unlike a dose or a size on a scan. */
 function provesLabReport(result: Result, areNamesKnown: boolean): boolean {
   const { printed, match, value, text, unit } = result;
+  if (printed.reading.isInOtherTable) return false;
   if (text !== null)
     return match?.unitFits === true || findingOf(keyOfTokens(printed.referenceWords)) !== null;
   if (value === null) return false;

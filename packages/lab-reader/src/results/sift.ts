@@ -1,8 +1,14 @@
+import type { Doubt } from '../checks/doubts';
 import { isLabelled } from '../rows/lineKinds';
 import { keyOfTokens } from '../tokens/token';
 import { NOT_DONE } from '../vocabulary/resultWords';
 import { isFirm, isLabReport, standsApart, standsInLine } from './evidence';
 import type { Result } from './interpret';
+import { isOutOfLine } from './outOfLine';
+
+function withDoubt(result: Result, doubt: Doubt): Result {
+  return { ...result, doubts: [...result.doubts, doubt] };
+}
 
 /** Reports often give a result twice: in a summary and in full, or in a table and in a comment. */
 function repeats(result: Result, earlier: Result): boolean {
@@ -28,14 +34,32 @@ function withoutRepeats(results: readonly Result[]): Result[] {
   return [...kept];
 }
 
+/** What tells two rows apart: the name, unit and specimen, and a date on the row itself. */
+function testOf({ printed: { name, reading }, match, unit }: Result): string {
+  const date = reading.line.lead.find(({ kind }) => kind === 'date');
+  return [name.lookup.toLowerCase(), unit, match?.entry.id ?? reading.specimen, date?.key].join('|');
+}
+
+/** A row with a range is put in doubt only by a namesake with the same range. */
+function withConflictsMarked(results: readonly Result[]): Result[] {
+  const keys = results.map((result) => {
+    if (result.value === null) return [];
+    const test = testOf(result);
+    return result.range ? [test, `${test}|${result.range.limits.key}`] : [test];
+  });
+  const counts = new Map<string | undefined, number>();
+  for (const key of keys.flat()) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return results.map((result, index) =>
+    (counts.get(keys[index]?.at(-1)) ?? 0) > 1 ? withDoubt(result, 'printedTwice') : result,
+  );
+}
+
 /** A letter may give its results only in sentences. Beside a table, such sentences are comments. */
 function withSentences(candidates: readonly Result[], firm: ReadonlySet<Result>): Result[] {
   return candidates.flatMap((result): Result[] => {
     if (firm.has(result)) return [result];
     const isStated = result.value !== null && result.comparator === null && result.unit !== '';
-    return isStated && result.match?.unitFits
-      ? [{ ...result, doubts: [...result.doubts, 'fromSentence'] }]
-      : [];
+    return isStated && result.match?.unitFits ? [withDoubt(result, 'fromSentence')] : [];
   });
 }
 
@@ -49,18 +73,25 @@ function withNeighbours(candidates: readonly Result[], firm: ReadonlySet<Result>
   return kept;
 }
 
+function isCandidate({ printed: { words, reading }, match, comparator }: Result): boolean {
+  if (NOT_DONE.test(keyOfTokens(words))) return false;
+  return !reading.isInOtherTable || (match?.unitFits === true && comparator === null);
+}
+
+function withPlaceChecked(result: Result, index: number, rows: readonly Result[]): Result {
+  if (standsApart(result, rows.slice(Math.max(0, index - 1), index + 2)))
+    return withDoubt(result, 'mayBeNoResult');
+  return isOutOfLine(result, index, rows) ? withDoubt(result, 'outOfLine') : result;
+}
+
 /** Keeps the candidates that are results, and none at all from a document that is no lab report. */
 export function sift(all: readonly Result[]): Result[] {
-  const candidates = all.filter(({ printed }) => !NOT_DONE.test(keyOfTokens(printed.words)));
+  const candidates = all.filter(isCandidate);
   const firm = new Set(candidates.filter(isFirm));
   const isLetter = [...firm].every(
     ({ printed: { reading } }) => reading.line.isClause && !isLabelled(reading),
   );
   const results = isLetter ? withSentences(candidates, firm) : withNeighbours(candidates, firm);
   if (!isLabReport(results)) return [];
-  return withoutRepeats(results).map((result, index, rows) =>
-    standsApart(result, rows.slice(Math.max(0, index - 1), index + 2))
-      ? { ...result, doubts: [...result.doubts, 'mayBeNoResult'] }
-      : result,
-  );
+  return withConflictsMarked(withoutRepeats(results)).map(withPlaceChecked);
 }

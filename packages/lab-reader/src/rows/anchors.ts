@@ -18,6 +18,7 @@ import { restates } from './restatements';
 const TITLE_REACH_LINES = 6;
 const LABELLED_TITLE_REACH_LINES = 25;
 const TITLE_REACH_EMS = 12;
+const SUBTITLE_REACH_EMS = 2.8;
 const HALF_LINE_EMS = 0.9;
 
 /** A line that carries a result, with the line that names it. The two are the same in a table's row. */
@@ -75,7 +76,10 @@ function findTitle(reading: Reading, above: readonly Reading[]): Reading | null 
     const isField = /: ?\S/.test(
       keyOfTokens(title.kind === 'name' ? (title.line.cells[0] ?? []) : title.name),
     );
-    return !higher || !(isMethodLine(title, higher) || isField);
+    if (!higher) return true;
+    // A title is smaller than the letterhead too, but doesn't follow it closely.
+    const isSubtitle = title.line.y - higher.line.y < SUBTITLE_REACH_EMS * title.line.em;
+    return !isField && !isMethodLine(title, isSubtitle ? higher : title);
   };
   const isPageHead = reading.line.page !== above[0]?.line.page && isLabelled(reading);
   const carriedOver = isPageHead ? titles.find(({ kind }) => kind === 'biomarker') : undefined;

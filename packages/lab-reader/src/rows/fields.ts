@@ -89,10 +89,20 @@ function rangesOf(
   return [...rangeFromNumbers(tokens, others, guide), ...rangeAfterName(line.label)];
 }
 
-function openingOf({ label }: Line, beforeData: readonly Token[]): Opening {
+/** In "Negative | 500 ng/mL", a number under "Cut-off" or among the ranges is not the result. */
+function outranksWords({ role, unit }: Figure, guide: Guide, first: Token | undefined): boolean {
+  if (role === 'result' || role === null) return true;
+  const hasVerdict = first?.kind === 'word' && guide.isUnder('result', first);
+  return unit !== null && !hasVerdict;
+}
+
+function openingOf({ label, data }: Line, beforeData: readonly Token[], guide: Guide): Opening {
   if (!/[a-z]/.test(keyOfTokens(label))) return 'other';
   if (beforeData.length === label.length) return 'qualifier';
-  return beforeData.length === 0 ? 'name' : 'other';
+  if (beforeData.length === 0) return 'name';
+  // A tier may share its line with the method or the rest of a name.
+  const tier = data[0]?.gap === 'cell' ? undefined : beforeData.findLast(({ gap }) => gap === 'cell');
+  return tier && guide.roleAt(tier) === 'range' ? 'qualifier' : 'other';
 }
 
 /**
@@ -103,11 +113,9 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide, 
   if (afterName.length === 0) return NO_FIELDS;
   const data = withHiddenUnits(line, guide);
   const beforeData = afterName.slice(0, afterName.length - line.data.length);
-  const figures = figuresOf(data, isRangeDue ? 'qualifier' : openingOf(line, beforeData), guide);
+  const figures = figuresOf(data, isRangeDue ? 'qualifier' : openingOf(line, beforeData, guide), guide);
   const choice = chooseValues(figures);
-  const isNumber =
-    !isGrade(data) &&
-    choice.values.some(({ role, unit }) => role === 'result' || role === null || unit !== null);
+  const isNumber = !isGrade(data) && choice.values.some((value) => outranksWords(value, guide, data[0]));
   const { result, reference } = wordResultOf(afterName, guide, isNumber);
   const values = result.length > 0 ? [] : choice.values;
   const others = figures.filter((figure) => !values.includes(figure));

@@ -1,5 +1,6 @@
 import { isBiomarkerName } from '../catalogue';
 import type { Guide } from '../layout/guide';
+import { casedText } from '../layout/letterCase';
 import type { Line } from '../layout/lines';
 import {
   cellsOf,
@@ -13,6 +14,7 @@ import {
 } from '../tokens/token';
 import { headingRoleOf } from '../vocabulary/headings';
 import {
+  ASSAY_FACT,
   LINKING_WORD,
   METHOD,
   METHOD_LABEL,
@@ -79,9 +81,11 @@ export function nameIn(line: Line, guide: Guide): readonly Token[] {
 }
 
 /** "Negative" under a card's title. In small letters it ends a wrapped name, as in "Proteína C reactiva". */
-function isLoneFinding({ tokens }: Line): boolean {
+function isLoneFinding({ tokens, page }: Line): boolean {
   return (
-    tokens.length <= 2 && /^[A-Z][^\d]*$/.test(textOf(tokens)) && findingOf(keyOfTokens(tokens)) !== null
+    tokens.length <= 2 &&
+    /^[A-Z][^\d]*$/.test(casedText(tokens, page)) &&
+    findingOf(keyOfTokens(tokens)) !== null
   );
 }
 
@@ -115,15 +119,5 @@ export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: 
   if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
   if (isQualifier(key)) return 'qualifier';
   if (isDescription(line) || VITAL_SIGN.test(key)) return 'prose';
-  return PAPERWORK.test(key) ? 'paperwork' : 'name';
-}
-
-/** In a table, a bare number that ends some words outside the results is one of them: "Cobas 8000". */
-export function withNumberInLabel(line: Line, guide: Guide): Line {
-  const { label, data } = line;
-  const [number] = data;
-  if (data.length > 1 || number?.kind !== 'number' || number.gap !== 'space' || !guide.hasColumns)
-    return line;
-  if (guide.roleAt(number) === 'result' || isBiomarkerName(textOf(label))) return line;
-  return { ...line, label: [...label, number], data: [] };
+  return PAPERWORK.test(key) || (line.data.length > 0 && ASSAY_FACT.test(key)) ? 'paperwork' : 'name';
 }

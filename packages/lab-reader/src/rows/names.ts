@@ -31,7 +31,7 @@ function unitIn(name: string, isOcr: boolean): { unit: string | null; rest: stri
 
 /** A test's code may follow its name: "(XE2q0)" and "(44I4.)" in Britain, "(ICD-9: L43)" in Poland. */
 function withoutCode(name: string): string {
-  return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/, '');
+  return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/i, '');
 }
 
 function underHeading(name: string, { titleAt }: Anchor, readings: readonly Reading[]): string {

@@ -14,6 +14,11 @@ export interface PrintedRange {
   readonly isGuessed?: boolean;
 }
 
+/** Beside a result's only range, other words are a remark, and a bare "High" is the result's flag. */
+export function isQualified({ qualifier }: PrintedRange): boolean {
+  return qualifier.some(({ kind }) => kind !== 'flag') && isQualifier(keyOfTokens(qualifier));
+}
+
 function isWordy(token: Token | undefined): token is Token {
   return token !== undefined && !isNumeric(token) && !/unit|date/.test(token.kind);
 }
@@ -28,6 +33,8 @@ function wordsBefore(tokens: readonly Token[], index: number): readonly Token[] 
   while (isWordy(tokens[start - 1]) && (!isLabel(tokens[start - 1]) || tokens[start - 1]?.key === 'normal')) {
     // Dot leaders leave a gap before the colon.
     if (tokens[--start]?.gap === 'cell' && tokens[start]?.key !== ':') break;
+    // In "High (normal: 4-11)", what comes before the bracket is the result's flag.
+    if (isLabel(tokens[start]) && /^[([,;]$/.test(tokens[start - 1]?.key ?? '')) break;
   }
   const words = withLetters(tokens.slice(start, index));
   return tokens[index]?.gap !== 'cell' || isQualifier(keyOfTokens(words)) || words.at(-1)?.key === ':'

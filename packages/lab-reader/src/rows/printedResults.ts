@@ -77,11 +77,10 @@ function resultsOf(
 ): PrintedResult[] {
   const lines = [result, ...details];
   const { values, words, units, flags } = result.fields;
-  const doubts: readonly Doubt[] =
-    hasStrayRange || details.some(hasUnreadLabel)
-      ? [...result.fields.doubts, 'unreadRange']
-      : result.fields.doubts;
   const ranges = details.length === 0 ? result.fields.ranges : rangesOn(lines);
+  const doubts = [...result.fields.doubts];
+  if (hasStrayRange) doubts.push(ranges.length > 0 ? 'severalRanges' : 'unreadRange');
+  if (details.some(hasUnreadLabel)) doubts.push('unreadRange');
   return (values.length > 0 ? values : [undefined]).map((value) => ({
     name,
     value: value?.token ?? null,
@@ -100,16 +99,24 @@ function resultsOf(
 /** A bound after unknown words, as in "Aim for: <130", may be a range and no result. */
 function isSurelyOwnRow({ result: { fields, isInGuideline }, title }: Anchor): boolean {
   if (isInGuideline) return false;
+  if (fields.values[0]?.role === 'result' && fields.units[0]?.gap === 'cell') return true;
   return title?.kind === 'biomarker' || fields.ranges.length > 0 || fields.values[0]?.token.kind !== 'bound';
 }
 
-/** A range that no result took, on a line next to a value, may well be that value's. */
+function followsWords({ qualifier, limits }: PrintedRange): boolean {
+  return qualifier.some(({ kind, left }) => kind === 'word' && left < limits.left);
+}
+
+/** A range that no result took may well belong to a value next to it that has none, or one for some people only. */
 function isBesideStrayRange(
   { at, result }: Anchor,
+  details: readonly Reading[],
   readings: readonly Reading[],
   claimed: ReadonlySet<Reading>,
 ): boolean {
-  if (result.fields.values.length === 0 || result.fields.ranges.length > 0) return false;
+  if (result.fields.values.length === 0 || !result.fields.ranges.every(followsWords)) return false;
+  const ranges = rangesOn([result, ...details]);
+  if (ranges.length > 1 || !ranges.every(followsWords)) return false;
   const below = readings.slice(at + 1, at + 5);
   const end = below.findIndex((other) => claimed.has(other) && hasResult(other));
   const isStray = (other: Reading): boolean =>
@@ -139,7 +146,8 @@ export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
     for (const line of lines) taken.add(line);
     const name = names.get(anchor.restates) ?? nameOf(lines, anchor, readings);
     names.set(anchor, name);
-    return resultsOf(anchor, name, details[index] ?? [], isBesideStrayRange(anchor, readings, claimed));
+    const own = details[index] ?? [];
+    return resultsOf(anchor, name, own, isBesideStrayRange(anchor, own, readings, claimed));
   });
   return shareNamedRanges(results);
 }

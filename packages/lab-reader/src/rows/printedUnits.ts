@@ -1,5 +1,6 @@
 import { isBiomarkerName } from '../catalogue';
 import type { Guide } from '../layout/guide';
+import { casedText } from '../layout/letterCase';
 import { isBeforeRange } from '../layout/lineParts';
 import type { Line } from '../layout/lines';
 import { cellsOf, isNumeric, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
@@ -50,8 +51,8 @@ export function withHiddenUnits({ label, data, page }: Line, guide: Guide): read
 }
 
 /** "ML" under "Site" is the main laboratory. */
-function isSiteCode(unit: Token, guide: Guide): boolean {
-  return unit.gap === 'cell' && /^[A-Z]+$/.test(unit.text) && guide.isUnder('other', unit);
+function isSiteCode(unit: Token, { page }: Line, guide: Guide): boolean {
+  return unit.gap === 'cell' && /^[A-Z]+$/.test(casedText([unit], page)) && guide.isUnder('other', unit);
 }
 
 /** The units on a line that its result could have. `others` are its figures that are not the result. */
@@ -67,6 +68,6 @@ export function unitsIn(
   return data.filter(
     (token, index) =>
       token.kind === 'unit' &&
-      (line.cells.length > 1 ? !isSiteCode(token, guide) && !isInRemark(token) : index < NEARBY_TOKENS),
+      (line.cells.length > 1 ? !isSiteCode(token, line, guide) && !isInRemark(token) : index < NEARBY_TOKENS),
   );
 }

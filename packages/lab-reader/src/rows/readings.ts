@@ -1,13 +1,18 @@
 import { type Specimen, specimenOf } from '../catalogue';
 import { type Guide, guideLines } from '../layout/guide';
-import { endsSentence, type Line } from '../layout/lines';
+import { casedText } from '../layout/letterCase';
+import { emsBelow, endsSentence, type Line } from '../layout/lines';
 import type { Table } from '../layout/tables';
 import { isLimit, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
+import { OTHER_TABLE_HEADING, OTHER_TABLE_TITLE } from '../vocabulary/headings';
 import { METHOD_LABEL } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
-import { kindOf, type LabelKind, nameIn, withNumberInLabel } from './labels';
+import { kindOf, type LabelKind, nameIn } from './labels';
+import { partByColumns } from './partByColumns';
+
+const NEXT_ROW_EMS = 3;
 
 /** One line, read by itself. */
 export interface Reading {
@@ -20,6 +25,8 @@ export interface Reading {
   readonly specimen: Specimen | null;
   /** Under a header of tiers, such as "Desirable, Borderline, High". */
   readonly isInGuideline: boolean;
+  /** In a table of something else, such as doses or prices. */
+  readonly isInOtherTable: boolean;
   /** A value or a label such as "Reference value" has come, and no range for it yet. */
   readonly awaitsRange: boolean;
 }
@@ -36,7 +43,7 @@ function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonl
 function announcedSpecimen({ line, name, kind, fields }: Reading): Specimen | null {
   if (kind === 'aside') return METHOD_LABEL.test(keyOfTokens(name)) ? specimenOf(textOf(line.tokens)) : null;
   const isHeading = (kind === 'name' || kind === 'biomarker') && line.data.length + fields.words.length === 0;
-  return isHeading && !/^\p{Ll}|\.$/u.test(textOf(name)) ? specimenOf(textOf(name)) : null;
+  return isHeading && !/^\p{Ll}|\.$/u.test(casedText(name, line.page)) ? specimenOf(textOf(name)) : null;
 }
 
 /** Some tables have a column for the specimen. */
@@ -60,6 +67,28 @@ function headsTiers({ cells, tokens }: Line): boolean {
   return new Set(tiers).size > 1;
 }
 
+function liesInOtherTable(
+  line: Line,
+  { values, ranges, units }: Fields,
+  above: Reading | undefined,
+): boolean {
+  const { cells, tokens, left, em } = line;
+  if (cells.length < 2) return tokens.length <= 4 && OTHER_TABLE_TITLE.test(keyOfTokens(tokens));
+  if (values[0]?.token.kind === 'number' && ranges.length > 0 && units.length > 0) return false;
+  if (
+    above?.isInOtherTable &&
+    Math.abs(above.line.left - left) < em &&
+    emsBelow(above.line, line) < NEXT_ROW_EMS
+  )
+    return true;
+  return (
+    !tokens.some((token) => isNumeric(token) || token.key === ':') &&
+    cells.some(
+      (cell, index) => (index > 0 || cells.length > 2) && OTHER_TABLE_HEADING.test(keyOfTokens(cell)),
+    )
+  );
+}
+
 /** Whatever is written before a limit in a list under "Reference values:" says whom that limit is for. */
 function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefined): boolean {
   const isListOpen = above?.kind === 'qualifier' || above?.line.data[0]?.kind === 'rangeLabel';
@@ -79,7 +108,7 @@ function kindAfter(above: Reading | undefined, line: Line, ownKind: LabelKind): 
     above?.kind === 'aside' && ownKind === 'name' && /^[^(]*\)$/.test(keyOfTokens(line.label));
   if (endsAside) return 'aside';
   const mayEndSentence = above?.kind === 'prose' && line.data.length === 0 && !endsSentence(above.line);
-  return mayEndSentence && /^\p{Ll}/u.test(textOf(line.label)) ? 'prose' : ownKind;
+  return mayEndSentence && /^\p{Ll}/u.test(casedText(line.label, line.page)) ? 'prose' : ownKind;
 }
 
 function readLine(
@@ -98,7 +127,8 @@ function readLine(
   const endsInLabel = line.data.findLast((token) => token.kind !== 'mark')?.kind === 'rangeLabel';
   const awaitsRange = fields.ranges.length === 0 && (hasNumber || endsInLabel || isRangeDue);
   const specimen = ownSpecimen(line, name) ?? section;
-  return { line, guide, name, kind, fields, specimen, isInGuideline, awaitsRange };
+  const isInOtherTable = liesInOtherTable(line, fields, above);
+  return { line, guide, name, kind, fields, specimen, isInGuideline, isInOtherTable, awaitsRange };
 }
 
 export function readLines(tables: readonly Table[]): Reading[] {
@@ -107,7 +137,7 @@ export function readLines(tables: readonly Table[]): Reading[] {
     for (const { cells } of table.header) section = specimenOf(textOf(cells[0] ?? [])) ?? section;
     let above: Reading | undefined;
     return guideLines(table).map(({ line, guide }, index) => {
-      above = readLine(withNumberInLabel(line, guide), guide, above, table.lines[index + 1], section);
+      above = readLine(partByColumns(line, guide), guide, above, table.lines[index + 1], section);
       section = announcedSpecimen(above) ?? section;
       return above;
     });

@@ -23,7 +23,7 @@ function standardOf({ fields: { values, units } }: Reading, name: string): numbe
 
 /** Whether a line gives the result above it again, in another unit. */
 export function restates(reading: Reading, previous: NamedResult, between: readonly Reading[]): boolean {
-  if (reading.kind === 'biomarker') return false;
+  if (reading.kind === 'biomarker' || reading.kind === 'paperwork') return false;
   const unit = reading.fields.values[0]?.unit ?? reading.fields.units[0];
   const { title, result } = previous;
   if (!unit || !title || reading.fields.values.length === 0 || result.fields.values.length === 0)

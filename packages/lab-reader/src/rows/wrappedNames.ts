@@ -1,4 +1,5 @@
 import { matchBiomarker } from '../catalogue';
+import { casedText } from '../layout/letterCase';
 import { emsApart, emsBelow } from '../layout/lines';
 import { keyOfTokens, spanOf, textOf } from '../tokens/token';
 import { METHOD_LABEL, UNFINISHED } from '../vocabulary/notTests';
@@ -58,7 +59,9 @@ function runsOn(upper: Reading, lower: Reading): boolean {
   return (
     isOpen ||
     isUnitLine(lower) ||
-    (lower.kind === 'name' && /^\p{Ll}{2}/u.test(textOf(lower.name)) && !isMethodLine(lower, upper))
+    (lower.kind === 'name' &&
+      /^\p{Ll}{2}/u.test(casedText(lower.name, lower.line.page)) &&
+      !isMethodLine(lower, upper))
   );
 }
 

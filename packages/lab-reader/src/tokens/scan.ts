@@ -12,7 +12,8 @@ const TIME =
   /(?:[<>≤≥]=? ?)?(?!(?:[2-9]|\d\d):1\b)\d{1,2}(?::\d{1,4}){1,2}(?![.,]?\d)(?: ?[ap]m\b)?|\d{1,2}h\d\d\b|(?<=\d\/\d{2,4} )0\d[0-5]\d\b|\d\d? ?min[a-z.]* \d\d? ?se[cgk][a-z]*/y;
 const LABEL = new RegExp(`(?:(${EARLIER_LABEL})|(${RANGE_LABEL})|${RESULT_LABEL})(?![a-z-])`, 'y');
 const FLAG_BEFORE_NUMBER = /(?:[*!↑↓▲▼]+|(?<=\t)[hl])(?=\d[\d.,]*(?:\s|$))/y;
-const WORD = /.(?:[^\s()[\]{}:;,=<>≤≥]|(?<=\d),(?=\d))*/y;
+/** A colon is part of a word only in a fatty acid's name: "C22:0". */
+const WORD = /.(?:[^\s()[\]{}:;,=<>≤≥]|(?<=\d),(?=\d)|:(?<=c(?:8|[12]\d):)(?=\d(?![\d.,])))*/y;
 const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s,;)\]])/y;
 /** As far ahead as the longest wording of a bound reaches: "greater than or equal to 60". */
 const DIGIT_AHEAD = /\D{0,26}\d/y;

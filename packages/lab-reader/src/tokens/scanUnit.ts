@@ -4,8 +4,8 @@ import { type Lexeme, matchAt } from './token';
 const MOST_WORDS = 7;
 const LONGEST_PLAIN_UNIT = 10;
 
-/** A word of a unit. Brackets and commas count only where they belong to it: "10(3)", "1,73", "µmol/(l*s)". */
-const UNIT_WORD = / ?(?:\(\d{1,2}\)|(?<=\/)\(l\W?s\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
+/** A word of a unit. Brackets and commas count only where they belong to it: "10(3)", "m[IU]/L", "1,73", "µmol/(l*s)". */
+const UNIT_WORD = / ?(?:\(\d{1,2}\)|\[i?u\](?=\/)|(?<=\/)\(l\W?s\)|,(?=\d)|[^\s()[\]{}:;,=<>≤≥]){1,30}/y;
 
 /** Anything over a volume or a mass: a unit that is rare, or that OCR has spoilt. */
 const UNIT_SHAPED =

@@ -19,7 +19,7 @@ function squash(text: string): string {
     .replace(/[\s.^*()[\]{}·-]/g, '')
     .replace(/μ|micro(?!n)/g, 'u')
     .replace(/^[x×](?=[1e])/, '')
-    .replace(/(?<=\/(?:m?g|gm|mmol))(?:de|of)?[ck]r(?:ea[a-z]*)?$/, '')
+    .replace(/(?<=\/(?:m?g|gm|m?mol))(?:de|of)?[ck]r(?:t|ea[a-z]*)?$/, '')
     .replace(/(?<=^(?:[mu]|mc)?g[mr]?s?)\/?%$/, '/dl');
 }
 

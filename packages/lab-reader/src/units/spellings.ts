@@ -96,6 +96,8 @@ export const WHOLE_UNITS = bySpelling([
   ['kPa', 'kPa', 1, 'kpa'],
   ['ng/mL/h', 'ng/mL/h', 1, 'ng/ml/h ng/ml/hr ng/ml/hour ug/l/h'],
   ['µkat/L', 'U/L', 60, 'umol/s/l umol/sl umol/ls umol/l/s'],
+  ['GPL/mL', 'U/L', 1e3, 'gpl gplu gplunits'],
+  ['MPL/mL', 'U/L', 1e3, 'mpl mplu mplunits'],
   ['ratio', 'ratio', 1, 'ratio'],
   ['index', 'ratio', 1, 'index indice indexvalue coi ai'],
   ['S/CO', 'ratio', 1, 's/co s/coratio'],

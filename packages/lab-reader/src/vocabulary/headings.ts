@@ -10,7 +10,7 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
   [
     'earlier',
     exactly(`
-      previous, prev, prior, last, past, earlier, histor[a-z]*, anterior[a-z]*, anterieur[a-z]*, ant, anteced[a-z]*,
+      previous, prev, prior, last, past, earlier, baseline, histor[a-z]*, anterior[a-z]*, anterieur[a-z]*, ant, anteced[a-z]*,
       preced[a-z]*, previ[oa]s?, vor-?(?:wert|befund|ergebnis|resultat)[a-z]*, letzter, vorige, onceki, gecmis, eski,
       poprzedni[a-z]*, storico
     `),
@@ -18,7 +18,7 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
   [
     'result',
     exactly(`
-      r[ei][sz]ult[a-z]*, current[a-z]*, observ(?:ed[a-z]*|ation), findings?, latest, ergebnis(?:se)?, messwerte?, befund,
+      r[ei][sz]ult[a-z]*, current[a-z]*, observ(?:ed[a-z]*|ation), findings?, latest, todays?, ergebnis(?:se)?, messwerte?, befund,
       aktuell[a-z]*, actuel[a-z]*, ac?tual, attuale, esit[oi], uitslag, sonuc(?:u|lar)?, wyniki?, vysledek, hasil, svar,
       tulos, eredmeny, результат, inrange, outofrange, abnormal
     `),
@@ -65,7 +65,8 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
     'other',
     exactly(`
       meth?od[a-z]*, technolog[a-z]*, technique, lab, site, loinc, codes?, codigo, kurzel, specimen, material, sample, dat[aeu]m?,
-      fecha, tarih, time, comment[a-z]*, remarks?, bemerkung(?:en)?, kommentar, observac[a-z]*, keterangan, notes?, change, delta, trend, target, optimal
+      fecha, tarih, time, comment[a-z]*, remarks?, bemerkung(?:en)?, kommentar, observac[a-z]*, keterangan, notes?, change, delta, trend, target, optimal,
+      cut(?:offs?)?, threshold
     `),
   ],
 ];
@@ -74,6 +75,19 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
 export const SORTED_RESULTS = startingWith(
   '(?:in|within|out of|outside) range, out of, within, outside, dentro, fuera, hors',
 );
+
+/** Heads a column that no table of results has. */
+export const OTHER_TABLE_HEADING = exactly(`
+  dos(?:es?|is|ierung|ing), posologi[ae], medications?, medi[ck]ament[eo]?s?, medicines?, farmac[oi], frequency, route,
+  price, cost, prix, preis, precio, indications?, risk (?:category|group), retention(?: time)?(?: \\(min\\))?, peak name,
+  critical (?:low|high), nature de l.echantillon
+`);
+
+/** Stands over a table that holds no results. */
+export const OTHER_TABLE_TITLE = exactly(`
+  (?:therapeutic|treatment|diagnostic|screening|glyca?emic) (?:goals|targets|criteria|thresholds) :?,
+  (?:current |discharge |home )?medications :?
+`);
 
 /** What a word in a table's header says about its column. */
 export const headingRoleOf = remember((key): HeadingRole | null => {

@@ -13,8 +13,15 @@ export const PAPERWORK = startingWith(`
 
 /** Measured on the patient and not in a sample, though some reports list them with a unit and a range. */
 export const VITAL_SIGN = startingWith(`
-  weight, height, (?:calculated )?bmi, imc, body mass, waist, poids, taille, gewicht, gros+e(?! [a-z]), peso(?! e?spec), talla, altura, altezza,
-  pulse, heart rate, (?:systolic|diastolic|blood pressure), bp, temperature, o/e, alcohol (?:consumption|intake|units)
+  (?:body )?(?:weight|height|temperature), body surface, pain (?:score|severity), .*pulse oximetry, (?:calculated )?bmi, imc, body mass, waist, poids, taille, gewicht, gros+e(?! [a-z]), peso(?! e?spec), talla, altura, altezza,
+  pulse, (?:heart|resp[a-z]*) rate, spo2, (?:systolic|diastolic|blood pressure), bp, o/e, alcohol (?:consumption|intake|units)
+`);
+
+/** What a report says about its assay, with a number and often with the test's own unit. */
+export const ASSAY_FACT = startingWith(`
+  (?:(?:analytical|functional|assay|clinical) )?(?:sensitivity|specificity), specifications?, linearity, (?:int(?:ra|er))\\W*assay,
+  (?:(?:lower|upper) )?limite? (?:of|de) (?:detec|quanti|cuanti)[a-z]+, (?:detection|reporting|quanti[a-z]+) limit, l?lo[dq],
+  (?:conversion|dilution) factor, cut\\W*off, threshold, seuil, sensibili[a-z]+, nachweisgrenze, umrechnung
 `);
 
 /** The start of a remark, which may quote numbers of any kind. */

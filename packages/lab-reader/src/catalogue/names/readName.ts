@@ -24,6 +24,8 @@ const OTHER_SPECIMENS = termSet(OTHER_SPECIMEN_WORDS);
 const METHOD_ENDING = /metr(?:y|i)|lumines|graph(?:y|ie)|oxidase/;
 const BRACKETS = /[([][^()[\]]*(?:[)\]]|$)/g;
 const ABBREVIATION = /^.[A-Z\d./ *-]{0,7}.$/;
+/** What LOINC's own names say of the quantity: "[Mass/volume]". */
+const PROPERTY = /^\[(?:(?:masse?|moles|units|enzymatic activity|#)\/volume|volume fraction|entitic \w+)\]$/i;
 /** A row number or billing code, or a specimen's initial as in "S-Kreatinin" and "Sodium, S". */
 const AFFIX = /^\s*(?:\d{1,2}[.)] |\d{5,} )?(?:(?:f?[SPBU]|S[reg])(?:[-._] ?| ))?(?=\p{L})|, ?[SPBU]\s*$/giu;
 const URINE_AFFIX = /^[\s\d.)]*U[-._ ]|[,(] ?U\)?\s*$/i;
@@ -87,6 +89,7 @@ function isUnderstood(remark: string): boolean {
   return (
     isUnit(remark) ||
     ABBREVIATION.test(remark) ||
+    PROPERTY.test(remark) ||
     words.some((word) => METHODS.has(termOf(word)) || METHOD_ENDING.test(word)) ||
     words.map(termOf).every((term) => FILLERS.has(term) || OPTIONAL.has(term) || specimenIn([term]))
   );
