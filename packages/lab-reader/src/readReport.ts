@@ -33,10 +33,8 @@ function boxOf({ name, value, words, unit, ranges, referenceWords, flags, readin
   );
   const fraction = (length: number, whole: number): number => Math.min(1, Math.max(0, length / whole));
   const rounded = (share: number): number => Math.round(share * 10_000) / 10_000;
-  const [left, right] = [
-    fraction(spanOf(tokens).left, page.width),
-    fraction(spanOf(tokens).right, page.width),
-  ];
+  const span = spanOf(tokens);
+  const [left, right] = [fraction(span.left, page.width), fraction(span.right, page.width)];
   const top = fraction(Math.min(...tokens.map((token) => token.top)), page.height);
   const bottom = fraction(Math.max(...tokens.map((token) => token.bottom)), page.height);
   return { x: rounded(left), y: rounded(top), width: rounded(right - left), height: rounded(bottom - top) };

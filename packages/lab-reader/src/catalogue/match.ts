@@ -59,6 +59,7 @@ function prefer(
   entries: readonly CatalogueEntry[],
   passes: (entry: CatalogueEntry) => boolean,
 ): readonly CatalogueEntry[] {
+  if (entries.length < 2) return entries;
   const passing = entries.filter(passes);
   return passing.length > 0 ? passing : entries;
 }

@@ -1,3 +1,4 @@
+import { LONGEST_NAME_WORDS } from '../rows/labels';
 import { isLabelled } from '../rows/lineKinds';
 import { distance } from '../tokens/token';
 import type { Result } from './interpret';
@@ -9,6 +10,12 @@ const WITNESSES_EACH_WAY = 20;
 /** A number with a range, and with a unit or a known name. Comments and guidelines seldom have that much. */
 function isComplete({ value, printed, match, unit }: Result): boolean {
   return value !== null && printed.ranges.length > 0 && (match !== null || unit !== '');
+}
+
+function isNamedBySentence({ match, printed }: Result): boolean {
+  return (
+    match === null && printed.name.tokens.filter(({ kind }) => kind === 'word').length > LONGEST_NAME_WORDS
+  );
 }
 
 function sharesCellWithName({ printed: { value, reading } }: Result): boolean {
@@ -47,7 +54,7 @@ function joinsUnitUnlike(
  * layout, this is what a number from a comment or from a table of something else looks like.
  */
 export function isOutOfLine(result: Result, index: number, rows: readonly Result[]): boolean {
-  if (result.printed.reading.isInOtherTable) return true;
+  if (result.printed.reading.isInOtherTable || isNamedBySentence(result)) return true;
   if (result.value === null || isComplete(result) || isLabelled(result.printed.reading)) return false;
   const witnesses = rows
     .slice(Math.max(0, index - WITNESSES_EACH_WAY), index + WITNESSES_EACH_WAY)

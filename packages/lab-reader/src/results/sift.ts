@@ -34,21 +34,27 @@ function withoutRepeats(results: readonly Result[]): Result[] {
   return [...kept];
 }
 
+function tally(keys: readonly string[]): Map<string | undefined, number> {
+  const counts = new Map<string | undefined, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}
+
 /** What tells two rows apart: the name, unit and specimen, and a date on the row itself. */
 function testOf({ printed: { name, reading }, match, unit }: Result): string {
   const date = reading.line.lead.find(({ kind }) => kind === 'date');
-  return [name.lookup.toLowerCase(), unit, match?.entry.id ?? reading.specimen, date?.key].join('|');
+  return [name.lookup, unit, match?.entry.id ?? reading.specimen, date?.key].join('|');
 }
 
 /** A row with a range is put in doubt only by a namesake with the same range. */
 function withConflictsMarked(results: readonly Result[]): Result[] {
+  const names = tally(results.map(({ printed }) => printed.name.lookup));
   const keys = results.map((result) => {
-    if (result.value === null) return [];
+    if (result.value === null || names.get(result.printed.name.lookup) === 1) return [];
     const test = testOf(result);
     return result.range ? [test, `${test}|${result.range.limits.key}`] : [test];
   });
-  const counts = new Map<string | undefined, number>();
-  for (const key of keys.flat()) counts.set(key, (counts.get(key) ?? 0) + 1);
+  const counts = tally(keys.flat());
   return results.map((result, index) =>
     (counts.get(keys[index]?.at(-1)) ?? 0) > 1 ? withDoubt(result, 'printedTwice') : result,
   );

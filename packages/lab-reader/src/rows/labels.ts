@@ -27,7 +27,7 @@ import {
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 
-const LONGEST_NAME_WORDS = 10;
+export const LONGEST_NAME_WORDS = 10;
 const WIDE_SPACE_EMS = 1.3;
 const SENTENCE_END = /(?: \p{Ll}+){3}\.$/u;
 const CODE = /^[A-Z\d-]{1,5}$/;

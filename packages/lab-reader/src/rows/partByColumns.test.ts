@@ -49,6 +49,14 @@ describe('names and ranges that only their columns explain', () => {
     ).toEqual(['Patient value = 13.9 sec [9.9..12.5]', 'C22:0 = 61.2 nmol/mL [40..96]']);
   });
 
+  it("does not take a remark's number for a result", () => {
+    expect(
+      read(`
+      Homocysteine                       9.1 µmol/L
+^     Down 12% since last test           Range: 5 - 15`),
+    ).toEqual(['Homocysteine = 9.1 µmol/L [5..15]']);
+  });
+
   it('proposes the standard range before an optimal one inside it', () => {
     expect(
       read(`

@@ -10,7 +10,7 @@ import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
 import { kindOf, type LabelKind, nameIn } from './labels';
-import { partByColumns } from './partByColumns';
+import { partByColumns, withRemarkInLabel } from './partByColumns';
 
 const NEXT_ROW_EMS = 3;
 
@@ -137,7 +137,9 @@ export function readLines(tables: readonly Table[]): Reading[] {
     for (const { cells } of table.header) section = specimenOf(textOf(cells[0] ?? [])) ?? section;
     let above: Reading | undefined;
     return guideLines(table).map(({ line, guide }, index) => {
-      above = readLine(partByColumns(line, guide), guide, above, table.lines[index + 1], section);
+      const valueAbove = above?.awaitsRange ? above.fields.values[0]?.token : undefined;
+      const parted = partByColumns(valueAbove ? withRemarkInLabel(line, valueAbove) : line, guide);
+      above = readLine(parted, guide, above, table.lines[index + 1], section);
       section = announcedSpecimen(above) ?? section;
       return above;
     });

@@ -136,7 +136,6 @@ export function nameLines(
     );
   };
   const withoutMethods = choices.filter((lines) => lines.every((line) => around.includes(line)));
-  return (
-    choices.filter(isSetAsOne).find(fits) ?? withoutMethods.find(fits) ?? choices.findLast(fits) ?? [title]
-  );
+  const likeliestFirst = new Set([...choices.filter(isSetAsOne), ...withoutMethods, ...choices.toReversed()]);
+  return [...likeliestFirst].find(fits) ?? [title];
 }

@@ -80,7 +80,7 @@ export const SORTED_RESULTS = startingWith(
 export const OTHER_TABLE_HEADING = exactly(`
   dos(?:es?|is|ierung|ing), posologi[ae], medications?, medi[ck]ament[eo]?s?, medicines?, farmac[oi], frequency, route,
   price, cost, prix, preis, precio, indications?, risk (?:category|group), retention(?: time)?(?: \\(min\\))?, peak name,
-  critical (?:low|high), nature de l.echantillon
+  critical (?:low|high), specificity, nature de l.echantillon
 `);
 
 /** Stands over a table that holds no results. */

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { anyOf, containing } from './phrases';
 
 export type Sex = 'female' | 'male';
@@ -58,6 +59,6 @@ export function tierOf(key: string): 'healthy' | 'unhealthy' | null {
 }
 
 /** Whether a text only says whom or what a range is for: "Adult males", "Very high risk". */
-export function isQualifier(key: string): boolean {
-  return key !== '' && key.replace(ANY_QUALIFIER, '') === '';
-}
+export const isQualifier = remember(
+  (key: string): boolean => key !== '' && key.replace(ANY_QUALIFIER, '') === '',
+);

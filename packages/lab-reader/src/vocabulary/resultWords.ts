@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { exactly, startingWith } from './phrases';
 
 const NOTHING_FOUND = startingWith(`
@@ -38,12 +39,12 @@ export const NO_RESULT_YET = startingWith(`
   insufficient sample, qns, folgt, hamolytisch, en cours, pendiente, em andamento, in corso
 `);
 
-export function findingOf(key: string): 'absent' | 'present' | null {
+export const findingOf = remember((key: string): 'absent' | 'present' | null => {
   if (NOTHING_FOUND.test(key)) return 'absent';
   return SOMETHING_FOUND.test(key) || /^\(?\++\)?$/.test(key) ? 'present' : null;
-}
+});
 
 /** Whether a text begins like a result in words. */
-export function isResultWord(key: string): boolean {
-  return findingOf(key) !== null || DESCRIPTION.test(key);
-}
+export const isResultWord = remember(
+  (key: string): boolean => findingOf(key) !== null || DESCRIPTION.test(key),
+);
