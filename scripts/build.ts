@@ -23,7 +23,7 @@ const PARTS: readonly Part[] = [
   {
     name: 'web',
     outDir: WEB_DIR,
-    sources: ['apps/mobile/**', 'packages/domain/src/**'],
+    sources: ['apps/mobile/**', 'packages/{domain,catalogue}/src/**'],
     build: exportWebApp,
   },
 ];

@@ -9,8 +9,6 @@ import type { SyncStore } from '@/data/syncStore';
 import { MemoryKeyValueStore } from './memoryKeyValueStore';
 import { MemorySyncStore } from './memorySyncStore';
 
-export const DAY_MS = 86_400_000;
-
 export const idOf = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
 export const noteChange = (number: number, body: string): Change => ({

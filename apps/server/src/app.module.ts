@@ -1,15 +1,15 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
-import { Clock } from './clock';
-import { features } from './features';
-import { BlobStore } from './files/stores/blobStore';
-import { HttpModule } from './http/http.module';
-import { JobsService } from './jobs/jobs.service';
-import { SweepsService } from './jobs/sweeps.service';
-import { RateLimitsService } from './limits/rateLimits.service';
-import { MailService } from './mail/mail.service';
-import { Settings } from './settings/settings';
+import { Clock } from './platform/clock';
+import { features } from './features/index';
+import { BlobStore } from './platform/fileStores/blobStore';
+import { HttpModule } from './platform/http/http.module';
+import { JobsService } from './platform/jobs/jobs.service';
+import { SweepsService } from './platform/jobs/sweeps.service';
+import { RateLimitsService } from './platform/limits/rateLimits.service';
+import { MailService } from './platform/mail/mail.service';
+import { Settings } from './platform/settings/settings';
 
 /** What is opened before the modules, and outlives them. */
 interface Foundations {

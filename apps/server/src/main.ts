@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import manifest from '../package.json' with { type: 'json' };
-import { isDiskFull, OperatorError } from './failures';
+import { isDiskFull, OperatorError } from './platform/failures';
 
 // Each command loads its own code, so that none waits for another's libraries.
 const program = new Command('steadwell')

@@ -3,17 +3,18 @@ import 'reflect-metadata';
 import { ConsoleLogger, type INestApplicationContext, type LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import { MINUTE_MS } from '@steadwell/domain/time';
 
 import { AppModule } from './app.module';
-import { Clock, MINUTE_MS } from './clock';
-import { openDatabase } from './database/openDatabase';
-import { prepareDatabase } from './database/prepareDatabase';
-import { openBlobStore } from './files/stores/openBlobStore';
-import { addMiddleware, listen, stopListening } from './http/listen';
-import { JobsService } from './jobs/jobs.service';
-import { SweepsService } from './jobs/sweeps.service';
-import { repeat } from './repeat';
-import type { Settings } from './settings/settings';
+import { Clock } from './platform/clock';
+import { openDatabase } from './platform/database/openDatabase';
+import { prepareDatabase } from './platform/database/prepareDatabase';
+import { openBlobStore } from './platform/fileStores/openBlobStore';
+import { addMiddleware, listen, stopListening } from './platform/http/listen';
+import { JobsService } from './platform/jobs/jobs.service';
+import { SweepsService } from './platform/jobs/sweeps.service';
+import { repeat } from './platform/repeat';
+import type { Settings } from './platform/settings/settings';
 
 const SWEEP_PAUSE_MS = 15 * MINUTE_MS;
 

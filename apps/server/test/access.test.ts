@@ -6,8 +6,8 @@ import type { Express } from 'express';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { aDocument, aNote, REVIEWER, TestClient, useTestServer } from '.';
-import { STARTER_QUESTIONNAIRES } from '../src/content/starters/questionnaires';
-import { STARTER_TEMPLATES } from '../src/content/starters/templates';
+import { STARTER_QUESTIONNAIRES } from '../src/features/content/starters/questionnaires';
+import { STARTER_TEMPLATES } from '../src/features/content/starters/templates';
 import { HIGH_GLUCOSE, NORMAL_SODIUM, SAMPLE_DATE, submitRows } from './support/labs';
 import { plainRecords } from './support/plainRecords';
 

@@ -6,7 +6,7 @@ import { asOcr } from '../test/layouts';
 import type { Answer } from '../test/layouts/samples';
 import { pagesOf } from '../test/sheet';
 import { rowsOf, typed } from '../test/typed';
-import { analyteOf, entryByCode } from './catalogue';
+import { analyteOf, entryByCode } from '@steadwell/catalogue/biomarkers';
 import { readLabReport, readReport, type Report } from './index';
 import { keyOf } from './vocabulary/phrases';
 

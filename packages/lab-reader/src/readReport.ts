@@ -1,4 +1,4 @@
-import { standardValue } from './catalogue';
+import { standardValue } from '@steadwell/catalogue/biomarkers';
 import { type Check, generalChecks } from './checks/checks';
 import { DOUBTS } from './checks/doubts';
 import { ocrChecks } from './checks/ocrChecks';

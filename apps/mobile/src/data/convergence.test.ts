@@ -1,7 +1,8 @@
 import { isTombstone } from '@steadwell/domain/sync';
+import { DAY_MS } from '@steadwell/domain/time';
 import fc from 'fast-check';
 
-import { DAY_MS, idOf, noteChange, TestDevice, TestServer, tickChange } from '../../test/testDevice';
+import { idOf, noteChange, TestDevice, TestServer, tickChange } from '../../test/testDevice';
 import type { Change } from './change';
 
 const KINDS = ['notes', 'plan-actions', 'plan-revisions'] as const;

@@ -1,4 +1,6 @@
-import { DAY_MS, idOf, noteChange, TestDevice, tickChange } from '../../test/testDevice';
+import { DAY_MS } from '@steadwell/domain/time';
+
+import { idOf, noteChange, TestDevice, tickChange } from '../../test/testDevice';
 import { spanOfDays } from './periods';
 
 const TODAY_MS = Date.parse('2027-06-07T08:00:00Z');

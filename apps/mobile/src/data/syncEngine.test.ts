@@ -1,4 +1,6 @@
-import { DAY_MS, idOf, noteChange, TestDevice, TestServer, tickChange } from '../../test/testDevice';
+import { DAY_MS } from '@steadwell/domain/time';
+
+import { idOf, noteChange, TestDevice, TestServer, tickChange } from '../../test/testDevice';
 
 let server: TestServer;
 let phone: TestDevice;

@@ -1,10 +1,9 @@
 import type { CalendarDate } from '@steadwell/domain/records';
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { useSyncExternalStore } from 'react';
 import { AppState, type NativeEventSubscription } from 'react-native';
 
 import { deviceZone, toCalendarDate } from '@/core/calendar';
-
-const MINUTE_MS = 60_000;
 
 interface Reading {
   readonly now: Date;

@@ -1,8 +1,8 @@
-import { backUp } from '../backup/backup';
-import { restore } from '../backup/restore';
-import { EnvelopeError } from '../crypto/envelope';
-import { codeOf, isDiskFull, OperatorError } from '../failures';
-import { readStorageSettings } from '../settings/readSettings';
+import { backUp } from '../features/backup/backup';
+import { restore } from '../features/backup/restore';
+import { EnvelopeError } from '../platform/encryption/envelope';
+import { codeOf, isDiskFull, OperatorError } from '../platform/failures';
+import { readStorageSettings } from '../platform/settings/readSettings';
 
 const FILE_PROBLEMS: Readonly<Record<string, string>> = {
   ENOENT: 'there is no such file or folder',

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { readLabReport, type Report, UnreadableFileError } from '@steadwell/lab-reader';
 
-import { codeOf, describeFailure } from '../failures';
+import { codeOf, describeFailure } from '../platform/failures';
 import { tableOf } from './readLabTable';
 
 /** Taken before pdf.js loads, because its polyfill for this is many times slower. */

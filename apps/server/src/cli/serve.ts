@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-import { OperatorError } from '../failures';
-import { readSettings } from '../settings/readSettings';
-import type { Settings } from '../settings/settings';
+import { OperatorError } from '../platform/failures';
+import { readSettings } from '../platform/settings/readSettings';
+import type { Settings } from '../platform/settings/settings';
 import type { StartOptions } from '../start';
 
 const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));

@@ -1,7 +1,7 @@
 import type { ReportRow } from '@steadwell/lab-reader';
-import { matchBiomarker } from '@steadwell/lab-reader/catalogue';
+import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
 
-import { draftFromReport } from '../../src/labs/draft/draft';
+import { draftFromReport } from '../../src/features/labs/draft/draft';
 
 export const NO_HISTORY = {
   patient: { sex: null, ageYears: null, fasting: null, pregnant: null, comment: null, medicines: null },

@@ -5,8 +5,8 @@ import { DataSource } from 'typeorm';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 import { startMailCatcher, type MailCatcher } from '../../../../dev/mailCatcher';
-import { Clock } from '../../src/clock';
-import { readSettings, type Environment } from '../../src/settings/readSettings';
+import { Clock } from '../../src/platform/clock';
+import { readSettings, type Environment } from '../../src/platform/settings/readSettings';
 import { start, type Running } from '../../src/start';
 import { TestClient } from './client';
 import { REVIEWER, SECOND_REVIEWER } from './records';

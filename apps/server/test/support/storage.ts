@@ -9,7 +9,7 @@ import pg from 'pg';
 
 import { ROOT } from '../../../../scripts/paths';
 import manifest from '../../package.json' with { type: 'json' };
-import { databaseFolder } from '../../src/database/embedded/places';
+import { databaseFolder } from '../../src/platform/database/embedded/places';
 
 const SECRET_KEY = '5e'.repeat(32);
 const TEMPLATE = join(ROOT, '.cache', `pglite-${manifest.dependencies['@electric-sql/pglite']}`);

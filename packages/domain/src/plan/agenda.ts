@@ -1,6 +1,8 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import { type CalendarDate, PLAN_ITEM_TYPES } from '../records';
 import { type Action, actionsBetween, inOrderDue } from './actions';
-import { addDays, type Clock, type DateRange, DAY_MS, dayNumber } from './calendar';
+import { addDays, type Clock, type DateRange, dayNumber } from './calendar';
 import { type Course, periodAt, type Plan } from './course';
 import { groupBy } from './groupBy';
 import { MISSED_AFTER_MS } from './slots';

@@ -1,8 +1,6 @@
-import type { CalendarDate, WallTime } from '../records/fields';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import type { CalendarDate, WallTime } from '../records/fields';
 
 export type Clock = { readonly now: Date; readonly zone: string };
 

@@ -1,5 +1,6 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import type { Goal, PlanItem, PlanRevision } from '../records';
-import { DAY_MS } from './calendar';
 import { type ActionsByMonth, type DecisionLog, decisionLog } from './decisionLog';
 import { groupBy } from './groupBy';
 import { tidySchedule } from './schedule';

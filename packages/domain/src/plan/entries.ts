@@ -1,5 +1,7 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import type { PlanAction } from '../records';
-import { DAY_MS, dayNumber } from './calendar';
+import { dayNumber } from './calendar';
 import type { Course } from './course';
 import { dueMsOf, isMissedBy, type Slot, slotsOn } from './slots';
 

@@ -1,6 +1,8 @@
+import { DAY_MS, HOUR_MS } from '@steadwell/domain/time';
+
 import type { Timestamp } from '../records';
 import { type Action, toAction } from './actions';
-import { type Clock, DAY_MS, HOUR_MS } from './calendar';
+import { type Clock } from './calendar';
 import type { Course, Plan } from './course';
 import { entriesOn } from './entries';
 import { offsetMs } from './zones';

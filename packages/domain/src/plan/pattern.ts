@@ -1,5 +1,7 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import type { Schedule, SlottedSchedule } from '../records';
-import { DAY_MS, dayNumber, msSinceMidnight, weekdayOf } from './calendar';
+import { dayNumber, msSinceMidnight, weekdayOf } from './calendar';
 import { tidyWeekdays } from './schedule';
 
 /** A run of days with one dose. A taper has several, and any other schedule has one. */

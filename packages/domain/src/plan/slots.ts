@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS } from './calendar';
+import { DAY_MS, HOUR_MS } from '@steadwell/domain/time';
+
 import type { DoseStep } from './pattern';
 import type { Period } from './timeline';
 import { instantOfWall } from './zones';

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import type { CalendarDate, PlanRevision } from '../records';
-import { type Clock, dateOfDay, DAY_MS } from './calendar';
+import { type Clock, dateOfDay } from './calendar';
 import type { Course, Plan } from './course';
 import { takenAtMs } from './decisionLog';
 import { pendingEntries } from './entries';

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import type { CalendarDate, PlanItem } from '../records';
-import { addDays, type Clock, type DateRange, DAY_MS, dayNumber, daysBetween } from './calendar';
+import { addDays, type Clock, type DateRange, dayNumber, daysBetween } from './calendar';
 import { type Course, firstDayOf, type Plan } from './course';
 import { type ActionStatus, entriesOn, statusOf } from './entries';
 import { dateIn, dayIn } from './zones';

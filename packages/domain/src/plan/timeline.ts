@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { v5 as derivedId } from 'uuid';
 
 import type { Goal, PlanItem, PlanRevision, RunningState, SlottedSchedule, Timestamp } from '../records';
-import { MINUTE_MS } from './calendar';
 import { type Pattern, patternOf } from './pattern';
 import { recall } from './recall';
 import { isSameSchedule, withSlots } from './schedule';

@@ -1,5 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@steadwell/domain/time';
+
 import type { CalendarDate, WallTime } from '../records';
-import { dateOfDay, DAY_MS, dayNumber, MINUTE_MS, msSinceMidnight, wallTimeOf } from './calendar';
+import { dateOfDay, dayNumber, msSinceMidnight, wallTimeOf } from './calendar';
 
 type Instant = Date | string | number;
 type ZoneRules = { format: Intl.DateTimeFormat; offsetByDay: Map<number, number> };

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@steadwell/domain/time';
+
 import { type Action, type Clock, pendingActions, type Plan, supplyOf } from '../plan';
-import { MINUTE_MS } from '../plan/calendar';
 import { type Alert, type AlertOptions, inFiringOrder } from './alert';
 import { wantedAlerts } from './wantedAlerts';
 import { actionAlert } from './wording';

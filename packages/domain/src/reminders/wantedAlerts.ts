@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '@steadwell/domain/time';
+
 import {
   type Action,
   addDays,
@@ -11,7 +13,6 @@ import {
   type Plan,
   supplyOf,
 } from '../plan';
-import { DAY_MS, MINUTE_MS } from '../plan/calendar';
 import { groupBy } from '../plan/groupBy';
 import { type Alert, type AlertOptions, inFiringOrder } from './alert';
 import { actionAlert, lastAlert, refillAlert } from './wording';

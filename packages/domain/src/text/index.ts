@@ -1,3 +1,4 @@
 export * from './decimal';
 export * from './fold';
+export * from './memoizeByText';
 export * from './words';

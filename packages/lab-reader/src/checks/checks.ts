@@ -1,6 +1,6 @@
 import { flagOf } from '@steadwell/domain/labs';
 
-import { isPlausible, matchBiomarker } from '../catalogue';
+import { isPlausible, matchBiomarker } from '@steadwell/catalogue/biomarkers';
 import type { Result } from '../results/interpret';
 import { keyOfTokens, restOfCell } from '../tokens/token';
 import { type Calendar, parseDate } from '../values/dates';

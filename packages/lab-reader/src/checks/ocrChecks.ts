@@ -1,9 +1,9 @@
-import { isPlausible } from '../catalogue';
+import { isPlausible } from '@steadwell/catalogue/biomarkers';
 import type { Page } from '../pages/page';
 import type { Result } from '../results/interpret';
 import { isLabelled } from '../rows/lineKinds';
 import type { Token } from '../tokens/token';
-import { isUnit } from '../units';
+import { isUnit } from '@steadwell/catalogue/units';
 import { decimalsOf } from '../values/numbers';
 import type { Check } from './checks';
 

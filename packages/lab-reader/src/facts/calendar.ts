@@ -1,3 +1,5 @@
+import { DAY_MS } from '@steadwell/domain/time';
+
 import { casedText } from '../layout/letterCase';
 import { emsBelow, type Line } from '../layout/lines';
 import { distance, isLimit, keyOfTokens, spanOf, type Token } from '../tokens/token';
@@ -6,7 +8,6 @@ import { anyOf, containing } from '../vocabulary/phrases';
 
 const LABEL_TOKENS = 8;
 const LABEL_REACH_EMS = 2.2;
-const DAY_MS = 86_400_000;
 
 /** Stems of the labels of a collection date, the surest first. */
 const LABELS = [

@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { isLabel, isLimit, keyOfTokens, textOf, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { LEADS_UP_TO_NAME, LINKING_WORD, RESTATEMENT } from '../vocabulary/notTests';

@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { textOf } from '../tokens/token';
 import { type Calendar, parseDate } from '../values/dates';
 import { type Line, linesOf } from './lines';

@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import {
   cellsOf,
   isLabel,

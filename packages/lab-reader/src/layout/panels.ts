@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { isLabel, isLimit, isNumeric, keyOfTokens, textOf, type Token } from '../tokens/token';
 import { PAPERWORK, RESTATEMENT } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';

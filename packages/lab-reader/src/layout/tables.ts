@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { distance, isNumeric, spanOf, textOf } from '../tokens/token';
 import type { Calendar } from '../values/dates';
 import { columnDates, headsResults, withDates } from './datedColumns';

@@ -2,7 +2,7 @@ import { emsApart, emsBelow } from '../layout/lines';
 import { unitKey } from '../rows/figures';
 import { isLabelled } from '../rows/lineKinds';
 import { isLimit, keyOfTokens, type Span, spanOf } from '../tokens/token';
-import { isUnit } from '../units';
+import { isUnit } from '@steadwell/catalogue/units';
 import { findingOf, isResultWord, NO_RESULT_YET, TITRE_OR_DURATION } from '../vocabulary/resultWords';
 import type { Result } from './interpret';
 

@@ -1,11 +1,16 @@
 import { type Flag, flagOf, type RangedValue } from '@steadwell/domain/labs';
 
-import { type BiomarkerMatch, isPlausible, matchBiomarker, unitsForName } from '../catalogue';
+import {
+  type BiomarkerMatch,
+  isPlausible,
+  matchBiomarker,
+  unitsForName,
+} from '@steadwell/catalogue/biomarkers';
 import type { Doubt } from '../checks/doubts';
 import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf, type Token } from '../tokens/token';
-import { repairUnit } from '../units';
+import { repairUnit } from '@steadwell/catalogue/units';
 import { type DecimalMark, decimalMarkOf, isAmbiguous, otherMark, parseFigure } from '../values/numbers';
 import { printedFlagOf } from '../vocabulary/flags';
 import type { Sex } from '../vocabulary/qualifiers';

@@ -1,4 +1,4 @@
-import { matchBiomarker } from '../catalogue';
+import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
 import { emsApart, emsBelow, endsSentence } from '../layout/lines';
 import { keyOfTokens, spanOf, textOf } from '../tokens/token';
 import { REMARK } from '../vocabulary/notTests';

@@ -1,7 +1,7 @@
 import type { Guide } from '../layout/guide';
 import { standsAlone } from '../layout/lineParts';
 import { isLabel, isLimit, isNumeric, keyOfTokens, type Token } from '../tokens/token';
-import { canonicalUnit } from '../units';
+import { canonicalUnit } from '@steadwell/catalogue/units';
 import { isRising } from '../values/numbers';
 import type { ColumnRole } from '../vocabulary/headings';
 import { RESTATEMENT } from '../vocabulary/notTests';

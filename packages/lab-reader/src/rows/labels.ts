@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import type { Guide } from '../layout/guide';
 import { casedText } from '../layout/letterCase';
 import type { Line } from '../layout/lines';

@@ -1,6 +1,6 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { textOf, type Token } from '../tokens/token';
-import { isUnit, repairUnit } from '../units';
+import { isUnit, repairUnit } from '@steadwell/catalogue/units';
 import { SUBTYPE } from '../vocabulary/notTests';
 import { keyOf } from '../vocabulary/phrases';
 import type { Anchor } from './anchors';

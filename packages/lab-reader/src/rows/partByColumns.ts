@@ -1,4 +1,4 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import type { Guide } from '../layout/guide';
 import type { Line } from '../layout/lines';
 import { isLimit, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';

@@ -1,10 +1,10 @@
-import { isBiomarkerName } from '../catalogue';
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import type { Guide } from '../layout/guide';
 import { casedText } from '../layout/letterCase';
 import { isBeforeRange } from '../layout/lineParts';
 import type { Line } from '../layout/lines';
 import { cellsOf, isNumeric, keyOfTokens, spanOf, textOf, type Token } from '../tokens/token';
-import { repairUnit } from '../units';
+import { repairUnit } from '@steadwell/catalogue/units';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { isResultWord } from '../vocabulary/resultWords';
 import type { Figure } from './figures';

@@ -1,4 +1,4 @@
-import { type Specimen, specimenOf } from '../catalogue';
+import { type Specimen, specimenOf } from '@steadwell/catalogue/biomarkers';
 import { type Guide, guideLines } from '../layout/guide';
 import { casedText } from '../layout/letterCase';
 import { emsBelow, endsSentence, type Line } from '../layout/lines';

@@ -1,4 +1,4 @@
-import { matchBiomarker, standardValue } from '../catalogue';
+import { matchBiomarker, standardValue } from '@steadwell/catalogue/biomarkers';
 import { emsBelow } from '../layout/lines';
 import { textOf } from '../tokens/token';
 import { readingsOf } from '../values/numbers';

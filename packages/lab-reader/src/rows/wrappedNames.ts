@@ -1,4 +1,4 @@
-import { matchBiomarker } from '../catalogue';
+import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
 import { casedText } from '../layout/letterCase';
 import { emsApart, emsBelow } from '../layout/lines';
 import { keyOfTokens, spanOf, textOf } from '../tokens/token';

@@ -1,4 +1,5 @@
-import { remember } from '../remember';
+import { memoizeByText } from '@steadwell/domain/text';
+
 import { DATE } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
 import { EARLIER_LABEL, RANGE_LABEL, RESULT_LABEL } from '../vocabulary/labels';
@@ -126,8 +127,8 @@ function scanAll(text: string, startsAfterNumber: boolean): Scanned[] {
   return found;
 }
 
-const scanOpening = remember((text) => scanAll(text, false));
-const scanAfterNumber = remember((text) => scanAll(text, true));
+const scanOpening = memoizeByText((text) => scanAll(text, false));
+const scanAfterNumber = memoizeByText((text) => scanAll(text, true));
 
 /** Reads a stretch of a line as the things that a report is made of: numbers, ranges, units, flags, dates. */
 export function scan(text: string, followsNumber: boolean): readonly Scanned[] {

@@ -1,4 +1,4 @@
-import { isUnit } from '../units';
+import { isUnit } from '@steadwell/catalogue/units';
 import { type Lexeme, matchAt } from './token';
 
 const MOST_WORDS = 7;

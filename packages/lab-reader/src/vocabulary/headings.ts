@@ -1,4 +1,5 @@
-import { remember } from '../remember';
+import { memoizeByText } from '@steadwell/domain/text';
+
 import { exactly, startingWith } from './phrases';
 
 export type ColumnRole = 'name' | 'result' | 'earlier' | 'unit' | 'range' | 'low' | 'high' | 'flag' | 'other';
@@ -90,7 +91,7 @@ export const OTHER_TABLE_TITLE = exactly(`
 `);
 
 /** What a word in a table's header says about its column. */
-export const headingRoleOf = remember((key): HeadingRole | null => {
+export const headingRoleOf = memoizeByText((key): HeadingRole | null => {
   const letters = key.replace(/[^a-zа-я]/g, '');
   return HEADINGS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
 });

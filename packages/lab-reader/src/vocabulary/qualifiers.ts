@@ -1,4 +1,5 @@
-import { remember } from '../remember';
+import { memoizeByText } from '@steadwell/domain/text';
+
 import { anyOf, containing } from './phrases';
 
 export type Sex = 'female' | 'male';
@@ -59,6 +60,6 @@ export function tierOf(key: string): 'healthy' | 'unhealthy' | null {
 }
 
 /** Whether a text only says whom or what a range is for: "Adult males", "Very high risk". */
-export const isQualifier = remember(
+export const isQualifier = memoizeByText(
   (key: string): boolean => key !== '' && key.replace(ANY_QUALIFIER, '') === '',
 );

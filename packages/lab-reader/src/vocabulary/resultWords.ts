@@ -1,4 +1,5 @@
-import { remember } from '../remember';
+import { memoizeByText } from '@steadwell/domain/text';
+
 import { exactly, startingWith } from './phrases';
 
 const NOTHING_FOUND = startingWith(`
@@ -39,12 +40,12 @@ export const NO_RESULT_YET = startingWith(`
   insufficient sample, qns, folgt, hamolytisch, en cours, pendiente, em andamento, in corso
 `);
 
-export const findingOf = remember((key: string): 'absent' | 'present' | null => {
+export const findingOf = memoizeByText((key: string): 'absent' | 'present' | null => {
   if (NOTHING_FOUND.test(key)) return 'absent';
   return SOMETHING_FOUND.test(key) || /^\(?\++\)?$/.test(key) ? 'present' : null;
 });
 
 /** Whether a text begins like a result in words. */
-export const isResultWord = remember(
+export const isResultWord = memoizeByText(
   (key: string): boolean => findingOf(key) !== null || DESCRIPTION.test(key),
 );

@@ -1,5 +1,6 @@
 import type { DateRange } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
+import { DAY_MS } from '@steadwell/domain/time';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { format } from 'date-fns/format';
@@ -8,7 +9,6 @@ import { fromCalendarDate } from '@/core/calendar';
 
 import type { TimeSpan } from './spec';
 
-const DAY_MS = 86_400_000;
 const DAY_STEPS = [1, 2, 3, 7, 14, 21];
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240];
 /** The room for one label and the gap after it, in ems. */

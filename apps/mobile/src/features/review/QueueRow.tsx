@@ -1,4 +1,5 @@
 import { panelsLabel, type QueueEntry, referenceOf } from '@steadwell/domain/labs';
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,8 +7,6 @@ import type { ReactElement } from 'react';
 import { Badge, ListRow, Row } from '@/components';
 import { formatCount, formatDateTime } from '@/core/format';
 import { useNow } from '@/hooks/useClock';
-
-const MINUTE_MS = 60_000;
 
 function standing({ reviewedAt, waitingSince }: QueueEntry, now: Date): string {
   if (reviewedAt !== null) return `Approved ${formatDateTime(reviewedAt)}`;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@steadwell/domain/time';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { deviceStore } from '@/data/deviceStore';
@@ -7,7 +8,7 @@ import { syncNow } from '@/state/sync';
 import { signInForTest } from '../../../test/account';
 import { refusal } from '../../../test/httpErrors';
 import { syncStore } from '../../../test/memorySyncStore';
-import { DAY_MS, noteChange } from '../../../test/testDevice';
+import { noteChange } from '../../../test/testDevice';
 import { SyncBanners, SyncStatus } from '.';
 
 const saveNote = () => saveChanges([noteChange(1, 'Ask about the cough')]);

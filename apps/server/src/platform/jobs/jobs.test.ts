@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { startMailCatcher } from '../../../../../dev/mailCatcher';
+import { useTestServer } from '../../../test';
+import { RATES } from '../limits/limits';
+import { MailService } from '../mail/mail.service';
+import { JobsService, type JobData } from './jobs.service';
+import type { JobHandler } from './queueWorker';
+
+const PATIENTLY = { timeout: 60_000 };
+const server = useTestServer();
+
+async function queueWith(handler: JobHandler<JobData>) {
+  const name = randomUUID();
+  const jobs = new JobsService(server.db);
+  jobs.work(name, handler);
+  await jobs.onApplicationBootstrap();
+  onTestFinished(() => jobs.stopWorking());
+  return {
+    name,
+    jobs,
+    add: (userId: string, manager = server.db.manager) => jobs.enqueue(manager, name, { userId }),
+    rows: () => server.db.query('SELECT state, started_on FROM pgboss.job WHERE name = $1', [name]),
+  };
+}
+
+async function runUntilStopped(_: JobData, signal: AbortSignal) {
+  await once(signal, 'abort');
+  signal.throwIfAborted();
+}
+
+describe('a job', () => {
+  it('runs only if its transaction commits, and then leaves no row', async () => {
+    const ran: string[] = [];
+    const { jobs, add, rows } = await queueWith({ run: async ({ userId }) => void ran.push(userId) });
+    jobs.startWorking();
+    const rolledBack = server.db.transaction((manager) =>
+      add('bob', manager).then(() => Promise.reject(new Error('No'))),
+    );
+    await expect(rolledBack).rejects.toThrow('No');
+    await server.db.transaction((manager) => add('ann', manager));
+
+    await expect.poll(rows, PATIENTLY).toEqual([]);
+    expect(ran).toEqual(['ann']);
+  });
+
+  it('that keeps failing is given up, and its error text stays out of the log', async () => {
+    const handler = {
+      attempts: 2,
+      run: vi.fn().mockRejectedValue(new Error('Glucose 7.1')),
+      giveUp: vi.fn(),
+    };
+    const { jobs, add, rows } = await queueWith(handler);
+    await add('ann');
+    jobs.startWorking();
+
+    await expect.poll(rows, PATIENTLY).toEqual([]);
+    expect(handler.run).toHaveBeenCalledTimes(2);
+    expect(handler.giveUp).toHaveBeenCalledExactlyOnceWith({ userId: 'ann' });
+    expect(server.logs.join()).not.toContain('Glucose');
+  });
+
+  it('of a process that has gone silent is taken over', async () => {
+    const run = vi.fn();
+    const { jobs, name, add } = await queueWith({ run });
+    await add('ann');
+    await server.db.query(
+      `UPDATE pgboss.job SET state = 'active', started_on = now() - interval '11 s' WHERE name = $1`,
+      [name],
+    );
+    jobs.startWorking();
+    await vi.waitFor(() => expect(run).toHaveBeenCalledOnce(), PATIENTLY);
+  });
+
+  it('is vouched for while it runs, and handed back when the process stops', async () => {
+    const { jobs, add, rows } = await queueWith({ run: runUntilStopped });
+    await add('ann');
+    jobs.startWorking();
+    await expect.poll(rows, PATIENTLY).toMatchObject([{ state: 'active' }]);
+    const [{ started_on: first }] = await rows();
+    await expect.poll(async () => (await rows())[0].started_on > first, PATIENTLY).toBe(true);
+
+    await jobs.stopWorking();
+    expect(await rows()).toMatchObject([{ state: 'retry' }]);
+  });
+});
+
+describe('while the mail server is down', () => {
+  it('sign-in says so and uses up no limit, and queued mail goes out once it is back', async () => {
+    const email = 'ann@patients.example';
+    await server.mail.close();
+    await server
+      .get(MailService)
+      .enqueue(server.db.manager, { userId: 'ann', to: email, subject: 'Ready', text: 'Open the app.' });
+    for (let tries = 0; tries <= RATES.codesPerEmail.points; tries += 1) {
+      expect(await server.stranger.post('/auth/request-code', { email })).toMatchObject({
+        status: 503,
+        body: { message: expect.stringContaining('Mail can’t be sent') },
+      });
+    }
+
+    server.mail = await startMailCatcher({ port: server.mail.port });
+    expect((await server.signIn(email)).token).not.toBe('');
+    expect((await server.mail.nextMail(email, /Ready/)).text).toContain('Open the app.');
+  });
+});

@@ -1,0 +1,1 @@
+export { suggestDrugs } from './suggestDrugs';

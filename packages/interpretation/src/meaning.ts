@@ -1,0 +1,49 @@
+import type { BiomarkerId } from '@steadwell/catalogue/biomarkers';
+
+/** How soon a result should reach a clinician, least pressing first. */
+const URGENCIES = ['harmless', 'routine', 'soon', 'today', 'now'] as const;
+export type Urgency = (typeof URGENCIES)[number];
+
+/** What one outcome of a test tends to mean. */
+export interface Meaning {
+  readonly urgency: Urgency;
+  /** Common reasons. A sentence that starts "In women," or "In men," is left out for the other sex. */
+  readonly reasons: string;
+  readonly nextStep?: string;
+}
+
+/** An amount has `low` and `high`, a test that looks for something `negative` and `positive`, a blood group neither. */
+export interface Words {
+  readonly about: string;
+  readonly low?: Meaning;
+  readonly high?: Meaning;
+  readonly negative?: Meaning;
+  readonly positive?: Meaning;
+  /** What a result in range does not prove. */
+  readonly caveat?: string;
+}
+
+/** A result such as a blood group, of which no outcome is better than another. */
+export function isTrait({ high, positive }: Words): boolean {
+  return !high && !positive;
+}
+
+export type PanelWords = Partial<Record<BiomarkerId, Words>>;
+
+function meaningWith(urgency: Urgency): (reasons: string, nextStep?: string) => Meaning {
+  return (reasons, nextStep) => ({ urgency, reasons, nextStep });
+}
+
+export const harmless = meaningWith('harmless');
+export const routine = meaningWith('routine');
+export const soon = meaningWith('soon');
+export const today = meaningWith('today');
+export const now = meaningWith('now');
+
+export function byUrgency(a: Urgency, b: Urgency): number {
+  return URGENCIES.indexOf(b) - URGENCIES.indexOf(a);
+}
+
+export function mostUrgent(urgencies: readonly Urgency[]): Urgency {
+  return [...urgencies].sort(byUrgency)[0] ?? 'harmless';
+}

@@ -1,0 +1,39 @@
+import { flagOf, type Comparator, type Flag } from '@steadwell/domain/labs';
+
+import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
+import {
+  draftReport,
+  type DraftRow,
+  type EarlierReport,
+  type PatientContext,
+  type ReportDraft,
+} from '../src';
+
+type Range = readonly [low: number | null, high: number | null];
+
+export function numberRow(
+  printedName: string,
+  value: number,
+  unit: string,
+  [refLow, refHigh]: Range = [null, null],
+  comparator: Comparator | null = null,
+): DraftRow {
+  const code = matchBiomarker({ name: printedName, unit })?.entry.code ?? null;
+  const ranged = { value, comparator, refLow, refHigh };
+  return { ...ranged, code, printedName, unit, text: null, refText: null, flag: flagOf(ranged) };
+}
+
+export function wordRow(printedName: string, text: string, flag: Flag | null): DraftRow {
+  const code = matchBiomarker({ name: printedName, unit: '', inWords: true })?.entry.code ?? null;
+  return { ...numberRow(printedName, 0, ''), code, value: null, text, flag };
+}
+
+/** The draft for a sample of 15 June 2027. */
+export function draftOf(
+  rows: readonly DraftRow[],
+  patient: Partial<PatientContext> = {},
+  earlier: readonly EarlierReport[] = [],
+): ReportDraft {
+  const unsaid = { sex: null, ageYears: null, fasting: null, pregnant: null };
+  return draftReport({ rows, sampleDate: '2027-06-15', patient: { ...unsaid, ...patient }, earlier });
+}
