@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radius, space, type Tone, toneColor, useTheme } from './theme';
+import { corners, space, type Tone, toneColor, useTheme } from './theme';
 
 interface BadgeProps {
   readonly label: string;
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderRadius: radius.sm,
+    borderRadius: corners.tight,
   },
   label: { flexShrink: 1 },
 });

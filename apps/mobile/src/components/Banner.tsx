@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon, type IconName, LineIcon } from './Icon';
 import { Text } from './Text';
-import { MIN_TARGET, radius, space, type Tone, toneColor, useTheme } from './theme';
+import { corners, MIN_TARGET, space, type Tone, toneColor, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 10,
     padding: space.md,
-    borderRadius: radius.md,
+    borderRadius: corners.control,
   },
   words: { flex: 1, gap: 2 },
   action: {

@@ -8,9 +8,9 @@ import { Text } from './Text';
 import {
   type ColorName,
   CONTROL_HEIGHT,
+  corners,
   MIN_TARGET,
   OUTLINE_WIDTH,
-  radius,
   space,
   themedStyles,
   useTheme,
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
   },
   compact: { alignSelf: 'flex-start', gap: 6, minHeight: MIN_TARGET, paddingHorizontal: space.lg },
   label: { flexShrink: 1 },
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: MIN_TARGET,
     height: MIN_TARGET,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
   },
 });
 

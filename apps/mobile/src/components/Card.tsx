@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { OUTLINE_WIDTH, radius, space, themedStyles, type Tone, useTheme } from './theme';
+import { corners, OUTLINE_WIDTH, space, themedStyles, type Tone, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends Pick<
@@ -27,7 +27,7 @@ const useStyles = themedStyles(({ colors }) => ({
   card: {
     gap: space.md,
     padding: space.lg,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { CONTROL_HEIGHT, OUTLINE_WIDTH, radius, space, themedStyles } from './theme';
+import { CONTROL_HEIGHT, corners, OUTLINE_WIDTH, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface DisclosureProps {
@@ -50,7 +50,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 14,
     paddingVertical: 10,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderStyle: 'dashed',
     borderColor: colors.dashes,

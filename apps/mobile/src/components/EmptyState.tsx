@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radius, space, type Tone, toneColor, useTheme } from './theme';
+import { corners, space, type Tone, toneColor, useTheme } from './theme';
 
 interface EmptyStateProps {
   readonly icon: IconName;
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     width: 64,
     height: 64,
     marginBottom: space.md,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
   },
   buttons: { gap: space.sm, minWidth: 200, maxWidth: '100%', marginTop: space.lg },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PillGlyph } from './PillGlyph';
-import { type ColorName, radius, textScaleLimit, type Tone, toneColor, useTheme } from './theme';
+import { type ColorName, corners, textScaleLimit, type Tone, toneColor, useTheme } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'pill';
 
@@ -47,5 +47,5 @@ export function IconTile({ name, tone = 'action', size = 38 }: IconTileProps): R
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'center' },
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: corners.control },
 });

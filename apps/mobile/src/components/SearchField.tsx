@@ -3,10 +3,10 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import {
+  corners,
   fonts,
   MIN_TARGET,
   OUTLINE_WIDTH,
-  radius,
   space,
   textScaleLimit,
   themedStyles,
@@ -57,7 +57,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 14,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,

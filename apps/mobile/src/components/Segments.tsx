@@ -6,7 +6,7 @@ import { haptic } from '@/core/haptics';
 
 import type { Option } from './options';
 import { Text } from './Text';
-import { MIN_TARGET, radius, space, themedStyles } from './theme';
+import { corners, MIN_TARGET, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface SegmentsProps<Value> {
@@ -58,6 +58,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET, minWidth: MIN_TARGET, padding: space.xs },
   half: { flexBasis: '50%' },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.pill },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: corners.round },
   chosen: { backgroundColor: colors.action },
 }));

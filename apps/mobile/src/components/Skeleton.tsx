@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, type DimensionValue, View } from 'react-native';
+import { Animated, type DimensionValue, Easing, View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { Card } from './Card';
 import { Column, Row } from './Layout';
-import { radius, useTheme } from './theme';
+import { corners, useTheme } from './theme';
 
-const PULSE_MS = 700;
+const BREATH_MS = 1400;
 
 interface BlockProps {
   readonly height?: number;
@@ -16,23 +16,20 @@ interface BlockProps {
 
 function Block({ height = 16, width = '100%' }: BlockProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ height, width, borderRadius: radius.md, backgroundColor: colors.outline }} />;
+  return <View style={{ height, width, borderRadius: corners.control, backgroundColor: colors.outline }} />;
 }
 
 function Pulse({ children }: { readonly children: ReactNode }): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
+  const [phase] = useState(() => new Animated.Value(0));
   const isStill = useReducedMotion();
 
   useEffect(() => {
-    if (isStill) return undefined;
-    const fades = [0.45, 1].map((toValue) =>
-      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: true }),
-    );
-    const pulse = Animated.loop(Animated.sequence(fades));
-    pulse.start();
-    return () => pulse.stop();
-  }, [isStill, opacity]);
+    const breath = { toValue: 1, duration: BREATH_MS, easing: Easing.linear, useNativeDriver: true };
+    if (!isStill) Animated.loop(Animated.timing(phase, breath)).start();
+    return () => phase.resetAnimation();
+  }, [isStill, phase]);
 
+  const opacity = phase.interpolate({ inputRange: [0, 0.1, 0.5, 0.9, 1], outputRange: [1, 1, 0.5, 1, 1] });
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity }}>
       {children}

@@ -5,7 +5,7 @@ import { haptic } from '@/core/haptics';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { MIN_TARGET, OUTLINE_WIDTH, radius, space, themedStyles } from './theme';
+import { corners, MIN_TARGET, OUTLINE_WIDTH, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
@@ -53,7 +53,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 52,
     height: 32,
     paddingHorizontal: 6,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.textSecondary,
     backgroundColor: colors.track,
@@ -69,7 +69,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: 18,
     height: 18,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     backgroundColor: colors.textSecondary,
   },
   thumbOn: { width: 24, height: 24, backgroundColor: colors.onAction },

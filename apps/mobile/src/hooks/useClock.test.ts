@@ -2,12 +2,12 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { travelTo } from '../../test/timeZone';
-import { useNow, useToday, useZone } from './useClock';
+import { useCurrentMinute, useToday, useZone } from './useClock';
 
 function watchClock(at: string) {
   travelTo('Europe/Berlin');
   jest.useFakeTimers({ now: new Date(at) });
-  return renderHook(() => ({ now: useNow().toISOString(), today: useToday(), zone: useZone() }));
+  return renderHook(() => ({ now: useCurrentMinute().toISOString(), today: useToday(), zone: useZone() }));
 }
 
 afterEach(() => jest.useRealTimers());

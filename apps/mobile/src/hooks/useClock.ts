@@ -57,7 +57,7 @@ function currentReading(): Reading {
 }
 
 /** The time, renewed on each minute and when the app comes back to the front. */
-export function useNow(): Date {
+export function useCurrentMinute(): Date {
   return useSyncExternalStore(subscribe, () => currentReading().now);
 }
 

@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { CONTROL_HEIGHT, radius, space, themedStyles } from '../theme';
+import { CONTROL_HEIGHT, corners, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
 
 export const INPUT_PADDING = 14;
@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radius.md,
+    borderRadius: corners.control,
     borderWidth: 1,
     borderColor: colors.textSecondary,
     backgroundColor: colors.card,

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Text } from '../Text';
-import { fonts, radius, space, textScaleLimit, themedStyles, useTheme } from '../theme';
+import { corners, fonts, space, textScaleLimit, themedStyles, useTheme } from '../theme';
 import { FieldFrame, type Labelled } from './FieldFrame';
 import { INPUT_HEIGHT, INPUT_PADDING, InputBox } from './InputBox';
 
@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: INPUT_HEIGHT,
     paddingHorizontal: INPUT_PADDING,
-    borderRadius: radius.md,
+    borderRadius: corners.control,
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,

@@ -1,6 +1,6 @@
 import type { CSSProperties } from 'react';
 
-import { fonts, radius, type Theme } from '../theme';
+import { corners, fonts, type Theme } from '../theme';
 import { INPUT_HEIGHT, INPUT_PADDING } from './InputBox';
 
 /** Makes a browser's own control fill an `InputBox`. */
@@ -11,7 +11,7 @@ export function browserInputStyle({ colors }: Theme): CSSProperties {
     height: INPUT_HEIGHT,
     padding: `0 ${INPUT_PADDING}px`,
     border: 0,
-    borderRadius: radius.md,
+    borderRadius: corners.control,
     outlineColor: colors.action,
     background: colors.card,
     color: colors.text,

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { radius, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '../theme';
 import type { Question } from './question';
 
 interface OpenQuestion extends Question<unknown> {
@@ -70,7 +70,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     maxWidth: 360,
     padding: space.xl,
     paddingBottom: space.md,
-    borderRadius: radius.xl,
+    borderRadius: corners.panel,
     backgroundColor: colors.card,
   },
   // Cancel comes first, so that it takes the focus, and is drawn last.

@@ -9,7 +9,7 @@ import { Row } from '../Layout';
 import { PAGE_MAX_WIDTH } from '../screen/frame';
 import { scrollerProps } from '../screen/scrollerProps';
 import { BarText, Text } from '../Text';
-import { radius, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '../theme';
 import { OneAtATime } from './OneAtATime';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -81,8 +81,8 @@ const useStyles = themedStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: PAGE_MAX_WIDTH,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
+    borderTopLeftRadius: corners.panel,
+    borderTopRightRadius: corners.panel,
     backgroundColor: colors.page,
   },
   handle: {
@@ -90,7 +90,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 40,
     height: 5,
     marginTop: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     backgroundColor: colors.outline,
   },
   header: { paddingHorizontal: space.lg, paddingVertical: space.xs },

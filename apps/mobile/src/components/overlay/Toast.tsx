@@ -9,7 +9,7 @@ import { describeError } from '@/core/errors';
 import { Icon } from '../Icon';
 import { pageColumn, TAB_BAR_HEIGHT } from '../screen/frame';
 import { BarText, Text } from '../Text';
-import { CONTROL_HEIGHT, MIN_TARGET, radius, space, themedStyles } from '../theme';
+import { CONTROL_HEIGHT, corners, MIN_TARGET, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
 
 const VISIBLE_MS = 4000;
@@ -84,7 +84,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     gap: space.sm,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: space.lg,
-    borderRadius: radius.md,
+    borderRadius: corners.control,
     backgroundColor: colors.toast,
   },
   message: { flex: 1, paddingVertical: space.md },

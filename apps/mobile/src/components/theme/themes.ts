@@ -1,63 +1,39 @@
-const lightColors = {
-  page: '#F2F7F6',
-  card: '#FFFFFF',
-  track: '#E6EFEE',
-  outline: '#D5E3E1',
-  dashes: '#A9BFBC',
-  text: '#12312F',
-  textSecondary: '#4F6868',
-  action: '#2D6A9F',
-  actionTint: '#E1EEF7',
-  onAction: '#FFFFFF',
-  good: '#2A7048',
-  goodTint: '#E6F3EB',
-  caution: '#8F5200',
-  cautionTint: '#FBEFD5',
-  error: '#B3261E',
-  errorTint: '#FBE9E7',
-  info: '#0B6A89',
-  infoTint: '#E0F1F6',
-  highlight: '#6554C0',
-  finished: '#EAF5EE',
-  scrim: 'rgba(8, 20, 22, 0.55)',
-  heroStart: '#2D6A9F',
-  heroEnd: '#1F5685',
-  onHero: '#FFFFFF',
-  heroTrack: 'rgba(255, 255, 255, 0.24)',
-  toast: '#12312F',
-  onToast: '#FFFFFF',
-  toastAction: '#9CCBF2',
-  toastError: '#F2998F',
+/** Every colour by the role that it plays, so that no role can lack a value for either scheme. */
+const COLOR_ROLES = {
+  page: { light: '#F2F7F6', dark: '#101A1C' },
+  card: { light: '#FFFFFF', dark: '#172427' },
+  track: { light: '#E6EFEE', dark: '#1F3033' },
+  outline: { light: '#D5E3E1', dark: '#2C4144' },
+  dashes: { light: '#A9BFBC', dark: '#466164' },
+  text: { light: '#12312F', dark: '#E4EEEE' },
+  textSecondary: { light: '#4F6868', dark: '#9DB2B3' },
+  action: { light: '#2D6A9F', dark: '#7FB8E6' },
+  actionTint: { light: '#E1EEF7', dark: '#1D3447' },
+  onAction: { light: '#FFFFFF', dark: '#0D1A22' },
+  good: { light: '#2A7048', dark: '#6FCF97' },
+  goodTint: { light: '#E6F3EB', dark: '#17302A' },
+  caution: { light: '#8F5200', dark: '#E7B25C' },
+  cautionTint: { light: '#FBEFD5', dark: '#33290F' },
+  error: { light: '#B3261E', dark: '#F2998F' },
+  errorTint: { light: '#FBE9E7', dark: '#3A1D1C' },
+  info: { light: '#0B6A89', dark: '#5CC4DD' },
+  infoTint: { light: '#E0F1F6', dark: '#12303A' },
+  highlight: { light: '#6554C0', dark: '#B3A5F0' },
+  finished: { light: '#EAF5EE', dark: '#15292A' },
+  scrim: { light: 'rgba(8, 20, 22, 0.55)', dark: 'rgba(0, 0, 0, 0.55)' },
+  heroStart: { light: '#2D6A9F', dark: '#2D6A9F' },
+  heroEnd: { light: '#1F5685', dark: '#1F5685' },
+  onHero: { light: '#FFFFFF', dark: '#FFFFFF' },
+  heroTrack: { light: 'rgba(255, 255, 255, 0.24)', dark: 'rgba(255, 255, 255, 0.24)' },
+  toast: { light: '#12312F', dark: '#2C4144' },
+  onToast: { light: '#FFFFFF', dark: '#FFFFFF' },
+  toastAction: { light: '#9CCBF2', dark: '#9CCBF2' },
+  toastError: { light: '#F2998F', dark: '#F2998F' },
+  shadow: { light: 'rgba(18, 49, 47, 0.1)', dark: 'rgba(0, 0, 0, 0.35)' },
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof COLOR_ROLES;
 type Colors = Readonly<Record<ColorName, string>>;
-
-const darkColors: Colors = {
-  ...lightColors,
-  page: '#101A1C',
-  card: '#172427',
-  track: '#1F3033',
-  outline: '#2C4144',
-  dashes: '#466164',
-  text: '#E4EEEE',
-  textSecondary: '#9DB2B3',
-  action: '#7FB8E6',
-  actionTint: '#1D3447',
-  onAction: '#0D1A22',
-  good: '#6FCF97',
-  goodTint: '#17302A',
-  caution: '#E7B25C',
-  cautionTint: '#33290F',
-  error: '#F2998F',
-  errorTint: '#3A1D1C',
-  info: '#5CC4DD',
-  infoTint: '#12303A',
-  highlight: '#B3A5F0',
-  finished: '#15292A',
-  scrim: 'rgba(0, 0, 0, 0.55)',
-  toast: '#2C4144',
-};
 
 export type Tone = 'neutral' | 'action' | 'good' | 'caution' | 'error' | 'info';
 
@@ -73,7 +49,9 @@ export interface Theme {
   readonly shadow: { readonly boxShadow: string };
 }
 
-function buildTheme(scheme: Theme['scheme'], colors: Colors, shadowColor: string): Theme {
+function themeIn(scheme: Theme['scheme']): Theme {
+  const roles = Object.entries(COLOR_ROLES).map(([role, values]) => [role, values[scheme]]);
+  const colors = Object.fromEntries(roles) as Colors;
   return {
     scheme,
     colors,
@@ -85,11 +63,8 @@ function buildTheme(scheme: Theme['scheme'], colors: Colors, shadowColor: string
       error: { strong: colors.error, tint: colors.errorTint },
       info: { strong: colors.info, tint: colors.infoTint },
     },
-    shadow: { boxShadow: `0 4px 14px ${shadowColor}` },
+    shadow: { boxShadow: `0 4px 14px ${colors.shadow}` },
   };
 }
 
-export const themes = {
-  light: buildTheme('light', lightColors, 'rgba(18, 49, 47, 0.1)'),
-  dark: buildTheme('dark', darkColors, 'rgba(0, 0, 0, 0.35)'),
-} as const;
+export const themes = { light: themeIn('light'), dark: themeIn('dark') } as const;

@@ -1,7 +1,7 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type SpaceName = keyof typeof space;
 
-export const radius = { sm: 6, md: 10, lg: 12, xl: 16, pill: 999 } as const;
+export const corners = { tight: 6, control: 10, card: 12, panel: 16, round: 999 } as const;
 
 export const OUTLINE_WIDTH = 1.5;
 

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleSheet } from 'react-native';
 
 import { type Theme, themes } from './themes';
 
@@ -9,13 +9,12 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Makes a hook that returns the styles for the current theme. Each theme's sheet is built once. */
+/** Works out a sheet for each scheme as its module loads, and gives the hook that picks the one in force. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+  sheetFor: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
-  return function useStyles(): Styles {
-    const theme = useTheme();
-    return (sheets[theme.scheme] ??= StyleSheet.create<Styles>(build(theme)));
+  const sheets = { light: sheetFor(themes.light), dark: sheetFor(themes.dark) };
+  return function useSheet(): Styles {
+    return sheets[useTheme().scheme];
   };
 }

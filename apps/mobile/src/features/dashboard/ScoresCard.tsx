@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Column, Row, ScoreRing, Text } from '@/components';
+import { Button, Card, Column, HealthDial, Row, Text } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
 
@@ -25,7 +25,7 @@ export function ScoresCard({
       <Row wrap gap="md" justify="center">
         {HEALTH_DOMAINS.map((domain) => (
           <Column key={domain} gap="xs" style={styles.score}>
-            <ScoreRing
+            <HealthDial
               size={76}
               label={DOMAIN_LABELS[domain]}
               score={latestResponseFor(domain, responses)?.domainScores[domain] ?? null}

@@ -2,7 +2,7 @@ import { type Biomarker, flagTone } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
-import { radius, Text, themedStyles, useTheme } from '@/components';
+import { corners, Text, themedStyles, useTheme } from '@/components';
 
 import { HIGH_LIMIT_AT, LOW_LIMIT_AT, rangeGeometry } from './rangeGeometry';
 
@@ -48,7 +48,7 @@ const useStyles = themedStyles(({ colors }) => ({
   bar: { justifyContent: 'center', height: MARKER_SIZE },
   track: {
     height: TRACK_HEIGHT,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     overflow: 'hidden',
     backgroundColor: colors.outline,
   },
@@ -60,12 +60,12 @@ const useStyles = themedStyles(({ colors }) => ({
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     marginLeft: -MARKER_SIZE / 2,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     borderWidth: 3,
     borderColor: colors.card,
   },
   // A value such as "<0.5" is not an exact place.
-  hollow: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.card },
+  hollow: { width: 7, height: 7, borderRadius: corners.round, backgroundColor: colors.card },
   limits: { flexDirection: 'row', justifyContent: 'space-between' },
   lowLimit: { width: percent(LOW_LIMIT_AT * 2) },
   highLimit: { width: percent((1 - HIGH_LIMIT_AT) * 2) },

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '@/components';
 import { formatDate } from '@/core/format';
-import { useNow } from '@/hooks/useClock';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { markSeen, useLabNews } from '@/state/labNews';
 import { useStatusPolling } from '@/state/labResults';
 import { useRecords } from '@/state/records';
@@ -38,7 +38,7 @@ function noticeOf(result: LabResult): ComponentProps<typeof Banner> {
 
 /** One notice for all news. A critical value outranks the rest, and stays until its result is opened. */
 export function ReadyNotice(): ReactElement | null {
-  const news = useLabNews(useNow());
+  const news = useLabNews(useCurrentMinute());
   useStatusPolling(useRecords('lab-results').records);
 
   const single = news.length === 1 ? news[0] : news.find(isCritical);

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import {
   Column,
+  corners,
   Icon,
   IconButton,
   IconTile,
   ListGroup,
   OUTLINE_WIDTH,
-  radius,
   Row,
   space,
   Text,
@@ -115,7 +115,12 @@ export function ReportFiles({ files, onChange, error }: ReportFilesProps): React
 const useStyles = themedStyles(({ colors }) => ({
   file: { padding: space.md, paddingRight: space.xs },
   fileWords: { flex: 1 },
-  thumbnail: { position: 'absolute', width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.md },
+  thumbnail: {
+    position: 'absolute',
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: corners.control,
+  },
   source: {
     flexGrow: 1,
     flexBasis: 88,
@@ -123,7 +128,7 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: space.xs,
     paddingHorizontal: space.xs,
     paddingVertical: space.lg,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,

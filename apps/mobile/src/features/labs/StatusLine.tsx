@@ -2,7 +2,7 @@ import { type LabStatus, STATUS_LABELS } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Card, Icon, radius, space, Text, themedStyles } from '@/components';
+import { Banner, Card, corners, Icon, space, Text, themedStyles } from '@/components';
 
 const DOT_SIZE = 24;
 
@@ -70,7 +70,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: DOT_SIZE,
     height: DOT_SIZE,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     borderWidth: 2,
     borderColor: colors.outline,
   },

@@ -1,6 +1,6 @@
 import type { LabResult } from '@steadwell/domain/labs';
 
-import { useNow } from '@/hooks/useClock';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useLabNews } from '@/state/labNews';
 import { useLostResultIds, useStatusPolling } from '@/state/labResults';
@@ -25,7 +25,7 @@ function unfinishedThenNewest(a: LabResult, b: LabResult): number {
 export function useLabEntries(goalId?: string): { entries: LabEntry[]; isLoading: boolean } {
   const { records, loaded } = useRecords('lab-results');
   const isFirstPull = useIsFirstSync();
-  const news = useLabNews(useNow());
+  const news = useLabNews(useCurrentMinute());
   const lostIds = useLostResultIds();
   const uploads = useUploads();
   useStatusPolling(records);

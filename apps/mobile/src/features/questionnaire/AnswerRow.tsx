@@ -2,10 +2,10 @@ import type { QuestionKind } from '@steadwell/domain/content';
 import type { ReactElement } from 'react';
 
 import {
+  corners,
   Icon,
   type IconName,
   OUTLINE_WIDTH,
-  radius,
   space,
   Text,
   themedStyles,
@@ -57,7 +57,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: 56,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MIN_TARGET, radius, space, Text, themedStyles } from '@/components';
+import { corners, MIN_TARGET, space, Text, themedStyles } from '@/components';
 
 import type { Crop } from './useCrops';
 
@@ -40,7 +40,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     minHeight: MIN_TARGET,
     padding: space.sm,
-    borderRadius: radius.md,
+    borderRadius: corners.control,
     backgroundColor: colors.track,
   },
   picture: { width: '100%', borderRadius: 3 },

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Column, ErrorState, IconButton, radius, Row, Text, themedStyles } from '@/components';
+import { Column, corners, ErrorState, IconButton, Row, Text, themedStyles } from '@/components';
 import { describeError } from '@/core/errors';
 import { reviewApi } from '@/services/api/reviewApi';
 
@@ -121,7 +121,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     backgroundColor: colors.track,
   },
   // Paper is white in both themes.

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, ListRow, Row } from '@/components';
 import { formatCount, formatDateTime } from '@/core/format';
-import { useNow } from '@/hooks/useClock';
+import { useCurrentMinute } from '@/hooks/useClock';
 
 function standing({ reviewedAt, waitingSince }: QueueEntry, now: Date): string {
   if (reviewedAt !== null) return `Approved ${formatDateTime(reviewedAt)}`;
@@ -21,7 +21,7 @@ export function QueueRow({ entry }: { readonly entry: QueueEntry }): ReactElemen
       card
       icon={critical ? 'warning' : 'flask-outline'}
       tone={critical ? 'error' : 'action'}
-      title={standing(entry, useNow())}
+      title={standing(entry, useCurrentMinute())}
       subtitle={`${referenceOf(id)} · ${panelsLabel(entry.panels)}`}
       onPress={() => router.push(`/review/${id}`)}
     >

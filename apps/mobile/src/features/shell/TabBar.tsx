@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, OUTLINE_WIDTH, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
+import { corners, Icon, OUTLINE_WIDTH, space, Text, themedStyles, Touchable, useTheme } from '@/components';
 import { PAGE_MAX_WIDTH, TAB_BAR_HEIGHT } from '@/components/screen/frame';
 import { haptic } from '@/core/haptics';
 import { useIsTyping } from '@/hooks/useIsTyping';
@@ -87,7 +87,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     maxWidth: PAGE_MAX_WIDTH - 2 * space.md,
     height: TAB_BAR_HEIGHT,
     padding: space.xs,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.card,
@@ -100,7 +100,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     justifyContent: 'center',
     gap: 1,
     paddingHorizontal: space.xs,
-    borderRadius: radius.lg - space.xs,
+    borderRadius: corners.card - space.xs,
   },
   current: { backgroundColor: colors.actionTint },
   label: { fontSize: 11, lineHeight: 15 },

@@ -7,7 +7,7 @@ import { useFonts } from 'expo-font';
 
 import { fonts } from '@/components';
 
-const FONT_FILES = {
+const TYPEFACES = {
   ...Ionicons.font,
   [fonts.regular]: Assistant_400Regular,
   [fonts.semibold]: Assistant_600SemiBold,
@@ -17,6 +17,6 @@ const FONT_FILES = {
 
 /** True once the fonts have loaded or failed to: the system's typeface is better than no app. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts(FONT_FILES);
+  const [isLoaded, error] = useFonts(TYPEFACES);
   return isLoaded || error !== null;
 }

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import {
   type ColorName,
+  corners,
   Icon,
   type IconName,
   MIN_TARGET,
   OUTLINE_WIDTH,
-  radius,
   Text,
   themedStyles,
   Touchable,
@@ -85,7 +85,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: MIN_TARGET,
     marginHorizontal: (DAY_WIDTH - MIN_TARGET) / 2,
     paddingVertical: 4,
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: 'transparent',
   },

@@ -7,10 +7,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ProgressRing, radius, space, Text, themedStyles, Touchable, useTheme } from '@/components';
+import { CompletionDial, corners, space, Text, themedStyles, Touchable, useTheme } from '@/components';
 import { fromCalendarDate } from '@/core/calendar';
 import { dotted, formatCount, formatPercent, formatTime } from '@/core/format';
-import { useNow, useToday } from '@/hooks/useClock';
+import { useCurrentMinute, useToday } from '@/hooks/useClock';
 
 /** Short enough for one line, so the card keeps its height from day to day. */
 const DATE_PATTERN = 'EEEE, d\u00a0MMM';
@@ -40,7 +40,7 @@ interface SummaryCardProps {
 export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hour = Number(formatTime(useNow()).slice(0, 2));
+  const hour = Number(formatTime(useCurrentMinute()).slice(0, 2));
   const datePattern = useIsCramped() ? CRAMPED_DATE_PATTERN : DATE_PATTERN;
   const daysAhead = daysBetween(useToday(), day);
   const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
@@ -59,7 +59,7 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
         </Text>
       </View>
       <Touchable aria-label="Stats & reports" onPress={() => router.push('/stats')}>
-        <ProgressRing
+        <CompletionDial
           label="Done on this day"
           value={(percent ?? 0) / 100}
           color="onHero"
@@ -74,7 +74,7 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
           >
             {formatPercent(percent)}
           </Text>
-        </ProgressRing>
+        </CompletionDial>
       </Touchable>
     </LinearGradient>
   );
@@ -88,7 +88,7 @@ const useStyles = themedStyles(({ shadow }) => ({
     gap: space.sm,
     paddingVertical: space.lg,
     paddingHorizontal: 20,
-    borderRadius: radius.xl,
+    borderRadius: corners.panel,
   },
   words: { flex: 1, gap: 2 },
   percent: { fontSize: 22 },

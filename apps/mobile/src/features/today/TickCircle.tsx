@@ -2,7 +2,7 @@ import type { ActionStatus } from '@steadwell/domain/plan';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 
-import { Icon, radius, space, themedStyles, Touchable } from '@/components';
+import { corners, Icon, space, themedStyles, Touchable } from '@/components';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 const SPRING_FROM = 0.6;
@@ -57,7 +57,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: 42,
     height: 42,
-    borderRadius: radius.pill,
+    borderRadius: corners.round,
     borderWidth: 2,
   },
   pending: { borderColor: colors.action },

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ErrorState, OUTLINE_WIDTH, radius, themedStyles } from '@/components';
+import { corners, ErrorState, OUTLINE_WIDTH, themedStyles } from '@/components';
 import { AppError, describeError, isUnreachable } from '@/core/errors';
 import { viewableFileUri } from '@/state/documentFiles';
 
@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.lg,
+    borderRadius: corners.card,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.track,
