@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { IntakeService } from './intake.service';
 import { LabResultsController } from './labResults.controller';
 import { LabResultsService } from './labResults.service';
 import { LabStore } from './labStore.service';
@@ -12,7 +13,7 @@ import { ReviewService } from './review.service';
 @Module({
   imports: [ReadingModule],
   controllers: [LabResultsController, ReviewController],
-  providers: [LabResultsService, LabStore, PagesService, ReadingService, ReviewService],
+  providers: [IntakeService, LabResultsService, LabStore, PagesService, ReadingService, ReviewService],
   exports: [ReviewService],
 })
 export class LabsModule {}
