@@ -25,6 +25,12 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+// The library's own mock is a phone in the United States.
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB', decimalSeparator: '.' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2 }]),
+}));
+
 jest.mock('expo-secure-store', () => {
   const secrets = new Map<string, string>();
   return {

@@ -1,5 +1,5 @@
-import { dateIn } from '@steadwell/domain/plan';
-import type { CalendarDate } from '@steadwell/domain/records';
+import { dateIn, timeIn } from '@steadwell/domain/plan';
+import type { CalendarDate, WallTime } from '@steadwell/domain/records';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A moment in time: a date, an ISO timestamp or milliseconds since 1970. */
@@ -21,7 +21,11 @@ export function toCalendarDate(at: Instant): CalendarDate {
   return dateIn(at, deviceZone());
 }
 
-/** Noon on that day, for date-fns to format. Midnight is avoided because some clock changes skip it. */
+export function toWallTime(at: Instant): WallTime {
+  return timeIn(at, deviceZone());
+}
+
+/** Noon on that day, for date-fns to count with. Midnight is avoided because some clock changes skip it. */
 export function fromCalendarDate(date: CalendarDate): Date {
   return parseISO(`${date}T12:00`);
 }

@@ -65,6 +65,10 @@ describe('numbers and lists', () => {
     expect([null, 0, 74.6].map(formatPercent)).toEqual(['—', '0%', '75%']);
   });
 
+  it('keeps 100% for all and 0% for none', () => {
+    expect([0.2, 99.7, 100].map(formatPercent)).toEqual(['1%', '99%', '100%']);
+  });
+
   it('gives sizes in the units of the upload limit', () => {
     expect([1, 1024 * 1024 - 1, 20 * 1024 * 1024].map(formatBytes)).toEqual(['1 KB', '1 MB', '20 MB']);
   });

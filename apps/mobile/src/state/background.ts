@@ -5,12 +5,15 @@ import { runPeriodically } from '@/services/backgroundTask';
 import { startCrashReports } from '@/services/crashReports';
 
 import { catchUpInBackground, handleAlertEvent } from './alertAnswers';
+import { followDisplaySettings } from './display';
 import { restoreSession } from './session';
 import { sendUploads } from './uploads';
 
 // This runs on import, ahead of the router: the system also starts the app with no screen at all.
 
 startCrashReports(settings);
+
+followDisplaySettings();
 
 reminderScheduler.listen(handleAlertEvent);
 

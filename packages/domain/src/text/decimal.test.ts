@@ -1,7 +1,10 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 
 import { optionalTypedNumber, typedNumber } from './decimal';
+import { setDisplay } from './display';
+
+afterEach(() => setDisplay({}));
 
 test.each([
   ['72.4', 72.4],
@@ -22,6 +25,14 @@ test('a comma before three digits is refused with both readings', () => {
   expect(typedNumber.safeParse('8,500').error?.issues[0]?.message).toBe(
     '8,500 can be read two ways. Type 8500 or 8.500.',
   );
+});
+
+test('where the comma is the decimal mark, it is the point before three digits that is asked about', () => {
+  setDisplay({ decimalMark: ',' });
+  expect(typedNumber.safeParse('1.500').error?.issues[0]?.message).toBe(
+    '1.500 can be read two ways. Type 1500 or 1,500.',
+  );
+  expect(['1,500', '1.5'].map((typed) => typedNumber.parse(typed))).toEqual([1.5, 1.5]);
 });
 
 test('an empty optional field is null', () => {

@@ -1,9 +1,9 @@
 import { instantAt } from '@steadwell/domain/plan';
+import { formatDate, formatWallTime } from '@steadwell/domain/text';
 import { clamp } from 'date-fns/clamp';
 import { type ReactElement, useState } from 'react';
 
-import { deviceZone, toCalendarDate } from '@/core/calendar';
-import { formatDate, formatTime } from '@/core/format';
+import { deviceZone, toCalendarDate, toWallTime } from '@/core/calendar';
 
 import { PickerButton } from './InputBox';
 import type { DateTimeControlProps } from './pickerProps';
@@ -28,8 +28,8 @@ const MODES = {
   time: {
     icon: 'time-outline',
     read: (time: string): Date => at(ORDINARY_DAY, time),
-    write: formatTime,
-    show: String,
+    write: toWallTime,
+    show: formatWallTime,
   },
 } as const;
 

@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { display } from '@steadwell/domain/text';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +9,7 @@ import { useTheme } from '../theme';
 import type { SystemPickerProps } from './pickerProps';
 
 /** iOS has no switch for the 24-hour clock, but follows the locale that it is given. */
-const LOCALE_WITH_24_HOURS = 'en-GB';
+const LOCALE_OF_CLOCK = { '24h': 'en-GB', '12h': 'en-US' } as const;
 
 export function SystemPicker({
   mode,
@@ -31,7 +32,7 @@ export function SystemPicker({
         {...limits}
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        locale={mode === 'time' ? LOCALE_WITH_24_HOURS : undefined}
+        locale={mode === 'time' ? LOCALE_OF_CLOCK[display().clock] : undefined}
         themeVariant={scheme}
         accentColor={colors.action}
         value={draft}

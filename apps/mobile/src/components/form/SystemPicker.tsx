@@ -1,7 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { display } from '@steadwell/domain/text';
 import { type ReactElement, useState } from 'react';
 
 import type { SystemPickerProps } from './pickerProps';
+
+const FROM_SUNDAY = { 7: 0, 1: 1, 6: 6 } as const;
 
 /** Android's own dialog, open for as long as this is mounted. */
 export function SystemPicker({
@@ -16,7 +19,8 @@ export function SystemPicker({
   const [dialog] = useState(
     <DateTimePicker
       mode={mode}
-      is24Hour
+      is24Hour={display().clock === '24h'}
+      firstDayOfWeek={FROM_SUNDAY[display().firstWeekday]}
       value={initial}
       minimumDate={minimumDate}
       maximumDate={maximumDate}

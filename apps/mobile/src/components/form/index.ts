@@ -11,4 +11,5 @@ export {
 } from './Fields';
 export { GoalField } from './GoalField';
 export { DateInput, SelectInput, TimeInput } from './PickerInputs';
+export { QuantityField } from './QuantityField';
 export { SubmitButton } from './SubmitButton';

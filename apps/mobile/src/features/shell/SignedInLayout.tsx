@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useSession } from '@/state/session';
 
+import { InChosenDisplay } from './InChosenDisplay';
+
 const EDITOR_ROUTE = /\/edit$|^labs\/upload$|^questionnaire$|^publishing\/(plan|questionnaire)$/;
 const REVIEWER_ROUTE = /^(review|publishing)(\/|$)/;
 
@@ -23,7 +25,10 @@ function ReviewersOnly({ children }: { readonly children: ReactElement }): React
 }
 
 function guardScreen({ route, children }: Routed & { readonly children: ReactElement }): ReactElement {
-  return REVIEWER_ROUTE.test(route.name) ? <ReviewersOnly>{children}</ReviewersOnly> : children;
+  if (REVIEWER_ROUTE.test(route.name)) return <ReviewersOnly>{children}</ReviewersOnly>;
+  // An editor keeps what was typed, and each tab is wrapped on its own.
+  if (EDITOR_ROUTE.test(route.name) || route.name === '(tabs)') return children;
+  return <InChosenDisplay>{children}</InChosenDisplay>;
 }
 
 /** A route's name decides whether it opens as a modal and whether it needs the reviewer role. */
