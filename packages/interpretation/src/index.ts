@@ -1,3 +1,4 @@
 export { draftReport, type ReportDraft } from './draftReport';
-export type { DraftRow, EarlierReport, PatientContext } from './input';
+export type * from './input';
 export { keepsFacts } from './keepsFacts';
+export { timingsIn } from './timing';

@@ -55,3 +55,22 @@ describe('flagOf', () => {
     fc.assert(property, { seed: 5, numRuns: 1000 });
   });
 });
+
+describe('a strict limit', () => {
+  const below = { refLow: null, refHigh: 5.7, refHighStrict: true };
+  const above = { refLow: 59, refHigh: null, refLowStrict: true };
+
+  it.each([
+    [5.7, null, below, 'high'],
+    [5.6, null, below, 'normal'],
+    [5.7, '<', below, 'normal'],
+    [5.7, '<=', below, null],
+    [5.7, '>=', below, 'high'],
+    [59, null, above, 'low'],
+    [60, null, above, 'normal'],
+    [59, '>', above, 'normal'],
+    [59, '>=', above, null],
+  ])('excludes itself: %s with comparator %s against %o is %s', (value, comparator, range, flag) => {
+    expect(flagOf({ value, comparator, ...range })).toBe(flag);
+  });
+});

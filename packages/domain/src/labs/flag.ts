@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const COMPARATORS = ['<', '<=', '>', '>='] as const;
 export type Comparator = (typeof COMPARATORS)[number];
 
@@ -5,31 +7,48 @@ export type Comparator = (typeof COMPARATORS)[number];
 export const FLAGS = ['low', 'normal', 'high', 'abnormal'] as const;
 export type Flag = (typeof FLAGS)[number];
 
+const decimalsSchema = z.int().min(0).max(12).optional();
+
+/** What the page shows beyond the bare numbers. */
+export const printedDetailFields = {
+  /** The limit was printed with `>` or `<`, so a value on it is outside the range. */
+  refLowStrict: z.boolean().optional(),
+  refHighStrict: z.boolean().optional(),
+  /** How many decimals each number was printed with, so that `1.00` stays `1.00`. */
+  printedDecimals: z.object({ value: decimalsSchema, refLow: decimalsSchema, refHigh: decimalsSchema }).optional(),
+};
+
 export interface RangedValue {
   readonly value: number | null;
   readonly comparator: Comparator | null;
   readonly refLow: number | null;
   readonly refHigh: number | null;
+  readonly refLowStrict?: boolean;
+  readonly refHighStrict?: boolean;
 }
 
 /**
  * Where a value stands against its range, or null where the numbers can't tell. A value with a comparator is an
- * interval, and gets a flag only if all of the interval has it.
+ * interval, and gets a flag only if all of the interval has it. A value on a limit is normal, unless the limit is strict.
  */
-export function flagOf({ value, comparator, refLow, refHigh }: RangedValue): Flag | null {
+export function flagOf(row: RangedValue): Flag | null {
+  const { value, comparator, refLow, refHigh, refLowStrict, refHighStrict } = row;
   if (value === null || (refLow === null && refHigh === null)) return null;
   const low = refLow ?? -Infinity;
   const high = refHigh ?? Infinity;
+  const isLow = value < low || (value === low && (comparator === '<' || (refLowStrict && comparator !== '>')));
+  const isHigh =
+    value > high || (value === high && (comparator === '>' || (refHighStrict && comparator !== '<')));
 
   if (comparator === '<' || comparator === '<=') {
-    if (value < low || (value === low && comparator === '<')) return 'low';
+    if (isLow) return 'low';
     // Nothing is measured below zero, so a range from zero has no floor to fall through.
-    return low <= 0 && value <= high ? 'normal' : null;
+    return low <= 0 && !isHigh ? 'normal' : null;
   }
   if (comparator === '>' || comparator === '>=') {
-    if (value > high || (value === high && comparator === '>')) return 'high';
-    return refHigh === null && value >= low ? 'normal' : null;
+    if (isHigh) return 'high';
+    return refHigh === null && !isLow ? 'normal' : null;
   }
-  if (value < low) return 'low';
-  return value > high ? 'high' : 'normal';
+  if (isLow) return 'low';
+  return isHigh ? 'high' : 'normal';
 }

@@ -1,4 +1,5 @@
 export * from './analyte';
+export * from './findings';
 export * from './flag';
 export * from './labels';
 export * from './labResult';
@@ -6,3 +7,4 @@ export * from './request';
 export * from './review';
 export * from './reviewChange';
 export * from './status';
+export * from './urgency';

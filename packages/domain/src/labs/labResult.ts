@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, syncedFields, timestampSchema } from '../records';
 import { analyteSchema } from './analyte';
-import { COMPARATORS, FLAGS } from './flag';
+import { interpretationSchema } from './findings';
+import { COMPARATORS, FLAGS, printedDetailFields } from './flag';
 import { LAB_STATUSES } from './status';
 
 export const DISCLAIMER = 'Information only, not a diagnosis';
@@ -22,6 +23,7 @@ export const biomarkerSchema = z.object({
   unit: z.string(),
   refLow: z.number().nullable(),
   refHigh: z.number().nullable(),
+  ...printedDetailFields,
   refText: z.string().nullable(),
   flag: z.enum(FLAGS).nullable(),
   critical: z.boolean(),
@@ -45,6 +47,7 @@ export const labResultSchema = z.object({
   reviewedAt: timestampSchema.optional(),
   amendedAt: timestampSchema.optional(),
   summary: z.string().optional(),
+  ...interpretationSchema.partial().shape,
   biomarkers: z.array(biomarkerSchema).optional(),
   disclaimer: z.string().optional(),
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { flagLabel, flagTone, isOutOfRange, panelsLabel, panelsOf, rangeLabel, resultLabel } from './labels';
+import { flagLabel, flagTone, isOutOfRange, panelsLabel, panelsOf, rangeLabel, resultLabel, valueLabel } from './labels';
 
 const row = (fields) => ({
   value: 7.1,
@@ -57,5 +57,24 @@ describe('the panels of a report', () => {
     expect(panelsOf(rows)).toEqual(['Lipids', 'Liver', 'Thyroid', 'Other tests']);
     expect(panelsLabel(panelsOf(rows))).toBe('Lipids, Liver and 1 more');
     expect(panelsLabel(['Other tests'])).toBe('Lab result');
+  });
+});
+
+describe('what was printed', () => {
+  const noRange = { refLow: null, refHigh: null, refText: null };
+
+  it('keeps a strict limit as it stood', () => {
+    expect(rangeLabel({ ...noRange, refHigh: 5.7, refHighStrict: true })).toBe('<5.7');
+    expect(rangeLabel({ ...noRange, refLow: 59, refLowStrict: true })).toBe('>59');
+  });
+
+  it('keeps trailing zeros', () => {
+    const printedDecimals = { value: 2, refLow: 1, refHigh: 1 };
+    expect(valueLabel({ value: 1, comparator: null, text: null, printedDecimals })).toBe('1.00');
+    expect(rangeLabel({ ...noRange, refLow: 4, refHigh: 6, printedDecimals })).toBe('4.0–6.0');
+  });
+
+  it('never rounds a value that was corrected to more decimals', () => {
+    expect(valueLabel({ value: 7.25, comparator: null, text: null, printedDecimals: { value: 1 } })).toBe('7.25');
   });
 });

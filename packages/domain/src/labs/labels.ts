@@ -1,8 +1,8 @@
 import type { Comparator, Flag } from './flag';
 import type { Biomarker } from './labResult';
 
-type Valued = Pick<Biomarker, 'value' | 'comparator' | 'text'>;
-type Ranged = Pick<Biomarker, 'refLow' | 'refHigh' | 'refText'>;
+type Valued = Pick<Biomarker, 'value' | 'comparator' | 'text' | 'printedDecimals'>;
+type Ranged = Pick<Biomarker, 'refLow' | 'refHigh' | 'refLowStrict' | 'refHighStrict' | 'refText' | 'printedDecimals'>;
 type Flagged = Pick<Biomarker, 'flag' | 'critical'>;
 
 const COMPARATOR_SIGNS: Readonly<Record<Comparator, string>> = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
@@ -16,10 +16,20 @@ export const FLAG_LABELS: Readonly<Record<Flag, string>> = {
 
 const OTHER_PANEL = 'Other tests';
 
+/** How many decimals a number is written with: 2 for `1.00` and for `0,25`. */
+export function decimalsIn(written: string | number): number {
+  return /[.,](\d+)\s*$/.exec(String(written))?.[1]?.length ?? 0;
+}
+
+/** A number with the trailing zeros that it was printed with. It never drops a digit. */
+export function numberLabel(value: number, decimals = 0): string {
+  return decimals > decimalsIn(value) ? value.toFixed(decimals) : String(value);
+}
+
 /** The result without its unit: `7.1`, `<0.5`, `Negative`. Empty for a line that could not be read. */
-export function valueLabel({ value, comparator, text }: Valued): string {
+export function valueLabel({ value, comparator, text, printedDecimals }: Valued): string {
   if (value === null) return text ?? '';
-  return `${comparator ? COMPARATOR_SIGNS[comparator] : ''}${value}`;
+  return `${comparator ? COMPARATOR_SIGNS[comparator] : ''}${numberLabel(value, printedDecimals?.value)}`;
 }
 
 /** Without the sign, `6.1 10^9/L` is easily read as 6.110. */
@@ -31,11 +41,14 @@ export function resultLabel(row: Valued & Pick<Biomarker, 'unit'>): string {
   return `${valueLabel(row)} ${unitLabel(row.unit)}`.trim();
 }
 
-export function rangeLabel({ refLow, refHigh, refText }: Ranged): string | null {
-  if (refLow === null) return refHigh === null ? refText : `up to ${refHigh}`;
-  if (refHigh === null) return `${refLow} or more`;
-  // A dash beside a minus sign is hard to read.
-  return refLow < 0 ? `${refLow} to ${refHigh}` : `${refLow}–${refHigh}`;
+export function rangeLabel(row: Ranged): string | null {
+  const { refLow, refHigh, refLowStrict, refHighStrict, refText, printedDecimals } = row;
+  const low = refLow === null ? null : `${refLowStrict ? '>' : ''}${numberLabel(refLow, printedDecimals?.refLow)}`;
+  const high = refHigh === null ? null : `${refHighStrict ? '<' : ''}${numberLabel(refHigh, printedDecimals?.refHigh)}`;
+  if (low === null) return high === null || refHighStrict ? (high ?? refText) : `up to ${high}`;
+  if (high === null) return refLowStrict ? low : `${low} or more`;
+  // A dash beside a sign is hard to read.
+  return /^\d/.test(low) && !refHighStrict ? `${low}–${high}` : `${low} to ${high}`;
 }
 
 /** `Range 3.9–5.5`, or `Reference: Negative` where the report gives it in words. */
