@@ -24,7 +24,13 @@ export interface ReportDraft {
   readonly needsDateConfirmation: boolean;
 }
 
-const URGENCY_OF = { harmless: 'none', routine: 'routine', soon: 'days', today: 'today', now: 'emergency' } as const;
+const URGENCY_OF = {
+  harmless: 'none',
+  routine: 'routine',
+  soon: 'days',
+  today: 'today',
+  now: 'emergency',
+} as const;
 
 /** Drafts a report's texts for a reviewer to check. */
 export function draftReport(input: DraftInput): ReportDraft {
@@ -37,7 +43,14 @@ export function draftReport(input: DraftInput): ReportDraft {
   const urgency = input.chosenUrgency ?? suggestedUrgency;
   return {
     critical: findings.map(({ critical }) => critical),
-    interpretation: { urgency, advice: adviceFor(urgency, 'doctor'), warningSigns: [], findings: [], nextSteps: [], calculated: [] },
+    interpretation: {
+      urgency,
+      advice: adviceFor(urgency, 'doctor'),
+      warningSigns: [],
+      findings: [],
+      nextSteps: [],
+      calculated: [],
+    },
     suggestedUrgency,
     needsUrgencyChoice: false,
     needsDateConfirmation: false,

@@ -4,14 +4,16 @@ export type Contact = 'doctor' | 'maternity';
 
 const ADVICE: Readonly<Record<Contact, Readonly<Record<Urgency, string>>>> = {
   doctor: {
-    emergency: 'Get emergency care now, even if you feel well. Call emergency services or go to an emergency department.',
+    emergency:
+      'Get emergency care now, even if you feel well. Call emergency services or go to an emergency department.',
     today: 'Speak to a doctor today, even if you feel well. If your clinic is closed, use urgent care.',
     days: 'Speak to your doctor in the next few days, and within a week.',
     routine: 'Talk this over with your doctor at a routine visit.',
     none: 'Nothing in this report needs action.',
   },
   maternity: {
-    emergency: 'Call your maternity unit now, day or night, even if you feel well. If you can’t reach it, call emergency services.',
+    emergency:
+      'Call your maternity unit now, day or night, even if you feel well. If you can’t reach it, call emergency services.',
     today: 'Call your midwife or maternity unit today, even if you feel well.',
     days: 'Speak to your midwife or doctor in the next few days, and within a week.',
     routine: 'Talk this over with your midwife or doctor at a routine visit.',

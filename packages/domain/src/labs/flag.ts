@@ -15,7 +15,9 @@ export const printedDetailFields = {
   refLowStrict: z.boolean().optional(),
   refHighStrict: z.boolean().optional(),
   /** How many decimals each number was printed with, so that `1.00` stays `1.00`. */
-  printedDecimals: z.object({ value: decimalsSchema, refLow: decimalsSchema, refHigh: decimalsSchema }).optional(),
+  printedDecimals: z
+    .object({ value: decimalsSchema, refLow: decimalsSchema, refHigh: decimalsSchema })
+    .optional(),
 };
 
 export interface RangedValue {
@@ -36,7 +38,8 @@ export function flagOf(row: RangedValue): Flag | null {
   if (value === null || (refLow === null && refHigh === null)) return null;
   const low = refLow ?? -Infinity;
   const high = refHigh ?? Infinity;
-  const isLow = value < low || (value === low && (comparator === '<' || (refLowStrict && comparator !== '>')));
+  const isLow =
+    value < low || (value === low && (comparator === '<' || (refLowStrict && comparator !== '>')));
   const isHigh =
     value > high || (value === high && (comparator === '>' || (refHighStrict && comparator !== '<')));
 

@@ -1,6 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { flagLabel, flagTone, isOutOfRange, panelsLabel, panelsOf, rangeLabel, resultLabel, valueLabel } from './labels';
+import {
+  flagLabel,
+  flagTone,
+  isOutOfRange,
+  panelsLabel,
+  panelsOf,
+  rangeLabel,
+  resultLabel,
+  valueLabel,
+} from './labels';
 
 const row = (fields) => ({
   value: 7.1,
@@ -75,6 +84,8 @@ describe('what was printed', () => {
   });
 
   it('never rounds a value that was corrected to more decimals', () => {
-    expect(valueLabel({ value: 7.25, comparator: null, text: null, printedDecimals: { value: 1 } })).toBe('7.25');
+    expect(valueLabel({ value: 7.25, comparator: null, text: null, printedDecimals: { value: 1 } })).toBe(
+      '7.25',
+    );
   });
 });

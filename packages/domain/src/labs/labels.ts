@@ -2,7 +2,10 @@ import type { Comparator, Flag } from './flag';
 import type { Biomarker } from './labResult';
 
 type Valued = Pick<Biomarker, 'value' | 'comparator' | 'text' | 'printedDecimals'>;
-type Ranged = Pick<Biomarker, 'refLow' | 'refHigh' | 'refLowStrict' | 'refHighStrict' | 'refText' | 'printedDecimals'>;
+type Ranged = Pick<
+  Biomarker,
+  'refLow' | 'refHigh' | 'refLowStrict' | 'refHighStrict' | 'refText' | 'printedDecimals'
+>;
 type Flagged = Pick<Biomarker, 'flag' | 'critical'>;
 
 const COMPARATOR_SIGNS: Readonly<Record<Comparator, string>> = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
@@ -43,8 +46,10 @@ export function resultLabel(row: Valued & Pick<Biomarker, 'unit'>): string {
 
 export function rangeLabel(row: Ranged): string | null {
   const { refLow, refHigh, refLowStrict, refHighStrict, refText, printedDecimals } = row;
-  const low = refLow === null ? null : `${refLowStrict ? '>' : ''}${numberLabel(refLow, printedDecimals?.refLow)}`;
-  const high = refHigh === null ? null : `${refHighStrict ? '<' : ''}${numberLabel(refHigh, printedDecimals?.refHigh)}`;
+  const low =
+    refLow === null ? null : `${refLowStrict ? '>' : ''}${numberLabel(refLow, printedDecimals?.refLow)}`;
+  const high =
+    refHigh === null ? null : `${refHighStrict ? '<' : ''}${numberLabel(refHigh, printedDecimals?.refHigh)}`;
   if (low === null) return high === null || refHighStrict ? (high ?? refText) : `up to ${high}`;
   if (high === null) return refLowStrict ? low : `${low} or more`;
   // A dash beside a sign is hard to read.

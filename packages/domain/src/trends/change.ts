@@ -1,9 +1,10 @@
 import { type Biomarker, type Flag, flagOf, type UnitScale } from '../labs';
-import { formatDate, foldText } from '../text';
+import { formatDate } from '../text';
+import { type Direction, directionOf, type Movement, movementOf, variationsBetween } from './changeRule';
 import { convert, type Reading, readingIn, readingLabel, scaleOfTrend } from './convert';
 import { printedScaleOf, type Trend, type TrendPoint } from './trend';
 
-export type Direction = 'rising' | 'falling' | 'steady' | 'unknown';
+export * from './changeRule';
 
 export interface Change {
   readonly from: TrendPoint;
@@ -22,24 +23,6 @@ const PLACES: Readonly<Record<Flag, string>> = {
   high: 'above the range',
   abnormal: 'not as expected',
 };
-
-/** A value such as `<0.5` is an interval, which has a direction only from a value outside it. */
-function directionOfReadings(before: Reading, after: Reading): Direction {
-  if (before.value === null || after.value === null) return 'unknown';
-  const [was, is] = [before.comparator?.[0], after.comparator?.[0]];
-  if (before.value === after.value && was === is) return 'steady';
-  if (after.value >= before.value && was !== '>' && is !== '<') return 'rising';
-  return after.value <= before.value && was !== '<' && is !== '>' ? 'falling' : 'unknown';
-}
-
-/** Judged in the later report's unit, so that the unit on show has no say in it. */
-function directionOf(before: Biomarker, after: Biomarker): Direction {
-  if (before.value === null && after.value === null) {
-    return foldText(before.text ?? '') === foldText(after.text ?? '') ? 'steady' : 'unknown';
-  }
-  const scale = printedScaleOf(after);
-  return directionOfReadings(readingIn(before, scale), readingIn(after, scale));
-}
 
 function exactValue(biomarker: Biomarker, scale: UnitScale): number | null {
   if (biomarker.value === null || biomarker.comparator) return null;
@@ -79,18 +62,25 @@ function rangeWords(before: Biomarker, after: Biomarker): string {
 }
 
 function variationWords(before: Biomarker, after: Biomarker): string {
-  const variation = after.analyte?.variation;
-  if (!variation) return '';
-  const scale = after.analyte?.scales.find(({ unit }) => unit === variation.unit) ?? printedScaleOf(after);
-  const [first, second] = [exactValue(before, scale), exactValue(after, scale)];
-  if (first === null || second === null || first <= 0) return '';
-
-  const percent = (second / first - 1) * 100;
-  const isLarge = percent > variation.risePercent || -percent > variation.fallPercent;
-  return `, a change ${isLarge ? 'larger than' : 'within'} usual short-term variation`;
+  const size = variationsBetween(before, after);
+  if (size === null) return '';
+  return `, a change ${Math.abs(size) > 1 ? 'larger than' : 'within'} usual short-term variation`;
 }
 
-/** The one rule for what a change means: how a point differs from the report before it. Null for the first. */
+/** Whether the test was stable, jumped or has been drifting, up to a point. Null for the first report. */
+export function movementTo(trend: Trend, to: TrendPoint = trend.latest): Movement<TrendPoint> | null {
+  const { points } = trend;
+  const before = points.slice(
+    0,
+    points.findIndex((point) => point.labResultId === to.labResultId),
+  );
+  return movementOf([
+    ...before.filter((point, index) => point.labResultId !== points[index + 1]?.labResultId),
+    to,
+  ]);
+}
+
+/** In words, how a point differs from the report before it. Null for the first. */
 export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | null {
   const from = trend.points[trend.points.findIndex((point) => point.labResultId === to.labResultId) - 1];
   if (!from) return null;

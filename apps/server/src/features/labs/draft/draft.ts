@@ -84,7 +84,11 @@ export function redraft(draft: Draft, { patient, earlier }: PatientHistory): Dra
   const { explanations, summary } = draftReport({
     rows: factsOf(draft),
     sampleDate: draft.sampleDate,
-    patient: { ...patient, sex: patient.sex === 'other' ? null : patient.sex, medicines: patient.medicines?.map((name) => ({ name })) },
+    patient: {
+      ...patient,
+      sex: patient.sex === 'other' ? null : patient.sex,
+      medicines: patient.medicines?.map((name) => ({ name })),
+    },
     earlier: earlier.map((report) => ({ sampleDate: report.sampleDate, rows: factsOf(report) })),
   });
   const texts = new Map(keptRows(draft).map((row, index) => [row.id, explanations[index]]));
