@@ -7,4 +7,5 @@ export * from './request';
 export * from './review';
 export * from './reviewChange';
 export * from './status';
+export * from './thread';
 export * from './urgency';

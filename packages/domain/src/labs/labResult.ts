@@ -5,8 +5,17 @@ import { analyteSchema } from './analyte';
 import { interpretationSchema } from './findings';
 import { COMPARATORS, FLAGS, printedDetailFields } from './flag';
 import { LAB_STATUSES } from './status';
+import { messageSchema } from './thread';
 
 export const DISCLAIMER = 'Information only, not a diagnosis';
+
+/** A value from a dated earlier column of a cumulative report, in the unit of its row. */
+export const earlierColumnSchema = z.object({
+  sampleDate: calendarDateSchema,
+  value: z.number(),
+  comparator: z.enum(COMPARATORS).nullable(),
+});
+export type EarlierColumn = z.infer<typeof earlierColumnSchema>;
 
 /** `value`, `unit` and the limits are as the laboratory printed them. */
 export const biomarkerSchema = z.object({
@@ -28,12 +37,19 @@ export const biomarkerSchema = z.object({
   flag: z.enum(FLAGS).nullable(),
   critical: z.boolean(),
   explanation: z.string(),
+  /** The reviewer's own words. */
+  note: z.string().optional(),
+  earlierColumns: z.array(earlierColumnSchema).optional(),
   standard: z.object({ value: z.number(), unit: z.string() }).nullable(),
   analyte: analyteSchema.nullable(),
 });
 export type Biomarker = z.infer<typeof biomarkerSchema>;
 
-/** A result as its patient sees it. The optional fields are there once it is ready. */
+/** A page that gave no result. `message` names it, with the cause where that is known. */
+const unreadPageSchema = z.object({ page: z.int(), message: z.string(), documentId: idSchema.optional() });
+export type UnreadPage = z.infer<typeof unreadPageSchema>;
+
+/** A result as its patient sees it. The fields from `reviewedBy` on are there once it is ready. */
 export const labResultSchema = z.object({
   ...syncedFields,
   documentId: idSchema,
@@ -43,7 +59,24 @@ export const labResultSchema = z.object({
   fasting: z.boolean().nullable(),
   status: z.enum(LAB_STATUSES),
   error: z.string().nullable(),
+  submittedAt: timestampSchema.optional(),
+  /** Shared by the reports that were sent together. */
+  batchId: idSchema.optional(),
+  /** There while `sampleDate` is only a stand-in, with the dates that an ambiguous print may mean. */
+  undated: z.object({ choices: z.array(calendarDateSchema) }).optional(),
+  progress: z.object({ page: z.int(), pageCount: z.int() }).optional(),
+  unreadPages: z.array(unreadPageSchema).optional(),
+  /** A reviewer failed it, so reading the same file again would not help. */
+  sentBack: z.boolean().optional(),
+  thread: z.array(messageSchema).optional(),
   reviewedBy: idSchema.nullish(),
+  reviewerName: z.string().optional(),
+  /** The reviewer's own words on the whole report. */
+  note: z.string().optional(),
+  /** What the latest amendment changed, a sentence each. */
+  amendments: z.array(z.string()).optional(),
+  /** The server has yet to hear that this urgent result was opened. */
+  awaitsOpening: z.boolean().optional(),
   reviewedAt: timestampSchema.optional(),
   amendedAt: timestampSchema.optional(),
   summary: z.string().optional(),
