@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { ApiClient } from './apiClient';
+import { copyEmptyDatabase } from './emptyDatabase';
 import { type MailCatcher, startMailCatcher } from './mailCatcher';
 import { type ServerOptions, type ServerProcess, type Settings, startServer } from './serverProcess';
 
@@ -27,6 +28,7 @@ function reviewerEmail(index: number): string {
 /** The built server and a mail catcher, on data that is thrown away afterwards. */
 export async function startStack(settings: Settings = {}, options?: ServerOptions): Promise<Stack> {
   const dataDir = await mkdtemp(join(tmpdir(), 'steadwell-'));
+  if (!settings.DATA_DIR && !settings.DATABASE_URL && !options?.bin) await copyEmptyDatabase(dataDir);
   const mail = await startMailCatcher();
 
   async function cleanUp(): Promise<void> {
@@ -39,6 +41,7 @@ export async function startStack(settings: Settings = {}, options?: ServerOption
     SMTP_URL: mail.url,
     SECRET_KEY: randomBytes(32).toString('hex'),
     REVIEWER_EMAILS: Array.from({ length: REVIEWER_COUNT }, (_, index) => reviewerEmail(index)).join(),
+    REVIEWER_SECOND_FACTOR: 'off',
   };
   const server = await startServer({ ...defaults, ...settings }, options).catch(async (error: unknown) => {
     await cleanUp();

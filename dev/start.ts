@@ -46,6 +46,7 @@ const server = await startServer({
   SMTP_URL: mail.url,
   SECRET_KEY: ownSecretKey(),
   REVIEWER_EMAILS: [DEMO_REVIEWER, REVIEWER_EMAILS].filter(Boolean).join(),
+  REVIEWER_SECOND_FACTOR: 'off',
 }).catch((error: Error) => fail(error.message));
 
 server.process.stderr?.pipe(process.stderr);

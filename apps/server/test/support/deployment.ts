@@ -31,6 +31,7 @@ export async function deploy(postgresUrl?: string, extra: Settings = {}) {
     TMPDIR: storage.env.DATA_DIR,
     SMTP_URL: mail.url,
     REVIEWER_EMAILS: REVIEWER,
+    REVIEWER_SECOND_FACTOR: 'off',
     ...extra,
   };
   const processes: ServerProcess[] = [];

@@ -57,7 +57,12 @@ class TestServer {
     const storage = await newStorage(env.DATABASE_URL ?? process.env.TEST_DATABASE_URL);
     this.removeStorage = storage.remove;
     this.mail = await startMailCatcher();
-    const usual = { PORT: '0', SMTP_URL: this.mail.url, REVIEWER_EMAILS: `${REVIEWER},${SECOND_REVIEWER}` };
+    const usual = {
+      PORT: '0',
+      SMTP_URL: this.mail.url,
+      REVIEWER_EMAILS: `${REVIEWER},${SECOND_REVIEWER}`,
+      REVIEWER_SECOND_FACTOR: 'off',
+    };
     await this.launch({ ...storage.env, ...usual, ...env });
     return this;
   }

@@ -1,16 +1,11 @@
-import {
-  Catch,
-  HttpException,
-  HttpStatus,
-  Logger,
-  type ArgumentsHost,
-  type ExceptionFilter,
-} from '@nestjs/common';
+import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import { generalCodeOf, type ErrorCode } from '@steadwell/domain/api';
 import type { Response } from 'express';
 
 import { EnvelopeError } from '../encryption/envelope';
 import { codeOf, describeFailure, isDiskFull } from '../failures';
 import { RateLimitException } from '../limits/rateLimits.service';
+import { ApiException } from './apiException';
 
 const SERVER_FAULTS_FROM = 500;
 const logger = new Logger('Request');
@@ -27,30 +22,24 @@ function isDatabaseOutage(error: unknown): boolean {
   return endsConnection || OUTAGE_CODE.test(codeOf(error)) || OUTAGE_MESSAGE.test(error.message);
 }
 
-function explain(error: unknown): [message: string, status: HttpStatus] {
-  if (isDiskFull(error)) {
-    return ['The server has run out of space. Try again later.', HttpStatus.INSUFFICIENT_STORAGE];
-  }
+function explain(error: unknown): [code: ErrorCode, message: string] {
+  if (isDiskFull(error)) return ['server_full', 'The server has run out of space. Try again later.'];
   if (isDatabaseOutage(error)) {
-    return ['The server can’t reach its database. Try again in a moment.', HttpStatus.SERVICE_UNAVAILABLE];
+    return ['database_down', 'The server can’t reach its database. Try again in a moment.'];
   }
   if (error instanceof URIError || UNSTORABLE_VALUE_CODE.test(codeOf(error))) {
-    return ['The request holds a character or a value that can’t be used.', HttpStatus.BAD_REQUEST];
+    return ['invalid_request', 'The request holds a character or a value that can’t be used.'];
   }
   if (error instanceof EnvelopeError) {
-    return [
-      'The server’s copy of this file is damaged. Add the file again.',
-      HttpStatus.INTERNAL_SERVER_ERROR,
-    ];
+    return ['file_damaged', 'The server’s copy of this file is damaged. Add the file again.'];
   }
-  if (codeOf(error) === MISSING_PARENT_CODE) return ['This has just been deleted.', HttpStatus.NOT_FOUND];
-  return ['Something went wrong on the server. Try again later.', HttpStatus.INTERNAL_SERVER_ERROR];
+  if (codeOf(error) === MISSING_PARENT_CODE) return ['not_found', 'This has just been deleted.'];
+  return ['server_error', 'Something went wrong on the server. Try again later.'];
 }
 
 /** Gives every failure the same shape, with a message that a person can act on. */
 export function sendFailure(error: unknown, response: Response): void {
-  const refusal =
-    error instanceof HttpException ? error : new HttpException(...explain(error), { cause: error });
+  const refusal = error instanceof HttpException ? error : new ApiException(...explain(error), error);
   const statusCode = refusal.getStatus();
   if (statusCode >= SERVER_FAULTS_FROM)
     logger.error(`${refusal.message} (${describeFailure(refusal.cause)})`);
@@ -58,10 +47,11 @@ export function sendFailure(error: unknown, response: Response): void {
 
   if (refusal instanceof RateLimitException) response.set('Retry-After', String(refusal.retryAfterSeconds));
   const details = refusal.getResponse();
+  const code = refusal.errorCode ?? generalCodeOf(statusCode);
   response
     .status(statusCode)
     .type('json')
-    .json({ ...(typeof details === 'object' && details), statusCode, message: refusal.message });
+    .json({ ...(typeof details === 'object' && details), statusCode, code, message: refusal.message });
 }
 
 @Catch()
