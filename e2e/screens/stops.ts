@@ -58,6 +58,7 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/profile', steps: ['Theme', 'Close', 'Delete account'] },
   { route: '/profile/edit' },
   { route: '/reminders' },
+  { route: '/incoming' },
   { route: '/about' },
   { route: '/+not-found' },
 ];

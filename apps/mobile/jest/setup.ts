@@ -20,6 +20,13 @@ jest.mock('react-native-blob-util', () => ({
 }));
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: jest.fn(() => false) }));
 
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+}));
+
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,

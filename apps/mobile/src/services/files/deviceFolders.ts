@@ -5,9 +5,10 @@ import { newId } from '@/core/ids';
 import type { PrivateFolder } from './privateFolder';
 
 export const SHARED_FOLDER = 'Shared';
+export const INCOMING_FOLDER = 'Incoming';
 
 /** Where the pickers, the printer and sharing leave copies in the cache. */
-const TEMPORARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'Print', SHARED_FOLDER];
+const TEMPORARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'Print', SHARED_FOLDER, INCOMING_FOLDER];
 
 /** The native configuration keeps all of the app's documents out of backups. */
 export function openFolder(folderName: string): PrivateFolder {

@@ -2,10 +2,11 @@ import { FILE_TOO_LARGE, MAX_FILE_BYTES, mimeOfContent, UNSUPPORTED_FILE } from 
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
-import { AppError } from '@/core/errors';
+import { AppError, describeError } from '@/core/errors';
 
 import type { LocalFile } from './fileStorage';
 import { fileNameFor } from './fileName';
+import { noteEarlierPages, takeEarlierPages, takeSharedFiles } from './incoming';
 import { inspectFile } from './localFile';
 
 type FileSource = 'files' | 'camera' | 'photos';
@@ -56,11 +57,50 @@ async function check({ uri, name }: Choice, isOneOfSeveral: boolean): Promise<Pi
   throw new AppError(isOneOfSeveral && name ? `${name}: ${problem}` : problem);
 }
 
+interface PickOptions {
+  readonly multiple?: boolean;
+  /** What the form already holds. It comes back with the photo, should the system end the app meanwhile. */
+  readonly earlierPages?: readonly PickedFile[];
+}
+
 /** Empty if the user cancels. Rejects, in words for the user, if a file is too large or of another type. */
 export async function pickFiles(
   source: FileSource,
-  { multiple = false }: { multiple?: boolean } = {},
+  { multiple = false, earlierPages = [] }: PickOptions = {},
 ): Promise<PickedFile[]> {
+  noteEarlierPages(earlierPages);
   const choices = await { files: chooseFiles, camera: takePhoto, photos: choosePhotos }[source](multiple);
   return Promise.all(choices.map((choice) => check(choice, choices.length > 1)));
+}
+
+/** Files that reached the app with no form waiting for them. */
+export interface Arrival {
+  readonly origin: 'shared' | 'recovered';
+  readonly files: readonly PickedFile[];
+  /** Why each of the others was left out. */
+  readonly problems: readonly string[];
+}
+
+async function arrivalOf(origin: Arrival['origin'], choices: readonly Choice[]): Promise<Arrival | null> {
+  if (choices.length === 0) return null;
+  const checks = await Promise.allSettled(choices.map((choice) => check(choice, choices.length > 1)));
+  return {
+    origin,
+    files: checks.flatMap((checked) => (checked.status === 'fulfilled' ? checked.value : [])),
+    problems: checks.flatMap((checked) =>
+      checked.status === 'rejected' ? describeError(checked.reason) : [],
+    ),
+  };
+}
+
+/** What another app has shared with this one, once. */
+export async function receiveShare(): Promise<Arrival | null> {
+  return arrivalOf('shared', await takeSharedFiles());
+}
+
+/** Android may end the app while the camera or the photo picker is in front, and then keeps their result. */
+export async function recoverPhotos(): Promise<Arrival | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const photos = result && 'assets' in result ? photosOf(result) : [];
+  return photos.length > 0 ? arrivalOf('recovered', [...(await takeEarlierPages()), ...photos]) : null;
 }

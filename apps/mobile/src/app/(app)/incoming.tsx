@@ -1,0 +1,1 @@
+export { IncomingFilesScreen as default } from '@/features/incoming/IncomingFilesScreen';
