@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import brandNames from './brandNames.json';
+import brands from './brands.json';
 import genericNames from './genericNames.json';
 import { suggestDrugs } from './suggestDrugs';
 
-const NAMES = [...genericNames, ...brandNames];
+const NAMES = [...genericNames, ...Object.keys(brands)];
 
 test('the list holds over a thousand different names, and no dose', () => {
   expect(new Set(NAMES.map((name) => name.toLowerCase())).size).toBe(NAMES.length);

@@ -1,13 +1,13 @@
 import { foldText } from '@steadwell/domain/text';
 
-import brandNames from './brandNames.json';
+import brands from './brands.json';
 import genericNames from './genericNames.json';
 
 const MAX_SUGGESTIONS = 10;
 /** One wrong letter in fewer than these fits too many names to help. */
 const MIN_LETTERS_FOR_TYPO = 4;
 
-const DRUGS = [...genericNames, ...brandNames].map((name) => ({ name, key: searchKey(name) }));
+const DRUGS = [...genericNames, ...Object.keys(brands)].map((name) => ({ name, key: searchKey(name) }));
 
 function searchKey(text: string): string {
   return foldText(text.replace(/[-/]/g, ' '));
