@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@steadwell/domain/time';
 
 import { type Action, type Clock, pendingActions, type Plan, supplyOf } from '../plan';
 import { type Alert, type AlertOptions, inFiringOrder } from './alert';
+import { asLastRung, standsFor } from './dailyRepeats';
 import { wantedAlerts } from './wantedAlerts';
 import { actionAlert } from './wording';
 
@@ -24,7 +25,7 @@ function occasionOf({ id, dueAt }: Pick<Action, 'id' | 'dueAt'>): string {
   return `${id} ${dueAt}`;
 }
 
-function contentOf({ kind, fireAt, title, body, actions, buttons }: Alert): string {
+function contentOf({ kind, fireAt, title, body, actions, buttons, vital, daily }: Alert): string {
   return JSON.stringify([
     kind,
     fireAt,
@@ -32,6 +33,8 @@ function contentOf({ kind, fireAt, title, body, actions, buttons }: Alert): stri
     body,
     actions.map(occasionOf),
     buttons.map(({ label }) => label),
+    vital,
+    daily,
   ]);
 }
 
@@ -58,17 +61,21 @@ function stillToSay(rung: readonly Alert[], plan: Plan, clock: Clock, hideNames:
   return current;
 }
 
-/** `overdue` alerts never rang, as after a force-stop or under a late inexact alarm. They ring now, once. */
+/**
+ * `overdue` alerts never rang, as after a force-stop or under a late inexact alarm. They ring now, once.
+ * What is left on display of a repeat that ends is fixed to its day, since no later ring will replace it.
+ */
 function displayChanges(
-  shown: readonly Alert[],
-  overdue: readonly Alert[],
+  { shown, overdue, repeats }: Record<'shown' | 'overdue' | 'repeats', readonly Alert[]>,
   current: Map<Alert, Alert>,
 ): AlertChange[] {
   const changes: AlertChange[] = [];
   for (const alert of shown) {
     const wording = current.get(alert);
+    const hasEnded = alert.daily && !repeats.some(({ id }) => id === alert.id);
     if (!wording) changes.push({ step: 'dismiss', alert });
-    else if (!isSame(wording, alert)) changes.push({ step: 'reword', alert: wording });
+    else if (hasEnded || !isSame(wording, alert))
+      changes.push({ step: 'reword', alert: { ...wording, daily: undefined } });
   }
   for (const alert of overdue) {
     const wording = current.get(alert);
@@ -107,14 +114,20 @@ export function alertChanges(
   const lateness = ({ fireAt }: Alert): number => clock.now.getTime() - Date.parse(fireAt);
   const hasRung = ({ id, fireAt }: Alert): boolean =>
     held.shown.some((alert) => alert.id === id && alert.fireAt === fireAt);
-  const queued = held.pending.filter((alert) => lateness(alert) < 0);
-  const overdue = held.pending.filter((alert) => lateness(alert) >= DELIVERY_MS);
-  const rung = [...held.shown, ...overdue.filter((alert) => !hasRung(alert))];
+  const queued = held.pending.filter((alert) => alert.daily || lateness(alert) < 0);
+  const overdue = held.pending.filter((alert) => !alert.daily && lateness(alert) >= DELIVERY_MS);
+  const shown = held.shown.map((alert) => asLastRung(alert, plan, clock));
+  const rung = [...shown, ...overdue.filter((alert) => !hasRung(alert))];
+  const current = stillToSay(rung, plan, clock, options.hideNames);
 
+  // Rewording an alert takes the place of a pending one with its id.
+  const reworded = shown.filter((alert) => !isSame(current.get(alert) ?? alert, alert));
+  const lasting = queued.filter((alert) => alert.daily && !reworded.some(({ id }) => id === alert.id));
   const wanted = wantedAlerts(plan, clock, options);
+  const toHold = wanted.map((alert) => lasting.find((repeat) => standsFor(repeat, alert)) ?? alert);
   const changes = [
-    ...displayChanges(held.shown, overdue, stillToSay(rung, plan, clock, options.hideNames)),
-    ...queueChanges(wanted, queued, options.capacity - held.pending.length + overdue.length),
+    ...displayChanges({ shown, overdue, repeats: toHold.filter(({ daily }) => daily) }, current),
+    ...queueChanges(toHold, queued, options.capacity - held.pending.length + overdue.length),
   ];
   return { wanted, changes };
 }

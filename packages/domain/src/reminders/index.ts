@@ -1,4 +1,5 @@
 export * from './alert';
 export * from './alertChanges';
+export { asLastRung } from './dailyRepeats';
 export * from './wantedAlerts';
 export { testAlert } from './wording';

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { anySchedule, anyZone } from '../../test/planArbitraries';
 import { NEW_YORK, PlanFixture } from '../../test/planFixture';
 import { dateIn, pendingActions, supplyRevision, timeIn } from '../plan';
 import type { ItemDraft } from '../records';
+import { DEFAULT_DISPLAY, setDisplay } from '../text';
 import type { Alert, AlertOptions } from './alert';
 import { wantedAlerts } from './wantedAlerts';
 
-const ANDROID: AlertOptions = { capacity: 50, snoozes: {}, hideNames: false };
+const OPTIONS: AlertOptions = { capacity: 50, snoozes: {}, hideNames: false };
 
 const anItem = (fields: Partial<ItemDraft> = {}) => new PlanFixture('2027-06-07 00:30', fields);
 const aVisit = (date: string) =>
@@ -18,7 +19,7 @@ function alertsOf(items: PlanFixture[], options: Partial<AlertOptions> = {}) {
   return wantedAlerts(
     items.flatMap(({ plan }) => plan),
     items[0]!.context,
-    { ...ANDROID, ...options },
+    { ...OPTIONS, ...options },
   );
 }
 
@@ -64,6 +65,11 @@ describe('when alerts ring', () => {
   test('only a medicine is followed up, once, and only within the next 24 hours', () => {
     const items = [anItem({ times: ['08:00', '20:00'] }), anItem({ type: 'habit', times: ['09:00'] })];
     expect(timesOf(alertsOf(items), 'followUp')).toEqual(['06-07 08:30', '06-07 20:30']);
+  });
+
+  test('a medicine’s next dose is followed up, although the one before was answered over a day earlier', () => {
+    const item = anItem().at('2027-06-07 08:04').decide('2027-06-07');
+    expect(timesOf(alertsOf([item]), 'followUp')).toEqual(['06-08 08:30']);
   });
 
   test('a snooze that reaches past the follow-up takes its place', () => {
@@ -130,6 +136,12 @@ describe('what alerts say', () => {
     expect(labelsOf(alert)).toEqual(['All 4 taken', 'Skip all 4', 'Snooze 10 min']);
   });
 
+  test('times follow the device’s 12-hour clock', () => {
+    setDisplay({ ...DEFAULT_DISPLAY, clock: '12h' });
+    onTestFinished(() => setDisplay(DEFAULT_DISPLAY));
+    expect(alertsOf([anItem({ times: ['20:00'] })])[0]?.body).toMatch(/^5 mg · Due at 8:00\spm$/);
+  });
+
   test('no button claims to tick a measurement', () => {
     expect(labelsOf(alertsOf([pressure])[0])).toEqual(['Log reading', 'Skip', 'Snooze 10 min']);
     expect(labelsOf(alertsOf([...medicines, pressure])[0])).toEqual([
@@ -187,6 +199,15 @@ describe('the limit of the system', () => {
     expect(due).toEqual(expect.arrayContaining(['06-26 20:00', '06-27 08:00', '08-01 11:15', '11-01 11:15']));
   });
 
+  test('with room to spare the queue reaches ten weeks, and holds the whole of a course that ends sooner', () => {
+    const times = ['08:00', '12:00', '16:00', '20:00'];
+    const queueOf = (endDate: string | null) => alertsOf([anItem({ times, endDate })], { capacity: 300 });
+
+    expect(timesOf(queueOf(null), 'last')).toEqual(['08-15 15:59']);
+    expect(timesOf(queueOf('2027-07-06'), 'due')).toHaveLength(120);
+    expect(timesOf(queueOf('2027-07-06'), 'last')).toEqual([]);
+  });
+
   test('a plan that fits needs no notice', () => {
     const alerts = alertsOf([anItem({ endDate: '2027-06-20' }), aVisit('2028-11-01')]);
 
@@ -226,7 +247,7 @@ describe('the limit of the system', () => {
 
         expect(ringing.sort()).toEqual(expected.sort());
         expect(new Set(alerts.map(({ id }) => id)).size).toBe(alerts.length);
-        expect(alerts.length).toBeLessThan(ANDROID.capacity);
+        expect(alerts.length).toBeLessThan(OPTIONS.capacity);
       },
     );
     fc.assert(property, { seed: 7, numRuns: 80 });

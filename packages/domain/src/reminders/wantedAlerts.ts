@@ -12,20 +12,22 @@ import {
   pendingActions,
   type Plan,
   supplyOf,
+  timeIn,
 } from '../plan';
 import { groupBy } from '../plan/groupBy';
-import { type Alert, type AlertOptions, inFiringOrder } from './alert';
+import { type Alert, type AlertOptions, FOLLOW_UP_MINUTES, inFiringOrder } from './alert';
+import { repeatableIn } from './dailyRepeats';
 import { actionAlert, lastAlert, refillAlert } from './wording';
-
-export const FOLLOW_UP_MINUTES = 30;
 
 const REFILL_TIME = '10:00';
 /** Left free for a test alert or a snooze, and so that a replacement can be set before the old one goes. */
 const SPARE_PLACES = 1;
-/** Few enough that two daily times still reach day 20 within Android's 50. */
 const PLACES_FOR_RARE_ALERTS = 4;
+/** Where the system has room to spare, the queue ends after ten weeks, unless that leaves it very short. */
+const REACH_DAYS = 70;
+const SHORTEST_QUEUE = 63;
 /** A busy plan fills the queue within days, so the schedule is read no further than it takes. */
-const HORIZONS_DAYS = [6, 14, 32, 64, 730];
+const HORIZONS_DAYS = [6, 24, REACH_DAYS + 4, 730];
 /** A lead time or a home clock can bring an alert this far before its action's date. */
 const HORIZON_MARGIN_DAYS = 2;
 const MAX_OVERDUE_PER_ITEM = 24;
@@ -34,6 +36,12 @@ interface Ring {
   readonly action: Action;
   readonly kind: 'due' | 'followUp' | 'snooze';
   readonly atMs: number;
+  readonly repeats?: boolean;
+}
+
+interface Planning extends AlertOptions {
+  readonly clock: Clock;
+  readonly canRepeat: ReturnType<typeof repeatableIn>;
 }
 
 /** A reminder that was set up after its lead time had passed rings when the action is due. */
@@ -42,48 +50,88 @@ function reminderMs({ item, dueAt }: Action, nowMs: number): number {
   return leadMs <= Math.min(nowMs, Date.parse(item.updatedAt)) ? Date.parse(dueAt) : leadMs;
 }
 
-function ringsOf(action: Action, nowMs: number, { snoozes }: AlertOptions): Ring[] {
-  const rings: Ring[] = [{ action, kind: 'due', atMs: reminderMs(action, nowMs) }];
-  const snoozedUntil = snoozes[action.id];
-  const snoozeMs = snoozedUntil === undefined ? -Infinity : Date.parse(snoozedUntil);
-  rings.push({ action, kind: 'snooze', atMs: snoozeMs });
+function followUpMs({ dueAt }: Action): number {
+  return Date.parse(dueAt) + FOLLOW_UP_MINUTES * MINUTE_MS;
+}
 
-  const followUpMs = Date.parse(action.dueAt) + FOLLOW_UP_MINUTES * MINUTE_MS;
-  if (action.item.type === 'medication' && snoozeMs < followUpMs && followUpMs <= nowMs + DAY_MS) {
-    rings.push({ action, kind: 'followUp', atMs: followUpMs });
+/**
+ * Those of the coming day, and each medicine's next however far off: the app may not run again before it is due.
+ */
+function dosesToFollowUp(actions: readonly Action[], nowMs: number): Set<Action> {
+  const doses = actions.filter((action) => action.item.type === 'medication' && followUpMs(action) > nowMs);
+  const byMedicine = [...groupBy(doses, ({ item }) => item.id).values()];
+  return new Set(
+    byMedicine.flatMap((own) =>
+      own.filter((dose, index) => index === 0 || followUpMs(dose) <= nowMs + DAY_MS),
+    ),
+  );
+}
+
+function ringsOf(actions: readonly Action[], { clock, snoozes, canRepeat }: Planning): Ring[] {
+  const nowMs = clock.now.getTime();
+  const followedUp = dosesToFollowUp(actions, nowMs);
+  const rings: Ring[] = [];
+  for (const action of actions) {
+    const snoozedUntil = snoozes[action.id];
+    const snoozeMs = snoozedUntil === undefined ? -Infinity : Date.parse(snoozedUntil);
+    rings.push(
+      { action, kind: 'due', atMs: reminderMs(action, nowMs) },
+      { action, kind: 'snooze', atMs: snoozeMs },
+    );
+    if (!followedUp.has(action)) continue;
+    const atMs = followUpMs(action);
+    if (snoozeMs < atMs) rings.push({ action, kind: 'followUp', atMs, repeats: canRepeat(action, atMs) });
   }
   return rings.filter(({ atMs }) => atMs > nowMs);
 }
 
-function alertsFor(actions: readonly Action[], { now }: Clock, options: AlertOptions): Alert[] {
-  const rings = actions.flatMap((action) => ringsOf(action, now.getTime(), options));
-  const minutes = groupBy(rings, ({ kind, atMs }) => `${kind} ${Math.floor(atMs / MINUTE_MS)}`);
+function alertsFor(actions: readonly Action[], planning: Planning): Alert[] {
+  const { zone } = planning.clock;
+  const labelOf = ({ kind, repeats }: Ring): string => (repeats ? 'daily' : kind);
+  const minutes = groupBy(
+    ringsOf(actions, planning),
+    (ring) => `${labelOf(ring)} ${Math.floor(ring.atMs / MINUTE_MS)}`,
+  );
   return [...minutes.values()].flatMap((group) => {
     const shared = group.map(({ action }) => action);
-    return group.slice(0, 1).map(({ action, kind, atMs }) => {
-      const id = kind === 'due' ? action.id : `${action.id}:${kind}`;
-      return actionAlert({ id, kind, fireAt: new Date(atMs).toISOString() }, shared, options.hideNames);
+    return group.slice(0, 1).map((ring) => {
+      const { action, kind, atMs, repeats } = ring;
+      const id = kind === 'due' ? action.id : `${action.id}:${labelOf(ring)}`;
+      const daily = repeats ? { time: timeIn(atMs, zone), zone } : undefined;
+      return actionAlert(
+        { id, kind, fireAt: new Date(atMs).toISOString(), daily },
+        shared,
+        planning.hideNames,
+      );
     });
   });
 }
 
+function roomFor(alerts: readonly Alert[], { capacity, clock }: Planning): number {
+  const reach = new Date(clock.now.getTime() + REACH_DAYS * DAY_MS).toISOString();
+  const withinReach = alerts.filter(({ fireAt }) => fireAt <= reach).length;
+  return Math.min(capacity - SPARE_PLACES, Math.max(SHORTEST_QUEUE, withinReach));
+}
+
 /** All of the plan's alerts, or more than fit. None is missing before the last one returned. */
-function nearestAlerts(courses: Plan, clock: Clock, options: AlertOptions): Alert[] {
-  const limitPerItem = options.capacity + MAX_OVERDUE_PER_ITEM;
+function nearestAlerts(courses: Plan, planning: Planning): Alert[] {
+  const { clock, capacity } = planning;
+  const limitPerItem = capacity + MAX_OVERDUE_PER_ITEM;
   let alerts: Alert[] = [];
   for (const days of HORIZONS_DAYS) {
     const wholeUntilMs = clock.now.getTime() + (days - HORIZON_MARGIN_DAYS) * DAY_MS;
-    const found = alertsFor(pendingActions(courses, clock, { days, limitPerItem }), clock, options);
+    const found = alertsFor(pendingActions(courses, clock, { days, limitPerItem }), planning);
     alerts = found.filter(({ fireAt }) => Date.parse(fireAt) <= wholeUntilMs);
-    if (alerts.length >= options.capacity) break;
+    if (alerts.length > roomFor(alerts, planning)) break;
   }
   return alerts;
 }
 
-function nextRareAlerts(courses: Plan, clock: Clock, options: AlertOptions): Alert[] {
+function nextRareAlerts(courses: Plan, planning: Planning): Alert[] {
   const rare = courses.filter(({ item }) => isAppointment(item.type) || isOneOff(item));
   const days = Math.max(...HORIZONS_DAYS);
-  return alertsFor(pendingActions(rare, clock, { days, limitPerItem: 1 }), clock, options);
+  const alerts = alertsFor(pendingActions(rare, planning.clock, { days, limitPerItem: 1 }), planning);
+  return alerts.filter(({ kind }) => kind === 'due');
 }
 
 /** A week before the supply ends, and once that has passed, on the day before. */
@@ -103,14 +151,19 @@ function refillAlerts(course: Course, clock: Clock, { hideNames }: AlertOptions)
  */
 export function wantedAlerts(plan: Plan, clock: Clock, options: AlertOptions): Alert[] {
   const reminded = plan.filter(({ item }) => item.reminderOn);
+  const planning = {
+    ...options,
+    clock,
+    canRepeat: repeatableIn(options.repeatsDaily ? reminded : [], clock),
+  };
   const refills = plan.flatMap((course) => refillAlerts(course, clock, options));
-  const alerts = inFiringOrder([...nearestAlerts(reminded, clock, options), ...refills]);
-  const room = options.capacity - SPARE_PLACES;
+  const alerts = inFiringOrder([...nearestAlerts(reminded, planning), ...refills]);
+  const room = roomFor(alerts, planning);
   if (alerts.length <= room) return alerts;
 
   const surelyKept = alerts.slice(0, Math.max(1, room - 1 - PLACES_FOR_RARE_ALERTS));
   const sureUntil = surelyKept[surelyKept.length - 1]?.fireAt ?? '';
-  const rare = inFiringOrder([...nextRareAlerts(reminded, clock, options), ...refills])
+  const rare = inFiringOrder([...nextRareAlerts(reminded, planning), ...refills])
     .filter(({ fireAt }) => fireAt > sureUntil)
     .slice(0, room - 1 - surelyKept.length);
   const nearest = alerts.slice(0, room - 1 - rare.length);

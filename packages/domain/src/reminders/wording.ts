@@ -1,12 +1,12 @@
 import type { Action } from '../plan';
 import type { PlanItem } from '../records';
-import { formatList } from '../text';
-import { type Alert, SNOOZE_MINUTES } from './alert';
+import { formatList, formatWallTime } from '../text';
+import { type Alert, mentionOf, SNOOZE_MINUTES } from './alert';
 
 /** Android shows about this much, and a shared alert must have room to name every action. */
 const MAX_DETAIL_CHARS = 80;
 
-type Heading = Pick<Alert, 'id' | 'kind' | 'fireAt'>;
+type Heading = Pick<Alert, 'id' | 'kind' | 'fireAt' | 'daily'>;
 
 function isMedicine({ item }: Action): boolean {
   return item.type === 'medication';
@@ -29,13 +29,15 @@ function titleOf(kind: Alert['kind'], actions: readonly Action[], hideNames: boo
   return kind === 'followUp' ? `Have you taken ${names}?` : names;
 }
 
-function bodyOf(actions: readonly Action[], hideNames: boolean): string {
-  const times = [...new Set(actions.map(({ time }) => time))];
+function bodyOf(actions: readonly Action[], timeOnly: boolean): string {
+  const times = [...new Set(actions.map(({ time }) => formatWallTime(time)))];
   const due = `Due at ${formatList(times)}`;
-  if (hideNames) return due;
+  if (timeOnly) return due;
   if (actions.length === 1) return [...actions.map(detailOf), due].filter(Boolean).join(' · ');
   const lines = actions.map((action) =>
-    [action.item.title, detailOf(action), times.length > 1 && action.time].filter(Boolean).join(' · '),
+    [action.item.title, detailOf(action), times.length > 1 && formatWallTime(action.time)]
+      .filter(Boolean)
+      .join(' · '),
   );
   return [due, ...lines].join('\n');
 }
@@ -70,7 +72,7 @@ function buttonsOf(actions: readonly Action[]): Alert['buttons'] {
 }
 
 export function actionAlert(
-  { id, kind, fireAt }: Heading,
+  { id, kind, fireAt, daily }: Heading,
   actions: readonly Action[],
   hideNames: boolean,
 ): Alert {
@@ -79,10 +81,13 @@ export function actionAlert(
     kind,
     fireAt,
     title: titleOf(kind, actions, hideNames),
-    body: bodyOf(actions, hideNames),
+    // A repeat can outlast a change of the amount that was made on another device.
+    body: bodyOf(actions, hideNames || daily !== undefined),
     discreet: { title: titleOf(kind, actions, true), body: bodyOf(actions, true) },
-    actions: actions.map(({ id, item, date, dueAt }) => ({ id, planItemId: item.id, date, dueAt })),
+    actions: actions.map(mentionOf),
     buttons: buttonsOf(actions),
+    vital: actions.some(isMedicine),
+    ...(daily && { daily }),
   };
 }
 
@@ -104,5 +109,6 @@ export function lastAlert(at: Date): Alert {
 }
 
 export function testAlert(at: Date): Alert {
-  return notice('test', at, 'Reminders are working', 'This is how Steadwell will remind you.');
+  const body = 'This is how Steadwell will remind you.';
+  return { ...notice('test', at, 'Reminders are working', body), vital: true };
 }
