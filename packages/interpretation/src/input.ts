@@ -16,7 +16,10 @@ export type DraftRow = Readonly<
     | 'printedDecimals'
     | 'refText'
     | 'flag'
-  >
+  > & {
+    /** A later report of the same upload has this test, so this value is history. */
+    superseded?: boolean;
+  }
 >;
 
 export interface SharedMedicine {
@@ -53,8 +56,9 @@ export interface PatientContext {
   readonly fasting: boolean | null;
   /** Counts where there is no due date. */
   readonly pregnant: boolean | null;
-  /** The due date, or the day of the birth. It decides whether the sample was taken in pregnancy or just after. */
+  /** These decide whether the sample was taken in pregnancy, or in the six weeks after it. */
   readonly dueDate?: string | null;
+  readonly pregnancyEndedOn?: string | null;
   /** Checklist ids, labels or free text. */
   readonly conditions?: readonly string[];
   readonly medicines?: readonly SharedMedicine[];

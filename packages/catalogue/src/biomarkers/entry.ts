@@ -48,11 +48,13 @@ export interface Panel<Id extends string = string> {
   readonly specimen: Specimen;
   /** Not measured in urine or stool, so such a heading further up the page has no say. */
   readonly bloodOnly?: boolean;
+  /** The same test is done on swabs, urine and blood. */
+  readonly anySpecimen?: boolean;
   readonly entries: readonly BiomarkerFacts<Id>[];
 }
 
 export type PanelEntry<Id extends string> = BiomarkerFacts<Id> &
-  Pick<Panel, 'specimen' | 'bloodOnly'> & { readonly panel: string };
+  Pick<Panel, 'specimen' | 'bloodOnly' | 'anySpecimen'> & { readonly panel: string };
 
 /** Keeps the ids as a union, so that the compiler finds an entry that has no words. */
 export function definePanel<const Id extends string>(panel: Panel<Id>): Panel<Id> {

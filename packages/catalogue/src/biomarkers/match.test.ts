@@ -137,7 +137,7 @@ describe('matchBiomarker', () => {
   it('does not guess at tests that it lacks', () => {
     const names = `HDL/LDL Ratio, Triglycerides/HDL, SGOT/SGPT, Urea/Creatinine ratio, Oxidized LDL, LDL (small dense),
       Cortisone, Cortisol (free), Creatine, Homocystine, Proinsulin, Macroprolactin, Insulin antibodies, Vitamin K,
-      Vitamin B2, Vitamin D2, Vitamin B12 (active), Digitoxin, Estriol, Dihydrotestosterone, DHEA, IgG4, Methemoglobin,
+      Vitamin B2, Vitamin D2, Vitamin B12 (active), Digitoxin, Estriol, Dihydrotestosterone, DHEA, IgG4, Sulfhemoglobin,
       Haemoglobin C, Glucose (3 hours), Apolipoprotein E, Acid phosphatase, IgE (peanut), Prothrombin time (control),
       Calcium oxalate, Mean platelet count, Patient name, Page 1 of 2, Sample, Total, Result, Age, Group, Type`;
     expect(names.split(/,\s+/).filter(isBiomarkerName)).toEqual([]);
@@ -238,5 +238,26 @@ describe('specimens and shorthand in a name', () => {
     ['pH, UA', '', 'urinePh'],
   ])('reads %s in %s as %s', (name, unit, id) => {
     expect(matchBiomarker({ name, unit })?.entry.id).toBe(id);
+  });
+});
+
+describe('tests whose name needs its surroundings', () => {
+  it.each([
+    [{ name: 'pH', unit: '' }, undefined],
+    [{ name: 'pH', unit: '', section: 'Urinalysis' }, 'urinePh'],
+    [{ name: 'pH', unit: '', section: 'Venous blood gas' }, 'bloodPh'],
+    [{ name: 'pH', unit: '', refLow: 7.35 }, 'bloodPh'],
+    [{ name: 'Culture', unit: '', inWords: true }, undefined],
+    [{ name: 'Blood culture', unit: '', inWords: true }, 'bloodCulture'],
+    [{ name: 'Chlamydia trachomatis NAAT, urine', unit: '', inWords: true }, 'chlamydia'],
+    [{ name: 'Urine hCG', unit: '', inWords: true }, 'urineHcg'],
+    [{ name: 'FIT', unit: 'µg Hb/g faeces' }, 'fitAmount'],
+    [{ name: 'Lithium (12 h post-dose)', unit: 'mmol/L' }, 'lithium'],
+    [{ name: 'Tacrolimus trough', unit: 'ng/mL' }, 'tacrolimus'],
+    [{ name: 'Cortisol (9 am)', unit: 'nmol/L' }, 'morningCortisol'],
+    [{ name: 'Cortisol 16:00', unit: 'nmol/L' }, 'cortisol'],
+    [{ name: 'Glucose (non-fasting)', unit: 'mmol/L' }, 'glucose'],
+  ])('takes %o for %s', (test, id) => {
+    expect(matchBiomarker(test)?.entry.id).toBe(id);
   });
 });

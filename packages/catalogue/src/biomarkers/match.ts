@@ -11,6 +11,8 @@ export interface PrintedTest {
   readonly section?: string | null;
   /** The result is not a number. */
   readonly inWords?: boolean;
+  /** Tells the pH of blood from that of urine, where no word does. */
+  readonly refLow?: number | null;
 }
 
 export interface BiomarkerMatch {
@@ -24,6 +26,9 @@ export interface BiomarkerMatch {
 
 /** "K" or "Ca" alone could be anything; only a fitting unit makes it a test. */
 const MAX_SYMBOL_CHARS = 2;
+const BLOOD_SAMPLE = /blood|blut|sang|h[aeé]+mo/i;
+const BLOOD_GAS = /gas(?!tr)|gaz|art[eé]ri|venous|\b[av]bg\b|blood culture/i;
+const NEUTRAL_PH = 7;
 
 function fits(entry: CatalogueEntry, { unit, inWords }: PrintedTest): boolean {
   return (inWords === true && (unit === '' || entry.inWords === true)) || scaleOf(entry, unit) !== null;
@@ -36,11 +41,18 @@ function isAnotherTest({ namesakeUnits = [] }: CatalogueEntry, { name, unit }: P
   );
 }
 
+/** Blood is the default specimen, but a bare "pH" or "Culture" is more often urine's. */
+function saysBlood({ name, section, refLow }: PrintedTest): boolean {
+  return BLOOD_SAMPLE.test(name) || BLOOD_GAS.test(`${name} ${section}`) || (refLow ?? 0) > NEUTRAL_PH;
+}
+
 function ofSpecimen({ entries, specimen: named }: NameReading, test: PrintedTest): readonly CatalogueEntry[] {
   const underMicroscope = /[hl]\.?p\.?f/i.test(test.unit);
   const announced = specimenOf(test.section ?? '');
   const specimen = named ?? (underMicroscope && (announced ?? 'blood') === 'blood' ? 'urine' : announced);
-  const own = entries.filter((entry) => entry.specimen === (specimen ?? 'blood'));
+  const own = entries
+    .filter((entry) => entry.anySpecimen || entry.specimen === (specimen ?? 'blood'))
+    .filter((entry) => entry.specimen !== 'blood' || !entry.needsSpecimen || saysBlood(test));
   if (named !== null || specimen === 'other') return own;
 
   if (specimen === 'urine' || specimen === 'stool') {

@@ -17,6 +17,7 @@ function squash(text: string): string {
     .replace(/(?<=\/l) ?\(?37 ?°? ?c?\)?$/, '')
     .replace(/[\s.^*()[\]{}·-]/g, '')
     .replace(/μ|micro(?!n)/g, 'u')
+    .replace(/^ug(?:hb)?\/g(?:fa?eces|stool)?$/, 'ug/g')
     .replace(/^[x×](?=[1e])/, '')
     .replace(/(?<=\/(?:m?g|gm|m?mol))(?:de|of)?[ck]r(?:t|ea[a-z]*)?$/, '')
     .replace(/(?<=^(?:[mu]|mc)?g[mr]?s?)\/?%$/, '/dl');

@@ -31,7 +31,13 @@ export const nextStepSchema = z.object({
   text: z.string(),
   /** The plan item that it can become, due this many days after the result is released. */
   plan: z
-    .object({ type: z.enum(['doctor_visit', 'examination']), title: z.string(), inDays: z.int() })
+    .object({
+      type: z.enum(['doctor_visit', 'examination']),
+      title: z.string(),
+      inDays: z.int(),
+      /** The tests that it repeats. */
+      trendKeys: z.array(z.string()),
+    })
     .optional(),
 });
 export type NextStep = z.infer<typeof nextStepSchema>;

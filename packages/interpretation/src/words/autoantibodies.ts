@@ -65,4 +65,60 @@ export const AUTOANTIBODIES_WORDS = {
       'Mention any past clots or lost pregnancies.',
     ),
   },
+  cAnca: {
+    about: 'ANCA are antibodies against your own white blood cells.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'It is linked to vasculitis, in which small blood vessels are inflamed. Other illnesses can cause it too.',
+      'Get care at once if you cough up blood or your urine turns dark.',
+    ),
+  },
+  pAnca: {
+    about: 'This is one pattern of antibody against your own white blood cells.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'It is linked to vasculitis, in which small blood vessels are inflamed. Other illnesses can cause it too.',
+      'Get care at once if you cough up blood or your urine turns dark.',
+    ),
+  },
+  mpoAntibodies: {
+    about: 'These antibodies react to MPO, an enzyme in your white blood cells.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'It is linked to vasculitis, in which small blood vessels are inflamed. Other illnesses can cause it too.',
+      'Get care at once if you cough up blood or your urine turns dark.',
+    ),
+  },
+  pr3Antibodies: {
+    about: 'These antibodies react to PR3, an enzyme in your white blood cells.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'It is linked to vasculitis, in which small blood vessels are inflamed. Other illnesses can cause it too.',
+      'Get care at once if you cough up blood or your urine turns dark.',
+    ),
+  },
+  mitochondrialAntibodies: {
+    about: 'These antibodies are linked to an immune condition of the small bile ducts.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'They are seen in primary biliary cholangitis, which treatment slows well.',
+      'They need to be read with your liver tests.',
+    ),
+  },
+  smoothMuscleAntibodies: {
+    about: 'These antibodies are linked to an immune condition of the liver.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: routine(
+      'They are seen in autoimmune hepatitis, and for a while after a virus.',
+      'They need to be read with your liver tests.',
+    ),
+  },
+  gadAntibodies: {
+    about: 'These antibodies react to the cells that make insulin.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: soon(
+      'They are seen in type 1 diabetes, which can also start slowly in adults.',
+      'They need to be read with your blood sugar.',
+    ),
+  },
 } satisfies PanelWords;

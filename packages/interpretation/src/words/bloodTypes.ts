@@ -56,4 +56,20 @@ export const BLOOD_TYPES_WORDS = {
     ),
     high: harmless('This mostly reflects young red cells, which hold more of it.'),
   },
+  directCoombs: {
+    about: 'This looks for antibodies that are stuck to your red blood cells.',
+    negative: harmless('Finding none is the usual result.'),
+    positive: soon(
+      'They can make red cells wear out early. Some medicines and a recent transfusion can also cause it.',
+      'It needs to be read with your blood count.',
+    ),
+  },
+  antibodyScreen: {
+    about: 'This looks for antibodies against other people’s red blood cells.',
+    negative: harmless('Finding none is the usual result.'),
+    positive: soon(
+      'They can form after a pregnancy or a transfusion. An anti-D injection can also cause it.',
+      'The lab usually goes on to find which antibody it is.',
+    ),
+  },
 } satisfies PanelWords;

@@ -108,4 +108,20 @@ export const CLOTTING_WORDS = {
       'Stress, exercise and inflammation raise it for a while. If it stays high, clots are a little more likely.',
     ),
   },
+  antiXa: {
+    about: 'Anti-Xa shows how strongly a heparin blood thinner is working.',
+    low: soon('You may have less protection from clots. The timing of the test matters a great deal.'),
+    high: soon(
+      'The effect is strong, which makes bleeding more likely. Slow kidneys or the timing of the test can be why.',
+      'Get care at once for bleeding that won’t stop.',
+    ),
+  },
+  lupusAnticoagulant: {
+    about: 'Despite its name, this antibody can make blood clot more easily.',
+    negative: harmless('Having little or none is the usual result.'),
+    positive: routine(
+      'An infection or a blood thinner can cause it. It matters if it is still there three months later.',
+      'Mention any past clots or lost pregnancies.',
+    ),
+  },
 } satisfies PanelWords;

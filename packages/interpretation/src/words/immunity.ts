@@ -111,4 +111,20 @@ export const IMMUNITY_WORDS = {
     ),
     high: harmless('On its own, this rarely matters. The two counts say more than the ratio.'),
   },
+  tryptase: {
+    about: 'Tryptase comes from mast cells, which set off allergic reactions.',
+    low: harmless('A low level is the usual result.'),
+    high: soon(
+      'It rises for some hours after a severe allergic reaction. If it stays high, the mast cells need a closer look.',
+      'Call emergency services if your throat swells or you feel faint.',
+    ),
+  },
+  antitrypsin: {
+    about: 'This protein protects your lungs from wear.',
+    low: routine(
+      'A low level runs in families, and can matter for the lungs and liver.',
+      'A gene test is the usual next step.',
+    ),
+    high: harmless('It rises for a while with any inflammation.'),
+  },
 } satisfies PanelWords;

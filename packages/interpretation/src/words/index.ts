@@ -1,9 +1,12 @@
 import type { BiomarkerId } from '@steadwell/catalogue/biomarkers';
 import type { Words } from '../meaning';
 import { AUTOANTIBODIES_WORDS } from './autoantibodies';
+import { BLOOD_GASES_WORDS } from './bloodGases';
+import { BLOOD_INFECTIONS_WORDS } from './bloodInfections';
 import { BLOOD_TYPES_WORDS } from './bloodTypes';
 import { CLOTTING_WORDS } from './clotting';
 import { ELECTROLYTES_WORDS } from './electrolytes';
+import { GERMS_WORDS } from './germs';
 import { GLUCOSE_WORDS } from './glucose';
 import { GLUCOSE_CONTROL_WORDS } from './glucoseControl';
 import { HEART_WORDS } from './heart';
@@ -21,6 +24,7 @@ import { OTHER_HORMONES_WORDS } from './otherHormones';
 import { OTHER_WHITE_CELLS_WORDS } from './otherWhiteCells';
 import { PANCREAS_WORDS } from './pancreas';
 import { PLATELETS_WORDS } from './platelets';
+import { POISONS_WORDS } from './poisons';
 import { PROTEINS_WORDS } from './proteins';
 import { RED_CELLS_WORDS } from './redCells';
 import { SEX_HORMONES_WORDS } from './sexHormones';
@@ -46,6 +50,7 @@ export const WORDS: Readonly<Record<BiomarkerId, Words>> = {
   ...KIDNEY_WORDS,
   ...KIDNEY_WASTE_WORDS,
   ...ELECTROLYTES_WORDS,
+  ...BLOOD_GASES_WORDS,
   ...LIVER_WORDS,
   ...PANCREAS_WORDS,
   ...PROTEINS_WORDS,
@@ -63,7 +68,10 @@ export const WORDS: Readonly<Record<BiomarkerId, Words>> = {
   ...TUMOUR_MARKERS_WORDS,
   ...HEPATITIS_WORDS,
   ...INFECTIONS_WORDS,
+  ...BLOOD_INFECTIONS_WORDS,
+  ...GERMS_WORDS,
   ...MEDICINE_LEVELS_WORDS,
+  ...POISONS_WORDS,
   ...URINE_STRIP_WORDS,
   ...URINE_MICROSCOPY_WORDS,
   ...URINE_CHEMISTRY_WORDS,

@@ -68,4 +68,93 @@ export const MEDICINE_LEVELS_WORDS = {
     ),
     caveat: 'Your care team may have set a narrower target for you.',
   },
+  theophylline: {
+    about: 'This is the amount of the lung medicine theophylline in your blood.',
+    low: routine(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: today(
+      'Infection, other medicines or giving up smoking can raise it. Too much can upset the heartbeat.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  phenobarbital: {
+    about: 'This is the amount of the seizure medicine phenobarbital in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: soon(
+      'Other medicines can raise it. Too much can make you drowsy or unsteady.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  lamotrigine: {
+    about: 'This is the amount of the medicine lamotrigine in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: soon(
+      'Other medicines can raise it. Too much can make you dizzy or see double.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  levetiracetam: {
+    about: 'This is the amount of the seizure medicine levetiracetam in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: soon(
+      'Slow kidneys can raise it. Too much can make you drowsy or change your mood.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  clozapine: {
+    about: 'This is the amount of the medicine clozapine in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: soon(
+      'Infection, other medicines or giving up smoking can raise it. Too much can cause seizures or a blocked bowel.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  ciclosporin: {
+    about: 'This is the amount of the immune medicine ciclosporin in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: today(
+      'Other medicines, grapefruit or a test soon after a capsule can raise it. Too much strains the kidneys.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  sirolimus: {
+    about: 'This is the amount of the immune medicine sirolimus in your blood.',
+    low: soon(
+      'A missed tablet or the timing of the test can lower it.',
+      'Don’t change how you take it on your own.',
+    ),
+    high: soon(
+      'Other medicines or grapefruit can raise it. Too much can lower your blood counts.',
+      'Don’t change how you take it on your own.',
+    ),
+  },
+  vancomycin: {
+    about: 'This is the amount of the antibiotic vancomycin in your blood.',
+    low: today('Too little may not clear the infection.'),
+    high: today('Slow kidneys or the timing of the test can raise it. Too much can harm the kidneys.'),
+  },
+  gentamicin: {
+    about: 'This is the amount of the antibiotic gentamicin in your blood.',
+    low: routine('What it means depends on when the sample was taken. A low level is often the aim.'),
+    high: today(
+      'Slow kidneys or the timing of the test can raise it. Too much can harm hearing and the kidneys.',
+    ),
+  },
 } satisfies PanelWords;

@@ -126,4 +126,27 @@ export const OTHER_HORMONES_WORDS = {
     low: routine('It is low in lean people, and after fasting or weight loss.'),
     high: routine('It mostly follows the amount of body fat. On its own, it rarely changes your care.'),
   },
+  metanephrine: {
+    about: 'This is what is left when your body has used adrenaline.',
+    low: harmless('A low level is the usual result.'),
+    high: soon(
+      'Stress and some medicines raise it a little. A clear rise can come from a growth in an adrenal gland.',
+      'Get care at once if you have a pounding headache with sweats and a racing heart.',
+    ),
+  },
+  normetanephrine: {
+    about: 'This is what is left when your body has used the stress hormone noradrenaline.',
+    low: harmless('A low level is the usual result.'),
+    high: soon(
+      'Stress and some medicines raise it a little. A clear rise can come from a growth in an adrenal gland.',
+      'Get care at once if you have a pounding headache with sweats and a racing heart.',
+    ),
+  },
+  aldosteroneReninRatio: {
+    about: 'This compares two hormones that set your blood pressure.',
+    low: harmless('A low ratio makes an excess of aldosterone unlikely.'),
+    high: routine(
+      'It can point to an excess of aldosterone, a treatable cause of high blood pressure. Some medicines also raise it.',
+    ),
+  },
 } satisfies PanelWords;

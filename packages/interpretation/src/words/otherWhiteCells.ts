@@ -107,4 +107,9 @@ export const OTHER_WHITE_CELLS_WORDS = {
       'A look under a microscope can show what they are.',
     ),
   },
+  schistocytes: {
+    about: 'This notes whether broken red cells were seen under a microscope.',
+    negative: harmless('Finding none is the usual result.'),
+    positive: today('Red cells can be torn by tiny clots in small blood vessels, or by a heart valve.'),
+  },
 } satisfies PanelWords;

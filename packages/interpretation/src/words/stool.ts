@@ -1,4 +1,4 @@
-import { harmless, soon, type PanelWords } from '../meaning';
+import { harmless, soon, today, type PanelWords } from '../meaning';
 
 export const STOOL_WORDS = {
   occultBlood: {
@@ -42,6 +42,31 @@ export const STOOL_WORDS = {
     negative: harmless('The germ was not found. Recent antibiotics or stomach acid medicine can hide it.'),
     positive: soon(
       'It points to a current infection. This is common, and a course of treatment mostly clears it.',
+    ),
+  },
+  fitAmount: {
+    about: 'FIT measures tiny amounts of blood in your stool.',
+    low: harmless('This sample gave no cause for concern.'),
+    high: soon(
+      'Most people with this result do not have cancer. Piles and polyps are more common reasons, but it does need checking.',
+      'A look inside the bowel is the usual next step.',
+    ),
+    caveat: 'Still mention any bleeding or lasting change in your bowels.',
+  },
+  cDifficile: {
+    about: 'This looks for C. difficile, a germ that can inflame the bowel, often after antibiotics.',
+    negative: harmless('It was not found in this sample.'),
+    positive: today(
+      'With diarrhoea, it points to a bowel infection that needs treatment.',
+      'Wash your hands with soap and water, as it spreads easily.',
+    ),
+  },
+  stoolCulture: {
+    about: 'This shows whether germs that cause diarrhoea grow from your stool.',
+    negative: harmless('None of the usual harmful germs grew.'),
+    positive: soon(
+      'Most of these infections clear by themselves, but some need treatment.',
+      'Get care the same day if you see blood or can’t keep fluids down.',
     ),
   },
 } satisfies PanelWords;

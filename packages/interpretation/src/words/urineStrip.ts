@@ -96,4 +96,12 @@ export const URINE_STRIP_WORDS = {
       'Get care the same day if you have burning, a fever or back pain.',
     ),
   },
+  urineHcg: {
+    about: 'This looks in urine for hCG, the hormone of pregnancy.',
+    negative: harmless('No sign of pregnancy was found. A very early one may not show yet.'),
+    positive: soon(
+      'This nearly always means a pregnancy.',
+      'Get care at once if you have belly pain or bleeding.',
+    ),
+  },
 } satisfies PanelWords;

@@ -64,6 +64,9 @@ export const wordsOf = memoizeByText((name: string): readonly string[] => {
     .replace(/(?<!\b[a-z]\.)\bi\. ?[spb]\b/, ' serum ')
     .replace(/\bi\. ?u\b/, ' urine ')
     .replace(/\b(?:w\/|with )? ?(?:reflex|rfx)\b.*|(?:\/|per) ?1[.,]73.*/, '')
+    .replace(/\b(?:[01]?\d|2[0-3]):[0-5]\d\b|\b\d\d? ?(?=[ap]m\b)/, ' ')
+    // When a medicine's level was taken. The steps of a glucose test come sooner.
+    .replace(/\b(?:(?:[4-9]|[12]\d)[ -]?h[a-z]*[ -](?:post|after)|pre)[ -]?(?:dose|ingestion)/, ' ')
     .replace(/\b[a-z](?:\. ?[a-z]\b)+/g, (dotted) => dotted.replace(/[. ]/g, ''))
     .replace(/\b(?:[2-5](?:nd|rd|th|a|e|eme)?\.? ?gen[a-z]*|a (?=jeun|digiuno)|[dl]['’])|['’]s\b/g, ' ');
   return text.match(/\p{L}+|\d+/gu) ?? [];

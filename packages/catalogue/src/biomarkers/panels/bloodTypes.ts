@@ -98,5 +98,23 @@ export const BLOOD_TYPES = definePanel({
       unit: 'U/g',
       plausible: [0, 40],
     },
+    {
+      id: 'directCoombs',
+      code: '1007-4',
+      loincName: 'Direct antiglobulin test.polyspecific reagent [Presence] on Red Blood Cells',
+      name: 'Direct Coombs test',
+      aliases: ['Coombs', 'Direct antiglobulin', 'DAT'],
+      unit: '',
+      inWords: true,
+    },
+    {
+      id: 'antibodyScreen',
+      code: '890-4',
+      loincName: 'Blood group antibody screen [Presence] in Serum or Plasma',
+      name: 'Red cell antibody screen',
+      aliases: ['Indirect Coombs', 'Indirect antiglobulin', 'Antibody screen', 'Irregular antibodies'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -170,5 +170,23 @@ export const CLOTTING = definePanel({
       unit: '%',
       plausible: [0, 700],
     },
+    {
+      id: 'antiXa',
+      code: '3271-4',
+      loincName: 'LMW Heparin [Units/volume] in Platelet poor plasma by Chromogenic method',
+      name: 'Anti-Xa',
+      aliases: ['Anti-factor Xa', 'Heparin anti-Xa', 'Anti-Xa LMWH', 'Anti-Xa enoxaparin'],
+      unit: 'IU/mL',
+      plausible: [0, 10],
+    },
+    {
+      id: 'lupusAnticoagulant',
+      code: '75882-1',
+      loincName: 'Lupus anticoagulant three screening tests W Reflex [interpretation]',
+      name: 'Lupus anticoagulant',
+      aliases: [],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -90,6 +90,7 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.2495, 'mg/L': 0.02495 },
       plausible: [0.8, 5.5],
+      variation: { fall: 6.4, rise: 6.9 },
       critical: { low: 1.8, high: 3 },
     },
     {

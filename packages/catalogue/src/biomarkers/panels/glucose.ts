@@ -10,6 +10,7 @@ export const GLUCOSE = definePanel({
       loincName: 'Glucose [Moles/volume] in Serum or Plasma',
       name: 'Glucose',
       aliases: [
+        'Non-fasting glucose',
         'Glu',
         'Gluc',
         'Blood sugar',

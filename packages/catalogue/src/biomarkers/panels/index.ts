@@ -1,7 +1,10 @@
 import { AUTOANTIBODIES } from './autoantibodies';
+import { BLOOD_GASES } from './bloodGases';
+import { BLOOD_INFECTIONS } from './bloodInfections';
 import { BLOOD_TYPES } from './bloodTypes';
 import { CLOTTING } from './clotting';
 import { ELECTROLYTES } from './electrolytes';
+import { GERMS } from './germs';
 import { GLUCOSE } from './glucose';
 import { GLUCOSE_CONTROL } from './glucoseControl';
 import { HEART } from './heart';
@@ -19,6 +22,7 @@ import { OTHER_HORMONES } from './otherHormones';
 import { OTHER_WHITE_CELLS } from './otherWhiteCells';
 import { PANCREAS } from './pancreas';
 import { PLATELETS } from './platelets';
+import { POISONS } from './poisons';
 import { PROTEINS } from './proteins';
 import { RED_CELLS } from './redCells';
 import { SEX_HORMONES } from './sexHormones';
@@ -45,6 +49,7 @@ export const PANELS = [
   KIDNEY,
   KIDNEY_WASTE,
   ELECTROLYTES,
+  BLOOD_GASES,
   LIVER,
   PANCREAS,
   PROTEINS,
@@ -62,7 +67,10 @@ export const PANELS = [
   TUMOUR_MARKERS,
   HEPATITIS,
   INFECTIONS,
+  BLOOD_INFECTIONS,
+  GERMS,
   MEDICINE_LEVELS,
+  POISONS,
   URINE_STRIP,
   URINE_MICROSCOPY,
   URINE_CHEMISTRY,

@@ -1,5 +1,8 @@
 import { definePanel } from '../entry';
 
+/** Creatinine's, through the power of -1.2 that the equations apply to it. */
+const EGFR_VARIATION = { fall: 21.1, rise: 26.7 };
+
 export const KIDNEY = definePanel({
   title: 'Kidneys',
   specimen: 'blood',
@@ -49,6 +52,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 200],
+      variation: EGFR_VARIATION,
     },
     {
       id: 'egfrCkdEpi',
@@ -84,6 +88,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 200],
+      variation: EGFR_VARIATION,
       trendWith: 'egfr',
       variant: 'CKD-EPI',
     },
@@ -105,6 +110,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 200],
+      variation: EGFR_VARIATION,
       trendWith: 'egfr',
       variant: 'CKD-EPI 2021',
     },
@@ -127,6 +133,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 200],
+      variation: EGFR_VARIATION,
       trendWith: 'egfr',
       variant: 'MDRD',
     },
@@ -159,6 +166,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 200],
+      variation: EGFR_VARIATION,
       trendWith: 'egfr',
       variant: 'older equation',
     },
@@ -178,6 +186,7 @@ export const KIDNEY = definePanel({
       unit: 'mL/min/1.73m²',
       otherUnits: { 'mL/min': 1, 'mL/s/1.73m²': 60 },
       plausible: [1, 230],
+      variation: EGFR_VARIATION,
     },
   ],
 });

@@ -26,6 +26,7 @@ export const LIPIDS = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.02586, 'g/L': 2.586 },
       plausible: [0.05, 30],
+      variation: { fall: 27.9, rise: 38.8 },
       domain: 'cardio',
     },
     {
@@ -56,6 +57,7 @@ export const LIPIDS = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.02586, 'g/L': 2.586 },
       plausible: [0.05, 30],
+      variation: { fall: 27.9, rise: 38.8 },
       trendWith: 'ldl',
       variant: 'direct',
       domain: 'cardio',

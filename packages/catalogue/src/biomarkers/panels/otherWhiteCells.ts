@@ -158,5 +158,14 @@ export const OTHER_WHITE_CELLS = definePanel({
       plausible: [0, 60],
       namesakeUnits: ['10^9/L', '/µL'],
     },
+    {
+      id: 'schistocytes',
+      code: '800-3',
+      loincName: 'Schistocytes [Presence] in Blood by Light microscopy',
+      name: 'Red cell fragments',
+      aliases: ['Schistocytes'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

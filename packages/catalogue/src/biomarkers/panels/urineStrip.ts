@@ -138,5 +138,14 @@ export const URINE_STRIP = definePanel({
       unit: '',
       inWords: true,
     },
+    {
+      id: 'urineHcg',
+      code: '2106-3',
+      loincName: 'Choriogonadotropin [Presence] in Urine',
+      name: 'Urine pregnancy test',
+      aliases: ['hCG', 'Beta-hCG'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

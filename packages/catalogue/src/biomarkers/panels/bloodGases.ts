@@ -1,0 +1,57 @@
+import { definePanel } from '../entry';
+
+export const BLOOD_GASES = definePanel({
+  title: 'Blood gases',
+  specimen: 'blood',
+  entries: [
+    {
+      id: 'bloodPh',
+      code: '11558-4',
+      loincName: 'pH of Blood',
+      name: 'Blood pH',
+      aliases: [],
+      unit: '',
+      plausible: [6.5, 8],
+      needsSpecimen: true,
+    },
+    {
+      id: 'pco2',
+      code: '11557-6',
+      loincName: 'Carbon dioxide [Partial pressure] in Blood',
+      name: 'pCO2',
+      aliases: ['PaCO2', 'PvCO2', 'Carbon dioxide partial pressure', 'CO2 partial pressure'],
+      unit: 'kPa',
+      otherUnits: { mmHg: 0.13332 },
+      plausible: [0.7, 27],
+    },
+    {
+      id: 'po2',
+      code: '11556-8',
+      loincName: 'Oxygen [Partial pressure] in Blood',
+      name: 'pO2',
+      aliases: ['PaO2', 'PvO2', 'Oxygen partial pressure', 'O2 partial pressure'],
+      unit: 'kPa',
+      otherUnits: { mmHg: 0.13332 },
+      plausible: [0.7, 93],
+    },
+    {
+      id: 'oxygenSaturation',
+      code: '2713-6',
+      loincName: 'Oxygen saturation Calculated from oxygen partial pressure in Blood',
+      name: 'Oxygen saturation',
+      aliases: ['O2 saturation', 'O2 sat', 'sO2', 'SaO2'],
+      unit: '%',
+      plausible: [5, 100],
+    },
+    {
+      id: 'baseExcess',
+      code: '11555-0',
+      loincName: 'Base excess in Blood by calculation',
+      name: 'Base excess',
+      aliases: ['Standard base excess', 'Actual base excess'],
+      unit: 'mmol/L',
+      otherUnits: { 'mEq/L': 1 },
+      plausible: [-40, 40],
+    },
+  ],
+});

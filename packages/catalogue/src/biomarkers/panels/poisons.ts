@@ -1,0 +1,56 @@
+import { definePanel } from '../entry';
+
+export const POISONS = definePanel({
+  title: 'Drugs and poisons',
+  specimen: 'blood',
+  entries: [
+    {
+      id: 'paracetamol',
+      code: '3298-7',
+      loincName: 'Acetaminophen [Mass/volume] in Serum or Plasma',
+      name: 'Paracetamol',
+      aliases: ['Acetaminophen'],
+      unit: 'mg/L',
+      otherUnits: { 'µmol/L': 0.1512, 'mmol/L': 151.2 },
+      plausible: [0, 2000],
+    },
+    {
+      id: 'salicylate',
+      code: '4024-6',
+      loincName: 'Salicylates [Mass/volume] in Serum or Plasma',
+      name: 'Salicylate',
+      aliases: ['Aspirin', 'Salicylic acid'],
+      unit: 'mg/L',
+      otherUnits: { 'mg/dL': 10, 'mmol/L': 138.1 },
+      plausible: [0, 2500],
+    },
+    {
+      id: 'ethanol',
+      code: '5643-2',
+      loincName: 'Ethanol [Mass/volume] in Serum or Plasma',
+      name: 'Alcohol (ethanol)',
+      aliases: ['Ethanol', 'Alcohol', 'Ethyl alcohol', 'EtOH'],
+      unit: 'mg/dL',
+      otherUnits: { 'g/L': 100, 'mg/L': 0.1, 'g/dL': 1000, 'mmol/L': 4.607 },
+      plausible: [0, 1200],
+    },
+    {
+      id: 'carboxyhaemoglobin',
+      code: '20563-3',
+      loincName: 'Carboxyhemoglobin/Hemoglobin.total in Blood',
+      name: 'Carboxyhaemoglobin',
+      aliases: ['COHb', 'FCOHb', 'Carbon monoxide', 'Carboxy Hb'],
+      unit: '%',
+      plausible: [0, 80],
+    },
+    {
+      id: 'methaemoglobin',
+      code: '2614-6',
+      loincName: 'Methemoglobin/Hemoglobin.total in Blood',
+      name: 'Methaemoglobin',
+      aliases: ['MetHb', 'FMetHb'],
+      unit: '%',
+      plausible: [0, 90],
+    },
+  ],
+});
