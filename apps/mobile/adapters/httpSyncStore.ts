@@ -1,4 +1,4 @@
-import { pullReplySchema, pushReplySchema } from '@steadwell/domain/api';
+import { currentReplySchema, pullReplySchema, pushReplySchema } from '@steadwell/domain/api';
 
 import type { SyncStore } from '@/data/syncStore';
 import { api } from '@/services/api/client';
@@ -14,5 +14,9 @@ export const syncStore: SyncStore = {
   async pull(cursor, signal) {
     const { data } = await api.get('/sync', { params: { cursor }, signal, timeout: PULL_TIMEOUT_MS });
     return pullReplySchema.parse(data);
+  },
+  async pullCurrent(since, signal) {
+    const { data } = await api.get('/sync/current', { params: { since }, signal, timeout: PULL_TIMEOUT_MS });
+    return currentReplySchema.parse(data);
   },
 };

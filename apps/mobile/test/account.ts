@@ -4,7 +4,7 @@ import type { Version } from '@steadwell/domain/sync';
 import { deviceStore } from '@/data/deviceStore';
 import { clearFileCache } from '@/services/files/fileCache';
 import { beginSession, leave, restoreSession, useSession } from '@/state/session';
-import { syncNow } from '@/state/sync';
+import { runSync } from '@/state/sync';
 
 import { fileStorage } from './memoryFileStorage';
 import { syncStore } from './memorySyncStore';
@@ -40,7 +40,7 @@ export async function signInForTest(profile: Partial<Profile> = {}): Promise<voi
   await deviceStore.remove(await deviceStore.keys());
   await clearFileCache();
   await beginSession({ token: 'test-token', profile: aProfile(profile) });
-  await syncNow();
+  await runSync();
 }
 
 export async function receiveFromServer<Item extends Version>(
@@ -48,5 +48,5 @@ export async function receiveFromServer<Item extends Version>(
   records: readonly Item[],
 ): Promise<void> {
   for (const record of records) syncStore.publish(kind, record);
-  await syncNow();
+  await runSync();
 }

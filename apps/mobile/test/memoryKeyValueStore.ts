@@ -8,8 +8,8 @@ export class MemoryKeyValueStore implements KeyValueStore {
   writtenChars = 0;
   readChars = 0;
 
-  async keys(): Promise<string[]> {
-    return [...this.values.keys()];
+  async keys(prefix = ''): Promise<string[]> {
+    return [...this.values.keys()].filter((key) => key.startsWith(prefix));
   }
 
   async read(keys: readonly string[]): Promise<Entry[]> {

@@ -1,15 +1,16 @@
-import type { PulledKind, PullReply, PushResult } from '@steadwell/domain/api';
+import { CURRENT_KINDS, type CurrentReply, type PullReply, type PushResult } from '@steadwell/domain/api';
 import type { RecordKind } from '@steadwell/domain/records';
 import { decideWrite, parseChange, type Held, type Version } from '@steadwell/domain/sync';
 
+import { dueAtOf } from '@/data/storedRecord';
 import type { SyncStore } from '@/data/syncStore';
 
 interface Row extends Held {
-  readonly kind: PulledKind;
+  readonly kind: string;
   readonly sequence: number;
 }
 
-/** One account's side of the server: a map by record id, under the server's own last-write-wins rule. */
+/** One account's side of the server: a map by record id, under the server's own write rule. */
 export class MemorySyncStore implements SyncStore {
   pageSize = 2000;
   now = (): Date => new Date();
@@ -44,12 +45,23 @@ export class MemorySyncStore implements SyncStore {
     };
   }
 
-  /** Writes as the server itself does, for a lab result. */
-  publish(kind: PulledKind, version: Version): void {
-    this.hold(kind, { version, pulledBack: [] });
+  async pullCurrent(since: string): Promise<CurrentReply> {
+    const rows = [...this.rows.values()].filter(
+      ({ kind, version }) => CURRENT_KINDS.some((each) => each === kind) || (dueAtOf(version) ?? '') >= since,
+    );
+    return {
+      changes: rows.map(({ kind, version }) => ({ record: kind, data: version })),
+      epoch: String(this.epoch),
+      serverTime: this.now().toISOString(),
+    };
   }
 
-  versions(kind: PulledKind): Version[] {
+  /** Writes as the server itself does, for a lab result. */
+  publish(kind: string, version: Version): void {
+    this.hold(kind, { version, earlierWrites: [] });
+  }
+
+  versions(kind: string): Version[] {
     return [...this.rows.values()].filter((row) => row.kind === kind).map(({ version }) => version);
   }
 
@@ -69,7 +81,7 @@ export class MemorySyncStore implements SyncStore {
     this.refuse = () => undefined;
   }
 
-  private hold(kind: PulledKind, held: Held): void {
+  private hold(kind: string, held: Held): void {
     const key = `${kind}/${held.version.id}`;
     this.sequence += 1;
     // Deleted first, so that the map stays in the order of writing.

@@ -57,6 +57,7 @@ export class TestDevice {
     const remote: SyncStore = {
       push: (kind, records) => this.request(`push ${kind}`, this.server.push(kind, records)),
       pull: (cursor) => this.request('pull', this.server.pull(cursor)),
+      pullCurrent: (since) => this.request('pull current', this.server.pullCurrent(since)),
     };
     const shelf = new Shelf(this.disk, () => (this.damageReports += 1));
     this.records = await RecordStore.open(shelf);
@@ -65,7 +66,7 @@ export class TestDevice {
   }
 
   save(changes: Change | readonly Change[]) {
-    return this.records.save([changes].flat(), this.now());
+    return this.records.save([changes].flat(), this.engine.serverNow());
   }
 
   sync() {

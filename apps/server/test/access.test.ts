@@ -68,6 +68,7 @@ function walk(): Step[] {
     { route: 'PATCH /me', body: { heightCm: 170 }, statuses: ACCOUNTS(200) },
     { route: 'PUT /sync/:record', at: 'notes', body: { records: [aNote()] }, statuses: ACCOUNTS(200) },
     { route: 'GET /sync', statuses: ACCOUNTS(200) },
+    { route: 'GET /sync/current', query: '?since=2027-01-01', statuses: ACCOUNTS(200) },
     { route: 'POST /files', body: form, statuses: ACCOUNTS(201) },
     { route: 'GET /files/:fileKey', at: photo.fileKey, statuses: OWNER(200) },
     { route: 'GET /files/:fileKey/jpeg', at: photo.fileKey, statuses: OWNER(200) },

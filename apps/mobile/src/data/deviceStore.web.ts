@@ -1,4 +1,4 @@
-import { createStore, delMany, keys as allKeys, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, promisifyRequest, setMany } from 'idb-keyval';
 
 import type { Entry, KeyValueStore } from './keyValueStore';
 
@@ -6,7 +6,10 @@ import type { Entry, KeyValueStore } from './keyValueStore';
 const table = createStore('steadwell', 'values');
 
 export const deviceStore: KeyValueStore = {
-  keys: () => allKeys<string>(table),
+  async keys(prefix = '') {
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    return (await table('readonly', (store) => promisifyRequest(store.getAllKeys(range)))).map(String);
+  },
   // Keys that are read together lie together, and one request for their range takes half as long as one for each.
   async read(keys) {
     if (keys.length === 0) return [];

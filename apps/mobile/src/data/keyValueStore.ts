@@ -5,7 +5,7 @@ export type Entry = readonly [key: string, value: string];
  * all. A write of several values is not atomic: on iOS each is a file of its own.
  */
 export interface KeyValueStore {
-  keys(): Promise<readonly string[]>;
+  keys(prefix?: string): Promise<readonly string[]>;
   /** Leaves out the keys that hold nothing. */
   read(keys: readonly string[]): Promise<readonly Entry[]>;
   write(entries: readonly Entry[]): Promise<void>;
@@ -17,7 +17,7 @@ export function withPrefix(store: KeyValueStore, prefix: string, signal?: AbortS
   const outer = (key: string): string => prefix + key;
   const inner = (key: string): string => key.slice(prefix.length);
   return {
-    keys: async () => (await store.keys()).filter((key) => key.startsWith(prefix)).map(inner),
+    keys: async (start = '') => (await store.keys(outer(start))).map(inner),
     read: async (keys) => (await store.read(keys.map(outer))).map(([key, value]) => [inner(key), value]),
     async write(entries) {
       if (signal?.aborted) throw new Error('The account is closed.');

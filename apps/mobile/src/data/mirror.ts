@@ -1,4 +1,3 @@
-import type { PulledKind } from '@steadwell/domain/api';
 import type { Version } from '@steadwell/domain/sync';
 import { z } from 'zod';
 
@@ -30,7 +29,7 @@ export class Mirror {
   private readonly inTurn = createTaskQueue();
 
   constructor(
-    private readonly kind: PulledKind,
+    private readonly kind: string,
     private readonly shelf: Shelf,
     storedKeys: readonly string[],
     private readonly onChange: (ids: readonly string[]) => void,

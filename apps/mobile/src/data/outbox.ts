@@ -10,11 +10,13 @@ import { readVersion } from './storedRecord';
 export const OUTBOX_PREFIX = 'outbox/';
 const SEQUENCE_DIGITS = 10;
 
-const partSchema = z.array(z.object({ kind: z.enum(RECORD_KINDS), version: z.unknown() }));
+const partSchema = z.array(z.object({ kind: z.enum(RECORD_KINDS), version: z.unknown(), base: z.unknown().optional() }));
 
 export interface QueuedChange {
   readonly kind: RecordKind;
   readonly version: Version;
+  /** The server's version that it was made from, or null for a new record. Without one, the last write wins. */
+  readonly base?: Version | null;
 }
 
 /** The changes of one save, by the key that holds them. */
@@ -25,11 +27,19 @@ interface Batch {
 }
 
 function readPart(data: unknown): QueuedChange[] {
-  return partSchema.parse(data).map(({ kind, version }) => ({ kind, version: readVersion(kind, version) }));
+  return partSchema.parse(data).map(({ kind, version, base }) => ({
+    kind,
+    version: readVersion(kind, version),
+    base: base === undefined || base === null ? base : readVersion(kind, base),
+  }));
 }
 
 function recordKey({ kind, version }: QueuedChange): string {
   return `${kind}/${version.id}`;
+}
+
+function batchNameOf(key: string): string {
+  return key.slice(0, key.lastIndexOf('/'));
 }
 
 function changesOf(batch: Batch): QueuedChange[] {
@@ -47,7 +57,8 @@ function newestOf(changes: readonly QueuedChange[]): Map<string, QueuedChange> {
  */
 export class Outbox {
   private batches: Batch[] = [];
-  private newest = new Map<string, QueuedChange>();
+  /** The changes to each record, oldest first. */
+  private byRecord = new Map<string, QueuedChange[]>();
   private sequence = 0;
   private readonly inTurn = createTaskQueue();
 
@@ -57,23 +68,33 @@ export class Outbox {
   ) {}
 
   async load(storedKeys: readonly string[]): Promise<void> {
-    const keys = storedKeys.filter((key) => key.startsWith(OUTBOX_PREFIX)).sort();
-    const parts = await this.shelf.read(keys, readPart);
-    const unfinished: string[] = [];
-    for (const key of keys) {
-      const name = key.slice(0, key.lastIndexOf('/'));
-      if (key === `${name}/0`) this.batches.push({ name, parts: new Map(), isWritten: true });
-      const batch = this.batches.at(-1);
-      if (batch?.name === name) batch.parts.set(key, parts.get(key) ?? []);
-      else unfinished.push(key);
-      this.sequence = parseInt(key.slice(OUTBOX_PREFIX.length), 10);
-    }
-    await this.shelf.remove(unfinished);
-    this.announce(this.batches.flatMap(changesOf));
+    await this.shelf.remove(await this.adopt(storedKeys));
   }
 
-  get(kind: string, id: string): Version | undefined {
-    return this.newest.size === 0 ? undefined : this.newest.get(`${kind}/${id}`)?.version;
+  /** Takes in what another browser tab has saved. Says whether there was any. */
+  reload(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const known = this.batches.length;
+      await this.adopt(await this.shelf.keys(OUTBOX_PREFIX));
+      return this.batches.length > known;
+    });
+  }
+
+  /** The newest change to a record. */
+  get(kind: string, id: string): QueuedChange | undefined {
+    return this.byRecord.size === 0 ? undefined : this.byRecord.get(`${kind}/${id}`)?.at(-1);
+  }
+
+  /** The changes to the same record that led up to this one since the server's version, oldest first. */
+  madeFromSameBase(change: QueuedChange): QueuedChange[] {
+    const all = this.byRecord.get(recordKey(change)) ?? [];
+    const earlier = all.slice(0, Math.max(all.indexOf(change), 0));
+    return earlier.filter(({ base }) => base !== undefined && base?.updatedAt === change.base?.updatedAt);
+  }
+
+  /** Resolves once every change so far has been written or taken back. */
+  whenQuiet(): Promise<void> {
+    return this.inTurn(async () => undefined);
   }
 
   /** The last change to each record. One that could still be taken back is not to be sent. */
@@ -87,14 +108,16 @@ export class Outbox {
     const batch = this.newBatch([...newestOf(changes).values()]);
     this.batches.push(batch);
     this.announce(changes);
-    try {
-      await this.inTurn(() => this.write(batch));
-      batch.isWritten = true;
-    } catch (error) {
-      this.batches = this.batches.filter((other) => other !== batch);
-      this.announce(changes);
-      throw error;
-    }
+    await this.inTurn(async () => {
+      try {
+        await this.write(batch);
+        batch.isWritten = true;
+      } catch (error) {
+        this.batches = this.batches.filter((other) => other !== batch);
+        this.announce(changes);
+        throw error;
+      }
+    });
   }
 
   /** Drops these changes, and the earlier ones that they replaced. */
@@ -105,6 +128,28 @@ export class Outbox {
       for (const batch of this.batches.filter(({ isWritten }) => isWritten)) await this.drop(settled, batch);
       this.announce(changes);
     });
+  }
+
+  /** Reads the batches that aren't in memory yet, and returns the keys of those that were never finished. */
+  private async adopt(storedKeys: readonly string[]): Promise<string[]> {
+    const known = new Set(this.batches.map(({ name }) => name));
+    const keys = storedKeys.filter((key) => key.startsWith(OUTBOX_PREFIX) && !known.has(batchNameOf(key))).sort();
+    const parts = await this.shelf.read(keys, readPart);
+    const found: Batch[] = [];
+    const unfinished: string[] = [];
+    for (const key of keys) {
+      const name = batchNameOf(key);
+      if (key === `${name}/0`) found.push({ name, parts: new Map(), isWritten: true });
+      const batch = found.at(-1);
+      if (batch?.name === name) batch.parts.set(key, parts.get(key) ?? []);
+      else unfinished.push(key);
+      this.sequence = Math.max(this.sequence, parseInt(key.slice(OUTBOX_PREFIX.length), 10));
+    }
+    if (found.length > 0) {
+      this.batches = [...this.batches, ...found].sort((a, b) => (a.name < b.name ? -1 : 1));
+      this.announce(found.flatMap(changesOf));
+    }
+    return unfinished;
   }
 
   private newBatch(changes: readonly QueuedChange[]): Batch {
@@ -149,7 +194,11 @@ export class Outbox {
   }
 
   private announce(changes: readonly QueuedChange[]): void {
-    this.newest = newestOf(this.batches.flatMap(changesOf));
+    this.byRecord = new Map();
+    for (const change of this.batches.flatMap(changesOf)) {
+      const key = recordKey(change);
+      this.byRecord.set(key, [...(this.byRecord.get(key) ?? []), change]);
+    }
     this.onChange(changes);
   }
 }

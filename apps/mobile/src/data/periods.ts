@@ -2,7 +2,7 @@ import type { Version } from '@steadwell/domain/sync';
 
 import { dueAtOf } from './storedRecord';
 
-/** An action's id fixes its local date, so no edit or change of zone moves it further than this. */
+/** An action that has moved further than this says so, since finding its earlier version takes every shard. */
 const ACTION_DRIFT_MS = 50 * 3_600_000;
 
 /** The shards from one period to another, both included. */
@@ -33,8 +33,16 @@ export function spanOfDays(from?: Date, to?: Date): Span {
 /** Where an earlier version of this record could be filed. */
 export function spanAround(version: Version): Span {
   const dueMs = Date.parse(dueAtOf(version) ?? '');
-  if (Number.isNaN(dueMs)) return ALL_TIME;
+  if (Number.isNaN(dueMs) || 'movedFar' in version) return ALL_TIME;
   return spanOfDays(new Date(dueMs - ACTION_DRIFT_MS), new Date(dueMs + ACTION_DRIFT_MS));
+}
+
+export function withMoveNoted(version: Version, replaced: Version | null): Version {
+  const distanceMs = Math.abs(Date.parse(dueAtOf(version) ?? '') - Date.parse((replaced && dueAtOf(replaced)) ?? ''));
+  if (!replaced || Number.isNaN(distanceMs)) return version;
+  // Half, because another device may still hold the version before the replaced one.
+  const isFar = 'movedFar' in replaced || distanceMs > ACTION_DRIFT_MS / 2;
+  return isFar ? Object.assign({}, version, { movedFar: true }) : version;
 }
 
 export function joinSpans(a: Span, b: Span): Span {

@@ -1,11 +1,15 @@
 import type { PulledKind } from '@steadwell/domain/api';
-import type { PlanAction } from '@steadwell/domain/records';
+import type { PlanAction, RecordKind } from '@steadwell/domain/records';
+import { isSameContent, type Version } from '@steadwell/domain/sync';
 
 import { createTaskQueue } from '../core/tasks';
-import { stampedAfter, validateChange, type Change } from './change';
+import { AppError } from '../core/errors';
+import { applyChange, wantedVersion, type Change } from './change';
+import { ClashLog, type ClashNotice } from './clashLog';
 import { Mirror } from './mirror';
 import { Outbox, type QueuedChange } from './outbox';
-import { ALL_TIME, type Span } from './periods';
+import { ALL_TIME, withMoveNoted, type Span } from './periods';
+import { rebase } from './rebase';
 import { RecordView } from './recordView';
 import type { Shelf } from './shelf';
 import type { StoredRecord } from './storedRecord';
@@ -17,20 +21,26 @@ interface Table {
   readonly view: RecordView;
 }
 
+function queuedOver(base: Version | null, kind: RecordKind, version: Version): QueuedChange {
+  return { kind, version: withMoveNoted(version, base), base };
+}
+
 /**
  * One account's records on this device: a mirror of the server, with the outbox laid over it. Edits go
- * only to the outbox and pulls only to the mirror, so the device never has to merge two versions.
+ * only to the outbox and pulls only to the mirror.
  */
 export class RecordStore {
   readonly outbox: Outbox;
-  private readonly tables = new Map<PulledKind, Table>();
+  readonly clashes: ClashLog;
+  private readonly tables = new Map<string, Table>();
   private readonly listeners = new Set<() => void>();
   private readonly inTurn = createTaskQueue();
 
   private constructor(
     private readonly shelf: Shelf,
-    private readonly storedKeys: readonly string[],
+    readonly storedKeys: readonly string[],
   ) {
+    this.clashes = new ClashLog(shelf);
     this.outbox = new Outbox(shelf, (changes) => {
       for (const { kind, version } of changes) this.refresh(kind, [version.id]);
       this.notify();
@@ -40,7 +50,7 @@ export class RecordStore {
   /** Reads the outbox alone. Records wait until they are asked for. */
   static async open(shelf: Shelf): Promise<RecordStore> {
     const store = new RecordStore(shelf, await shelf.keys());
-    await store.outbox.load(store.storedKeys);
+    await Promise.all([store.outbox.load(store.storedKeys), store.clashes.load()]);
     return store;
   }
 
@@ -49,7 +59,8 @@ export class RecordStore {
     return () => this.listeners.delete(listener);
   };
 
-  mirror(kind: PulledKind): Mirror {
+  /** There is one for any kind that the server sends, known to this release or not. */
+  mirror(kind: string): Mirror {
     return this.table(kind).mirror;
   }
 
@@ -73,30 +84,74 @@ export class RecordStore {
 
   /** All of the changes are kept, or none. They show before they are written. */
   async save(changes: readonly Change[], now: Date): Promise<void> {
-    const edits = changes.map((change) => validateChange(change, now));
+    const edits = changes.map((change) => ({ change, kind: change.kind, version: wantedVersion(change, now) }));
+    const notices: ClashNotice[] = [];
     const { written } = await this.inTurn(async () => {
-      await this.loadReplaced(edits);
+      await this.loadMirrored(edits.filter(({ kind, version }) => !this.outbox.get(kind, version.id)));
+      const queued = edits.flatMap(({ change, kind, version: wanted }) => {
+        const current = this.outbox.get(kind, wanted.id)?.version ?? this.mirror(kind).get(wanted.id);
+        const { versions, clash } = applyChange(change, wanted, current);
+        if (clash === 'deleted') throw new AppError('This was deleted on another device, so it can’t be changed.');
+        if (clash) notices.push({ kind, clash, version: wanted });
+        return versions.map((version) => queuedOver(this.baseOf(kind, version.id), kind, version));
+      });
       // Wrapped, so that the next save can show while this one is being written.
-      return { written: this.outbox.add(edits.map((edit) => this.stamp(edit))) };
+      return { written: this.outbox.add(queued) };
     });
     await written;
+    await this.clashes.add(notices);
   }
 
-  private async loadReplaced(edits: readonly QueuedChange[]): Promise<void> {
-    const unqueued = edits.filter(({ kind, version }) => !this.outbox.get(kind, version.id));
-    for (const kind of new Set(unqueued.map((edit) => edit.kind))) {
+  /**
+   * After a pull, takes the answered changes out of the outbox. Whatever the server lacks of them, or of edits
+   * made since, is queued again over its version. Says whether there is any such.
+   */
+  async settle(
+    answered: readonly QueuedChange[],
+    wasStored: (change: QueuedChange) => boolean,
+    now: Date,
+  ): Promise<boolean> {
+    if (answered.length === 0) return false;
+    await this.loadMirrored(answered);
+    for (const { kind, version } of answered) if (!this.mirror(kind).get(version.id)) await this.load(kind);
+    return this.inTurn(async () => {
+      await this.outbox.whenQuiet();
+      const newest = answered.flatMap(({ kind, version }) => this.outbox.get(kind, version.id) ?? []);
+      const notices: ClashNotice[] = [];
+      const requeued = newest.filter((change) => !wasStored(change)).flatMap((change): QueuedChange[] => {
+        const { kind } = change;
+        const mirror = this.mirror(kind);
+        const held = mirror.get(change.version.id);
+        if (!held) return [{ ...change }];
+        const stored = this.outbox.madeFromSameBase(change).filter(wasStored).at(-1);
+        const { versions, clash } = rebase(change, stored, held, now);
+        if (clash) notices.push({ kind, clash, version: change.version });
+        return versions.map((version) => queuedOver(mirror.get(version.id) ?? null, kind, version));
+      });
+      await this.clashes.add(notices);
+      await this.outbox.add(requeued);
+      await this.outbox.settle(newest);
+      return requeued.length > 0;
+    });
+  }
+
+  /** The server's version from which the record, as it now shows, was made. */
+  private baseOf(kind: string, id: string): Version | null {
+    const mirrored = this.mirror(kind).get(id) ?? null;
+    const queued = this.outbox.get(kind, id);
+    return queued?.base === undefined || isSameContent(queued.version, mirrored) ? mirrored : queued.base;
+  }
+
+  /** Loads whatever could hold the server’s versions of these records. */
+  async loadMirrored(changes: readonly QueuedChange[]): Promise<void> {
+    for (const kind of new Set(changes.map((change) => change.kind))) {
       await this.mirror(kind).loadAround(
-        unqueued.filter((edit) => edit.kind === kind).map(({ version }) => version),
+        changes.filter((change) => change.kind === kind).map(({ version }) => version),
       );
     }
   }
 
-  private stamp({ kind, version }: QueuedChange): QueuedChange {
-    const replaced = [this.mirror(kind).get(version.id), this.outbox.get(kind, version.id)];
-    return { kind, version: replaced.reduce(stampedAfter, version) };
-  }
-
-  private table(kind: PulledKind): Table {
+  private table(kind: string): Table {
     const table = this.tables.get(kind) ?? {
       view: new RecordView(),
       mirror: new Mirror(kind, this.shelf, this.storedKeys, (ids) => {
@@ -108,12 +163,12 @@ export class RecordStore {
     return table;
   }
 
-  private refresh(kind: PulledKind, ids: readonly string[]): void {
+  private refresh(kind: string, ids: readonly string[]): void {
     const { mirror, view } = this.table(kind);
-    for (const id of ids) view.show(id, this.outbox.get(kind, id) ?? mirror.get(id));
+    for (const id of ids) view.show(id, this.outbox.get(kind, id)?.version ?? mirror.get(id));
   }
 
-  private notify(): void {
+  notify(): void {
     for (const listener of this.listeners) listener();
   }
 }

@@ -21,9 +21,9 @@ export class Shelf {
     private readonly onUnreadable: () => void = () => undefined,
   ) {}
 
-  async keys(): Promise<readonly string[]> {
-    const keys = await this.store.keys();
-    this.setAsideCount = keys.filter((key) => key.startsWith(SET_ASIDE)).length;
+  async keys(prefix = ''): Promise<readonly string[]> {
+    const keys = await this.store.keys(prefix);
+    if (prefix === '') this.setAsideCount = keys.filter((key) => key.startsWith(SET_ASIDE)).length;
     return keys;
   }
 

@@ -1,30 +1,32 @@
 import type { PulledKind } from '@steadwell/domain/api';
 import { labResultSchema } from '@steadwell/domain/labs';
 import { recordSchemas, syncedFields, tombstoneSchema, type Timestamp } from '@steadwell/domain/records';
-import { isTombstone, type Version } from '@steadwell/domain/sync';
+import { isTombstone, keepUnknownFields, type Version } from '@steadwell/domain/sync';
 import { z } from 'zod';
 
 const schemas = { ...recordSchemas, 'lab-results': labResultSchema };
+const schemasByName = new Map<string, z.ZodType<Version>>(Object.entries(schemas));
 const anyVersionSchema = z.looseObject(syncedFields);
 
 export type StoredRecord<Kind extends PulledKind> = z.infer<(typeof schemas)[Kind]>;
 
-interface StoredVersion extends Version {
-  readonly notUnderstood?: true;
-}
+const notUnderstood = new WeakSet<Version>();
 
 /**
- * Validates a record from the disk or the server. One that this release doesn't understand is hidden
- * but kept whole, for a later release to show. Throws on what isn't a record at all.
+ * Validates a record from the disk or the server, and keeps the fields that this release doesn't know. A
+ * record that it doesn't understand is hidden but kept whole. Throws on what isn't a record at all.
  */
-export function readVersion(kind: PulledKind, input: unknown): StoredVersion {
+export function readVersion(kind: string, input: unknown): Version {
   const isDeleted = typeof input === 'object' && input !== null && 'deletedAt' in input && input.deletedAt;
-  const parsed = (isDeleted ? tombstoneSchema : schemas[kind]).safeParse(input);
-  return parsed.success ? parsed.data : { ...anyVersionSchema.parse(input), notUnderstood: true };
+  const parsed = (isDeleted ? tombstoneSchema : schemasByName.get(kind))?.safeParse(input).data;
+  if (parsed) return keepUnknownFields(input, parsed, parsed);
+  const version = anyVersionSchema.parse(input);
+  notUnderstood.add(version);
+  return version;
 }
 
-export function isLive(version: StoredVersion): boolean {
-  return !isTombstone(version) && !version.notUnderstood;
+export function isLive(version: Version): boolean {
+  return !isTombstone(version) && !notUnderstood.has(version);
 }
 
 /** Only a plan action has a due time, and loses it when deleted. */

@@ -1,36 +1,21 @@
-import { MAX_PUSH_RECORDS, PULLED_KINDS, type PullReply } from '@steadwell/domain/api';
-import { RECORD_KINDS, type RecordKind } from '@steadwell/domain/records';
-import type { Version } from '@steadwell/domain/sync';
-import { z } from 'zod';
+import { PULLED_KINDS, type CurrentReply, type PullReply } from '@steadwell/domain/api';
+import { RECORD_KINDS } from '@steadwell/domain/records';
+import { checkClock, correctedTime, type ClockCheck } from '@steadwell/domain/sync';
+import { DAY_MS } from '@steadwell/domain/time';
 
-import { chunksOf } from './chunks';
-import type { QueuedChange } from './outbox';
+import { spanOfDays } from './periods';
+import { POSITION_KEY, positionSchema, type Position } from './position';
+import { Pusher, type Rejection } from './pusher';
 import type { RecordStore } from './recordStore';
 import type { Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 import type { SyncStore } from './syncStore';
 
-export const POSITION_KEY = 'position';
+/** A new device fetches this many days of ticks ahead of the rest of its history. */
+const RECENT_DAYS = 45;
 
-/** Small enough to get through a poor connection before the request times out. */
-const MAX_PUSH_CHARS = 256 * 1024;
-
-const positionSchema = z.object({
-  epoch: z.string(),
-  cursor: z.string().nullable(),
-  /** When more values than this have been set aside, the mirror has holes and is pulled afresh. */
-  setAsideCount: z.int(),
-  /** Null until the first pull has reached its end. */
-  syncedAt: z.string().nullable(),
-  /** The server's clock at the last pull. */
-  serverTime: z.string().optional(),
-  lostLabResultIds: z.array(z.string()),
-});
-type Position = z.infer<typeof positionSchema>;
-
-export interface Rejection extends QueuedChange {
-  readonly reason: string;
-}
+/** A record that other devices keep changing in between waits for the next run. */
+const MAX_ROUNDS = 4;
 
 interface SyncParts {
   readonly records: RecordStore;
@@ -41,146 +26,140 @@ interface SyncParts {
 }
 
 /**
- * Pushes the outbox, pulls into the mirror, and only then drops what the server answered. The server
- * alone decides which write wins, and every step can be repeated, so a run may stop anywhere.
+ * Pushes the outbox, pulls into the mirror, and only then drops what the server stored. A stale change is laid
+ * over the pulled version and sent again. Every step can be repeated, so a run may stop anywhere.
  */
 export class SyncEngine {
-  /** How far this device's clock is ahead of the server's. */
-  clockOffsetMs = 0;
-  private readonly answered = new WeakSet<QueuedChange>();
-  private refusals = new WeakMap<QueuedChange, string>();
+  private readonly pusher: Pusher;
 
   private constructor(
     private readonly parts: SyncParts,
     public position: Position | undefined,
-  ) {}
+  ) {
+    this.pusher = new Pusher(parts.records.outbox, parts.remote, parts.signal);
+  }
 
   static async open(parts: SyncParts): Promise<SyncEngine> {
     return new SyncEngine(parts, await parts.shelf.get(POSITION_KEY, positionSchema));
   }
 
+  /** The time to stamp an edit with. */
+  serverNow(): Date {
+    return correctedTime(this.parts.now(), this.position);
+  }
+
   async run(): Promise<void> {
-    const { outbox } = this.parts.records;
-    const queued = outbox.written();
-    // An answer from a server whose epoch isn't known yet could be undone by a restore, unnoticed.
-    if (!this.position && queued.length > 0) await this.pull();
-    await this.push(queued.filter((change) => !this.answered.has(change) && !this.refusals.has(change)));
-    await this.pull();
-    const answered = queued.filter((change) => this.answered.has(change));
-    if (answered.length > 0) await outbox.settle(answered);
-  }
-
-  /** They stay in the outbox, and are sent again when edited, on request and at the next launch. */
-  rejections(): Rejection[] {
-    return this.parts.records.outbox.written().flatMap((change) => {
-      const reason = this.refusals.get(change);
-      return reason === undefined ? [] : [{ ...change, reason }];
-    });
-  }
-
-  forgetRejections(): void {
-    this.refusals = new WeakMap();
-  }
-
-  private async push(changes: readonly QueuedChange[]): Promise<void> {
-    for (const kind of RECORD_KINDS) {
-      const ofKind = changes.filter((change) => change.kind === kind);
-      for (const batch of chunksOf(ofKind, MAX_PUSH_CHARS, MAX_PUSH_RECORDS)) await this.send(kind, batch);
+    for (let round = 1; round <= MAX_ROUNDS; round += 1) {
+      // An answer from a server whose epoch isn't known yet could be undone by a restore, unnoticed.
+      const start = this.position ?? (await this.pullCurrent());
+      const answered = await this.pusher.sendOutbox();
+      const { epoch } = await this.pull(start);
+      if (epoch !== start.epoch) continue;
+      if (!(await this.parts.records.settle(answered, this.pusher.wasStored, this.serverNow()))) return;
     }
   }
 
-  private async send(kind: RecordKind, batch: readonly QueuedChange[]): Promise<void> {
-    const { remote, signal } = this.parts;
-    const versions = batch.map(({ version }) => version);
-    const results = await remote.push(kind, versions, signal);
-    batch.forEach((change, index) => {
-      const result = results[index];
-      if (result?.outcome === 'rejected') this.refusals.set(change, result.reason ?? '');
-      else if (result) this.answered.add(change);
-    });
+  rejections(): Rejection[] {
+    return this.pusher.rejections();
   }
 
-  private async pull(): Promise<void> {
+  forgetRejections(): void {
+    this.pusher.forgetRejections();
+  }
+
+  /** Ticks are stored before their items, so that no dose shows as missed for want of them. */
+  private async pullCurrent(): Promise<Position> {
+    const { remote, shelf, signal, now } = this.parts;
+    const actionsSince = spanOfDays(new Date(now().getTime() - RECENT_DAYS * DAY_MS)).first;
+    const { changes, ...answer } = await this.timed(() => remote.pullCurrent(actionsSince, signal));
+    await this.apply(changes.filter(({ record }) => record !== 'plan-items'));
+    const position = await this.moveTo({
+      ...answer,
+      actionsSince,
+      cursor: null,
+      syncedAt: null,
+      setAsideCount: shelf.setAsideCount,
+      lostLabResultIds: [],
+    });
+    await this.apply(changes.filter(({ record }) => record === 'plan-items'));
+    return position;
+  }
+
+  private async pull(start: Position): Promise<Position> {
     const { setAsideCount } = this.parts.shelf;
-    let cursor = this.position?.setAsideCount === setAsideCount ? this.position.cursor : null;
-    for (let more = true; more;) {
-      const page = await this.fetchPage(cursor);
-      if (!this.position)
-        await this.advance({ ...page, cursor: null, more: true }, { setAsideCount, lostLabResultIds: [] });
-      else if (page.epoch !== this.position.epoch) return this.recoverFromRestore(page.epoch);
-      const labResultIds = await this.apply(page);
-      const lost = this.position?.lostLabResultIds.filter((id) => !labResultIds.includes(id)) ?? [];
-      await this.advance(page, { setAsideCount, lostLabResultIds: lost });
-      ({ cursor, more } = page);
+    let position = start.setAsideCount === setAsideCount ? start : { ...start, setAsideCount, cursor: null };
+    for (;;) {
+      const { changes, more, ...answer } = await this.fetchPage(position.cursor);
+      if (answer.epoch !== position.epoch) return this.recoverFromRestore(answer.epoch);
+      const labResultIds = await this.apply(changes);
+      position = await this.moveTo({
+        ...position,
+        ...answer,
+        syncedAt: more ? position.syncedAt : this.parts.now().toISOString(),
+        lostLabResultIds: position.lostLabResultIds.filter((id) => !labResultIds.includes(id)),
+      });
+      if (!more) return position;
     }
   }
 
   /** The old position stands until the end, so an interrupted recovery starts again. */
-  private async recoverFromRestore(epoch: string): Promise<void> {
-    const { records, shelf } = this.parts;
+  private async recoverFromRestore(epoch: string): Promise<Position> {
+    const { records, shelf, now } = this.parts;
     await Promise.all(PULLED_KINDS.map((kind) => records.load(kind)));
     const { setAsideCount } = shelf;
-    await this.sendEverything();
+    await this.sendMirror();
 
     const lost = new Set(records.list('lab-results').map(({ id }) => id));
-    let page: PullReply | undefined;
-    do {
-      page = await this.fetchPage(page?.cursor ?? null);
-      if (page.epoch !== epoch) return this.recoverFromRestore(page.epoch);
-      for (const id of await this.apply(page)) lost.delete(id);
-    } while (page.more);
-    await this.advance(page, { setAsideCount, lostLabResultIds: [...lost] });
+    for (let cursor: string | null = null; ; ) {
+      const { changes, more, ...answer }: PullReply & ClockCheck = await this.fetchPage(cursor);
+      if (answer.epoch !== epoch) return this.recoverFromRestore(answer.epoch);
+      for (const id of await this.apply(changes)) lost.delete(id);
+      const syncedAt = now().toISOString();
+      if (!more) return this.moveTo({ ...answer, setAsideCount, syncedAt, lostLabResultIds: [...lost] });
+      cursor = answer.cursor;
+    }
   }
 
-  private async sendEverything(): Promise<void> {
+  /** Gives a restored server back what it had confirmed. The outbox follows in the next round. */
+  private async sendMirror(): Promise<void> {
     const { records } = this.parts;
-    const queued = records.outbox.written();
-    const mirrored = RECORD_KINDS.flatMap((kind) => {
-      const versions = records.mirror(kind).versions();
-      return versions.filter(({ id }) => !records.outbox.get(kind, id)).map((version) => ({ kind, version }));
-    });
-    for (const change of queued) this.answered.delete(change);
-    await this.push([...mirrored, ...queued]);
+    const mirrored = RECORD_KINDS.flatMap((kind) =>
+      records.mirror(kind).versions().map((version) => ({ kind, version })),
+    );
+    this.pusher.forgetAnswers();
+    await this.pusher.send(mirrored);
     // The pull would replace a refused record with the backup's older one.
-    const refused = mirrored.filter((change) => this.refusals.has(change));
+    const refused = mirrored.filter((change) => this.pusher.outcomeOf(change) === 'rejected');
     await records.outbox.add(refused.filter(({ kind, version }) => !records.outbox.get(kind, version.id)));
   }
 
-  private async fetchPage(cursor: string | null): Promise<PullReply> {
-    const { remote, signal, now } = this.parts;
-    const askedMs = now().getTime();
-    const page = await remote.pull(cursor, signal);
-    const serverMs = Date.parse(page.serverTime);
-    // The server answered at some time between the two readings, so a slow reply is no offset.
-    this.clockOffsetMs = Math.max(askedMs - serverMs, 0) + Math.min(now().getTime() - serverMs, 0);
-    return page;
+  private fetchPage(cursor: string | null): Promise<PullReply & ClockCheck> {
+    return this.timed(() => this.parts.remote.pull(cursor, this.parts.signal));
   }
 
-  /** Returns the ids of the page's lab results. */
-  private async apply({ changes }: PullReply): Promise<string[]> {
-    let labResults: Version[] = [];
+  private async timed<Reply extends CurrentReply>(request: () => Promise<Reply>): Promise<Reply & ClockCheck> {
+    const askedAt = this.parts.now();
+    const reply = await request();
+    return { ...reply, ...checkClock(askedAt, reply.serverTime, this.parts.now()) };
+  }
+
+  /** Returns the ids of the lab results among the changes. */
+  private async apply(changes: PullReply['changes']): Promise<string[]> {
+    let labResultIds: string[] = [];
     for (const kind of new Set(changes.map(({ record }) => record))) {
       const versions = changes
         .filter(({ record }) => record === kind)
         .map(({ data }) => readVersion(kind, data));
       await this.parts.records.mirror(kind).put(versions);
-      if (kind === 'lab-results') labResults = versions;
+      if (kind === 'lab-results') labResultIds = versions.map(({ id }) => id);
     }
-    return labResults.map(({ id }) => id);
+    return labResultIds;
   }
 
-  private async advance(
-    {
-      epoch,
-      cursor,
-      serverTime,
-      more,
-    }: Pick<Position, 'epoch' | 'cursor' | 'serverTime'> & { more: boolean },
-    state: Pick<Position, 'setAsideCount' | 'lostLabResultIds'>,
-  ): Promise<void> {
-    const syncedAt = more ? (this.position?.syncedAt ?? null) : this.parts.now().toISOString();
-    const position = { ...state, epoch, cursor, serverTime, syncedAt };
+  private async moveTo(position: Position): Promise<Position> {
     await this.parts.shelf.set(POSITION_KEY, position);
     this.position = position;
+    this.parts.records.notify();
+    return position;
   }
 }

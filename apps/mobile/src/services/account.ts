@@ -1,16 +1,17 @@
 import { syncStore } from '@impl/syncStore';
+import { CURRENT_KINDS } from '@steadwell/domain/api';
 
 import { deviceStore } from '@/data/deviceStore';
 import { withPrefix, type KeyValueStore } from '@/data/keyValueStore';
 import { OUTBOX_PREFIX } from '@/data/outbox';
+import { POSITION_KEY } from '@/data/position';
 import { RecordStore } from '@/data/recordStore';
 import { Shelf } from '@/data/shelf';
-import { POSITION_KEY, SyncEngine } from '@/data/syncEngine';
+import { SyncEngine } from '@/data/syncEngine';
+import { upgradeStore } from '@/data/upgrade';
 
+import { reportError } from './crashReports';
 import { UPLOADS_PREFIX } from './files/uploadQueue';
-
-/** Small, and needed by the first screen and by every reminder. */
-const ALWAYS_LOADED = ['goals', 'plan-items', 'plan-revisions'] as const;
 
 /** One person's data on this device. */
 export interface Account {
@@ -34,8 +35,9 @@ export async function openAccount(email: string, onUnreadable: () => void): Prom
   const records = await RecordStore.open(shelf);
   const [sync] = await Promise.all([
     SyncEngine.open({ records, shelf, remote: syncStore, now: () => new Date(), signal }),
-    ...ALWAYS_LOADED.map((kind) => records.load(kind)),
+    ...CURRENT_KINDS.map((kind) => records.load(kind)),
   ]);
+  await upgradeStore(shelf, records).catch(reportError);
   return { shelf, records, sync, signal, close: () => lifetime.abort() };
 }
 

@@ -13,7 +13,7 @@ import { handleAlertEvent, useAlertRoute } from './alertAnswers';
 import { loadRecords } from './records';
 import { refreshReminders, useReminders } from './reminders';
 import { useSession } from './session';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 
 const PRESSURE = { type: 'measurement', title: 'Pressure', metric: 'blood_pressure' } as const;
 
@@ -142,7 +142,7 @@ test('a tick made while the keychain is locked is kept and synced later, and nob
   expect(useSession.getState().status).toBe('signedIn');
   expect(syncStore.versions('plan-actions')).toEqual([]);
   await restartApp();
-  await syncNow();
+  await runSync();
   expect(syncStore.versions('plan-actions')).toMatchObject([{ status: 'done' }]);
 });
 

@@ -11,7 +11,7 @@ import { saveChanges } from './records';
 import { changeChoices, deviceClock, loadPlanSince, refreshReminders } from './reminders';
 import { restoreSession, useSession } from './session';
 import { currentAccount } from './sessionStore';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 
 /** Where a pressed alert leads. It waits here until the app has screens and a signed-in user. */
 export const useAlertRoute = create<{ route: string | null }>(() => ({ route: null }));
@@ -69,7 +69,7 @@ async function carryOut(answer: AlertAnswer, clock: Clock): Promise<void> {
 /** The alerts are put right before the network is tried, since the system may allow only seconds. */
 export async function catchUpInBackground(): Promise<void> {
   await refreshReminders();
-  await syncNow();
+  await runSync();
   await refreshReminders();
 }
 

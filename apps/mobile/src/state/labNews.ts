@@ -1,55 +1,37 @@
 import type { LabResult } from '@steadwell/domain/labs';
-import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
+import { DAY_MS } from '@steadwell/domain/time';
 
 import { reportError } from '@/services/crashReports';
 
-import { queryClient } from './queryClient';
-import { useRecords } from './records';
-import { currentAccount } from './sessionStore';
+import { editPreferences, preferences, usePreferences } from './preferences';
+import { serverNow, useRecords } from './records';
 
-const SHELF_KEY = 'seen-lab-results';
-/** Older results are no news, even to a device that has never shown them. */
-const NEWS_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
-
-/** For each result, the stamp of the version that was last opened on this device. */
-const seenSchema = z.record(z.string(), z.string());
-type Seen = z.infer<typeof seenSchema>;
-
-const seenQuery = {
-  queryKey: [SHELF_KEY],
-  queryFn: async (): Promise<Seen> => (await currentAccount().shelf.get(SHELF_KEY, seenSchema)) ?? {},
-  staleTime: Infinity,
-};
+/** Older results are no news, even if they were never opened. */
+const NEWS_LIFETIME_MS = 30 * DAY_MS;
 
 function stampOf({ amendedAt, reviewedAt, updatedAt }: LabResult): string {
   return amendedAt ?? reviewedAt ?? updatedAt;
 }
 
-/** Results that became ready, were amended or failed, and have not been opened since. */
-export function useLabNews(now: Date): LabResult[] {
-  const { records } = useRecords('lab-results');
-  const { data: seen } = useQuery(seenQuery);
-  if (!seen) return [];
-  return records
-    .filter(
-      (result) =>
-        (result.status === 'ready' || result.status === 'failed') && seen[result.id] !== stampOf(result),
-    )
-    .filter((result) => now.getTime() - Date.parse(stampOf(result)) < NEWS_LIFETIME_MS);
+function isRecent(stamp: string, now: Date): boolean {
+  return now.getTime() - Date.parse(stamp) < NEWS_LIFETIME_MS;
 }
 
-async function saveSeen(results: readonly LabResult[]): Promise<void> {
-  const { shelf } = currentAccount();
-  await queryClient.ensureQueryData(seenQuery);
-  const stamps = Object.fromEntries(results.map((result) => [result.id, stampOf(result)]));
-  await shelf.set(
-    SHELF_KEY,
-    queryClient.setQueryData<Seen>(seenQuery.queryKey, (seen) => ({ ...seen, ...stamps })),
-  );
+/** Results that became ready, were amended or failed, and have not been opened since on any device. */
+export function useLabNews(now: Date): LabResult[] {
+  const { records } = useRecords('lab-results');
+  const { seenResults } = usePreferences();
+  return records
+    .filter((result) => result.status === 'ready' || result.status === 'failed')
+    .filter((result) => seenResults?.[result.id] !== stampOf(result) && isRecent(stampOf(result), now));
 }
 
 /** If this fails, the worst is that a notice shows once more. */
 export function markSeen(results: readonly LabResult[]): void {
-  saveSeen(results).catch(reportError);
+  const stamps = [
+    ...Object.entries(preferences().seenResults ?? {}),
+    ...results.map((result) => [result.id, stampOf(result)] as const),
+  ];
+  const seenResults = Object.fromEntries(stamps.filter(([, stamp]) => isRecent(stamp, serverNow())));
+  editPreferences({ seenResults }).catch(reportError);
 }

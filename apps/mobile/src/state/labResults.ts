@@ -11,7 +11,7 @@ import { type Query, useQueries } from '@tanstack/react-query';
 import { labsApi } from '@/services/api/labsApi';
 
 import { useRecords } from './records';
-import { dropLostLabResult, syncNow, useSyncStatus } from './sync';
+import { dropLostLabResult, runSync, useSyncStatus } from './sync';
 
 const QUICK_POLL_MS = 1500;
 const SLOW_POLL_MS = 15_000;
@@ -47,7 +47,7 @@ export function useStatusPolling(results: readonly LabResult[]): void {
       notifyOnChangeProps: [],
       queryFn: async () => {
         const latest = await labsApi.get(id);
-        if (latest.status !== status) await syncNow();
+        if (latest.status !== status) await runSync();
         return latest.status;
       },
     })),
@@ -56,15 +56,15 @@ export function useStatusPolling(results: readonly LabResult[]): void {
 
 /** Sends documents that are already in Records. New files go through the upload queue. */
 export async function interpretDocuments(request: LabRequest): Promise<LabReceipt> {
-  await syncNow();
+  await runSync();
   const receipt = await labsApi.submit(request);
-  await syncNow();
+  await runSync();
   return receipt;
 }
 
 export async function retryLabResult(id: string): Promise<void> {
   await labsApi.retry(id);
-  await syncNow();
+  await runSync();
 }
 
 /** Needs a connection, unless only this device has the result. */

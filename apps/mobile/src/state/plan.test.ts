@@ -7,7 +7,7 @@ import { syncStore } from '../../test/memorySyncStore';
 import { onTheDay, savePlanWith } from '../../test/planItems';
 import { deleteGoal, deleteReading, devicePlan, savePlanRecords, writeContext } from './plan';
 import { loadRecords, saveChanges } from './records';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 
 const AT = '2027-06-07T06:00:00.000Z';
 
@@ -35,7 +35,7 @@ describe('an edit on a phone whose clock is slow', () => {
     await savePlanWith({});
     const now = new Date('2027-06-10T07:00');
     const serverClock = jest.spyOn(syncStore, 'now').mockReturnValue(now);
-    await syncNow();
+    await runSync();
     await restartApp();
 
     const course = (await storedPlan())[0]!;

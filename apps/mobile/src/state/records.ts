@@ -2,8 +2,9 @@ import type { PulledKind } from '@steadwell/domain/api';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { AppError } from '@/core/errors';
-import type { Change } from '@/data/change';
+import type { Change, EditOf } from '@/data/change';
 import { ALL_TIME, spanOfDays, type Span } from '@/data/periods';
+import { actionsCompleteFrom } from '@/data/position';
 import type { ActionMonths, RecordStore } from '@/data/recordStore';
 import type { StoredRecord } from '@/data/storedRecord';
 import { reportError } from '@/services/crashReports';
@@ -11,7 +12,7 @@ import { reportError } from '@/services/crashReports';
 import { currentAccount, useSession } from './sessionStore';
 import { publishSyncStatus, useSyncStatus } from './sync';
 
-export type { Change, StoredRecord };
+export type { Change, EditOf, StoredRecord };
 
 export interface Loaded<Item> {
   readonly records: readonly Item[];
@@ -62,10 +63,14 @@ export function useRecord<Kind extends PulledKind>(
 
 /**
  * The plan actions in memory, by month of `dueAt`. Those due between the two instants are among them
- * once `loaded`; an end that is left out is open. A month's array keeps its identity until it changes.
+ * once `loaded`, which on a new device waits until they have arrived. An end that is left out is open.
+ * A month's array keeps its identity until it changes.
  */
 export function useActionMonths(from?: Date, to?: Date): { months: ActionMonths; loaded: boolean } {
-  const loaded = useLoaded('plan-actions', spanOfDays(from, to));
+  const span = spanOfDays(from, to);
+  const sync = useSession(({ account }) => account?.sync);
+  const haveArrived = useStored(() => span.first >= actionsCompleteFrom(sync?.position), false);
+  const loaded = useLoaded('plan-actions', span) && haveArrived;
   return { months: useStored((store) => store.actionMonths(), NO_MONTHS), loaded };
 }
 
@@ -75,6 +80,11 @@ export async function loadRecords<Kind extends PulledKind>(
   const { records } = currentAccount();
   await records.load(kind);
   return records.list(kind);
+}
+
+/** The server's time, as nearly as this device can tell. Today and the alerts follow the device's own clock. */
+export function serverNow(): Date {
+  return useSession.getState().account?.sync.serverNow() ?? new Date();
 }
 
 /** Saves all of the changes or none. They show at once, and are taken back if the device can't keep them. */

@@ -6,7 +6,7 @@ import { aPickedPdf } from '../../test/pickedFiles';
 import { idOf } from '../../test/testDevice';
 import { loadRecords, saveChanges } from './records';
 import { checkFilesAfterRestore, dismissLosses, useLosses } from './restoredFiles';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 import { queueUpload, sendUploads } from './uploads';
 
 async function lostAfterRestart() {
@@ -31,7 +31,7 @@ test('after a restore a file on the device goes back to the server, and one that
   await sendUploads();
   restore();
   fileStorage.files.clear();
-  await syncNow();
+  await runSync();
 
   jest.spyOn(fileStorage, 'upload').mockRejectedValueOnce(noConnection());
   await expect(checkFilesAfterRestore()).rejects.toThrow('Network Error');

@@ -10,7 +10,7 @@ import { cacheUploadedFile } from '@/services/files/fileCache';
 import { copyOf, type QueuedDocument, type QueuedUpload } from '@/services/files/uploadQueue';
 
 import { saveChanges, type Change } from './records';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 
 interface Attempt {
   readonly account: Account;
@@ -76,7 +76,7 @@ async function recordDocuments(sent: readonly SentDocument[], { account, signal 
   if (signal.aborted) throw new Error('The upload was cancelled.');
   await saveChanges(sent.flatMap((document) => documentChanges(account, document)));
   for (const { stored, uri } of sent) await cacheUploadedFile(stored, uri).catch(reportError);
-  await syncNow();
+  await runSync();
 
   const unconfirmed = sent.find(({ document }) => !account.records.mirror('documents').get(document.id));
   if (!unconfirmed) return;
@@ -105,6 +105,6 @@ export async function sendUpload(upload: QueuedUpload, attempt: Attempt): Promis
   if (!receipt) return null;
   const spare = upload.documents.filter(({ id }) => !documentIdsOf(receipt).includes(id));
   await saveChanges(spare.map(({ id }) => ({ kind: 'documents', remove: id })));
-  await syncNow();
+  await runSync();
   return receipt;
 }

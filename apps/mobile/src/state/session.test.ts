@@ -15,7 +15,7 @@ import { idOf, noteChange } from '../../test/testDevice';
 import { loadRecords, saveChanges } from './records';
 import { refreshReminders } from './reminders';
 import { beginSession, deleteAccount, refreshProfile, signOut, useSession } from './session';
-import { syncNow } from './sync';
+import { runSync } from './sync';
 import { saveTrendChoice } from './trendChoices';
 import { queueUpload, sendUploads } from './uploads';
 
@@ -26,7 +26,8 @@ beforeEach(async () => {
   api.defaults.adapter = signInApi.defaults.adapter = () => Promise.reject(noConnection());
   await signInForTest();
   await savePlanWith({});
-  await syncNow();
+  await saveTrendChoice('troponin', { pinned: true });
+  await runSync();
   await refreshReminders();
   await saveChanges([noteChange(1, 'Not sent yet')]);
 });
@@ -40,13 +41,13 @@ async function meetRefusedToken(meanwhile = async () => {}) {
 test('a refused token leads to sign-in, and keeps the queue and the reminders for the same person', async () => {
   await meetRefusedToken();
   await restartApp();
-  await Promise.all([syncNow(), refreshReminders()]);
+  await Promise.all([runSync(), refreshReminders()]);
   expect(useSession.getState()).toMatchObject({ status: 'signedOut', expired: true, profile: aProfile() });
   expect(reminderScheduler.pending.size).toBeGreaterThan(0);
   expect(syncStore.versions('notes')).toEqual([]);
 
   await beginSession({ token: 'second', profile: aProfile() });
-  await syncNow();
+  await runSync();
   expect(syncStore.versions('notes')).toMatchObject([{ body: 'Not sent yet' }]);
 });
 
@@ -56,11 +57,10 @@ test('a late refusal of the previous token does not end the new session', async 
 });
 
 test('another person neither sees nor sends that queue, which still waits for its owner', async () => {
-  await saveTrendChoice('troponin', { pinned: true });
   await meetRefusedToken();
   syncStore.clear();
   await beginSession({ token: 'bob', profile: aProfile({ id: idOf(2), email: 'bob@example.org' }) });
-  await syncNow();
+  await runSync();
 
   expect([await loadRecords('notes'), await loadRecords('goals'), syncStore.versions('notes')]).toEqual([
     [],
@@ -79,7 +79,7 @@ test('an account that was deleted elsewhere and made anew does not get the old r
   await meetRefusedToken();
   syncStore.clear();
   await beginSession({ token: 'second', profile: aProfile({ id: idOf(2) }) });
-  await syncNow();
+  await runSync();
 
   expect([await loadRecords('goals'), syncStore.versions('goals'), syncStore.versions('notes')]).toEqual([
     [],
@@ -93,7 +93,7 @@ test('an account that a restore wiped out gets every record back from the device
   syncStore.clear();
   syncStore.backUp()();
   await beginSession({ token: 'second', profile: aProfile({ id: idOf(2) }) });
-  await syncNow();
+  await runSync();
 
   expect([syncStore.versions('goals').length, syncStore.versions('notes').length]).toEqual([1, 1]);
 });
@@ -107,7 +107,7 @@ test('signing out offline leaves no record, file, token or reminder, even with a
 
   const page = await syncStore.pull(null);
   jest.spyOn(syncStore, 'pull').mockImplementationOnce(() => signOut().then(() => page));
-  await syncNow();
+  await runSync();
   upload.mockRestore();
 
   expect(useSession.getState()).toMatchObject({ status: 'signedOut', profile: null });

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { coalesce } from '@/core/tasks';
-import type { Rejection } from '@/data/syncEngine';
+import type { Rejection } from '@/data/pusher';
 import type { Account } from '@/services/account';
 import { reportError } from '@/services/crashReports';
 
@@ -51,7 +51,7 @@ export function publishSyncStatus(
   useSyncStatus.setState((status) => ({
     unsentCount: records.outbox.written().length,
     lastSyncedAt: sync.position?.syncedAt ?? null,
-    clockOffsetMs: sync.clockOffsetMs,
+    clockOffsetMs: sync.position?.clockOffsetMs ?? 0,
     rejected: keptIfEqual(status.rejected, sync.rejections()),
     lostLabResultIds: keptIfEqual(status.lostLabResultIds, sync.position?.lostLabResultIds ?? []),
     ...change,
@@ -59,7 +59,7 @@ export function publishSyncStatus(
 }
 
 /** Resolves after a push and a pull that began after the call. A failure shows in the status alone. */
-export const syncNow = coalesce(async () => {
+export const runSync = coalesce(async () => {
   const account = connectedAccount();
   if (!account) return;
   useSyncStatus.setState({ phase: 'syncing' });
@@ -76,7 +76,7 @@ export const syncNow = coalesce(async () => {
 
 export function resendRejected(): Promise<void> {
   currentAccount().sync.forgetRejections();
-  return syncNow();
+  return runSync();
 }
 
 /** Goes back to the server's version of each rejected record. */

@@ -1,43 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
+import type { TrendChoice } from '@steadwell/domain/records';
 
-import { queryClient } from './queryClient';
-import { currentAccount } from './sessionStore';
+import { editPreferences, preferences, usePreferences } from './preferences';
 
-const SHELF_KEY = 'trend-choices';
+export type { TrendChoice };
 
-const choiceSchema = z.object({
-  pinned: z.boolean().optional(),
-  unit: z.string().optional(),
-  laneItemIds: z.array(z.string()).optional(),
-});
-export type TrendChoice = z.infer<typeof choiceSchema>;
-
-/** By trend key. They lie with the account's records on this device, and go with them at sign-out. */
-const choicesSchema = z.record(z.string(), choiceSchema);
-export type TrendChoices = Readonly<z.infer<typeof choicesSchema>>;
+/** By trend key. */
+export type TrendChoices = Readonly<Record<string, TrendChoice>>;
 
 const NO_CHOICES: TrendChoices = {};
 
-const choicesQuery = {
-  queryKey: [SHELF_KEY],
-  queryFn: async (): Promise<TrendChoices> =>
-    (await currentAccount().shelf.get(SHELF_KEY, choicesSchema)) ?? NO_CHOICES,
-  staleTime: Infinity,
-  gcTime: Infinity,
-};
-
 export function useTrendChoices(): { choices: TrendChoices; loaded: boolean } {
-  const { data = NO_CHOICES, isPending } = useQuery(choicesQuery);
-  return { choices: data, loaded: !isPending };
+  return { choices: usePreferences().trends ?? NO_CHOICES, loaded: true };
 }
 
-export async function saveTrendChoice(trendKey: string, change: TrendChoice): Promise<void> {
-  const { shelf } = currentAccount();
-  await queryClient.ensureQueryData(choicesQuery);
-  const choices = queryClient.setQueryData<TrendChoices>(choicesQuery.queryKey, (held) => ({
-    ...held,
-    [trendKey]: { ...held?.[trendKey], ...change },
-  }));
-  await shelf.set(SHELF_KEY, choices);
+export function saveTrendChoice(trendKey: string, change: TrendChoice): Promise<void> {
+  const { trends } = preferences();
+  return editPreferences({ trends: { ...trends, [trendKey]: { ...trends?.[trendKey], ...change } } });
 }

@@ -13,7 +13,7 @@ import { setOnline } from './connection';
 import { refreshReminders } from './reminders';
 import { checkFilesAfterRestore } from './restoredFiles';
 import { refreshProfile } from './session';
-import { syncNow, useSyncStatus } from './sync';
+import { runSync, useSyncStatus } from './sync';
 import { sendUploads, useUploadQueue } from './uploads';
 
 /** Long enough for a tick to paint first, and for a run of ticks to share one request. */
@@ -97,8 +97,8 @@ export function keepReminding(account: Account): Stop {
 /** Tries the server whatever the system says of the network, which is often wrong just after a resume. */
 export function keepSyncing(account: Account): Stop {
   const { records } = account;
-  const catchUp = (): void => void syncNow().then(sendUploads);
-  const afterSave = createTimer(syncNow);
+  const catchUp = (): void => void runSync().then(sendUploads);
+  const afterSave = createTimer(runSync);
   const dropUnusedFiles = async (): Promise<void> => {
     if (records.mirror('documents').isLoaded(ALL_TIME)) await keepOnlyCached(records.list('documents'));
   };
@@ -121,9 +121,9 @@ export function keepSyncing(account: Account): Stop {
     }),
     onEnteringOrLeaving(catchUp),
     regularly(() => {
-      if (AppState.currentState !== 'background' && useSyncStatus.getState().phase === 'idle') void syncNow();
+      if (AppState.currentState !== 'background' && useSyncStatus.getState().phase === 'idle') void runSync();
     }),
-    retryWithBackoff(useSyncStatus, syncNow),
+    retryWithBackoff(useSyncStatus, runSync),
     retryWithBackoff(useUploadQueue, sendUploads),
     afterChangesTo(account, () => [records.list('documents')], dropUnusedFiles),
   ]);

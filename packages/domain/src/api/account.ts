@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, idSchema, timestampSchema } from '../records';
+import { bodyFields, idSchema, timestampSchema } from '../records';
 
 export const emailSchema = z
   .string()
@@ -25,16 +25,9 @@ export const verifyRequestSchema = z.object({
 export const signInSchema = z.object({ accessToken: z.string(), role: roleSchema, userId: idSchema });
 export type SignIn = z.infer<typeof signInSchema>;
 
-export const SEXES = ['female', 'male', 'other'] as const;
-export type Sex = (typeof SEXES)[number];
+export { type Sex, SEXES } from '../records';
 
-const HEIGHT_MESSAGE = 'Enter a height between 30 and 260 cm.';
-
-export const profileChangeSchema = z.object({
-  sex: z.enum(SEXES).nullish(),
-  birthDate: calendarDateSchema.nullish(),
-  heightCm: z.number().min(30, HEIGHT_MESSAGE).max(260, HEIGHT_MESSAGE).nullish(),
-});
+export const profileChangeSchema = z.object(bodyFields);
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const profileSchema = profileChangeSchema.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { RECORD_KINDS } from '../records';
+import { calendarDateSchema, RECORD_KINDS, type RecordKind } from '../records';
 
 export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
@@ -26,7 +26,8 @@ export const PULLED_KINDS = [...RECORD_KINDS, 'lab-results'] as const;
 export type PulledKind = (typeof PULLED_KINDS)[number];
 
 export const pullReplySchema = z.object({
-  changes: z.array(z.object({ record: z.enum(PULLED_KINDS), data: z.unknown() })),
+  /** A later server may send kinds that this release has never heard of. */
+  changes: z.array(z.object({ record: z.string(), data: z.unknown() })),
   cursor: z.string(),
   more: z.boolean(),
   /** Changes when the server is restored. A cursor from another epoch is answered from the beginning. */
@@ -34,3 +35,18 @@ export const pullReplySchema = z.object({
   serverTime: z.string(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
+
+/** What Today and the reminders need whole. `GET /sync/current` sends these, and the recent plan actions. */
+export const CURRENT_KINDS = [
+  'goals',
+  'plan-items',
+  'plan-revisions',
+  'profile',
+  'preferences',
+] as const satisfies readonly RecordKind[];
+
+/** Plan actions come along if they are due on this UTC date or later. */
+export const currentQuerySchema = z.object({ since: calendarDateSchema });
+
+export const currentReplySchema = pullReplySchema.omit({ cursor: true, more: true });
+export type CurrentReply = z.infer<typeof currentReplySchema>;

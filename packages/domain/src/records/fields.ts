@@ -29,6 +29,14 @@ export function optionalText(maxLength: number): z.ZodOptional<z.ZodNullable<z.Z
 /** The fields that every synced record has. */
 export const syncedFields = { id: idSchema, updatedAt: timestampSchema };
 
+/** The stamp of a sole record that nobody has written yet. */
+export const NEVER_WRITTEN = '1970-01-01T00:00:00.000Z';
+
+/** For a kind of which an account has a single record, under a fixed id. */
+export function soleRecordFields(id: string): typeof syncedFields {
+  return { ...syncedFields, id: idSchema.refine((given) => given === id, `Use the id ${id}.`) };
+}
+
 /** All that is left of a deleted record. */
 export const tombstoneSchema = z.object({ ...syncedFields, deletedAt: timestampSchema });
 export type Tombstone = z.infer<typeof tombstoneSchema>;

@@ -6,3 +6,5 @@ export * from './kinds';
 export * from './measurement';
 export * from './note';
 export * from './plan';
+export * from './preferences';
+export * from './profile';

@@ -6,6 +6,8 @@ import { questionnaireResponseSchema, recommendationSchema } from './health';
 import { measurementSchema } from './measurement';
 import { noteSchema } from './note';
 import { planActionSchema, planItemSchema, planRevisionSchema } from './plan';
+import { preferencesSchema } from './preferences';
+import { healthProfileSchema } from './profile';
 
 /** The kinds of record that a phone may write, by their name in `PUT /sync/{record}`. */
 export const recordSchemas = {
@@ -18,6 +20,8 @@ export const recordSchemas = {
   documents: documentSchema,
   'questionnaire-responses': questionnaireResponseSchema,
   recommendations: recommendationSchema,
+  profile: healthProfileSchema,
+  preferences: preferencesSchema,
 } as const;
 
 export type RecordKind = keyof typeof recordSchemas;

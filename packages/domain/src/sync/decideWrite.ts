@@ -1,9 +1,6 @@
 import type { PushResult } from '../api';
-import type { Timestamp } from '../records';
-import { canonicalJson, compareVersions, isTombstone, nextStamp, type Version } from './version';
-
-/** Healthy clocks differ by this much, so a stamp no further ahead is taken as it is. */
-export const CLOCK_TOLERANCE_MS = 60_000;
+import { isAhead, nextStamp } from './clock';
+import { canonicalJson, compareVersions, isSameContent, restamped, type Version, type Write } from './version';
 
 const REMEMBERED_WRITES = 32;
 const HASH_MODULUS = 2 ** 36 - 5;
@@ -12,8 +9,8 @@ const HASH_BASE = 65_599;
 /** What the server keeps of a record. */
 export interface Held {
   readonly version: Version;
-  /** Fingerprints of the writes that came from the future. Sent again, they would beat every later edit. */
-  readonly pulledBack: readonly string[];
+  /** Fingerprints of the last writes that were replaced or restamped, by which a repeat is known. */
+  readonly earlierWrites: readonly string[];
 }
 
 export interface WriteDecision {
@@ -35,34 +32,42 @@ function answer(outcome: 'stored' | 'stale', { id, updatedAt }: Version): PushRe
   return { id, outcome, updatedAt };
 }
 
-function store(version: Version, pulledBack: readonly string[]): WriteDecision {
-  return { result: answer('stored', version), next: { version, pulledBack } };
+function store(version: Version, earlierWrites: readonly string[]): WriteDecision {
+  const next = { version, earlierWrites: earlierWrites.slice(-REMEMBERED_WRITES) };
+  return { result: answer('stored', version), next };
 }
 
-/** A deletion was stamped by the same wrong clock, so it moves along with `updatedAt`. */
-function restamped(write: Version, updatedAt: Timestamp): Version {
-  return isTombstone(write) ? { ...write, updatedAt, deletedAt: updatedAt } : { ...write, updatedAt };
-}
-
-function answerRepeat(current: Version, repeated: Version): PushResult {
-  const isStillHeld = compareVersions(restamped(repeated, current.updatedAt), current) === 0;
-  return answer(isStillHeld ? 'stored' : 'stale', current);
-}
-
-/** Last write wins. A stamp from the future is pulled back to now, and no write counts twice. */
-export function decideWrite(held: Held | undefined, incoming: Version, now: Date): WriteDecision {
-  const pulledBack = held?.pulledBack ?? [];
-  if (held && pulledBack.length > 0 && pulledBack.includes(fingerprint(incoming))) {
-    return { result: answerRepeat(held.version, incoming) };
+/** The answer to a write that changes nothing, or undefined for one that is to be stored. */
+function answerUnwritten(
+  { version: current, earlierWrites }: Held,
+  incoming: Version,
+  baseUpdatedAt: Write['baseUpdatedAt'],
+): PushResult | undefined {
+  const order = compareVersions(incoming, current);
+  if (order === 0) return answer('stored', current);
+  const isRepeat = earlierWrites.length > 0 && earlierWrites.includes(fingerprint(incoming));
+  if (baseUpdatedAt !== undefined) {
+    // "Stale" would have the device lay the same edit over whatever was made of it since.
+    if (isRepeat) return answer('stored', current);
+    return baseUpdatedAt === current.updatedAt ? undefined : answer('stale', current);
   }
-  if (Date.parse(incoming.updatedAt) > now.getTime() + CLOCK_TOLERANCE_MS) {
-    const updatedAt = nextStamp(now, held?.version.updatedAt);
-    const remembered = [...pulledBack, fingerprint(incoming)].slice(-REMEMBERED_WRITES);
-    return store(restamped(incoming, updatedAt), remembered);
-  }
-  if (!held) return store(incoming, pulledBack);
+  if (isRepeat) return answer(isSameContent(incoming, current) ? 'stored' : 'stale', current);
+  return order > 0 ? undefined : answer('stale', current);
+}
 
-  const order = compareVersions(incoming, held.version);
-  if (order > 0) return store(incoming, pulledBack);
-  return { result: answer(order === 0 ? 'stored' : 'stale', held.version) };
+/**
+ * A write that names its base is stored only over that version; of any others, the last wins. A stamp from the
+ * future is pulled back to now, and no write counts twice.
+ */
+export function decideWrite(held: Held | undefined, write: Write, now: Date): WriteDecision {
+  const { baseUpdatedAt, ...incoming } = write;
+  const result = held && answerUnwritten(held, incoming, baseUpdatedAt);
+  if (result) return { result };
+
+  const earlierWrites = held ? [...held.earlierWrites, fingerprint(held.version)] : [];
+  const replaced = held?.version.updatedAt;
+  const isBehindBase = replaced !== undefined && baseUpdatedAt === replaced && incoming.updatedAt <= replaced;
+  return isAhead(incoming.updatedAt, now) || isBehindBase
+    ? store(restamped(incoming, nextStamp(now, replaced)), [...earlierWrites, fingerprint(incoming)])
+    : store(incoming, earlierWrites);
 }

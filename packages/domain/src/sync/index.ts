@@ -1,3 +1,15 @@
+export * from './clock';
 export * from './decideWrite';
+export * from './edit';
+export * from './merge';
 export * from './parseChange';
-export { compareVersions, isTombstone, nextStamp, type Version } from './version';
+export { keepUnknownFields } from './unknownFields';
+export {
+  compareVersions,
+  isSameContent,
+  isSameValue,
+  isTombstone,
+  restamped,
+  type Version,
+  type Write,
+} from './version';

@@ -1,23 +1,25 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { describeProblem } from '../api';
-import { recordSchemas, tombstoneSchema, type RecordKind } from '../records';
-import type { Version } from './version';
+import { recordSchemas, timestampSchema, tombstoneSchema, type RecordKind } from '../records';
+import { keepUnknownFields } from './unknownFields';
+import { hasFields, type Write } from './version';
 
 export type ParsedChange =
-  { readonly ok: true; readonly version: Version } | { readonly ok: false; readonly reason: string };
+  { readonly ok: true; readonly version: Write } | { readonly ok: false; readonly reason: string };
 
-function parseVersion(kind: RecordKind, input: unknown): z.ZodSafeParseResult<Version> {
-  if (typeof input === 'object' && input !== null && 'deletedAt' in input && input.deletedAt) {
-    return tombstoneSchema.safeParse({ updatedAt: input.deletedAt, ...input });
-  }
-  return recordSchemas[kind].safeParse(input);
-}
+const baseSchema = z.object({ baseUpdatedAt: timestampSchema.nullish() });
 
-/** Reads a record or its deletion. Unknown fields are dropped, and so is all content of a deleted record. */
+/** Reads a pushed record or its deletion. Unknown fields stay, but a deleted record loses all its content. */
 export function parseChange(kind: RecordKind, input: unknown): ParsedChange {
-  const parsed = parseVersion(kind, input);
-  return parsed.success
-    ? { ok: true, version: parsed.data }
-    : { ok: false, reason: describeProblem(parsed.error) };
+  const isDeleted = hasFields(input) && Boolean(input.deletedAt);
+  const parsed = isDeleted
+    ? tombstoneSchema.safeParse({ updatedAt: input.deletedAt, ...input })
+    : recordSchemas[kind].safeParse(input);
+  if (!parsed.success) return { ok: false, reason: describeProblem(parsed.error) };
+  const base = baseSchema.safeParse(input);
+  if (!base.success) return { ok: false, reason: describeProblem(base.error) };
+
+  const version = isDeleted ? parsed.data : keepUnknownFields(input, parsed.data, parsed.data);
+  return { ok: true, version: Object.assign(version, base.data) };
 }

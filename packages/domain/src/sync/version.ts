@@ -7,14 +7,20 @@ export interface Version {
   readonly deletedAt?: Timestamp | null;
 }
 
-export function isTombstone(version: Version): version is Tombstone {
-  return typeof version.deletedAt === 'string';
+/** A version as it is pushed. */
+export interface Write extends Version {
+  /** The stamp of the version that it was made from, or null for a new record. Without it, the last write wins. */
+  readonly baseUpdatedAt?: Timestamp | null;
 }
 
-/** An edit is later than the version that it replaces, whatever the clock says. */
-export function nextStamp(now: Date, replaced?: Timestamp): Timestamp {
-  const earliestMs = replaced === undefined ? -Infinity : Date.parse(replaced) + 1;
-  return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
+export type Fields = Readonly<Record<string, unknown>>;
+
+export function hasFields(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function isTombstone(version: Version): version is Tombstone {
+  return typeof version.deletedAt === 'string';
 }
 
 function compareText(a: string, b: string): number {
@@ -22,7 +28,7 @@ function compareText(a: string, b: string): number {
 }
 
 function withSortedKeys(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  if (!hasFields(value)) return value;
   const present = Object.entries(value).filter(([, field]) => field !== null);
   return Object.fromEntries(present.sort(([a], [b]) => compareText(a, b)));
 }
@@ -30,6 +36,28 @@ function withSortedKeys(_key: string, value: unknown): unknown {
 /** The same text on every device: key order, null for absent and the server's `userId` make no difference. */
 export function canonicalJson(version: Version): string {
   return JSON.stringify({ ...version, userId: null }, withSortedKeys);
+}
+
+/** Key order makes no difference, and neither does null for absent. */
+export function isSameValue(a: unknown, b: unknown): boolean {
+  return a === b || JSON.stringify(a ?? null, withSortedKeys) === JSON.stringify(b ?? null, withSortedKeys);
+}
+
+/** Whether two versions say the same, whenever each was written. */
+export function isSameContent(a: Version | null | undefined, b: Version | null | undefined): boolean {
+  const content = (version: Version): Fields => ({
+    ...version,
+    deletedAt: isTombstone(version),
+    updatedAt: null,
+    fieldStamps: null,
+    userId: null,
+  });
+  return a === b || isSameValue(a && content(a), b && content(b));
+}
+
+/** A deletion's time moves along with `updatedAt`. */
+export function restamped(version: Version, updatedAt: Timestamp): Version {
+  return isTombstone(version) ? { ...version, updatedAt, deletedAt: updatedAt } : { ...version, updatedAt };
 }
 
 /**

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, ListRow, ListScreen, SectionLabel, SkeletonList } from '@/components';
-import { syncNow } from '@/state/sync';
+import { runSync } from '@/state/sync';
 
 import { LabEntryRow } from './LabEntryRow';
 import { useLabEntries } from './useLabEntries';
@@ -12,7 +12,7 @@ const UPLOAD = { label: 'Upload a report', onPress: (): void => router.push('/la
 
 export function LabsScreen(): ReactElement {
   const { entries, isLoading } = useLabEntries();
-  const refresh = useMutation({ mutationFn: () => syncNow() });
+  const refresh = useMutation({ mutationFn: () => runSync() });
   const hasTrends = entries.some((entry) => 'result' in entry && entry.result.status === 'ready');
   return (
     <ListScreen

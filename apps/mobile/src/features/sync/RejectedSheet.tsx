@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Banner, Button, Card, Column, confirm, Sheet, Text } from '@/components';
 import { describeError } from '@/core/errors';
 import { formatCount } from '@/core/format';
-import type { Rejection } from '@/data/syncEngine';
+import type { Rejection } from '@/data/pusher';
 import { discardRejected, resendRejected, useSyncStatus } from '@/state/sync';
 
 const MAX_LISTED = 20;
@@ -20,6 +20,8 @@ const KIND_LABELS: Readonly<Record<RecordKind, string>> = {
   documents: 'Document',
   'questionnaire-responses': 'Questionnaire answers',
   recommendations: 'Recommendation',
+  profile: 'Health profile',
+  preferences: 'Settings',
 };
 
 const wordingSchema = z.object({ title: z.string(), body: z.string(), text: z.string() }).partial();

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { deviceStore } from '@/data/deviceStore';
 import { loadRecords, saveChanges } from '@/state/records';
-import { syncNow } from '@/state/sync';
+import { runSync } from '@/state/sync';
 
 import { signInForTest } from '../../../test/account';
 import { refusal } from '../../../test/httpErrors';
@@ -35,19 +35,19 @@ test('a failed save is taken back and shown, until a save succeeds', async () =>
 
 test('a wrong clock is named with its size and direction', async () => {
   jest.spyOn(syncStore, 'now').mockReturnValueOnce(new Date(Date.now() - 366 * DAY_MS));
-  await act(syncNow);
+  await act(runSync);
   expect(screen.getByText('This device’s clock is 1 year fast')).toBeVisible();
 });
 
 test('while the server is down, the status says that the change is safe', async () => {
   jest.spyOn(syncStore, 'push').mockRejectedValueOnce(refusal(503));
-  await act(() => saveNote().then(syncNow));
+  await act(() => saveNote().then(runSync));
   expect(screen.getByText('Can’t sync right now · 1 change saved on this device')).toBeVisible();
 });
 
 test('a refused record is shown with its text and the reason, and can be sent again', async () => {
   syncStore.refuse = () => 'Your account is full.';
-  await act(() => saveNote().then(syncNow));
+  await act(() => saveNote().then(runSync));
   expect(screen.getByText('1 change not synced')).toBeVisible();
   fireEvent.press(screen.getByText('See why'));
   expect(await screen.findByText('Ask about the cough')).toBeOnTheScreen();

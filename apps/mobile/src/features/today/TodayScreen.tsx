@@ -16,7 +16,7 @@ import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
 import { useSession } from '@/state/session';
-import { syncNow } from '@/state/sync';
+import { runSync } from '@/state/sync';
 
 import { AlertMeasurement } from './AlertMeasurement';
 import { DayPlan } from './DayPlan';
@@ -52,7 +52,7 @@ export function TodayScreen(): ReactElement {
 
   function refresh(): void {
     setIsRefreshing(true);
-    void syncNow().then(() => setIsRefreshing(false));
+    void runSync().then(() => setIsRefreshing(false));
   }
 
   function openItem({ item }: Action): void {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { PullReply } from '@steadwell/domain/api';
+import { CURRENT_KINDS, type CurrentReply, type PullReply } from '@steadwell/domain/api';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 
@@ -62,5 +62,15 @@ export class PullService {
       serverTime: this.clock.now().toISOString(),
     };
     return `{"changes":[${page.changes ?? ''}],${JSON.stringify(position).slice(1)}`;
+  }
+
+  async current(userId: string, since: string): Promise<CurrentReply> {
+    const [{ epoch }] = await this.dataSource.query<[{ epoch: string }]>('SELECT epoch FROM installation');
+    const changes = await this.dataSource.query<CurrentReply['changes']>(
+      `SELECT kind AS record, data::json FROM records WHERE user_id = $1
+         AND (kind = ANY($2) OR (kind = 'plan-actions' AND substring(data FROM '"dueAt":"([^"]+)') >= $3))`,
+      [userId, CURRENT_KINDS, since],
+    );
+    return { changes, epoch, serverTime: this.clock.now().toISOString() };
   }
 }

@@ -81,7 +81,7 @@ export async function readRecords(
   if (!rows[0]) return null;
   const found = rows.flatMap(({ data, pulled_back }) =>
     data
-      ? { version: parseStored(data), pulledBack: pulled_back ?? [], sizeBytes: Buffer.byteLength(data) }
+      ? { version: parseStored(data), earlierWrites: pulled_back ?? [], sizeBytes: Buffer.byteLength(data) }
       : [],
   );
   return {
@@ -98,7 +98,7 @@ function fileKeyOf(version: Version): string | undefined {
 /** A change takes as many numbers as it has bytes, so that a range of numbers is a page of known size. */
 function rowsFor(userId: string, writes: readonly Held[]): WriteRow[] {
   let place = 0;
-  return writes.map(({ version, pulledBack }) => {
+  return writes.map(({ version, earlierWrites }) => {
     const data = JSON.stringify({ ...version, userId });
     place += Buffer.byteLength(data);
     return {
@@ -107,7 +107,7 @@ function rowsFor(userId: string, writes: readonly Held[]): WriteRow[] {
       deleted: isTombstone(version),
       data,
       file_key: fileKeyOf(version),
-      pulled_back: pulledBack.length > 0 ? pulledBack : undefined,
+      pulled_back: earlierWrites.length > 0 ? earlierWrites : undefined,
     };
   });
 }

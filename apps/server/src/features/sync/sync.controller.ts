@@ -1,5 +1,8 @@
 import { Controller, Header, PayloadTooLargeException } from '@nestjs/common';
 import {
+  currentQuerySchema,
+  type CurrentReply,
+  currentReplySchema,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
   pullReplySchema,
@@ -54,5 +57,17 @@ export class SyncController {
   @Header('Content-Type', 'application/json')
   pull(@Caller() caller: Account, @Input('query') { cursor }: { cursor?: string }): Promise<string> {
     return this.pulls.pull(caller.id, cursor);
+  }
+
+  @Route({
+    method: 'GET',
+    path: '/sync/current',
+    access: 'account',
+    summary: 'Fetch the plan and its recent actions, ahead of a first pull',
+    query: currentQuerySchema,
+    reply: currentReplySchema,
+  })
+  current(@Caller() caller: Account, @Input('query') { since }: { since: string }): Promise<CurrentReply> {
+    return this.pulls.current(caller.id, since);
   }
 }

@@ -17,7 +17,7 @@ export class SyncService {
     const reading = await readRecords(manager, shelf, [view.id]);
     if (!reading) return;
     const updatedAt = nextStamp(new Date(view.updatedAt), reading.held.get(view.id)?.version.updatedAt);
-    const write = { version: { ...view, updatedAt }, pulledBack: [] };
+    const write = { version: { ...view, updatedAt }, earlierWrites: [] };
     const overtaken = await writeRecords(manager, shelf, reading, [write]);
     if (overtaken.length > 0) await this.publish(manager, userId, kind, view);
   }

@@ -1,0 +1,42 @@
+import { RECORD_KINDS } from '@steadwell/domain/records';
+import { CLASHES } from '@steadwell/domain/sync';
+import { z } from 'zod';
+
+import type { Shelf } from './shelf';
+import { readVersion } from './storedRecord';
+
+const KEY = 'clashes';
+const MOST_KEPT = 20;
+
+const noticeSchema = z
+  .object({ kind: z.enum(RECORD_KINDS), clash: z.enum(CLASHES), version: z.unknown() })
+  .transform((notice) => ({ ...notice, version: readVersion(notice.kind, notice.version) }));
+
+/** An edit of this device's, as it was made, that met another device's and did not come out whole and alone. */
+export type ClashNotice = z.infer<typeof noticeSchema>;
+
+/** What the user has yet to be told. It is stored, because a sync can run with no screen. */
+export class ClashLog {
+  notices: readonly ClashNotice[] = [];
+
+  constructor(private readonly shelf: Shelf) {}
+
+  async load(): Promise<void> {
+    this.notices = (await this.shelf.get(KEY, z.array(noticeSchema))) ?? [];
+  }
+
+  async add(added: readonly ClashNotice[]): Promise<void> {
+    if (added.length === 0) return;
+    const others = this.notices.filter((old) => !added.some(({ version }) => version.id === old.version.id));
+    await this.keep([...others, ...added].slice(-MOST_KEPT));
+  }
+
+  dismiss(dismissed: readonly ClashNotice[]): Promise<void> {
+    return this.keep(this.notices.filter((notice) => !dismissed.includes(notice)));
+  }
+
+  private keep(notices: readonly ClashNotice[]): Promise<void> {
+    this.notices = notices;
+    return this.shelf.set(KEY, notices);
+  }
+}

@@ -1,0 +1,83 @@
+import { v5 as uuidFrom } from 'uuid';
+
+import { type RecordKind, recordSchemas } from '../records';
+import { nextStamp } from './clock';
+import { mergeFields } from './mergeFields';
+import { MERGE_RULES } from './mergeRules';
+import { compareVersions, isSameContent, isTombstone, restamped, type Version } from './version';
+
+/**
+ * What the author of an edit needs to be told: the record was `deleted` elsewhere; it was `changed` there, and
+ * that version stands; the dose was `taken` there; or the note was edited there too, and holds `bothTexts`.
+ */
+export const CLASHES = ['deleted', 'changed', 'taken', 'bothTexts'] as const;
+export type Clash = (typeof CLASHES)[number];
+
+export interface Merged {
+  /** What is left to write over the other version. Empty if that one stands as it is. */
+  readonly versions: readonly Version[];
+  readonly clash?: Clash;
+}
+
+interface Outcome {
+  readonly winner: Version;
+  readonly copy?: Version;
+  readonly clash?: Clash;
+}
+
+const COPY_NAMESPACE = '6f1d3c0e-52b7-4a49-8d0c-9b7e2a41c5f3';
+
+function laterOf(mine: Version, theirs: Version): Version {
+  return compareVersions(mine, theirs) > 0 ? mine : theirs;
+}
+
+function isTaken(action: Version | null): boolean {
+  return action !== null && 'status' in action && action.status === 'done';
+}
+
+/** Neither answer knew of the other. Two corrections of a dose that both knew as taken are the one exception. */
+function settleAnswers(base: Version | null, mine: Version, theirs: Version): Outcome {
+  if (isTaken(mine) && isTaken(theirs)) return { winner: isTaken(base) ? laterOf(mine, theirs) : theirs };
+  if (isTaken(theirs)) return { winner: theirs, clash: 'taken' };
+  return { winner: isTaken(mine) ? mine : laterOf(mine, theirs) };
+}
+
+function settleDeletion(kind: RecordKind, base: Version | null, mine: Version, theirs: Version): Outcome {
+  if (isTombstone(mine) && isTombstone(theirs)) return { winner: theirs };
+  const isFinal = MERGE_RULES[kind]?.staysDeleted && base !== null && !isTombstone(base);
+  const deletion = isTombstone(mine) ? mine : theirs;
+  const winner = isFinal ? deletion : laterOf(mine, theirs);
+  return winner === mine ? { winner } : { winner, clash: isTombstone(theirs) ? 'deleted' : 'changed' };
+}
+
+function bodyOf(note: Version): unknown {
+  return 'body' in note ? note.body : undefined;
+}
+
+function settle(kind: RecordKind, base: Version | null, mine: Version, theirs: Version): Outcome {
+  if (isTombstone(theirs) && isSameContent(base, theirs)) return { winner: mine };
+  if (isTombstone(mine) || isTombstone(theirs)) return settleDeletion(kind, base, mine, theirs);
+  if (MERGE_RULES[kind]?.isAnswer) {
+    return isSameContent(base, theirs) ? { winner: mine } : settleAnswers(base, mine, theirs);
+  }
+
+  const merged = mergeFields(kind, base, mine, theirs);
+  const isValid = recordSchemas[kind].safeParse(merged).success;
+  if (kind === 'notes' && ![bodyOf(mine), bodyOf(theirs)].includes(bodyOf(merged))) {
+    // Two texts that are too long for one note become two notes.
+    const copy = { ...mine, id: uuidFrom(mine.id + mine.updatedAt, COPY_NAMESPACE) };
+    return { ...(isValid ? { winner: merged } : { winner: theirs, copy }), clash: 'bothTexts' };
+  }
+  if (isValid) return { winner: merged };
+  // Each version is valid alone, like one's start date after the other's end date.
+  const winner = laterOf(mine, theirs);
+  return winner === mine ? { winner } : { winner, clash: 'changed' };
+}
+
+/** Lays an edit, `mine`, that was made from `base`, over the version that has replaced `base` since. */
+export function mergeEdit(kind: RecordKind, base: Version | null, mine: Version, theirs: Version): Merged {
+  const { winner, copy, clash } = settle(kind, base, mine, theirs);
+  const updatedAt = nextStamp(new Date(mine.updatedAt), theirs.updatedAt);
+  const written = isSameContent(winner, theirs) ? [] : [restamped(winner, updatedAt)];
+  return { versions: copy ? [...written, copy] : written, clash };
+}
