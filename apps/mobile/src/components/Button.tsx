@@ -80,6 +80,8 @@ export function Button(props: ButtonProps): ReactElement {
 
 interface IconButtonProps extends SharedProps {
   readonly icon: IconName;
+  /** Lets each tap of a quick run count. */
+  readonly repeats?: boolean;
 }
 
 export function IconButton({
@@ -88,12 +90,14 @@ export function IconButton({
   onPress,
   variant = 'outlined',
   disabled,
+  repeats,
 }: IconButtonProps): ReactElement {
   const fills = useFills();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={withHaptic(onPress)}
       style={[styles.round, fills[variant]]}
     >

@@ -1,5 +1,13 @@
 import { recordSchemas, tombstoneSchema, type RecordKind, type RecordOf } from '@steadwell/domain/records';
-import { asEditOf, isSameContent, mergeEdit, nextStamp, restamped, type Merged, type Version } from '@steadwell/domain/sync';
+import {
+  asEditOf,
+  isSameContent,
+  mergeEdit,
+  nextStamp,
+  restamped,
+  type Merged,
+  type Version,
+} from '@steadwell/domain/sync';
 
 import { AppError } from '../core/errors';
 
@@ -20,7 +28,9 @@ type ChangeOf<Kind extends RecordKind> = { readonly kind: Kind } & (
     }
 );
 
-export type Change = { [Kind in RecordKind]: ChangeOf<Kind> }[RecordKind] | { readonly kind: RecordKind; readonly remove: string };
+export type Change =
+  | { [Kind in RecordKind]: ChangeOf<Kind> }[RecordKind]
+  | { readonly kind: RecordKind; readonly remove: string };
 
 /** The record as the person wants it. Throws, in words for the user, if it isn't valid. */
 export function wantedVersion(change: Change, now: Date): Version {

@@ -134,7 +134,11 @@ class Expected {
 }
 
 /** The change that a person makes from what their device shows, and what it means once it is saved. */
-async function enter(entry: Entry, text: string, device: TestDevice): Promise<[Change, (all: Expected) => unknown]> {
+async function enter(
+  entry: Entry,
+  text: string,
+  device: TestDevice,
+): Promise<[Change, (all: Expected) => unknown]> {
   const [[note], [goal], [profile = BLANK_PROFILE], [action]] = await Promise.all([
     device.all('notes'),
     device.all('goals'),
@@ -157,7 +161,13 @@ async function enter(entry: Entry, text: string, device: TestDevice): Promise<[C
     case 'done':
     case 'skipped':
     case 'pending': {
-      const save = { id: idOf(3), planItemId: idOf(0), dueAt: '2027-06-01T08:00:00Z', status: entry, dose: text };
+      const save = {
+        id: idOf(3),
+        planItemId: idOf(0),
+        dueAt: '2027-06-01T08:00:00Z',
+        status: entry,
+        dose: text,
+      };
       return [
         { kind: 'plan-actions', save },
         ({ ticks }) => {
@@ -182,7 +192,10 @@ test('every field, line and tick that anyone entered survives, unless someone ch
   const anyEntries = fc.array(fc.tuple(anyStep, anyEntry), { minLength: 10, maxLength: 40, size: 'max' });
   const property = fc.asyncProperty(anyEntries, async (entries) => {
     const { server, devices } = await startAll();
-    await devices[0]!.save([{ kind: 'notes', save: { id: NOTE_ID, body: '' } }, { kind: 'goals', save: GOAL }]);
+    await devices[0]!.save([
+      { kind: 'notes', save: { id: NOTE_ID, body: '' } },
+      { kind: 'goals', save: GOAL },
+    ]);
     for (const device of devices) await device.sync();
 
     const expected = new Expected();

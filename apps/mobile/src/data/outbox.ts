@@ -10,7 +10,9 @@ import { readVersion } from './storedRecord';
 export const OUTBOX_PREFIX = 'outbox/';
 const SEQUENCE_DIGITS = 10;
 
-const partSchema = z.array(z.object({ kind: z.enum(RECORD_KINDS), version: z.unknown(), base: z.unknown().optional() }));
+const partSchema = z.array(
+  z.object({ kind: z.enum(RECORD_KINDS), version: z.unknown(), base: z.unknown().optional() }),
+);
 
 export interface QueuedChange {
   readonly kind: RecordKind;
@@ -133,7 +135,9 @@ export class Outbox {
   /** Reads the batches that aren't in memory yet, and returns the keys of those that were never finished. */
   private async adopt(storedKeys: readonly string[]): Promise<string[]> {
     const known = new Set(this.batches.map(({ name }) => name));
-    const keys = storedKeys.filter((key) => key.startsWith(OUTBOX_PREFIX) && !known.has(batchNameOf(key))).sort();
+    const keys = storedKeys
+      .filter((key) => key.startsWith(OUTBOX_PREFIX) && !known.has(batchNameOf(key)))
+      .sort();
     const parts = await this.shelf.read(keys, readPart);
     const found: Batch[] = [];
     const unfinished: string[] = [];

@@ -38,7 +38,9 @@ export function spanAround(version: Version): Span {
 }
 
 export function withMoveNoted(version: Version, replaced: Version | null): Version {
-  const distanceMs = Math.abs(Date.parse(dueAtOf(version) ?? '') - Date.parse((replaced && dueAtOf(replaced)) ?? ''));
+  const distanceMs = Math.abs(
+    Date.parse(dueAtOf(version) ?? '') - Date.parse((replaced && dueAtOf(replaced)) ?? ''),
+  );
   if (!replaced || Number.isNaN(distanceMs)) return version;
   // Half, because another device may still hold the version before the replaced one.
   const isFar = 'movedFar' in replaced || distanceMs > ACTION_DRIFT_MS / 2;

@@ -84,14 +84,19 @@ export class RecordStore {
 
   /** All of the changes are kept, or none. They show before they are written. */
   async save(changes: readonly Change[], now: Date): Promise<void> {
-    const edits = changes.map((change) => ({ change, kind: change.kind, version: wantedVersion(change, now) }));
+    const edits = changes.map((change) => ({
+      change,
+      kind: change.kind,
+      version: wantedVersion(change, now),
+    }));
     const notices: ClashNotice[] = [];
     const { written } = await this.inTurn(async () => {
       await this.loadMirrored(edits.filter(({ kind, version }) => !this.outbox.get(kind, version.id)));
       const queued = edits.flatMap(({ change, kind, version: wanted }) => {
         const current = this.outbox.get(kind, wanted.id)?.version ?? this.mirror(kind).get(wanted.id);
         const { versions, clash } = applyChange(change, wanted, current);
-        if (clash === 'deleted') throw new AppError('This was deleted on another device, so it can’t be changed.');
+        if (clash === 'deleted')
+          throw new AppError('This was deleted on another device, so it can’t be changed.');
         if (clash) notices.push({ kind, clash, version: wanted });
         return versions.map((version) => queuedOver(this.baseOf(kind, version.id), kind, version));
       });
@@ -118,16 +123,18 @@ export class RecordStore {
       await this.outbox.whenQuiet();
       const newest = answered.flatMap(({ kind, version }) => this.outbox.get(kind, version.id) ?? []);
       const notices: ClashNotice[] = [];
-      const requeued = newest.filter((change) => !wasStored(change)).flatMap((change): QueuedChange[] => {
-        const { kind } = change;
-        const mirror = this.mirror(kind);
-        const held = mirror.get(change.version.id);
-        if (!held) return [{ ...change }];
-        const stored = this.outbox.madeFromSameBase(change).filter(wasStored).at(-1);
-        const { versions, clash } = rebase(change, stored, held, now);
-        if (clash) notices.push({ kind, clash, version: change.version });
-        return versions.map((version) => queuedOver(mirror.get(version.id) ?? null, kind, version));
-      });
+      const requeued = newest
+        .filter((change) => !wasStored(change))
+        .flatMap((change): QueuedChange[] => {
+          const { kind } = change;
+          const mirror = this.mirror(kind);
+          const held = mirror.get(change.version.id);
+          if (!held) return [{ ...change }];
+          const stored = this.outbox.madeFromSameBase(change).filter(wasStored).at(-1);
+          const { versions, clash } = rebase(change, stored, held, now);
+          if (clash) notices.push({ kind, clash, version: change.version });
+          return versions.map((version) => queuedOver(mirror.get(version.id) ?? null, kind, version));
+        });
       await this.clashes.add(notices);
       await this.outbox.add(requeued);
       await this.outbox.settle(newest);

@@ -87,7 +87,10 @@ test('a clock that is a year fast is noticed, and blocks nobody', async () => {
   await syncInTurn(tablet, phone);
 
   expect([await phone.notes(), await tablet.notes()]).toEqual([['Corrected'], ['Corrected']]);
-  expect([phone.engine.position?.clockOffsetMs, tablet.engine.position?.clockOffsetMs]).toEqual([365 * DAY_MS, 0]);
+  expect([phone.engine.position?.clockOffsetMs, tablet.engine.position?.clockOffsetMs]).toEqual([
+    365 * DAY_MS,
+    0,
+  ]);
 });
 
 test('a write from a fast clock whose reply was lost does not win a second time', async () => {

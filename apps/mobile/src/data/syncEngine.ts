@@ -110,7 +110,7 @@ export class SyncEngine {
     await this.sendMirror();
 
     const lost = new Set(records.list('lab-results').map(({ id }) => id));
-    for (let cursor: string | null = null; ; ) {
+    for (let cursor: string | null = null; ;) {
       const { changes, more, ...answer }: PullReply & ClockCheck = await this.fetchPage(cursor);
       if (answer.epoch !== epoch) return this.recoverFromRestore(answer.epoch);
       for (const id of await this.apply(changes)) lost.delete(id);
@@ -124,7 +124,10 @@ export class SyncEngine {
   private async sendMirror(): Promise<void> {
     const { records } = this.parts;
     const mirrored = RECORD_KINDS.flatMap((kind) =>
-      records.mirror(kind).versions().map((version) => ({ kind, version })),
+      records
+        .mirror(kind)
+        .versions()
+        .map((version) => ({ kind, version })),
     );
     this.pusher.forgetAnswers();
     await this.pusher.send(mirrored);
@@ -137,7 +140,9 @@ export class SyncEngine {
     return this.timed(() => this.parts.remote.pull(cursor, this.parts.signal));
   }
 
-  private async timed<Reply extends CurrentReply>(request: () => Promise<Reply>): Promise<Reply & ClockCheck> {
+  private async timed<Reply extends CurrentReply>(
+    request: () => Promise<Reply>,
+  ): Promise<Reply & ClockCheck> {
     const askedAt = this.parts.now();
     const reply = await request();
     return { ...reply, ...checkClock(askedAt, reply.serverTime, this.parts.now()) };

@@ -11,7 +11,10 @@ async function giveChangesTheirBase(records: RecordStore): Promise<void> {
   const baseless = records.outbox.written().filter(({ base }) => base === undefined);
   await records.loadMirrored(baseless);
   await records.outbox.add(
-    baseless.map((change) => ({ ...change, base: records.mirror(change.kind).get(change.version.id) ?? null })),
+    baseless.map((change) => ({
+      ...change,
+      base: records.mirror(change.kind).get(change.version.id) ?? null,
+    })),
   );
 }
 

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { reportError } from '@/services/crashReports';
 import { useAlertRoute } from '@/state/alertAnswers';
+import { resumeDrafts } from '@/state/drafts';
 import { restoreSession } from '@/state/session';
 import { SIGNED_OUT, useSession } from '@/state/sessionStore';
 import { keepReminding, keepSyncing, onEnteringOrLeaving } from '@/state/upkeep';
@@ -13,7 +14,7 @@ function fallBackToSignIn(error: unknown): void {
   useSession.setState(SIGNED_OUT);
 }
 
-/** Opens the stored session, keeps sync and reminders going, and follows a pressed alert. */
+/** Opens the stored session, keeps sync and reminders going, and follows a draft or a pressed alert. */
 export function useAppStart(): void {
   const account = useSession((session) => session.account);
   const isSignedIn = useSession(({ status }) => status === 'signedIn');
@@ -27,6 +28,10 @@ export function useAppStart(): void {
   }, []);
   useEffect(() => (account ? keepReminding(account) : undefined), [account]);
   useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);
+  useEffect(() => {
+    const draftRoute = account && isSignedIn ? resumeDrafts(account) : undefined;
+    if (draftRoute) router.navigate(draftRoute as Href, { withAnchor: true });
+  }, [account, isSignedIn]);
   useEffect(() => {
     if (route === null || !isSignedIn) return;
     useAlertRoute.setState({ route: null });

@@ -20,7 +20,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   const [state, setState] = useState(IDLE);
   const [needsPointer, setNeedsPointer] = useState(false);
   const hasErrors = Object.keys(form.formState.errors).length > 0;
-  // A second tap can arrive before the button is drawn as busy.
+  // The Enter key can come again before the button is drawn as busy.
   const isSaving = useRef(false);
 
   async function attempt(values: Output): Promise<void> {

@@ -13,6 +13,8 @@ import { upgradeStore } from '@/data/upgrade';
 import { reportError } from './crashReports';
 import { UPLOADS_PREFIX } from './files/uploadQueue';
 
+export const DRAFTS_KEY = 'drafts';
+
 /** One person's data on this device. */
 export interface Account {
   readonly shelf: Shelf;

@@ -1,4 +1,9 @@
-import { BLANK_PROFILE, type HealthProfile, type PersonalTarget, PROFILE_ID } from '@steadwell/domain/records';
+import {
+  BLANK_PROFILE,
+  type HealthProfile,
+  type PersonalTarget,
+  PROFILE_ID,
+} from '@steadwell/domain/records';
 
 import { type EditOf, saveChanges, useRecord } from './records';
 import { useSession } from './sessionStore';

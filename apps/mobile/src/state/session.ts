@@ -12,6 +12,7 @@ import { clearFileCache } from '@/services/files/fileCache';
 import { removeUnqueuedCopies } from '@/services/files/uploadQueue';
 import { eraseSession, readSession, writeSession, type SavedSession } from '@/services/savedSession';
 
+import { loadDrafts } from './drafts';
 import { queryClient } from './queryClient';
 import { clearReminders, useReminders } from './reminders';
 import { useLosses } from './restoredFiles';
@@ -31,7 +32,7 @@ function open({ email }: Profile): Promise<Account> {
 }
 
 async function enter(account: Account, { profile, expired }: SavedSession): Promise<void> {
-  await loadUploads(account);
+  await Promise.all([loadUploads(account), loadDrafts(account)]);
   publishSyncStatus(account);
   useSession.setState({ status: expired ? 'signedOut' : 'signedIn', profile, expired, account });
 }

@@ -21,12 +21,16 @@ export interface ClockCheck {
 /** The server answered at some time between the device's two readings, so a slow reply is no offset. */
 export function checkClock(askedAt: Date, serverTime: Timestamp, answeredAt: Date): ClockCheck {
   const serverMs = Date.parse(serverTime);
-  const clockOffsetMs = Math.max(askedAt.getTime() - serverMs, 0) + Math.min(answeredAt.getTime() - serverMs, 0);
+  const clockOffsetMs =
+    Math.max(askedAt.getTime() - serverMs, 0) + Math.min(answeredAt.getTime() - serverMs, 0);
   return { serverTime, clockOffsetMs };
 }
 
 /** The server's time, as nearly as a device can tell. It is never before the server's last answer. */
-export function correctedTime(deviceNow: Date, { serverTime, clockOffsetMs = 0 }: Partial<ClockCheck> = {}): Date {
+export function correctedTime(
+  deviceNow: Date,
+  { serverTime, clockOffsetMs = 0 }: Partial<ClockCheck> = {},
+): Date {
   const lastAnswerMs = serverTime === undefined ? -Infinity : Date.parse(serverTime);
   const correctedMs = deviceNow.getTime() - clockOffsetMs;
   const wasSetBack = correctedMs < lastAnswerMs;

@@ -1,6 +1,13 @@
 import type { PushResult } from '../api';
 import { isAhead, nextStamp } from './clock';
-import { canonicalJson, compareVersions, isSameContent, restamped, type Version, type Write } from './version';
+import {
+  canonicalJson,
+  compareVersions,
+  isSameContent,
+  restamped,
+  type Version,
+  type Write,
+} from './version';
 
 const REMEMBERED_WRITES = 32;
 const HASH_MODULUS = 2 ** 36 - 5;

@@ -75,12 +75,19 @@ export function mergeFields(kind: RecordKind, base: Version | null, mine: Versio
   function changedAt(side: Side, values: Sides<unknown>, path: string): Timestamp {
     const stamp = stamps[side][path];
     const { updatedAt } = versions[side];
-    if (typeof stamp === 'string' && stamp !== stamps.base[path]) return stamp < updatedAt ? stamp : updatedAt;
+    if (typeof stamp === 'string' && stamp !== stamps.base[path])
+      return stamp < updatedAt ? stamp : updatedAt;
     return isSameValue(values.base, values[side]) ? '' : updatedAt;
   }
 
   function groupChangedAt(side: Side): Timestamp {
-    const times = together.map((key) => changedAt(side, eachSide(contents, (content) => content[key]), key));
+    const times = together.map((key) =>
+      changedAt(
+        side,
+        eachSide(contents, (content) => content[key]),
+        key,
+      ),
+    );
     return times.sort().at(-1) ?? '';
   }
 
@@ -94,10 +101,11 @@ export function mergeFields(kind: RecordKind, base: Version | null, mine: Versio
     }
     const isMineLater = myTime === theirTime ? compareVersions(mine, theirs) > 0 : myTime > theirTime;
     const [earlier, later] = isMineLater ? [values.theirs, values.mine] : [values.mine, values.theirs];
-    fieldStamps[path] = later === undefined ? undefined : isMineLater ? myTime : theirTime;
+    fieldStamps[path] = later === undefined ? undefined : [myTime, theirTime].sort()[1];
 
     if (theirTime === '') return later;
-    if (rule === 'lines') return mergeLines(String(values.base ?? ''), String(earlier ?? ''), String(later ?? ''));
+    if (rule === 'lines')
+      return mergeLines(String(values.base ?? ''), String(earlier ?? ''), String(later ?? ''));
     return rule === 'members' ? mergeMembers(values) : later;
   });
   return Object.assign({ id: theirs.id, updatedAt: theirs.updatedAt }, merged, { fieldStamps });

@@ -29,7 +29,9 @@ export function mergeLines(base: string, earlier: string, later: string): string
   const before = linesOf(base);
   const [first, second] = [editsTo(before, linesOf(earlier)), editsTo(before, linesOf(later))];
   const addedBefore = (line: number): string[] =>
-    diffArrays([...(first.added.get(line) ?? [])], [...(second.added.get(line) ?? [])]).flatMap(({ value }) => value);
+    diffArrays([...(first.added.get(line) ?? [])], [...(second.added.get(line) ?? [])]).flatMap(
+      ({ value }) => value,
+    );
   const isKept = (line: number): boolean => !first.removed.has(line) && !second.removed.has(line);
 
   return [

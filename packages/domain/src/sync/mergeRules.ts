@@ -23,7 +23,10 @@ interface KindRules {
 /** A kind that is not named here merges field by field. */
 export const MERGE_RULES: { readonly [Kind in RecordKind]?: KindRules } = {
   goals: { staysDeleted: true },
-  'plan-items': { staysDeleted: true, together: [...Object.keys(scheduleFields), 'revisionId', 'scheduleHash'] },
+  'plan-items': {
+    staysDeleted: true,
+    together: [...Object.keys(scheduleFields), 'revisionId', 'scheduleHash'],
+  },
   'plan-revisions': { staysDeleted: true },
   'plan-actions': { staysDeleted: true, isAnswer: true },
   measurements: { together: ['metric', 'value', 'value2', 'unit'] },

@@ -12,7 +12,8 @@ function isContainer(value: unknown): value is Record<string, unknown> {
 export function keepUnknownFields<Target>(original: unknown, parsed: unknown, target: Target): Target {
   if (!isContainer(original) || !isContainer(parsed) || !isContainer(target)) return target;
   // The items of an edited list may have changed places.
-  if (Array.isArray(target) && target !== parsed && JSON.stringify(target) !== JSON.stringify(parsed)) return target;
+  if (Array.isArray(target) && target !== parsed && JSON.stringify(target) !== JSON.stringify(parsed))
+    return target;
   const fields: Record<string, unknown> = target;
   for (const key of Object.keys(original)) {
     if (key in parsed) keepUnknownFields(original[key], parsed[key], fields[key]);

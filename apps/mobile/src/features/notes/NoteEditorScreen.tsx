@@ -1,18 +1,16 @@
-import { useIsTyping } from '@/hooks/useIsTyping';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type Note, NOTE_MAX_LENGTH, noteSchema } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { AbsentRecordScreen, confirm, IconButton, Screen, showFailure, showToast } from '@/components';
 import { GoalField, SubmitButton, TextField } from '@/components/form';
 import { newId } from '@/core/ids';
 import { goBack } from '@/core/navigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditor } from '@/hooks/useEditor';
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
-import { useSubmit } from '@/hooks/useSubmit';
 import { saveChanges } from '@/state/records';
 
 /** The count of characters appears once the limit is near. */
@@ -32,22 +30,23 @@ interface NoteFormProps {
 
 function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
   const [id] = useState(() => note?.id ?? newId());
-  const form = useForm({
-    resolver: zodResolver(noteFormSchema),
-    defaultValues: { body: note?.body ?? '', goalId },
+  const { form, submission, leave } = useEditor({
+    name: `note/${note?.id ?? 'new'}`,
+    schema: noteFormSchema,
+    start: { body: note?.body ?? '', goalId },
+    record: note,
+    async save(values, { edit, seen }) {
+      await saveChanges([seen ? { kind: 'notes', edit, seen } : { kind: 'notes', save: { id, ...values } }]);
+      close();
+    },
   });
   const { length } = useWatch({ control: form.control, name: 'body' });
   const bodyHeight = useWindowDimensions().height * BODY_SHARE;
   const isTyping = useIsTyping();
-  const { isDirty } = form.formState;
-  const leave = useDiscardGuard(isDirty);
-  const close = (): void => leave(() => goBack('/notes'));
 
-  const submission = useSubmit(form, async (fields) => {
-    // Saving an untouched copy would overwrite an edit from another device.
-    if (isDirty || !note) await saveChanges([{ kind: 'notes', save: { id, ...fields } }]);
-    close();
-  });
+  function close(): void {
+    leave(() => goBack('/notes'));
+  }
 
   async function remove(): Promise<void> {
     const question = { title: 'Delete this note?', message: 'It is removed from all your devices.' };
