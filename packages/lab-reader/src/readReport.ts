@@ -1,9 +1,9 @@
 import { standardValue } from '@steadwell/catalogue/biomarkers';
 import { type Check, generalChecks } from './checks/checks';
-import { DOUBTS } from './checks/doubts';
+import { DOUBTS } from './doubts';
 import { ocrChecks } from './checks/ocrChecks';
 import { calendarOf } from './facts/calendar';
-import { patientSexOf } from './facts/patientSex';
+import { patientSexOf } from './facts/patient';
 import { splitRunningText } from './layout/clauses';
 import { trimFlowsheets } from './layout/flowsheets';
 import { linesOf } from './layout/lines';
@@ -17,14 +17,14 @@ import { referenceText } from './results/chooseRange';
 import { figuresIn, interpret, type Result } from './results/interpret';
 import { sift } from './results/sift';
 import { gatherResults, type PrintedResult } from './rows/printedResults';
-import { readLines } from './rows/readings';
+import { parseLines } from './rows/parsedLines';
 import { spanOf } from './tokens/token';
 import { decimalMarkOf } from './values/numbers';
 
 const UNNAMED = 'Unnamed result';
 
-function boxOf({ name, value, words, unit, ranges, referenceWords, flags, reading }: PrintedResult): Box {
-  const { page, y, em } = reading.line;
+function boxOf({ name, value, words, unit, ranges, referenceWords, flags, parsed }: PrintedResult): Box {
+  const { page, y, em } = parsed.line;
   const limits = ranges.map((range) => range.limits);
   // A name that lies far below its value is at the foot of the page before.
   const ownName = name.tokens.filter(({ top }) => top < y + 4 * em);
@@ -61,7 +61,7 @@ function rowOf(result: Result, checks: readonly Check[]): ReportRow {
     standard: match && value !== null ? standardValue(match.entry, value, unit) : null,
     needsCheck: checkReasons.length > 0,
     checkReasons,
-    page: printed.reading.line.page.number,
+    page: printed.parsed.line.page.number,
     box: boxOf(printed),
   };
 }
@@ -76,7 +76,7 @@ export function readReport(pages: readonly Page[]): Report {
     joinWrappedCells(splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar)))),
   );
   const tables = tablesOf(lines, calendar);
-  const printed = gatherResults(readLines(tables));
+  const printed = gatherResults(parseLines(tables));
 
   const measured = printed.filter(({ unit, ranges }) => unit !== null || ranges.length > 0);
   const decimalMark = decimalMarkOf(measured.flatMap(figuresIn));
@@ -86,11 +86,11 @@ export function readReport(pages: readonly Page[]): Report {
     text: generalChecks(calendar),
     ocr: [
       ...generalChecks(calendar),
-      ...ocrChecks(results.filter(({ printed }) => printed.reading.line.page.source === 'ocr')),
+      ...ocrChecks(results.filter(({ printed }) => printed.parsed.line.page.source === 'ocr')),
     ],
   };
   return {
     sampleDate: results.length > 0 ? (calendar.sampleDate ?? resultDateOf(tables)) : null,
-    rows: results.map((result) => rowOf(result, checks[result.printed.reading.line.page.source])),
+    rows: results.map((result) => rowOf(result, checks[result.printed.parsed.line.page.source])),
   };
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { read, rowsOf, typed } from '../../test/typed';
 import { readReport } from '../readReport';
-import { DOUBTS } from './doubts';
+import { DOUBTS } from '../doubts';
 
 const SOUND_ROWS = `
 Sodium        140      mmol/L     135-145

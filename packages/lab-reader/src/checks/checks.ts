@@ -7,7 +7,7 @@ import { type Calendar, parseDate } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';
-import type { Doubt } from './doubts';
+import type { Doubt } from '../doubts';
 
 export type Check = readonly [Doubt, (result: Result) => boolean];
 
@@ -18,7 +18,7 @@ function disagreesWithFlag({ flag, printed, value, refLow, refHigh }: Result): b
   if (marks.some((mark) => mark !== 'abnormal')) return true;
   // A star or a letter may be a footnote. It counts where a digit could be misread, and right at a limit.
   return (
-    flag === 'normal' && (printed.reading.line.page.source === 'ocr' || value === refLow || value === refHigh)
+    flag === 'normal' && (printed.parsed.line.page.source === 'ocr' || value === refLow || value === refHigh)
   );
 }
 
@@ -35,7 +35,7 @@ function hasCorrectedName({ match, printed, unit }: Result): boolean {
   const bare = matchBiomarker({
     name: printed.name.lookup.replace(/\(.*/, ''),
     unit,
-    section: printed.reading.specimen,
+    section: printed.parsed.specimen,
   });
   return bare?.certainty !== 'exact' || bare.entry !== match.entry;
 }
@@ -49,9 +49,9 @@ function mayBeBlood({ match, printed, unit, refLow, refHigh }: Result): boolean 
 }
 
 /** Where the catalogue doesn't vouch for the unit, a word that closes its cell or the value's may belong to it. */
-function hasLooseUnitWord({ printed: { unit, value, reading }, match }: Result): boolean {
+function hasLooseUnitWord({ printed: { unit, value, parsed }, match }: Result): boolean {
   if (value === null || match?.unitFits) return false;
-  const { data, cells } = reading.line;
+  const { data, cells } = parsed.line;
   const at = data.indexOf(unit ?? value);
   const [, word, further] = at < 0 || cells.length < 2 ? [] : restOfCell(data, at);
   if (word?.kind === 'unit') return true;
@@ -59,7 +59,7 @@ function hasLooseUnitWord({ printed: { unit, value, reading }, match }: Result):
 }
 
 function hasOtherDate({ printed }: Result, { order, sampleDate }: Calendar): boolean {
-  const date = printed.reading.line.lead.find(({ kind }) => kind === 'date');
+  const date = printed.parsed.line.lead.find(({ kind }) => kind === 'date');
   return (
     date !== undefined && sampleDate !== null && (parseDate(date.key, order) ?? sampleDate) !== sampleDate
   );

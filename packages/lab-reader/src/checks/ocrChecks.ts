@@ -50,20 +50,20 @@ function hasImplausibleRange({ match, unit, refLow, refHigh }: Result): boolean 
 
 /** On a bent page a cell can come out nearly as close to the next row's value as to its own. */
 function isOffLine(result: Result, rows: readonly Result[]): boolean {
-  const { value, name, reading, ranges } = result.printed;
+  const { value, name, parsed, ranges } = result.printed;
   if (!value) return false;
   // Any line above may have been taken for the name, and only a known test's unit bears the choice out.
-  if (!name.tokens.some((token) => reading.name.includes(token)))
-    return !result.match && !isLabelled(reading);
+  if (!name.tokens.some((token) => parsed.name.includes(token)))
+    return !result.match && !isLabelled(parsed);
   const middleOf = ({ top, bottom }: Token): number => (top + bottom) / 2;
   const index = rows.indexOf(result);
   const rivals = [rows[index - 1], rows[index + 1]]
-    .filter((row) => row?.printed.name !== name && row?.printed.reading.line.page === reading.line.page)
+    .filter((row) => row?.printed.name !== name && row?.printed.parsed.line.page === parsed.line.page)
     .flatMap((row) => row?.printed.value ?? []);
-  const cells = [reading.name.at(-1), ranges.length === 1 ? result.range?.limits : undefined];
+  const cells = [parsed.name.at(-1), ranges.length === 1 ? result.range?.limits : undefined];
   return cells.some((cell) => {
     const offset = cell ? Math.abs(middleOf(cell) - middleOf(value)) : 0;
-    const isOff = cell !== undefined && offset > 0.3 * reading.line.em && !reading.line.isClause;
+    const isOff = cell !== undefined && offset > 0.3 * parsed.line.em && !parsed.line.isClause;
     return isOff && rivals.some((rival) => Math.abs(middleOf(cell) - middleOf(rival)) < 1.5 * offset);
   });
 }
@@ -71,11 +71,11 @@ function isOffLine(result: Result, rows: readonly Result[]): boolean {
 /** Where OCR misses a card's value, the next number down is a limit printed under the bar. */
 function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
   return (
-    value !== null && printed.reading.line.tokens.length === 1 && (value === refLow || value === refHigh)
+    value !== null && printed.parsed.line.tokens.length === 1 && (value === refLow || value === refHigh)
   );
 }
 
-const pageOf = ({ printed }: Result): Page => printed.reading.line.page;
+const pageOf = ({ printed }: Result): Page => printed.parsed.line.page;
 
 function isDamaged(result: Result): boolean {
   const { value, text, match, printed } = result;
@@ -93,9 +93,9 @@ function poorPagesOf(results: readonly Result[]): Set<Page> {
 }
 
 const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
-const isFlagged = ({ printed }: Result): boolean => printed.reading.fields.flags.length > 0;
+const isFlagged = ({ printed }: Result): boolean => printed.parsed.fields.flags.length > 0;
 const hasReference = ({ printed }: Result): boolean =>
-  printed.ranges.length + printed.reading.fields.ranges.length > 0 ||
+  printed.ranges.length + printed.parsed.fields.ranges.length > 0 ||
   // "Not established" is a reference, but a letter or two is a misread one.
   printed.referenceWords.some(({ key }) => /[a-z]{4}/.test(key));
 

@@ -1,15 +1,15 @@
 import { expect, it } from 'vitest';
 
-import { alphabetOf, decodeLetters } from './decodeLetters';
+import { decodeLetters } from './decodeLetters';
+import { alphabetOf, stepOf } from './letterChances';
 
 const CLASSES = ['', '1', '5', '.', '<', '＜', '人', ' '];
 const alphabet = alphabetOf(`${CLASSES.slice(1, -1).join('\n')}\n`);
 
 function decode(...steps: Record<string, number>[]) {
   return decodeLetters(
-    steps.map((step) => Float32Array.from(CLASSES, (text) => step[text] ?? 0)),
+    steps.map((step) => stepOf(Float32Array.from(CLASSES, (text) => step[text] ?? 0), alphabet)),
     8,
-    alphabet,
   );
 }
 

@@ -1,3 +1,5 @@
+import { FOREIGN, type Step } from './letterChances';
+
 export interface Letter {
   readonly text: string;
   /** Where along the strip the network saw it, in pixels. */
@@ -7,47 +9,7 @@ export interface Letter {
   readonly spaceBefore: number;
 }
 
-/** What each of the network's classes reads as: '' for "nothing here", null for a character ruled out. */
-export type Alphabet = readonly (string | null)[];
-
-const LOOK_ALIKES: Readonly<Record<string, string>> = {
-  一: '-',
-  '—': '-',
-  '–': '-',
-  '─': '-',
-  '∶': ':',
-  '。': '.',
-  '、': ',',
-  '〈': '<',
-  '〉': '>',
-  '《': '<',
-  '》': '>',
-  '【': '[',
-  '】': ']',
-  '‘': "'",
-  '’': "'",
-  '´': "'",
-  '“': '"',
-  '”': '"',
-  '²': '^2',
-  '³': '^3',
-  Ο: 'O',
-};
-
-/** The bundled network also knows 6,300 Chinese characters, and sees them in smudges and logos. */
-const RULED_OUT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/u;
-const NEGLIGIBLE = 0.001;
-
-/** PaddleOCR's classes are a blank, the dictionary's lines, and a space. */
-export function alphabetOf(dictionary: string): Alphabet {
-  const characters = dictionary
-    .replace(/\r?\n$/, '')
-    .split(/\r?\n/)
-    .map((character) => LOOK_ALIKES[character] ?? character.normalize('NFKC'));
-  return ['', ...characters.map((character) => (RULED_OUT.test(character) ? null : character)), ' '];
-}
-
-interface Step {
+interface Verdict {
   readonly text: string;
   readonly chance: number;
   readonly space: number;
@@ -60,22 +22,16 @@ function shapeOf(text: string): string {
   return text.replace('I', 'l').replace('×', 'x').replace(',', '.').normalize('NFD').charAt(0).toLowerCase();
 }
 
-/** Classes that read alike, such as full-width and plain brackets, pool their chances. */
-function readStep(chances: Float32Array, alphabet: Alphabet): Step {
-  const pooled = new Map<string, number>();
-  for (let i = 0; i < chances.length; i++) {
-    const chance = chances[i] ?? 0;
-    const text = chance > NEGLIGIBLE ? alphabet[i] : null;
-    if (text != null) pooled.set(text, (pooled.get(text) ?? 0) + chance);
-  }
-  const ranked = [...pooled].sort((a, b) => b[1] - a[1]);
+function verdictOn(step: Step): Verdict {
+  const ranked = step.filter(([text, chance]) => text !== FOREIGN && chance > 0.001);
   const text = ranked[0]?.[0] ?? '';
   const chance = ranked.reduce(
     (total, other) => total + (shapeOf(other[0]) === shapeOf(text) ? other[1] : 0),
     0,
   );
   const visible = ranked.find(([candidate]) => candidate.trim() !== '') ?? ['', 0];
-  return { text: text.trim(), chance: Math.min(1, chance), space: pooled.get(' ') ?? 0, visible };
+  const space = ranked.find(([candidate]) => candidate === ' ')?.[1] ?? 0;
+  return { text: text.trim(), chance: Math.min(1, chance), space, visible };
 }
 
 /** A character that nearly won between two others, often a decimal point, casts doubt on both. */
@@ -93,17 +49,13 @@ function withNearMisses(letters: readonly Letter[], misses: readonly Letter[]): 
   });
 }
 
-/** Greedy CTC decoding of one row of class chances for each step along a strip. */
-export function decodeLetters(
-  steps: readonly Float32Array[],
-  stepPixels: number,
-  alphabet: Alphabet,
-): Letter[] {
+/** Greedy CTC decoding: the likeliest character at each step along a strip. */
+export function decodeLetters(steps: readonly Step[], stepPixels: number): Letter[] {
   const letters: Letter[] = [];
   const misses: Letter[] = [];
   let [previous, spaceBefore] = ['', 0];
-  steps.forEach((chances, i) => {
-    const { text, chance, space, visible } = readStep(chances, alphabet);
+  steps.forEach((step, i) => {
+    const { text, chance, space, visible } = verdictOn(step);
     const x = (i + 0.5) * stepPixels;
     const held = text !== '' && text === previous ? letters.pop() : undefined;
     previous = text;

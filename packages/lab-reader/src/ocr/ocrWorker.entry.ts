@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import { type InferenceSession, Tensor } from 'onnxruntime-common';
 import { workerData } from 'piscina';
 
-import { alphabetOf, decodeLetters, type Letter } from './decodeLetters';
 import type { Grey } from './grey';
-import type { ModelFiles } from './modelFiles';
+import { alphabetOf, type Step, stepOf } from './letterChances';
+import type { WorkerOrders } from './networks';
+import { chooseRuntime } from './runtime';
 
 type Channels = readonly (readonly [mean: number, deviation: number])[];
 
@@ -20,16 +21,8 @@ const RECOGNITION_CHANNELS: Channels = [
   [0.5, 0.5],
 ];
 
-// A table cell is too small to share between threads, so each worker takes whole cells on one.
-env.wasm.numThreads = 1;
-env.logLevel = 'error';
-
-async function load(file: string): Promise<InferenceSession> {
-  // The further optimisations take longer to apply than they save on a report.
-  return InferenceSession.create(await readFile(file), { graphOptimizationLevel: 'basic' });
-}
-
-const files: ModelFiles = workerData;
+const files: WorkerOrders = workerData;
+const load = await chooseRuntime(files.mayRunNatively);
 // The larger first, so that the smaller fits in the memory that parsing it frees.
 const recogniser = await load(files.recognition);
 const detector = await load(files.detection);
@@ -59,8 +52,8 @@ export async function detect(tile: Grey): Promise<Grey> {
   return { data, width: tile.width, height: tile.height };
 }
 
-export async function recognise(strip: Grey): Promise<Letter[]> {
+export async function recognise(strip: Grey): Promise<Step[]> {
   const steps = await run(recogniser, strip, RECOGNITION_CHANNELS);
   if (steps[0]?.length !== alphabet.length) throw new Error('The OCR dictionary belongs to another model.');
-  return decodeLetters(steps, strip.width / steps.length, alphabet);
+  return steps.map((chances) => stepOf(chances, alphabet));
 }

@@ -1,6 +1,6 @@
 import type { Box } from '../pages/page';
 import type { Raster } from '../pages/raster';
-import type { Letter } from './decodeLetters';
+import { decodeLetters, type Letter } from './decodeLetters';
 import { grow } from './frame';
 import { blank, clamp, cut, type Grey, rowOf } from './grey';
 import type { Networks } from './networks';
@@ -80,8 +80,8 @@ export async function readStrip(
     width,
     height,
   };
-  const letters = await networks.recognise(
+  const seen = await networks.recognise(
     onWhite(drawStrip(ink, view, stripWidth), line.strength, look.paperShare),
   );
-  return letters.map((letter) => ({ ...letter, x: line.ink.x + ink.x + view.x + letter.x / scale }));
+  return decodeLetters(seen, stripWidth / seen.length).map((letter) => ({ ...letter, x: line.ink.x + ink.x + view.x + letter.x / scale }));
 }

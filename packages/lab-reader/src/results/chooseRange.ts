@@ -1,4 +1,4 @@
-import type { Doubt } from '../checks/doubts';
+import type { Doubt } from '../doubts';
 import { unitKey } from '../rows/figures';
 import { isQualified, type PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
@@ -59,7 +59,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   }
 
   // A row's own plain range outranks a table of tiers printed under it.
-  const isOwn = only.qualifier.length === 0 && result.reading.fields.ranges.includes(only);
+  const isOwn = only.qualifier.length === 0 && result.parsed.fields.ranges.includes(only);
   const isTierBelow = (range: PrintedRange): boolean =>
     range.qualifier.length > 0 && sexFor(range) === null && range.limits.top > only.limits.top;
   if (isOwn && inUnit.slice(1).every(isTierBelow) && inUnit.some(tierFor))
@@ -72,7 +72,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
   const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);
   const areColumns = own.every(
-    ({ limits, qualifier }) => qualifier.length === 0 && result.reading.line.data.includes(limits),
+    ({ limits, qualifier }) => qualifier.length === 0 && result.parsed.line.data.includes(limits),
   );
   return {
     range: proposed.length === 1 || areColumns ? amongColumns(proposed) : null,

@@ -13,26 +13,26 @@ function placeOf({ printed: { value, words } }: Result): Span {
 }
 
 /** Set off from its name by a column, a colon or a label, as a number in a sentence is not. */
-function isSetOff({ printed: { reading } }: Result): boolean {
-  const [first] = reading.line.data;
-  return first === undefined || first.gap === 'cell' || first.kind === 'mark' || isLabelled(reading);
+function isSetOff({ printed: { parsed } }: Result): boolean {
+  const [first] = parsed.line.data;
+  return first === undefined || first.gap === 'cell' || first.kind === 'mark' || isLabelled(parsed);
 }
 
 function isInResultColumn(result: Result): boolean {
-  return isSetOff(result) && result.printed.reading.guide.roleAt(placeOf(result)) === 'result';
+  return isSetOff(result) && result.printed.parsed.guide.roleAt(placeOf(result)) === 'result';
 }
 
 /** Whether a row's unit or range stands in a cell of its own, right under the heading for it. */
 function fillsColumn(result: Result, role: 'unit' | 'range'): boolean {
-  const { unit, reading } = result.printed;
-  const token = role === 'unit' ? unit : reading.fields.ranges[0]?.limits;
+  const { unit, parsed } = result.printed;
+  const token = role === 'unit' ? unit : parsed.fields.ranges[0]?.limits;
   return (
-    token?.gap === 'cell' && reading.name.length > 0 && isSetOff(result) && reading.guide.isUnder(role, token)
+    token?.gap === 'cell' && parsed.name.length > 0 && isSetOff(result) && parsed.guide.isUnder(role, token)
   );
 }
 
 function wordsAfterName({ printed }: Result): number {
-  return printed.reading.line.data.filter(({ kind }) => kind === 'word').length;
+  return printed.parsed.line.data.filter(({ kind }) => kind === 'word').length;
 }
 
 function isTerse(result: Result): boolean {
@@ -46,14 +46,14 @@ function isConcentration({ unit }: Result): boolean {
 /** Guidelines and comments are full of bounds, so a bound needs more behind it than a number does. */
 function isFirmBound(result: Result): boolean {
   const { printed, match, unit } = result;
-  const { reading, ranges } = printed;
+  const { parsed, ranges } = printed;
   const isRowOfLimits =
-    reading.fields.ranges.filter(({ qualifier }) => qualifier.length === 0).length >
-    reading.fields.values.length;
+    parsed.fields.ranges.filter(({ qualifier }) => qualifier.length === 0).length >
+    parsed.fields.values.length;
   const hasUnitColumn = match?.unitFits === true && printed.unit?.gap === 'cell';
   if (isRowOfLimits && !(hasUnitColumn && ranges.length > 2)) return false;
-  if (reading.isInGuideline && !(hasUnitColumn && ranges.length > 0)) return false;
-  if (isLabelled(reading)) return match !== null || unit !== '';
+  if (parsed.isInGuideline && !(hasUnitColumn && ranges.length > 0)) return false;
+  if (isLabelled(parsed)) return match !== null || unit !== '';
   const fits = match?.unitFits === true;
   if (ranges.length === 0) {
     const hasAssayUnit =
@@ -61,7 +61,7 @@ function isFirmBound(result: Result): boolean {
       (isConcentration(result) || /^(?:index|S\/CO)$/.test(unitKey(printed.unit)));
     const isStated = fits && isSetOff(result) && isTerse(result);
     return (
-      reading.name.length > 0 && (isStated || ((match !== null || hasAssayUnit) && isInResultColumn(result)))
+      parsed.name.length > 0 && (isStated || ((match !== null || hasAssayUnit) && isInResultColumn(result)))
     );
   }
   if (isSetOff(result) ? fits || isUnit(unit) : fits && isTerse(result)) return true;
@@ -71,9 +71,9 @@ function isFirmBound(result: Result): boolean {
 function isFirmNumber(result: Result): boolean {
   const { printed, match, unit } = result;
   const hasRange = printed.ranges.length > 0;
-  if (isLabelled(printed.reading)) return hasRange || match !== null || unit !== '';
+  if (isLabelled(printed.parsed)) return hasRange || match !== null || unit !== '';
   // A row of bare numbers is a conversion table, unless a header says what they are.
-  const { line, guide } = printed.reading;
+  const { line, guide } = printed.parsed;
   const numbers = line.data.filter(({ kind }) => kind === 'number');
   if (
     printed.unit === null &&
@@ -87,27 +87,27 @@ function isFirmNumber(result: Result): boolean {
     const isInTable = isInResultColumn(result) || fillsColumn(result, 'unit') || fillsColumn(result, 'range');
     return match !== null || isInTable || (isUnit(unit) && (isSetOff(result) || isTerse(result)));
   }
-  if (match?.unitFits) return isSetOff(result) || (isTerse(result) && !printed.reading.line.isClause);
+  if (match?.unitFits) return isSetOff(result) || (isTerse(result) && !printed.parsed.line.isClause);
   if (isInResultColumn(result)) return match !== null || (isUnit(unit) && isTerse(result));
   return isSetOff(result) && isTerse(result) && isConcentration(result);
 }
 
 function isFirmText(result: Result): boolean {
   const { printed, match } = result;
-  const { reading, words } = printed;
+  const { parsed, words } = printed;
   const key = keyOfTokens(words);
-  const hasReference = reading.fields.ranges.length > 0 || isResultWord(keyOfTokens(printed.referenceWords));
+  const hasReference = parsed.fields.ranges.length > 0 || isResultWord(keyOfTokens(printed.referenceWords));
   if (
     isResultWord(key) ||
     NO_RESULT_YET.test(key) ||
     /^\d+ ?(?:-|a|to) ?\d+$/.test(key) ||
     TITRE_OR_DURATION.test(key)
   ) {
-    return match !== null || hasReference || isLabelled(reading) || isInResultColumn(result);
+    return match !== null || hasReference || isLabelled(parsed) || isInResultColumn(result);
   }
-  if (match) return hasReference || isLabelled(reading) || match.entry.inWords === true;
-  return reading.fields.ranges.some(
-    ({ limits }) => limits.gap === 'cell' && reading.guide.roleAt(limits) === 'range',
+  if (match) return hasReference || isLabelled(parsed) || match.entry.inWords === true;
+  return parsed.fields.ranges.some(
+    ({ limits }) => limits.gap === 'cell' && parsed.guide.roleAt(limits) === 'range',
   );
 }
 
@@ -119,12 +119,12 @@ export function isFirm(result: Result): boolean {
 
 /** A row with no unit, range or known name still counts if it stands in line with a firm row next to it. */
 export function standsInLine(result: Result, neighbour: Result): boolean {
-  if (result.printed.reading === neighbour.printed.reading && result.unit === '%') return isSetOff(result);
+  if (result.printed.parsed === neighbour.printed.parsed && result.unit === '%') return isSetOff(result);
   return isSetOff(result) ? continuesTable(result, neighbour) : continuesList(result, neighbour);
 }
 
 function continuesList(result: Result, neighbour: Result): boolean {
-  const [own, other] = [result.printed.reading.line, neighbour.printed.reading.line];
+  const [own, other] = [result.printed.parsed.line, neighbour.printed.parsed.line];
   const isBare =
     result.value !== null &&
     result.comparator === null &&
@@ -135,12 +135,12 @@ function continuesList(result: Result, neighbour: Result): boolean {
 }
 
 function continuesTable(result: Result, neighbour: Result): boolean {
-  const { reading, name } = result.printed;
+  const { parsed, name } = result.printed;
   if (result.comparator !== null || !isInResultColumn(result) || /^$|:/.test(keyOfTokens(name.tokens)))
     return false;
-  if (reading.name.length === 0 || reading.line.data.filter(({ kind }) => kind === 'number').length > 2)
+  if (parsed.name.length === 0 || parsed.line.data.filter(({ kind }) => kind === 'number').length > 2)
     return false;
-  const [own, other] = [reading.line, neighbour.printed.reading.line];
+  const [own, other] = [parsed.line, neighbour.printed.parsed.line];
   const [place, otherPlace] = [placeOf(result), placeOf(neighbour)];
   const offset = Math.min(Math.abs(place.left - otherPlace.left), Math.abs(place.right - otherPlace.right));
   // Words above a table's first row are its header.
@@ -151,12 +151,12 @@ function continuesTable(result: Result, neighbour: Result): boolean {
 /** Whether a result could come from nowhere but a laboratory, unlike a dose or a size on a scan. */
 function provesLabReport(result: Result, areNamesKnown: boolean): boolean {
   const { printed, match, value, text, unit } = result;
-  if (printed.reading.isInOtherTable) return false;
+  if (printed.parsed.isInOtherTable) return false;
   if (text !== null)
     return match?.unitFits === true || findingOf(keyOfTokens(printed.referenceWords)) !== null;
   if (value === null) return false;
   if (match?.unitFits) return true;
-  const isAnnounced = isLabelled(printed.reading) || printed.reading.guide.isUnder('result', placeOf(result));
+  const isAnnounced = isLabelled(printed.parsed) || printed.parsed.guide.isUnder('result', placeOf(result));
   // A dose comes with words: "100 U/mL, 10-12 units".
   const hasBareRange = printed.ranges.length > 0 && wordsAfterName(result) === 0;
   return (
@@ -175,6 +175,6 @@ export function isLabReport(results: readonly Result[]): boolean {
 export function standsApart(result: Result, neighbours: readonly Result[]): boolean {
   const isBare = ({ match, unit }: Result): boolean => match === null && unit === '';
   const isNear = (other: Result): boolean =>
-    emsApart(other.printed.reading.line, result.printed.reading.line) < NEXT_ROW_EMS;
+    emsApart(other.printed.parsed.line, result.printed.parsed.line) < NEXT_ROW_EMS;
   return result.value !== null && isBare(result) && neighbours.filter(isNear).every(isBare);
 }

@@ -6,7 +6,7 @@ import {
   matchBiomarker,
   unitsForName,
 } from '@steadwell/catalogue/biomarkers';
-import type { Doubt } from '../checks/doubts';
+import type { Doubt } from '../doubts';
 import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResults';
 import { keyOfTokens, textOf, type Token } from '../tokens/token';
@@ -39,9 +39,9 @@ export function figuresIn({ value, ranges }: PrintedResult): readonly string[] {
   return ranges.reduce((figures, { limits }) => figures.concat(limits.figures), value?.figures ?? []);
 }
 
-function unitOf({ unit, name, reading }: PrintedResult): string {
+function unitOf({ unit, name, parsed }: PrintedResult): string {
   const printed = unit?.text ?? name.unit ?? '';
-  if (reading.line.page.source === 'text' || printed === '') return printed;
+  if (parsed.line.page.source === 'text' || printed === '') return printed;
   return repairUnit(printed, unitsForName(name.lookup)) ?? printed;
 }
 
@@ -70,7 +70,7 @@ function markFor(
   return fitsUsual ? { mark, isSure: true } : { mark: otherMark(mark), isSure: (own ?? usual) === null };
 }
 
-function followsDash({ value, reading: { line } }: PrintedResult): boolean {
+function followsDash({ value, parsed: { line } }: PrintedResult): boolean {
   return (
     value?.gap === 'space' &&
     /^\d/.test(value.key) &&
@@ -109,7 +109,7 @@ export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventi
   const match = matchBiomarker({
     name: printed.name.lookup,
     unit,
-    section: printed.reading.specimen,
+    section: printed.parsed.specimen,
     inWords: text !== null,
   });
   const { mark, isSure } = markFor(

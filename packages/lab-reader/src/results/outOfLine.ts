@@ -18,33 +18,33 @@ function isNamedBySentence({ match, printed }: Result): boolean {
   );
 }
 
-function sharesCellWithName({ printed: { value, reading } }: Result): boolean {
-  const last = reading.name.at(-1);
-  return reading.line.cells.some((cell) => value && last && cell.includes(value) && cell.includes(last));
+function sharesCellWithName({ printed: { value, parsed } }: Result): boolean {
+  const last = parsed.name.at(-1);
+  return parsed.line.cells.some((cell) => value && last && cell.includes(value) && cell.includes(last));
 }
 
 function isSetLike(result: Result, other: Result): boolean {
-  const { value, reading } = result.printed;
-  const { line } = other.printed.reading;
+  const { value, parsed } = result.printed;
+  const { line } = other.printed.parsed;
   const reach = SAME_COLUMN_EMS * line.em;
   const isInline = sharesCellWithName(result);
   if (!value || !other.printed.value) return false;
-  const startsAlike = Math.abs(reading.line.left - line.left) < reach;
+  const startsAlike = Math.abs(parsed.line.left - line.left) < reach;
   if (isInline && sharesCellWithName(other)) return startsAlike || line.isClause;
   return distance(value, other.printed.value) < reach && (startsAlike || result.match !== null);
 }
 
-function isUnderHeading({ printed: { value, reading }, match, unit }: Result): boolean {
-  return value?.gap === 'cell' && reading.guide.isUnder('result', value) && (match !== null || unit !== '');
+function isUnderHeading({ printed: { value, parsed }, match, unit }: Result): boolean {
+  return value?.gap === 'cell' && parsed.guide.isUnder('result', value) && (match !== null || unit !== '');
 }
 
 /** "7.0 %" in one cell, where the results keep their units in a column. A picture's gaps are too rough to tell. */
 function joinsUnitUnlike(
-  { printed: { value, unit, reading } }: Result,
+  { printed: { value, unit, parsed } }: Result,
   witnesses: readonly Result[],
 ): boolean {
   const units = witnesses.flatMap(({ printed }) => printed.unit ?? []);
-  if (!value || unit?.gap !== 'space' || units.length === 0 || reading.line.page.source === 'ocr')
+  if (!value || unit?.gap !== 'space' || units.length === 0 || parsed.line.page.source === 'ocr')
     return false;
   return units.every((other) => other.gap === 'cell' && distance(other, unit) > 0);
 }
@@ -54,8 +54,8 @@ function joinsUnitUnlike(
  * layout, this is what a number from a comment or from a table of something else looks like.
  */
 export function isOutOfLine(result: Result, index: number, rows: readonly Result[]): boolean {
-  if (result.printed.reading.isInOtherTable || isNamedBySentence(result)) return true;
-  if (result.value === null || isComplete(result) || isLabelled(result.printed.reading)) return false;
+  if (result.printed.parsed.isInOtherTable || isNamedBySentence(result)) return true;
+  if (result.value === null || isComplete(result) || isLabelled(result.printed.parsed)) return false;
   const witnesses = rows
     .slice(Math.max(0, index - WITNESSES_EACH_WAY), index + WITNESSES_EACH_WAY)
     .filter(isComplete);
@@ -63,6 +63,6 @@ export function isOutOfLine(result: Result, index: number, rows: readonly Result
   if (isUnderHeading(result)) return false;
   if (witnesses.length === 0) return result.match === null;
   return !witnesses.some(
-    (other) => other.printed.reading === result.printed.reading || isSetLike(result, other),
+    (other) => other.printed.parsed === result.printed.parsed || isSetLike(result, other),
   );
 }

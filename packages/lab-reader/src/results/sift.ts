@@ -1,4 +1,4 @@
-import type { Doubt } from '../checks/doubts';
+import type { Doubt } from '../doubts';
 import { isLabelled } from '../rows/lineKinds';
 import { keyOfTokens } from '../tokens/token';
 import { NOT_DONE } from '../vocabulary/resultWords';
@@ -16,7 +16,7 @@ function repeats(result: Result, earlier: Result): boolean {
   const [own = '', other = ''] = [result, earlier].map(({ printed }) => printed.name.printed.toLowerCase());
   const isSameEntry = result.match?.entry === earlier.match?.entry;
   if (own === other) return isSameEntry;
-  if ([result, earlier].every(({ printed }) => printed.reading.line.cells.length > 1)) return false;
+  if ([result, earlier].every(({ printed }) => printed.parsed.line.cells.length > 1)) return false;
   return result.match && earlier.match ? isSameEntry : own.startsWith(`${other} (`);
 }
 
@@ -41,9 +41,9 @@ function tally(keys: readonly string[]): Map<string | undefined, number> {
 }
 
 /** What tells two rows apart: the name, unit and specimen, and a date on the row itself. */
-function testOf({ printed: { name, reading }, match, unit }: Result): string {
-  const date = reading.line.lead.find(({ kind }) => kind === 'date');
-  return [name.lookup, unit, match?.entry.id ?? reading.specimen, date?.key].join('|');
+function testOf({ printed: { name, parsed }, match, unit }: Result): string {
+  const date = parsed.line.lead.find(({ kind }) => kind === 'date');
+  return [name.lookup, unit, match?.entry.id ?? parsed.specimen, date?.key].join('|');
 }
 
 /** A row with a range is put in doubt only by a namesake with the same range. */
@@ -79,9 +79,9 @@ function withNeighbours(candidates: readonly Result[], firm: ReadonlySet<Result>
   return kept;
 }
 
-function isCandidate({ printed: { words, reading }, match, comparator }: Result): boolean {
+function isCandidate({ printed: { words, parsed }, match, comparator }: Result): boolean {
   if (NOT_DONE.test(keyOfTokens(words))) return false;
-  return !reading.isInOtherTable || (match?.unitFits === true && comparator === null);
+  return !parsed.isInOtherTable || (match?.unitFits === true && comparator === null);
 }
 
 function withPlaceChecked(result: Result, index: number, rows: readonly Result[]): Result {
@@ -95,7 +95,7 @@ export function sift(all: readonly Result[]): Result[] {
   const candidates = all.filter(isCandidate);
   const firm = new Set(candidates.filter(isFirm));
   const isLetter = [...firm].every(
-    ({ printed: { reading } }) => reading.line.isClause && !isLabelled(reading),
+    ({ printed: { parsed } }) => parsed.line.isClause && !isLabelled(parsed),
   );
   const results = isLetter ? withSentences(candidates, firm) : withNeighbours(candidates, firm);
   if (!isLabReport(results)) return [];

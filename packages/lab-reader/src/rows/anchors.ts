@@ -11,7 +11,7 @@ import {
   isNamed,
   lacksResult,
 } from './lineKinds';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 import { restates } from './restatements';
 
 /** How far above its value a block's or card's title may stand. A labelled value may follow a page break. */
@@ -24,16 +24,16 @@ const HALF_LINE_EMS = 0.9;
 /** A line that carries a result, with the line that names it. The two are the same in a table's row. */
 export interface Anchor {
   readonly at: number;
-  readonly result: Reading;
+  readonly result: ParsedLine;
   readonly titleAt: number;
   /** Null for a result that no line names. */
-  readonly title: Reading | null;
+  readonly title: ParsedLine | null;
   /** The anchor whose result this one gives again, in another unit. */
   readonly restates?: Anchor;
 }
 
 /** The ends of the bar that a card draws under its value. */
-function isScale({ line }: Reading, above: readonly Reading[]): boolean {
+function isScale({ line }: ParsedLine, above: readonly ParsedLine[]): boolean {
   const limits = above.flatMap(({ fields }) => fields.ranges.flatMap((range) => range.limits.figures));
   return (
     line.tokens.length > 1 &&
@@ -44,9 +44,9 @@ function isScale({ line }: Reading, above: readonly Reading[]): boolean {
 
 /** A card may describe its test between the title and the value, which then needs the test's unit to count. */
 function titleOverDescription(
-  { fields, specimen, line }: Reading,
-  above: readonly Reading[],
-): Reading | null {
+  { fields, specimen, line }: ParsedLine,
+  above: readonly ParsedLine[],
+): ParsedLine | null {
   const title = above.findLast(isNamed);
   const last = above.at(-1);
   if (title?.kind !== 'biomarker' || !last || fields.values[0]?.token !== line.tokens[0]) return null;
@@ -60,18 +60,18 @@ function titleOverDescription(
   return match?.unitFits && !hasRemark && !endsProse ? title : null;
 }
 
-function findTitle(reading: Reading, above: readonly Reading[]): Reading | null {
+function findTitle(parsed: ParsedLine, above: readonly ParsedLine[]): ParsedLine | null {
   const remark = above.findLastIndex(({ kind }) => kind === 'prose');
   const titles = above
-    .slice(isLabelled(reading) ? 0 : remark + 1)
+    .slice(isLabelled(parsed) ? 0 : remark + 1)
     .filter((other) => isNamed(other) && !hasResult(other))
     .reverse();
   const near = titles.filter(
     (title) =>
       above.indexOf(title) >= above.length - TITLE_REACH_LINES &&
-      emsBelow(title.line, reading.line) < TITLE_REACH_EMS,
+      emsBelow(title.line, parsed.line) < TITLE_REACH_EMS,
   );
-  const isTitle = (title: Reading, index: number): boolean => {
+  const isTitle = (title: ParsedLine, index: number): boolean => {
     const higher = near[index + 1];
     const isField = /: ?\S/.test(
       keyOfTokens(title.kind === 'name' ? (title.line.cells[0] ?? []) : title.name),
@@ -81,15 +81,15 @@ function findTitle(reading: Reading, above: readonly Reading[]): Reading | null 
     const isSubtitle = title.line.y - higher.line.y < SUBTITLE_REACH_EMS * title.line.em;
     return !isField && !isMethodLine(title, isSubtitle ? higher : title);
   };
-  const isPageHead = reading.line.page !== above[0]?.line.page && isLabelled(reading);
+  const isPageHead = parsed.line.page !== above[0]?.line.page && isLabelled(parsed);
   const carriedOver = isPageHead ? titles.find(({ kind }) => kind === 'biomarker') : undefined;
-  return carriedOver ?? near.find(isTitle) ?? titleOverDescription(reading, above);
+  return carriedOver ?? near.find(isTitle) ?? titleOverDescription(parsed, above);
 }
 
 /** Beside a name that wraps around its row, a line opens with whatever the next column holds. */
-function hasOwnName({ kind, line }: Reading, neighbours: readonly Reading[]): boolean {
+function hasOwnName({ kind, line }: ParsedLine, neighbours: readonly ParsedLine[]): boolean {
   if (kind === 'none' || kind === 'aside') return false;
-  const isNameBeside = (other: Reading): boolean =>
+  const isNameBeside = (other: ParsedLine): boolean =>
     isNamed(other) &&
     !hasResult(other) &&
     spanOf(other.name).right <= line.left &&
@@ -97,23 +97,23 @@ function hasOwnName({ kind, line }: Reading, neighbours: readonly Reading[]): bo
   return line.isClause || !neighbours.some(isNameBeside);
 }
 
-function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | undefined): Anchor | null {
-  const result = readings[at];
+function anchorAt(parsedLines: readonly ParsedLine[], at: number, previous: Anchor | undefined): Anchor | null {
+  const result = parsedLines[at];
   if (!result || !carriesResult(result)) return null;
   if (result.kind === 'biomarker') return { at, result, titleAt: at, title: result };
   const from = Math.max((previous?.at ?? -1) + 1, at - LABELLED_TITLE_REACH_LINES);
-  const above = readings.slice(from, at);
+  const above = parsedLines.slice(from, at);
   if (previous && restates(result, previous, above)) {
     return { at, result, titleAt: at, title: previous.title, restates: previous.restates ?? previous };
   }
-  if (hasOwnName(result, [...above.slice(-1), ...readings.slice(at + 1, at + 2)]))
+  if (hasOwnName(result, [...above.slice(-1), ...parsedLines.slice(at + 1, at + 2)]))
     return { at, result, titleAt: at, title: result };
 
   const sinceTitle = above.slice(above.findLastIndex(isNamed) + 1);
   const isHistory = sinceTitle.slice(-2).some(({ line }) => line.tokens[0]?.kind === 'earlierLabel');
   if (isScale(result, above) || (isHistory && !isLabelled(result))) return null;
   // On a bent page a value may come out just above its own row.
-  const below = readings[at + 1];
+  const below = parsedLines[at + 1];
   if (below && lacksResult(below) && emsBelow(result.line, below.line) < HALF_LINE_EMS) {
     return { at, result, titleAt: at + 1, title: below };
   }
@@ -124,16 +124,16 @@ function anchorAt(readings: readonly Reading[], at: number, previous: Anchor | u
 }
 
 /** Every line that carries a result, or ought to, in reading order. */
-export function findAnchors(readings: readonly Reading[]): Anchor[] {
+export function findAnchors(parsedLines: readonly ParsedLine[]): Anchor[] {
   const anchors: Anchor[] = [];
-  readings.forEach((_, at) => {
-    const anchor = anchorAt(readings, at, anchors.at(-1));
+  parsedLines.forEach((_, at) => {
+    const anchor = anchorAt(parsedLines, at, anchors.at(-1));
     if (anchor) anchors.push(anchor);
   });
   const titles = new Set(anchors.map(({ title }) => title));
-  readings.forEach((reading, at) => {
-    if (!titles.has(reading) && (lacksResult(reading) || isEmptyCard(reading, readings[at + 1])))
-      anchors.push({ at, result: reading, titleAt: at, title: reading });
+  parsedLines.forEach((parsed, at) => {
+    if (!titles.has(parsed) && (lacksResult(parsed) || isEmptyCard(parsed, parsedLines[at + 1])))
+      anchors.push({ at, result: parsed, titleAt: at, title: parsed });
   });
   return anchors.sort((a, b) => a.at - b.at);
 }

@@ -1,7 +1,7 @@
 import { emsApart, emsBelow } from '../layout/lines';
 import { distance, isLabel, spanOf, type Token } from '../tokens/token';
 import type { Anchor } from './anchors';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 
 /** The widest step from one line of a row to its next. */
 const STEP_EMS = 2.8;
@@ -17,19 +17,19 @@ function isBrief(tokens: readonly Token[]): boolean {
 }
 
 /** Leaves out what OCR makes of ruled lines and smudges. */
-function saysAnything({ kind, line, fields }: Reading): boolean {
+function saysAnything({ kind, line, fields }: ParsedLine): boolean {
   if (fields.ranges.length + fields.units.length > 0 || line.data.some(isLabel)) return true;
   return kind !== 'none' && line.tokens.some(({ confidence }) => confidence > 0.6);
 }
 
-function hasRangeLabel({ line }: Reading): boolean {
+function hasRangeLabel({ line }: ParsedLine): boolean {
   return (
     line.data.find((token) => token.kind === 'rangeLabel' || token.kind === 'range')?.kind === 'rangeLabel'
   );
 }
 
 /** Whether a line's ranges, or its lone unit, stand in a column of their own to the right of the name. */
-function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
+function isInColumn({ fields, guide, line }: ParsedLine, row: ParsedLine): boolean {
   const own = row.fields.ranges.flatMap(({ limits, qualifier }) => [limits, ...qualifier]);
   const [range] = fields.ranges;
   const cell = line.cells.find((tokens) =>
@@ -43,7 +43,7 @@ function isInColumn({ fields, guide, line }: Reading, row: Reading): boolean {
 }
 
 /** Whether a line has the unit that a row lacks, by itself or right under the value. */
-function givesUnit({ kind, fields, line }: Reading, row: Reading): boolean {
+function givesUnit({ kind, fields, line }: ParsedLine, row: ParsedLine): boolean {
   const [unit] = fields.units;
   if (kind === 'prose' || !unit || row.fields.units.length > 0) return false;
   const isUnderValue =
@@ -52,18 +52,18 @@ function givesUnit({ kind, fields, line }: Reading, row: Reading): boolean {
 }
 
 /** Of the lines that lead away from a row, those that give its unit or more of its ranges. */
-function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
-  const details: Reading[] = [];
+function detailsAmong(lines: readonly ParsedLine[], row: ParsedLine): ParsedLine[] {
+  const details: ParsedLine[] = [];
   const needsRange = row.fields.ranges.length === 0;
   let last = row;
   let isListOpen = hasRangeLabel(row);
   const labelledAt = needsRange
-    ? lines.findIndex((reading) => reading.kind === 'none' && hasRangeLabel(reading))
+    ? lines.findIndex((parsed) => parsed.kind === 'none' && hasRangeLabel(parsed))
     : -1;
-  for (const [index, reading] of lines.slice(0, MOST_DETAIL_LINES).entries()) {
-    const { line, fields, kind } = reading;
+  for (const [index, parsed] of lines.slice(0, MOST_DETAIL_LINES).entries()) {
+    const { line, fields, kind } = parsed;
     const step = emsApart(last.line, line);
-    const isOpening = needsRange && hasRangeLabel(reading);
+    const isOpening = needsRange && hasRangeLabel(parsed);
     if (step > (isOpening ? LABELLED_STEP_EMS : STEP_EMS) || line.tokens[0]?.kind === 'earlierLabel') break;
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
     const isBare =
@@ -73,13 +73,13 @@ function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
       isBrief(line.tokens);
     const isDetail =
       isOpening ||
-      givesUnit(reading, row) ||
-      isInColumn(reading, row) ||
+      givesUnit(parsed, row) ||
+      isInColumn(parsed, row) ||
       (isListed && (isListOpen || isBare));
-    if (isDetail) details.push(reading);
+    if (isDetail) details.push(parsed);
     else if (kind === 'prose' && line.left < row.line.right && index > labelledAt) break;
     isListOpen = isOpening || (isListOpen && isDetail);
-    last = reading;
+    last = parsed;
   }
   return details;
 }
@@ -89,9 +89,9 @@ function detailsAmong(lines: readonly Reading[], row: Reading): Reading[] {
  * rows, which shows as a wider gap among the lines, or as lines above the upper row.
  */
 function shareOfUpper(
-  upper: Reading,
-  between: readonly Reading[],
-  lower: Reading,
+  upper: ParsedLine,
+  between: readonly ParsedLine[],
+  lower: ParsedLine,
   linesAboveUpper: number,
 ): number {
   const lines = [upper, ...between, lower].map(({ line }) => line);
@@ -103,26 +103,26 @@ function shareOfUpper(
 }
 
 /** Whether the last of the lines between two rows is the lower row's only range, set a little high. */
-function isOnlyRangeOf(lower: Reading, last: Reading): boolean {
+function isOnlyRangeOf(lower: ParsedLine, last: ParsedLine): boolean {
   const isPlain =
     last.fields.ranges.length === 1 && last.fields.ranges.every(({ qualifier }) => qualifier.length === 0);
   return isPlain && lower.fields.ranges.length === 0 && emsBelow(last.line, lower.line) < 1;
 }
 
 /** For each anchor, the other lines that hold its ranges or its unit. */
-export function gatherDetails(anchors: readonly Anchor[], readings: readonly Reading[]): Reading[][] {
-  const linesFrom = (start: number, end?: number): Reading[] =>
-    readings.slice(start, end).filter(saysAnything);
+export function gatherDetails(anchors: readonly Anchor[], parsedLines: readonly ParsedLine[]): ParsedLine[][] {
+  const linesFrom = (start: number, end?: number): ParsedLine[] =>
+    parsedLines.slice(start, end).filter(saysAnything);
   let above = linesFrom(0, anchors[0]?.at ?? 0);
   return anchors.map(({ at, titleAt, result }, index) => {
     const inBlock = titleAt > at ? linesFrom(titleAt, titleAt + 1) : linesFrom(titleAt, at);
-    const higher = above.filter((reading) => !inBlock.includes(reading)).reverse();
-    const nearest = higher.findIndex((reading) => !isInColumn(reading, result));
+    const higher = above.filter((parsed) => !inBlock.includes(parsed)).reverse();
+    const nearest = higher.findIndex((parsed) => !isInColumn(parsed, result));
     const centred = detailsAmong(nearest < 0 ? higher : higher.slice(0, nearest), result).reverse();
 
     const next = anchors[index + 1];
     const between = linesFrom(Math.max(at, titleAt) + 1, next && Math.min(next.at, next.titleAt));
-    const lower = next && readings[Math.min(next.at, next.titleAt)];
+    const lower = next && parsedLines[Math.min(next.at, next.titleAt)];
     const last = between.at(-1);
     let share = between.length;
     if (next && lower && last && isInColumn(last, next.result)) {

@@ -1,4 +1,4 @@
-import type { Doubt } from '../checks/doubts';
+import type { Doubt } from '../doubts';
 import type { Guide } from '../layout/guide';
 import type { Line } from '../layout/lines';
 import { cellsOf, distance, isLabel, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';

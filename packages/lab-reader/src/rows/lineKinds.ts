@@ -1,14 +1,14 @@
 import { isNumeric, keyOfTokens } from '../tokens/token';
 import { METHOD, METHOD_LABEL } from '../vocabulary/notTests';
 import { findingOf, isResultWord } from '../vocabulary/resultWords';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 
-export function hasResult({ fields }: Reading): boolean {
+export function hasResult({ fields }: ParsedLine): boolean {
   return fields.values.length + fields.words.length > 0;
 }
 
 /** Whether a line announces its value, as "Result: 98" does. */
-export function isLabelled({ line }: Reading): boolean {
+export function isLabelled({ line }: ParsedLine): boolean {
   const at = line.data.findIndex(({ kind }) => kind === 'resultLabel');
   const next = line.data[at + 1];
   if (at < 0 || line.data.slice(0, at).some(({ kind }) => kind === 'number')) return false;
@@ -19,38 +19,38 @@ export function isLabelled({ line }: Reading): boolean {
 }
 
 /** A line under a name that says how the test was done. */
-export function isMethodLine(reading: Reading, named: Reading): boolean {
-  if (reading.kind === 'biomarker') return false;
-  const isSmaller = reading.line.page.source === 'text' && heightOf(reading) < 0.93 * heightOf(named);
-  return reading.kind === 'aside' || isSmaller || METHOD.test(keyOfTokens(reading.name));
+export function isMethodLine(parsed: ParsedLine, named: ParsedLine): boolean {
+  if (parsed.kind === 'biomarker') return false;
+  const isSmaller = parsed.line.page.source === 'text' && heightOf(parsed) < 0.93 * heightOf(named);
+  return parsed.kind === 'aside' || isSmaller || METHOD.test(keyOfTokens(parsed.name));
 }
 
-function heightOf({ name: [first], line }: Reading): number {
+function heightOf({ name: [first], line }: ParsedLine): number {
   return first ? first.bottom - first.top : line.em;
 }
 
-export function isNamed({ kind }: Reading): boolean {
+export function isNamed({ kind }: ParsedLine): boolean {
   return kind === 'biomarker' || kind === 'name';
 }
 
-function isCountWithRange({ fields, guide }: Reading): boolean {
+function isCountWithRange({ fields, guide }: ParsedLine): boolean {
   const [count] = fields.words;
   return count?.kind === 'range' && guide.isUnder('result', count) && fields.ranges.length === 1;
 }
 
-export function carriesResult(reading: Reading): boolean {
-  const { kind, fields, line } = reading;
+export function carriesResult(parsed: ParsedLine): boolean {
+  const { kind, fields, line } = parsed;
   const [value] = fields.values;
-  if (isNamed(reading)) return hasResult(reading);
+  if (isNamed(parsed)) return hasResult(parsed);
   if (kind === 'none' || kind === 'aside') {
     // A page's number, or an earlier result after its date.
     if (kind === 'none' && line.label.some((token) => isNumeric(token) || token.kind === 'date'))
       return false;
-    if (value) return !METHOD_LABEL.test(keyOfTokens(reading.name)) || value.unit !== null;
+    if (value) return !METHOD_LABEL.test(keyOfTokens(parsed.name)) || value.unit !== null;
     return (
       kind === 'none' &&
       fields.words.length > 0 &&
-      (isLabelled(reading) || findingOf(keyOfTokens(fields.words)) !== null || isCountWithRange(reading))
+      (isLabelled(parsed) || findingOf(keyOfTokens(fields.words)) !== null || isCountWithRange(parsed))
     );
   }
   // "Fasting" or "Patient" under a heading is a test if it is laid out as one.
@@ -61,14 +61,14 @@ export function carriesResult(reading: Reading): boolean {
 }
 
 /** A row whose result is missing or illegible. */
-export function lacksResult(reading: Reading): boolean {
-  const { kind, fields, guide, line } = reading;
-  if (!isNamed(reading) || hasResult(reading) || fields.ranges.length > 1 || line.cells.length < 2)
+export function lacksResult(parsed: ParsedLine): boolean {
+  const { kind, fields, guide, line } = parsed;
+  if (!isNamed(parsed) || hasResult(parsed) || fields.ranges.length > 1 || line.cells.length < 2)
     return false;
   const isAmongData = /result|flag|unit|range/.test(
     guide.roleAt({ left: line.left, right: line.left + line.em }) ?? '',
   );
-  if (isAmongData || isResultWord(keyOfTokens(reading.name))) return false;
+  if (isAmongData || isResultWord(keyOfTokens(parsed.name))) return false;
   const [range] = fields.ranges;
   const hasRange = range !== undefined && guide.roleAt(range.limits) === 'range';
   const hasUnit = fields.units.some(({ gap }) => gap === 'cell');
@@ -77,7 +77,7 @@ export function lacksResult(reading: Reading): boolean {
 }
 
 /** A card of which OCR found the title and the range, but not the value. */
-export function isEmptyCard(title: Reading, below: Reading | undefined): boolean {
+export function isEmptyCard(title: ParsedLine, below: ParsedLine | undefined): boolean {
   if (
     title.kind !== 'biomarker' ||
     title.line.data.length > 0 ||

@@ -5,7 +5,7 @@ import { SUBTYPE } from '../vocabulary/notTests';
 import { keyOf } from '../vocabulary/phrases';
 import type { Anchor } from './anchors';
 import { hasResult } from './lineKinds';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 import { nameText } from './wrappedNames';
 
 const HEADING_REACH_LINES = 6;
@@ -34,10 +34,10 @@ function withoutCode(name: string): string {
   return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/i, '');
 }
 
-function underHeading(name: string, { titleAt }: Anchor, readings: readonly Reading[]): string {
+function underHeading(name: string, { titleAt }: Anchor, parsedLines: readonly ParsedLine[]): string {
   if (isBiomarkerName(name)) return name;
-  const above = readings.slice(Math.max(0, titleAt - HEADING_REACH_LINES), titleAt);
-  const heading = above.findLast((reading) => /biomarker|name/.test(reading.kind) && !hasResult(reading));
+  const above = parsedLines.slice(Math.max(0, titleAt - HEADING_REACH_LINES), titleAt);
+  const heading = above.findLast((parsed) => /biomarker|name/.test(parsed.kind) && !hasResult(parsed));
   const full = heading ? `${textOf(heading.name)} ${name}` : name;
   return SUBTYPE.test(keyOf(name)) && isBiomarkerName(full) ? full : name;
 }
@@ -49,14 +49,14 @@ function withoutFootnote(name: string, isOcr: boolean): string {
   return /0\d$/.test(name) || isBiomarkerName(bare) ? bare : name;
 }
 
-export function nameOf(parts: readonly Reading[], anchor: Anchor, readings: readonly Reading[]): Name {
+export function nameOf(parts: readonly ParsedLine[], anchor: Anchor, parsedLines: readonly ParsedLine[]): Name {
   const isOcr = anchor.result.line.page.source === 'ocr';
   const printed = withoutFootnote(nameText(parts).replace(/\*+$|(?<!\(.*) \d\)$/, ''), isOcr);
   const { unit, rest } = unitIn(withoutCode(printed), isOcr);
   return {
     printed,
     unit,
-    lookup: underHeading(rest, anchor, readings),
+    lookup: underHeading(rest, anchor, parsedLines),
     tokens: parts.flatMap(({ name }) => name),
   };
 }

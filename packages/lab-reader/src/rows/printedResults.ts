@@ -1,7 +1,7 @@
-import type { Doubt } from '../checks/doubts';
+import type { Doubt } from '../doubts';
 import { emsApart } from '../layout/lines';
 import { isLimit, type Token } from '../tokens/token';
-import { readingsOf } from '../values/numbers';
+import { possibleValues } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';
@@ -9,7 +9,7 @@ import { hasResult } from './lineKinds';
 import { shareNamedRanges } from './namedRanges';
 import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 import { nameLines } from './wrappedNames';
 
 const STRAY_REACH_EMS = 7;
@@ -25,12 +25,12 @@ export interface PrintedResult {
   readonly flags: readonly Token[];
   readonly doubts: readonly Doubt[];
   /** The line that carries the value. */
-  readonly reading: Reading;
+  readonly parsed: ParsedLine;
 }
 
 /** How many times larger or smaller than a range a value is. */
 function misfit(value: Token, { limits }: PrintedRange): number {
-  const sizeOf = (figure = '0'): number => Math.max(...readingsOf(figure).map(Math.abs), 0.01);
+  const sizeOf = (figure = '0'): number => Math.max(...possibleValues(figure).map(Math.abs), 0.01);
   const [size, top] = [sizeOf(value.figures[0]), sizeOf(limits.figures.at(-1))];
   const bottom = limits.figures.length > 1 ? sizeOf(limits.figures[0]) : 0;
   return Math.max(1, size / top, bottom / size);
@@ -53,26 +53,26 @@ function ownerOf(
   return byUnit ?? byOrder ?? fitting ?? before;
 }
 
-function loneUnits({ line, fields }: Reading): readonly Token[] {
+function loneUnits({ line, fields }: ParsedLine): readonly Token[] {
   const [first] = line.tokens;
   return first?.kind === 'unit' && line.cells[0]?.length === 1 ? [first] : fields.units;
 }
 
 /** The ends of a bar only repeat a range that is printed in full. */
-function rangesOn(lines: readonly Reading[]): PrintedRange[] {
+function rangesOn(lines: readonly ParsedLine[]): PrintedRange[] {
   const ranges = lines.toSorted((a, b) => a.line.y - b.line.y).flatMap(({ fields }) => fields.ranges);
   const stated = ranges.filter(({ isGuessed }) => !isGuessed);
   return stated.length > 0 ? stated : ranges;
 }
 
-function hasUnreadLabel({ line, fields }: Reading): boolean {
+function hasUnreadLabel({ line, fields }: ParsedLine): boolean {
   return fields.doubts.includes('unreadRange') && line.data.some(({ kind }) => kind === 'rangeLabel');
 }
 
 function resultsOf(
   { result }: Anchor,
   name: Name,
-  details: readonly Reading[],
+  details: readonly ParsedLine[],
   hasStrayRange: boolean,
 ): PrintedResult[] {
   const lines = [result, ...details];
@@ -92,7 +92,7 @@ function resultsOf(
       (flag) => (values.findLast(({ token }) => token.left < flag.left) ?? values[0]) === value,
     ),
     doubts: doubts.filter((doubt) => doubt !== 'unreadRange' || ranges.length === 0),
-    reading: result,
+    parsed: result,
   }));
 }
 
@@ -110,29 +110,29 @@ function followsWords({ qualifier, limits }: PrintedRange): boolean {
 /** A range that no result took may well belong to a value next to it that has none, or one for some people only. */
 function isBesideStrayRange(
   { at, result }: Anchor,
-  details: readonly Reading[],
-  readings: readonly Reading[],
-  claimed: ReadonlySet<Reading>,
+  details: readonly ParsedLine[],
+  parsedLines: readonly ParsedLine[],
+  claimed: ReadonlySet<ParsedLine>,
 ): boolean {
   if (result.fields.values.length === 0 || !result.fields.ranges.every(followsWords)) return false;
   const ranges = rangesOn([result, ...details]);
   if (ranges.length > 1 || !ranges.every(followsWords)) return false;
-  const below = readings.slice(at + 1, at + 5);
+  const below = parsedLines.slice(at + 1, at + 5);
   const end = below.findIndex((other) => claimed.has(other) && hasResult(other));
-  const isStray = (other: Reading): boolean =>
+  const isStray = (other: ParsedLine): boolean =>
     other !== result &&
     !claimed.has(other) &&
     !/prose|paperwork|biomarker/.test(other.kind) &&
     other.line.tokens.some(isLimit);
-  return [...readings.slice(Math.max(0, at - 1), at), ...(end < 0 ? below : below.slice(0, end))].some(
+  return [...parsedLines.slice(Math.max(0, at - 1), at), ...(end < 0 ? below : below.slice(0, end))].some(
     (other) => isStray(other) && emsApart(result.line, other.line) < STRAY_REACH_EMS,
   );
 }
 
 /** Puts lines together into results: each value with its name, unit, ranges and flags, wherever they are printed. */
-export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
-  const anchors = findAnchors(readings);
-  const details = gatherDetails(anchors, readings);
+export function gatherResults(parsedLines: readonly ParsedLine[]): PrintedResult[] {
+  const anchors = findAnchors(parsedLines);
+  const details = gatherDetails(anchors, parsedLines);
   // A stray number, such as a page's, must not take a line away from the name above it.
   const sound = anchors.filter(
     ({ result }, index) =>
@@ -142,12 +142,12 @@ export function gatherResults(readings: readonly Reading[]): PrintedResult[] {
   const claimed = new Set([...anchors.filter(isSurelyOwnRow).map(({ result }) => result), ...details.flat()]);
   const names = new Map<Anchor | undefined, Name>();
   const results = anchors.flatMap((anchor, index) => {
-    const lines = anchor.restates ? [] : nameLines(anchor, readings, taken);
+    const lines = anchor.restates ? [] : nameLines(anchor, parsedLines, taken);
     for (const line of lines) taken.add(line);
-    const name = names.get(anchor.restates) ?? nameOf(lines, anchor, readings);
+    const name = names.get(anchor.restates) ?? nameOf(lines, anchor, parsedLines);
     names.set(anchor, name);
     const own = details[index] ?? [];
-    return resultsOf(anchor, name, own, isBesideStrayRange(anchor, own, readings, claimed));
+    return resultsOf(anchor, name, own, isBesideStrayRange(anchor, own, parsedLines, claimed));
   });
   return shareNamedRanges(results);
 }

@@ -1,43 +1,43 @@
 import { matchBiomarker, standardValue } from '@steadwell/catalogue/biomarkers';
 import { emsBelow } from '../layout/lines';
 import { textOf } from '../tokens/token';
-import { readingsOf } from '../values/numbers';
+import { possibleValues } from '../values/numbers';
 import { unitKey } from './figures';
 import { isNamed } from './lineKinds';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 
 const RESTATEMENT_REACH_EMS = 4;
 const ROUNDING_SHARE = 0.06;
 
 interface NamedResult {
-  readonly title: Reading | null;
-  readonly result: Reading;
+  readonly title: ParsedLine | null;
+  readonly result: ParsedLine;
 }
 
-function standardOf({ fields: { values, units } }: Reading, name: string): number | undefined {
+function standardOf({ fields: { values, units } }: ParsedLine, name: string): number | undefined {
   const unit = units[0]?.text ?? '';
-  const [value] = readingsOf(values[0]?.token.figures[0] ?? '').sort((a, b) => a - b);
+  const [value] = possibleValues(values[0]?.token.figures[0] ?? '').sort((a, b) => a - b);
   const match = matchBiomarker({ name, unit });
   return match && value !== undefined ? standardValue(match.entry, value, unit)?.value : undefined;
 }
 
 /** Whether a line gives the result above it again, in another unit. */
-export function restates(reading: Reading, previous: NamedResult, between: readonly Reading[]): boolean {
-  if (reading.kind === 'biomarker' || reading.kind === 'paperwork') return false;
-  const unit = reading.fields.values[0]?.unit ?? reading.fields.units[0];
+export function restates(parsed: ParsedLine, previous: NamedResult, between: readonly ParsedLine[]): boolean {
+  if (parsed.kind === 'biomarker' || parsed.kind === 'paperwork') return false;
+  const unit = parsed.fields.values[0]?.unit ?? parsed.fields.units[0];
   const { title, result } = previous;
-  if (!unit || !title || reading.fields.values.length === 0 || result.fields.values.length === 0)
+  if (!unit || !title || parsed.fields.values.length === 0 || result.fields.values.length === 0)
     return false;
   if (result.fields.units.some((other) => unitKey(other) === unitKey(unit))) return false;
-  if (emsBelow(result.line, reading.line) > RESTATEMENT_REACH_EMS) return false;
+  if (emsBelow(result.line, parsed.line) > RESTATEMENT_REACH_EMS) return false;
   if (between.some(({ kind }) => kind === 'biomarker')) return false;
-  if (![reading, ...between].some(isNamed)) {
+  if (![parsed, ...between].some(isNamed)) {
     return (
       matchBiomarker({ name: textOf(title.name), unit: unit.text })?.unitFits !== false ||
-      reading.line.page.source === 'text'
+      parsed.line.page.source === 'text'
     );
   }
   // With unknown words in between, only the numbers can show that both lines give the same result.
-  const [first = NaN, second = NaN] = [result, reading].map((each) => standardOf(each, textOf(title.name)));
+  const [first = NaN, second = NaN] = [result, parsed].map((each) => standardOf(each, textOf(title.name)));
   return Math.abs(first / second - 1) < ROUNDING_SHARE;
 }

@@ -5,55 +5,55 @@ import { keyOfTokens, spanOf, textOf } from '../tokens/token';
 import { METHOD_LABEL, UNFINISHED } from '../vocabulary/notTests';
 import type { Anchor } from './anchors';
 import { hasResult, isMethodLine } from './lineKinds';
-import type { Reading } from './readings';
+import type { ParsedLine } from './parsedLines';
 
 const MOST_EXTRA_LINES = 3;
 const WIDEST_LEADING_EMS = 1.65;
 /** Lines are one paragraph if they are this much closer to each other than to the lines around them. */
 const TIGHTER = 0.88;
 
-export function nameText(lines: readonly Reading[]): string {
+export function nameText(lines: readonly ParsedLine[]): string {
   const text = lines.map(({ name }) => textOf(name)).join(' ');
   return text.replace(/(?<=\p{Ll})- (?=\p{Ll})/gu, '');
 }
 
-function isUnitLine({ kind, name }: Reading): boolean {
+function isUnitLine({ kind, name }: ParsedLine): boolean {
   return kind === 'aside' && name.every((token) => token.kind === 'unit' || token.kind === 'mark');
 }
 
 /** The lines, leading away from a name, that lie close enough and stop short of the value. */
-function neighbours(anchor: Anchor, title: Reading, readings: readonly Reading[], step: 1 | -1): Reading[] {
+function neighbours(anchor: Anchor, title: ParsedLine, parsedLines: readonly ParsedLine[], step: 1 | -1): ParsedLine[] {
   const { cells, data } = anchor.result.line;
   const dataLeft = data[0]?.left ?? Infinity;
   // A card's value stands under its name, and sets it no bounds.
   const edge = cells.length > 1 && dataLeft > title.line.left + title.line.em ? dataLeft : Infinity;
-  const lines: Reading[] = [];
+  const lines: ParsedLine[] = [];
   for (let index = anchor.titleAt + step; lines.length < MOST_EXTRA_LINES; index += step) {
-    const reading = readings[index];
-    if (reading === anchor.result && !isUnitLine(reading)) continue;
+    const parsed = parsedLines[index];
+    if (parsed === anchor.result && !isUnitLine(parsed)) continue;
     // Other columns' cells may wrap half a line out of step with the name.
     if (
-      reading &&
-      !hasResult(reading) &&
-      reading.line.left > spanOf(title.name).right &&
-      emsApart(title.line, reading.line) < 1
+      parsed &&
+      !hasResult(parsed) &&
+      parsed.line.left > spanOf(title.name).right &&
+      emsApart(title.line, parsed.line) < 1
     )
       continue;
-    if (!reading || (hasResult(reading) && reading !== anchor.result) || /none|prose/.test(reading.kind))
+    if (!parsed || (hasResult(parsed) && parsed !== anchor.result) || /none|prose/.test(parsed.kind))
       break;
     const { line } = lines.at(-1) ?? title;
-    const { left, right } = spanOf(reading.name);
-    const isClose = emsApart(line, reading.line) < WIDEST_LEADING_EMS;
-    const isLabel = reading.line.tokens.at(-1)?.key === ':' || METHOD_LABEL.test(keyOfTokens(reading.name));
+    const { left, right } = spanOf(parsed.name);
+    const isClose = emsApart(line, parsed.line) < WIDEST_LEADING_EMS;
+    const isLabel = parsed.line.tokens.at(-1)?.key === ':' || METHOD_LABEL.test(keyOfTokens(parsed.name));
     if (!isClose || isLabel || right > edge || Math.abs(left - spanOf(title.name).left) > 2.5 * line.em)
       break;
-    lines.push(reading);
+    lines.push(parsed);
   }
   return lines;
 }
 
 /** Whether the wording alone shows that a name goes on from one line to the next. */
-function runsOn(upper: Reading, lower: Reading): boolean {
+function runsOn(upper: ParsedLine, lower: ParsedLine): boolean {
   const key = keyOfTokens(upper.name);
   const isOpen = key.lastIndexOf('(') > key.lastIndexOf(')') || UNFINISHED.test(key);
   return (
@@ -65,8 +65,8 @@ function runsOn(upper: Reading, lower: Reading): boolean {
   );
 }
 
-function isParagraph(lines: readonly Reading[], around: readonly Reading[]): boolean {
-  const start = around.findIndex((reading) => reading === lines[0]);
+function isParagraph(lines: readonly ParsedLine[], around: readonly ParsedLine[]): boolean {
+  const start = around.findIndex((parsed) => parsed === lines[0]);
   const stepTo = (index: number): number => {
     const [upper, lower] = [around[index - 1], around[index]];
     return upper && lower
@@ -83,13 +83,13 @@ function isParagraph(lines: readonly Reading[], around: readonly Reading[]): boo
  */
 export function nameLines(
   anchor: Anchor,
-  readings: readonly Reading[],
-  taken: ReadonlySet<Reading>,
-): Reading[] {
+  parsedLines: readonly ParsedLine[],
+  taken: ReadonlySet<ParsedLine>,
+): ParsedLine[] {
   const { title, result, titleAt } = anchor;
   if (!title || title.line.isClause) return title ? [title] : [];
   const [above = [], below = []] = ([-1, 1] as const).map((step) => {
-    const lines = neighbours(anchor, title, readings, step);
+    const lines = neighbours(anchor, title, parsedLines, step);
     const end = lines.findIndex((line) => taken.has(line));
     return end < 0 ? lines : lines.slice(0, end);
   });
@@ -101,7 +101,7 @@ export function nameLines(
     )
     .filter((lines) => lines.length > 1 && lines[0]?.kind !== 'aside')
     .sort((a, b) => b.length - a.length);
-  const entryOf = (lines: readonly Reading[]): string | undefined => {
+  const entryOf = (lines: readonly ParsedLine[]): string | undefined => {
     const unit = [...result.fields.units, ...lines.flatMap(({ name }) => name)].find(
       ({ kind }) => kind === 'unit',
     );
@@ -109,20 +109,20 @@ export function nameLines(
     return match?.unitFits ? match.entry.id : undefined;
   };
   const own = entryOf([title]);
-  const around = readings
+  const around = parsedLines
     .slice(Math.max(0, titleAt - 2 * MOST_EXTRA_LINES), titleAt + 2 * MOST_EXTRA_LINES)
     .filter(
-      (reading) =>
-        reading === title ||
-        isUnitLine(reading) ||
-        (reading !== result && !(isMethodLine(reading, title) && !runsOn(title, reading))),
+      (parsed) =>
+        parsed === title ||
+        isUnitLine(parsed) ||
+        (parsed !== result && !(isMethodLine(parsed, title) && !runsOn(title, parsed))),
     );
-  const readsOn = (lines: readonly Reading[]): boolean =>
+  const readsOn = (lines: readonly ParsedLine[]): boolean =>
     lines.every((line, index) => index === 0 || runsOn(lines[index - 1] ?? line, line));
-  const isSetAsOne = (lines: readonly Reading[]): boolean =>
+  const isSetAsOne = (lines: readonly ParsedLine[]): boolean =>
     lines.every((line) => around.includes(line)) && isParagraph(lines, around);
 
-  const fits = (lines: readonly Reading[]): boolean => {
+  const fits = (lines: readonly ParsedLine[]): boolean => {
     if (readsOn(lines)) return true;
     const entry = entryOf(lines);
     if (entry === own) return isSetAsOne(lines) && (own === undefined || lines[0] === title);

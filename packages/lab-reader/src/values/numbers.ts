@@ -42,7 +42,7 @@ export function parseFigure(figure: string, usualMark: DecimalMark): number {
   return Number(figure.replace(mark === '.' ? /[,' ]/g : /[.' ]/g, '').replace(',', '.'));
 }
 
-export function readingsOf(figure: string): number[] {
+export function possibleValues(figure: string): number[] {
   return isAmbiguous(figure)
     ? [parseFigure(figure, '.'), parseFigure(figure, ',')]
     : [parseFigure(figure, '.')];
@@ -50,7 +50,7 @@ export function readingsOf(figure: string): number[] {
 
 /** Whether two figures can be a lower and an upper limit. */
 export function isRising(low: string, high: string): boolean {
-  return Math.min(...readingsOf(low)) <= Math.max(...readingsOf(high));
+  return Math.min(...possibleValues(low)) <= Math.max(...possibleValues(high));
 }
 
 export function decimalsOf(figure: string, usualMark: DecimalMark): number {

@@ -15,7 +15,7 @@ import { partByColumns, withRemarkInLabel } from './partByColumns';
 const NEXT_ROW_EMS = 3;
 
 /** One line, read by itself. */
-export interface Reading {
+export interface ParsedLine {
   readonly line: Line;
   readonly guide: Guide;
   readonly name: readonly Token[];
@@ -40,7 +40,7 @@ function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonl
   return line.label.length === 0 ? rest.filter((token) => !name.includes(token)) : rest;
 }
 
-function announcedSpecimen({ line, name, kind, fields }: Reading): Specimen | null {
+function announcedSpecimen({ line, name, kind, fields }: ParsedLine): Specimen | null {
   if (kind === 'aside') return METHOD_LABEL.test(keyOfTokens(name)) ? specimenOf(textOf(line.tokens)) : null;
   const isHeading = (kind === 'name' || kind === 'biomarker') && line.data.length + fields.words.length === 0;
   return isHeading && !/^\p{Ll}|\.$/u.test(casedText(name, line.page)) ? specimenOf(textOf(name)) : null;
@@ -70,7 +70,7 @@ function headsTiers({ cells, tokens }: Line): boolean {
 function liesInOtherTable(
   line: Line,
   { values, ranges, units }: Fields,
-  above: Reading | undefined,
+  above: ParsedLine | undefined,
 ): boolean {
   const { cells, tokens, left, em } = line;
   if (cells.length < 2) return tokens.length <= 4 && OTHER_TABLE_TITLE.test(keyOfTokens(tokens));
@@ -90,7 +90,7 @@ function liesInOtherTable(
 }
 
 /** Whatever is written before a limit in a list under "Reference values:" says whom that limit is for. */
-function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefined): boolean {
+function continuesRangeList(line: Line, kind: LabelKind, above: ParsedLine | undefined): boolean {
   const isListOpen = above?.kind === 'qualifier' || above?.line.data[0]?.kind === 'rangeLabel';
   const numerics = line.data.filter(isNumeric);
   return (
@@ -102,7 +102,7 @@ function continuesRangeList(line: Line, kind: LabelKind, above: Reading | undefi
   );
 }
 
-function kindAfter(above: Reading | undefined, line: Line, ownKind: LabelKind): LabelKind {
+function kindAfter(above: ParsedLine | undefined, line: Line, ownKind: LabelKind): LabelKind {
   if (continuesRangeList(line, ownKind, above)) return 'qualifier';
   const endsAside =
     above?.kind === 'aside' && ownKind === 'name' && /^[^(]*\)$/.test(keyOfTokens(line.label));
@@ -111,13 +111,13 @@ function kindAfter(above: Reading | undefined, line: Line, ownKind: LabelKind): 
   return mayEndSentence && /^\p{Ll}/u.test(casedText(line.label, line.page)) ? 'prose' : ownKind;
 }
 
-function readLine(
+function parseLine(
   line: Line,
   guide: Guide,
-  above: Reading | undefined,
+  above: ParsedLine | undefined,
   below: Line | undefined,
   section: Specimen | null,
-): Reading {
+): ParsedLine {
   const name = nameIn(line, guide);
   const kind = kindAfter(above, line, kindOf(name, line, guide, below));
   const isRangeDue = above?.awaitsRange === true && (kind === 'none' || kind === 'aside');
@@ -131,15 +131,15 @@ function readLine(
   return { line, guide, name, kind, fields, specimen, isInGuideline, isInOtherTable, awaitsRange };
 }
 
-export function readLines(tables: readonly Table[]): Reading[] {
+export function parseLines(tables: readonly Table[]): ParsedLine[] {
   let section: Specimen | null = null;
   return tables.flatMap((table) => {
     for (const { cells } of table.header) section = specimenOf(textOf(cells[0] ?? [])) ?? section;
-    let above: Reading | undefined;
+    let above: ParsedLine | undefined;
     return guideLines(table).map(({ line, guide }, index) => {
       const valueAbove = above?.awaitsRange ? above.fields.values[0]?.token : undefined;
       const parted = partByColumns(valueAbove ? withRemarkInLabel(line, valueAbove) : line, guide);
-      above = readLine(parted, guide, above, table.lines[index + 1], section);
+      above = parseLine(parted, guide, above, table.lines[index + 1], section);
       section = announcedSpecimen(above) ?? section;
       return above;
     });
