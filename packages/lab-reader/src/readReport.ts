@@ -1,25 +1,20 @@
 import { standardValue } from '@steadwell/catalogue/biomarkers';
-import { type Check, generalChecks } from './checks/checks';
-import { DOUBTS } from './doubts';
-import { ocrChecks } from './checks/ocrChecks';
-import { calendarOf } from './facts/calendar';
-import { patientSexOf } from './facts/patient';
-import { splitRunningText } from './layout/clauses';
-import { trimFlowsheets } from './layout/flowsheets';
-import { linesOf } from './layout/lines';
-import { unfoldPanels } from './layout/panels';
-import { resultDateOf, tablesOf } from './layout/tables';
-import { tidyWords } from './layout/tidyWords';
-import { joinWrappedCells } from './layout/wrappedCells';
+
+import { doubtsAbout } from './checks/doubtsAbout';
+import { type Doubt, DOUBTS } from './doubts';
 import type { Box, Page } from './pages/page';
-import type { Report, ReportRow } from './report';
+import type { Report, ReportPage, ReportRow } from './report';
 import { referenceText } from './results/chooseRange';
-import { figuresIn, interpret, type Result } from './results/interpret';
-import { sift } from './results/sift';
-import { gatherResults, type PrintedResult } from './rows/printedResults';
-import { parseLines } from './rows/parsedLines';
+import { earlierValuesOf } from './results/earlier';
+import { findResults } from './results/findResults';
+import type { Result } from './results/interpret';
+import { datesOfPage } from './results/sampleDates';
+import type { KnownPatient } from './results/subject';
+import { timingsOf } from './results/timings';
+import type { PrintedResult } from './rows/printedResult';
 import { spanOf } from './tokens/token';
-import { decimalMarkOf } from './values/numbers';
+import { latestOf } from './values/dates';
+import { decimalsOf } from './values/numbers';
 
 const UNNAMED = 'Unnamed result';
 
@@ -40,13 +35,19 @@ function boxOf({ name, value, words, unit, ranges, referenceWords, flags, parsed
   return { x: rounded(left), y: rounded(top), width: rounded(right - left), height: rounded(bottom - top) };
 }
 
-function rowOf(result: Result, checks: readonly Check[]): ReportRow {
-  const { printed, value, comparator, text, unit, refLow, refHigh, flag, match } = result;
-  const doubts = new Set([
-    ...result.doubts,
-    ...checks.filter(([, fails]) => fails(result)).map(([doubt]) => doubt),
-  ]);
-  const checkReasons = [...[...doubts].map((doubt) => DOUBTS[doubt]), ...(match?.doubt ? [match.doubt] : [])];
+function printedDecimals({ printed, range, refLow, refHigh, decimalMark }: Result): ReportRow['decimals'] {
+  const limits = range?.limits.figures ?? [];
+  const count = (figure = ''): number => decimalsOf(figure, decimalMark);
+  return {
+    ...(printed.value && { value: count(printed.value.figures[0]) }),
+    ...(refLow !== null && { refLow: count(limits[0]) }),
+    ...(refHigh !== null && { refHigh: count(limits.at(-1)) }),
+  };
+}
+
+function rowOf(result: Result, doubts: readonly Doubt[]): Omit<ReportRow, 'timing' | 'earlier'> {
+  const { printed, value, comparator, text, unit, refLow, refHigh, flag, match, sampleDate } = result;
+  const checkReasons = [...doubts.map((doubt) => DOUBTS[doubt]), ...(match?.doubt ? [match.doubt] : [])];
   return {
     printedName: printed.name.printed || UNNAMED,
     value,
@@ -55,10 +56,14 @@ function rowOf(result: Result, checks: readonly Check[]): ReportRow {
     unit,
     refLow,
     refHigh,
+    ...(result.refLowStrict && { refLowStrict: true }),
+    ...(result.refHighStrict && { refHighStrict: true }),
+    decimals: printedDecimals(result),
     refText: referenceText(printed),
     flag,
     code: match?.entry.code ?? null,
     standard: match && value !== null ? standardValue(match.entry, value, unit) : null,
+    sampleDate,
     needsCheck: checkReasons.length > 0,
     checkReasons,
     page: printed.parsed.line.page.number,
@@ -66,31 +71,27 @@ function rowOf(result: Result, checks: readonly Check[]): ReportRow {
   };
 }
 
-/** Reads the results out of a document's placed words, whether they come from a text layer or from OCR. */
-export function readReport(pages: readonly Page[]): Report {
-  const linesByPage = pages.map((page) => linesOf(page, tidyWords(page)));
-  const calendar = calendarOf(linesByPage.flat());
-  const sex = patientSexOf(linesByPage[0] ?? []);
-
-  const lines = linesByPage.flatMap((pageLines) =>
-    joinWrappedCells(splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar)))),
-  );
-  const tables = tablesOf(lines, calendar);
-  const printed = gatherResults(parseLines(tables));
-
-  const measured = printed.filter(({ unit, ranges }) => unit !== null || ranges.length > 0);
-  const decimalMark = decimalMarkOf(measured.flatMap(figuresIn));
-  const results = sift(printed.map((result) => interpret(result, { decimalMark, sex })));
-
-  const checks = {
-    text: generalChecks(calendar),
-    ocr: [
-      ...generalChecks(calendar),
-      ...ocrChecks(results.filter(({ printed }) => printed.parsed.line.page.source === 'ocr')),
-    ],
-  };
+/**
+ * Reads the results out of a document's placed words, whether they come from a text layer or from OCR. What is known
+ * of the patient settles which of several printed ranges applies.
+ */
+export function readReport(pages: readonly Page[], known?: KnownPatient): Report {
+  const { calendar, patient, results } = findResults(pages, known);
+  const doubts = doubtsAbout(results, calendar);
+  const timings = timingsOf(results);
+  const outcomes = pages.map((page): ReportPage => {
+    const printed = results.map((result) => result.printed).filter(({ parsed }) => parsed.line.page === page);
+    return { number: page.number, ...datesOfPage(page, printed, calendar), problem: page.problem ?? null };
+  });
   return {
-    sampleDate: results.length > 0 ? (calendar.sampleDate ?? resultDateOf(tables)) : null,
-    rows: results.map((result) => rowOf(result, checks[result.printed.parsed.line.page.source])),
+    sampleDate:
+      results.length > 0 ? (calendar.sampleDate ?? latestOf(outcomes.map((page) => page.sampleDate))) : null,
+    patient,
+    pages: outcomes,
+    rows: results.map((result, index) => ({
+      ...rowOf(result, doubts[index] ?? []),
+      timing: timings[index] ?? null,
+      earlier: earlierValuesOf(result, calendar.order),
+    })),
   };
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { readLabReport, type Report, UnreadableFileError } from '@steadwell/lab-reader';
+import { readLabReport, type Report, UNREADABLE_REPORT, UnreadableFileError } from '@steadwell/lab-reader';
 
 import { codeOf, describeFailure } from '../platform/failures';
 import { tableOf } from './readLabTable';
@@ -26,7 +26,7 @@ function sentenceFor(error: unknown): string {
 }
 
 async function reportOf(file: string): Promise<FileReport> {
-  const failed = (error: string): FileReport => ({ file, sampleDate: null, rows: [], error });
+  const failed = (error: string): FileReport => ({ file, ...UNREADABLE_REPORT, error });
   const bytes = await readFile(file).catch(
     (error: unknown) => FILE_FAULTS[codeOf(error)] ?? sentenceFor(error),
   );

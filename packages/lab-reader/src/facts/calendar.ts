@@ -1,32 +1,16 @@
 import { DAY_MS } from '@steadwell/domain/time';
 
 import { casedText } from '../layout/letterCase';
-import { emsBelow, type Line } from '../layout/lines';
-import { distance, isLimit, keyOfTokens, spanOf, type Token } from '../tokens/token';
-import { type Calendar, type DateOrder, evidentOrder, parseDate } from '../values/dates';
-import { anyOf, containing } from '../vocabulary/phrases';
+import type { Line } from '../layout/lines';
+import { isLimit, keyOfTokens } from '../tokens/token';
+import { type Calendar, DATE_ORDERS, type DateOrder, evidentOrder, latestOf, parseDate } from '../values/dates';
+import { containing } from '../vocabulary/phrases';
+import { type PrintedDate, printedDates, SAMPLE_EVENTS } from './printedDates';
 
-const LABEL_TOKENS = 8;
-const LABEL_REACH_EMS = 2.2;
-
-/** Stems of the labels of a collection date, the surest first. */
-const LABELS = [
-  `collect, coll(?![a-z]), drawn, sampl(?:ed|ing), (?:sample|specimen|draw) (?:date|taken), date of (?:sample|specimen), taken, entnahme,
-  abnahme, entnommen, probendatum, prelev, prelie?v, recueil, toma, extraccion, recolec, obtencion, colet, colheita,
-  afname, numune al, ornek al, alinma, alim, pobrani, odber, recolt, prov(?:tag|etak)ning,
-  pengambilan, взят`,
-  `date of service, service date, (?:test|exam|visit|observation) date, date of test, tested, performed, fecha de (?:la )?muestra,
-  data do exame, data esame, untersuchungsdatum`,
-  `receiv, regist, eingang, recu, recep, ingreso, entrada, atendimento, cadastro, accettazione, kabul, ontvang`,
-  String.raw`^\W*(?:date|datum|fecha|data|tarih)(?: ?[/&] ?time)?\W*$`,
-].map((stems) => new RegExp(anyOf(stems)));
-
-const OTHER_EVENT = new RegExp(
-  anyOf(`
-    birth, dob, born, geb, naissance, nee? le, nacim, nasci, dogum, report(?:ed| date), print, emis, edit, valid, previous,
-    anterior, last
-  `),
-);
+/** A calendar with the printed dates that say when a sample was collected. */
+export interface SampleCalendar extends Calendar {
+  readonly collections: readonly PrintedDate[];
+}
 
 const AMERICAN_ADDRESS =
   /\b(?!(?:ID|NO|NR|OP|IP|MR|UR)\b)[A-Z]{2},? \d{5}(?:-\d{4})?\b|\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}-\d{3}-\d{4}|\b(?:CLIA|NPI)\b/;
@@ -35,45 +19,9 @@ const NOT_AMERICAN = containing(`
   pathology, nabl, sgpt, sesso, sex[eo], pa[cz]iente
 `);
 
-interface PrintedDate {
-  readonly token: Token;
-  readonly label: string;
-}
-
-function wordsBefore({ tokens }: Line, index: number): string {
-  // One label serves a whole row of dates.
-  const end = tokens.slice(0, index).findLastIndex(({ kind }) => kind !== 'date' && kind !== 'time') + 1;
-  const before = tokens.slice(Math.max(0, end - LABEL_TOKENS), end);
-  const start = before.findLastIndex(
-    ({ gap, kind }) => kind === 'date' || (gap === 'cell' && kind !== 'mark'),
-  );
-  return keyOfTokens(before.slice(Math.max(start, 0)));
-}
-
-/** A form prints its labels over their values. Beside earlier results, "Date" heads their dates. */
-function wordsAbove(date: Token, line: Line, above: Line | undefined): string | null {
-  if (!above || emsBelow(above, line) > LABEL_REACH_EMS) return null;
-  if (above.tokens.some(({ kind }) => kind === 'earlierLabel')) return null;
-  const heading = above.cells.find((cell) => distance(spanOf(cell), date) < 0);
-  return heading?.every(({ kind }) => kind !== 'date') ? keyOfTokens(heading) : null;
-}
-
-function printedDates(lines: readonly Line[]): PrintedDate[] {
-  const dates: PrintedDate[] = [];
-  lines.forEach((line, place) => {
-    line.tokens.forEach((token, index) => {
-      if (token.kind !== 'date') return;
-      const own = wordsBefore(line, index);
-      const namesEvent = [OTHER_EVENT, ...LABELS].some((pattern) => pattern.test(own));
-      dates.push({ token, label: namesEvent ? own : (wordsAbove(token, line, lines[place - 1]) ?? own) });
-    });
-  });
-  return dates;
-}
-
 /** A sample is collected, received and reported within days, which one of the two orders may bear out. */
 function closerOrder(dates: readonly PrintedDate[]): DateOrder | null {
-  const [dayFirst = false, monthFirst = false] = (['dayFirst', 'monthFirst'] as const).map((order) => {
+  const [dayFirst = false, monthFirst = false] = DATE_ORDERS.map((order) => {
     const times = [...new Set(dates.map(({ token }) => Date.parse(parseDate(token.key, order) ?? '')))];
     return times
       .sort((a, b) => a - b)
@@ -91,29 +39,17 @@ function orderOf(dates: readonly PrintedDate[], lines: readonly Line[]): DateOrd
   return lines.some(({ tokens }) => NOT_AMERICAN.test(keyOfTokens(tokens))) ? 'dayFirst' : null;
 }
 
-/** Whether the last thing that a label names is the wanted event: "DOB 1970 Collected" is, "Last collected" is not. */
-function names(label: string, event: RegExp): boolean {
-  const at = label.search(event);
-  return at >= 0 && !OTHER_EVENT.test(label.slice(Math.max(0, at - 9)));
+/** A practice's printout labels no date, and opens each row with its own. */
+function datesOfRows(lines: readonly Line[]): PrintedDate[] {
+  return lines
+    .filter(({ data }) => data.some(isLimit))
+    .flatMap((line) => line.lead.flatMap((token) => (token.kind === 'date' ? { token, line, event: null } : [])));
 }
 
-/** Of several samples, the latest counts. */
-export function calendarOf(lines: readonly Line[]): Calendar {
+export function calendarOf(lines: readonly Line[]): SampleCalendar {
   const dates = printedDates(lines);
   const order = orderOf(dates, lines);
-  const labelled = LABELS.map((event) => dates.filter(({ label }) => names(label, event)));
-  // A practice's printout has no such label, and opens each row with its date.
-  const ofRows = lines
-    .filter(({ data }) => data.some(isLimit))
-    .flatMap(({ lead }) => lead.filter(({ kind }) => kind === 'date'));
-  const tokens = labelled.find((found) => found.length > 0)?.map(({ token }) => token) ?? ofRows;
-  const days = tokens.map(({ key }) => parseDate(key, order));
-  return {
-    order,
-    sampleDate:
-      days
-        .filter((day) => day !== null)
-        .sort()
-        .at(-1) ?? null,
-  };
+  const labelled = SAMPLE_EVENTS.map((wanted) => dates.filter(({ event }) => event === wanted));
+  const collections = labelled.find((found) => found.length > 0) ?? datesOfRows(lines);
+  return { order, collections, sampleDate: latestOf(collections.map(({ token }) => parseDate(token.key, order))) };
 }

@@ -1,4 +1,5 @@
-import { distance, isLimit, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
+import { distance, isLimit, isNumeric, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
+import { type DateOrder, parseDate } from '../values/dates';
 import type { ColumnRole } from '../vocabulary/headings';
 import { type Column, columnAt } from './header';
 import type { Line } from './lines';
@@ -17,8 +18,10 @@ export interface Guide {
   isUnder(role: ColumnRole, span: Span): boolean;
   /** Whether a place starts just where a heading does. */
   startsColumn(span: Span): boolean;
-  /** The unit in the heading above a place. */
-  unitAt(span: Span): Token | null;
+  /** The column that a place lies under or close to. */
+  columnAt(span: Span): Column | null;
+  /** Whether the heading above a place leaves open that this report's results stand there. */
+  isContested(span: Span): boolean;
 }
 
 /** A row that can be read only one way, and so shows where its table keeps values and ranges. */
@@ -46,7 +49,7 @@ function plainRowOf(line: Line, columns: readonly Column[]): PlainRow | null {
   return { line, value, range: rangeAt < 0 ? null : spanOf(restOfCell(data, rangeAt)) };
 }
 
-function guideOf(line: Line, columns: readonly Column[], neighbours: readonly PlainRow[]): Guide {
+function guideOf(line: Line, { columns, contested }: Pick<Table, 'columns' | 'contested'>, neighbours: readonly PlainRow[]): Guide {
   const reach = HEADING_REACH_EMS * line.em;
   // Two photographs of one table need not line up.
   const witnesses = neighbours.filter(
@@ -68,17 +71,33 @@ function guideOf(line: Line, columns: readonly Column[], neighbours: readonly Pl
     },
     isUnder: (role, span) => columnAt(columns, span, 0)?.role === role,
     startsColumn: (span) => columns.some(({ left }) => Math.abs(left - span.left) < ALIGNED_EMS * line.em),
-    unitAt: (span) => columnAt(columns, span, reach)?.unit ?? null,
+    columnAt: (span) => columnAt(columns, span, reach),
+    isContested: (span) => contested.some((heading) => distance(heading, span) < 0),
   };
 }
 
+/** French reports print the date of the earlier results anew above each group of them. */
+function withDatesOf({ tokens }: Line, columns: readonly Column[], order: DateOrder | null): readonly Column[] {
+  const dates = tokens.filter(({ kind, gap }) => kind === 'date' && gap === 'cell');
+  if (dates.length === 0) return columns;
+  return columns.map((column) => {
+    const isUnder = (token: Token): boolean => distance(column, token) < 0;
+    const date = column.role === 'earlier' ? dates.find(isUnder) : undefined;
+    return date && !tokens.filter(isNumeric).some(isUnder) ? { ...column, day: parseDate(date.key, order) } : column;
+  });
+}
+
 /** Pairs each of a table's lines with a guide made of the header, if any, and the plain rows nearest to it. */
-export function guideLines({ lines, columns }: Table): { line: Line; guide: Guide }[] {
+export function guideLines(table: Table): { line: Line; guide: Guide }[] {
+  const { lines, contested, dateOrder } = table;
+  let { columns } = table;
   const plain = lines.map((line) => plainRowOf(line, columns)).filter((row) => row !== null);
   let passed = 0;
   return lines.map((line) => {
     if (plain[passed]?.line === line) passed++;
     const neighbours = plain.slice(Math.max(0, passed - NEIGHBOURS_EACH_WAY), passed + NEIGHBOURS_EACH_WAY);
-    return { line, guide: line.isClause ? guideOf(line, [], []) : guideOf(line, columns, neighbours) };
+    if (line.isClause) return { line, guide: guideOf(line, { columns: [], contested: [] }, []) };
+    columns = withDatesOf(line, columns, dateOrder);
+    return { line, guide: guideOf(line, { columns, contested }, neighbours) };
   });
 }

@@ -11,6 +11,8 @@ export interface Column extends Span {
   readonly unit?: Token;
   /** The date that heads it, as YYYY-MM-DD. */
   readonly day?: string | null;
+  /** How strongly its heading says that it holds this report's results. */
+  readonly score?: number;
 }
 
 interface Heading extends Span {

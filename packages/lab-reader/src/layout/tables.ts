@@ -1,9 +1,10 @@
 import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
-import { distance, isNumeric, spanOf, textOf } from '../tokens/token';
-import type { Calendar } from '../values/dates';
-import { columnDates, headsResults, withDates } from './datedColumns';
+import { distance, isNumeric, type Span, spanOf, textOf } from '../tokens/token';
+import type { Calendar, DateOrder } from '../values/dates';
+import { columnDates, headsResults } from './datedColumns';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
 import { emsApart, type Line } from './lines';
+import { chooseResultColumn } from './resultColumn';
 
 const HEADER_LEADING_EMS = 2.4;
 const TALLEST_HEADER_LINES = 4;
@@ -13,7 +14,10 @@ const FARTHEST_FROM_HEADING_EMS = 7;
 export interface Table {
   readonly header: readonly Line[];
   readonly columns: readonly Column[];
+  /** Headings that leave open whether the numbers under them are this report's results. */
+  readonly contested: readonly Span[];
   readonly lines: readonly Line[];
+  readonly dateOrder: DateOrder | null;
 }
 
 function startsHeader(lines: readonly Line[], index: number): boolean {
@@ -63,6 +67,7 @@ function withUnits(columns: readonly Column[], header: readonly Line[]): Column[
   const ofUnits = units.map((unit): Column => {
     const [nearest] = [...columns].sort((a, b) => distance(a, unit) - distance(b, unit));
     return {
+      ...nearest,
       ...spanOf([unit]),
       unit,
       role: nearest?.role === 'name' ? 'result' : (nearest?.role ?? 'result'),
@@ -104,19 +109,8 @@ function tableOf(header: readonly Line[], lines: readonly Line[], calendar: Cale
   const named = withSortedResults(stackColumns(header.flatMap(namedColumns)));
   const hasBothLimits = ['low', 'high'].every((limit) => named.some(({ role }) => role === limit));
   const sound = named.filter(({ role }) => hasBothLimits || (role !== 'low' && role !== 'high'));
-  const columns = withUnits(withDates(sound, header.flatMap(columnDates), calendar), header);
-  return { header, columns: fitToRows(columns, lines), lines };
-}
-
-/** The latest date that heads a column of results, which is all that a cumulative report says of its sample. */
-export function resultDateOf(tables: readonly Table[]): string | null {
-  const columns = tables.flatMap((table) => table.columns).filter(({ role }) => role === 'result');
-  return (
-    columns
-      .flatMap(({ day }) => day ?? [])
-      .sort()
-      .at(-1) ?? null
-  );
+  const { columns, contested } = chooseResultColumn(header, sound, header.flatMap(columnDates), calendar);
+  return { header, columns: fitToRows(withUnits(columns, header), lines), contested, lines, dateOrder: calendar.order };
 }
 
 export function tablesOf(lines: readonly Line[], calendar: Calendar): Table[] {

@@ -94,5 +94,6 @@ export async function readPicture(picture: PictureOfPage, options: PageOptions):
     height: frame.height,
     source: 'ocr',
     words: [...known, ...seen],
+    problem: known.length + seen.length === 0 ? 'unreadable' : null,
   };
 }

@@ -13,6 +13,12 @@ export interface PlacedWord extends Box {
   readonly confidence: number;
 }
 
+/** From this confidence up, a number that OCR read needs no check. */
+export const SURE_CONFIDENCE = 0.87;
+
+/** `unreadable` is a picture from which nothing was read, for no reason that shows. */
+export type PageProblem = 'blurred' | 'too_small' | 'unknown_script' | 'unreadable';
+
 /** A page turned upright and straightened, so that the words of a printed line share a height. */
 export interface Page {
   /** From 1. */
@@ -21,6 +27,8 @@ export interface Page {
   readonly height: number;
   readonly source: 'text' | 'ocr';
   readonly words: readonly PlacedWord[];
+  /** What OCR found wrong with the picture. */
+  readonly problem?: PageProblem | null;
 }
 
 /** A page as reviewers see it: the frame of its words, at a scale of its own. */

@@ -1,10 +1,12 @@
 import type { Doubt } from '../doubts';
 import { unitKey } from '../rows/figures';
 import { isQualified, type PrintedRange } from '../rows/printedRanges';
-import type { PrintedResult } from '../rows/printedResults';
+import type { PrintedResult } from '../rows/printedResult';
 import { keyOfTokens, textOf } from '../tokens/token';
 import { decimalMarkOf, parseFigure } from '../values/numbers';
-import { STAGE_OF_LIFE, type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
+import { ageSpanOf, lifeStageOf } from '../vocabulary/lifeStages';
+import { type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
+import { fitsLife, type Subject } from './subject';
 
 interface RangeChoice {
   readonly range: PrintedRange | null;
@@ -23,15 +25,23 @@ function narrow(
   return passing.length > 0 ? passing : ranges;
 }
 
-function isForOthers(range: PrintedRange, sex: Sex | null): boolean {
+/** Childhood, pregnancy and the like last only a while, so a range for one of them hardly ever stands alone. */
+function isForOthers(range: PrintedRange, subject: Subject): boolean {
   if (!isQualified(range)) return false;
-  if (STAGE_OF_LIFE.test(keyOfTokens(range.qualifier))) return true;
+  const { sex } = subject;
+  const key = keyOfTokens(range.qualifier);
+  const isPassing = (lifeStageOf(key) ?? 'notPregnant') !== 'notPregnant' || (ageSpanOf(key)?.[1] ?? Infinity) <= 18;
+  if (!(fitsLife(key, subject) ?? !isPassing)) return true;
   return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
 }
 
 /** "Female:" with its range on another line, where the range for men may have been lost. */
 function namesSexAlone({ referenceWords }: PrintedResult): boolean {
   return referenceWords.at(-1)?.key === ':' && sexOf(keyOfTokens(referenceWords)) !== null;
+}
+
+function isOfUnsureSex(range: PrintedRange, sex: Sex): boolean {
+  return (sexFor(range) ?? (lifeStageOf(keyOfTokens(range.qualifier)) && 'female')) !== sex;
 }
 
 /** Tiers in columns of their own start with the best. An optimal range gives way to the standard one around it. */
@@ -44,8 +54,16 @@ function amongColumns([first, second]: readonly PrintedRange[]): PrintedRange | 
   return (outerLow <= low && high <= outerHigh ? second : first) ?? null;
 }
 
-/** The range that applies. The unit and the patient's sex settle it; a tier is only ever a proposal. */
-export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice {
+/** Drops the ranges for other ages and stages of life. One that is surely the patient's outranks a general one. */
+function forTimeOfLife(ranges: readonly PrintedRange[], subject: Subject): readonly PrintedRange[] {
+  const fit = ({ qualifier }: PrintedRange): boolean | null | undefined => fitsLife(keyOfTokens(qualifier), subject);
+  const possible = narrow(ranges, (range) => fit(range) !== false);
+  return possible.some((range) => fit(range) === null) ? possible : narrow(possible, (range) => fit(range) === true);
+}
+
+/** The range that applies. The unit and the patient's sex, age and pregnancy settle it; a tier is only ever a proposal. */
+export function chooseRange(result: PrintedResult, subject: Subject): RangeChoice {
+  const { sex } = subject;
   const distinct = result.ranges.filter(
     (range, index) => result.ranges.findIndex(({ limits }) => limits.key === range.limits.key) === index,
   );
@@ -54,7 +72,7 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
   if (!only) return { range: null, doubt: null };
   if (inUnit.length === 1) {
     if (only.isGuessed) return { range: only, doubt: 'guessedRange' };
-    const isDoubtful = result.ranges.length === 1 && (isForOthers(only, sex) || namesSexAlone(result));
+    const isDoubtful = result.ranges.length === 1 && (isForOthers(only, subject) || namesSexAlone(result));
     return { range: only, doubt: isDoubtful ? 'rangeForOthers' : null };
   }
 
@@ -67,8 +85,12 @@ export function chooseRange(result: PrintedResult, sex: Sex | null): RangeChoice
 
   // Only where both sexes are named: "H" and "M" are men and women in Spanish.
   const isBySex = sex !== null && new Set(inUnit.map(sexFor).filter(Boolean)).size === 2;
-  const own = isBySex ? inUnit.filter((range) => (sexFor(range) ?? sex) === sex) : inUnit;
-  if (own.length === 1) return { range: own[0] ?? null, doubt: null };
+  const ofSex = isBySex ? inUnit.filter((range) => (sexFor(range) ?? sex) === sex) : inUnit;
+  const own = forTimeOfLife(ofSex, subject);
+  const [settled] = own;
+  // A range that is left over may still be for a sex that is not known, or the first of those under "Women".
+  const isOpen = own.length < ofSex.length && inUnit.some(sexFor) && (!settled || sex === null || isOfUnsureSex(settled, sex));
+  if (settled && own.length === 1 && !isOpen) return { range: settled, doubt: null };
   const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
   const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);
   const areColumns = own.every(

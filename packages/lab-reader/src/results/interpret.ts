@@ -8,19 +8,21 @@ import {
 } from '@steadwell/catalogue/biomarkers';
 import type { Doubt } from '../doubts';
 import type { PrintedRange } from '../rows/printedRanges';
-import type { PrintedResult } from '../rows/printedResults';
+import type { PrintedResult } from '../rows/printedResult';
 import { keyOfTokens, textOf, type Token } from '../tokens/token';
 import { repairUnit } from '@steadwell/catalogue/units';
 import { type DecimalMark, decimalMarkOf, isAmbiguous, otherMark, parseFigure } from '../values/numbers';
 import { printedFlagOf } from '../vocabulary/flags';
-import type { Sex } from '../vocabulary/qualifiers';
 import { findingOf, isResultWord } from '../vocabulary/resultWords';
 import { chooseRange } from './chooseRange';
+import type { Subject } from './subject';
+import { flagOfWords } from './wordFlags';
 
-/** What holds for a whole document. */
-interface Conventions {
+/** What the rest of the document says about a result. */
+interface Context {
   readonly decimalMark: DecimalMark | null;
-  readonly sex: Sex | null;
+  readonly sampleDate: string | null;
+  readonly subject: Subject;
 }
 
 /** A printed result with its meaning. */
@@ -30,6 +32,7 @@ export interface Result extends RangedValue {
   readonly unit: string;
   readonly range: PrintedRange | null;
   readonly decimalMark: DecimalMark;
+  readonly sampleDate: string | null;
   readonly flag: Flag | null;
   readonly match: BiomarkerMatch | null;
   readonly doubts: readonly Doubt[];
@@ -78,32 +81,33 @@ function followsDash({ value, parsed: { line } }: PrintedResult): boolean {
   );
 }
 
-function limitsOf(limits: Token | undefined, mark: DecimalMark): Pick<RangedValue, 'refLow' | 'refHigh'> {
+function limitsOf(limits: Token | undefined, mark: DecimalMark): Omit<RangedValue, 'value' | 'comparator'> {
   const [first = null, second = null] = limits?.figures.map((figure) => parseFigure(figure, mark)) ?? [];
-  return limits?.comparator?.startsWith('<')
-    ? { refLow: null, refHigh: first }
-    : { refLow: first, refHigh: second };
+  switch (limits?.comparator) {
+    case '<':
+      return { refLow: null, refHigh: first, refHighStrict: true };
+    case '<=':
+      return { refLow: null, refHigh: first };
+    case '>':
+      return { refLow: first, refHigh: null, refLowStrict: true };
+    default:
+      return { refLow: first, refHigh: second };
+  }
 }
 
-function flagOfWords(
-  { words, referenceWords, flags }: PrintedResult,
-  { refLow, refHigh }: RangedValue,
-): Flag | null {
-  const [key, expected] = [keyOfTokens(words), keyOfTokens(referenceWords)];
+function flagOfText({ words, referenceWords, flags }: PrintedResult, range: RangedValue): Flag | null {
   const marked = flags.filter((flag) => flag.key !== '-').map((flag) => printedFlagOf(flag.key));
   if (marked.length > 0) return marked.every((flag) => flag === 'normal') ? 'normal' : 'abnormal';
-  const finding = findingOf(key);
-  const expectsNothing = findingOf(expected) === 'absent';
-  const allowsNothing = expectsNothing || (refHigh !== null && !refLow);
-  if (key === expected || (finding === 'absent' && allowsNothing)) return 'normal';
-  if (finding === 'present' && expectsNothing) return 'abnormal';
+  const byWords = flagOfWords(textOf(words), textOf(referenceWords));
+  if (byWords) return byWords;
+  if (findingOf(keyOfTokens(words)) === 'absent' && range.refHigh !== null && !range.refLow) return 'normal';
 
   const ends = words[0]?.kind === 'range' ? words[0].figures.map(Number) : [];
-  const [low, high] = ends.map((value) => flagOf({ value, comparator: null, refLow, refHigh }));
+  const [low, high] = ends.map((value) => flagOf({ ...range, value }));
   return low === high ? (low ?? null) : null;
 }
 
-export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventions): Result {
+export function interpret(printed: PrintedResult, { decimalMark, sampleDate, subject }: Context): Result {
   const unit = unitOf(printed);
   const text = textIn(printed);
   const match = matchBiomarker({
@@ -117,32 +121,19 @@ export function interpret(printed: PrintedResult, { decimalMark, sex }: Conventi
     decimalMark,
     (value) => !match || isPlausible(match.entry, value, unit),
   );
-  const { range, doubt } = chooseRange(printed, sex);
+  const { range, doubt } = chooseRange(printed, subject);
 
   const [figure] = printed.value?.figures ?? [];
-  const { refLow, refHigh } = limitsOf(range?.limits, mark);
+  const limits = limitsOf(range?.limits, mark);
   // A dash with a space after it is a flag for low, unless the test can be negative.
-  const sign = refLow !== null && refLow < 0 && followsDash(printed) ? -1 : 1;
+  const sign = (limits.refLow ?? 0) < 0 && followsDash(printed) ? -1 : 1;
   const value = figure === undefined ? null : sign * parseFigure(figure, mark);
   const comparator = printed.value?.comparator ?? null;
-  const measured = { value, comparator, refLow, refHigh };
-  const flag = text === null ? flagOf(measured) : flagOfWords(printed, measured);
+  const measured = { value, comparator, ...limits };
+  const flag = text === null ? flagOf(measured) : flagOfText(printed, measured);
 
   const doubts = [...printed.doubts];
   if (doubt) doubts.push(doubt);
   if (!isSure) doubts.push('ambiguousNumber');
-  return {
-    printed,
-    value,
-    comparator,
-    text,
-    unit,
-    refLow,
-    refHigh,
-    range,
-    decimalMark: mark,
-    flag,
-    match,
-    doubts,
-  };
+  return { ...measured, printed, text, unit, range, decimalMark: mark, sampleDate, flag, match, doubts };
 }

@@ -5,13 +5,17 @@ import { NOT_DONE } from '../vocabulary/resultWords';
 import { isFirm, isLabReport, standsApart, standsInLine } from './evidence';
 import type { Result } from './interpret';
 import { isOutOfLine } from './outOfLine';
+import { printedTiming } from './timings';
 
 function withDoubt(result: Result, doubt: Doubt): Result {
   return { ...result, doubts: [...result.doubts, doubt] };
 }
 
+const sampleOf = (result: Result): string => `${result.sampleDate} ${printedTiming(result)}`;
+
 /** Reports often give a result twice: in a summary and in full, or in a table and in a comment. */
 function repeats(result: Result, earlier: Result): boolean {
+  if (sampleOf(result) !== sampleOf(earlier)) return false;
   if (result.unit !== earlier.unit || result.comparator !== earlier.comparator) return false;
   const [own = '', other = ''] = [result, earlier].map(({ printed }) => printed.name.printed.toLowerCase());
   const isSameEntry = result.match?.entry === earlier.match?.entry;
@@ -40,10 +44,10 @@ function tally(keys: readonly string[]): Map<string | undefined, number> {
   return counts;
 }
 
-/** What tells two rows apart: the name, unit and specimen, and a date on the row itself. */
-function testOf({ printed: { name, parsed }, match, unit }: Result): string {
-  const date = parsed.line.lead.find(({ kind }) => kind === 'date');
-  return [name.lookup, unit, match?.entry.id ?? parsed.specimen, date?.key].join('|');
+/** What tells two rows apart: the name, unit and specimen, and when the sample was taken. */
+function testOf(result: Result): string {
+  const { printed, match, unit } = result;
+  return [printed.name.lookup, unit, match?.entry.id ?? printed.parsed.specimen, sampleOf(result)].join('|');
 }
 
 /** A row with a range is put in doubt only by a namesake with the same range. */

@@ -10,7 +10,7 @@ interface ValueChoice {
 }
 
 function mainValue(candidates: readonly Figure[], figures: readonly Figure[]): Figure | undefined {
-  const placed = candidates.find(({ role }) => role === 'result');
+  const [placed] = candidates.filter(({ role }) => role === 'result').sort((a, b) => b.score - a.score);
   if (placed) return placed;
   const hasRange = figures.some(({ token }) => token.kind === 'range');
   const numbers = candidates.filter(({ token }) => token.kind === 'number');

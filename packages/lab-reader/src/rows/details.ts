@@ -65,6 +65,8 @@ function detailsAmong(lines: readonly ParsedLine[], row: ParsedLine): ParsedLine
     const step = emsApart(last.line, line);
     const isOpening = needsRange && hasRangeLabel(parsed);
     if (step > (isOpening ? LABELLED_STEP_EMS : STEP_EMS) || line.tokens[0]?.kind === 'earlierLabel') break;
+    // A vital sign is no result, but its range is its own.
+    if (kind === 'prose' && fields.values.some(({ role, token }) => role === 'result' && token.gap === 'cell')) break;
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
     const isBare =
       needsRange &&

@@ -20,6 +20,7 @@ export interface Fields {
   readonly ranges: readonly PrintedRange[];
   readonly units: readonly Token[];
   readonly flags: readonly Token[];
+  readonly earlier: readonly Figure[];
   readonly doubts: readonly Doubt[];
 }
 
@@ -30,6 +31,7 @@ const NO_FIELDS: Fields = {
   ranges: [],
   units: [],
   flags: [],
+  earlier: [],
   doubts: [],
 };
 
@@ -131,13 +133,16 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide, 
     .filter(({ kind, key }) => kind === 'flag' && !BULLET.test(key))
     .concat(flagsIn(data, ranges, figures));
 
-  const hasRival = choice.rivals.some(({ token }) =>
+  const contested = others.filter(
+    ({ token }) => token.kind === 'number' && token.gap === 'cell' && values.length > 0 && guide.isContested(token),
+  );
+  const hasRival = [...choice.rivals, ...contested].some(({ token }) =>
     ranges.every(({ limits }) => distance(limits, token) >= 0),
   );
   const doubts: Doubt[] = hasRival ? ['severalValues'] : [];
   if (ranges.length + result.length === 0 && hasUnreadRange(data, values, guide)) doubts.push('unreadRange');
-  const hasEarlier = figures.some(({ role }) => role === 'earlier');
-  if (hasEarlier && values.length + result.length === 0) doubts.push('onlyEarlier');
+  const earlier = figures.filter(({ role }) => role === 'earlier');
+  if (earlier.length > 0 && values.length + result.length === 0) doubts.push('onlyEarlier');
   return {
     values,
     words: result,
@@ -145,6 +150,7 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide, 
     ranges,
     units: unitsIn(line, data, others, guide),
     flags: flags.filter((flag) => !result.includes(flag) && !reference.includes(flag)),
+    earlier,
     doubts,
   };
 }

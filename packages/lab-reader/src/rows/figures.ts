@@ -16,6 +16,10 @@ export interface Figure {
   readonly role: ColumnRole | null;
   /** The unit that follows it or heads its column. */
   readonly unit: Token | null;
+  /** The date printed next to it. */
+  readonly date: Token | undefined;
+  /** How strongly its heading says that it is this report's result. */
+  readonly score: number;
   /** Nothing but flags and punctuation parts it from a name. */
   readonly followsName: boolean;
   /** Among words, as in a remark or a tier's description. */
@@ -48,10 +52,11 @@ function isFootnote(data: readonly Token[], index: number): boolean {
   return isDigit && (followsStar || /^[)\]]$/.test(data[index + 1]?.key ?? ''));
 }
 
-function isDated(data: readonly Token[], index: number): boolean {
-  return (
-    nextAfter(data, index, /flag|mark|unit/)?.kind === 'date' ||
-    data[index - (data[index - 1]?.key === ':' ? 2 : 1)]?.kind === 'date'
+/** Where dates and numbers take turns, the first pair shows which of them leads. */
+function dateBeside(data: readonly Token[], index: number, taken: readonly Figure[]): Token | undefined {
+  const before = data[index - (data[index - 1]?.key === ':' ? 2 : 1)];
+  return [before, nextAfter(data, index, /flag|mark|unit/)].find(
+    (token) => token?.kind === 'date' && !taken.some(({ date, role }) => date === token && role === 'earlier'),
   );
 }
 
@@ -75,7 +80,7 @@ export function figuresOf(data: readonly Token[], opening: Opening, guide: Guide
     const column = secondCell >= 0 && index >= secondCell ? guide.roleAt(token) : null;
     if (column === 'earlier' && token.kind === 'range' && !mayBeEarlierCount(token, data)) return 'range';
     const isFurther = token.kind === 'number' && figures.some((figure) => figure.token.kind === 'number');
-    return column !== 'result' && isFurther && isDated(data, index) ? 'earlier' : column;
+    return column !== 'result' && isFurther && dateBeside(data, index, figures) ? 'earlier' : column;
   };
 
   let labelled: ColumnRole | undefined;
@@ -90,10 +95,13 @@ export function figuresOf(data: readonly Token[], opening: Opening, guide: Guide
 
     const next = nextAfter(data, index, /flag|mark/);
     const isFirst = figures.length === 0;
+    const column = guide.columnAt(token);
     figures.push({
       token,
       role: labelled ?? roleOf(token, index),
-      unit: next?.kind === 'unit' ? next : guide.unitAt(token),
+      unit: next?.kind === 'unit' ? next : (column?.unit ?? null),
+      date: dateBeside(data, index, figures),
+      score: column?.score ?? 0,
       followsName: opening === 'name' && isFirst && !labelled && !followsWord,
       isInProse: followsWord || (!isFirst && (!standsAlone(data, index) || isFootnote(data, index))),
     });

@@ -1,6 +1,6 @@
 import { keyOfTokens } from '../tokens/token';
 import type { PrintedRange } from './printedRanges';
-import type { PrintedResult } from './printedResults';
+import type { PrintedResult } from './printedResult';
 
 const MOST_SIBLINGS = 6;
 

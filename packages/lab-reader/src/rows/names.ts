@@ -3,6 +3,7 @@ import { textOf, type Token } from '../tokens/token';
 import { isUnit, repairUnit } from '@steadwell/catalogue/units';
 import { SUBTYPE } from '../vocabulary/notTests';
 import { keyOf } from '../vocabulary/phrases';
+import { CLOCK_TIME } from '../vocabulary/timings';
 import type { Anchor } from './anchors';
 import { hasResult } from './lineKinds';
 import type { ParsedLine } from './parsedLines';
@@ -34,6 +35,11 @@ function withoutCode(name: string): string {
   return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/i, '');
 }
 
+function withoutClockTime(name: string): string {
+  const bare = name.replace(CLOCK_TIME, '').replace(/\(\)|[ ,]+$/g, '').trim();
+  return bare === name || isBiomarkerName(name) ? name : bare;
+}
+
 function underHeading(name: string, { titleAt }: Anchor, parsedLines: readonly ParsedLine[]): string {
   if (isBiomarkerName(name)) return name;
   const above = parsedLines.slice(Math.max(0, titleAt - HEADING_REACH_LINES), titleAt);
@@ -56,7 +62,7 @@ export function nameOf(parts: readonly ParsedLine[], anchor: Anchor, parsedLines
   return {
     printed,
     unit,
-    lookup: underHeading(rest, anchor, parsedLines),
+    lookup: underHeading(withoutClockTime(rest), anchor, parsedLines),
     tokens: parts.flatMap(({ name }) => name),
   };
 }

@@ -5,28 +5,16 @@ import { possibleValues } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';
+import type { Fields } from './fields';
 import { hasResult } from './lineKinds';
 import { shareNamedRanges } from './namedRanges';
 import { type Name, nameOf } from './names';
 import type { PrintedRange } from './printedRanges';
+import type { PrintedResult } from './printedResult';
 import type { ParsedLine } from './parsedLines';
 import { nameLines } from './wrappedNames';
 
 const STRAY_REACH_EMS = 7;
-
-/** Everything printed about one result, gathered from its lines and not yet interpreted. */
-export interface PrintedResult {
-  readonly name: Name;
-  readonly value: Token | null;
-  readonly words: readonly Token[];
-  readonly unit: Token | null;
-  readonly ranges: readonly PrintedRange[];
-  readonly referenceWords: readonly Token[];
-  readonly flags: readonly Token[];
-  readonly doubts: readonly Doubt[];
-  /** The line that carries the value. */
-  readonly parsed: ParsedLine;
-}
 
 /** How many times larger or smaller than a range a value is. */
 function misfit(value: Token, { limits }: PrintedRange): number {
@@ -53,6 +41,13 @@ function ownerOf(
   return byUnit ?? byOrder ?? fitting ?? before;
 }
 
+/** Of two values on a line, earlier results without a unit belong to the one that has the range. */
+function isEarlierOf(value: Figure | undefined, { unit }: Figure, { values, ranges, units }: Fields): boolean {
+  const ownUnit = unit?.gap === 'cell' ? null : unit;
+  if (ownUnit) return unitKey(ownUnit) === unitKey(value?.unit ?? units[0]);
+  return values.length < 2 || (ranges.length === 1 && ranges.every((range) => ownerOf(range, ranges, values) === value));
+}
+
 function loneUnits({ line, fields }: ParsedLine): readonly Token[] {
   const [first] = line.tokens;
   return first?.kind === 'unit' && line.cells[0]?.length === 1 ? [first] : fields.units;
@@ -76,7 +71,7 @@ function resultsOf(
   hasStrayRange: boolean,
 ): PrintedResult[] {
   const lines = [result, ...details];
-  const { values, words, units, flags } = result.fields;
+  const { values, words, units, flags, earlier } = result.fields;
   const ranges = details.length === 0 ? result.fields.ranges : rangesOn(lines);
   const doubts = [...result.fields.doubts];
   if (hasStrayRange) doubts.push(ranges.length > 0 ? 'severalRanges' : 'unreadRange');
@@ -91,6 +86,7 @@ function resultsOf(
     flags: flags.filter(
       (flag) => (values.findLast(({ token }) => token.left < flag.left) ?? values[0]) === value,
     ),
+    earlier: earlier.filter((figure) => !figure.isInProse && isEarlierOf(value, figure, result.fields)),
     doubts: doubts.filter((doubt) => doubt !== 'unreadRange' || ranges.length === 0),
     parsed: result,
   }));

@@ -1,4 +1,5 @@
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** How a report writes its dates, and when its sample was collected. */
 export interface Calendar {
@@ -65,6 +66,10 @@ export function parseDate(key: string, order: DateOrder | null): string | null {
 /** What to sort a column's date by. It may give only month and year. */
 export function sortableDate(key: string, order: DateOrder | null): string {
   return parseDate(key, order ?? 'dayFirst') ?? parseDate(`1/${key}`, 'dayFirst') ?? '';
+}
+
+export function latestOf(days: readonly (string | null)[]): string | null {
+  return days.reduce<string | null>((latest, day) => ((day ?? '') > (latest ?? '') ? day : latest), null);
 }
 
 /** The order that a date gives away by itself, as 27/08/24 does. */

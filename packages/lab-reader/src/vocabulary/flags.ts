@@ -3,12 +3,12 @@ import type { Flag } from '@steadwell/domain/labs';
 import { exactly } from './phrases';
 
 const HIGH = exactly(`
-  hh?, hi, high, \\+{1,3}, [↑▲⬆>]+, elevated, raised, hoch, erhoht, haut, elevee?, alt[oa], elevad[oa], aumentad[oa],
+  h[h+]?, hi, high, \\+{1,3}, [↑▲⬆>]+, elevated, raised, hoch, erhoht, haut, elevee?, alt[oa], elevad[oa], aumentad[oa],
   elevato, hoog, yuksek
 `);
 
 const LOW = exactly(`
-  ll?, lo, low, -{1,3}, [↓▼⬇<]+, decreased, niedrig, erniedrigt, tief, bas, basse, baj[oa], baix[oa], dis?minuid[oa],
+  l[l-]?, lo, low, -{1,3}, [↓▼⬇<]+, decreased, niedrig, erniedrigt, tief, bas, basse, baj[oa], baix[oa], dis?minuid[oa],
   bass[oa], laag, dusuk
 `);
 

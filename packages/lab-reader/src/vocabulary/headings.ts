@@ -1,6 +1,6 @@
 import { memoizeByText } from '@steadwell/domain/text';
 
-import { exactly, startingWith } from './phrases';
+import { containing, exactly, startingWith } from './phrases';
 
 export type ColumnRole = 'name' | 'result' | 'earlier' | 'unit' | 'range' | 'low' | 'high' | 'flag' | 'other';
 
@@ -71,6 +71,25 @@ const HEADINGS: readonly (readonly [HeadingRole, RegExp])[] = [
     `),
   ],
 ];
+
+/** In a heading, these say that a column of results is the one that stands, or one that another has replaced. */
+export const CURRENT_WORD = containing(`
+  current, latest, newe(?:r|st), new, recent, todays?, final, corrected, amended, revised, updated, repeat(?:ed)?, rerun,
+  recheck(?:ed)?, aktuell[a-z]*, neue?[rs]?, korrigiert[a-z]*, actuel[a-z]*, nouveau, corrigee?, ac?tual, nuevo, novo,
+  corr[ei]gido, attuale, nuovo, corretto, yeni
+`);
+export const EARLIER_WORD = containing(`
+  old(?:er)?, former, first, original[e]?, initial[e]?, preliminary, uncorrected, previous, prior, alte[rs], erste[rs]?,
+  ancien(?:ne)?, premier, antigu?o, prim(?:er|eiro|o), vecchio, ilk, last (?:year|month|time|visit)
+`);
+/** The newest beside "First" or "Previous", and an earlier one beside "Result". */
+export const LAST_WORD = containing('last, letzte[rs]?, derniere?, ultim[oa], son');
+
+/** Says nothing about which results a column holds. */
+export const HEADING_FILLER = exactly(`
+  your, patients?, and, of, in, out, within, outside, measured, obtained, reported, d[aeiou]l?, et, und, obt(?:en)?idos?,
+  encontrados?, hallados?, dentro, fuera, hors, si, conventional
+`);
 
 /** Heads one of the columns into which some reports sort their results. */
 export const SORTED_RESULTS = startingWith(

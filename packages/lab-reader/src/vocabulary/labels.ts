@@ -49,8 +49,12 @@ export const AT_MOST = anyOf(`
 `);
 export const AT_LEAST = anyOf(`above, over, at least, ${NOT_IN_NAME}ab, uber, acima de, oltre, vanaf`);
 
+export const YEARS = anyOf('years?, yrs?, y, ans?, anos?, anni, jahren?, jaar, yas, lat');
+export const MONTHS = anyOf('months?, mois, meses, mesi, monaten?');
+export const WEEKS = anyOf('weeks?, wks?, semaines?, semanas?, wochen?');
+export const DAYS = anyOf('days?, jours?, dias?, giorni, tagen?');
+
 /** What follows a number that is an age or a time and not a measurement: "18-60 years". */
-export const TIME_SPAN = anyOf(`
-  years?, yrs?, y, months?, weeks?, wks?, days?, ans?, mois, semaines?, jours?, anos?, meses, semanas?, dias?, anni,
-  mesi, giorni, jahren?, monaten?, wochen?, tagen?, jaar, yas, lat
-`);
+export const TIME_SPAN = `(?:${[YEARS, MONTHS, WEEKS, DAYS].join('|')})`;
+
+export const BIRTH_LABEL = anyOf('birth, d\\.?o\\.?b, born, (?<!er)geb, ne(?:e|\\(e\\))? le, naissance, nacim, nasci, dogum');

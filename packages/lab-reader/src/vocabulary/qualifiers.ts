@@ -1,5 +1,7 @@
 import { memoizeByText } from '@steadwell/domain/text';
 
+import { TIME_SPAN } from './labels';
+import { LIFE_WORDS } from './lifeStages';
 import { anyOf, containing } from './phrases';
 
 export type Sex = 'female' | 'male';
@@ -23,27 +25,22 @@ const UNHEALTHY_WORDS = `
   positi[vf][eoa]?, equivocal, non\\W*immune, critical, grenzwertig, erhoht, hoch, mangel, limite, eleve, carenc[a-z]+, carenza,
   limitrofe, alto, bajo, baixo, basso, elevado, elevato, moderado
 `;
-const STAGE_WORDS = `
-  child(?:ren)?, infants?, newborns?, kinder, enfants?, ninos?, criancas?, bambini, pregnan(?:t|cy), gestantes?, trimest[a-z]+,
-  fol+i[ck][a-z]+, lute(?:al|a|inica)(?:e|phase)?, ovula[a-z]+, mid-?cycle, (?:p[a-z]{2,3}\\W*)?menopaus[a-z]+
-`;
 const CIRCUMSTANCE_WORDS = `
-  adult[a-z]*, erwachsene, (?:non\\W*)?(?:fasting|smokers?|pregnant), (?:com|sem) jejum,
+  (?:non\\W*)?(?:fasting|smokers?), (?:com|sem) jejum,
   phase, fase, risk, risiko, risque, riesgo, risco, rischio, stage, goal, target, therapeutic, zielwert, objectif,
   meta, average, (?:good|fair|poor) control, morning, evening
 `;
-const FILLERS =
-  '[0-9]+(?:st|nd|rd|th)?, first, second, third, very, muy, muito, at, or, and, to, for, range, levels?';
-
-/** Names a range that holds only for a while, and so hardly ever stands alone. */
-export const STAGE_OF_LIFE = containing(STAGE_WORDS);
+const FILLERS = `
+  [0-9]+ ${TIME_SPAN}, [0-9]+(?:st|nd|rd|th|er|e)?, first, second, third, very, muy, muito, at, or, and, to, for, over, under,
+  range, levels?
+`;
 
 const FEMALE = containing(FEMALE_WORDS);
 const MALE = containing(MALE_WORDS);
 const HEALTHY = containing(HEALTHY_WORDS);
 const UNHEALTHY = containing(UNHEALTHY_WORDS);
 const ANY_QUALIFIER = new RegExp(
-  `[^a-z0-9]*${anyOf([FEMALE_WORDS, MALE_WORDS, HEALTHY_WORDS, UNHEALTHY_WORDS, STAGE_WORDS, CIRCUMSTANCE_WORDS, FILLERS].map((list) => list.trim()).join(', '))}(?![a-z0-9])[^a-z0-9]*`,
+  `[^a-z0-9]*${anyOf([FEMALE_WORDS, MALE_WORDS, HEALTHY_WORDS, UNHEALTHY_WORDS, LIFE_WORDS, CIRCUMSTANCE_WORDS, FILLERS].map((list) => list.trim()).join(', '))}(?![a-z0-9])[^a-z0-9]*`,
   'gy',
 );
 

@@ -2,7 +2,7 @@ import { emsOf } from '../letterWidths';
 import type { Span, TextRun } from './textLayer';
 
 const SINGLE_CHARACTERS = /^\S( \S)+$/u;
-const SPELLED_OUT = /\p{L} \p{L} \p{L} \p{L}|\d [.,] \d/u;
+const SPELLED_OUT = /\p{L} \p{L} \p{L} \p{L}|\d [.,] \d|\d \d \d \d/u;
 
 /** Symbol's glyphs arrive in the private use area when the PDF gives them no Unicode values. */
 const SYMBOL_FONT: Readonly<Record<string, string>> = {

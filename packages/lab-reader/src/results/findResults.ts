@@ -1,0 +1,46 @@
+import { calendarOf, type SampleCalendar } from '../facts/calendar';
+import { type PrintedPatient, printedPatientOf } from '../facts/patient';
+import { splitRunningText } from '../layout/clauses';
+import { trimFlowsheets } from '../layout/flowsheets';
+import { linesOf } from '../layout/lines';
+import { unfoldPanels } from '../layout/panels';
+import { tablesOf } from '../layout/tables';
+import { tidyWords } from '../layout/tidyWords';
+import { joinWrappedCells } from '../layout/wrappedCells';
+import type { Page } from '../pages/page';
+import { type ParsedLine, parseLines } from '../rows/parsedLines';
+import { gatherResults } from '../rows/printedResults';
+import { decimalMarkOf } from '../values/numbers';
+import { figuresIn, interpret, type Result } from './interpret';
+import { sampleDatesOf } from './sampleDates';
+import { sift } from './sift';
+import { type KnownPatient, subjectOf } from './subject';
+
+export interface Findings {
+  readonly calendar: SampleCalendar;
+  readonly patient: PrintedPatient;
+  readonly parsedLines: readonly ParsedLine[];
+  readonly results: readonly Result[];
+}
+
+/** From placed words to results that are not yet checked. */
+export function findResults(pages: readonly Page[], known?: KnownPatient): Findings {
+  const linesByPage = pages.map((page) => linesOf(page, tidyWords(page)));
+  const calendar = calendarOf(linesByPage.flat());
+  const patient = printedPatientOf(linesByPage[0] ?? []);
+
+  const lines = linesByPage.flatMap((pageLines) =>
+    joinWrappedCells(splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar)))),
+  );
+  const parsedLines = parseLines(tablesOf(lines, calendar));
+  const printed = gatherResults(parsedLines);
+
+  const measured = printed.filter(({ unit, ranges }) => unit !== null || ranges.length > 0);
+  const decimalMark = decimalMarkOf(measured.flatMap(figuresIn));
+  const dates = sampleDatesOf(printed, calendar);
+  const candidates = printed.map((result, index) => {
+    const sampleDate = dates[index] ?? null;
+    return interpret(result, { decimalMark, sampleDate, subject: subjectOf(patient, sampleDate, known) });
+  });
+  return { calendar, patient, parsedLines, results: sift(candidates) };
+}
