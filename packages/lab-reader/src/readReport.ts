@@ -58,7 +58,7 @@ function rowOf(result: Result, doubts: readonly Doubt[]): Omit<ReportRow, 'timin
     refHigh,
     ...(result.refLowStrict && { refLowStrict: true }),
     ...(result.refHighStrict && { refHighStrict: true }),
-    decimals: printedDecimals(result),
+    printedDecimals: printedDecimals(result),
     refText: referenceText(printed),
     flag,
     code: match?.entry.code ?? null,

@@ -25,7 +25,7 @@ export interface ReportRow {
   readonly refLowStrict?: boolean;
   readonly refHighStrict?: boolean;
   /** How many decimals each number was printed with. */
-  readonly decimals?: { readonly value?: number; readonly refLow?: number; readonly refHigh?: number };
+  readonly printedDecimals?: { readonly value?: number; readonly refLow?: number; readonly refHigh?: number };
   readonly refText: string | null;
   readonly flag: Flag | null;
   readonly code: string | null;

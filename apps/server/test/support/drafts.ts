@@ -1,4 +1,4 @@
-import type { ReportRow } from '@steadwell/lab-reader';
+import { type ReportRow, UNREADABLE_REPORT } from '@steadwell/lab-reader';
 import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
 
 import { draftFromReport } from '../../src/features/labs/draft/draft';
@@ -22,6 +22,9 @@ function aReadRow({ printedName = 'Glucose', unit = 'mmol/L', ...overrides }: Pa
     refText: '3.9-5.5',
     flag: 'high',
     standard: null,
+    sampleDate: null,
+    timing: null,
+    earlier: [],
     needsCheck: false,
     checkReasons: [],
     page: 1,
@@ -31,5 +34,9 @@ function aReadRow({ printedName = 'Glucose', unit = 'mmol/L', ...overrides }: Pa
 }
 
 export function aDraft(...rows: Partial<ReportRow>[]) {
-  return draftFromReport({ sampleDate: null, rows: rows.map(aReadRow) }, '2026-03-02', NO_HISTORY);
+  return draftFromReport(
+    { ...UNREADABLE_REPORT, pages: [], rows: rows.map(aReadRow) },
+    '2026-03-02',
+    NO_HISTORY,
+  );
 }

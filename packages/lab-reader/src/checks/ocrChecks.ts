@@ -53,8 +53,7 @@ function isOffLine(result: Result, rows: readonly Result[]): boolean {
   const { value, name, parsed, ranges } = result.printed;
   if (!value) return false;
   // Any line above may have been taken for the name, and only a known test's unit bears the choice out.
-  if (!name.tokens.some((token) => parsed.name.includes(token)))
-    return !result.match && !isLabelled(parsed);
+  if (!name.tokens.some((token) => parsed.name.includes(token))) return !result.match && !isLabelled(parsed);
   const middleOf = ({ top, bottom }: Token): number => (top + bottom) / 2;
   const index = rows.indexOf(result);
   const rivals = [rows[index - 1], rows[index + 1]]
@@ -70,9 +69,7 @@ function isOffLine(result: Result, rows: readonly Result[]): boolean {
 
 /** Where OCR misses a card's value, the next number down is a limit printed under the bar. */
 function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
-  return (
-    value !== null && printed.parsed.line.tokens.length === 1 && (value === refLow || value === refHigh)
-  );
+  return value !== null && printed.parsed.line.tokens.length === 1 && (value === refLow || value === refHigh);
 }
 
 const pageOf = ({ printed }: Result): Page => printed.parsed.line.page;

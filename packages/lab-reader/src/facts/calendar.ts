@@ -3,7 +3,14 @@ import { DAY_MS } from '@steadwell/domain/time';
 import { casedText } from '../layout/letterCase';
 import type { Line } from '../layout/lines';
 import { isLimit, keyOfTokens } from '../tokens/token';
-import { type Calendar, DATE_ORDERS, type DateOrder, evidentOrder, latestOf, parseDate } from '../values/dates';
+import {
+  type Calendar,
+  DATE_ORDERS,
+  type DateOrder,
+  evidentOrder,
+  latestOf,
+  parseDate,
+} from '../values/dates';
 import { containing } from '../vocabulary/phrases';
 import { type PrintedDate, printedDates, SAMPLE_EVENTS } from './printedDates';
 
@@ -43,7 +50,9 @@ function orderOf(dates: readonly PrintedDate[], lines: readonly Line[]): DateOrd
 function datesOfRows(lines: readonly Line[]): PrintedDate[] {
   return lines
     .filter(({ data }) => data.some(isLimit))
-    .flatMap((line) => line.lead.flatMap((token) => (token.kind === 'date' ? { token, line, event: null } : [])));
+    .flatMap((line) =>
+      line.lead.flatMap((token) => (token.kind === 'date' ? { token, line, event: null } : [])),
+    );
 }
 
 export function calendarOf(lines: readonly Line[]): SampleCalendar {
@@ -51,5 +60,9 @@ export function calendarOf(lines: readonly Line[]): SampleCalendar {
   const order = orderOf(dates, lines);
   const labelled = SAMPLE_EVENTS.map((wanted) => dates.filter(({ event }) => event === wanted));
   const collections = labelled.find((found) => found.length > 0) ?? datesOfRows(lines);
-  return { order, collections, sampleDate: latestOf(collections.map(({ token }) => parseDate(token.key, order))) };
+  return {
+    order,
+    collections,
+    sampleDate: latestOf(collections.map(({ token }) => parseDate(token.key, order))),
+  };
 }

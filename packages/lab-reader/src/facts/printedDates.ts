@@ -58,7 +58,9 @@ function names(label: string, event: RegExp): boolean {
 }
 
 function eventOf(label: string): PrintedDate['event'] {
-  return SAMPLE_EVENTS[LABELS.findIndex((event) => names(label, event))] ?? (BIRTH.test(label) ? 'birth' : null);
+  return (
+    SAMPLE_EVENTS[LABELS.findIndex((event) => names(label, event))] ?? (BIRTH.test(label) ? 'birth' : null)
+  );
 }
 
 export function printedDates(lines: readonly Line[]): PrintedDate[] {

@@ -49,7 +49,11 @@ function plainRowOf(line: Line, columns: readonly Column[]): PlainRow | null {
   return { line, value, range: rangeAt < 0 ? null : spanOf(restOfCell(data, rangeAt)) };
 }
 
-function guideOf(line: Line, { columns, contested }: Pick<Table, 'columns' | 'contested'>, neighbours: readonly PlainRow[]): Guide {
+function guideOf(
+  line: Line,
+  { columns, contested }: Pick<Table, 'columns' | 'contested'>,
+  neighbours: readonly PlainRow[],
+): Guide {
   const reach = HEADING_REACH_EMS * line.em;
   // Two photographs of one table need not line up.
   const witnesses = neighbours.filter(
@@ -77,13 +81,19 @@ function guideOf(line: Line, { columns, contested }: Pick<Table, 'columns' | 'co
 }
 
 /** French reports print the date of the earlier results anew above each group of them. */
-function withDatesOf({ tokens }: Line, columns: readonly Column[], order: DateOrder | null): readonly Column[] {
+function withDatesOf(
+  { tokens }: Line,
+  columns: readonly Column[],
+  order: DateOrder | null,
+): readonly Column[] {
   const dates = tokens.filter(({ kind, gap }) => kind === 'date' && gap === 'cell');
   if (dates.length === 0) return columns;
   return columns.map((column) => {
     const isUnder = (token: Token): boolean => distance(column, token) < 0;
     const date = column.role === 'earlier' ? dates.find(isUnder) : undefined;
-    return date && !tokens.filter(isNumeric).some(isUnder) ? { ...column, day: parseDate(date.key, order) } : column;
+    return date && !tokens.filter(isNumeric).some(isUnder)
+      ? { ...column, day: parseDate(date.key, order) }
+      : column;
   });
 }
 

@@ -42,7 +42,12 @@ function newestOf(dates: readonly Token[], { order, sampleDate }: Calendar): Set
 }
 
 /** The score of the newest date, given what the header's words say. */
-function scoreOfDate(date: Token, dates: readonly Token[], named: readonly Column[], calendar: Calendar): number {
+function scoreOfDate(
+  date: Token,
+  dates: readonly Token[],
+  named: readonly Column[],
+  calendar: Calendar,
+): number {
   const heading = named.find((column) => column.score !== undefined && overlaps(column, date));
   if (heading?.role === 'earlier') return heading.score ?? SCORES.earlier;
   const isSampleDate = sortableDate(date.key, calendar.order) === calendar.sampleDate;
@@ -63,14 +68,12 @@ function withDates(named: readonly Column[], printedDates: readonly Token[], cal
     (date) => !named.some((column) => /name|range|unit/.test(column.role) && overlaps(column, date)),
   );
   const newest = newestOf(dates, calendar);
-  const dated = dates.map(
-    (date): Candidate => ({
-      ...spanOf([date]),
-      role: 'result',
-      day: parseDate(date.key, calendar.order),
-      score: newest.has(date) ? scoreOfDate(date, dates, named, calendar) : SCORES.earlier,
-    }),
-  );
+  const dated = dates.map((date): Candidate => ({
+    ...spanOf([date]),
+    role: 'result',
+    day: parseDate(date.key, calendar.order),
+    score: newest.has(date) ? scoreOfDate(date, dates, named, calendar) : SCORES.earlier,
+  }));
   const isReplaced = (column: Column): boolean =>
     (column.role === 'result' ? [spanOf(dates)] : dates).some((span) => overlaps(column, span));
   return [...named.filter((column) => !isReplaced(column)), ...dated];
@@ -90,7 +93,9 @@ export function chooseResultColumn(
   calendar: Calendar,
 ): Decision {
   const cells = header.flatMap((line) => line.cells);
-  const unnamed = cells.filter((cell) => ![...named, ...dates].some((known) => overlaps(known, spanOf(cell))));
+  const unnamed = cells.filter(
+    (cell) => ![...named, ...dates].some((known) => overlaps(known, spanOf(cell))),
+  );
   const isVersion = (cell: readonly Token[]): boolean =>
     [CURRENT_WORD, EARLIER_WORD].some((pattern) => pattern.test(keyOfTokens(cell)));
   const versions = unnamed.filter(isVersion).map((cell): Column => ({ ...spanOf(cell), role: 'result' }));
@@ -103,7 +108,8 @@ export function chooseResultColumn(
   const candidates = columns.filter((column): column is Candidate => column.score !== undefined);
   const best = Math.max(...candidates.map(({ score }) => score));
   // After the ranges, "Last" is the result before an unheaded one.
-  const isAfterRanges = ({ left }: Span): boolean => named.some((other) => other.role === 'range' && other.left < left);
+  const isAfterRanges = ({ left }: Span): boolean =>
+    named.some((other) => other.role === 'range' && other.left < left);
   const isCurrent = (column: Candidate): boolean =>
     column.score > Math.max(best - CLEAR_LEAD, SCORES.earlier) &&
     !(best === SCORES.last && candidates.length === 1 && isAfterRanges(column));

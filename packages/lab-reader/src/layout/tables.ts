@@ -110,7 +110,13 @@ function tableOf(header: readonly Line[], lines: readonly Line[], calendar: Cale
   const hasBothLimits = ['low', 'high'].every((limit) => named.some(({ role }) => role === limit));
   const sound = named.filter(({ role }) => hasBothLimits || (role !== 'low' && role !== 'high'));
   const { columns, contested } = chooseResultColumn(header, sound, header.flatMap(columnDates), calendar);
-  return { header, columns: fitToRows(withUnits(columns, header), lines), contested, lines, dateOrder: calendar.order };
+  return {
+    header,
+    columns: fitToRows(withUnits(columns, header), lines),
+    contested,
+    lines,
+    dateOrder: calendar.order,
+  };
 }
 
 export function tablesOf(lines: readonly Line[], calendar: Calendar): Table[] {

@@ -8,7 +8,12 @@ const alphabet = alphabetOf(`${CLASSES.slice(1, -1).join('\n')}\n`);
 
 function decode(...steps: Record<string, number>[]) {
   return decodeLetters(
-    steps.map((step) => stepOf(Float32Array.from(CLASSES, (text) => step[text] ?? 0), alphabet)),
+    steps.map((step) =>
+      stepOf(
+        Float32Array.from(CLASSES, (text) => step[text] ?? 0),
+        alphabet,
+      ),
+    ),
     8,
   );
 }

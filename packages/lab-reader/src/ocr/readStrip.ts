@@ -83,5 +83,8 @@ export async function readStrip(
   const seen = await networks.recognise(
     onWhite(drawStrip(ink, view, stripWidth), line.strength, look.paperShare),
   );
-  return decodeLetters(seen, stripWidth / seen.length).map((letter) => ({ ...letter, x: line.ink.x + ink.x + view.x + letter.x / scale }));
+  return decodeLetters(seen, stripWidth / seen.length).map((letter) => ({
+    ...letter,
+    x: line.ink.x + ink.x + view.x + letter.x / scale,
+  }));
 }

@@ -30,7 +30,8 @@ function isForOthers(range: PrintedRange, subject: Subject): boolean {
   if (!isQualified(range)) return false;
   const { sex } = subject;
   const key = keyOfTokens(range.qualifier);
-  const isPassing = (lifeStageOf(key) ?? 'notPregnant') !== 'notPregnant' || (ageSpanOf(key)?.[1] ?? Infinity) <= 18;
+  const isPassing =
+    (lifeStageOf(key) ?? 'notPregnant') !== 'notPregnant' || (ageSpanOf(key)?.[1] ?? Infinity) <= 18;
   if (!(fitsLife(key, subject) ?? !isPassing)) return true;
   return tierFor(range) === 'unhealthy' || (sex !== null && (sexFor(range) ?? sex) !== sex);
 }
@@ -56,9 +57,12 @@ function amongColumns([first, second]: readonly PrintedRange[]): PrintedRange | 
 
 /** Drops the ranges for other ages and stages of life. One that is surely the patient's outranks a general one. */
 function forTimeOfLife(ranges: readonly PrintedRange[], subject: Subject): readonly PrintedRange[] {
-  const fit = ({ qualifier }: PrintedRange): boolean | null | undefined => fitsLife(keyOfTokens(qualifier), subject);
+  const fit = ({ qualifier }: PrintedRange): boolean | null | undefined =>
+    fitsLife(keyOfTokens(qualifier), subject);
   const possible = narrow(ranges, (range) => fit(range) !== false);
-  return possible.some((range) => fit(range) === null) ? possible : narrow(possible, (range) => fit(range) === true);
+  return possible.some((range) => fit(range) === null)
+    ? possible
+    : narrow(possible, (range) => fit(range) === true);
 }
 
 /** The range that applies. The unit and the patient's sex, age and pregnancy settle it; a tier is only ever a proposal. */
@@ -89,7 +93,10 @@ export function chooseRange(result: PrintedResult, subject: Subject): RangeChoic
   const own = forTimeOfLife(ofSex, subject);
   const [settled] = own;
   // A range that is left over may still be for a sex that is not known, or the first of those under "Women".
-  const isOpen = own.length < ofSex.length && inUnit.some(sexFor) && (!settled || sex === null || isOfUnsureSex(settled, sex));
+  const isOpen =
+    own.length < ofSex.length &&
+    inUnit.some(sexFor) &&
+    (!settled || sex === null || isOfUnsureSex(settled, sex));
   if (settled && own.length === 1 && !isOpen) return { range: settled, doubt: null };
   const healthy = narrow(own, (range) => tierFor(range) === 'healthy');
   const proposed = narrow(healthy, (range) => isBySex && sexFor(range) === sex);

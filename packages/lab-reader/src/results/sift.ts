@@ -98,9 +98,7 @@ function withPlaceChecked(result: Result, index: number, rows: readonly Result[]
 export function sift(all: readonly Result[]): Result[] {
   const candidates = all.filter(isCandidate);
   const firm = new Set(candidates.filter(isFirm));
-  const isLetter = [...firm].every(
-    ({ printed: { parsed } }) => parsed.line.isClause && !isLabelled(parsed),
-  );
+  const isLetter = [...firm].every(({ printed: { parsed } }) => parsed.line.isClause && !isLabelled(parsed));
   const results = isLetter ? withSentences(candidates, firm) : withNeighbours(candidates, firm);
   if (!isLabReport(results)) return [];
   return withConflictsMarked(withoutRepeats(results)).map(withPlaceChecked);

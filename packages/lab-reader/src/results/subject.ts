@@ -31,7 +31,11 @@ const SURELY_PAST_MENOPAUSE_YEARS = 60;
 
 const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-function ageOf({ ageYears, birthYear }: PrintedPatient, birthDate?: string | null, day?: string): Subject['age'] {
+function ageOf(
+  { ageYears, birthYear }: PrintedPatient,
+  birthDate?: string | null,
+  day?: string,
+): Subject['age'] {
   if (ageYears !== null && (ageYears > 1 || !birthDate)) return [ageYears, ageYears + 0.999];
   if (day === undefined) return null;
   const yearsSince = (born: string): number => daysBetween(born, day) / YEAR_DAYS;

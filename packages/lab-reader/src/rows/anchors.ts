@@ -97,7 +97,11 @@ function hasOwnName({ kind, line }: ParsedLine, neighbours: readonly ParsedLine[
   return line.isClause || !neighbours.some(isNameBeside);
 }
 
-function anchorAt(parsedLines: readonly ParsedLine[], at: number, previous: Anchor | undefined): Anchor | null {
+function anchorAt(
+  parsedLines: readonly ParsedLine[],
+  at: number,
+  previous: Anchor | undefined,
+): Anchor | null {
   const result = parsedLines[at];
   if (!result || !carriesResult(result)) return null;
   if (result.kind === 'biomarker') return { at, result, titleAt: at, title: result };

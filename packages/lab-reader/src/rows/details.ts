@@ -66,7 +66,11 @@ function detailsAmong(lines: readonly ParsedLine[], row: ParsedLine): ParsedLine
     const isOpening = needsRange && hasRangeLabel(parsed);
     if (step > (isOpening ? LABELLED_STEP_EMS : STEP_EMS) || line.tokens[0]?.kind === 'earlierLabel') break;
     // A vital sign is no result, but its range is its own.
-    if (kind === 'prose' && fields.values.some(({ role, token }) => role === 'result' && token.gap === 'cell')) break;
+    if (
+      kind === 'prose' &&
+      fields.values.some(({ role, token }) => role === 'result' && token.gap === 'cell')
+    )
+      break;
     const isListed = fields.ranges.length > 0 && kind !== 'prose' && kind !== 'biomarker';
     const isBare =
       needsRange &&
@@ -74,10 +78,7 @@ function detailsAmong(lines: readonly ParsedLine[], row: ParsedLine): ParsedLine
       !line.data.some(isLabel) &&
       isBrief(line.tokens);
     const isDetail =
-      isOpening ||
-      givesUnit(parsed, row) ||
-      isInColumn(parsed, row) ||
-      (isListed && (isListOpen || isBare));
+      isOpening || givesUnit(parsed, row) || isInColumn(parsed, row) || (isListed && (isListOpen || isBare));
     if (isDetail) details.push(parsed);
     else if (kind === 'prose' && line.left < row.line.right && index > labelledAt) break;
     isListOpen = isOpening || (isListOpen && isDetail);
@@ -112,7 +113,10 @@ function isOnlyRangeOf(lower: ParsedLine, last: ParsedLine): boolean {
 }
 
 /** For each anchor, the other lines that hold its ranges or its unit. */
-export function gatherDetails(anchors: readonly Anchor[], parsedLines: readonly ParsedLine[]): ParsedLine[][] {
+export function gatherDetails(
+  anchors: readonly Anchor[],
+  parsedLines: readonly ParsedLine[],
+): ParsedLine[][] {
   const linesFrom = (start: number, end?: number): ParsedLine[] =>
     parsedLines.slice(start, end).filter(saysAnything);
   let above = linesFrom(0, anchors[0]?.at ?? 0);

@@ -134,7 +134,8 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide, 
     .concat(flagsIn(data, ranges, figures));
 
   const contested = others.filter(
-    ({ token }) => token.kind === 'number' && token.gap === 'cell' && values.length > 0 && guide.isContested(token),
+    ({ token }) =>
+      token.kind === 'number' && token.gap === 'cell' && values.length > 0 && guide.isContested(token),
   );
   const hasRival = [...choice.rivals, ...contested].some(({ token }) =>
     ranges.every(({ limits }) => distance(limits, token) >= 0),

@@ -56,7 +56,8 @@ function isFootnote(data: readonly Token[], index: number): boolean {
 function dateBeside(data: readonly Token[], index: number, taken: readonly Figure[]): Token | undefined {
   const before = data[index - (data[index - 1]?.key === ':' ? 2 : 1)];
   return [before, nextAfter(data, index, /flag|mark|unit/)].find(
-    (token) => token?.kind === 'date' && !taken.some(({ date, role }) => date === token && role === 'earlier'),
+    (token) =>
+      token?.kind === 'date' && !taken.some(({ date, role }) => date === token && role === 'earlier'),
   );
 }
 

@@ -36,7 +36,10 @@ function withoutCode(name: string): string {
 }
 
 function withoutClockTime(name: string): string {
-  const bare = name.replace(CLOCK_TIME, '').replace(/\(\)|[ ,]+$/g, '').trim();
+  const bare = name
+    .replace(CLOCK_TIME, '')
+    .replace(/\(\)|[ ,]+$/g, '')
+    .trim();
   return bare === name || isBiomarkerName(name) ? name : bare;
 }
 
@@ -55,7 +58,11 @@ function withoutFootnote(name: string, isOcr: boolean): string {
   return /0\d$/.test(name) || isBiomarkerName(bare) ? bare : name;
 }
 
-export function nameOf(parts: readonly ParsedLine[], anchor: Anchor, parsedLines: readonly ParsedLine[]): Name {
+export function nameOf(
+  parts: readonly ParsedLine[],
+  anchor: Anchor,
+  parsedLines: readonly ParsedLine[],
+): Name {
   const isOcr = anchor.result.line.page.source === 'ocr';
   const printed = withoutFootnote(nameText(parts).replace(/\*+$|(?<!\(.*) \d\)$/, ''), isOcr);
   const { unit, rest } = unitIn(withoutCode(printed), isOcr);

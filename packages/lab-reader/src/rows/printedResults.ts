@@ -42,10 +42,17 @@ function ownerOf(
 }
 
 /** Of two values on a line, earlier results without a unit belong to the one that has the range. */
-function isEarlierOf(value: Figure | undefined, { unit }: Figure, { values, ranges, units }: Fields): boolean {
+function isEarlierOf(
+  value: Figure | undefined,
+  { unit }: Figure,
+  { values, ranges, units }: Fields,
+): boolean {
   const ownUnit = unit?.gap === 'cell' ? null : unit;
   if (ownUnit) return unitKey(ownUnit) === unitKey(value?.unit ?? units[0]);
-  return values.length < 2 || (ranges.length === 1 && ranges.every((range) => ownerOf(range, ranges, values) === value));
+  return (
+    values.length < 2 ||
+    (ranges.length === 1 && ranges.every((range) => ownerOf(range, ranges, values) === value))
+  );
 }
 
 function loneUnits({ line, fields }: ParsedLine): readonly Token[] {

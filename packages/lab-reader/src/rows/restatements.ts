@@ -26,8 +26,7 @@ export function restates(parsed: ParsedLine, previous: NamedResult, between: rea
   if (parsed.kind === 'biomarker' || parsed.kind === 'paperwork') return false;
   const unit = parsed.fields.values[0]?.unit ?? parsed.fields.units[0];
   const { title, result } = previous;
-  if (!unit || !title || parsed.fields.values.length === 0 || result.fields.values.length === 0)
-    return false;
+  if (!unit || !title || parsed.fields.values.length === 0 || result.fields.values.length === 0) return false;
   if (result.fields.units.some((other) => unitKey(other) === unitKey(unit))) return false;
   if (emsBelow(result.line, parsed.line) > RESTATEMENT_REACH_EMS) return false;
   if (between.some(({ kind }) => kind === 'biomarker')) return false;

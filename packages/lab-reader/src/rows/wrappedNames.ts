@@ -22,7 +22,12 @@ function isUnitLine({ kind, name }: ParsedLine): boolean {
 }
 
 /** The lines, leading away from a name, that lie close enough and stop short of the value. */
-function neighbours(anchor: Anchor, title: ParsedLine, parsedLines: readonly ParsedLine[], step: 1 | -1): ParsedLine[] {
+function neighbours(
+  anchor: Anchor,
+  title: ParsedLine,
+  parsedLines: readonly ParsedLine[],
+  step: 1 | -1,
+): ParsedLine[] {
   const { cells, data } = anchor.result.line;
   const dataLeft = data[0]?.left ?? Infinity;
   // A card's value stands under its name, and sets it no bounds.
@@ -39,8 +44,7 @@ function neighbours(anchor: Anchor, title: ParsedLine, parsedLines: readonly Par
       emsApart(title.line, parsed.line) < 1
     )
       continue;
-    if (!parsed || (hasResult(parsed) && parsed !== anchor.result) || /none|prose/.test(parsed.kind))
-      break;
+    if (!parsed || (hasResult(parsed) && parsed !== anchor.result) || /none|prose/.test(parsed.kind)) break;
     const { line } = lines.at(-1) ?? title;
     const { left, right } = spanOf(parsed.name);
     const isClose = emsApart(line, parsed.line) < WIDEST_LEADING_EMS;

@@ -57,4 +57,6 @@ export const DAYS = anyOf('days?, jours?, dias?, giorni, tagen?');
 /** What follows a number that is an age or a time and not a measurement: "18-60 years". */
 export const TIME_SPAN = `(?:${[YEARS, MONTHS, WEEKS, DAYS].join('|')})`;
 
-export const BIRTH_LABEL = anyOf('birth, d\\.?o\\.?b, born, (?<!er)geb, ne(?:e|\\(e\\))? le, naissance, nacim, nasci, dogum');
+export const BIRTH_LABEL = anyOf(
+  'birth, d\\.?o\\.?b, born, (?<!er)geb, ne(?:e|\\(e\\))? le, naissance, nacim, nasci, dogum',
+);

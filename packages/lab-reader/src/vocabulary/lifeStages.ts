@@ -29,22 +29,32 @@ const AGE_GROUPS = AGE_GROUP_WORDS.map(([words, span]) => [containing(words), sp
 const LIFE_STAGES = LIFE_STAGE_WORDS.map(([stage, words]) => [stage, containing(words)] as const);
 
 /** Every word that says at which time of life a range holds. */
-export const LIFE_WORDS = [...AGE_GROUP_WORDS.map(([words]) => words), ...LIFE_STAGE_WORDS.map(([, words]) => words)]
+export const LIFE_WORDS = [
+  ...AGE_GROUP_WORDS.map(([words]) => words),
+  ...LIFE_STAGE_WORDS.map(([, words]) => words),
+]
   .map((words) => words.trim())
   .join(', ');
 
-const IN_A_YEAR = ([[YEARS, 1], [MONTHS, 12], [WEEKS, 52], [DAYS, 365]] as const).map(
-  ([words, count]) => [new RegExp(`^${words}$`), count] as const,
-);
+const IN_A_YEAR = (
+  [
+    [YEARS, 1],
+    [MONTHS, 12],
+    [WEEKS, 52],
+    [DAYS, 365],
+  ] as const
+).map(([words, count]) => [new RegExp(`^${words}$`), count] as const);
 const BETWEEN_AGES = new RegExp(
   String.raw`(\d+) ?(${TIME_SPAN})? ?(?:-|to|a|bis|ate) ?(\d+) ?(${TIME_SPAN})(?![a-z])`,
 );
 const BEYOND_AGE = new RegExp(
   String.raw`(?:([<≤]|${LESS_THAN}|${AT_MOST})|[>≥]|${MORE_THAN}|${AT_LEAST})(=)? ?(\d+) ?(${TIME_SPAN})(?![a-z])`,
 );
-const ORDINALS = ['1, i, first, premier, prim[a-z]+', '2, ii, second[eo]?, deuxieme, segundo', '3, iii, third, troisieme, ter[cz][a-z]+'].map(
-  (words) => containing(words.replace(/^\d/, '$&[a-z]*')),
-);
+const ORDINALS = [
+  '1, i, first, premier, prim[a-z]+',
+  '2, ii, second[eo]?, deuxieme, segundo',
+  '3, iii, third, troisieme, ter[cz][a-z]+',
+].map((words) => containing(words.replace(/^\d/, '$&[a-z]*')));
 
 function inYears(count: number, unit: string): number {
   return count / (IN_A_YEAR.find(([pattern]) => pattern.test(unit))?.[1] ?? 1);

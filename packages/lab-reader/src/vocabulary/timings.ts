@@ -5,10 +5,12 @@ const FASTING = containing(`
 `);
 const AFTER_MEAL = containing('post\\W*prandial[e]?, ppbs, ppbg, pp, post\\W*(?:meal|lunch), tokluk');
 const MINUTES = /(?<![\d.,:])(\d{1,3}) ?(?:min[a-z]*|mn|dk|')(?![a-z])|(?<![a-z])t(\d{2,3})(?!\d)/;
-const HOURS = /(?<![\d.,:])(\d(?:[.,]5)?)(?:st|nd|rd|th)?[ .-]*(?:h|hrs?|hours?|heures?|horas?|or[ae]|std|saat)(?![a-z\d])/;
+const HOURS =
+  /(?<![\d.,:])(\d(?:[.,]5)?)(?:st|nd|rd|th)?[ .-]*(?:h|hrs?|hours?|heures?|horas?|or[ae]|std|saat)(?![a-z\d])/;
 
 /** "08:00", "8h30", "4 pm". */
-export const CLOCK_TIME = /(?<![\w.,:])([01]?\d|2[0-3])(?:[:h]([0-5]\d)(?: ?([ap])\.?m\b\.?)?| ?([ap])\.?m\b\.?)/i;
+export const CLOCK_TIME =
+  /(?<![\w.,:])([01]?\d|2[0-3])(?:[:h]([0-5]\d)(?: ?([ap])\.?m\b\.?)?| ?([ap])\.?m\b\.?)/i;
 
 function clockTimeIn(key: string): string | null {
   const [, hour, minute = '00', half, halfAlone] = CLOCK_TIME.exec(key) ?? [];

@@ -1,4 +1,4 @@
-import type { Report } from '@steadwell/lab-reader';
+import { type Report, UNREADABLE_REPORT } from '@steadwell/lab-reader';
 
 import type { FileReading } from './tasks';
 
@@ -20,6 +20,10 @@ export function pagePlaces(pageCounts: readonly number[]): PagePlace[] {
 export function joinReports(readings: readonly FileReading[]): Report {
   const places = pagePlaces(readings.map((reading) => reading.pageCount));
   return {
+    patient: (readings[0]?.report ?? UNREADABLE_REPORT).patient,
+    pages: readings
+      .flatMap(({ report }) => report.pages)
+      .map((page, index) => ({ ...page, number: index + 1 })),
     sampleDate: readings.find(({ report }) => report.sampleDate !== null)?.report.sampleDate ?? null,
     rows: readings.flatMap(({ report }, fileIndex) => {
       const pagesBefore = places.findIndex((place) => place.fileIndex === fileIndex);
