@@ -35,7 +35,13 @@ function boxOf({ name, value, words, unit, ranges, referenceWords, flags, parsed
   return { x: rounded(left), y: rounded(top), width: rounded(right - left), height: rounded(bottom - top) };
 }
 
-function printedDecimals({ printed, range, refLow, refHigh, decimalMark }: Result): ReportRow['decimals'] {
+function printedDecimals({
+  printed,
+  range,
+  refLow,
+  refHigh,
+  decimalMark,
+}: Result): ReportRow['printedDecimals'] {
   const limits = range?.limits.figures ?? [];
   const count = (figure = ''): number => decimalsOf(figure, decimalMark);
   return {

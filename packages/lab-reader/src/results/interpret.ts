@@ -110,18 +110,19 @@ function flagOfText({ words, referenceWords, flags }: PrintedResult, range: Rang
 export function interpret(printed: PrintedResult, { decimalMark, sampleDate, subject }: Context): Result {
   const unit = unitOf(printed);
   const text = textIn(printed);
+  const { range, doubt } = chooseRange(printed, subject);
   const match = matchBiomarker({
     name: printed.name.lookup,
     unit,
     section: printed.parsed.specimen,
     inWords: text !== null,
+    refLow: limitsOf(range?.limits, decimalMark ?? '.').refLow,
   });
   const { mark, isSure } = markFor(
     printed,
     decimalMark,
     (value) => !match || isPlausible(match.entry, value, unit),
   );
-  const { range, doubt } = chooseRange(printed, subject);
 
   const [figure] = printed.value?.figures ?? [];
   const limits = limitsOf(range?.limits, mark);
