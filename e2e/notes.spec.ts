@@ -85,7 +85,11 @@ test('a long list draws only the rows in view, also behind an editor, and keeps 
   await row(page, 'Entry 0').hover();
   await page.mouse.wheel(0, 2000);
 
-  await row(page, 'Entry 28').click();
+  // The tap comes while the list still moves, so the end of the scroll is reported behind the editor.
+  await row(page, 'Entry 28').evaluate((entry: HTMLElement) => {
+    document.addEventListener('scroll', () => setTimeout(() => entry.click()), { capture: true, once: true });
+    entry.scrollIntoView({ block: 'center' });
+  });
   await noteField(page).pressSequentially('!');
   await press(page, 'Close');
   expect(await page.getByText(/^Entry \d+$/).count()).toBeLessThan(60);

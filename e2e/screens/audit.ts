@@ -23,7 +23,11 @@ async function untilStill(page: Page) {
       if (performance.now() - start > limitMs) throw new Error(`${location.pathname} never came to rest.`);
       await new Promise(requestAnimationFrame);
       const waits = [...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]')];
-      if (!document.querySelector('main') || waits.some((wait) => wait.checkVisibility())) frames = 0;
+      if (
+        !document.querySelector('main') ||
+        waits.some((wait) => wait.checkVisibility({ visibilityProperty: true }))
+      )
+        frames = 0;
     }
     observer.disconnect();
   }, STILL);

@@ -10,7 +10,9 @@ export function layoutFaults(): string[] {
     /\b(undefined|null|NaN|Infinity|Invalid Date|\w*Error:|[a-z]+(_[a-z]+)+)\b|\[object|\d{4}-\d\d-\d\d/;
 
   const front = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
-  const shown = [...front.querySelectorAll('*')].filter((element) => element.checkVisibility());
+  const shown = [...front.querySelectorAll('*')].filter((element) =>
+    element.checkVisibility({ visibilityProperty: true }),
+  );
   const nameOf = (element: Element) => (element.ariaLabel ?? element.textContent).slice(0, 60);
 
   function ancestry(element: Element | null): Element[] {

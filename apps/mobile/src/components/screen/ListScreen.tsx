@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { type FrameProps, pageColumn, useEndPadding, useTitleScroll } from './frame';
-import { FrozenWhenCovered } from './FrozenWhenCovered';
 import { PageTitle } from './PageTitle';
 import { ScreenFrame } from './ScreenFrame';
 import { scrollerProps } from './scrollerProps';
@@ -31,30 +30,26 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
   const column = pageColumn(frame);
   return (
     <ScreenFrame frame={frame} barTitle={isPastTitle ? 'echo' : 'none'}>
-      <FrozenWhenCovered>
-        <FlashList
-          {...scrollerProps}
-          data={data}
-          extraData={extraData}
-          keyExtractor={keyExtractor}
-          getItemType={getItemType}
-          renderItem={({ item, index }) => (
-            <View style={[column, styles.item]}>{renderItem(item, index)}</View>
-          )}
-          ListHeaderComponent={
-            <View style={[column, styles.header]}>
-              <PageTitle {...frame} />
-              {header}
-            </View>
-          }
-          ListEmptyComponent={<View style={column}>{empty}</View>}
-          maintainVisibleContentPosition={SHOW_NEW_ROWS}
-          onScroll={onScroll}
-          onRefresh={frame.onRefresh}
-          refreshing={frame.refreshing ?? false}
-          contentContainerStyle={{ paddingBottom }}
-        />
-      </FrozenWhenCovered>
+      <FlashList
+        {...scrollerProps}
+        data={data}
+        extraData={extraData}
+        keyExtractor={keyExtractor}
+        getItemType={getItemType}
+        renderItem={({ item, index }) => <View style={[column, styles.item]}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={
+          <View style={[column, styles.header]}>
+            <PageTitle {...frame} />
+            {header}
+          </View>
+        }
+        ListEmptyComponent={<View style={column}>{empty}</View>}
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        onScroll={onScroll}
+        onRefresh={frame.onRefresh}
+        refreshing={frame.refreshing ?? false}
+        contentContainerStyle={{ paddingBottom }}
+      />
     </ScreenFrame>
   );
 }

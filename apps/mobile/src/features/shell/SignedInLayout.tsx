@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '@/state/session';
 
 import { InChosenDisplay } from './InChosenDisplay';
+import { StackedScreen, STACKING_OPTIONS } from './StackedScreen';
 
 const EDITOR_ROUTE = /\/edit$|^labs\/upload$|^questionnaire$|^publishing\/(plan|questionnaire)$/;
 const REVIEWER_ROUTE = /^(review|publishing)(\/|$)/;
@@ -12,11 +13,16 @@ interface Routed {
   readonly route: { readonly name: string };
 }
 
+/** iOS would go back on a swipe from anywhere, and so take over a drag across a chart. */
+const PAGE: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+/** A half-covering iOS sheet hides its fields behind the keyboard, and closes on a stray swipe. */
+const EDITOR: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
 function screenOptions({ route }: Routed): NativeStackNavigationOptions {
-  // iOS would go back on a swipe from anywhere, and so take over a drag across a chart.
-  if (!EDITOR_ROUTE.test(route.name)) return { headerShown: false, fullScreenGestureEnabled: false };
-  // A half-covering iOS sheet hides its fields behind the keyboard, and closes on a stray swipe.
-  return { headerShown: false, presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
+  return { headerShown: false, ...(EDITOR_ROUTE.test(route.name) ? EDITOR : PAGE), ...STACKING_OPTIONS };
 }
 
 function ReviewersOnly({ children }: { readonly children: ReactElement }): ReactElement {
@@ -34,7 +40,10 @@ function guardScreen({ route, children }: Routed & { readonly children: ReactEle
 /** A route's name decides whether it opens as a modal and whether it needs the reviewer role. */
 export function SignedInLayout(): ReactElement {
   return (
-    <Stack screenOptions={screenOptions} screenLayout={guardScreen}>
+    <Stack
+      screenOptions={screenOptions}
+      screenLayout={(screen) => <StackedScreen>{guardScreen(screen)}</StackedScreen>}
+    >
       <Stack.Screen name="(tabs)" />
     </Stack>
   );
