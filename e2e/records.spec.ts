@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
@@ -19,10 +19,13 @@ function picture() {
   return sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } });
 }
 
+/** From the disk: Playwright hands a buffer over as text, which the page takes many seconds to decode at 25 MB. */
 async function pickFile(page: Page, name: string, buffer: Buffer) {
+  const path = test.info().outputPath(name);
+  writeFileSync(path, buffer);
   const chooser = page.waitForEvent('filechooser');
   await row(page, 'Choose a file').click();
-  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
+  await (await chooser).setFiles(path);
 }
 
 async function startDocument(page: Page, name: string, buffer: Buffer) {
