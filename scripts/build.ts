@@ -9,19 +9,27 @@ import { fingerprint } from './sources';
 
 interface Part {
   readonly name: string;
+  readonly progress: string;
   readonly outDir: string;
   readonly sources: readonly string[];
-  readonly build: () => Promise<void> | void;
+  readonly build: () => Promise<void>;
 }
 
-function exportWebApp(): void {
-  run(`npx expo export --platform web --output-dir "${WEB_DIR}"`, { cwd: MOBILE_DIR, env: EXPO_ENV });
+function exportWebApp(): Promise<void> {
+  return run(`npx expo export --platform web --output-dir "${WEB_DIR}"`, { cwd: MOBILE_DIR, env: EXPO_ENV });
 }
 
 const PARTS: readonly Part[] = [
-  { name: 'server', outDir: SERVER_DIR, sources: ['{apps/server,packages/*}/src/**'], build: bundleServer },
+  {
+    name: 'server',
+    progress: 'Building the server…',
+    outDir: SERVER_DIR,
+    sources: ['{apps/server,packages/*}/src/**'],
+    build: bundleServer,
+  },
   {
     name: 'web',
+    progress: 'Building the web app, which takes about a minute the first time…',
     outDir: WEB_DIR,
     sources: ['apps/mobile/**', 'packages/{domain,catalogue}/src/**'],
     build: exportWebApp,
@@ -36,7 +44,7 @@ for (const part of PARTS.filter(({ name }) => asked.length === 0 || asked.includ
   const wanted = fingerprint(part.sources, appSettings);
   if (existsSync(part.outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) continue;
 
-  console.log(`Building ${part.name}…`);
+  console.log(part.progress);
   for (const path of [stamp, part.outDir]) rmSync(path, { recursive: true, force: true });
   await part.build();
   writeFileSync(stamp, wanted);

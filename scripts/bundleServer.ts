@@ -1,8 +1,9 @@
 import { chmodSync } from 'node:fs';
 import { basename, isAbsolute, join } from 'node:path';
 
-import { build, type Plugin } from 'rolldown';
+import { build, type BuildOptions, type Plugin } from 'rolldown';
 
+import { copyNativeRuntime } from '../packages/lab-reader/scripts/copyNativeRuntime';
 import { ROOT, SERVER_BIN, SERVER_DIR } from './paths';
 import { sourceFiles } from './sources';
 
@@ -16,9 +17,9 @@ function isNpmPackage(id: string): boolean {
   return !id.startsWith('.') && !isAbsolute(id) && !/^(\0|@steadwell\/|@oxc-project\/)/.test(id);
 }
 
-export async function bundleServer(): Promise<void> {
+export function serverBundle(): BuildOptions {
   const children = sourceFiles(['{apps/server,packages/*}/src/**/*.entry.ts']);
-  await build({
+  return {
     cwd: ROOT,
     input: {
       steadwell: join(ROOT, 'apps/server/src/main.ts'),
@@ -35,6 +36,11 @@ export async function bundleServer(): Promise<void> {
       keepNames: true,
       banner: ({ name }) => (name === 'steadwell' ? '#!/usr/bin/env node' : ''),
     },
-  });
+  };
+}
+
+export async function bundleServer(): Promise<void> {
+  await build(serverBundle());
   chmodSync(SERVER_BIN, 0o755);
+  copyNativeRuntime(SERVER_DIR);
 }

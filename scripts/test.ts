@@ -1,47 +1,52 @@
-// Runs the named steps, or all but `system`. A run of named steps adds to the totals of the last full run.
-import { rmSync } from 'node:fs';
+// Runs the named steps; with no name the quick ones, and with `all` the release checks too.
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { installChromium } from './browser';
+import { SECOND_MS } from '@steadwell/domain/time';
+
 import { RESULTS_DIR } from './paths';
-import { succeeds } from './shell';
-import { reportPath, totalsOf } from './totals';
-
-function vitest(project: string): string {
-  return `vitest run --project ${project} --reporter=default --reporter=json --outputFile="${reportPath(project)}"`;
-}
-
-const STEPS: Readonly<Record<string, string>> = {
-  lint: 'npm run -s lint',
-  types: 'npm run -s types',
-  unit: vitest('unit'),
-  app: `npm exec -w apps/mobile -- jest --json --outputFile="${reportPath('app')}"`,
-  native: vitest('native'),
-  browser: 'playwright test --reporter=list,json',
-  system: vitest('system'),
-};
+import { outcomeOf } from './shell';
+import { LANES, type Step } from './testSteps';
+import { totalsOf } from './totals';
 
 const asked = process.argv.slice(2);
-const unknown = asked.find((name) => !(name in STEPS));
-if (unknown) throw new Error(`There is no step "${unknown}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
-if (asked.length === 0) rmSync(RESULTS_DIR, { recursive: true, force: true });
-installChromium();
+const names = [...LANES.flat().map(({ name }) => name), 'all'];
+const unknown = asked.find((name) => !names.includes(name));
+if (unknown) throw new Error(`There is no step "${unknown}". Choose from: ${names.join(', ')}.`);
 
-const broken: string[] = [];
-for (const [name, command] of Object.entries(STEPS)) {
-  if (asked.length === 0 ? name === 'system' : !asked.includes(name)) continue;
-  console.log(`\n── ${name} ──`);
-  rmSync(reportPath(name), { force: true });
-  if (!succeeds(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath(name) } })) broken.push(name);
+function isWanted({ name, isSlow }: Step): boolean {
+  return asked.length === 0 ? !isSlow : asked.includes(name) || asked.includes('all');
 }
 
-let passed = 0;
-let failed = 0;
-for (const name of Object.keys(STEPS)) {
-  const totals = totalsOf(name);
-  passed += totals.passed;
+const total = { passed: 0, failed: 0 };
+
+async function runStep({ name, command, installs = [] }: Step): Promise<void> {
+  for (const install of installs) await install();
+  const start = performance.now();
+  const { succeeded, output } = await outcomeOf(command);
+  const seconds = Math.round((performance.now() - start) / SECOND_MS);
+  writeFileSync(join(RESULTS_DIR, `${name}.log`), output);
+
+  const { passed, failed } = totalsOf(name);
+  total.passed += passed;
   // A step that broke outside any test, as lint does, counts as one failure.
-  failed += Math.max(totals.failed, broken.includes(name) ? 1 : 0);
+  total.failed += Math.max(failed, succeeded ? 0 : 1);
+  if (!succeeded) console.log(`\n── ${name} ──\n${output}`);
+  const count = passed + failed > 0 ? `${passed + failed} tests, ` : '';
+  console.log(`${succeeded ? '✓' : '✗'} ${name} (${count}${seconds} s)`);
 }
-if (broken.length > 0) console.log(`\nFailed steps: ${broken.join(', ')}`);
-console.log(`\n${passed} passed, ${failed} failed`);
-process.exitCode = broken.length > 0 ? 1 : 0;
+
+rmSync(RESULTS_DIR, { recursive: true, force: true });
+mkdirSync(RESULTS_DIR);
+const lanes = LANES.map((lane) => lane.filter(isWanted));
+console.log(
+  `Running ${lanes.flatMap((lane) => lane.map(({ name }) => name)).join(', ')}. Logs go to test-results.`,
+);
+await Promise.all(
+  lanes.map(async (lane) => {
+    for (const step of lane) await runStep(step);
+  }),
+);
+
+console.log(`\n${total.passed} passed, ${total.failed} failed`);
+process.exitCode = total.failed > 0 ? 1 : 0;

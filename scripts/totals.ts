@@ -16,8 +16,8 @@ const reportSchema = z.union([
     .object({ numPassedTests: z.number(), numFailedTests: z.number() })
     .transform((report) => ({ passed: report.numPassedTests, failed: report.numFailedTests })),
   z
-    .object({ stats: z.object({ expected: z.number(), flaky: z.number(), unexpected: z.number() }) })
-    .transform(({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected })),
+    .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
+    .transform(({ stats }) => ({ passed: stats.expected, failed: stats.unexpected })),
 ]);
 
 export function reportPath(suite: string): string {
