@@ -9,7 +9,7 @@ const SOURCE = [
   '{bench,dev,scripts}/**/*.ts',
 ];
 
-/** The app's layers from the top. Each imports only from its own row and those below. */
+/** Layers from the top. Each imports only from its own row and those below. */
 const APP_LAYERS = [
   ['app'],
   ['features'],
@@ -19,10 +19,12 @@ const APP_LAYERS = [
   ['data'],
   ['core'],
 ];
+const SERVER_LAYERS = [['cli'], ['features'], ['platform']];
 
+const NOT_ON_THE_SERVER = { regex: '^@steadwell/mobile', message: 'The server does not import the app.' };
 const NOT_ON_THE_PHONE = {
-  regex: '^@steadwell/(lab-reader|server)',
-  message: 'The phone imports only the domain.',
+  regex: '^@steadwell/(lab-reader|interpretation|server)',
+  message: 'The phone imports only the catalogue and the domain.',
 };
 const NOT_IN_A_RELEASE = {
   regex: '^(\\.\\./)+(adapters|bench|dev|e2e|scripts|test)(/|$)',
@@ -43,17 +45,21 @@ function forbidImports(files, ...patterns) {
   };
 }
 
-function appLayer(folders, row) {
-  const above = APP_LAYERS.slice(0, row).flat();
-  const upwards = above.map((folder) => ({
-    regex: `^(@/|(\\.\\./)+)${folder}(/|$)`,
-    message: 'A layer imports only from the layers below it.',
-  }));
-  return forbidImports(
-    folders.map((folder) => `apps/mobile/src/${folder}/**/*.{ts,tsx}`),
-    NOT_ON_THE_PHONE,
-    ...upwards,
-  );
+function layers(root, rows, ...patterns) {
+  return rows.map((folders, row) => {
+    const upwards = rows
+      .slice(0, row)
+      .flat()
+      .map((folder) => ({
+        regex: `^(@/|(\\.\\./)+)${folder}(/|$)`,
+        message: 'A layer imports only from the layers below it.',
+      }));
+    return forbidImports(
+      folders.map((folder) => `${root}/${folder}/**/*.{ts,tsx}`),
+      ...patterns,
+      ...upwards,
+    );
+  });
 }
 
 export default defineConfig(
@@ -123,17 +129,19 @@ export default defineConfig(
       ],
     },
   },
-  ...APP_LAYERS.map(appLayer),
+  ...layers('apps/mobile/src', APP_LAYERS, NOT_ON_THE_PHONE),
   forbidImports(['packages/domain/src/**/*.ts'], {
     regex: '^(@steadwell/|node:|react|expo)',
     message: 'The domain depends on no platform and no other workspace.',
   }),
-  forbidImports(['packages/lab-reader/src/**/*.ts'], {
-    regex: '^@steadwell/(server|mobile)',
-    message: 'Packages do not import apps.',
+  forbidImports(['packages/catalogue/src/**/*.ts'], {
+    regex: '^(@steadwell/(?!domain/)|node:|react|expo)',
+    message: 'The catalogue depends on no platform, and of the workspaces only on the domain.',
   }),
-  forbidImports(['apps/server/src/**/*.ts'], {
-    regex: '^@steadwell/mobile',
-    message: 'The server does not import the app.',
+  forbidImports(['packages/{lab-reader,interpretation}/src/**/*.ts'], {
+    regex: '^@steadwell/(?!domain/|catalogue/)',
+    message: 'The reader and the interpretation import only the catalogue and the domain.',
   }),
+  forbidImports(['apps/server/src/**/*.ts'], NOT_ON_THE_SERVER),
+  ...layers('apps/server/src', SERVER_LAYERS, NOT_ON_THE_SERVER),
 );
