@@ -3,5 +3,6 @@ export { allowedUnits, criticalSide, isPlausible, scaleOf, standardValue } from 
 export { CATALOGUE, entryByCode, type BiomarkerId, type CatalogueEntry } from './entries';
 export type { Specimen } from './entry';
 export { isBiomarkerName, matchBiomarker, unitsForName, type BiomarkerMatch } from './match';
+export { namesNear } from './names/misreadWords';
 export { searchCatalogue } from './search';
 export { specimenOf } from './specimen';

@@ -1,2 +1,2 @@
 export { canonicalUnit, isUnit, measuresOf } from './parse';
-export { repairUnit } from './repair';
+export { commonUnitSpellings, repairUnit } from './repair';

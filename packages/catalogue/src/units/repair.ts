@@ -1,4 +1,5 @@
 import { isUnit, MAX_UNIT_CHARS, measuresOf } from './parse';
+import { AMOUNTS, DIVISORS, type UnitPart, WHOLE_UNITS } from './spellings';
 
 const MAX_MISREADINGS = 3;
 const MAX_CANDIDATES = 400;
@@ -34,6 +35,23 @@ const LOSSES: readonly (readonly [RegExp, string])[] = [
   [/(?<=73 ?m)[?'"°]$/g, '2'],
   ...['3', '6', '9', '12'].map((power): [RegExp, string] => [/(?<=10)[\^~'"°?*%®]*(?=\/)/g, `^${power}`]),
 ];
+
+/** The ways in which reports commonly print units, for OCR to choose among. */
+export function commonUnitSpellings(): string[] {
+  const symbolsOf = (parts: ReadonlyMap<string, UnitPart>, others: string): string[] => [
+    ...new Set([...parts.values()].map(({ symbol }) => symbol)),
+    ...others.split(', '),
+  ];
+  const amounts = symbolsOf(
+    AMOUNTS,
+    'gm, mcg, UI, mUI, µUI, K, M, cells, thou, mill, million, lakhs, x10^3, x10^6, x10^9, x10^12, x10E3, x10E6',
+  );
+  const quotients = symbolsOf(DIVISORS, 'mm3, cumm, cmm').flatMap((below) =>
+    amounts.map((above) => `${above}/${below}`),
+  );
+  const others = 'g%, gm%, mg%, µm3, sec, mm/h, mm/hr, mm/1st hr, mm/1st hour, mL/min/1.73, mL/min/1.73m2';
+  return [...symbolsOf(WHOLE_UNITS, others), ...quotients].filter(isUnit);
+}
 
 function oneStepFrom(text: string, rules: typeof MISREADINGS): string[] {
   return rules.flatMap(([misread, printed]) =>

@@ -1,6 +1,7 @@
-import { memoizeByText } from '@steadwell/domain/text';
+import { foldText, memoizeByText } from '@steadwell/domain/text';
 import { distance } from 'fastest-levenshtein';
 
+import { CATALOGUE } from '../entries';
 import { ALIAS_WORDS, FILLERS } from './aliasIndex';
 import { stemOf, termOf } from './terms';
 import {
@@ -82,6 +83,24 @@ export const correctedTermOf = memoizeByText((word: string): string | null => {
   const [only, ...others] = new Set(near.map((known) => termOf(known.word)));
   return others.length === 0 ? (only ?? null) : null;
 });
+
+const lettersOf = (name: string): string => foldText(name).replace(/[^\p{L}\d]/gu, '');
+let printedNames: readonly (readonly [name: string, letters: string])[] | undefined;
+
+/** The catalogue's names that differ from a text in at most about a third of their letters. */
+export function namesNear(text: string): string[] {
+  printedNames ??= CATALOGUE.flatMap(({ name, aliases }) => [name, ...aliases]).map((name) => [
+    name,
+    lettersOf(name),
+  ]);
+  const read = lettersOf(text);
+  const slack = Math.ceil(read.length / 3);
+  return printedNames
+    .filter(
+      ([, letters]) => Math.abs(letters.length - read.length) <= slack && distance(letters, read) <= slack,
+    )
+    .map(([name]) => name);
+}
 
 /** Undoes OCR's swaps of letters and digits that look alike: "Hemog1obin", "lron", "HbAlc". */
 export function withLookalikesSwapped(name: string): string {
