@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { refusal } from '../../test/httpErrors';
 import { startHttpMock } from '../../test/httpMock';
@@ -65,6 +66,15 @@ describe('with a key', () => {
     const report = await nextReport();
     expect(report).toMatch(/RangeError.*crashReports\.test/);
     expect(report).not.toMatch(PRIVATE);
+  });
+
+  test('a report names the kind of device, and holds no id that would link it to another', async () => {
+    reportError(new Error('Anything'));
+
+    const report = await nextReport();
+    const [{ device, user }] = JSON.parse(report).events;
+    expect([device.osName, device.id, user]).toEqual([Platform.OS, undefined, {}]);
+    expect(report).not.toContain(jest.requireMock('expo-secure-store').setItem.mock.lastCall[1]);
   });
 
   test('a report is dropped while Bugsnag is down, and is not sent later', async () => {

@@ -32,6 +32,9 @@ function scrubbed(event: Event): Event {
     error.stacktrace = error.stacktrace.filter(({ file }) => !error.errorMessage.includes(`${file}:`));
     error.errorMessage = isAxiosError(cause) ? describeRequest(cause) : MESSAGE_WITHHELD;
   }
+  // The library gives each device a lasting id, and makes that the user's id too.
+  delete event.device.id;
+  event.setUser();
   if (isAxiosError(cause)) event.groupingHash = describeRequest(cause);
   return event;
 }
