@@ -15,6 +15,7 @@ const TRANSPILED = [
   'standard-navigation',
   '@notifee',
   '@bugsnag',
+  '@openspacelabs',
   '@shopify/flash-list',
   'd3-',
   'internmap',

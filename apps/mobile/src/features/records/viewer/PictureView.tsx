@@ -1,23 +1,43 @@
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ImageViewing from 'react-native-image-viewing';
+import { Modal, PixelRatio, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Badge, IconButton, space, Touchable } from '@/components';
+import { Badge, IconButton, space, themedStyles, Touchable } from '@/components';
 
 import type { FileViewProps } from './viewProps';
 
-export function PictureView({ uri, title, onUnreadable }: FileViewProps): ReactElement {
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const { top } = useSafeAreaInsets();
-  const close = (): void => setIsEnlarged(false);
-  // The library's own close button has no label, and lies under Android's status bar.
-  const closeButton = (
-    <View style={[styles.close, { marginTop: top }]}>
-      <IconButton icon="close" label="Close" onPress={close} />
-    </View>
+/** All of a 12-megapixel photo. Even a square of this side is below the 100 MB that Android can draw. */
+const SHARP_PIXELS = 4096;
+const MAX_ZOOM = 6;
+
+/**
+ * A picture is decoded at the size of its view. So the view is laid out as large as the photo and then shrunk to
+ * the window, and zooming in finds the detail there.
+ */
+function SharpPicture({ uri, title }: Pick<FileViewProps, 'uri' | 'title'>): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const excess = SHARP_PIXELS / PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height));
+  return (
+    // Turning the phone starts afresh, with the whole page in view.
+    <ReactNativeZoomableView key={width} minZoom={1} maxZoom={MAX_ZOOM} zoomStep={1.5} visualTouchFeedbackEnabled={false}>
+      <Image
+        source={{ uri }}
+        accessibilityLabel={title}
+        cachePolicy="none"
+        contentFit="contain"
+        style={{ width: width * excess, height: height * excess, transform: [{ scale: 1 / excess }] }}
+      />
+    </ReactNativeZoomableView>
   );
+}
+
+export function PictureView({ uri, title, onUnreadable }: FileViewProps): ReactElement {
+  const styles = useStyles();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const { top, right } = useSafeAreaInsets();
+  const close = (): void => setIsEnlarged(false);
   return (
     <>
       <Touchable aria-label={`Enlarge ${title}`} onPress={() => setIsEnlarged(true)} style={styles.fill}>
@@ -33,19 +53,28 @@ export function PictureView({ uri, title, onUnreadable }: FileViewProps): ReactE
           <Badge icon="expand-outline" label="Tap to zoom" />
         </View>
       </Touchable>
-      <ImageViewing
-        images={[{ uri }]}
-        imageIndex={0}
+      <Modal
         visible={isEnlarged}
+        animationType="fade"
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={['portrait', 'landscape']}
         onRequestClose={close}
-        HeaderComponent={() => closeButton}
-      />
+      >
+        <View style={styles.stage}>
+          <SharpPicture uri={uri} title={title} />
+          <View style={[styles.close, { top, right }]}>
+            <IconButton icon="close" label="Close" onPress={close} />
+          </View>
+        </View>
+      </Modal>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  stage: { flex: 1, backgroundColor: colors.track },
   hint: { position: 'absolute', right: space.sm, bottom: space.sm },
-  close: { alignSelf: 'flex-end', padding: space.lg },
-});
+  close: { position: 'absolute', padding: space.lg },
+}));
