@@ -14,7 +14,9 @@ import {
   Text,
   textScaleLimit,
 } from '@/components';
+import { AppLockRow } from '@/features/appLock/AppLockRow';
 import { SyncBanners, SyncStatus } from '@/features/sync';
+import { HAS_PHONE_LOCK } from '@/services/phoneLock';
 import { useSession } from '@/state/session';
 
 import { AccountRows } from './AccountRows';
@@ -71,7 +73,7 @@ export function ProfileScreen(): ReactElement | null {
         <ListRow
           icon="notifications-outline"
           title="Reminders"
-          subtitle="Notification settings and next alerts"
+          subtitle="Check that they ring, and see the next ones"
           onPress={() => router.push('/reminders')}
         />
         <ListRow
@@ -81,6 +83,7 @@ export function ProfileScreen(): ReactElement | null {
           onPress={() => router.push('/stats')}
         />
         <ThemeRow />
+        {HAS_PHONE_LOCK && <AppLockRow />}
         <ListRow
           icon="information-circle-outline"
           title="About Steadwell"

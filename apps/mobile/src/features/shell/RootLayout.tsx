@@ -6,6 +6,8 @@ import { type ReactElement, useEffect } from 'react';
 import { DialogHost } from '@/components/overlay/Dialog';
 import { ToastHost } from '@/components/overlay/Toast';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
+import { LockCover } from '@/features/appLock/LockCover';
+import { useAppLockGuard } from '@/features/appLock/useAppLockGuard';
 import { useAppStart } from '@/hooks/useAppStart';
 import { queryClient } from '@/state/queryClient';
 import { useSession } from '@/state/session';
@@ -17,7 +19,8 @@ void SplashScreen.preventAutoHideAsync();
 export function RootLayout(): ReactElement | null {
   useAppStart();
   const status = useSession((session) => session.status);
-  const isReady = useAppFonts() && status !== 'starting';
+  const isLockKnown = useAppLockGuard();
+  const isReady = useAppFonts() && isLockKnown && status !== 'starting';
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -38,6 +41,7 @@ export function RootLayout(): ReactElement | null {
         </Stack>
         <DialogHost />
         <ToastHost />
+        {status === 'signedIn' && <LockCover />}
       </ThemeProvider>
     </QueryClientProvider>
   );
