@@ -7,6 +7,13 @@ const APP_ID = 'app.steadwell';
 const BRAND_BLUE = '#2D6A9F';
 const LIGHT_PAGE = '#F2F7F6';
 const DARK_PAGE = '#101A1C';
+const FACE_ID_REASON = 'Steadwell uses Face ID to unlock the app, if you switch its lock on.';
+
+const SHARED_TYPES = ['application/pdf', 'image/*'];
+// The ready-made rule for files would offer the app for a file of any type.
+const SHARES_A_PDF_OR_PICTURE = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
+  ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" OR
+  ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image").@count > 0).@count > 0`;
 
 function androidPermissions(...names: string[]): string[] {
   return names.map((name) => `android.permission.${name}`);
@@ -49,6 +56,7 @@ const config: ExpoConfig = {
       'DOWNLOAD_WITHOUT_NOTIFICATION',
       'FOREGROUND_SERVICE',
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'SYSTEM_ALERT_WINDOW',
     ),
   },
@@ -58,7 +66,20 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-background-task',
     // Its backup rules also keep records and files out of Android's phone-to-phone transfer.
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          extensionBundleIdentifier: `${APP_ID}.share`,
+          activationRule: SHARES_A_PDF_OR_PICTURE,
+        },
+        android: { enabled: true, singleShareMimeTypes: SHARED_TYPES, multipleShareMimeTypes: SHARED_TYPES },
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -76,8 +97,16 @@ const config: ExpoConfig = {
         dark: { image: './assets/logo.png', backgroundColor: DARK_PAGE },
       },
     ],
-    // The PDF viewer and React Native each bring the C++ runtime.
-    ['expo-build-properties', { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } }],
+    [
+      'expo-build-properties',
+      {
+        // The PDF viewer and React Native each bring the C++ runtime.
+        android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } },
+        // Built with Xcode 27, an app without scenes is stopped as it launches.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    './plugins/withBackgroundStart',
     './plugins/withPrivateStorage',
     './plugins/withNotificationIcon',
     './plugins/withTimeToAnswer',

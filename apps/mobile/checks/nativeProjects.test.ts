@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { MOBILE_DIR, ROOT } from '../../../scripts/paths';
 import { dependencies } from '../package.json';
-import { runExpo } from './expo';
+import { linkedSwiftModules, runExpo } from './expo';
 
 const MODULES = join(ROOT, 'node_modules');
 const CONFIGURATION = ['app.config.ts', 'assets', 'buildSettings.js', 'package.json', 'plugins'];
@@ -51,10 +51,13 @@ describe('the Android project', () => {
       'ACCESS_NOTIFICATION_POLICY',
       'ACCESS_WIFI_STATE',
       'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
@@ -86,6 +89,19 @@ describe('the Android project', () => {
     );
   });
 
+  it('is offered for one or several shared PDFs and pictures, in the task that is running', () => {
+    const filters = manifest().split('<intent-filter').filter((filter) => filter.includes('action.SEND'));
+    expect(filters.map((filter) => filter.match(/SEND\w*|(?<=mimeType=")[^"]+/g))).toEqual([
+      ['SEND', 'application/pdf', 'image/*'],
+      ['SEND_MULTIPLE', 'application/pdf', 'image/*'],
+    ]);
+    expect(manifest()).toContain('android:launchMode="singleTask"');
+  });
+
+  it('turns with the phone', () => {
+    expect(manifest()).toContain('android:screenOrientation="unspecified"');
+  });
+
   it('has room for years of history', () => {
     expect(generated('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
   });
@@ -101,10 +117,11 @@ describe('the Android project', () => {
 describe('the iOS project', () => {
   const plist = (name: string) => generated(`ios/Steadwell/${name}`).replace(/>\s+</g, '><');
 
-  it('asks for the camera and photos in its own words, and for nothing else', () => {
+  it('asks for the camera, Face ID and photos in its own words, and for nothing else', () => {
     const reasons = [...plist('Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key><string>(\S+)/g)];
     expect(reasons.map(([, subject, firstWord]) => [subject, firstWord])).toEqual([
       ['Camera', 'Steadwell'],
+      ['FaceID', 'Steadwell'],
       ['PhotoLibrary', 'Steadwell'],
     ]);
   });
@@ -127,6 +144,36 @@ describe('the iOS project', () => {
     );
     expect(plist('Info.plist')).toContain('BGTaskSchedulerPermittedIdentifiers');
     expect(plist('Steadwell.entitlements')).toContain('usernotifications.time-sensitive</key><true/>');
+  });
+
+  it('adopts scenes, and starts React Native without one through a method that it has', () => {
+    const delegate = generated('ios/Steadwell/AppDelegate.swift');
+    const header = readFileSync(join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'), 'utf8');
+
+    expect(plist('Info.plist')).toContain('<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate<');
+    expect(delegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+    expect(delegate).toMatch(/let factory = .*initializeReactHost\(\s*launchOptions:.*bundleConfiguration:.*devMenuConfiguration:/s);
+    expect(header).toMatch(/initializeReactHostWithLaunchOptions:[^:]+bundleConfiguration:[^:]+devMenuConfiguration:[^:]+;/);
+  });
+
+  it('links the modules that repeat an alert, lock the app and hide it in the switcher', async () => {
+    expect(await linkedSwiftModules()).toEqual(
+      expect.arrayContaining(['DailyRepeatModule', 'LocalAuthenticationModule', 'ScreenCaptureModule']),
+    );
+  });
+
+  it('has a share extension for PDFs and pictures, in one app group with the app', () => {
+    const extension = (name: string) => generated(`ios/expo-sharing-extension/${name}`);
+
+    expect(extension('Info.plist')).toMatch(/NSExtensionActivationRule.*com\.adobe\.pdf.*public\.image/s);
+    expect(extension('expo-sharing-extension.entitlements')).toContain('group.app.steadwell');
+    expect(plist('Steadwell.entitlements')).toContain('group.app.steadwell');
+    expect(generated('ios/Steadwell.xcodeproj/project.pbxproj')).toContain('app.steadwell.share');
+  });
+
+  it('turns with the phone', () => {
+    expect(plist('Info.plist')).toMatch(/UISupportedInterfaceOrientations<\/key><array>(<string>\w+<\/string>)*<string>\w+LandscapeLeft/);
   });
 
   it('asks for time to record a reminder’s button, around a method that notifee has', () => {

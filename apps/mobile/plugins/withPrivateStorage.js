@@ -1,9 +1,6 @@
-const {
-  AndroidConfig,
-  CodeGenerator,
-  withAppDelegate,
-  withGradleProperties,
-} = require('expo/config-plugins');
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+const { addToLaunch } = require('./addToLaunch');
 
 /** Android's default of 6 MB holds only a few years of a busy plan. */
 const ASYNC_STORAGE_MB = '512';
@@ -28,18 +25,4 @@ const withRoomForHistory = (config) =>
   });
 
 /** @type {import('expo/config-plugins').ConfigPlugin} */
-const withDocumentsOutOfBackups = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: EXCLUDE_DOCUMENTS,
-      tag: 'steadwell-backups',
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      comment: '//',
-    }).contents;
-    return mod;
-  });
-
-/** @type {import('expo/config-plugins').ConfigPlugin} */
-module.exports = (config) => withDocumentsOutOfBackups(withRoomForHistory(config));
+module.exports = (config) => addToLaunch(withRoomForHistory(config), 'steadwell-backups', EXCLUDE_DOCUMENTS);

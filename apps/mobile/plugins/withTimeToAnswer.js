@@ -1,4 +1,4 @@
-const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+const { addToLaunch } = require('./addToLaunch');
 
 // Notifee makes itself the notification delegate again and again, and passes none of its own notifications
 // on, so its method is wrapped. Should that method ever be renamed, this does nothing.
@@ -20,15 +20,4 @@ const STAY_AWAKE = `    let onAnswer = NSSelectorFromString("userNotificationCen
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
-module.exports = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: STAY_AWAKE,
-      tag: 'steadwell-time-to-answer',
-      anchor: /let factory = ExpoReactNativeFactory/,
-      offset: 0,
-      comment: '//',
-    }).contents;
-    return mod;
-  });
+module.exports = (config) => addToLaunch(config, 'steadwell-time-to-answer', STAY_AWAKE);

@@ -18,7 +18,7 @@ export function useArrivals(): void {
     void collectIncomingFiles();
     return () => {
       stopOpening();
-      for (const listener of listeners) listener?.remove();
+      for (const listener of listeners) listener.remove();
       useIncomingFiles.setState(useIncomingFiles.getInitialState());
     };
   }, []);
