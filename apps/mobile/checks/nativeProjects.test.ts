@@ -90,7 +90,9 @@ describe('the Android project', () => {
   });
 
   it('is offered for one or several shared PDFs and pictures, in the task that is running', () => {
-    const filters = manifest().split('<intent-filter').filter((filter) => filter.includes('action.SEND'));
+    const filters = manifest()
+      .split('<intent-filter')
+      .filter((filter) => filter.includes('action.SEND'));
     expect(filters.map((filter) => filter.match(/SEND\w*|(?<=mimeType=")[^"]+/g))).toEqual([
       ['SEND', 'application/pdf', 'image/*'],
       ['SEND_MULTIPLE', 'application/pdf', 'image/*'],
@@ -148,13 +150,22 @@ describe('the iOS project', () => {
 
   it('adopts scenes, and starts React Native without one through a method that it has', () => {
     const delegate = generated('ios/Steadwell/AppDelegate.swift');
-    const header = readFileSync(join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'), 'utf8');
+    const header = readFileSync(
+      join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'),
+      'utf8',
+    );
 
-    expect(plist('Info.plist')).toContain('<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate<');
+    expect(plist('Info.plist')).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate<',
+    );
     expect(delegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
     expect(delegate).not.toContain('startReactNative');
-    expect(delegate).toMatch(/let factory = .*initializeReactHost\(\s*launchOptions:.*bundleConfiguration:.*devMenuConfiguration:/s);
-    expect(header).toMatch(/initializeReactHostWithLaunchOptions:[^:]+bundleConfiguration:[^:]+devMenuConfiguration:[^:]+;/);
+    expect(delegate).toMatch(
+      /let factory = .*initializeReactHost\(\s*launchOptions:.*bundleConfiguration:.*devMenuConfiguration:/s,
+    );
+    expect(header).toMatch(
+      /initializeReactHostWithLaunchOptions:[^:]+bundleConfiguration:[^:]+devMenuConfiguration:[^:]+;/,
+    );
   });
 
   it('links the modules that repeat an alert, lock the app and hide it in the switcher', async () => {
@@ -173,7 +184,9 @@ describe('the iOS project', () => {
   });
 
   it('turns with the phone', () => {
-    expect(plist('Info.plist')).toMatch(/UISupportedInterfaceOrientations<\/key><array>(<string>\w+<\/string>)*<string>\w+LandscapeLeft/);
+    expect(plist('Info.plist')).toMatch(
+      /UISupportedInterfaceOrientations<\/key><array>(<string>\w+<\/string>)*<string>\w+LandscapeLeft/,
+    );
   });
 
   it('asks for time to record a reminder’s button, around a method that notifee has', () => {

@@ -1,23 +1,15 @@
 import notifee, {
   AlarmType,
-  AndroidNotificationSetting,
-  AuthorizationStatus,
   EventType,
-  IOSShowPreviewsSetting,
   TriggerType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import { alertButtonIdSchema, type Alert, type HeldAlerts } from '@steadwell/domain/reminders';
-import { Linking, Platform } from 'react-native';
+import { alertButtonIdSchema, inFiringOrder, type Alert, type HeldAlerts } from '@steadwell/domain/reminders';
+import { requireNativeModule } from 'expo';
 
 import { reportError } from '@/services/crashReports';
-import {
-  toAlert,
-  type AlertAnswer,
-  type ReminderPermissions,
-  type ReminderScheduler,
-} from '@/services/reminders/reminderScheduler';
+import { toAlert, type AlertAnswer, type ReminderScheduler } from '@/services/reminders/reminderScheduler';
 
 import {
   alertIn,
@@ -27,10 +19,17 @@ import {
   iosNotification,
   namesIdOf,
   QUIET_CHANNEL,
-  REMINDER_CHANNEL,
 } from './notifeeContent';
+import { consent, createChannels, IS_IOS, openSettings, permissions } from './notifeeSettings';
 
-const IS_IOS = Platform.OS === 'ios';
+/** The Swift module in `modules/daily-repeat`. */
+interface DailyRepeat {
+  repeatDaily(id: string, hour: number, minute: number): Promise<void>;
+}
+
+const IOS_PLACES = 64;
+/** Android refuses an app's 501st alarm. Each one held is set again as the app starts, so we stay well below. */
+const ANDROID_PLACES = 300;
 
 /** Notifee refuses a time that has passed, and iOS cuts a trigger down to its whole second. */
 const SOONEST_MS = 2000;
@@ -65,7 +64,7 @@ async function prepare(alert: Alert): Promise<void> {
     [...pending, ...shown, alert].map(categoryOf).map((category) => [category.id, category]),
   );
   await notifee.setNotificationCategories([...categories.values()]);
-  await notifee.createChannels([REMINDER_CHANNEL, QUIET_CHANNEL]);
+  await createChannels();
   preparedCategories = new Set(categories.keys());
 }
 
@@ -75,24 +74,14 @@ async function setTrigger(alert: Alert): Promise<void> {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(Date.parse(alert.fireAt), Date.now() + SOONEST_MS),
     // Without the permission notifee sets an inexact alarm instead, and makes it exact once that is granted.
-    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    // An alarm clock is what battery managers respect most, but it shows in the status bar, so only doses get it.
+    alarmManager: {
+      type: alert.vital ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
+    },
   });
-}
-
-async function consent(status: AuthorizationStatus): Promise<ReminderPermissions['notifications']> {
-  if (status === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
-  const isDenied =
-    status === AuthorizationStatus.DENIED || (await notifee.isChannelBlocked(REMINDER_CHANNEL.id));
-  return isDenied ? 'denied' : 'granted';
-}
-
-async function permissions(): Promise<ReminderPermissions> {
-  const { authorizationStatus, android, ios } = await notifee.getNotificationSettings();
-  return {
-    notifications: await consent(authorizationStatus),
-    exactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
-    readableWhenLocked: IS_IOS && ios.showPreviews === IOSShowPreviewsSetting.ALWAYS,
-  };
+  if (!alert.daily) return;
+  const [hour = 0, minute = 0] = alert.daily.time.split(':').map(Number);
+  await requireNativeModule<DailyRepeat>('DailyRepeat').repeatDaily(alert.id, hour, minute);
 }
 
 /** On Android the names come and go with the notification that rings. */
@@ -119,12 +108,15 @@ function answerIn({ type, detail }: Event): AlertAnswer | null {
 
 /** Reminders as notifee trigger notifications, which the system delivers with the app closed. */
 export const reminderScheduler: ReminderScheduler = {
-  capacity: IS_IOS ? 64 : 50,
+  capacity: IS_IOS ? IOS_PLACES : ANDROID_PLACES,
+  // Android starts the app at each delivery, so its queue never runs out.
+  repeatsDaily: IS_IOS,
   held,
   permissions,
+  openSettings,
 
   async schedule(...reminder) {
-    if ((await permissions()).notifications !== 'granted') return 'denied';
+    if ((await consent()) !== 'granted') return 'denied';
     await setTrigger(toAlert(...reminder));
     return 'scheduled';
   },
@@ -132,7 +124,7 @@ export const reminderScheduler: ReminderScheduler = {
   cancel: (actionId) => notifee.cancelTriggerNotification(actionId),
 
   async show(alert, { quietly }) {
-    if ((await permissions()).notifications !== 'granted') return;
+    if ((await consent()) !== 'granted') return;
     await prepare(alert);
     await notifee.displayNotification(toNotification(alert, quietly));
   },
@@ -142,19 +134,12 @@ export const reminderScheduler: ReminderScheduler = {
   // A force-stop, or taking away exact alarms, erases Android's alarms while notifee keeps its list of them.
   // On iOS a trigger is a time on the wall clock, which is another instant in another zone.
   async rearm() {
-    for (const alert of (await held()).pending)
+    for (const alert of inFiringOrder((await held()).pending))
       if (Date.parse(alert.fireAt) > Date.now() + SOONEST_MS) await setTrigger(alert);
   },
 
   async requestPermission() {
     await notifee.requestPermission();
-  },
-
-  openSettings(page) {
-    if (IS_IOS) return Linking.openSettings();
-    return page === 'exactAlarms'
-      ? notifee.openAlarmPermissionSettings()
-      : notifee.openNotificationSettings();
   },
 
   listen(listener) {

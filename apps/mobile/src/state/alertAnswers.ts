@@ -1,6 +1,6 @@
 import { reminderScheduler } from '@impl/reminders';
 import { decisionRecord, findAction, type Action, type Clock } from '@steadwell/domain/plan';
-import { SNOOZE_MINUTES, type Alert } from '@steadwell/domain/reminders';
+import { asLastRung, SNOOZE_MINUTES, type Alert } from '@steadwell/domain/reminders';
 import { addMinutes } from 'date-fns/addMinutes';
 import { create } from 'zustand';
 
@@ -21,10 +21,10 @@ function isMeasurement({ item }: Action): boolean {
 }
 
 /** What was decided since the alert rang, here or on another device, stands. */
-async function undecidedActions({ actions, fireAt }: Alert, clock: Clock): Promise<Action[]> {
-  const plan = await loadPlanSince(currentAccount(), new Date(fireAt));
-  return actions
-    .flatMap((action) => findAction(plan, action, clock) ?? [])
+async function undecidedActions(alert: Alert, clock: Clock): Promise<Action[]> {
+  const plan = await loadPlanSince(currentAccount(), new Date(alert.fireAt));
+  return asLastRung(alert, plan, clock)
+    .actions.flatMap((action) => findAction(plan, action, clock) ?? [])
     .filter(({ status }) => status === 'pending' || status === 'missed');
 }
 

@@ -1,9 +1,11 @@
 import { reminderScheduler } from '@impl/reminders';
 import { supplyHistoryFrom, zoneRevisions, type Clock, type Plan } from '@steadwell/domain/plan';
 import { testAlert, type Alert } from '@steadwell/domain/reminders';
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { deviceZone } from '@/core/calendar';
 import { AppError } from '@/core/errors';
@@ -26,11 +28,16 @@ export const TEST_ALERT_SECONDS = 5;
 /** Decisions are stored by UTC day, and an action stays open past its own. */
 const MARGIN_DAYS = 3;
 
+/** An alert on display goes within this time of its dose being missed. */
+const PASS_LASTS_MS = 10 * MINUTE_MS;
+
 interface Reminders {
   /** Null until the first pass. */
   readonly permissions: ReminderPermissions | null;
   readonly upcoming: readonly Alert[];
   readonly hideNames: boolean;
+  readonly checkShown: boolean;
+  readonly lastPass: Clock | null;
   /** The last pass could not set every alert. */
   readonly failed: boolean;
 }
@@ -39,6 +46,8 @@ export const useReminders = create<Reminders>(() => ({
   permissions: null,
   upcoming: [],
   hideNames: false,
+  checkShown: false,
+  lastPass: null,
   failed: false,
 }));
 
@@ -87,15 +96,17 @@ async function bringUpToDate(account: Account): Promise<void> {
   const permissions = await reminderScheduler.permissions();
   const options = { ...choices, hideNames: choices.hideNames || permissions.readableWhenLocked === true };
   const { wanted, denied, failed } = await reconcile(reminderScheduler, plan, deviceClock, options);
-  if (permissions.notifications === 'granted') await rearmIfDue(account, clock).catch(reportError);
   if (account.signal.aborted) return;
   const isRefused = denied && permissions.notifications === 'granted';
   useReminders.setState({
     permissions: isRefused ? { ...permissions, notifications: 'denied' } : permissions,
     upcoming: wanted,
     hideNames: choices.hideNames,
+    checkShown: choices.checkShown === true,
+    lastPass: clock,
     failed,
   });
+  if (permissions.notifications === 'granted') await rearmIfDue(account, clock).catch(reportError);
 }
 
 /** Brings the device's alerts in line with the plan. A failure shows in `useReminders` alone. */
@@ -109,6 +120,19 @@ export const refreshReminders = coalesce(() =>
     });
   }),
 );
+
+/** For what raises no event: a new zone, a changed setting, or an alert's time going by. A pass is too dear to poll. */
+export async function refreshRemindersIfStale(): Promise<void> {
+  const { lastPass, permissions, upcoming, failed } = useReminders.getState();
+  const { now, zone } = deviceClock();
+  const isCurrent =
+    !failed &&
+    lastPass?.zone === zone &&
+    Math.abs(now.getTime() - lastPass.now.getTime()) < PASS_LASTS_MS &&
+    upcoming.slice(0, 1).every(({ fireAt }) => new Date(fireAt) > now) &&
+    shallow(permissions, await reminderScheduler.permissions().catch(() => null));
+  if (!isCurrent) await refreshReminders();
+}
 
 export function clearReminders(): Promise<void> {
   return inTurn(() => removeAllAlerts(reminderScheduler).catch(reportError));

@@ -10,7 +10,8 @@ import { keepOnlyCached } from '@/services/files/fileCache';
 import { watchNetwork } from '@/services/network';
 
 import { setOnline } from './connection';
-import { refreshReminders } from './reminders';
+import { useDisplay } from './display';
+import { refreshReminders, refreshRemindersIfStale } from './reminders';
 import { checkFilesAfterRestore } from './restoredFiles';
 import { refreshProfile } from './session';
 import { runSync, useSyncStatus } from './sync';
@@ -76,7 +77,6 @@ function regularly(task: () => void): Stop {
   return () => clearInterval(timer);
 }
 
-/** The regular check catches a change of zone or of a permission, which raises no event. */
 export function keepReminding(account: Account): Stop {
   const { records } = account;
   const refresh = (): void => void refreshReminders();
@@ -90,7 +90,8 @@ export function keepReminding(account: Account): Stop {
   return stopAll([
     afterChangesTo(account, plan, refreshReminders),
     onEnteringOrLeaving(refresh),
-    regularly(refresh),
+    useDisplay.subscribe(refresh),
+    regularly(() => void refreshRemindersIfStale()),
   ]);
 }
 

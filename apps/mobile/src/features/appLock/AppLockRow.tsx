@@ -14,7 +14,12 @@ export function AppLockRow(): ReactElement {
   const change = useMutation({ mutationFn: (value: boolean) => switchAppLock(value), networkMode: 'always' });
   return (
     <>
-      <ListRow icon="lock-closed-outline" title="App lock" value={isOn ? 'On' : 'Off'} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="lock-closed-outline"
+        title="App lock"
+        value={isOn ? 'On' : 'Off'}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet visible={isOpen} title="App lock" onClose={() => setIsOpen(false)}>
         <SwitchRow
           label="Lock Steadwell"
@@ -23,7 +28,9 @@ export function AppLockRow(): ReactElement {
           onChange={(value) => change.mutate(value)}
         />
         {change.isError && <Banner tone="error" message={describeError(change.error)} />}
-        <Text variant="caption">{HIDDEN} Reminders ring as usual, and Taken, Skip and Snooze need no unlocking.</Text>
+        <Text variant="caption">
+          {HIDDEN} Reminders ring as usual, and Taken, Skip and Snooze need no unlocking.
+        </Text>
       </Sheet>
     </>
   );

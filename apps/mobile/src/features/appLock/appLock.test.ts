@@ -15,9 +15,12 @@ import { launchApp, settle } from '../../../test/wholeApp';
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture', () =>
   Object.fromEntries(
-    ['preventScreenCapture', 'allowScreenCapture', 'enableAppSwitcherProtection', 'disableAppSwitcherProtection'].map(
-      (name) => [`${name}Async`, jest.fn(async () => {})],
-    ),
+    [
+      'preventScreenCapture',
+      'allowScreenCapture',
+      'enableAppSwitcherProtection',
+      'disableAppSwitcherProtection',
+    ].map((name) => [`${name}Async`, jest.fn(async () => {})]),
   ),
 );
 
@@ -65,7 +68,9 @@ test('once it is switched on, the app is covered in the switcher and locks after
   ownerAnswers(false);
   await appBecomes('inactive');
   expect(screen.getByTestId('lock-cover')).toBeOnTheScreen();
-  expect(Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync).toHaveBeenCalled();
+  expect(
+    Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
+  ).toHaveBeenCalled();
 
   await leaveFor(20);
   expect(screen.queryByTestId('lock-cover')).toBeNull();

@@ -19,7 +19,7 @@ async function renderWith(allowed: ReminderPermissions, reminderOn = true) {
 
 test.each([
   ['Reminders are off', 'notifications', { notifications: 'denied', exactAlarms: false }],
-  ['Reminders may come late', 'exactAlarms', { notifications: 'granted', exactAlarms: false }],
+  ['Reminders may not ring', 'exactAlarms', { notifications: 'granted', exactAlarms: false }],
 ] as const)('“%s” leads to its setting, and goes once that is allowed', async (title, page, allowed) => {
   await renderWith(allowed);
   expect(screen.getByText(title)).toBeVisible();

@@ -1,20 +1,9 @@
-import { FOLLOW_UP_MINUTES } from '@steadwell/domain/reminders';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Screen,
-  SectionLabel,
-  SkeletonList,
-  SwitchRow,
-  Text,
-} from '@/components';
+import { Banner, Button, Card, Screen, SectionLabel, SkeletonList, SwitchRow } from '@/components';
 import { attempt } from '@/components/overlay/attempt';
+import { goBack } from '@/core/navigation';
 import {
   changeChoices,
   refreshReminders,
@@ -23,42 +12,34 @@ import {
   useReminders,
 } from '@/state/reminders';
 
-import { WHEN_THEY_RING } from './platformWording';
-import { ProblemBanner, settingsAction } from './ProblemBanner';
+import { settingsRemedy } from './checks';
+import { FailureBanner } from './FailureBanner';
+import { ReminderCheck } from './ReminderCheck';
 import { UpcomingAlerts } from './UpcomingAlerts';
 
 function test(): void {
   void attempt(sendTestAlert(), `A test alert will ring in ${TEST_ALERT_SECONDS} seconds.`);
 }
 
-function AllowedCard(): ReactElement {
+function CheckAndTest(): ReactElement {
+  const permissions = useReminders((reminders) => reminders.permissions);
+  const failed = useReminders((reminders) => reminders.failed);
+  if (!permissions) return failed ? <FailureBanner /> : <SkeletonList rows={3} />;
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile name="notifications" tone="good" />
-        <Column gap="xs" grow>
-          <Text variant="heading">Reminders are on</Text>
-          <Text color="textSecondary">
-            {WHEN_THEY_RING} A medicine that you haven’t ticked rings once more, {FOLLOW_UP_MINUTES} minutes
-            after it was due.
-          </Text>
-        </Column>
-      </Row>
-    </Card>
+    <>
+      <ReminderCheck permissions={permissions} />
+      {permissions.notifications === 'granted' && (
+        <Button label="Send a test alert" icon="paper-plane-outline" variant="tinted" onPress={test} />
+      )}
+    </>
   );
 }
 
-export function RemindersScreen(): ReactElement {
-  const notifications = useReminders(({ permissions }) => permissions?.notifications);
+function Privacy(): ReactElement {
   const hideNames = useReminders((reminders) => reminders.hideNames);
   const isExposed = useReminders(({ permissions }) => permissions?.readableWhenLocked);
-  useEffect(() => void refreshReminders(), []);
-
   return (
-    <Screen title="Reminders" backTo="/profile">
-      <ProblemBanner />
-      {notifications === 'granted' && <AllowedCard />}
-      <Button label="Send a test alert" icon="paper-plane-outline" variant="tinted" onPress={test} />
+    <>
       <SectionLabel title="Privacy" />
       <Card>
         <SwitchRow
@@ -73,11 +54,36 @@ export function RemindersScreen(): ReactElement {
           icon="lock-closed-outline"
           title="Names are left out"
           message="This phone shows alerts in full while it is locked. To have names, set Show Previews to When Unlocked for Steadwell."
-          action={settingsAction('notifications')}
+          action={settingsRemedy('notifications')}
         />
       )}
-      <SectionLabel title="Next alerts" />
-      {notifications === undefined ? <SkeletonList rows={3} /> : <UpcomingAlerts />}
+    </>
+  );
+}
+
+/** With `?first=1` it is the check alone, as it opens after a phone's first reminder. */
+export function RemindersScreen(): ReactElement {
+  const { first } = useLocalSearchParams<{ first?: string }>();
+  const willRing = useReminders(({ permissions }) => permissions?.notifications === 'granted');
+  useEffect(() => void refreshReminders(), []);
+
+  if (first) {
+    return (
+      <Screen
+        title="Will reminders ring?"
+        subtitle="Check once. This stays under Profile → Reminders."
+        footer={<Button label="Done" onPress={() => goBack()} />}
+      >
+        <CheckAndTest />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Reminders" backTo="/profile">
+      <CheckAndTest />
+      {willRing && <SectionLabel title="Next alerts" />}
+      {willRing && <UpcomingAlerts />}
+      <Privacy />
     </Screen>
   );
 }

@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState, ListGroup, ListRow, Text, type IconName } from '@/components';
-import { toCalendarDate } from '@/core/calendar';
-import { formatDate, formatMoment } from '@/core/format';
+import { formatMoment } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { useReminders } from '@/state/reminders';
 
-const MAX_LISTED = 12;
+const MAX_LISTED = 6;
 
 /** Follow-ups ring only if a dose goes unanswered, so they aren't listed. */
 const LISTED: Partial<Record<Alert['kind'], { icon: IconName; note?: string }>> = {
@@ -21,7 +20,6 @@ export function UpcomingAlerts(): ReactElement {
   const today = useToday();
   const upcoming = useReminders((reminders) => reminders.upcoming);
   const listed = upcoming.filter(({ kind }) => LISTED[kind]).slice(0, MAX_LISTED);
-  const last = upcoming.find(({ kind }) => kind === 'last');
 
   if (listed.length === 0) {
     return (
@@ -34,23 +32,15 @@ export function UpcomingAlerts(): ReactElement {
     );
   }
   return (
-    <>
-      <ListGroup>
-        {listed.map(({ id, kind, title, fireAt }) => (
-          <ListRow
-            key={id}
-            icon={LISTED[kind]?.icon}
-            title={title}
-            subtitle={[formatMoment(fireAt, today), LISTED[kind]?.note].filter(Boolean).join(' · ')}
-          />
-        ))}
-      </ListGroup>
-      {last && (
-        <Text variant="caption">
-          Alerts are planned up to {formatDate(toCalendarDate(last.fireAt))}. More are added each time you
-          open Steadwell or answer one.
-        </Text>
-      )}
-    </>
+    <ListGroup>
+      {listed.map(({ id, kind, title, fireAt }) => (
+        <ListRow
+          key={id}
+          icon={LISTED[kind]?.icon}
+          title={title}
+          subtitle={[formatMoment(fireAt, today), LISTED[kind]?.note].filter(Boolean).join(' · ')}
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -10,6 +10,8 @@ const KEY = 'reminders';
 const choicesSchema = z.object({
   snoozes: z.record(z.string(), timestampSchema),
   hideNames: z.boolean(),
+  /** The check of the phone's settings has opened by itself. */
+  checkShown: z.boolean().optional(),
   zone: z.string(),
   /** Since when the device has been in `zone`. */
   arrivedAt: timestampSchema,
@@ -20,11 +22,12 @@ export function writeChoices(shelf: Shelf, choices: DeviceChoices): Promise<void
   return shelf.set(KEY, choices);
 }
 
-/** Also notes an arrival in a new zone. */
+/** Also notes an arrival in a new zone. A device that has just signed in has made no journey. */
 export async function readChoices(shelf: Shelf, { now, zone }: Clock): Promise<DeviceChoices> {
   const stored = await shelf.get(KEY, choicesSchema);
   if (stored?.zone === zone) return stored;
-  const arrived = { snoozes: {}, hideNames: false, ...stored, zone, arrivedAt: now.toISOString() };
+  const arrivedAt = (stored ? now : new Date(0)).toISOString();
+  const arrived = { snoozes: {}, hideNames: false, ...stored, zone, arrivedAt };
   await writeChoices(shelf, arrived);
   return arrived;
 }

@@ -26,12 +26,12 @@ export async function reconcile(
   scheduler: ReminderScheduler,
   plan: Plan,
   readClock: () => Clock,
-  options: Omit<AlertOptions, 'capacity'>,
+  options: Omit<AlertOptions, 'capacity' | 'repeatsDaily'>,
 ): Promise<{ wanted: Alert[]; denied: boolean; failed: boolean }> {
-  const { capacity } = scheduler;
+  const { capacity, repeatsDaily } = scheduler;
   const held = await scheduler.held();
   // Read second, or an alert that rang in between would look lost and be set again.
-  const { wanted, changes } = alertChanges(held, plan, readClock(), { ...options, capacity });
+  const { wanted, changes } = alertChanges(held, plan, readClock(), { ...options, capacity, repeatsDaily });
   const outcome = { wanted, denied: false, failed: false };
   for (const change of changes) {
     if (outcome.denied && change.step === 'schedule') continue;

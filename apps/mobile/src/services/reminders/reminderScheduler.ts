@@ -4,15 +4,30 @@ export type AlertDetails = Omit<Alert, 'id' | 'fireAt' | 'title'>;
 
 const NO_DETAILS: AlertDetails = { kind: 'due', body: '', actions: [], buttons: [] };
 
-export interface ReminderPermissions {
+/** What can silence a phone that allows notifications, the gravest first. */
+export const PHONE_SETTINGS = [
+  'exactAlarms',
+  'sound',
+  'lockScreen',
+  'powerManager',
+  'battery',
+  'doNotDisturb',
+  'focus',
+  'backgroundRefresh',
+] as const;
+export type PhoneSetting = (typeof PHONE_SETTINGS)[number];
+
+/** True where a setting lets reminders through. Some the system doesn't show to apps. */
+export type SettingState = boolean | 'unreadable';
+
+/** A setting that this device doesn't have is absent. */
+export interface ReminderPermissions extends Readonly<Partial<Record<PhoneSetting, SettingState>>> {
   readonly notifications: 'granted' | 'denied' | 'unasked';
-  /** Without them Android may deliver an alert late. */
-  readonly exactAlarms: boolean;
   /** The system shows an alert's text to anyone, and has no private place for it. */
   readonly readableWhenLocked?: boolean;
 }
 
-export type SettingsPage = 'notifications' | 'exactAlarms';
+export type SettingsPage = 'notifications' | PhoneSetting;
 
 /** The user pressed the alert itself, which is `open`, or one of its buttons. */
 export interface AlertAnswer {
@@ -27,6 +42,8 @@ export type AlertListener = (answer: AlertAnswer | null) => Promise<void>;
 export interface ReminderScheduler {
   /** How many pending alerts the system honours. */
   readonly capacity: number;
+  /** It honours an alert's `daily`. */
+  readonly repeatsDaily?: boolean;
   /** Replaces any pending alert with that id. Actions that share an alert go by the id of the first. */
   schedule(
     actionId: string,

@@ -21,7 +21,13 @@ function SharpPicture({ uri, title }: Pick<FileViewProps, 'uri' | 'title'>): Rea
   const excess = SHARP_PIXELS / PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height));
   return (
     // Turning the phone starts afresh, with the whole page in view.
-    <ReactNativeZoomableView key={width} minZoom={1} maxZoom={MAX_ZOOM} zoomStep={1.5} visualTouchFeedbackEnabled={false}>
+    <ReactNativeZoomableView
+      key={width}
+      minZoom={1}
+      maxZoom={MAX_ZOOM}
+      zoomStep={1.5}
+      visualTouchFeedbackEnabled={false}
+    >
       <Image
         source={{ uri }}
         accessibilityLabel={title}
