@@ -3,13 +3,13 @@ import {
   buildTrends,
   changeAt,
   methodChanges,
-  readingIn,
   scaleOfTrend,
   showPoint,
   siblingsOf,
   type Trend,
   trendSections,
   unitsOfTrend,
+  valueIn,
 } from '@steadwell/domain/trends';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -38,7 +38,7 @@ describe('one line across laboratories', () => {
     const [point] = shown(trendOf(numberRow('CRP', 0.5, 'mg/L', [null, 5], '<')));
     expect(point).toMatchObject({
       label: '<0.5',
-      reading: { comparator: '<' },
+      shown: { comparator: '<' },
       biomarker: { flag: 'normal' },
     });
   });
@@ -47,7 +47,7 @@ describe('one line across laboratories', () => {
     const [point] = shown(trendOf(numberRow('eGFR', 52, 'mL/min/1.73m2', [60, null])));
     expect(point).toMatchObject({
       range: '60 or more',
-      reading: { refLow: 60, refHigh: null },
+      shown: { refLow: 60, refHigh: null },
       biomarker: { flag: 'low' },
     });
   });
@@ -158,7 +158,7 @@ describe('one line across laboratories', () => {
       const trend = trendOf(...rows);
       const { biomarker } = trend.latest;
       for (const scale of biomarker.analyte!.scales) {
-        expect(flagOf(readingIn(biomarker, scale))).toBe(biomarker.flag);
+        expect(flagOf(valueIn(biomarker, scale))).toBe(biomarker.flag);
         expect(changeAt(trend, undefined, scale.unit)?.direction).toBe(changeAt(trend)?.direction);
       }
     });

@@ -1,18 +1,36 @@
 import type { LabResult } from '@steadwell/domain/labs';
-import { buildTrends, type Trend } from '@steadwell/domain/trends';
+import type { Preferences } from '@steadwell/domain/records';
+import {
+  samplePoints,
+  type Trend,
+  type TrendPoint,
+  trendsOfPoints,
+  unitOfSystem,
+} from '@steadwell/domain/trends';
 
 import { useRecords } from './records';
 
-/** Every screen shares one build for each state of the lab results. */
-const built = new WeakMap<readonly LabResult[], ReadonlyMap<string, Trend>>();
-
-function trendsOf(results: readonly LabResult[]): ReadonlyMap<string, Trend> {
-  const trends = built.get(results) ?? buildTrends(results);
-  built.set(results, trends);
-  return trends;
+interface Built {
+  readonly points: readonly TrendPoint[];
+  readonly trends: ReadonlyMap<string, Trend>;
 }
 
-export function useTrends(): { trends: ReadonlyMap<string, Trend>; loaded: boolean } {
+/** Every screen shares one build for each state of the lab results. */
+const builds = new WeakMap<readonly LabResult[], Built>();
+
+function build(results: readonly LabResult[]): Built {
+  const points = samplePoints(results);
+  const built = { points, trends: trendsOfPoints(points) };
+  builds.set(results, built);
+  return built;
+}
+
+export function useTrends(): Built & { loaded: boolean } {
   const { records, loaded } = useRecords('lab-results');
-  return { trends: trendsOf(records), loaded };
+  return { ...(builds.get(records) ?? build(records)), loaded };
+}
+
+/** The unit that a trend is shown in everywhere. Undefined means as its latest report printed it. */
+export function chosenUnit(trend: Trend, { trends, glucoseUnit }: Preferences): string | undefined {
+  return trends?.[trend.key]?.unit ?? (trend.key === 'glucose' ? glucoseUnit : null) ?? unitOfSystem(trend);
 }

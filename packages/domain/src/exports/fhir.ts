@@ -6,15 +6,19 @@ import type {
   Patient,
   Quantity,
 } from '@medplum/fhirtypes';
+import { v5 as uuidOf } from 'uuid';
 
-import type { Profile } from '../api';
 import { type Biomarker, DISCLAIMER, type Flag, type LabResult, rangeLabel, resultLabel } from '../labs';
-import { printedScaleOf, readingIn, readyInOrder } from '../trends';
+import { groupBy } from '../plan/groupBy';
+import type { HealthProfile } from '../records';
+import { printedScaleOf, readyInOrder, type TrendPoint, valueIn } from '../trends';
 import { ucumOf } from './ucum';
 
 const LOINC = 'http://loinc.org';
 const UCUM = 'http://unitsofmeasure.org';
 const HL7 = 'http://terminology.hl7.org/CodeSystem';
+/** HL7's extension for the same quantity in another unit. */
+const TRANSLATION = 'http://hl7.org/fhir/StructureDefinition/iso21090-PQ-translation';
 
 const INTERPRETATIONS: Readonly<Record<Flag, readonly [usual: string, critical: string]>> = {
   low: ['L', 'LL'],
@@ -38,34 +42,55 @@ function interpretationOf({ flag, critical }: Biomarker): CodeableConcept[] | un
   ];
 }
 
-/** A LOINC code fixes the kind of unit, so a coded result is given in its code's unit. */
+/** A LOINC code fixes the kind of unit, so a coded result is given in its code's unit, with the printed one inside. */
 function findingOf(row: Biomarker): Pick<Observation, 'valueQuantity' | 'valueString' | 'referenceRange'> {
-  const reading = readingIn(row, row.analyte?.scales[0] ?? printedScaleOf(row));
-  const coded = row.analyte && { system: UCUM, code: ucumOf(reading.unit) };
-  const quantity = (value: number | null): Quantity | undefined =>
-    value === null ? undefined : { value, unit: reading.unit || undefined, ...coded };
-  const text = rangeLabel({ ...reading, refText: row.refText });
+  const shown = valueIn(row, row.analyte?.scales[0] ?? printedScaleOf(row));
+  const coded = row.analyte && { system: UCUM, code: ucumOf(shown.unit) };
+  const quantity = (field: 'value' | 'refLow' | 'refHigh'): Quantity | undefined => {
+    const [value, printed] = [shown[field], row[field]];
+    if (value === null || printed === null) return undefined;
+    const asPrinted = { url: TRANSLATION, valueQuantity: { value: printed, unit: row.unit || undefined } };
+    return {
+      value,
+      unit: shown.unit || undefined,
+      ...coded,
+      extension: shown.unit === row.unit ? undefined : [asPrinted],
+    };
+  };
+  const text = rangeLabel({ ...shown, refText: row.refText });
   return {
-    ...(reading.value === null
+    ...(shown.value === null
       ? { valueString: row.text ?? undefined }
-      : { valueQuantity: { ...quantity(reading.value), comparator: row.comparator ?? undefined } }),
-    referenceRange: text
-      ? [{ low: quantity(reading.refLow), high: quantity(reading.refHigh), text }]
-      : undefined,
+      : { valueQuantity: { ...quantity('value'), comparator: row.comparator ?? undefined } }),
+    referenceRange: text ? [{ low: quantity('refLow'), high: quantity('refHigh'), text }] : undefined,
   };
 }
 
-function resourcesOf(result: LabResult, patient: Patient): (DiagnosticReport | Observation)[] {
-  const common = {
-    status: result.amendedAt ? 'amended' : 'final',
-    subject: { reference: urnOf(patient) },
-    effectiveDateTime: result.sampleDate,
-    issued: result.amendedAt ?? result.reviewedAt,
-  } as const;
-  const observations = (result.biomarkers ?? []).map((row): Observation => ({
+/** An earlier column has no id of its own. */
+function idOf({ source, sampleDate, biomarker: { id, value } }: TrendPoint): string {
+  return source === 'earlierColumn' ? uuidOf(`${urnOf({ id })}/${sampleDate}/${value}`, uuidOf.URL) : id;
+}
+
+function releaseOf(result: LabResult | undefined): { status: 'amended' | 'final'; issued?: string } {
+  return { status: result?.amendedAt ? 'amended' : 'final', issued: result?.amendedAt ?? result?.reviewedAt };
+}
+
+function observationOf(point: TrendPoint, result: LabResult | undefined, patient: Patient): Observation {
+  const { source, biomarker: row, fasting, timing } = point;
+  const subject = { reference: urnOf(patient) };
+  const notes = [
+    `${source === 'patient' ? 'Entered by the patient' : 'Printed'} as ${resultLabel(row)}`,
+    source === 'earlierColumn' && 'on a later report',
+    fasting && 'fasting sample',
+    timing !== 'fasting' && timing,
+  ];
+  return {
     resourceType: 'Observation',
-    id: row.id,
-    ...common,
+    id: idOf(point),
+    ...releaseOf(result),
+    subject,
+    effectiveDateTime: point.sampleDate,
+    performer: source === 'patient' ? [subject] : undefined,
     category: [concept(`${HL7}/observation-category`, 'laboratory')],
     code: {
       ...(row.code && row.analyte && concept(LOINC, row.code, row.analyte.loincName)),
@@ -73,33 +98,50 @@ function resourcesOf(result: LabResult, patient: Patient): (DiagnosticReport | O
     },
     ...findingOf(row),
     interpretation: interpretationOf(row),
-    note: [{ text: `Printed as ${resultLabel(row)}${result.fasting ? ', fasting sample' : ''}` }],
-  }));
-  const report: DiagnosticReport = {
-    resourceType: 'DiagnosticReport',
-    id: result.id,
-    ...common,
-    category: [concept(`${HL7}/v2-0074`, 'LAB')],
-    code: concept(LOINC, '11502-2', 'Laboratory report'),
-    result: observations.map((observation) => ({ reference: urnOf(observation) })),
-    conclusion: `${result.summary ?? ''} ${DISCLAIMER}.`.trim(),
+    note: [{ text: notes.filter(Boolean).join(', ') }],
   };
-  return [report, ...observations];
 }
 
-/** Every approved result as the JSON of a FHIR R4 collection. */
+function reportOf(result: LabResult, observationIds: readonly string[], patient: Patient): DiagnosticReport {
+  return {
+    resourceType: 'DiagnosticReport',
+    id: result.id,
+    ...releaseOf(result),
+    subject: { reference: urnOf(patient) },
+    effectiveDateTime: result.sampleDate,
+    category: [concept(`${HL7}/v2-0074`, 'LAB')],
+    code: concept(LOINC, '11502-2', 'Laboratory report'),
+    result: observationIds.map((id) => ({ reference: urnOf({ id }) })),
+    conclusion: `${result.summary ?? ''} ${DISCLAIMER}.`.trim(),
+  };
+}
+
+/** The JSON of a FHIR R4 collection: an Observation for each point, and the approved reports that they are from. */
 export function resultsBundle(
+  points: readonly TrendPoint[],
   results: readonly LabResult[],
-  { id, sex, birthDate }: Pick<Profile, 'id' | 'sex' | 'birthDate'>,
+  { id, name, sex, birthDate }: Pick<HealthProfile, 'name' | 'sex' | 'birthDate'> & { readonly id: string },
   now: Date,
 ): string {
   const patient: Patient = {
     resourceType: 'Patient',
     id,
+    name: name ? [{ text: name }] : undefined,
     gender: sex ?? undefined,
     birthDate: birthDate ?? undefined,
   };
-  const resources = [patient, ...readyInOrder(results).flatMap((result) => resourcesOf(result, patient))];
+  const reports = new Map(readyInOrder(results).map((result) => [result.id, result]));
+  const links = groupBy(
+    points.flatMap((point) => point.reportIds.map((reportId) => ({ reportId, id: idOf(point) }))),
+    ({ reportId }) => reportId,
+  );
+  const resources = [
+    patient,
+    ...[...reports.values()].map((result) =>
+      reportOf(result, links.get(result.id)?.map((link) => link.id) ?? [], patient),
+    ),
+    ...points.map((point) => observationOf(point, reports.get(point.labResultId ?? ''), patient)),
+  ];
   const bundle: Bundle = {
     resourceType: 'Bundle',
     type: 'collection',

@@ -1,32 +1,36 @@
-import { type Biomarker, flagLabel, type LabResult, panelOf, referenceOf } from '../labs';
-import { readyInOrder } from '../trends';
+import { flagLabel, numberLabel, panelOf, referenceOf } from '../labs';
+import { SOURCE_LABELS, type TrendPoint } from '../trends';
 
-type Cell = string | number | null | undefined;
+type Cell = string | null | undefined;
 
-const COLUMNS: Readonly<Record<string, (row: Biomarker, result: LabResult) => Cell>> = {
+function numberCell(value: number | null | undefined, decimals?: number): Cell {
+  return typeof value === 'number' ? numberLabel(value, decimals) : null;
+}
+
+const COLUMNS: Readonly<Record<string, (row: TrendPoint['biomarker'], point: TrendPoint) => Cell>> = {
   'Sample date': (_, { sampleDate }) => sampleDate,
   Test: ({ name }) => name,
   'Printed name': ({ printedName }) => printedName,
   Panel: panelOf,
   Comparator: ({ comparator }) => comparator,
-  Value: ({ value, text }) => value ?? text,
+  Value: ({ value, text, printedDecimals }) => numberCell(value, printedDecimals?.value) ?? text,
   Unit: ({ unit }) => unit,
-  'Range low': ({ refLow }) => refLow,
-  'Range high': ({ refHigh }) => refHigh,
+  'Range low': ({ refLow, printedDecimals }) => numberCell(refLow, printedDecimals?.refLow),
+  'Range high': ({ refHigh, printedDecimals }) => numberCell(refHigh, printedDecimals?.refHigh),
   'Printed range': ({ refText }) => refText,
   Flag: flagLabel,
-  'Standard value': ({ standard }) => standard?.value,
+  'Standard value': ({ standard }) => numberCell(standard?.value),
   'Standard unit': ({ standard }) => standard?.unit,
   LOINC: ({ code }) => code,
   'LOINC name': ({ analyte }) => analyte?.loincName,
-  Fasting: (_, { fasting }) => (fasting === null ? null : String(fasting)),
-  Report: (_, { id }) => referenceOf(id),
+  Fasting: (_, { fasting }) => fasting?.toString(),
+  Report: (_, { labResultId }) => labResultId && referenceOf(labResultId),
+  Timing: (_, { timing }) => timing,
+  Source: (_, { source }) => SOURCE_LABELS[source],
 };
 
-/** A row of headings, then every approved result as it was printed, oldest first. */
-export function resultsTable(results: readonly LabResult[]): Cell[][] {
-  const rows = readyInOrder(results).flatMap((result) =>
-    (result.biomarkers ?? []).map((row) => Object.values(COLUMNS).map((cellOf) => cellOf(row, result))),
-  );
+/** A row of headings, then each point as it was printed. */
+export function resultsTable(points: readonly TrendPoint[]): Cell[][] {
+  const rows = points.map((point) => Object.values(COLUMNS).map((cellOf) => cellOf(point.biomarker, point)));
   return [Object.keys(COLUMNS), ...rows];
 }

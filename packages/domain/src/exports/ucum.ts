@@ -6,6 +6,7 @@ const SPELLINGS: readonly (readonly [ours: RegExp, ucum: string])[] = [
   [/^EU/, "{Ehrlich'U}"],
   [/Eq/, 'eq'],
   [/Osm/, 'osm'],
+  [/copies/, '{copies}'],
   [/hpf/, '[HPF]'],
   [/lpf/, '[LPF]'],
   [/24h/, '(24.h)'],

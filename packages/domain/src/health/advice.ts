@@ -1,10 +1,7 @@
-import { PRESSURE_CRISIS_ADVICE } from '../measurements';
+import { METRIC_LABELS } from '../measurements';
 import { HEALTH_DOMAINS, type QuestionnaireResponse, type Recommendation } from '../records';
 import type { Concern } from './concerns';
 import { DOMAIN_LABELS, latestResponseFor } from './scores';
-
-const HIGH_PRESSURE_ADVICE =
-  'One high reading says little. Measure morning and evening for a week, seated and rested, and show the readings to a clinician.';
 
 export interface Advice extends Pick<Recommendation, 'id' | 'source' | 'text'> {
   readonly topic: string;
@@ -24,16 +21,10 @@ function biomarkerAdvice(concerns: readonly Concern[], urgent: boolean): Advice[
   ];
 }
 
-function pressureAdvice(concerns: readonly Concern[]): Advice[] {
-  return concerns
-    .filter(({ kind }) => kind === 'pressure')
-    .map(({ key, urgent }) => ({
-      id: key,
-      source: 'measurement',
-      topic: 'Blood pressure',
-      text: urgent ? PRESSURE_CRISIS_ADVICE : HIGH_PRESSURE_ADVICE,
-      urgent,
-    }));
+function readingAdvice(concern: Concern): Advice[] {
+  if (!('advice' in concern) || !concern.advice) return [];
+  const topic = concern.kind === 'reading' ? concern.series.label : METRIC_LABELS.blood_pressure;
+  return [{ id: concern.key, source: 'measurement', topic, text: concern.advice, urgent: concern.urgent }];
 }
 
 /** Two phones can each take the questionnaire offline. Only the later one's advice stands. */
@@ -53,7 +44,7 @@ export function currentAdvice(
 ): Advice[] {
   return [
     ...biomarkerAdvice(concerns, true),
-    ...pressureAdvice(concerns),
+    ...concerns.flatMap(readingAdvice),
     ...biomarkerAdvice(concerns, false),
     ...stored.flatMap((one) => storedAdvice(one, responses)).sort((a, b) => (a.topic < b.topic ? -1 : 1)),
   ].sort((a, b) => Number(b.urgent) - Number(a.urgent));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { measurementSeries } from '../measurements';
 import { buildTrends } from '../trends';
 import { currentAdvice } from './advice';
 import { currentConcerns } from './concerns';
@@ -20,8 +21,21 @@ function potassium(sampleDate: string, flag: string, critical = false) {
   return { id: sampleDate, sampleDate, status: 'ready', biomarkers: [biomarker] };
 }
 
-function concernsOf({ measurements = [], results = [] }) {
-  return currentConcerns({ measurements, trends: [...buildTrends(results).values()], missed: [] });
+function concernsOf({ measurements = [], results = [], pregnant = false, now = new Date('2027-03-01') }) {
+  const trends = [...buildTrends(results).values()];
+  return currentConcerns({
+    series: measurementSeries(measurements, now),
+    trends,
+    missed: [],
+    circumstances: { pregnant },
+    now,
+  });
+}
+
+const adviceOf = (facts) => currentAdvice(concernsOf(facts), [], []);
+
+function fortnight(systolic: number, diastolic: number) {
+  return Array.from({ length: 14 }, (_, day) => pressure(`2027-02-${10 + day}`, systolic, diastolic));
 }
 
 test.each([
@@ -43,9 +57,45 @@ test('a critical value comes first, among the flags and the recommendations', ()
     measurements: [pressure('2027-01-01', 150, 95)],
     results: [potassium('2027-01-01', 'high', true)],
   });
-  expect(concerns.map(({ kind }) => kind)).toEqual(['biomarker', 'pressure']);
+  expect(concerns.map(({ kind }) => kind)).toEqual(['biomarker', 'reading']);
   expect(currentAdvice(concerns, [], [])).toMatchObject([
     { source: 'biomarker', urgent: true, text: expect.stringMatching(/Contact a clinician now.*Potassium/) },
     { source: 'measurement', urgent: false },
   ]);
+});
+
+test('advice on blood pressure comes from the average once there is one', () => {
+  expect(adviceOf({ measurements: [pressure('2027-02-01', 152, 96)] })[0].text).toMatch(/^One high reading/);
+  expect(adviceOf({ measurements: fortnight(152, 96) })[0].text).toMatch(
+    /^Your last 14 readings average 152\/96 mmHg.*Contact a clinician this week/,
+  );
+  expect(
+    adviceOf({ measurements: [...fortnight(120, 76), pressure('2027-02-24', 150, 95)] })[0].text,
+  ).toContain('under the usual limit');
+});
+
+test('one normal reading does not clear a high average', () => {
+  expect(
+    concernsOf({ measurements: [...fortnight(152, 96), pressure('2027-02-24', 130, 80)] }),
+  ).toMatchObject([{ kind: 'averagePressure' }]);
+});
+
+test('165/112 in pregnancy is urgent', () => {
+  expect(adviceOf({ measurements: [pressure('2027-02-28', 165, 112)], pregnant: true })).toMatchObject([
+    { urgent: true, text: expect.stringContaining('Call your maternity unit now') },
+  ]);
+});
+
+test('a reading from a clock that was a year fast hides no crisis', () => {
+  expect(
+    adviceOf({ measurements: [pressure('2028-02-27', 118, 76), pressure('2027-02-28', 190, 125)] }),
+  ).toMatchObject([{ urgent: true }]);
+});
+
+test('a low glucose is flagged for a day', () => {
+  const measurements = [
+    { ...pressure('2027-02-28T20:00:00.000Z', 2.7, 0), metric: 'glucose', unit: 'mmol/L' },
+  ];
+  expect(adviceOf({ measurements })).toMatchObject([{ topic: 'Glucose', urgent: true }]);
+  expect(adviceOf({ measurements, now: new Date('2027-03-02') })).toEqual([]);
 });

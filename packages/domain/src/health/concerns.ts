@@ -1,10 +1,26 @@
 import { isOutOfRange } from '../labs';
-import { isHighPressure, isPressureCrisis } from '../measurements';
-import type { Measurement, PlanItem } from '../records';
+import {
+  averagePressure,
+  type Circumstances,
+  isHighOnAverage,
+  pressureAdvice,
+  recentPressures,
+  type Series,
+  type Warning,
+  warningFor,
+} from '../measurements';
+import type { HealthDomain, PlanItem, Reading } from '../records';
+import { DAY_MS } from '../time';
 import type { Trend } from '../trends';
 
 /** A missed dose stays flagged for this long. */
 export const RECENT_DAYS = 7;
+
+const HOME_DOMAINS: Readonly<Record<string, HealthDomain>> = {
+  blood_pressure: 'cardio',
+  pulse: 'cardio',
+  glucose: 'metabolic',
+};
 
 export interface MissedMedication {
   readonly item: PlanItem;
@@ -13,33 +29,68 @@ export interface MissedMedication {
 
 export type Concern = { readonly key: string; readonly urgent: boolean } & (
   | { readonly kind: 'biomarker'; readonly trend: Trend }
-  | { readonly kind: 'pressure'; readonly reading: Measurement }
+  | ({ readonly kind: 'reading'; readonly series: Series } & Warning)
+  | {
+      readonly kind: 'averagePressure';
+      readonly average: Reading;
+      readonly count: number;
+      readonly advice: string;
+    }
   | ({ readonly kind: 'medication' } & MissedMedication)
 );
 
 export interface HealthFacts {
   readonly trends: readonly Trend[];
-  readonly measurements: readonly Measurement[];
+  readonly series: readonly Series[];
+  readonly circumstances: Circumstances;
+  readonly now: Date;
   readonly missed: readonly MissedMedication[];
 }
 
-function pressureConcerns(measurements: readonly Measurement[]): Concern[] {
-  let reading: Measurement | undefined;
-  for (const one of measurements) {
-    if (
-      one.metric === 'blood_pressure' &&
-      (!reading || one.takenAt + one.updatedAt > reading.takenAt + reading.updatedAt)
-    )
-      reading = one;
-  }
-  if (!reading || !isHighPressure(reading)) return [];
-  return [{ kind: 'pressure', key: reading.id, urgent: isPressureCrisis(reading), reading }];
+function readingConcern(series: Series, { label, side, urgent, advice }: Warning): Concern {
+  return { kind: 'reading', key: `home ${series.key}`, series, label, side, urgent, advice };
+}
+
+function pressureConcerns(series: Series, facts: HealthFacts): Concern[] {
+  const warning = warningFor(series.latest, facts.circumstances);
+  const recent = recentPressures(series);
+  if (warning?.side === 'low') return passingConcerns(series, facts);
+  const advice = warning?.advice ?? pressureAdvice(recent);
+  if (warning) return [readingConcern(series, { ...warning, advice })];
+  if (!isHighOnAverage(recent)) return [];
+  return [
+    {
+      kind: 'averagePressure',
+      key: 'average',
+      urgent: false,
+      average: averagePressure(recent),
+      count: recent.length,
+      advice,
+    },
+  ];
+}
+
+/** "Take sugar now" is no advice for last week's reading. */
+function passingConcerns(series: Series, { circumstances, now }: HealthFacts): Concern[] {
+  const warning = warningFor(series.latest, circumstances);
+  const isFresh = now.getTime() - Date.parse(series.latest.takenAt) < DAY_MS;
+  return warning && isFresh ? [readingConcern(series, warning)] : [];
+}
+
+/** The score that must not stand unremarked beside a concern. */
+export function domainOf(concern: Concern): HealthDomain | undefined {
+  if (concern.kind === 'biomarker') return concern.trend.latest.biomarker.analyte?.domain;
+  if (concern.kind === 'medication') return undefined;
+  return HOME_DOMAINS[concern.kind === 'reading' ? concern.series.key : 'blood_pressure'];
 }
 
 /** What is wrong now, the urgent first. Nothing is stored, so a concern clears as soon as it stops being true. */
-export function currentConcerns({ trends, measurements, missed }: HealthFacts): Concern[] {
+export function currentConcerns(facts: HealthFacts): Concern[] {
+  const { trends, series, missed } = facts;
   return [
-    ...pressureConcerns(measurements),
+    ...series.flatMap((each) =>
+      (each.key === 'blood_pressure' ? pressureConcerns : passingConcerns)(each, facts),
+    ),
     ...missed.map((one): Concern => ({ kind: 'medication', key: one.item.id, urgent: false, ...one })),
     ...trends
       .filter(({ latest }) => isOutOfRange(latest.biomarker))

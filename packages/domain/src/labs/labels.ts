@@ -1,3 +1,4 @@
+import { withDecimalMark } from '../text';
 import type { Comparator, Flag } from './flag';
 import type { Biomarker } from './labResult';
 
@@ -26,7 +27,7 @@ export function decimalsIn(written: string | number): number {
 
 /** A number with the trailing zeros that it was printed with. It never drops a digit. */
 export function numberLabel(value: number, decimals = 0): string {
-  return decimals > decimalsIn(value) ? value.toFixed(decimals) : String(value);
+  return withDecimalMark(decimals > decimalsIn(value) ? value.toFixed(decimals) : String(value));
 }
 
 /** The result without its unit: `7.1`, `<0.5`, `Negative`. Empty for a line that could not be read. */

@@ -1,2 +1,5 @@
+export * from './homeTarget';
+export * from './pressure';
 export * from './readings';
 export * from './series';
+export * from './warnings';

@@ -1,55 +1,90 @@
-import { type BuiltInMetric, builtInMetric, type PlanItem, type Reading } from '../records';
+import { type BuiltInMetric, builtInMetric, type MealTag, type PlanItem, type Reading } from '../records';
+import {
+  amountIn,
+  dotted,
+  foldText,
+  formatAmount,
+  type Quantity,
+  type QuantityUnit,
+  unitOf,
+  withDecimalMark,
+} from '../text';
 
 export const METRIC_LABELS: Readonly<Record<BuiltInMetric, string>> = {
   blood_pressure: 'Blood pressure',
   weight: 'Weight',
+  glucose: 'Glucose',
+  pulse: 'Pulse',
+  temperature: 'Temperature',
+  oxygen_saturation: 'Oxygen saturation',
   wellbeing: 'Wellbeing',
 };
 
+/** The units that readings are stored in. */
 export const METRIC_UNITS: Readonly<Record<BuiltInMetric, string>> = {
   blood_pressure: 'mmHg',
   weight: 'kg',
+  glucose: 'mmol/L',
+  pulse: 'bpm',
+  temperature: '°C',
+  oxygen_saturation: '%',
   wellbeing: '',
 };
 
-/** After the American Heart Association's advice for readings above 180/120. */
-export const PRESSURE_CRISIS_ADVICE =
-  'Wait 1–2 minutes and measure again. If it is still this high, contact a clinician promptly. ' +
-  'If you have chest or back pain, shortness of breath, numbness, weakness, a change in vision or ' +
-  'difficulty speaking, call emergency services now.';
+export const MEAL_LABELS: Readonly<Record<MealTag, string>> = {
+  fasting: 'Fasting',
+  before_meal: 'Before a meal',
+  after_meal: 'After a meal',
+  bedtime: 'At bedtime',
+};
 
 export function metricLabel(metric: string): string {
   const builtIn = builtInMetric(metric);
   return builtIn ? METRIC_LABELS[builtIn] : metric;
 }
 
+export function isSameMetric(a: string, b: string): boolean {
+  return (builtInMetric(a) ?? foldText(a)) === (builtInMetric(b) ?? foldText(b));
+}
+
+/** Whether the person chooses this metric's unit. */
+export function isQuantity(metric: string): metric is Quantity & BuiltInMetric {
+  return metric === 'weight' || metric === 'glucose' || metric === 'temperature';
+}
+
+/** The person's unit for a metric, or undefined where it has only one. */
+export function shownUnitOf(metric: string): QuantityUnit | undefined {
+  return isQuantity(metric) ? unitOf(metric) : undefined;
+}
+
+/** `120/80 mmHg`, `159.6 lb` */
 export function readingText({ metric, value, value2, unit }: Reading): string {
-  if (metric === 'wellbeing') return `${value} of 5`;
+  if (metric === 'wellbeing') return withDecimalMark(`${value} of 5`);
+  // A record that has not been through `standardReading` is told as it was typed.
+  if (isQuantity(metric) && foldText(unit) === foldText(METRIC_UNITS[metric])) {
+    return formatAmount(amountIn(value, unitOf(metric)), unitOf(metric));
+  }
   const figures = typeof value2 === 'number' ? `${value}/${value2}` : String(value);
-  return `${figures} ${unit}`.trim();
+  return `${withDecimalMark(figures)}${unit === '%' ? '' : ' '}${unit}`.trim();
 }
 
-type Pressure = { readonly systolic: number; readonly diastolic: number };
-
-export const HIGH_PRESSURE: Pressure = { systolic: 140, diastolic: 90 };
-const CRISIS_PRESSURE: Pressure = { systolic: 180, diastolic: 120 };
-
-function reaches({ metric, value, value2 }: Reading, { systolic, diastolic }: Pressure): boolean {
-  return metric === 'blood_pressure' && (value >= systolic || (value2 ?? 0) >= diastolic);
+/** `Pulse 72 · Left arm` */
+export function readingDetails({ meal, pulse, note }: Reading): string {
+  return dotted(meal && MEAL_LABELS[meal], typeof pulse === 'number' && `Pulse ${pulse}`, note);
 }
 
-export function isHighPressure(reading: Reading): boolean {
-  return reaches(reading, HIGH_PRESSURE);
-}
-
-export function isPressureCrisis(reading: Reading): boolean {
-  return reaches(reading, CRISIS_PRESSURE);
-}
+const METRIC_IN_TITLE: readonly (readonly [RegExp, BuiltInMetric])[] = [
+  [/blood pressure|\bbp\b/i, 'blood_pressure'],
+  [/\bweigh/i, 'weight'],
+  [/well-?being/i, 'wellbeing'],
+  [/blood sugar|glucose/i, 'glucose'],
+  [/oxygen saturation|oximet|\bspo2/i, 'oxygen_saturation'],
+  [/\bpulse\b|heart rate/i, 'pulse'],
+  [/temperature/i, 'temperature'],
+];
 
 /** What a measurement item asks for. One that doesn't say is judged by its title. */
 export function metricOfItem({ metric, title }: Pick<PlanItem, 'metric' | 'title'>): string {
   if (metric) return builtInMetric(metric) ?? metric;
-  if (/blood pressure|\bbp\b/i.test(title)) return 'blood_pressure';
-  if (/\bweigh/i.test(title)) return 'weight';
-  return /well-?being/i.test(title) ? 'wellbeing' : title;
+  return METRIC_IN_TITLE.find(([words]) => words.test(title))?.[1] ?? title;
 }

@@ -1,6 +1,7 @@
 import { addDays, dateIn, type DateRange, daysBetween } from '../plan';
 import { dayNumber, weekdayOf } from '../plan/calendar';
 import type { CalendarDate, Measurement, PlanItem, PlanRevision } from '../records';
+import { daysIntoWeek } from '../text';
 
 export type BucketSize = 'day' | 'week' | 'month' | 'quarter' | 'year';
 
@@ -19,13 +20,13 @@ export function bucketSizeFor({ from, to }: DateRange): BucketSize {
 
 function nextStart(date: CalendarDate, size: BucketSize): CalendarDate {
   if (size === 'day') return addDays(date, 1);
-  if (size === 'week') return addDays(date, 8 - weekdayOf(dayNumber(date)));
+  if (size === 'week') return addDays(date, 7 - daysIntoWeek(weekdayOf(dayNumber(date))));
   const next = new Date(date);
   next.setUTCMonth((Math.floor(next.getUTCMonth() / MONTHS[size]) + 1) * MONTHS[size], 1);
   return next.toISOString().slice(0, 10);
 }
 
-/** Splits a range at the calendar's own borders. Weeks start on Monday. */
+/** Splits a range at the calendar's own borders. Weeks start on the person's first weekday. */
 export function bucketsOf(range: DateRange): DateRange[] {
   const size = bucketSizeFor(range);
   const buckets: DateRange[] = [];

@@ -1,13 +1,18 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 
 import { BERLIN, newId, PlanFixture } from '../../test/planFixture';
 import { measurementSeries } from '../measurements';
 import { addDays, adherence, tally } from '../plan';
 import type { Measurement } from '../records';
+import { setDisplay } from '../text';
 import { bucketsOf, firstRecordedDate } from './buckets';
 import { planStats } from './planStats';
-import { readingsWithin, seriesFigures } from './readingStats';
+import { readingsWithin } from './readingStats';
+import { seriesFigures } from './seriesFigures';
+import { lastVisitDate, medicineList } from './visit';
+
+afterEach(() => setDisplay({}));
 
 function reading(takenAt: string, value: number, value2?: number): Measurement {
   const kind = value2 ? { metric: 'blood_pressure', unit: 'mmHg' } : { metric: 'weight', unit: 'kg' };
@@ -22,7 +27,9 @@ function reading(takenAt: string, value: number, value2?: number): Measurement {
 }
 
 function figuresOf(...readings: Measurement[]) {
-  return seriesFigures(measurementSeries(readings)[0]!).map(({ label, value }) => `${label} ${value}`);
+  return seriesFigures(measurementSeries(readings, new Date('2028-01-01'))[0]!, BERLIN, {
+    pregnant: false,
+  }).map(({ label, value }) => `${label} ${value}`);
 }
 
 describe('a period’s actions', () => {
@@ -75,6 +82,11 @@ describe('a period’s actions', () => {
     });
   });
 
+  it('are split at Sundays where the week starts then', () => {
+    setDisplay({ firstWeekday: 7 });
+    expect(bucketsOf({ from: '2027-06-03', to: '2027-07-20' })[1]?.from).toBe('2027-06-06');
+  });
+
   it('start, for all time, with the first item or reading that was entered', () => {
     const { item, revisions } = new PlanFixture('2027-06-07 00:30', { startDate: '2001-01-01' });
     const first = (measurements: Measurement[]) =>
@@ -92,15 +104,75 @@ describe('a period’s readings', () => {
     );
   });
 
-  it('give blood pressure an average and a count of high readings', () => {
-    expect(figuresOf(reading('2027-06-01', 120, 80), reading('2027-06-02', 131, 92))).toEqual([
+  it('give blood pressure its averages by the local clock, and a count of high readings', () => {
+    expect(figuresOf(reading('2027-06-01T05:00Z', 120, 80), reading('2027-06-02T22:30Z', 131, 92))).toEqual([
       'Average 126/86',
+      'Morning average 120/80',
+      'Evening average 131/92',
+      'Lowest 120/80',
       'Highest 131/92',
       'High readings 1 of 2',
     ]);
   });
 
+  it('give both extremes of blood pressure where they are two readings', () => {
+    expect(figuresOf(reading('2027-06-01', 165, 85), reading('2027-06-02', 160, 125))).toEqual(
+      expect.arrayContaining(['Highest systolic 165/85', 'Highest diastolic 160/125']),
+    );
+  });
+
+  it('give glucose its time in range and its averages by meal, in the person’s unit', () => {
+    setDisplay({ glucoseUnit: 'mg/dL' });
+    const readings = [48, 70, 180, 202].map((value, day) => ({
+      ...reading(`2027-06-0${day + 1}`, value),
+      metric: day < 2 ? 'Fasting glucose' : 'Glucose',
+      unit: 'mg/dL',
+    }));
+    expect(figuresOf(...readings)).toEqual([
+      'Average 125 mg/dL',
+      'Average fasting 59 mg/dL',
+      'Lowest 48 mg/dL',
+      'Highest 202 mg/dL',
+      'Time in range 70–180 50% of readings',
+      'Below range 25% of readings',
+    ]);
+  });
+
   it('give weight its change', () => {
     expect(figuresOf(reading('2027-06-01', 80.3), reading('2027-06-08', 78.1))[0]).toBe('Change −2.2 kg');
+  });
+});
+
+describe('a visit', () => {
+  const from = (title: string, fields = {}) => new PlanFixture('2027-01-01 07:00', { title, ...fields });
+
+  it('hears of every medicine that is taken, paused, about to start or was ended since the last one', () => {
+    const all = [
+      from('Ended before').at('2027-02-01 12:00').setState('stopped'),
+      from('Ended since').at('2027-04-01 12:00').setState('stopped'),
+      from('Paused').at('2027-02-01 12:00').setState('paused'),
+      from('Planned', { startDate: '2027-07-01' }),
+      from('Running').at('2027-06-01 12:00'),
+    ];
+    const list = medicineList(
+      all.flatMap(({ plan }) => plan),
+      { from: '2027-03-01', to: '2027-06-01' },
+      all.at(-1)!.context,
+    );
+    expect(list.map(({ course, status }) => [course.item.title, status])).toEqual([
+      ['Running', null],
+      ['Ended since', 'ended on 1 Apr 2027'],
+      ['Paused', 'paused since 1 Feb 2027'],
+      ['Planned', 'starts on 1 Jul 2027'],
+    ]);
+  });
+
+  it('counts from the visit before it, also on its own day', () => {
+    const { plan, context } = from('Check-up', {
+      type: 'doctor_visit',
+      scheduleKind: 'interval',
+      intervalMonths: 3,
+    }).at('2027-07-01 18:00');
+    expect(lastVisitDate(plan, context)).toBe('2027-04-01');
   });
 });

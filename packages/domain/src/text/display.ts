@@ -60,3 +60,9 @@ export function display(): Display {
 export function setDisplay(settings: DisplayChoices): void {
   current = withChoices(DEFAULT_DISPLAY, settings);
 }
+
+const PAPER_POINTS = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } } as const;
+
+export function paperPoints(): { width: number; height: number } {
+  return PAPER_POINTS[current.paper];
+}

@@ -1,8 +1,9 @@
-import { type Biomarker, type Flag, flagOf, type UnitScale } from '../labs';
-import { formatDate } from '../text';
+import { type Biomarker, type Flag, flagOf, unitLabel, type UnitScale } from '../labs';
+import { formatDate, withDecimalMark } from '../text';
 import { type Direction, directionOf, type Movement, movementOf, variationsBetween } from './changeRule';
-import { convert, type Reading, readingIn, readingLabel, scaleOfTrend } from './convert';
-import { printedScaleOf, type Trend, type TrendPoint } from './trend';
+import { convert, scaleOfTrend, shownLabel, valueIn } from './convert';
+import { printedScaleOf, type TrendPoint } from './point';
+import { comparableBefore, type Trend } from './trend';
 
 export * from './changeRule';
 
@@ -33,14 +34,14 @@ function exactValue(biomarker: Biomarker, scale: UnitScale): number | null {
 function amountOf(before: Biomarker, after: Biomarker, scale: UnitScale): string | null {
   const [first, second] = [exactValue(before, scale), exactValue(after, scale)];
   if (first === null || second === null) return null;
-  const [was, is] = [readingIn(before, scale), readingIn(after, scale)];
+  const [was, is] = [valueIn(before, scale), valueIn(after, scale)];
   const shown = (is.value ?? second) - (was.value ?? first);
   const size =
     shown * (second - first) > 0
       ? Math.abs(shown).toFixed(Math.max(was.decimals, is.decimals))
       : String(Number(Math.abs(second - first).toPrecision(1)));
-  if (scale.unit === '%') return `${size} percentage ${size === '1' ? 'point' : 'points'}`;
-  return `${size} ${scale.unit}`.trim();
+  if (scale.unit === '%') return `${withDecimalMark(size)} percentage ${size === '1' ? 'point' : 'points'}`;
+  return `${withDecimalMark(size)} ${unitLabel(scale.unit)}`.trim();
 }
 
 function headlineOf(direction: Direction, amount: string | null, earlier: string): string {
@@ -55,9 +56,10 @@ function rangeWords(before: Biomarker, after: Biomarker): string {
   if (!before.flag) return ` and ${place}`;
   if (before.flag === after.flag) return ` and still ${place}`;
 
-  const { refLow, refHigh } = after;
+  const { refLow, refHigh, refLowStrict, refHighStrict } = after;
   const isDueToRange =
-    flagOf({ ...readingIn(before, printedScaleOf(after)), refLow, refHigh }) === after.flag;
+    flagOf({ ...valueIn(before, printedScaleOf(after)), refLow, refHigh, refLowStrict, refHighStrict }) ===
+    after.flag;
   return ` and now ${place}${isDueToRange ? ' (this report uses a different range)' : ''}`;
 }
 
@@ -69,20 +71,12 @@ function variationWords(before: Biomarker, after: Biomarker): string {
 
 /** Whether the test was stable, jumped or has been drifting, up to a point. Null for the first report. */
 export function movementTo(trend: Trend, to: TrendPoint = trend.latest): Movement<TrendPoint> | null {
-  const { points } = trend;
-  const before = points.slice(
-    0,
-    points.findIndex((point) => point.labResultId === to.labResultId),
-  );
-  return movementOf([
-    ...before.filter((point, index) => point.labResultId !== points[index + 1]?.labResultId),
-    to,
-  ]);
+  return movementOf([...comparableBefore(trend, to), to]);
 }
 
-/** In words, how a point differs from the report before it. Null for the first. */
+/** In words, how a point differs from the last comparable one of an earlier day. Null for the first. */
 export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | null {
-  const from = trend.points[trend.points.findIndex((point) => point.labResultId === to.labResultId) - 1];
+  const from = comparableBefore(trend, to).at(-1);
   if (!from) return null;
 
   const [before, after] = [from.biomarker, to.biomarker];
@@ -90,7 +84,9 @@ export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | 
   const direction = directionOf(before, after);
   const amount = direction === 'steady' ? null : amountOf(before, after, scale);
   const earlier =
-    before.value === null ? `“${before.text}”` : `${readingLabel(readingIn(before, scale))} ${scale.unit}`;
+    before.value === null
+      ? `“${before.text}”`
+      : `${shownLabel(valueIn(before, scale))} ${unitLabel(scale.unit)}`;
   const headline = headlineOf(direction, amount, earlier.trim());
   const when = `${amount || direction === 'steady' ? 'since' : 'on'} ${formatDate(from.sampleDate)}`;
   const variation = amount ? variationWords(before, after) : '';
@@ -101,6 +97,6 @@ export function changeTo(trend: Trend, to: TrendPoint, unit?: string): Change | 
 /** The change at one report, by default the latest. Null where a named report holds this test several times. */
 export function changeAt(trend: Trend, labResultId?: string, unit?: string): Change | null {
   if (!labResultId) return changeTo(trend, trend.latest, unit);
-  const [point, another] = trend.points.filter((each) => each.labResultId === labResultId);
+  const [point, another] = trend.points.filter((each) => each.reportIds.includes(labResultId));
   return point && !another ? changeTo(trend, point, unit) : null;
 }

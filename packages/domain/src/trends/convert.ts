@@ -1,11 +1,13 @@
-import { type Biomarker, flagOf, type RangedValue, type UnitScale } from '../labs';
-import { printedScaleOf, type Trend, type TrendPoint } from './trend';
+import { type Biomarker, flagOf, type RangedValue, type UnitScale, valueLabel } from '../labs';
+import { display } from '../text';
+import { printedScaleOf, type TrendPoint } from './point';
+import type { Trend } from './trend';
 
 const MAX_PRINTED_DECIMALS = 6;
 const MAX_DECIMALS = 12;
 
 /** A result and its range in some unit, rounded as they are shown. */
-export interface Reading extends RangedValue {
+export interface ShownValue extends RangedValue {
   readonly unit: string;
   readonly decimals: number;
 }
@@ -41,6 +43,18 @@ export function scaleOfTrend(trend: Trend, unit?: string, point: TrendPoint = tr
   return named(unit) ?? named(printed.unit) ?? scales[0] ?? printed;
 }
 
+/** Standard units that laboratories in the United States replace. */
+const SI_ONLY = /mol|^[µn]?g\/L|^L\/L|^10\^/;
+
+/** The unit that the person's choice of system asks for, or undefined for the printed one. */
+export function unitOfSystem({ latest }: Trend): string | undefined {
+  const { labUnits } = display();
+  const [standard, ...others] = latest.biomarker.analyte?.scales.map(({ unit }) => unit) ?? [];
+  if (labUnits === 'printed' || standard === undefined) return undefined;
+  if (labUnits === 'si' || !SI_ONLY.test(standard)) return standard;
+  return others.find((unit) => !unit.includes('mol')) ?? standard;
+}
+
 /** The units to choose from. Of those that give the same numbers, one is enough. */
 export function unitsOfTrend(trend: Trend, shown: UnitScale): string[] {
   return sharedScales(trend, trend.latest)
@@ -50,8 +64,17 @@ export function unitsOfTrend(trend: Trend, shown: UnitScale): string[] {
 }
 
 /** As precise as the laboratory printed it, and with two digits at least. */
-function fewestDecimals({ value, refLow, refHigh }: RangedValue, from: UnitScale, to: UnitScale): number {
-  const printed = Math.max(decimalsOf(value), decimalsOf(refLow), decimalsOf(refHigh));
+function fewestDecimals(
+  { value, refLow, refHigh, printedDecimals }: Biomarker,
+  from: UnitScale,
+  to: UnitScale,
+): number {
+  const printed = Math.max(
+    printedDecimals?.value ?? 0,
+    decimalsOf(value),
+    decimalsOf(refLow),
+    decimalsOf(refHigh),
+  );
   if (isSameScale(from, to)) return printed;
   const size = Math.abs(convert(value ?? 0, from, to));
   const forTwoDigits = size === 0 ? 0 : 1 - Math.floor(Math.log10(size));
@@ -60,28 +83,29 @@ function fewestDecimals({ value, refLow, refHigh }: RangedValue, from: UnitScale
 }
 
 /** Adds decimals where rounding would move a value onto a limit, so that no unit shows another flag. */
-export function readingIn(biomarker: Biomarker, scale: UnitScale): Reading {
-  const { value, comparator, refLow, refHigh } = biomarker;
+export function valueIn(biomarker: Biomarker, scale: UnitScale): ShownValue {
+  const { value, comparator, refLow, refHigh, refLowStrict, refHighStrict } = biomarker;
   const printed = printedScaleOf(biomarker);
 
   for (let decimals = fewestDecimals(biomarker, printed, scale); ; decimals++) {
-    const shown = (number: number | null): number | null =>
+    const rounded = (number: number | null): number | null =>
       number === null ? null : Number(convert(number, printed, scale).toFixed(decimals));
-    const reading = {
-      value: shown(value),
+    const shown = {
+      value: rounded(value),
       comparator,
       // A range from zero has no floor, also on a scale with an offset.
-      refLow: refLow === 0 && (shown(value) ?? 0) * (value ?? 0) > 0 ? 0 : shown(refLow),
-      refHigh: shown(refHigh),
+      refLow: refLow === 0 && (rounded(value) ?? 0) * (value ?? 0) > 0 ? 0 : rounded(refLow),
+      refHigh: rounded(refHigh),
+      refLowStrict,
+      refHighStrict,
       unit: scale.unit,
-      decimals,
+      decimals: isSameScale(printed, scale) ? (biomarker.printedDecimals?.value ?? decimals) : decimals,
     };
-    if (decimals >= MAX_DECIMALS || flagOf(reading) === flagOf(biomarker)) return reading;
+    if (decimals >= MAX_DECIMALS || flagOf(shown) === flagOf(biomarker)) return shown;
   }
 }
 
 /** `5.0`, `<0.5`, or nothing for a result in words. */
-export function readingLabel({ value, comparator, decimals }: Reading): string {
-  if (value === null) return '';
-  return (comparator ?? '').replace('<=', '≤').replace('>=', '≥') + value.toFixed(decimals);
+export function shownLabel({ value, comparator, decimals }: ShownValue): string {
+  return valueLabel({ value, comparator, text: null, printedDecimals: { value: decimals } });
 }

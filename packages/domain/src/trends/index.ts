@@ -1,7 +1,17 @@
+export * from './beforeAndAfter';
 export * from './between';
 export * from './change';
 export * from './convert';
+export * from './goalJourney';
 export * from './lanes';
+export * from './news';
+export * from './point';
+export * from './related';
+export * from './retests';
+export * from './samples';
 export * from './sections';
+export * from './target';
+export * from './timing';
 export * from './trend';
 export * from './view';
+export { valueIn as readingIn } from './convert';

@@ -4,7 +4,7 @@ import { NEW_YORK, PlanFixture } from '../../test/planFixture';
 import { asNeededRecord, supplyRevision } from '../plan';
 import { planBetween } from './between';
 import type { Change } from './change';
-import { chosenLanes, courseHistory, laneCourses, laneStretches } from './lanes';
+import { courseHistory, laneCourses, laneStretches, suggestedLanes } from './lanes';
 
 const TAPER = [
   { dose: '40 mg', days: 5 },
@@ -16,13 +16,27 @@ function stretches({ course, context }: PlanFixture, from = '2027-01-01') {
 }
 
 function between({ plan, context }: PlanFixture, from: string, to: string) {
-  return planBetween({ from: { sampleDate: from }, to: { sampleDate: to } } as Change, plan, context);
+  return planBetween({ from: { sampleDate: from }, to: { sampleDate: to } } as Change, plan, [], context);
 }
 
 function takeAsNeeded(fixture: PlanFixture, ...moments: string[]) {
   for (const moment of moments)
     fixture.save({ records: [asNeededRecord(fixture.at(moment).course, fixture.context)] });
   return fixture;
+}
+
+function medicines(...titles: string[]) {
+  return titles.map((title) => new PlanFixture('2027-01-01 07:00', { title }).at('2027-12-01 12:00'));
+}
+
+function suggested(fixtures: PlanFixture[], key: string) {
+  const { context } = fixtures.at(-1)!;
+  const courses = laneCourses(
+    fixtures.flatMap(({ plan }) => plan),
+    context,
+  );
+  const moves = (name: string, trendKey: string) => name === 'Lipitor' && trendKey === 'ldl';
+  return suggestedLanes(courses, key, context, moves).map(({ item }) => item.title);
 }
 
 describe('a lane', () => {
@@ -96,32 +110,23 @@ describe('a lane', () => {
     expect(stretches(fixture, '2027-03-01')).toMatchObject([{ from: '2027-03-01', startsHere: false }]);
   });
 
-  it('is offered first for the goal that follows the trend, until the person chooses', () => {
-    const statin = new PlanFixture('2027-01-01 07:00', { title: 'Statin' }, { trendKey: 'ldl' });
-    const others = [
-      { title: 'Walk', type: 'habit' },
-      { title: 'Check-up', type: 'doctor_visit' },
-    ] as const;
-    const plan = [
-      ...others.flatMap((fields) => new PlanFixture('2027-01-01 07:00', fields).plan),
-      ...statin.plan,
-    ];
-    const titles = (key: string, ids?: string[]) =>
-      chosenLanes(laneCourses(plan, statin.context), key, statin.context, ids).map(({ item }) => item.title);
-    expect([titles('ldl'), titles('tsh'), titles('ldl', [])]).toEqual([['Statin'], ['Statin', 'Walk'], []]);
+  it('is suggested for a medicine that moves the test, or else for current routines', () => {
+    const walk = new PlanFixture('2027-01-01 07:00', { title: 'Walk', type: 'habit' });
+    const visit = new PlanFixture('2027-01-01 07:00', { title: 'Check-up', type: 'doctor_visit' });
+    const fixtures = [walk, visit, ...medicines('Lipitor')];
+    expect([suggested(fixtures, 'ldl'), suggested(fixtures, 'tsh')]).toEqual([
+      ['Lipitor'],
+      ['Lipitor', 'Walk'],
+    ]);
   });
 
-  it('start with the medicines that the test monitors', () => {
-    const phones = ['Aspirin', 'Atorvastatin', 'METFORMIN XR', 'Ramipril'].map(
-      (title) => new PlanFixture('2027-01-01 07:00', { title }),
+  it.each(['Lipitor', 'An unknown brand'])('stays for %s when a goal is started from the trend', (name) => {
+    const oats = new PlanFixture(
+      '2027-01-01 07:00',
+      { title: 'Oats', type: 'nutrition' },
+      { trendKey: 'ldl' },
     );
-    const plan = phones.flatMap((phone) => phone.plan);
-    const titles = (key: string) => chosenLanes(plan, key, phones[0]!.context).map(({ item }) => item.title);
-    expect(['ldl', 'hba1c', 'potassium'].map(titles)).toEqual([
-      ['Atorvastatin'],
-      ['METFORMIN XR'],
-      ['Ramipril'],
-    ]);
+    expect(suggested([oats, ...medicines(name)], 'ldl')).toEqual([name, 'Oats']);
   });
 });
 
@@ -133,6 +138,17 @@ describe('the plan between two tests', () => {
     fixture.record(fixture.actions('2027-02-04', '2027-03-22'), 'done');
     expect(between(fixture, '2027-02-01', '2027-03-23')).toBe(
       'Between these tests you took Atorvastatin 20 mg on 94% of occasions.',
+    );
+  });
+
+  it('names every medicine that was taken, with those that bear on the test in full', () => {
+    const all = medicines('Aspirin', 'Ramipril', 'Lipitor', 'Omeprazole', 'Never taken');
+    for (const fixture of all.slice(0, -1))
+      fixture.record(fixture.actions('2027-01-02', '2027-11-30'), 'done');
+    const plan = all.flatMap((fixture) => fixture.plan);
+    const change = { from: { sampleDate: '2027-01-01' }, to: { sampleDate: '2027-11-30' } } as Change;
+    expect(planBetween(change, plan, [plan[2]!], all[0]!.context)).toBe(
+      'Between these tests you took Lipitor 5 mg on 99% of occasions. You also took Aspirin, Ramipril and Omeprazole.',
     );
   });
 

@@ -16,10 +16,9 @@ import { slotsOn } from '../plan/slots';
 import type { Period } from '../plan/timeline';
 import type { CalendarDate, PlanItemType, Schedule } from '../records';
 import { formatDate } from '../text';
-import { isMonitoredBy } from './monitored';
 
 const LANE_TYPES: readonly PlanItemType[] = ['medication', 'habit', 'exercise', 'nutrition'];
-const LINKED_LANES = 4;
+const MEDICINE_LANES = 4;
 const OTHER_LANES = 2;
 /** Doses this far apart are drawn one by one. */
 const SPARSE_DAYS = 14;
@@ -45,24 +44,28 @@ export function laneCourses(plan: Plan, clock: Clock): Course[] {
   );
 }
 
+/** Whether a medicine of this name commonly moves a test. The catalogue knows. */
+export type MovesTrend = (medicineName: string, trendKey: string) => boolean;
+
+export function medicinesMoving(courses: Plan, trendKey: string, moves: MovesTrend): Course[] {
+  return courses.filter(({ item }) => item.type === 'medication' && moves(item.title, trendKey));
+}
+
 /**
- * The person's own choice. Until they make one: the medicines that this test monitors and the items of goals
- * that follow it, or else current routines.
+ * The lanes until the person chooses: the medicines that move this test, or else current routines. A goal that
+ * follows the test adds its items, and never takes one away.
  */
-export function chosenLanes(
-  courses: Plan,
-  trendKey: string,
-  clock: Clock,
-  itemIds?: readonly string[],
-): Course[] {
-  if (itemIds) return courses.filter(({ item }) => itemIds.includes(item.id));
-  const linked = courses.filter(({ goal }) => goal.trendKey === trendKey);
-  const monitored = courses.filter(({ item }) => isMonitoredBy(item.title, trendKey));
-  const related = [...new Set([...monitored, ...linked])];
-  if (related.length > 0) return related.slice(0, LINKED_LANES);
-  return courses
-    .filter((course) => standingOf(course, clock) === 'running' && !course.schedule.asNeeded)
-    .slice(0, OTHER_LANES);
+export function suggestedLanes(courses: Plan, trendKey: string, clock: Clock, moves: MovesTrend): Course[] {
+  const isRoutine = (course: Course): boolean =>
+    standingOf(course, clock) === 'running' && !course.schedule.asNeeded;
+  const linked = courses.filter(({ goal }) => goal?.trendKey === trendKey);
+  const others = courses.filter((course) => !linked.includes(course));
+  const moving = medicinesMoving(others, trendKey, moves).sort(
+    (a, b) => Number(isRoutine(b)) - Number(isRoutine(a)),
+  );
+  const own =
+    moving.length > 0 ? moving.slice(0, MEDICINE_LANES) : others.filter(isRoutine).slice(0, OTHER_LANES);
+  return courses.filter((course) => own.includes(course) || linked.slice(0, MEDICINE_LANES).includes(course));
 }
 
 /** The course's dose periods, cut to a range of dates. */

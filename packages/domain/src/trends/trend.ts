@@ -1,74 +1,33 @@
-import type { Biomarker, LabResult, UnitScale } from '../labs';
+import { isOutOfRange, type LabResult } from '../labs';
+import { groupBy } from '../plan/groupBy';
 import type { CalendarDate } from '../records';
-import { foldText } from '../text';
-
-/** Two units of one result agree only as far as each was rounded. */
-const ROUNDING_TOLERANCE = 0.08;
-
-export interface TrendPoint {
-  readonly labResultId: string;
-  readonly sampleDate: CalendarDate;
-  readonly fasting: boolean;
-  readonly biomarker: Biomarker;
-}
+import { type OwnValue, trendKeyOf, type TrendPoint } from './point';
+import { samplePoints } from './samples';
+import { timingKind } from './timing';
 
 export interface Trend {
   readonly key: string;
   readonly name: string;
   /** Oldest first, by sample date. */
   readonly points: readonly TrendPoint[];
+  /** Of the latest day's points the one that matters most, so that a normal one hides no other. */
   readonly latest: TrendPoint;
 }
 
-function urlSafe(text: string): string {
-  return foldText(text).replace(/[^a-z0-9]/g, (mark) =>
-    mark === ' ' ? '' : `_${mark.charCodeAt(0).toString(36)}`,
+function weightOf({ biomarker }: TrendPoint): number {
+  return Number(biomarker.critical) + Number(isOutOfRange(biomarker));
+}
+
+export function pointsOn({ points }: Pick<Trend, 'points'>, date: CalendarDate): TrendPoint[] {
+  return points.filter(({ sampleDate }) => sampleDate === date);
+}
+
+/** Of the points on this one's day, the one that matters most. */
+export function chiefOfDay(trend: Pick<Trend, 'points'>, point: TrendPoint): TrendPoint {
+  return pointsOn(trend, point.sampleDate).reduce(
+    (chief, each) => (weightOf(each) > weightOf(chief) ? each : chief),
+    point,
   );
-}
-
-/** Results with one key share a line. A test outside the catalogue goes by its printed name and unit. */
-export function trendKeyOf({
-  analyte,
-  printedName,
-  unit,
-}: Pick<Biomarker, 'analyte' | 'printedName' | 'unit'>): string {
-  return analyte?.trendKey ?? `printed-${urlSafe(printedName)}-${urlSafe(unit)}`;
-}
-
-export function printedScaleOf({ analyte, unit }: Biomarker): UnitScale {
-  return analyte?.printedScale ?? { unit, factor: 1 };
-}
-
-function areOneResult(a: Biomarker, b: Biomarker): boolean {
-  if (a.unit === b.unit || !a.standard || !b.standard) return a.value === b.value && a.text === b.text;
-  return Math.abs(a.standard.value - b.standard.value) <= ROUNDING_TOLERANCE * Math.abs(a.standard.value);
-}
-
-/** Of a result printed twice, the trend keeps the row that has a flag, and then the one in the standard unit. */
-function merit(biomarker: Biomarker): number {
-  return (biomarker.flag ? 2 : 0) + (printedScaleOf(biomarker).factor === 1 ? 1 : 0);
-}
-
-function addPoint(points: TrendPoint[], point: TrendPoint): void {
-  for (let index = points.length - 1; index >= 0; index--) {
-    const other = points[index];
-    if (other?.labResultId !== point.labResultId) break;
-    if (!areOneResult(other.biomarker, point.biomarker)) continue;
-    if (merit(point.biomarker) > merit(other.biomarker)) points[index] = point;
-    return;
-  }
-  points.push(point);
-}
-
-function orderOf({ sampleDate, reviewedAt, id }: LabResult): string {
-  return `${sampleDate} ${reviewedAt ?? ''} ${id}`;
-}
-
-/** The approved results by sample date, whatever the order of their upload. */
-export function readyInOrder(results: readonly LabResult[]): LabResult[] {
-  return results
-    .filter(({ status }) => status === 'ready')
-    .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 }
 
 /** A line of one test keeps that test's name: urea nitrogen must not pass for urea. */
@@ -77,26 +36,32 @@ function nameOf(points: readonly TrendPoint[], { biomarker }: TrendPoint): strin
   return isOneTest ? biomarker.name : (biomarker.analyte?.trendName ?? biomarker.name);
 }
 
-export function buildTrends(results: readonly LabResult[]): Map<string, Trend> {
-  const pointsByKey = new Map<string, TrendPoint[]>();
-  for (const { id, sampleDate, fasting, biomarkers = [] } of readyInOrder(results)) {
-    for (const biomarker of biomarkers) {
-      const key = trendKeyOf(biomarker);
-      const points = pointsByKey.get(key) ?? [];
-      pointsByKey.set(key, points);
-      addPoint(points, {
-        labResultId: id,
-        sampleDate,
-        fasting: fasting ?? biomarker.analyte?.variant === 'fasting',
-        biomarker,
-      });
-    }
-  }
-
+/** From `samplePoints`. */
+export function trendsOfPoints(all: readonly TrendPoint[]): Map<string, Trend> {
   const trends = new Map<string, Trend>();
-  for (const [key, points] of pointsByKey) {
-    const latest = points.at(-1);
-    if (latest) trends.set(key, { key, name: nameOf(points, latest), points, latest });
+  for (const [key, points] of groupBy(all, ({ biomarker }) => trendKeyOf(biomarker))) {
+    const last = points.at(-1);
+    if (last)
+      trends.set(key, { key, name: nameOf(points, last), points, latest: chiefOfDay({ points }, last) });
   }
   return trends;
+}
+
+export function buildTrends(results: readonly LabResult[], own?: readonly OwnValue[]): Map<string, Trend> {
+  return trendsOfPoints(samplePoints(results, own));
+}
+
+/**
+ * What a point can fairly be compared with: one point of each earlier day, oldest first. A morning cortisol is
+ * never set against an evening one. A sample whose timing nobody gave passes for any, if it stands alone.
+ */
+export function comparableBefore({ points }: Pick<Trend, 'points'>, to: TrendPoint): TrendPoint[] {
+  const kind = timingKind(to.timing);
+  const isAlone = pointsOn({ points }, to.sampleDate).length < 2;
+  const earlier = points.filter(({ sampleDate }) => sampleDate < to.sampleDate);
+  return [...groupBy(earlier, ({ sampleDate }) => sampleDate).values()].flatMap((day) => {
+    const alike = day.filter(({ timing }) => timingKind(timing) === kind);
+    if (alike.length > 0 || day.length > 1) return alike.slice(-1);
+    return day.filter(({ timing }) => timing === null || (kind === null && isAlone));
+  });
 }

@@ -1,10 +1,13 @@
-import { rangeLabel, resultLabel, type UnitScale } from '../labs';
-import { isSameScale, type Reading, readingIn, readingLabel } from './convert';
-import { printedScaleOf, type Trend, type TrendPoint } from './trend';
+import { rangeLabel, resultLabel, unitLabel, type UnitScale } from '../labs';
+import { dotted } from '../text';
+import { isSameScale, shownLabel, type ShownValue, valueIn } from './convert';
+import { printedScaleOf, SOURCE_LABELS, type TrendPoint } from './point';
+import { timingLabel } from './timing';
+import type { Trend } from './trend';
 
 /** A point in the unit that its trend is shown in. */
 export interface ShownPoint extends TrendPoint {
-  readonly reading: Reading;
+  readonly shown: ShownValue;
   /** `5.0`, `<0.5` or `Negative`. */
   readonly label: string;
   /** Empty for a result in words. */
@@ -16,22 +19,38 @@ export interface ShownPoint extends TrendPoint {
 
 export function showPoint(point: TrendPoint, scale: UnitScale): ShownPoint {
   const { biomarker } = point;
-  const reading = readingIn(biomarker, scale);
+  const shown = valueIn(biomarker, scale);
   const inWords = biomarker.value === null;
+  const isAsPrinted = isSameScale(printedScaleOf(biomarker), scale);
   return {
     ...point,
-    reading,
-    label: inWords ? (biomarker.text ?? '') : readingLabel(reading),
-    unit: inWords ? '' : scale.unit,
-    range: rangeLabel({ ...reading, refText: biomarker.refText }),
-    printed: inWords || isSameScale(printedScaleOf(biomarker), scale) ? null : resultLabel(biomarker),
+    shown,
+    label: inWords ? (biomarker.text ?? '') : shownLabel(shown),
+    unit: inWords ? '' : unitLabel(scale.unit),
+    range: rangeLabel(isAsPrinted ? biomarker : { ...shown, refText: biomarker.refText }),
+    printed: inWords || isAsPrinted ? null : resultLabel(biomarker),
   };
+}
+
+/** `5.0 mmol/L` */
+export function resultText({ label, unit }: ShownPoint): string {
+  return `${label} ${unit}`.trim();
 }
 
 /** How a result was measured or worked out, where the report says: "direct", an eGFR equation. */
 export function methodOf({ biomarker }: TrendPoint): string | null {
   const variant = biomarker.analyte?.variant;
-  return variant && variant !== 'fasting' ? variant : null;
+  return variant && variant !== 'fasting' && variant !== 'morning' ? variant : null;
+}
+
+/** "Fasting", "16:00" */
+export function whenTaken({ timing, fasting }: TrendPoint): string {
+  return dotted(fasting && 'Fasting', timing && timing !== 'fasting' && timingLabel(timing));
+}
+
+/** "Fasting · direct · Entered by you" */
+export function sampleNotes(point: TrendPoint): string {
+  return dotted(whenTaken(point), methodOf(point), point.source !== 'report' && SOURCE_LABELS[point.source]);
 }
 
 /** The points at which one named method gave way to another. */

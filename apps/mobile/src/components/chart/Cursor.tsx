@@ -13,10 +13,24 @@ const HEIGHT_WEIGHT = 0.005;
 export interface CursorProps<Item> {
   /** Describes the picture to screen readers. */
   readonly label: string;
-  /** One for each stop of the drawing. The cursor starts on the last. */
+  /** One for each stop of the drawing. */
   readonly items: readonly Item[];
+  /** Where the cursor starts, if not on the last. */
+  readonly startIndex?: number;
   readonly above: (item: Item) => ReactNode;
   readonly below?: (item: Item) => ReactNode;
+}
+
+/** Lets several charts follow one finger. */
+interface SharedSpot {
+  readonly spot: Spot | null;
+  readonly onChange: (spot: Spot) => void;
+}
+
+interface DrawnProps {
+  readonly drawing: ChartDrawing;
+  readonly shared?: SharedSpot;
+  readonly children: ReactNode;
 }
 
 function nearestStop(stops: readonly Spot[], { x, y }: Spot): number {
@@ -25,17 +39,16 @@ function nearestStop(stops: readonly Spot[], { x, y }: Spot): number {
 }
 
 /** Holds the only state that a drag changes. The picture comes in as `children`, so React leaves it alone. */
-export function Cursor<Item>(
-  props: CursorProps<Item> & { readonly drawing: ChartDrawing; readonly children: ReactNode },
-): ReactElement {
-  const { label, items, above, below, drawing, children } = props;
-  const [picked, setPicked] = useState(Infinity);
-  const index = Math.min(picked, items.length - 1);
+export function Cursor<Item>(props: CursorProps<Item> & DrawnProps): ReactElement {
+  const { label, items, above, below, drawing, shared, children } = props;
+  const [picked, setPicked] = useState(props.startIndex ?? Infinity);
+  const index = shared?.spot ? nearestStop(drawing.stops, shared.spot) : Math.min(picked, items.length - 1);
   const [item, stop] = [items[index], drawing.stops[index]];
   const scrubbing = useScrubbing((spot) => {
     const nearest = nearestStop(drawing.stops, spot);
     if (nearest !== index) haptic('selection');
     setPicked(nearest);
+    shared?.onChange(drawing.stops[nearest] ?? spot);
   });
 
   return (

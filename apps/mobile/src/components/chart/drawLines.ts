@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import { bandShapes } from './band';
 import { axisHeight, gridShapes, gutterFor, timeAxisShapes } from './frame';
 import { laneShapes, laneTrack, type ToX } from './lanes';
-import { legendOf, legendShapes, zigzagPath } from './legend';
+import { type Legend, legendOf, legendShapes, zigzagPath } from './legend';
 import { markShapes } from './marks';
 import { pointLabels } from './pointLabels';
 import {
@@ -30,6 +30,9 @@ const SIDE_INSET = 12;
 const LEGEND_GAP = 8;
 const MAX_RADIUS = 4.5;
 const MIN_RADIUS = 1.5;
+const MAX_BACKDROP_RADIUS = 3.2;
+/** Stacked charts keep the same room for their values, so that a date stands at one place in all. */
+const STACKED_GUTTER = [{ label: '0000' }];
 
 type Placed = ChartPoint & Spot;
 
@@ -55,7 +58,7 @@ function guideShapes(
       stroke: 'textSecondary',
       dashes: '1 4',
     };
-    if (x(atMs) - textWidth(label, canvas) - 8 < writtenTo) return [line];
+    if (!label || x(atMs) - textWidth(label, canvas) - 8 < writtenTo) return [line];
     writtenTo = x(atMs);
     return [line, { x: x(atMs) - 4, y: plot.top + canvas.fontSize, text: label, anchor: 'end' }];
   });
@@ -77,6 +80,11 @@ function placePoints(points: readonly ChartPoint[], x: ToX, axis: ValueAxis, rad
   });
 }
 
+function strandPaths(line: readonly Placed[]): string {
+  const strands = [...new Set(line.map(({ strand }) => strand))];
+  return strands.map((each) => linePath(line.filter(({ strand }) => strand === each))).join('');
+}
+
 function lineShapes({ lines: specs }: ChartSpec, lines: readonly Placed[][], spacing: number): Shape[] {
   const strokeWidth = clamp(spacing / 3, 1, 2);
   // With under a pixel for each point, marks in the line's own colour would only thicken it.
@@ -86,7 +94,7 @@ function lineShapes({ lines: specs }: ChartSpec, lines: readonly Placed[][], spa
   return [
     ...lines.map((line, index) => ({
       name: 'line',
-      d: linePath(line),
+      d: strandPaths(line),
       stroke: specs[index]?.color,
       strokeWidth,
     })),
@@ -111,26 +119,33 @@ function cursorShapes(stop: Spot, before: Spot, plot: Box, tracks: readonly Box[
 
 /** The one line chart: a true time axis, the reference band, marked points, and the plan's lanes beneath. */
 export function drawLines(spec: ChartSpec, canvas: Canvas, plotHeight: number): ChartDrawing {
-  const { span, lanes = [] } = spec;
+  const { span, backdrop = [], lanes = [], stacked } = spec;
   const axis = valueAxis(spec, TOP, TOP + plotHeight);
   const levels = axis.ticks.map(({ value, label }) => ({ y: axis.y(value), label }));
-  const plot = { left: gutterFor(levels, canvas), right: canvas.width, top: TOP, bottom: TOP + plotHeight };
+  const plot = {
+    left: gutterFor(stacked ? STACKED_GUTTER : levels, canvas),
+    right: canvas.width,
+    top: TOP,
+    bottom: TOP + plotHeight,
+  };
   const [start, end] = [plot.left + SIDE_INSET, plot.right - SIDE_INSET];
   const x = scaleLinear([span.fromMs, span.toMs], [start, end]);
-  const dates = timeTicks(span, (end - start) / canvas.fontSize).map((tick) => ({
-    ...tick,
-    x: x(tick.atMs),
-  }));
+  const ticks = stacked === 'upper' ? [] : timeTicks(span, (end - start) / canvas.fontSize);
+  const dates = ticks.map((tick) => ({ ...tick, x: x(tick.atMs) }));
 
   const spacing = (plot.right - plot.left) / (spec.lines[0]?.points.length || 1);
   const lines = spec.lines.map(({ points }) => placePoints(points, x, axis, radiusFor(spacing)));
   const [stops = []] = lines;
   const band = bandShapes(stops, plot, axis.y);
 
-  const lanesTop = plot.bottom + axisHeight(canvas);
+  const backdropRadius = Math.min(MAX_BACKDROP_RADIUS, radiusFor((end - start) / backdrop.length));
+
+  const lanesTop = plot.bottom + (stacked === 'upper' ? 0 : axisHeight(canvas));
   const trackAt = (index: number): Box => laneTrack(index, { ...plot, top: lanesTop }, canvas);
   const tracks = lanes.map((_, index) => trackAt(index));
-  const entries = legendOf(spec, { band: band.length > 0, cut: axis.cutY !== null });
+  const entries: Legend = stacked
+    ? new Map()
+    : legendOf(spec, { band: band.length > 0, cut: axis.cutY !== null });
   const legend = legendShapes(entries, (tracks.at(-1)?.bottom ?? lanesTop) + LEGEND_GAP, canvas);
 
   return {
@@ -143,6 +158,7 @@ export function drawLines(spec: ChartSpec, canvas: Canvas, plotHeight: number): 
       ...gridShapes(levels, plot, canvas),
       ...guideShapes(spec, plot, x, axis, canvas),
       ...timeAxisShapes(dates, plot, canvas),
+      ...markShapes(placePoints(backdrop, x, axis, backdropRadius), backdropRadius),
       ...lineShapes(spec, lines, spacing),
       ...pointLabels(
         lines,

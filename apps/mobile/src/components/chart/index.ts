@@ -5,5 +5,7 @@ export { drawLines } from './drawLines';
 export { drawSparkline } from './drawSparkline';
 export { Picture } from './Picture';
 export { pictureMarkup } from './pictureMarkup';
+export { type Drawing, textWidth } from './shapes';
 export type { ChartLane, ChartLine, ChartPoint, ChartSpec, Mark } from './spec';
+export { type StackedChart, StackedCharts } from './StackedCharts';
 export { noonMs, spanOfDates } from './timeAxis';

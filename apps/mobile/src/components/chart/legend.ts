@@ -23,11 +23,14 @@ export function zigzagPath(left: number, right: number, y: number): string {
 }
 
 /** Names only what this chart shows. */
-export function legendOf({ lines, levels = [] }: ChartSpec, has: { band: boolean; cut: boolean }): Legend {
+export function legendOf(
+  { lines, backdrop = [], levels = [] }: ChartSpec,
+  has: { band: boolean; cut: boolean },
+): Legend {
   const legend: Legend = new Map();
   const addMark = (label: string, look: Omit<PlacedMark, 'x' | 'y'>): void =>
     void legend.set(label, (centre) => markShapes([{ ...centre, ...look }], SAMPLE_RADIUS));
-  const points = lines.flatMap((line) => line.points);
+  const points = [...lines.flatMap((line) => line.points), ...backdrop];
 
   if (has.band) {
     legend.set('Reference range', (centre) => [
@@ -43,6 +46,7 @@ export function legendOf({ lines, levels = [] }: ChartSpec, has: { band: boolean
     if (beyond) addMark(BEYOND_LABELS[beyond], { mark: PLAIN, beyond });
   }
   if (points.some(({ fasting }) => fasting)) addMark('Fasting', { mark: PLAIN, fasting: true });
+  if (points.some(({ own }) => own)) addMark('Entered by you', { mark: PLAIN, own: true });
   for (const { label, color } of levels) {
     legend.set(label, ({ x, y }) => [
       { d: path`M${x - 6} ${y}h12`, stroke: color, strokeWidth: 1.5, dashes: '4 4' },

@@ -4,7 +4,7 @@ import type { ChartPoint, Mark } from './spec';
 /** Around smaller marks, which stand close, a margin would break up the line. */
 const MIN_RADIUS_FOR_MARGIN = 3;
 
-export type PlacedMark = Spot & Pick<ChartPoint, 'mark' | 'beyond' | 'fasting'>;
+export type PlacedMark = Spot & Pick<ChartPoint, 'mark' | 'beyond' | 'fasting' | 'own'>;
 
 function trianglePath({ x, y }: Spot, r: number, way: 1 | -1): string {
   return path`M${x} ${y + way * r * 1.4}L${x + r * 1.25} ${y - way * r * 0.8}H${x - r * 1.25}z`;
@@ -27,7 +27,7 @@ function chevronPath({ x, y, beyond }: PlacedMark, r: number): string {
 }
 
 function groupShapes(
-  { mark, beyond }: PlacedMark,
+  { mark, beyond, own }: PlacedMark,
   group: readonly PlacedMark[],
   radius: number,
 ): PathShape[] {
@@ -35,7 +35,7 @@ function groupShapes(
   const all = (draw: (each: PlacedMark) => string): string => group.map(draw).join('');
   const rings = all((each) => (each.fasting ? circlePath(each, radius * 1.9) : ''));
   const ring: PathShape = { name: 'fasting', d: rings, stroke: color, strokeWidth: radius / 4.5 };
-  if (!beyond) {
+  if (!beyond && !own) {
     const d = all((each) => OUTLINES[shape](each, radius));
     const margin: PathShape = { d: radius < MIN_RADIUS_FOR_MARGIN ? '' : d, stroke: 'card', strokeWidth: 3 };
     return [margin, ring, { name: `points-${shape}`, d, fill: color }];
@@ -44,18 +44,19 @@ function groupShapes(
   return [
     ring,
     {
-      name: `points-${beyond}`,
+      name: `points-${beyond ?? 'own'}`,
       d: all((each) => OUTLINES[shape](each, radius * 0.85)),
       fill: 'card',
       ...hollow,
     },
-    { d: all((each) => chevronPath(each, radius)), ...hollow },
+    { d: beyond ? all((each) => chevronPath(each, radius)) : '', ...hollow },
   ];
 }
 
 /** All marks of one look make one path, so a thousand points cost the screen as much as ten. */
 export function markShapes(marks: readonly PlacedMark[], radius: number): PathShape[] {
-  const lookOf = ({ mark, beyond }: PlacedMark): string => `${mark.shape} ${mark.color} ${beyond}`;
+  const lookOf = ({ mark, beyond, own }: PlacedMark): string =>
+    `${mark.shape} ${mark.color} ${beyond} ${own}`;
   return [...new Map(marks.map((each) => [lookOf(each), each]))]
     .flatMap(([look, sample]) =>
       groupShapes(

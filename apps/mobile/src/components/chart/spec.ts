@@ -17,6 +17,10 @@ export interface ChartPoint {
   /** The true value lies somewhere on this side, as for `<0.5`. */
   readonly beyond?: 'below' | 'above';
   readonly fasting?: boolean;
+  /** Nobody has reviewed it. */
+  readonly own?: boolean;
+  /** Only points of one strand are joined, so that a morning value leads to the next morning's. */
+  readonly strand?: string | null;
   /** The reference range. A limit that is null leaves the band open on that side. */
   readonly low?: number | null;
   readonly high?: number | null;
@@ -43,11 +47,15 @@ export interface ChartSpec {
   readonly span: TimeSpan;
   /** The cursor follows the first. */
   readonly lines: readonly ChartLine[];
+  /** Loose points behind the lines: home readings beside lab values, or the other way round. */
+  readonly backdrop?: readonly ChartPoint[];
   /** Dashed levels, such as a target. */
   readonly levels?: readonly { readonly value: number; readonly label: string; readonly color: ColorName }[];
-  /** Moments at which the line stops being comparable, such as a change of method. */
+  /** Upright lines: a change of method or dose, a planned retest. */
   readonly events?: readonly { readonly atMs: number; readonly label: string }[];
   readonly lanes?: readonly ChartLane[];
   /** For a scale with fixed steps. */
   readonly ticks?: readonly number[];
+  /** Its place among charts that share a time axis. Only the lowest has the dates. */
+  readonly stacked?: 'upper' | 'lowest';
 }

@@ -1,5 +1,6 @@
 import type { DateRange } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
+import { formatShortDate } from '@steadwell/domain/text';
 import { DAY_MS } from '@steadwell/domain/time';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
@@ -34,7 +35,7 @@ export function spanOfDates({ from, to }: DateRange): TimeSpan {
 function dayTicks({ fromMs, toMs }: TimeSpan, step: number): TimeTick[] {
   return eachDayOfInterval({ start: fromMs + DAY_MS / 4, end: toMs - DAY_MS / 4 })
     .filter((_, index, days) => (days.length - 1 - index) % step === 0)
-    .map((day) => ({ atMs: day.getTime() + DAY_MS / 2, label: format(day, 'd MMM') }));
+    .map((day) => ({ atMs: day.getTime() + DAY_MS / 2, label: formatShortDate(format(day, 'yyyy-MM-dd')) }));
 }
 
 function monthTicks({ fromMs, toMs }: TimeSpan, step: number): TimeTick[] {

@@ -1,8 +1,10 @@
+import { withDecimalMark } from '@steadwell/domain/text';
 import { scaleLinear } from 'd3-scale';
 
 import type { ChartSpec } from './spec';
 
 const TICK_COUNT = 4;
+const STACKED_TICK_COUNT = 3;
 const MARGIN_SHARE = 0.16;
 /** Equal or nearly equal values get this much room, as a share of their size, so that noise looks like noise. */
 const LEAST_SPAN_SHARE = 0.06;
@@ -44,7 +46,7 @@ function domainOf(sorted: readonly number[]): [number, number] {
 }
 
 export function valueAxis(spec: ChartSpec, top: number, bottom: number): ValueAxis {
-  const points = spec.lines.flatMap((line) => line.points);
+  const points = [...spec.lines.flatMap((line) => line.points), ...(spec.backdrop ?? [])];
   const values = points.map(({ value }) => value);
   const limits = [
     ...points.flatMap(({ low, high }) => [low, high]),
@@ -56,11 +58,12 @@ export function valueAxis(spec: ChartSpec, top: number, bottom: number): ValueAx
 
   const domain = domainOf(near);
   const plain = scaleLinear(domain, [bottom, top]);
-  const count = plain.ticks(TICK_COUNT).length < 3 ? TICK_COUNT + 2 : TICK_COUNT;
+  const wanted = spec.stacked ? STACKED_TICK_COUNT : TICK_COUNT;
+  const count = plain.ticks(wanted).length < wanted - 1 ? wanted + 2 : wanted;
   const labelOf = spec.ticks ? String : plain.tickFormat(count, 'f');
   const ticks = (spec.ticks ?? plain.ticks(count))
     .filter((value) => value >= 0 || (near[0] ?? 0) < 0)
-    .map((value) => ({ value, label: labelOf(value) }));
+    .map((value) => ({ value, label: withDecimalMark(labelOf(value)) }));
   const farthest = far.at(-1);
   if (farthest === undefined) return { y: plain, ticks, cutY: null };
 
@@ -72,7 +75,7 @@ export function valueAxis(spec: ChartSpec, top: number, bottom: number): ValueAx
   );
   return {
     y: (value) => (far.includes(value) ? farY(value) : nearY(value)),
-    ticks: [...ticks, { value: farthest, label: String(farthest) }],
+    ticks: [...ticks, { value: farthest, label: withDecimalMark(String(farthest)) }],
     cutY,
   };
 }

@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTyping } from '@/hooks/useIsTyping';
+import { useScreensHeld } from '@/state/display';
 
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
@@ -27,6 +28,7 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
   const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = useIsTyping() ? 0 : bottom;
   const { opacity, translateY, dragHandlers } = useSheetMotion(onClose);
+  useScreensHeld();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + space.xl }]}>
       <Animated.View

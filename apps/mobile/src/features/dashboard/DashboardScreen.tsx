@@ -1,28 +1,49 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Card, Column, ListGroup, ListRow, Screen, SectionLabel, SkeletonList, Text } from '@/components';
+import {
+  Card,
+  Column,
+  Icon,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionLabel,
+  SkeletonList,
+  Text,
+} from '@/components';
 
 import { ConcernRow } from './ConcernRow';
+import { LatestResult, TrendHighlights } from './LabHighlights';
 import { ScoresCard } from './ScoresCard';
 import { type HealthOverview, useHealthOverview } from './useHealthOverview';
 
-function Overview({ responses, concerns, advice }: HealthOverview): ReactElement {
-  const isUrgent = concerns.some(({ urgent }) => urgent);
+/** The rest are folded away, unless they are urgent. */
+const FIRST_FLAGS = 5;
+
+function Flags({ concerns, advice }: HealthOverview): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = concerns.filter(({ urgent }, index) => showsAll || urgent || index < FIRST_FLAGS);
   return (
     <>
-      {!isUrgent && <ScoresCard responses={responses} />}
       <SectionLabel title="Current flags" />
       <ListGroup>
-        {concerns.map((concern) => (
+        {shown.map((concern) => (
           <ConcernRow key={concern.key} concern={concern} />
         ))}
+        {shown.length < concerns.length && (
+          <ListRow
+            title={`${concerns.length - shown.length} more`}
+            trailing={<Icon name="chevron-down" size={18} />}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
         {concerns.length === 0 && (
           <ListRow
             icon="checkmark-circle-outline"
             tone="good"
             title="Nothing is flagged"
-            subtitle="Lab values out of range, high blood pressure and missed medicines show here."
+            subtitle="Lab values out of range, high or low readings and missed medicines show here."
           />
         )}
       </ListGroup>
@@ -37,8 +58,21 @@ function Overview({ responses, concerns, advice }: HealthOverview): ReactElement
           </Column>
         </Card>
       ))}
-      {isUrgent && <SectionLabel title="Health scores" />}
-      {isUrgent && <ScoresCard responses={responses} />}
+    </>
+  );
+}
+
+/** Lab results lead, unless something needs action now. */
+function Overview(overview: HealthOverview): ReactElement {
+  const isUrgent = overview.concerns.some(({ urgent }) => urgent);
+  return (
+    <>
+      {isUrgent && <Flags {...overview} />}
+      <LatestResult />
+      <TrendHighlights />
+      {!isUrgent && <Flags {...overview} />}
+      <SectionLabel title="Health scores" />
+      <ScoresCard {...overview} />
     </>
   );
 }

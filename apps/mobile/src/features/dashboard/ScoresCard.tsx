@@ -1,24 +1,23 @@
-import { DOMAIN_LABELS, latestResponseFor, SCORES_ARE_A_GUIDE } from '@steadwell/domain/health';
-import { HEALTH_DOMAINS, type QuestionnaireResponse } from '@steadwell/domain/records';
+import { DOMAIN_LABELS, domainOf, latestResponseFor, SCORES_ARE_A_GUIDE } from '@steadwell/domain/health';
+import { HEALTH_DOMAINS } from '@steadwell/domain/records';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Column, HealthDial, Row, Text } from '@/components';
+import { Badge, Button, Card, Column, HealthDial, Row, Text } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
 
-export function ScoresCard({
-  responses,
-}: {
-  readonly responses: readonly QuestionnaireResponse[];
-}): ReactElement {
+import type { HealthOverview } from './useHealthOverview';
+
+export function ScoresCard({ responses, concerns }: HealthOverview): ReactElement {
+  const flagged = concerns.map(domainOf);
   const answeredAt = responses
     .map(({ submittedAt }) => submittedAt)
     .sort()
     .at(-1);
   const source = answeredAt
-    ? `From your answers on ${formatDate(toCalendarDate(answeredAt))}.`
+    ? `From the questionnaire of ${formatDate(toCalendarDate(answeredAt))} alone: lab results and readings are not counted.`
     : 'Answer a few questions to see your scores.';
   return (
     <Card>
@@ -33,6 +32,7 @@ export function ScoresCard({
             <Text variant="label" aria-hidden>
               {DOMAIN_LABELS[domain]}
             </Text>
+            {answeredAt && flagged.includes(domain) && <Badge label="See flags" tone="caution" />}
           </Column>
         ))}
       </Row>

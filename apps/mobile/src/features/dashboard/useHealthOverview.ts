@@ -5,9 +5,12 @@ import {
   currentConcerns,
   RECENT_DAYS,
 } from '@steadwell/domain/health';
+import { measurementSeries } from '@steadwell/domain/measurements';
 import { lastDays, missedMedication } from '@steadwell/domain/plan';
 import type { QuestionnaireResponse } from '@steadwell/domain/records';
+import { useMemo } from 'react';
 
+import { useCircumstances } from '@/hooks/useCircumstances';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
@@ -29,13 +32,20 @@ export function useHealthOverview(): HealthOverview | null {
   const measurements = useRecords('measurements');
   const responses = useRecords('questionnaire-responses');
   const recommendations = useRecords('recommendations');
+  const series = useMemo(
+    () => measurementSeries(measurements.records, clock.now),
+    [measurements.records, clock],
+  );
+  const circumstances = useCircumstances();
   const isFirstSync = useIsFirstSync();
   if (isFirstSync || ![plan, labs, measurements, responses, recommendations].every(({ loaded }) => loaded))
     return null;
 
   const concerns = currentConcerns({
     trends: [...labs.trends.values()],
-    measurements: measurements.records,
+    series,
+    circumstances,
+    now: clock.now,
     missed: missedMedication(plan.plan, clock, RECENT_DAYS),
   });
   return {

@@ -22,8 +22,8 @@ export function GoalStats({
   const today = useToday();
   const counts = useMemo(() => goalTally(goal, plan, clock), [goal, plan, clock]);
   const series = useMemo(
-    () => measurementSeries(measurementsOfGoal(goal, measurements, clock.zone)),
-    [goal, measurements, clock.zone],
+    () => measurementSeries(measurementsOfGoal(goal, measurements, clock.zone), clock.now),
+    [goal, measurements, clock],
   );
   return (
     <>

@@ -9,7 +9,7 @@ const onClose = jest.fn();
 
 async function saveReading(fields: Record<string, string>) {
   for (const [label, text] of Object.entries(fields))
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
@@ -45,10 +45,37 @@ describe('the measurement sheet', () => {
 
   it('takes a metric of the person’s own', async () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'Other' }));
-    await saveReading({ 'What you measured': ' Temperature ', Value: '37,8', Unit: '°C' });
+    await saveReading({ 'What you measured': ' Waist ', Value: '87,5', Unit: 'cm' });
     await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(await loadRecords('measurements')).toMatchObject([{ metric: 'Waist', value: 87.5, unit: 'cm' }]);
+  });
+
+  it.each([
+    ['Pulse', 'Pulse', '680', 'Pulse must be between 20 and 250 bpm.'],
+    ['Oxygen', 'Oxygen saturation', '970', 'Oxygen saturation must be between 50 and 100 %.'],
+    ['Temperature', 'Temperature', '-37', 'Temperature must be between 25 and 45 °C.'],
+  ])('refuses an impossible %s beside its field', async (name, label, typed, message) => {
+    fireEvent.press(await screen.findByRole('radio', { name }));
+    await saveReading({ [label]: typed });
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(await loadRecords('measurements')).toEqual([]);
+  });
+
+  it('asks for the unit of the first glucose only, and says what to do about a low one', async () => {
+    fireEvent.press(await screen.findByRole('radio', { name: 'Glucose' }));
+    await saveReading({});
+    expect(await screen.findByText('Choose a unit.')).toBeOnTheScreen();
+
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'mg/dL' })));
+    fireEvent.press(screen.getByRole('radio', { name: 'Before a meal' }));
+    await saveReading({ Glucose: '48' });
+    expect(await screen.findByText(/fast sugar now/)).toBeOnTheScreen();
     expect(await loadRecords('measurements')).toMatchObject([
-      { metric: 'Temperature', value: 37.8, unit: '°C' },
+      { metric: 'glucose', unit: 'mmol/L', value: expect.closeTo(2.66), meal: 'before_meal' },
     ]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Measure again' }));
+    await screen.findByText('Log measurement');
+    expect(screen.queryByRole('radio', { name: 'mg/dL' })).not.toBeOnTheScreen();
   });
 });

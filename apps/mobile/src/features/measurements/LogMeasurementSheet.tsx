@@ -1,17 +1,23 @@
 import {
-  isPressureCrisis,
+  adviceOn,
   measurementSeries,
   metricLabel,
   readingText,
+  warningFor,
 } from '@steadwell/domain/measurements';
 import type { Reading } from '@steadwell/domain/records';
+import { DAY_MS } from '@steadwell/domain/time';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Button, Sheet, showToast } from '@/components';
+import { dotted } from '@/core/format';
 import { haptic } from '@/core/haptics';
+import { useCircumstances } from '@/hooks/useCircumstances';
+import { useScreensHeld } from '@/state/display';
 import { useRecords } from '@/state/records';
 
-import { CrisisAdvice } from './CrisisAdvice';
+import { ReadingAdvice } from './ReadingAdvice';
+import type { TimedReading } from './readingForm';
 import { type LogRequest, ReadingSheet } from './ReadingSheet';
 
 interface LogMeasurementSheetProps extends LogRequest {
@@ -26,15 +32,19 @@ export function LogMeasurementSheet({
   ...opened
 }: LogMeasurementSheetProps): ReactElement | null {
   const { records, loaded } = useRecords('measurements');
-  const known = useMemo(() => measurementSeries(records), [records]);
+  const known = useMemo(() => measurementSeries(records, new Date()), [records]);
   const [request, setRequest] = useState<LogRequest>(opened);
   const [alarming, setAlarming] = useState<Reading | null>(null);
+  const circumstances = useCircumstances();
+  useScreensHeld();
 
-  function finish(reading: Reading): void {
+  function finish(reading: TimedReading): void {
     onSaved?.(reading);
-    if (isPressureCrisis(reading)) return setAlarming(reading);
+    const isRecent = Date.now() - Date.parse(reading.takenAt) < DAY_MS;
+    if (isRecent && adviceOn(reading, circumstances).length > 0) return setAlarming(reading);
     haptic('success');
-    showToast(`${metricLabel(reading.metric)} saved: ${readingText(reading)}`);
+    const saved = `${metricLabel(reading.metric)} saved: ${readingText(reading)}`;
+    showToast(dotted(saved, warningFor(reading, circumstances)?.label));
     onClose();
   }
 
@@ -47,7 +57,7 @@ export function LogMeasurementSheet({
     const footer = <Button label="Measure again" onPress={() => measureAgain(alarming)} />;
     return (
       <Sheet visible title="Reading saved" onClose={onClose} footer={footer}>
-        <CrisisAdvice reading={alarming} />
+        <ReadingAdvice advised={adviceOn(alarming, circumstances)} />
       </Sheet>
     );
   }

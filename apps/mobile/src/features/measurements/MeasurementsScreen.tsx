@@ -1,52 +1,56 @@
-import { measurementSeries, readingText, seriesKeyOf, type Series } from '@steadwell/domain/measurements';
+import {
+  datedAhead,
+  homeTarget,
+  measurementSeries,
+  metricLabel,
+  readingDetails,
+  readingText,
+  seriesKeyOf,
+  type Series,
+  shownUnitOf,
+} from '@steadwell/domain/measurements';
 import type { Measurement } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import {
+  Banner,
   Button,
   ChipGroup,
-  Column,
   EmptyState,
   Icon,
   ListRow,
   ListScreen,
-  Row,
   SectionLabel,
   SkeletonList,
-  Text,
 } from '@/components';
-import { formatCount, formatMoment } from '@/core/format';
-import { MeasurementChart } from '@/features/trends';
-import { useToday } from '@/hooks/useClock';
+import { dotted, formatCount, formatDateTime, formatMoment } from '@/core/format';
+import { MeasurementChart, TargetRow } from '@/features/trends';
+import { useCurrentMinute, useToday } from '@/hooks/useClock';
+import { useHealthProfile } from '@/state/profile';
 import { useRecords } from '@/state/records';
 
 import { LogMeasurementSheet } from './LogMeasurementSheet';
-import { ReadingBadge } from './ReadingBadge';
+import { ReadingBadge, ReadingLabel } from './ReadingBadge';
 import type { LogRequest } from './ReadingSheet';
 
 function seriesLabel({ label, unit }: Series, all: readonly Series[]): string {
   return all.filter((other) => other.label === label).length > 1 ? `${label}, ${unit}` : label;
 }
 
-function ReadingLabel({ reading }: { readonly reading: Measurement }): ReactElement {
-  const today = useToday();
-  return (
-    <Column gap="xs">
-      <Text variant="caption">{formatMoment(reading.takenAt, today)}</Text>
-      <Row wrap>
-        <Text variant="stat">{readingText(reading)}</Text>
-        <ReadingBadge reading={reading} />
-      </Row>
-    </Column>
-  );
+/** Those that a doctor commonly sets a target for. Weight has its goal. */
+function HomeTarget({ series: { key, unit } }: { readonly series: Series }): ReactElement | null {
+  const { targets } = useHealthProfile();
+  if (key !== 'blood_pressure' && key !== 'glucose') return null;
+  return <TargetRow card targetKey={key} unit={shownUnitOf(key) ?? unit} target={homeTarget(key, targets)} />;
 }
 
 export function MeasurementsScreen(): ReactElement {
   const { metric } = useLocalSearchParams<{ metric?: string }>();
-  const today = useToday();
+  const [today, now] = [useToday(), useCurrentMinute()];
   const { records, loaded } = useRecords('measurements');
-  const all = useMemo(() => measurementSeries(records), [records]);
+  const all = useMemo(() => measurementSeries(records, now), [records, now]);
+  const ahead = useMemo(() => datedAhead(records, now), [records, now]);
   const [chosen, setChosen] = useState(metric);
   const [request, setRequest] = useState<LogRequest | null>(null);
   const series = all.find((each) => each.key === chosen || each.metric === chosen) ?? all[0];
@@ -56,6 +60,19 @@ export function MeasurementsScreen(): ReactElement {
     onPress: (): void => setRequest({ metric: series?.metric ?? metric }),
   };
 
+  // A row may stand for a record in another unit, or for the pulse inside a blood pressure.
+  const edit = ({ id }: Measurement): void =>
+    setRequest({ editing: records.find((record) => record.id === id) });
+
+  const [misdated] = ahead;
+  const notice = misdated && (
+    <Banner
+      tone="caution"
+      title={`${formatCount(ahead.length, 'reading is', 'readings are')} dated in the future`}
+      message={`${metricLabel(misdated.metric)} ${readingText(misdated)} on ${formatDateTime(misdated.takenAt)} is not counted. A clock may have been wrong.`}
+      action={{ label: 'Correct it', onPress: () => edit(misdated) }}
+    />
+  );
   const header = series && (
     <>
       <ChipGroup
@@ -66,6 +83,7 @@ export function MeasurementsScreen(): ReactElement {
         onChange={setChosen}
       />
       <MeasurementChart series={series} renderReading={(reading) => <ReadingLabel reading={reading} />} />
+      <HomeTarget series={series} />
       <SectionLabel title={formatCount(newestFirst.length, 'reading')} />
     </>
   );
@@ -81,7 +99,12 @@ export function MeasurementsScreen(): ReactElement {
     <>
       <ListScreen
         title="Measurements"
-        header={header}
+        header={
+          <>
+            {notice}
+            {header}
+          </>
+        }
         empty={loaded ? empty : <SkeletonList />}
         footer={series && <Button {...log} icon="add" />}
         data={newestFirst}
@@ -90,14 +113,14 @@ export function MeasurementsScreen(): ReactElement {
           <ListRow
             card
             title={readingText(reading)}
-            subtitle={formatMoment(reading.takenAt, today)}
+            subtitle={dotted(formatMoment(reading.takenAt, today), readingDetails(reading))}
             trailing={
               <>
                 <ReadingBadge reading={reading} />
                 <Icon name="create-outline" size={18} />
               </>
             }
-            onPress={() => setRequest({ editing: reading })}
+            onPress={() => edit(reading)}
           />
         )}
       />

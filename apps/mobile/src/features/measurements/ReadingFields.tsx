@@ -1,12 +1,13 @@
-import type { Series } from '@steadwell/domain/measurements';
+import { METRIC_LABELS, METRIC_UNITS, type Series } from '@steadwell/domain/measurements';
 import { builtInMetric, WELLBEING_SCORES } from '@steadwell/domain/records';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, Row } from '@/components';
-import { ChipsField, NumberField, TextField } from '@/components/form';
+import { ChipsField, NumberField, QuantityField, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 
+import { GlucoseFields } from './GlucoseFields';
 import type { ReadingForm } from './readingForm';
 
 const SCORE_OPTIONS = WELLBEING_SCORES.map((score) => ({ value: String(score), label: String(score) }));
@@ -41,12 +42,7 @@ function CustomFields({ form: { control, setValue }, known, autoFocus }: Reading
           ))}
         </Row>
       )}
-      <TextField
-        control={control}
-        name="metric"
-        label="What you measured"
-        placeholder="Pulse, temperature…"
-      />
+      <TextField control={control} name="metric" label="What you measured" placeholder="Peak flow, waist…" />
       <FieldPair minWidth={FIGURE_WIDTH}>
         <NumberField control={control} name="value" label="Value" signed autoFocus={autoFocus} />
         <TextField control={control} name="unit" label="Unit" autoCapitalize="none" autoCorrect={false} />
@@ -84,7 +80,30 @@ export function ReadingFields(props: ReadingFieldsProps): ReactElement {
         </FieldPair>
       );
     case 'weight':
-      return <NumberField control={control} name="value" label="Weight" unit="kg" autoFocus={autoFocus} />;
+    case 'temperature':
+      return (
+        <QuantityField
+          key={choice}
+          control={control}
+          name={choice}
+          label={METRIC_LABELS[choice]}
+          autoFocus={autoFocus}
+        />
+      );
+    case 'glucose':
+      return <GlucoseFields form={form} autoFocus={autoFocus} />;
+    case 'pulse':
+    case 'oxygen_saturation':
+      return (
+        <NumberField
+          control={control}
+          name="value"
+          label={METRIC_LABELS[choice]}
+          unit={METRIC_UNITS[choice]}
+          integer
+          autoFocus={autoFocus}
+        />
+      );
     case 'wellbeing':
       return (
         <ChipsField

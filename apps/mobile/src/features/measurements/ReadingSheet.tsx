@@ -1,26 +1,29 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { isPressureCrisis, metricOfItem, type Series } from '@steadwell/domain/measurements';
+import { adviceOn, metricOfItem, type Series } from '@steadwell/domain/measurements';
 import { type Action, decisionRecord, likelyDoneAt } from '@steadwell/domain/plan';
-import type { Measurement, Reading } from '@steadwell/domain/records';
+import { type Measurement, type Reading, standardReading } from '@steadwell/domain/records';
 import { foldText } from '@steadwell/domain/text';
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Button, confirm, Sheet, Text } from '@/components';
-import { ChipsField, DateField, SubmitButton, TimeField } from '@/components/form';
+import { ChipsField, DateField, NumberField, SubmitButton, TextField, TimeField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 import { attempt } from '@/components/overlay/attempt';
 import { dotted } from '@/core/format';
 import { newId } from '@/core/ids';
+import { useCircumstances } from '@/hooks/useCircumstances';
 import { useToday, useZone } from '@/hooks/useClock';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
-import { useRevalidation } from '@/hooks/useRevalidation';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useEditForm } from '@/hooks/useEditor';
 import { deleteReading, savePlanRecords, writeContext } from '@/state/plan';
+import { saveChanges } from '@/state/records';
 
-import { CrisisAdvice } from './CrisisAdvice';
+import { ReadingAdvice } from './ReadingAdvice';
 import { ReadingFields } from './ReadingFields';
-import { METRIC_OPTIONS, readingFormSchema, readingValues, type TimedReading } from './readingForm';
+import { hasTyped, METRIC_OPTIONS, readingFormSchema, readingValues, type TimedReading } from './readingForm';
+
+/** Without their icons, the metrics take two lines. */
+const METRIC_CHIPS = METRIC_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 /** What the sheet was opened for. With none of these it logs an unplanned reading. */
 export interface LogRequest {
@@ -34,7 +37,7 @@ export interface LogRequest {
 interface ReadingSheetProps {
   readonly request: LogRequest;
   readonly known: readonly Series[];
-  readonly onSaved: (reading: Reading) => void;
+  readonly onSaved: (reading: TimedReading) => void;
   readonly onClose: () => void;
 }
 
@@ -42,10 +45,11 @@ function startingReading(
   { action, editing, metric }: LogRequest,
   known: readonly Series[],
 ): Partial<Reading> {
+  if (editing) return standardReading(editing);
   const asked = action ? metricOfItem(action.item) : metric;
   const earlier = known.filter((series) => foldText(series.metric) === foldText(asked ?? ''));
   // With two units in use, a guess could file a value under the wrong one.
-  return editing ?? { metric: asked, unit: earlier.length === 1 ? earlier[0]?.unit : undefined };
+  return { metric: asked, unit: earlier.length === 1 ? earlier[0]?.unit : undefined };
 }
 
 function startingMoment({ action, editing }: LogRequest): Date {
@@ -53,12 +57,22 @@ function startingMoment({ action, editing }: LogRequest): Date {
   return action ? likelyDoneAt(action, writeContext()) : new Date();
 }
 
-function save({ action, editing, goalId }: LogRequest, { reading, takenAt }: TimedReading): Promise<void> {
-  const identity = editing ?? { id: newId(), goalId: action?.item.goalId ?? goalId, actionId: action?.id };
+function saveNew({ action, goalId }: LogRequest, reading: TimedReading): Promise<void> {
   return savePlanRecords({
-    measurements: [{ ...identity, ...reading, takenAt: takenAt.toISOString() }],
-    actions: action ? [decisionRecord(action, 'done', new Date(), takenAt)] : [],
+    measurements: [{ ...reading, id: newId(), goalId: action?.item.goalId ?? goalId, actionId: action?.id }],
+    actions: action ? [decisionRecord(action, 'done', new Date(), new Date(reading.takenAt))] : [],
   });
+}
+
+/** The record may hold another unit than the form, so a new value never goes without its own. */
+function saveEdit(
+  { metric, unit, meal }: Reading,
+  edit: Partial<TimedReading>,
+  seen: Measurement,
+): Promise<void> {
+  return saveChanges([
+    { kind: 'measurements', seen, edit: 'value' in edit ? { ...edit, metric, unit, meal } : edit },
+  ]);
 }
 
 export function ReadingSheet({ request, known, onSaved, onClose }: ReadingSheetProps): ReactElement {
@@ -67,23 +81,28 @@ export function ReadingSheet({ request, known, onSaved, onClose }: ReadingSheetP
   const today = useToday();
   const [offeredAt] = useState(() => startingMoment(request));
   const schema = readingFormSchema(offeredAt, zone);
-  const form = useForm({
-    defaultValues: readingValues(startingReading(request, known), offeredAt, zone),
-    resolver: zodResolver(schema),
+  const { form, submission } = useEditForm({
+    name: `reading/${editing?.id ?? action?.id ?? 'new'}`,
+    schema,
+    start: readingValues(startingReading(request, known), offeredAt, zone),
+    record: editing,
+    async save(reading, { edit, seen }) {
+      await (seen ? saveEdit(reading, edit, seen) : saveNew(request, reading));
+      onSaved(reading);
+    },
   });
   const { control } = form;
   const { isDirty } = form.formState;
-  const typed = schema.safeParse(useWatch({ control })).data?.reading;
+  const circumstances = useCircumstances();
+  const values = useWatch({ control });
+  const isPressure = values.choice === 'blood_pressure';
+  // A single figure is judged once it is saved: on the way to 105 it would be a dangerous 10.
+  const typed = isPressure && schema.safeParse({ ...values, pulse: '' }).data;
   const isOpenChoice = !action && !editing;
-  useRevalidation(form);
-  const submission = useSubmit(form, async (timed) => {
-    await save(request, timed);
-    onSaved(timed.reading);
-  });
 
   async function close(): Promise<void> {
-    const hasTyped = editing ? isDirty : form.getValues(['value', 'value2']).some(Boolean);
-    if (!hasTyped || (await confirmDiscard())) onClose();
+    const isChanged = editing ? isDirty : hasTyped(form.getValues());
+    if (!isChanged || (await confirmDiscard())) onClose();
   }
 
   async function remove(reading: Measurement): Promise<void> {
@@ -107,9 +126,15 @@ export function ReadingSheet({ request, known, onSaved, onClose }: ReadingSheetP
   return (
     <Sheet visible title={editing ? 'Edit reading' : 'Log measurement'} onClose={close} footer={footer}>
       {action && <Text color="textSecondary">{dotted(action.item.title, action.dose)}</Text>}
-      {isOpenChoice && <ChipsField control={control} name="choice" label="Metric" options={METRIC_OPTIONS} />}
+      {isOpenChoice && <ChipsField control={control} name="choice" label="Metric" options={METRIC_CHIPS} />}
       <ReadingFields form={form} known={isOpenChoice ? known : []} autoFocus={Boolean(action)} />
-      {typed && isPressureCrisis(typed) && <CrisisAdvice reading={typed} />}
+      {typed && <ReadingAdvice advised={adviceOn(typed, circumstances)} />}
+      <FieldPair minWidth={120}>
+        {isPressure && (
+          <NumberField control={control} name="pulse" label="Pulse (optional)" unit="bpm" integer />
+        )}
+        <TextField control={control} name="note" label="Note (optional)" />
+      </FieldPair>
       <FieldPair>
         <DateField control={control} name="date" label="Date" max={today} />
         <TimeField control={control} name="time" label="Time" />

@@ -1,4 +1,4 @@
 export { LogMeasurementSheet } from './LogMeasurementSheet';
 export { type MomentValues, momentValues, pastMomentSchema } from './moment';
-export { ActionReading } from './ReadingBadge';
+export { ActionReading, ReadingBadge, ReadingLabel } from './ReadingBadge';
 export { METRIC_OPTIONS, type MetricChoice } from './readingForm';

@@ -6,7 +6,7 @@ import { useSession } from '@/state/session';
 import { InChosenDisplay } from './InChosenDisplay';
 import { StackedScreen, STACKING_OPTIONS } from './StackedScreen';
 
-const EDITOR_ROUTE = /\/edit$|^labs\/upload$|^questionnaire$|^publishing\/(plan|questionnaire)$/;
+const EDITOR_ROUTE = /\/edit$|^labs\/upload$|^questionnaire$|^visit-page$|^publishing\/(plan|questionnaire)$/;
 const REVIEWER_ROUTE = /^(review|publishing)(\/|$)/;
 
 interface Routed {

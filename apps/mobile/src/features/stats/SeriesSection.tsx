@@ -1,31 +1,29 @@
-import { isHighPressure, readingText, type Series } from '@steadwell/domain/measurements';
+import { readingDetails, readingText, type Series } from '@steadwell/domain/measurements';
 import type { Measurement } from '@steadwell/domain/records';
-import { seriesFigures } from '@steadwell/domain/stats';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, Disclosure, Divider, Row, SectionLabel, Text } from '@/components';
+import { Card, Disclosure, SectionLabel, Text } from '@/components';
 import { ChartTable, type TableColumn } from '@/components/chart';
 import { dotted, formatDateTime } from '@/core/format';
+import { ReadingBadge, ReadingLabel } from '@/features/measurements';
 import { SeriesChart } from '@/features/trends';
 
 import type { Stats } from './useStats';
 
 const COLUMNS: readonly TableColumn<Measurement>[] = [
-  { title: 'Taken', cell: ({ takenAt }) => formatDateTime(takenAt) },
-  { title: 'Reading', cell: (reading) => dotted(readingText(reading), isHighPressure(reading) && 'High') },
+  { title: 'Taken', cell: (reading) => dotted(formatDateTime(reading.takenAt), readingDetails(reading)) },
+  {
+    title: 'Reading',
+    cell: (reading) => (
+      <>
+        <Text variant="label" tabular>
+          {readingText(reading)}
+        </Text>
+        <ReadingBadge reading={reading} />
+      </>
+    ),
+  },
 ];
-
-function ReadingLabel({ reading }: { readonly reading: Measurement }): ReactElement {
-  return (
-    <View>
-      <Text variant="caption" weight="semibold">
-        {dotted(formatDateTime(reading.takenAt), isHighPressure(reading) && 'High')}
-      </Text>
-      <Text variant="stat">{readingText(reading)}</Text>
-    </View>
-  );
-}
 
 export function SeriesSection({
   series,
@@ -41,24 +39,9 @@ export function SeriesSection({
         <SeriesChart
           series={series}
           dates={stats.range}
-          targetKg={stats.targetKg}
+          goal={stats.goal}
           renderReading={(reading) => <ReadingLabel reading={reading} />}
         />
-        {series.readings.length > 1 && (
-          <>
-            <Divider />
-            <Row wrap justify="space-between">
-              {seriesFigures(series).map(({ label, value }) => (
-                <View key={label} accessible>
-                  <Text variant="caption">{label}</Text>
-                  <Text weight="bold" tabular>
-                    {value}
-                  </Text>
-                </View>
-              ))}
-            </Row>
-          </>
-        )}
       </Card>
       <Disclosure title={`${series.label} as a table`}>
         <ChartTable label={series.label} columns={COLUMNS} items={series.readings} />

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -12,10 +11,10 @@ import {
   showFailure,
   SkeletonList,
 } from '@/components';
+import { useSharePdf } from '@/features/reports';
+import { useHomeContext } from '@/features/trends';
 import { useToday } from '@/hooks/useClock';
-import { sharePdf } from '@/services/files/share';
 import { useRecords } from '@/state/records';
-import { useSession } from '@/state/session';
 
 import { ItemStatsRow } from './ItemStatsRow';
 import { ActionsOverTime, Totals } from './PlanSummary';
@@ -27,22 +26,20 @@ import { type Stats, useStats } from './useStats';
 import { rangeText } from './wording';
 
 function ExportButton({ stats }: { readonly stats: Stats | null }): ReactElement {
-  const profile = useSession((session) => session.profile);
-  const { mutate, isPending } = useMutation({
-    mutationFn: async (shown: Stats) =>
-      sharePdf({
-        name: `Health report ${shown.range.from} to ${shown.range.to}.pdf`,
-        html: statsReport(shown, profile),
-      }),
-    onError: (error) => showFailure(error),
-  });
+  const home = useHomeContext(stats?.goal);
+  const { share, isBusy } = useSharePdf();
+  const exportPdf = (shown: Stats): void =>
+    share(() => ({
+      name: `Health report ${shown.range.from} to ${shown.range.to}.pdf`,
+      html: statsReport(shown, home),
+    }));
   return (
     <Button
       icon="share-outline"
       label="Export PDF"
       disabled={!stats}
-      busy={isPending}
-      onPress={() => stats && mutate(stats)}
+      busy={isBusy}
+      onPress={() => stats && exportPdf(stats)}
     />
   );
 }
@@ -78,20 +75,6 @@ function StatsBody({ stats }: { readonly stats: Stats }): ReactElement {
   );
 }
 
-function LabResultsLink(): ReactElement | null {
-  const hasResults = useRecords('lab-results').records.some(({ status }) => status === 'ready');
-  if (!hasResults) return null;
-  return (
-    <ListRow
-      card
-      icon="flask-outline"
-      title="Lab results have their own PDF"
-      subtitle="Choose which biomarkers to share with your doctor"
-      onPress={() => router.push('/biomarkers')}
-    />
-  );
-}
-
 export function StatsScreen(): ReactElement {
   const params = useLocalSearchParams<{ goalId?: string }>();
   const today = useToday();
@@ -108,10 +91,16 @@ export function StatsScreen(): ReactElement {
       subtitle={isValid ? rangeText(period.range) : 'Choose the dates'}
       footer={<ExportButton stats={isValid ? stats : null} />}
     >
+      <ListRow
+        card
+        icon="clipboard-outline"
+        title="Prepare for a visit"
+        subtitle="Medicines, readings and lab results on one page"
+        onPress={() => router.push('/visit-page')}
+      />
       <PeriodFilter period={period} />
       <GoalFilter goals={goals} goalId={goal?.id ?? null} leadingId={params.goalId} onChange={setGoalId} />
       {isValid && (stats ? <StatsBody stats={stats} /> : <SkeletonList />)}
-      <LabResultsLink />
     </Screen>
   );
 }

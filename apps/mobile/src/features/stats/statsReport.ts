@@ -1,25 +1,17 @@
-import { readingText, type Series } from '@steadwell/domain/measurements';
 import { adherence } from '@steadwell/domain/plan';
-import { type ItemStats, seriesFigures } from '@steadwell/domain/stats';
+import type { ItemStats } from '@steadwell/domain/stats';
 
-import { drawBars, drawLines, pictureMarkup } from '@/components/chart';
-import { dotted, formatCount, formatDateTime, formatPercent } from '@/core/format';
+import { drawBars, pictureMarkup } from '@/components/chart';
+import { dotted, formatPercent } from '@/core/format';
 import { type Content, html, type Markup } from '@/core/markup';
-import {
-  measurementSpec,
-  type PrintContext,
-  printedMedicines,
-  printedPage,
-  printedTable,
-  withNote,
-} from '@/features/trends';
+import { printContext, printedMedicines, printedPage, printedTable, withNote } from '@/features/reports';
+import { type HomeContext, printedSeries } from '@/features/trends';
 
 import type { Stats } from './useStats';
 import { barsSpec, rangeText, regimenText, stepTitle } from './wording';
 
 const CANVAS = { width: 700, fontSize: 11 };
 const BARS_HEIGHT = 80;
-const LINES_HEIGHT = 160;
 
 function totals({ total }: Stats): Markup {
   const figures = {
@@ -66,27 +58,15 @@ function planSections(stats: Stats): Content {
   ];
 }
 
-function seriesSection(series: Series, { range, targetKg }: Stats): Markup {
-  const { label, unit, readings, latest } = series;
-  const figures =
-    readings.length > 1 &&
-    seriesFigures(series).map((figure) => html` · ${figure.label} <b>${figure.value}</b>`);
-  return html`<section>
-    <h2>${label} <small>${dotted(unit, formatCount(readings.length, 'reading'))}</small></h2>
-    <p>Latest <b>${readingText(latest)}</b> on ${formatDateTime(latest.takenAt)}${figures}</p>
-    ${pictureMarkup(drawLines(measurementSpec(series, range, targetKg), CANVAS, LINES_HEIGHT))}
-  </section>`;
-}
-
-export function statsReport(stats: Stats, profile: PrintContext['profile']): string {
+export function statsReport(stats: Stats, home: HomeContext): string {
   const { range, goal, series, plan, clock } = stats;
-  const context = { profile, plan, clock };
+  const context = printContext(plan, clock);
   const subject = dotted(rangeText(range), goal ? `Goal: ${goal.title}` : 'All goals');
   const body = [
     printedMedicines(context),
     totals(stats),
     planSections(stats),
-    series.map((each) => seriesSection(each, stats)),
+    series.map((each) => printedSeries(each, range, home)),
   ];
   return printedPage({ title: 'Health report', subject, body }, context);
 }

@@ -1,8 +1,8 @@
-import { measurementsOfGoal, planOfGoal, targetWeight } from '@steadwell/domain/goals';
+import { measurementsOfGoal, planOfGoal } from '@steadwell/domain/goals';
 import { measurementSeries, type Series } from '@steadwell/domain/measurements';
 import type { Clock, DateRange, Plan } from '@steadwell/domain/plan';
 import type { Goal } from '@steadwell/domain/records';
-import { type PlanStats, planStats, readingsWithin, weightTargetOf } from '@steadwell/domain/stats';
+import { type PlanStats, planStats, seriesWithin } from '@steadwell/domain/stats';
 import { useMemo } from 'react';
 
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
@@ -14,8 +14,8 @@ import { useRecords } from '@/state/records';
 export interface Stats extends PlanStats {
   readonly range: DateRange;
   readonly goal: Goal | undefined;
+  /** Every reading, wherever it was logged. What the goal measures comes first. */
   readonly series: readonly Series[];
-  readonly targetKg: number | null;
   /** Of every goal: a doctor needs all current medicines, whichever goal is reported on. */
   readonly plan: Plan;
   readonly clock: Clock;
@@ -25,22 +25,24 @@ export interface Stats extends PlanStats {
 export function useStats({ from, to }: DateRange, goal: Goal | undefined): Stats | null {
   const clock = usePlanClock();
   const { plan, loaded } = usePlan({ from, to });
-  const goals = useRecords('goals').records;
   const measurements = useRecords('measurements');
   const isReady = !useIsFirstSync() && loaded && measurements.loaded;
 
   return useMemo(() => {
     if (!isReady) return null;
     const range = { from, to };
-    const readings = readingsWithin(measurements.records, range, clock.zone);
+    const own = new Set(
+      goal && measurementsOfGoal(goal, measurements.records, clock.zone).map(({ id }) => id),
+    );
+    const rank = ({ readings }: Series): number => Number(readings.some(({ id }) => own.has(id)));
+    const all = measurementSeries(measurements.records, clock.now);
     return {
       ...planStats(goal ? planOfGoal(plan, goal.id) : plan, range, clock),
-      series: measurementSeries(goal ? measurementsOfGoal(goal, readings, clock.zone) : readings),
-      targetKg: goal ? targetWeight(goal) : weightTargetOf(goals),
+      series: seriesWithin(all, range, clock.zone).sort((a, b) => rank(b) - rank(a)),
       range,
       goal,
       plan,
       clock,
     };
-  }, [isReady, from, to, goal, goals, plan, measurements.records, clock]);
+  }, [isReady, from, to, goal, plan, measurements.records, clock]);
 }

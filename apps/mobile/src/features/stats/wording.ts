@@ -6,9 +6,7 @@ import type { BarsSpec } from '@/components/chart';
 import { fromCalendarDate } from '@/core/calendar';
 import { dotted, formatCount, formatDate, formatShortDate } from '@/core/format';
 
-const AXIS_PATTERNS: Readonly<Record<BucketSize, string>> = {
-  day: 'd MMM',
-  week: 'd MMM',
+const AXIS_PATTERNS: Readonly<Partial<Record<BucketSize, string>>> = {
   month: 'MMM ’yy',
   quarter: 'QQQ ’yy',
   year: 'yyyy',
@@ -47,7 +45,9 @@ export function barsSpec({ buckets, bucketSize }: PlanStats): BarsSpec {
   const pattern = bucketSize === 'day' && buckets.length <= DAYS_IN_WEEK ? 'EEE' : AXIS_PATTERNS[bucketSize];
   const countsOf = (key: keyof Tally): number[] => buckets.map((bucket) => bucket[key]);
   return {
-    labels: buckets.map(({ from }) => format(fromCalendarDate(from), pattern)),
+    labels: buckets.map(({ from }) =>
+      pattern ? format(fromCalendarDate(from), pattern) : formatShortDate(from),
+    ),
     // Filled, outlined and dotted, so that they differ without colour too.
     parts: [
       { label: 'Done', look: { fill: 'good' }, counts: countsOf('done') },

@@ -1,10 +1,11 @@
 export { GoalTrend } from './GoalTrend';
+export { BiomarkerRow } from './list/BiomarkerRow';
 export { MeasurementChart, SeriesChart } from './measurements/MeasurementChart';
-export { measurementSpec } from './measurements/measurementSpec';
-export {
-  type PrintContext,
-  printedMedicines,
-  printedPage,
-  printedTable,
-  withNote,
-} from './share/printedPage';
+export { printedSeries } from './measurements/printedSeries';
+export { type HomeContext, useHomeContext } from './measurements/useHomeContext';
+export { NEWS_LOOKS, useNews } from './news';
+export { printedTrend } from './share/trendsReport';
+export { TargetRow } from './target/TargetRow';
+export { sparklineOf } from './trendChart';
+export { trendView, useViewContext, type ViewContext } from './trendView';
+export { useChosenTrends } from './useChosenTrends';

@@ -1,11 +1,26 @@
-import { type Biomarker, type Flag, FLAG_LABELS } from '@steadwell/domain/labs';
-import { addDays, dateIn, type DateRange, daysBetween } from '@steadwell/domain/plan';
-import { laneStretches, methodChanges, methodOf, type ShownPoint } from '@steadwell/domain/trends';
+import { type Biomarker, type Flag, FLAG_LABELS, type UnitScale } from '@steadwell/domain/labs';
+import { addDays, type Clock, dateIn, type DateRange, daysBetween, type Plan } from '@steadwell/domain/plan';
+import { readingsWithin } from '@steadwell/domain/stats';
+import {
+  comparableBefore,
+  convert,
+  laneStretches,
+  methodChanges,
+  methodOf,
+  type ShownPoint,
+  type ShownTarget,
+  showPoint,
+  targetLabel,
+  timingKind,
+  type Trend,
+} from '@steadwell/domain/trends';
 
 import {
   type ChartLane,
   type ChartPoint,
   type ChartSpec,
+  type Drawing,
+  drawSparkline,
   type Mark,
   noonMs,
   spanOfDates,
@@ -22,6 +37,8 @@ const MARKS: Readonly<Record<Flag | 'critical' | 'unrated', Mark>> = {
   critical: { shape: 'diamond', color: 'error', label: 'Critical' },
   unrated: { shape: 'square', color: 'textSecondary', label: 'Not rated' },
 };
+const SPARKLINE_POINTS = 12;
+const AT_HOME: Mark = { shape: 'circle', color: 'highlight', label: 'At home' };
 
 function sideOf({ comparator }: Biomarker): ChartPoint['beyond'] {
   if (!comparator) return undefined;
@@ -30,25 +47,39 @@ function sideOf({ comparator }: Biomarker): ChartPoint['beyond'] {
 
 /** Results in words have no place on a chart, and are left out. */
 export function chartPoints(points: readonly ShownPoint[]): ChartPoint[] {
-  return points.flatMap(({ sampleDate, reading: { value, refLow, refHigh }, label, biomarker, fasting }) => {
-    if (value === null) return [];
-    const mark = MARKS[biomarker.critical ? 'critical' : (biomarker.flag ?? 'unrated')];
-    return [
-      {
-        atMs: noonMs(sampleDate),
-        value,
-        label,
-        mark,
-        fasting,
-        beyond: sideOf(biomarker),
-        low: refLow,
-        high: refHigh,
-      },
-    ];
-  });
+  const hasTimedDay = points.some(
+    ({ sampleDate, timing }, index) =>
+      points[index + 1]?.sampleDate === sampleDate && points[index + 1]?.timing !== timing,
+  );
+  return points.flatMap(
+    ({ sampleDate, shown: { value, refLow, refHigh }, label, biomarker, fasting, timing, source }) => {
+      if (value === null) return [];
+      const mark = MARKS[biomarker.critical ? 'critical' : (biomarker.flag ?? 'unrated')];
+      return [
+        {
+          atMs: noonMs(sampleDate),
+          value,
+          label,
+          mark,
+          fasting: fasting === true,
+          own: source === 'patient',
+          strand: hasTimedDay ? timingKind(timing) : null,
+          beyond: sideOf(biomarker),
+          low: refLow,
+          high: refHigh,
+        },
+      ];
+    },
+  );
 }
 
-function lanesWithin(dates: DateRange, { lanes, clock }: TrendView): ChartLane[] {
+/** The latest result and those before it that it can be compared with. */
+export function sparklineOf(trend: Trend, scale: UnitScale): Drawing {
+  const line = [...comparableBefore(trend, trend.latest), trend.latest].slice(-SPARKLINE_POINTS);
+  return drawSparkline(chartPoints(line.map((point) => showPoint(point, scale))));
+}
+
+export function lanesWithin(dates: DateRange, lanes: Plan, clock: Clock): ChartLane[] {
   return lanes
     .map((course): ChartLane => {
       const { title, type } = course.item;
@@ -60,28 +91,58 @@ function lanesWithin(dates: DateRange, { lanes, clock }: TrendView): ChartLane[]
     .filter(({ stretches }) => stretches.length > 0);
 }
 
-/** The chart of a period, and the results that its points stand for. */
-export function trendChart(view: TrendView, period: Period): { spec: ChartSpec; points: ShownPoint[] } {
-  const { trend, lanes, clock } = view;
+export function targetLevels(target: ShownTarget | null): NonNullable<ChartSpec['levels']> {
+  if (!target) return [];
+  const label = `Your target: ${targetLabel(target)}`;
+  return [target.low, target.high].flatMap((value) =>
+    value === null ? [] : [{ value, label, color: 'info' }],
+  );
+}
+
+function homePoints({ homeReadings, scale, clock }: TrendView, dates: DateRange): ChartPoint[] {
+  return readingsWithin(homeReadings, dates, clock.zone).map(({ takenAt, value, unit }) => ({
+    atMs: Date.parse(takenAt),
+    value: convert(value, { unit, factor: 1 }, scale),
+    label: '',
+    mark: AT_HOME,
+  }));
+}
+
+function datesOfTrend({ trend, lanes, homeReadings, retest, clock }: TrendView, period: Period): DateRange {
   const today = dateIn(clock.now, clock.zone);
-  const last = trend.latest.sampleDate;
+  const [first, last] = [(trend.points[0] ?? trend.latest).sampleDate, trend.latest.sampleDate];
   // A medicine is often started because of the latest result, so lanes run on to today.
-  const to = lanes.length > 0 && today > last ? today : last;
-  const first = view.points[0]?.sampleDate ?? last;
+  const reached = lanes.length + homeReadings.length > 0 && today > last ? today : last;
+  const to = retest?.itemId && retest.date > reached ? retest.date : reached;
   // A lone result gets as much time before it as after, so that it stands in the middle.
-  const all = { from: first === last ? addDays(last, -daysBetween(last, to)) : first, to };
-  const dates = datesOf(period, today, all);
+  return datesOf(period, today, { from: first === last ? addDays(last, -daysBetween(last, to)) : first, to });
+}
+
+/** The chart of a period or of given dates, and the results that its points stand for. */
+export function trendChart(
+  view: TrendView,
+  period: Period | DateRange,
+): { spec: ChartSpec; points: ShownPoint[] } {
+  const { lanes, retest, target, clock } = view;
+  const dates = typeof period === 'object' ? period : datesOfTrend(view, period);
   const points = view.points.filter(
-    ({ reading, sampleDate }) => reading.value !== null && sampleDate >= dates.from,
+    ({ shown, sampleDate }) => shown.value !== null && sampleDate >= dates.from,
   );
   const spec: ChartSpec = {
     span: spanOfDates(dates),
     lines: [{ color: 'action', points: chartPoints(points) }],
-    events: methodChanges(points).map((point) => ({
-      atMs: noonMs(point.sampleDate),
-      label: `Changed to ${methodOf(point)}`,
-    })),
-    lanes: lanesWithin(dates, view),
+    backdrop: homePoints(view, dates),
+    levels: targetLevels(target),
+    events: [
+      ...methodChanges(points).map((point) => ({
+        atMs: noonMs(point.sampleDate),
+        label: `Changed to ${methodOf(point)}`,
+      })),
+      ...(retest?.itemId && retest.date >= dates.from
+        ? [{ atMs: noonMs(retest.date), label: 'Retest' }]
+        : []),
+    ],
+    lanes: lanesWithin(dates, lanes, clock),
   };
   return { spec, points };
 }

@@ -1,21 +1,24 @@
 import type { Trend } from '@steadwell/domain/trends';
 
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
-import { type TrendChoices, useTrendChoices } from '@/state/trendChoices';
-import { useTrends } from '@/state/trends';
+import { usePreferences } from '@/state/preferences';
+import { chosenUnit, useTrends } from '@/state/trends';
 
 interface ChosenTrends {
   readonly trends: ReadonlyMap<string, Trend>;
-  readonly choices: TrendChoices;
+  readonly unitOf: (trend: Trend) => string | undefined;
   readonly pinnedKeys: readonly string[];
-  /** Waits for the choices too, so that no number shows in one unit and then jumps to another. */
   readonly loaded: boolean;
 }
 
 export function useChosenTrends(): ChosenTrends {
   const { trends, loaded } = useTrends();
-  const { choices, loaded: hasChoices } = useTrendChoices();
+  const preferences = usePreferences();
   const isFirstSync = useIsFirstSync();
-  const pinnedKeys = Object.keys(choices).filter((key) => choices[key]?.pinned);
-  return { trends, choices, pinnedKeys, loaded: loaded && hasChoices && !isFirstSync };
+  return {
+    trends,
+    unitOf: (trend) => chosenUnit(trend, preferences),
+    pinnedKeys: [...trends.keys()].filter((key) => preferences.trends?.[key]?.pinned),
+    loaded: loaded && !isFirstSync,
+  };
 }

@@ -1,10 +1,10 @@
+import { paperPoints } from '@steadwell/domain/text';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { SHARED_FOLDER } from './deviceFolders';
 
-const A4_POINTS = { width: 595, height: 842 };
 const MARGIN_POINTS = 40;
 
 /** The receiving app shows the file's name, and may read it late, so it stays until the next share. */
@@ -28,6 +28,6 @@ export function shareText({ name, mime, text }: { name: string; mime: string; te
 export async function sharePdf({ name, html }: { name: string; html: string }): Promise<void> {
   // Android takes its margins from the page's `@page` rule, and iOS from here.
   const margins = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS };
-  const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins });
+  const { uri } = await printToFileAsync({ html, ...paperPoints(), margins });
   await share(name, 'application/pdf', (file) => new File(uri).move(file));
 }

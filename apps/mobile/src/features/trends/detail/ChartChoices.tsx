@@ -6,12 +6,12 @@ import { Card, ChipGroup, Disclosure, SectionLabel, showFailure, SwitchRow, Text
 import { formatList } from '@/core/format';
 import { saveTrendChoice } from '@/state/trendChoices';
 
-import type { LiveTrendView } from '../trendView';
+import type { TrendView } from '../trendView';
 
 /** Enough to tell two courses of one medicine apart. */
 const HISTORY_LINES = 4;
 
-export function LaneChoice({ view }: { readonly view: LiveTrendView }): ReactElement | null {
+export function LaneChoice({ view }: { readonly view: TrendView }): ReactElement | null {
   const { trend, courses, lanes, clock } = view;
   if (courses.length === 0) return null;
 
@@ -42,11 +42,7 @@ export function LaneChoice({ view }: { readonly view: LiveTrendView }): ReactEle
   );
 }
 
-export function UnitChoice({
-  view: { trend, scale },
-}: {
-  readonly view: LiveTrendView;
-}): ReactElement | null {
+export function UnitChoice({ view: { trend, scale } }: { readonly view: TrendView }): ReactElement | null {
   const units = unitsOfTrend(trend, scale);
   if (units.length < 2) return null;
   return (

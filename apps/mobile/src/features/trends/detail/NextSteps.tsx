@@ -1,12 +1,15 @@
 import type { Template } from '@steadwell/domain/content';
-import type { Trend } from '@steadwell/domain/trends';
+import type { Retest, Trend } from '@steadwell/domain/trends';
 import { type Href, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { ListGroup, ListRow, SectionLabel, Sheet } from '@/components';
-import { dotted } from '@/core/format';
+import { dotted, formatDate } from '@/core/format';
 import { useContent } from '@/state/content';
 import { useRecords } from '@/state/records';
+
+import { TargetRow } from '../target/TargetRow';
+import type { TrendView } from '../trendView';
 
 function ownGoalLink({ name, key }: Trend): Href {
   return { pathname: '/goal/edit', params: { title: `${name} in range`, kind: 'monitoring', trendKey: key } };
@@ -40,7 +43,35 @@ function GoalChoices({ trend, plans, onChoose }: GoalChoicesProps): ReactElement
   );
 }
 
-export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
+function RetestRow({
+  retest,
+  onPlan,
+}: {
+  readonly retest?: Retest;
+  readonly onPlan: () => void;
+}): ReactElement {
+  const date = retest && formatDate(retest.date);
+  const tone = retest?.isDue ? 'caution' : undefined;
+  if (retest?.itemId) {
+    const title = retest.isDue ? `Retest due ${date}` : `Retest planned for ${date}`;
+    return (
+      <ListRow
+        icon="flask-outline"
+        tone={tone}
+        title={title}
+        subtitle="In your plan"
+        onPress={() => router.push(`/item/${retest.itemId}`)}
+      />
+    );
+  }
+  const subtitle = date ? `Your report suggests one around ${date}` : 'Ask your doctor when it is due';
+  return (
+    <ListRow icon="flask-outline" tone={tone} title="Plan a retest" subtitle={subtitle} onPress={onPlan} />
+  );
+}
+
+export function NextSteps({ view }: { readonly view: TrendView }): ReactElement {
+  const { trend, retest, target, scale, hasChart } = view;
   const goals = useRecords('goals').records.filter(
     ({ trendKey, status }) => trendKey === trend.key && status === 'active',
   );
@@ -51,8 +82,8 @@ export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
     const params = {
       type: 'examination',
       title: `Retest ${trend.name}`,
-      // A prefilled date would read as advice, and some results can't wait for months.
-      date: 'none',
+      // Only a reviewed report may suggest a date: some results can't wait for months.
+      date: retest && !retest.isDue ? retest.date : 'none',
       ...(goals[0] && { goalId: goals[0].id }),
     };
     router.push({ pathname: '/item/edit', params });
@@ -66,12 +97,8 @@ export function NextSteps({ trend }: { readonly trend: Trend }): ReactElement {
     <>
       <SectionLabel title="What next" />
       <ListGroup>
-        <ListRow
-          icon="flask-outline"
-          title="Plan a retest"
-          subtitle="Ask your doctor when it is due"
-          onPress={planRetest}
-        />
+        <RetestRow retest={retest} onPlan={planRetest} />
+        {hasChart && <TargetRow targetKey={trend.key} unit={scale.unit} target={target} />}
         {goals.map(({ id, title }) => (
           <ListRow
             key={id}

@@ -1,5 +1,11 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { changeTo, planBetween, type ShownPoint } from '@steadwell/domain/trends';
+import {
+  changeTo,
+  nearnessOf,
+  planBetween,
+  sampleNotes,
+  targetLabel,
+  type ShownPoint,
+} from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +13,10 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Divider, Icon, MIN_TARGET, Row, Text, Touchable } from '@/components';
 import { dotted, formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { DirectionIcon } from '../DirectionIcon';
-import { type LiveTrendView, sampleNotes } from '../trendView';
+import type { TrendView } from '../trendView';
 
 /** A line must not break between a number and its unit or month. */
 const SPACE_AFTER_NUMBER = /\b(\d{1,3}) /g;
@@ -32,17 +39,19 @@ export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElem
           {label}
           <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
         </Text>
-        <Touchable
-          role="link"
-          aria-label={`Report of ${date}`}
-          onPress={() => router.push(`/labs/${labResultId}`)}
-          style={styles.link}
-        >
-          <Text variant="label" weight="bold" color="action">
-            Report
-          </Text>
-          <Icon name="chevron-forward" size={16} color="action" />
-        </Touchable>
+        {labResultId !== null && (
+          <Touchable
+            role="link"
+            aria-label={`Report of ${date}`}
+            onPress={() => router.push(`/labs/${labResultId}`)}
+            style={styles.link}
+          >
+            <Text variant="label" weight="bold" color="action">
+              Report
+            </Text>
+            <Icon name="chevron-forward" size={16} color="action" />
+          </Touchable>
+        )}
       </Row>
       <Text variant="caption">
         {dotted(
@@ -70,11 +79,14 @@ export function PointStory({
   view,
   point,
 }: {
-  readonly view: LiveTrendView;
+  readonly view: TrendView;
   readonly point: ShownPoint;
 }): ReactElement {
-  const change = changeTo(view.trend, point, view.scale.unit);
-  const plan = change && view.hasHistory ? planBetween(change, view.lanes, view.clock) : null;
+  const { trend, target } = view;
+  const change = changeTo(trend, point, view.scale.unit);
+  const nearness = target && nearnessOf(point, target);
+  const isFirst = trend.points[0]?.sampleDate === point.sampleDate;
+  const plan = change && view.hasHistory ? planBetween(change, view.courses, view.bearing, view.clock) : null;
   return (
     <Column>
       <Divider />
@@ -82,8 +94,15 @@ export function PointStory({
         <Remark icon={<DirectionIcon direction={change.direction} />}>{change.sentence}</Remark>
       ) : (
         <Remark icon={<Icon name="flag-outline" color="action" />}>
-          This is your first result for this test.
+          {isFirst
+            ? 'This is your first result for this test.'
+            : 'No earlier sample was timed like this one.'}
         </Remark>
+      )}
+      {target && nearness && (
+        <Remark
+          icon={<Icon name="locate-outline" color="info" />}
+        >{`${nearness} (${targetLabel(target)}).`}</Remark>
       )}
       {plan !== null && <Remark icon={<Icon name="calendar-outline" color="highlight" />}>{plan}</Remark>}
     </Column>

@@ -1,4 +1,4 @@
-import type { ShownPoint } from '@steadwell/domain/trends';
+import { resultText, sampleNotes, type ShownPoint } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -7,7 +7,7 @@ import { ChartTable, type TableColumn } from '@/components/chart';
 import { formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
 
-import { resultText, sampleNotes, type TrendView } from '../trendView';
+import type { TrendView } from '../trendView';
 
 function Note({
   text,
@@ -65,7 +65,7 @@ export function ResultsTable({ view }: { readonly view: TrendView }): ReactEleme
       label={`${view.trend.name} results`}
       columns={COLUMNS}
       items={view.points}
-      onPress={({ labResultId }) => router.push(`/labs/${labResultId}`)}
+      onPress={({ labResultId }) => labResultId && router.push(`/labs/${labResultId}`)}
     />
   );
 }

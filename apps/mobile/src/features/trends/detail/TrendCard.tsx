@@ -7,11 +7,11 @@ import { formatCount, formatDate } from '@/core/format';
 
 import type { Period } from '../periods';
 import { trendChart } from '../trendChart';
-import type { LiveTrendView } from '../trendView';
+import type { TrendView } from '../trendView';
 import { PointLabel, PointStory } from './PointLabel';
 
 interface TrendCardProps {
-  readonly view: LiveTrendView;
+  readonly view: TrendView;
   readonly period: Period;
   readonly plotHeight?: number;
 }
@@ -20,16 +20,14 @@ function describeChart(name: string, points: readonly ShownPoint[]): string {
   const dates = [
     ...new Set([points[0], points.at(-1)].map((point) => point && formatDate(point.sampleDate))),
   ];
-  const hasBand = points.some(({ reading }) => reading.refLow !== null || reading.refHigh !== null);
+  const hasBand = points.some(({ shown }) => shown.refLow !== null || shown.refHigh !== null);
   return `Chart of ${name}: ${formatCount(points.length, 'result')}, ${dates.join(' to ')}${hasBand ? ', with the reference band' : ''}`;
 }
 
-export function TrendCard({ view, period, plotHeight }: TrendCardProps): ReactElement | null {
+export function TrendCard({ view, period, plotHeight }: TrendCardProps): ReactElement {
   const { spec, points } = useMemo(() => trendChart(view, period), [view, period]);
-  const latest = view.points.at(-1);
-  if (!latest) return null;
-
-  const inWords = latest.reading.value === null;
+  const { latest } = view;
+  const inWords = latest.shown.value === null;
   return (
     <>
       {(inWords || points.length === 0) && (
@@ -47,6 +45,7 @@ export function TrendCard({ view, period, plotHeight }: TrendCardProps): ReactEl
             spec={spec}
             plotHeight={plotHeight}
             items={points}
+            startIndex={inWords ? undefined : points.indexOf(latest)}
             above={(point) => <PointLabel point={point} />}
             below={(point) => <PointStory view={view} point={point} />}
           />

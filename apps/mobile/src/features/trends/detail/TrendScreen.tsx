@@ -21,6 +21,7 @@ import { type Period, TREND_PERIODS } from '../periods';
 import { ShareSheet } from '../share/ShareSheet';
 import { useTrendView } from '../trendView';
 import { useChosenTrends } from '../useChosenTrends';
+import { BeforeAndAfter } from './BeforeAndAfter';
 import { LaneChoice, UnitChoice } from './ChartChoices';
 import { NextSteps } from './NextSteps';
 import { ResultsTable } from './ResultsTable';
@@ -66,6 +67,13 @@ function TrendDetail({
         label={isPinned ? 'Unpin' : 'Pin to the top'}
         onPress={() => saveTrendChoice(trend.key, { pinned: !isPinned }).catch(showFailure)}
       />
+      {hasChart && (
+        <IconButton
+          icon="layers-outline"
+          label="Compare"
+          onPress={() => router.push(`/biomarkers/compare?with=${trend.key}`)}
+        />
+      )}
       <IconButton icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
     </>
   );
@@ -80,11 +88,12 @@ function TrendDetail({
       <TrendCard view={view} period={period} />
       {hasChart && <LaneChoice view={view} />}
       {hasChart && <UnitChoice view={view} />}
+      {hasChart && <BeforeAndAfter view={view} />}
       <KeptApart trend={trend} />
-      {hasChart && <NextSteps trend={trend} />}
+      {hasChart && <NextSteps view={view} />}
       <SectionLabel title="All results" />
       <ResultsTable view={view} />
-      {!hasChart && <NextSteps trend={trend} />}
+      {!hasChart && <NextSteps view={view} />}
       <Text variant="caption" align="center">
         {DISCLAIMER}
       </Text>
@@ -95,8 +104,8 @@ function TrendDetail({
 
 export function TrendScreen(): ReactElement {
   const { key } = useLocalSearchParams<{ key: string }>();
-  const { trends, choices, loaded } = useChosenTrends();
+  const { trends, pinnedKeys, loaded } = useChosenTrends();
   const trend = trends.get(key);
   if (!trend || !loaded) return <AbsentRecordScreen title="Trend" isLoading={!loaded} backTo="/biomarkers" />;
-  return <TrendDetail key={key} trend={trend} isPinned={choices[key]?.pinned ?? false} />;
+  return <TrendDetail key={key} trend={trend} isPinned={pinnedKeys.includes(key)} />;
 }

@@ -1,28 +1,40 @@
-import { changeAt, scaleOfTrend, showPoint, type Trend } from '@steadwell/domain/trends';
+import {
+  changeAt,
+  type News,
+  scaleOfTrend,
+  showPoint,
+  SOURCE_LABELS,
+  type Trend,
+  whenTaken,
+} from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Row, space, Text } from '@/components';
-import { drawSparkline, Picture } from '@/components/chart';
+import { Card, Icon, Row, space, Text, toneColor } from '@/components';
+import { Picture } from '@/components/chart';
 import { dotted, formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
-import type { TrendChoice } from '@/state/trendChoices';
 
 import { DirectionIcon } from '../DirectionIcon';
-import { chartPoints } from '../trendChart';
-
-const SPARKLINE_POINTS = 12;
+import { NEWS_LOOKS } from '../news';
+import { sparklineOf } from '../trendChart';
 
 interface BiomarkerRowProps {
   readonly trend: Trend;
-  readonly choice?: TrendChoice;
+  readonly unit: string | undefined;
+  readonly isPinned?: boolean;
+  readonly news?: News;
 }
 
-export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: BiomarkerRowProps): ReactElement {
-  const scale = scaleOfTrend(trend, choice?.unit);
+export const BiomarkerRow = memo(function BiomarkerRow({
+  trend,
+  unit,
+  isPinned,
+  news,
+}: BiomarkerRowProps): ReactElement {
+  const scale = scaleOfTrend(trend, unit);
   const latest = showPoint(trend.latest, scale);
-  const recent = chartPoints(trend.points.slice(-SPARKLINE_POINTS).map((point) => showPoint(point, scale)));
   const change = changeAt(trend, undefined, scale.unit);
   const date = formatDate(latest.sampleDate);
 
@@ -33,13 +45,13 @@ export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: Biomar
           <Text weight="bold" style={styles.shrinks}>
             {trend.name}
           </Text>
-          {choice?.pinned && <Icon name="bookmark" size={14} color="action" />}
+          {isPinned && <Icon name="bookmark" size={14} color="action" />}
         </Row>
         <FlagBadge row={latest.biomarker} />
       </Row>
       <Row>
         <View style={styles.words}>
-          <Text variant={latest.reading.value === null ? 'heading' : 'stat'}>
+          <Text variant={latest.shown.value === null ? 'heading' : 'stat'}>
             {latest.label}
             <Text
               variant="caption"
@@ -49,12 +61,22 @@ export const BiomarkerRow = memo(function BiomarkerRow({ trend, choice }: Biomar
           <Row gap="xs" align="flex-start">
             {change && <DirectionIcon direction={change.direction} size={16} />}
             <Text variant="caption" style={styles.shrinks}>
-              {dotted(change?.headline, date.replaceAll(' ', '\u00a0'))}
+              {dotted(
+                change?.headline,
+                date.replaceAll(' ', '\u00a0'),
+                latest.timing && whenTaken(latest),
+                latest.source === 'patient' && SOURCE_LABELS.patient,
+              )}
             </Text>
           </Row>
         </View>
-        {latest.reading.value !== null && <Picture drawing={drawSparkline(recent)} />}
+        {latest.shown.value !== null && <Picture drawing={sparklineOf(trend, scale)} />}
       </Row>
+      {news && (
+        <Text variant="caption" weight="bold" color={toneColor(NEWS_LOOKS[news.kind].tone)}>
+          {news.label}
+        </Text>
+      )}
     </Card>
   );
 });

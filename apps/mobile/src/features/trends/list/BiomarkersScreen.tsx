@@ -1,51 +1,45 @@
-import { isOutOfRange, panelOf } from '@steadwell/domain/labs';
-import { type Trend, trendSections } from '@steadwell/domain/trends';
+import { isOutOfRange } from '@steadwell/domain/labs';
+import { searchTextOf, trendSections } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState, IconButton, ListScreen, SearchField, SectionLabel, SkeletonList } from '@/components';
+import { Chip, EmptyState, IconButton, ListScreen, Row, SearchField, SectionLabel } from '@/components';
 import { dotted, formatCount } from '@/core/format';
 import { searchItems } from '@/core/search';
 
+import { useNews } from '../news';
+import { NoBiomarkers } from '../NoBiomarkers';
 import { ShareSheet } from '../share/ShareSheet';
 import { useChosenTrends } from '../useChosenTrends';
 import { BiomarkerRow } from './BiomarkerRow';
 
-/** A trend is found under every name that a report has printed for it. */
-function searchTextOf({ name, latest, points }: Trend): string {
-  const printedNames = new Set(points.map(({ biomarker }) => biomarker.printedName));
-  return [name, panelOf(latest.biomarker), ...printedNames].join(' ');
-}
-
-function Empty({ query }: { readonly query: string }): ReactElement {
-  if (query)
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="No biomarker matches"
-        message="Try another name, or a panel such as Lipids."
-      />
-    );
+function OtherViews(): ReactElement {
   return (
-    <EmptyState
-      icon="analytics-outline"
-      title="No biomarkers yet"
-      message="Once a lab result is ready, each of its values starts a trend here."
-      action={{ label: 'Upload a lab result', onPress: () => router.push('/labs/upload') }}
-    />
+    <Row wrap>
+      <Chip icon="grid-outline" label="Table by date" onPress={() => router.push('/biomarkers/table')} />
+      <Chip icon="layers-outline" label="Compare" onPress={() => router.push('/biomarkers/compare')} />
+    </Row>
   );
 }
 
+const NO_MATCH = (
+  <EmptyState
+    icon="search-outline"
+    title="No biomarker matches"
+    message="Try another name, or a panel such as Lipids."
+  />
+);
+
 export function BiomarkersScreen(): ReactElement {
-  const { trends, choices, pinnedKeys, loaded } = useChosenTrends();
+  const { trends, unitOf, pinnedKeys, loaded } = useChosenTrends();
+  const news = new Map(useNews().map((each) => [each.trend.key, each]));
   const [query, setQuery] = useState('');
   const [isSharing, setIsSharing] = useState(false);
   const all = loaded ? [...trends.values()] : [];
   const flaggedKeys = all.filter(({ latest }) => isOutOfRange(latest.biomarker)).map(({ key }) => key);
-  const rows = trendSections(searchItems(all, query, searchTextOf), pinnedKeys).flatMap((section) => [
-    section.title,
-    ...section.trends,
-  ]);
+  const rows = trendSections(searchItems(all, query, searchTextOf), pinnedKeys, [...news.keys()]).flatMap(
+    (section) => [section.title, ...section.trends],
+  );
   const hasAny = all.length > 0;
 
   return (
@@ -63,8 +57,15 @@ export function BiomarkersScreen(): ReactElement {
             <IconButton icon="share-outline" label="Share and export" onPress={() => setIsSharing(true)} />
           )
         }
-        header={hasAny && <SearchField label="Search biomarkers" value={query} onChange={setQuery} />}
-        empty={loaded ? <Empty query={hasAny ? query : ''} /> : <SkeletonList />}
+        header={
+          hasAny && (
+            <>
+              <SearchField label="Search biomarkers" value={query} onChange={setQuery} />
+              <OtherViews />
+            </>
+          )
+        }
+        empty={hasAny ? NO_MATCH : <NoBiomarkers loaded={loaded} />}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? `section ${row}` : row.key)}
         getItemType={(row) => typeof row}
@@ -72,7 +73,12 @@ export function BiomarkersScreen(): ReactElement {
           typeof row === 'string' ? (
             <SectionLabel title={row} />
           ) : (
-            <BiomarkerRow trend={row} choice={choices[row.key]} />
+            <BiomarkerRow
+              trend={row}
+              unit={unitOf(row)}
+              isPinned={pinnedKeys.includes(row.key)}
+              news={news.get(row.key)}
+            />
           )
         }
       />

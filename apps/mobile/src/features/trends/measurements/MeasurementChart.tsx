@@ -1,19 +1,20 @@
 import { readingText, type Series } from '@steadwell/domain/measurements';
 import type { DateRange } from '@steadwell/domain/plan';
-import type { Measurement } from '@steadwell/domain/records';
-import { readingsWithin, weightTargetOf } from '@steadwell/domain/stats';
+import type { Goal, Measurement } from '@steadwell/domain/records';
+import { seriesFigures, seriesWithin } from '@steadwell/domain/stats';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Card } from '@/components';
+import { Banner, Card, Divider, Row, Text } from '@/components';
 import { Chart } from '@/components/chart';
 import { Segments } from '@/components/Segments';
 import { toCalendarDate } from '@/core/calendar';
 import { formatCount } from '@/core/format';
 import { useToday, useZone } from '@/hooks/useClock';
-import { useRecords } from '@/state/records';
 
 import { datesOf, MEASUREMENT_PERIODS, type Period } from '../periods';
 import { measurementSpec } from './measurementSpec';
+import { useHomeContext } from './useHomeContext';
 
 const PLOT_HEIGHT = 170;
 
@@ -25,43 +26,67 @@ interface MeasurementChartProps {
 
 interface SeriesChartProps extends MeasurementChartProps {
   readonly dates: DateRange;
-  readonly targetKg: number | null;
+  /** Whose target weight is drawn, if not the newest active goal's. */
+  readonly goal?: Goal;
 }
 
-/** Readings that all lie within `dates`. */
-export function SeriesChart({ series, dates, targetKg, renderReading }: SeriesChartProps): ReactElement {
-  const { key, label, readings, latest } = series;
-  const spec = useMemo(() => measurementSpec(series, dates, targetKg), [series, dates, targetKg]);
+function Figures({ series }: { readonly series: Series }): ReactElement {
+  const [zone, { circumstances }] = [useZone(), useHomeContext()];
+  const figures = useMemo(() => seriesFigures(series, zone, circumstances), [series, zone, circumstances]);
   return (
-    <Chart
-      key={`${key} ${dates.from} ${readings.length}`}
-      label={`Chart of ${label}: ${formatCount(readings.length, 'reading')}, the latest ${readingText(latest)}`}
-      spec={spec}
-      plotHeight={PLOT_HEIGHT}
-      items={readings}
-      above={renderReading}
-    />
+    <>
+      <Divider />
+      <Row wrap align="flex-start">
+        {figures.map(({ label, value }) => (
+          <View key={label} accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+            <Text variant="caption">{label}</Text>
+            <Text weight="bold" tabular>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+/** Readings that all lie within `dates`, with their averages and extremes. */
+export function SeriesChart({ series, dates, goal, renderReading }: SeriesChartProps): ReactElement {
+  const { key, label, readings, latest } = series;
+  const context = useHomeContext(goal);
+  const spec = useMemo(() => measurementSpec(series, dates, context), [series, dates, context]);
+  return (
+    <>
+      <Chart
+        key={`${key} ${dates.from} ${readings.length}`}
+        label={`Chart of ${label}: ${formatCount(readings.length, 'reading')}, the latest ${readingText(latest)}`}
+        spec={spec}
+        plotHeight={PLOT_HEIGHT}
+        items={readings}
+        above={renderReading}
+      />
+      {readings.length > 1 && <Figures series={series} />}
+    </>
   );
 }
 
 /** A whole series as a card, under its own choice of periods. */
 export function MeasurementChart({ series, renderReading }: MeasurementChartProps): ReactElement {
   const [today, zone] = [useToday(), useZone()];
-  const targetKg = weightTargetOf(useRecords('goals').records);
   const [period, setPeriod] = useState<Period>('all');
-  const shown = useMemo(() => {
+  const { dates, shown } = useMemo(() => {
     const { readings, latest } = series;
     const all = { from: toCalendarDate((readings[0] ?? latest).takenAt), to: toCalendarDate(latest.takenAt) };
-    const dates = datesOf(period, today, all);
-    return { dates, series: { ...series, readings: readingsWithin(readings, dates, zone) } };
+    const range = datesOf(period, today, all);
+    return { dates: range, shown: seriesWithin([series], range, zone)[0] };
   }, [series, period, today, zone]);
 
   return (
     <>
       <Segments label="Period" options={MEASUREMENT_PERIODS} value={period} onChange={setPeriod} />
       <Card>
-        {shown.series.readings.length > 0 ? (
-          <SeriesChart {...shown} targetKg={targetKg} renderReading={renderReading} />
+        {shown ? (
+          <SeriesChart series={shown} dates={dates} renderReading={renderReading} />
         ) : (
           <>
             <Banner tone="neutral" message="No readings in this period." />
@@ -72,3 +97,5 @@ export function MeasurementChart({ series, renderReading }: MeasurementChartProp
     </>
   );
 }
+
+const styles = StyleSheet.create({ figure: { minWidth: '30%', maxWidth: '100%' } });

@@ -1,19 +1,20 @@
 import { resultsBundle } from '@steadwell/domain/exports';
-import { laneCourses, trendSections } from '@steadwell/domain/trends';
+import { trendSections } from '@steadwell/domain/trends';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { Banner, Button, ListGroup, ListRow, MultiChipGroup, SectionLabel, Sheet } from '@/components';
 import { describeError } from '@/core/errors';
 import { formatCount } from '@/core/format';
+import { printContext } from '@/features/reports';
 import { useToday } from '@/hooks/useClock';
-import { usePlanClock } from '@/hooks/usePlanClock';
 import { sharePdf, shareText } from '@/services/files/share';
-import { usePlan } from '@/state/plan';
+import { healthProfile } from '@/state/profile';
 import { useRecords } from '@/state/records';
 import { useSession } from '@/state/session';
+import { useTrends } from '@/state/trends';
 
-import { trendView } from '../trendView';
+import { trendView, useViewContext } from '../trendView';
 import { useChosenTrends } from '../useChosenTrends';
 import { resultsCsv } from './resultsCsv';
 import { trendsReport } from './trendsReport';
@@ -22,17 +23,18 @@ type Share = (work: () => Promise<void>) => void;
 
 function ExportRows({ share }: { readonly share: Share }): ReactElement | null {
   const results = useRecords('lab-results').records;
-  const profile = useSession((session) => session.profile);
+  const { points } = useTrends();
+  const id = useSession((session) => session.profile?.id);
   const name = `Lab results ${useToday()}`;
-  if (!profile) return null;
+  if (!id) return null;
 
   const asCsv = (): Promise<void> =>
-    shareText({ name: `${name}.csv`, mime: 'text/csv', text: resultsCsv(results) });
+    shareText({ name: `${name}.csv`, mime: 'text/csv', text: resultsCsv(points) });
   const asFhir = (): Promise<void> =>
     shareText({
       name: `${name}.fhir.json`,
       mime: 'application/json',
-      text: resultsBundle(results, profile, new Date()),
+      text: resultsBundle(points, results, { ...healthProfile(), id }, new Date()),
     });
   return (
     <ListGroup>
@@ -58,10 +60,9 @@ interface ShareSheetProps {
 }
 
 export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElement {
-  const { trends, choices, pinnedKeys } = useChosenTrends();
-  const { plan, loaded } = usePlan();
-  const profile = useSession((session) => session.profile);
-  const [today, clock] = [useToday(), usePlanClock()];
+  const { trends, pinnedKeys } = useChosenTrends();
+  const context = useViewContext();
+  const today = useToday();
   const [keys, setKeys] = useState(initialKeys);
   const { mutate, isPending, error } = useMutation({
     mutationFn: async (work: () => Promise<void>) => work(),
@@ -74,11 +75,10 @@ export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElem
     if (!isPending) mutate(work);
   };
   const asPdf = (): Promise<void> => {
-    const courses = laneCourses(plan, clock);
-    const views = chosen.map((trend) => trendView(trend, choices[trend.key], courses, clock));
+    const views = chosen.map((trend) => trendView(trend, context));
     return sharePdf({
       name: `Biomarker trends ${today}.pdf`,
-      html: trendsReport(views, { profile, plan, clock }),
+      html: trendsReport(views, printContext(context.plan, context.clock)),
     });
   };
 
@@ -93,7 +93,7 @@ export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElem
             : 'Choose trends for a PDF'
         }
         disabled={chosen.length === 0}
-        busy={!loaded || isPending}
+        busy={!context.hasHistory || isPending}
         onPress={() => share(asPdf)}
       />
     </>

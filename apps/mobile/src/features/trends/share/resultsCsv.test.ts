@@ -1,4 +1,6 @@
 import type { Biomarker, LabResult } from '@steadwell/domain/labs';
+import { setDisplay } from '@steadwell/domain/text';
+import { samplePoints } from '@steadwell/domain/trends';
 import Papa from 'papaparse';
 
 import { resultsCsv } from './resultsCsv';
@@ -6,6 +8,7 @@ import { resultsCsv } from './resultsCsv';
 function exported(fields: Partial<Biomarker>, status = 'ready') {
   const row = {
     name: 'Test',
+    printedName: 'Test',
     value: 1,
     unit: '',
     refLow: null,
@@ -21,7 +24,7 @@ function exported(fields: Partial<Biomarker>, status = 'ready') {
     fasting: null,
     biomarkers: [row],
   } as LabResult;
-  return Papa.parse<Record<string, string>>(resultsCsv([result]), { header: true }).data;
+  return Papa.parse<Record<string, string>>(resultsCsv(samplePoints([result])), { header: true }).data;
 }
 
 it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', ' =1+1', '=1+1\n2'])(
@@ -43,6 +46,17 @@ it('keeps a negative number a number, and commas, quotes and µ as they are', ()
       Unit: 'µmol/L',
     },
   ]);
+});
+
+it('says that a sample was fasting where only its printed name does', () => {
+  expect(exported({ printedName: 'Fasting glucose' })).toMatchObject([{ Fasting: 'true' }]);
+});
+
+it('writes decimal commas and printed zeros for a spreadsheet that expects them', () => {
+  setDisplay({ decimalMark: ',' });
+  const rows = exported({ value: -2.5, printedDecimals: { value: 2 } });
+  setDisplay({});
+  expect(rows).toMatchObject([{ 'Sample date': '2027-05-04', Value: '-2,50' }]);
 });
 
 it('leaves out a result that is not approved', () => {

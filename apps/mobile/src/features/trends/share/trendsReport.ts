@@ -1,13 +1,29 @@
-import { flagLabel, flagTone } from '@steadwell/domain/labs';
-import { changeAt, courseHistory, planBetween, type ShownPoint, showPoint } from '@steadwell/domain/trends';
+import {
+  changeAt,
+  changeTo,
+  courseHistory,
+  planBetween,
+  pointsOn,
+  resultText,
+  sampleNotes,
+  type ShownPoint,
+  showPoint,
+} from '@steadwell/domain/trends';
 
 import { drawLines, pictureMarkup } from '@/components/chart';
 import { dotted, formatCount, formatDate, NO_VALUE } from '@/core/format';
 import { type Content, html, type Markup } from '@/core/markup';
+import {
+  type PrintContext,
+  printedFlag,
+  printedMedicines,
+  printedPage,
+  printedTable,
+  withNote,
+} from '@/features/reports';
 
 import { trendChart } from '../trendChart';
-import { resultText, sampleNotes, type TrendView } from '../trendView';
-import { type PrintContext, printedMedicines, printedPage, printedTable, withNote } from './printedPage';
+import type { TrendView } from '../trendView';
 
 const CANVAS = { width: 420, fontSize: 11 };
 const PLOT_HEIGHT = 170;
@@ -19,22 +35,24 @@ function cellsOf(point: ShownPoint, result: string): Content[] {
     withNote(html`<span class="unbroken">${formatDate(sampleDate)}</span>`, sampleNotes(point)),
     withNote(html`<b>${result}</b>`, printed && `printed ${printed}`),
     range ?? NO_VALUE,
-    html`<span class="${flagTone(biomarker)}">${flagLabel(biomarker)}</span>`,
+    printedFlag(biomarker),
   ];
 }
 
 function overview(views: readonly TrendView[]): Markup {
-  const rows = views.map(({ trend, scale }) => {
-    const latest = showPoint(trend.latest, scale);
-    const change = changeAt(trend, undefined, scale.unit)?.headline ?? 'First result';
-    return [html`<b>${trend.name}</b>`, ...cellsOf(latest, resultText(latest)), change];
-  });
+  const rows = views.flatMap(({ trend, scale }) =>
+    pointsOn(trend, trend.latest.sampleDate).map((point) => {
+      const latest = showPoint(point, scale);
+      const change = changeTo(trend, point, scale.unit)?.headline ?? 'First result';
+      return [html`<b>${trend.name}</b>`, ...cellsOf(latest, resultText(latest)), change];
+    }),
+  );
   return html`<h2>Latest results</h2>
     ${printedTable(['Test', 'Sample date', 'Result', 'Range', 'Flag', 'Since the test before'], rows)}`;
 }
 
-function trendSection(view: TrendView): Markup {
-  const { trend, scale, points, lanes, clock } = view;
+export function printedTrend(view: TrendView): Markup {
+  const { trend, scale, points, courses, bearing, clock } = view;
   const change = changeAt(trend, undefined, scale.unit);
   const chart = trendChart(view, 'all');
   const picture =
@@ -51,7 +69,7 @@ function trendSection(view: TrendView): Markup {
     points.length > MAX_ROWS && html`<small>The latest ${MAX_ROWS} of ${points.length} results.</small>`;
   return html`<section>
     <h2>${trend.name} <small>${scale.unit}</small></h2>
-    ${change && html`<p>${change.sentence} ${planBetween(change, lanes, clock)}</p>`}
+    ${change && html`<p>${change.sentence} ${planBetween(change, courses, bearing, clock)}</p>`}
     <div class="columns">
       ${picture}
       <div>${table}${rest}</div>
@@ -77,7 +95,7 @@ export function trendsReport(views: readonly TrendView[], context: PrintContext)
   const body = [
     views.length > 1 && overview(views),
     printedMedicines(context),
-    views.map(trendSection),
+    views.map(printedTrend),
     planHistory(views, context),
   ];
   return printedPage(

@@ -1,35 +1,31 @@
-import type { Profile } from '@steadwell/domain/api';
-import { DISCLAIMER } from '@steadwell/domain/labs';
-import {
-  type Clock,
-  currentDose,
-  currentMedicines,
-  dateIn,
-  describeDates,
-  describeSchedule,
-  describeTaper,
-  dosePeriods,
-  type Plan,
-} from '@steadwell/domain/plan';
+import { type Biomarker, DISCLAIMER, flagLabel, flagTone } from '@steadwell/domain/labs';
+import { type Clock, dateIn, type Plan } from '@steadwell/domain/plan';
+import type { HealthProfile } from '@steadwell/domain/records';
+import { display } from '@steadwell/domain/text';
 
 import { themes } from '@/components';
-import { dotted, formatDate, NO_VALUE } from '@/core/format';
+import { dotted, formatDate, formatQuantity } from '@/core/format';
 import { type Content, html, type Markup } from '@/core/markup';
+import { healthProfile } from '@/state/profile';
+import { useSession } from '@/state/sessionStore';
 
 const { colors } = themes.light;
 
 // Flags are words and shapes as well as colours, so the page reads the same in black and white.
 const STYLE: Markup = {
   source: `
-@page { size: A4; margin: 14mm 14mm 16mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
+@page { margin: 14mm 14mm 16mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; }
 body { margin: 0; font: 9.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${colors.text}; overflow-wrap: break-word; }
 header { padding-bottom: 8pt; border-bottom: 2pt solid ${colors.action}; }
 h1 { margin: 0 0 2pt; font-size: 19pt; }
 h2 { margin: 14pt 0 5pt; font-size: 12pt; break-after: avoid; }
 p { margin: 2pt 0; }
+.quiet { color: ${colors.textSecondary}; }
+.strong { font-weight: bold; }
+.readings { columns: 2; margin: 4pt 0; padding: 0; list-style: none; font-size: 8.5pt; }
 small, th, footer { color: ${colors.textSecondary}; font-size: 8pt; font-weight: normal; }
-section, tr { break-inside: avoid; }
+section, tr, li { break-inside: avoid; }
 table { width: 100%; border-collapse: collapse; font-size: 9pt; font-variant-numeric: tabular-nums; }
 th, td { max-width: 70mm; padding: 2.5pt 8pt 2.5pt 0; border-bottom: 0.5pt solid ${colors.dashes}; text-align: left; vertical-align: top; }
 th:last-child, td:last-child { padding-right: 0; }
@@ -47,9 +43,14 @@ footer { margin-top: 14pt; }
 
 /** Whose report it is, and when it was made. */
 export interface PrintContext {
-  readonly profile: Profile | null;
+  readonly profile: HealthProfile;
+  readonly email: string | undefined;
   readonly plan: Plan;
   readonly clock: Clock;
+}
+
+export function printContext(plan: Plan, clock: Clock): PrintContext {
+  return { profile: healthProfile(), email: useSession.getState().profile?.email, plan, clock };
 }
 
 export function printedTable(headings: readonly string[], rows: readonly (readonly Content[])[]): Markup {
@@ -76,39 +77,19 @@ export function withNote(main: Content, note: string | null | undefined): Markup
   return html`${main}${note && html`<br /><small>${note}</small>`}`;
 }
 
-export function printedMedicines({ plan, clock }: PrintContext): Markup {
-  const rows = currentMedicines(plan, clock).map((course) => {
-    const { item, schedule } = course;
-    const dose = withNote(
-      currentDose(course, clock) ?? NO_VALUE,
-      schedule.taper && describeTaper(schedule.taper),
-    );
-    const change = dosePeriods(course, clock).slice(1).at(-1);
-    const hasBegun = change?.to === null;
-    const dates = withNote(
-      describeDates(schedule),
-      hasBegun ? `This dose and schedule since ${formatDate(change.from)}` : null,
-    );
-    return [html`<b>${item.title}</b>`, dose, describeSchedule(schedule), dates];
-  });
-  const list =
-    rows.length > 0
-      ? printedTable(['Medicine', 'Dose', 'Schedule', 'Dates'], rows)
-      : html`<p>None in the plan.</p>`;
-  return html`<h2>Current medicines</h2>
-    ${list}`;
+export function printedFlag(row: Biomarker): Markup {
+  return html`<span class="${flagTone(row)}">${flagLabel(row)}</span>`;
 }
 
-/** A whole A4 document. */
+/** A whole document, on the person's paper. */
 export function printedPage(
   { title, subject, body }: { readonly title: string; readonly subject: string; readonly body: Content },
-  { profile, clock }: PrintContext,
+  { profile, email, clock }: PrintContext,
 ): string {
   const person = dotted(
-    profile?.email,
-    profile?.birthDate && `Born ${formatDate(profile.birthDate)}`,
-    profile?.sex && `Sex: ${profile.sex}`,
-    profile?.heightCm ? `${profile.heightCm} cm` : null,
+    profile.birthDate && `Born ${formatDate(profile.birthDate)}`,
+    profile.sex && `Sex: ${profile.sex}`,
+    profile.heightCm ? formatQuantity('height', profile.heightCm) : null,
   );
   const made = `Made with Steadwell on ${formatDate(dateIn(clock.now, clock.zone))}`;
   return html`<!doctype html>
@@ -117,14 +98,14 @@ export function printedPage(
         <meta charset="utf-8" />
         <title>${title}</title>
         <style>
-          ${STYLE}
+          ${STYLE} ${`@page { size: ${display().paper}; }`}
         </style>
       </head>
       <body>
         <header>
           <h1>${title}</h1>
-          <p><b>${subject}</b></p>
-          <p>${person}</p>
+          <p><b>${profile.name || email}</b>${person && ` · ${person}`}</p>
+          <p>${subject}</p>
         </header>
         ${body}
         <footer>

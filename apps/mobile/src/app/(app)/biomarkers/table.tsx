@@ -1,0 +1,1 @@
+export { PanelTableScreen as default } from '@/features/trends/table/PanelTableScreen';

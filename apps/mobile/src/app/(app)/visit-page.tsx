@@ -1,0 +1,1 @@
+export { VisitPageScreen as default } from '@/features/stats/visit/VisitPageScreen';

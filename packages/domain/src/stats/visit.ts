@@ -1,0 +1,104 @@
+import { isOutOfRange, type LabResult } from '../labs';
+import {
+  type Clock,
+  type Course,
+  currentDose,
+  dateIn,
+  type DateRange,
+  describeSchedule,
+  describeTaper,
+  dosePeriods,
+  pastActions,
+  type Plan,
+  standingOf,
+} from '../plan';
+import type { CalendarDate } from '../records';
+import { formatDate } from '../text';
+import { comparableBefore, readyInOrder, type Trend, variationsBetween, whatChanged } from '../trends';
+
+const MOST_SUGGESTED = 8;
+
+/** The latest doctor visit before today. People seldom tick one off, so only a skipped one is passed over. */
+export function lastVisitDate(plan: Plan, clock: Clock): CalendarDate | undefined {
+  const today = dateIn(clock.now, clock.zone);
+  return plan
+    .filter(({ item }) => item.type === 'doctor_visit')
+    .flatMap((course) => pastActions(course, clock, 3))
+    .flatMap(({ day, status }) => (day < today && status !== 'skipped' ? day : []))
+    .sort()
+    .at(-1);
+}
+
+export interface ListedMedicine {
+  readonly course: Course;
+  readonly dose: string | null;
+  /** A taper in words. */
+  readonly steps: string | null;
+  readonly schedule: string;
+  /** Null while it is being taken. */
+  readonly status: string | null;
+}
+
+function statusOf(course: Course, range: DateRange, clock: Clock): (string | null)[] {
+  const standing = standingOf(course, clock);
+  const lastDay = dosePeriods(course, clock).at(-1)?.to;
+  if (standing === 'running') return [null];
+  if (standing === 'upcoming') return [`starts on ${formatDate(course.schedule.startDate)}`];
+  if (standing === 'paused') return [lastDay ? `paused since ${formatDate(lastDay)}` : 'paused'];
+  return lastDay && lastDay >= range.from ? [`ended on ${formatDate(lastDay)}`] : [];
+}
+
+/** Every medicine that is running, and then those that are paused, about to start or ended within the dates. */
+export function medicineList(plan: Plan, range: DateRange, clock: Clock): ListedMedicine[] {
+  return plan
+    .filter(({ item }) => item.type === 'medication')
+    .flatMap((course) =>
+      statusOf(course, range, clock).map((status) => ({
+        course,
+        status,
+        dose: currentDose(course, clock),
+        steps: course.schedule.taper ? describeTaper(course.schedule.taper) : null,
+        schedule: describeSchedule(course.schedule),
+      })),
+    )
+    .sort(
+      (a, b) =>
+        Number(a.status !== null) - Number(b.status !== null) ||
+        a.course.item.title.localeCompare(b.course.item.title),
+    );
+}
+
+/** Against the last result that the doctor could have seen, or else the first one since. */
+function hasMovedSince(trend: Trend, since: CalendarDate): boolean {
+  const { latest } = trend;
+  const earlier = comparableBefore(trend, latest);
+  const seen = earlier.filter(({ sampleDate }) => sampleDate < since).at(-1) ?? earlier[0];
+  if (!seen || latest.sampleDate < since) return false;
+  return (
+    isOutOfRange(seen.biomarker) || Math.abs(variationsBetween(seen.biomarker, latest.biomarker) ?? 0) > 1
+  );
+}
+
+/** The lab values that are out of range or have changed since a date, the most pressing first. */
+export function labsForVisit(trends: readonly Trend[], since: CalendarDate): Trend[] {
+  const news = new Set(whatChanged(trends, since).map(({ trend }) => trend));
+  const weightOf = (trend: Trend): number => {
+    const { biomarker, sampleDate } = trend.latest;
+    const out = isOutOfRange(biomarker) ? 1 + 2 * Number(sampleDate >= since) : 0;
+    return 8 * Number(biomarker.critical) + out + 2 * Number(news.has(trend) || hasMovedSince(trend, since));
+  };
+  return trends
+    .map((trend) => ({ trend, weight: weightOf(trend) }))
+    .filter(({ weight }) => weight > 0)
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ trend }) => trend);
+}
+
+/** What the reports since a date suggest asking, the newest report's first. */
+export function suggestedQuestions(results: readonly LabResult[], since: CalendarDate): string[] {
+  const recent = readyInOrder(results)
+    .filter(({ sampleDate }) => sampleDate >= since)
+    .reverse();
+  const questions = recent.flatMap(({ findings = [] }) => findings.flatMap((finding) => finding.questions));
+  return [...new Set(questions)].slice(0, MOST_SUGGESTED);
+}
