@@ -82,6 +82,12 @@ export function ProfileScreen(): ReactElement | null {
           subtitle="Adherence, charts and a PDF for your doctor"
           onPress={() => router.push('/stats')}
         />
+        <ListRow
+          icon="options-outline"
+          title="Units and formats"
+          subtitle="Weight, glucose, clock, dates and paper"
+          onPress={() => router.push('/units')}
+        />
         <ThemeRow />
         {HAS_PHONE_LOCK && <AppLockRow />}
         <ListRow
