@@ -107,10 +107,10 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withBackgroundStart',
-    './plugins/withPrivateStorage',
     './plugins/withNotificationIcon',
     './plugins/withTimeToAnswer',
     './plugins/withAlarmsAfterUpdate',
+    './plugins/withPrivateStorage',
   ],
 };
 
