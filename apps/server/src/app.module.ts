@@ -1,36 +1,52 @@
 import { Module, type DynamicModule } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
 
-import { Clock } from './platform/clock';
-import { features } from './features/index';
-import { BlobStore } from './platform/fileStores/blobStore';
-import { HttpModule } from './platform/http/http.module';
-import { JobsService } from './platform/jobs/jobs.service';
-import { SweepsService } from './platform/jobs/sweeps.service';
-import { RateLimitsService } from './platform/limits/rateLimits.service';
-import { MailService } from './platform/mail/mail.service';
-import { Settings } from './platform/settings/settings';
+import { AccountsModule } from './features/accounts/accounts.module';
+import { AccessGuard } from './features/auth/access.guard';
+import { AuthModule } from './features/auth/auth.module';
+import { ContentModule } from './features/content/content.module';
+import { DownloadsModule } from './features/downloads/downloads.module';
+import { DrugsModule } from './features/drugs/drugs.module';
+import { FilesModule } from './features/files/files.module';
+import { LabsModule } from './features/labs/labs.module';
+import { MetaModule } from './features/meta/meta.module';
+import { ProfileModule } from './features/profile/profile.module';
+import { ReviewersModule } from './features/reviewers/reviewers.module';
+import { RightsModule } from './features/rights/rights.module';
+import { SyncModule } from './features/sync/sync.module';
+import { ErrorsFilter } from './platform/http/errors.filter';
+import { JsonBodyGuard } from './platform/http/jsonBody.guard';
+import { ValidationPipe } from './platform/http/validation.pipe';
+import { PlatformModule, type Foundations } from './platform/platform.module';
 
-/** What is opened before the modules, and outlives them. */
-interface Foundations {
-  readonly settings: Settings;
-  readonly dataSource: DataSource;
-  readonly store: BlobStore;
-  readonly clock: Clock;
-}
-
-@Module({ imports: [HttpModule, ...features], providers: [SweepsService] })
+@Module({
+  // A feature imports only from those before it.
+  imports: [
+    AccountsModule,
+    ReviewersModule,
+    AuthModule,
+    MetaModule,
+    SyncModule,
+    ProfileModule,
+    FilesModule,
+    ContentModule,
+    DrugsModule,
+    LabsModule,
+    DownloadsModule,
+    RightsModule,
+  ],
+  providers: [
+    // Guards run in this order.
+    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_GUARD, useClass: JsonBodyGuard },
+    { provide: APP_PIPE, useClass: ValidationPipe },
+    { provide: APP_FILTER, useClass: ErrorsFilter },
+  ],
+})
 export class AppModule {
-  static on({ settings, dataSource, store, clock }: Foundations): DynamicModule {
-    const shared = [
-      { provide: Settings, useValue: settings },
-      { provide: DataSource, useValue: dataSource },
-      { provide: BlobStore, useValue: store },
-      { provide: Clock, useValue: clock },
-      JobsService,
-      MailService,
-      RateLimitsService,
-    ];
-    return { module: AppModule, global: true, providers: shared, exports: shared };
+  static forRoot(foundations: Foundations, runsSchedules: boolean): DynamicModule {
+    const schedules = runsSchedules ? [ScheduleModule.forRoot()] : [];
+    return { module: AppModule, imports: [PlatformModule.forRoot(foundations), ...schedules] };
   }
 }

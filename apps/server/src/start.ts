@@ -1,29 +1,28 @@
 import 'reflect-metadata';
 
-import { ConsoleLogger, type INestApplicationContext, type LoggerService } from '@nestjs/common';
+import type { INestApplicationContext } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
-import { MINUTE_MS } from '@steadwell/domain/time';
 
 import { AppModule } from './app.module';
+import { OpenApiService } from './features/meta/openApi.service';
 import { Clock } from './platform/clock';
 import { openDatabase } from './platform/database/openDatabase';
 import { prepareDatabase } from './platform/database/prepareDatabase';
+import { scrubIfMarked } from './platform/database/scrub';
 import { openBlobStore } from './platform/fileStores/openBlobStore';
 import { addMiddleware, listen, stopListening } from './platform/http/listen';
 import { JobsService } from './platform/jobs/jobs.service';
-import { SweepsService } from './platform/jobs/sweeps.service';
-import { repeat } from './platform/repeat';
+import { SafeLogger, type LogSink } from './platform/safeLogger';
 import type { Settings } from './platform/settings/settings';
-
-const SWEEP_PAUSE_MS = 15 * MINUTE_MS;
+import { SCHEMA } from './schema';
 
 export interface StartOptions {
   readonly answersRequests: boolean;
   readonly runsJobs: boolean;
   readonly webDir?: string;
   readonly clock?: Clock;
-  readonly logger?: LoggerService;
+  readonly logger?: LogSink;
 }
 
 export interface Running {
@@ -35,38 +34,34 @@ export interface Running {
 
 type Undo = () => Promise<void>;
 
-function problemLogger(): LoggerService {
-  return new ConsoleLogger({ logLevels: ['fatal', 'error', 'warn'], colors: Boolean(process.stdout.isTTY) });
-}
-
 async function startParts(
   settings: Settings,
   options: StartOptions,
   undo: Undo[],
 ): Promise<Omit<Running, 'stop'>> {
-  const { clock = new Clock(), logger = problemLogger() } = options;
+  const { answersRequests, runsJobs, clock = new Clock() } = options;
   const store = await openBlobStore(settings);
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, SCHEMA);
   undo.push(() => database.close());
   const { dataSource } = database;
   await dataSource.transaction((manager) => prepareDatabase(manager, settings.secretKey));
+  await scrubIfMarked(dataSource, settings);
 
   const app = await NestFactory.create<NestExpressApplication>(
-    AppModule.on({ settings, dataSource, store, clock }),
+    AppModule.forRoot({ settings, dataSource, store, clock }, answersRequests || runsJobs),
     new ExpressAdapter(),
-    { logger, bodyParser: false, abortOnError: false },
+    { logger: new SafeLogger(options.logger), bodyParser: false, abortOnError: false },
   );
   undo.push(() => app.close());
   addMiddleware(app, settings, options.webDir);
+  app.get(OpenApiService).attach(app);
   await app.init();
 
   const jobs = app.get(JobsService);
   undo.push(() => jobs.stopWorking());
-  const url = options.answersRequests ? await listen(app.getHttpServer(), settings) : null;
+  const url = answersRequests ? await listen(app.getHttpServer(), settings) : null;
   undo.push(() => stopListening(app.getHttpServer()));
-  if (options.runsJobs) jobs.startWorking();
-  const sweeps = repeat('Sweep', SWEEP_PAUSE_MS, () => app.get(SweepsService).sweep());
-  undo.push(() => sweeps.stop());
+  if (runsJobs) jobs.startWorking();
   return { app, url };
 }
 

@@ -45,7 +45,9 @@ async function setScene() {
     await submitRows(owner, [HIGH_GLUCOSE]),
     await submitRows(owner, [NORMAL_SODIUM]),
   ];
-  return { owner, other, reviewer, note, goal, photo, result, unreadable };
+  const tablet = await server.signIn(owner.email);
+  const tabletId = (await tablet.get('/me/devices')).body[0].id;
+  return { owner, other, reviewer, tabletId, note, goal, photo, result, unreadable };
 }
 
 let scene: Awaited<ReturnType<typeof setScene>>;
@@ -63,6 +65,12 @@ function walk(): Step[] {
     { route: 'GET /health', statuses: EVERYONE(200) },
     { route: 'POST /auth/request-code', body: { email }, statuses: EVERYONE(204) },
     { route: 'POST /auth/verify', body: { email, code: 'wrong' }, statuses: EVERYONE(401) },
+    { route: 'GET /clinic', statuses: EVERYONE(200) },
+    { route: 'GET /auth/authenticator', statuses: ACCOUNTS(200) },
+    { route: 'POST /auth/authenticator', body: { token: 'wrong' }, statuses: ACCOUNTS(403) },
+    { route: 'POST /auth/authenticator/verify', body: { code: '123456' }, statuses: ACCOUNTS(204) },
+    { route: 'GET /me/devices', statuses: ACCOUNTS(200) },
+    { route: 'DELETE /me/devices/:id', at: scene.tabletId, statuses: OWNER(204) },
     { route: 'GET /openapi.json', statuses: ACCOUNTS(200) },
     { route: 'GET /me', statuses: ACCOUNTS(200) },
     { route: 'PATCH /me', body: { heightCm: 170 }, statuses: ACCOUNTS(200) },

@@ -3,6 +3,7 @@ import { restore } from '../features/backup/restore';
 import { EnvelopeError } from '../platform/encryption/envelope';
 import { codeOf, isDiskFull, OperatorError } from '../platform/failures';
 import { readStorageSettings } from '../platform/settings/readSettings';
+import { SCHEMA } from '../schema';
 
 const FILE_PROBLEMS: Readonly<Record<string, string>> = {
   ENOENT: 'there is no such file or folder',
@@ -20,6 +21,7 @@ export async function backupCommand(file: string): Promise<void> {
   try {
     const { accounts, fileKeys, missingFiles } = await backUp(
       readStorageSettings(process.env),
+      SCHEMA,
       file,
       new Date(),
     );
@@ -39,9 +41,10 @@ export async function backupCommand(file: string): Promise<void> {
 
 export async function restoreCommand(file: string): Promise<void> {
   try {
-    const { createdAt } = await restore(readStorageSettings(process.env), file);
+    const { createdAt } = await restore(readStorageSettings(process.env), SCHEMA, file);
     process.stdout.write(
-      `Restored the backup of ${createdAt}. Phones will send their later records again.\n`,
+      `Restored the backup of ${createdAt}. Everyone must sign in again; phones then send their later records.\n` +
+        'Before you start the server, repeat later deletions with "accounts erase --from", and check "accounts list" and "reviewers list".\n',
     );
   } catch (error) {
     throw explained(error, file);

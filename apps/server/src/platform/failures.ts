@@ -12,11 +12,11 @@ export function isDiskFull(error: unknown): boolean {
 
 /**
  * One line that is safe to log. Messages of parsers, databases and mail servers quote their input,
- * which may be health data, so only the operating system's are kept.
+ * which may be health data, so only the operating system's and our own are kept.
  */
 export function describeFailure(error: unknown): string {
   if (!(error instanceof Error)) return 'unknown error';
-  if ('syscall' in error) return error.message;
+  if ('syscall' in error || error instanceof OperatorError) return error.message;
   const origin = error.stack?.replace(error.message, '').match(/^\s+(at .*)$/m)?.[1];
   return [error.name, codeOf(error), origin].filter(Boolean).join(' ');
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Abstract, Type } from '@nestjs/common';
+import { SchedulerRegistry } from '@nestjs/schedule';
 import { DataSource } from 'typeorm';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
@@ -53,6 +54,11 @@ class TestServer {
     return this.stranger.signIn(this.mail, email);
   }
 
+  /** Periodic work runs only when a test asks for it, so that the time of day changes nothing. */
+  async runSchedules() {
+    for (const job of this.get(SchedulerRegistry).getCronJobs().values()) await job.fireOnTick();
+  }
+
   async open(env: Environment) {
     const storage = await newStorage(env.DATABASE_URL ?? process.env.TEST_DATABASE_URL);
     this.removeStorage = storage.remove;
@@ -86,9 +92,10 @@ class TestServer {
       runsJobs: true,
       webDir: this.webDir,
       clock: this.clock,
-      logger: { log: () => undefined, warn: keep, error: keep },
+      logger: { warn: keep, error: keep },
     });
     this.env = env;
+    for (const job of this.get(SchedulerRegistry).getCronJobs().values()) await job.stop();
   }
 }
 

@@ -12,18 +12,11 @@ export const emailSchema = z
 export const roleSchema = z.enum(['patient', 'reviewer']);
 export type Role = z.infer<typeof roleSchema>;
 
-export const codeRequestSchema = z.object({ email: emailSchema });
-
-export const verifyRequestSchema = z.object({
-  email: emailSchema,
-  code: z
-    .string()
-    .max(32)
-    .overwrite((code) => code.replace(/[\s-]/g, '')),
-});
-
-export const signInSchema = z.object({ accessToken: z.string(), role: roleSchema, userId: idSchema });
-export type SignIn = z.infer<typeof signInSchema>;
+export const standingFields = {
+  role: roleSchema,
+  /** A reviewer who has given only the mailed code, and has a patient's role until the authenticator's follows. */
+  needsAuthenticator: z.boolean().optional(),
+};
 
 export { type Sex, SEXES } from '../records';
 
@@ -33,7 +26,7 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 export const profileSchema = profileChangeSchema.extend({
   id: idSchema,
   email: z.string(),
-  role: roleSchema,
+  ...standingFields,
   createdAt: timestampSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

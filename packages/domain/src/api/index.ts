@@ -2,4 +2,5 @@ export * from './account';
 export * from './errors';
 export * from './fileContent';
 export * from './files';
+export * from './signIn';
 export * from './sync';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HEALTH_DOMAINS, idSchema, requiredText } from '../records';
+import { HEALTH_DOMAINS, idSchema, requiredText, timestampSchema } from '../records';
 
 export const MAX_QUESTIONS = 60;
 export const MIN_OPTIONS = 2;
@@ -40,5 +40,8 @@ export const questionnaireDraftSchema = z.object({
 });
 export type QuestionnaireDraft = z.infer<typeof questionnaireDraftSchema>;
 
-export const questionnaireSchema = questionnaireDraftSchema.extend({ id: idSchema });
+export const questionnaireSchema = questionnaireDraftSchema.extend({
+  id: idSchema,
+  updatedAt: timestampSchema.nullish(),
+});
 export type Questionnaire = z.infer<typeof questionnaireSchema>;

@@ -8,6 +8,7 @@ import {
   optionalText,
   requiredText,
   routineFields,
+  timestampSchema,
 } from '../records';
 
 export const MAX_TEMPLATE_ITEMS = 50;
@@ -60,5 +61,8 @@ export const templateDraftSchema = z.object({
 });
 export type TemplateDraft = z.infer<typeof templateDraftSchema>;
 
-export const templateSchema = templateDraftSchema.extend({ id: idSchema });
+export const templateSchema = templateDraftSchema.extend({
+  id: idSchema,
+  updatedAt: timestampSchema.nullish(),
+});
 export type Template = z.infer<typeof templateSchema>;

@@ -1,8 +1,15 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-import { AuthModule } from '../auth/auth.module';
-import { AccountsController } from './accounts.controller';
-import { AccountsService } from './accounts.service';
+import { AccountsRepository } from './accounts.repository';
+import { InvitationEntity } from './invitation.entity';
+import { SignUpService } from './signUp.service';
+import { UserEntity } from './user.entity';
 
-@Module({ imports: [AuthModule], controllers: [AccountsController], providers: [AccountsService] })
+@Global()
+@Module({
+  imports: [TypeOrmModule.forFeature([UserEntity, InvitationEntity])],
+  providers: [AccountsRepository, SignUpService],
+  exports: [AccountsRepository, SignUpService],
+})
 export class AccountsModule {}

@@ -20,4 +20,11 @@ export class UserEntity {
 
   @Column('timestamptz')
   createdAt!: Date;
+
+  @Column('timestamptz', { nullable: true })
+  disabledAt!: Date | null;
+
+  /** The size of its records, which has a limit. */
+  @Column('bigint', { default: 0, select: false })
+  recordBytes?: string;
 }

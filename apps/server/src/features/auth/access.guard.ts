@@ -1,38 +1,32 @@
-import {
-  ForbiddenException,
-  Injectable,
-  UnauthorizedException,
-  type CanActivate,
-  type ExecutionContext,
-} from '@nestjs/common';
+import { ForbiddenException, Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 
-import { routeOf, type ApiRequest } from '../../platform/http/route';
+import { ApiException } from '../../platform/http/apiException';
 import { RequestMeter } from '../../platform/limits/requestMeter.service';
+import { Access, type ApiRequest } from './access';
 import { SessionsService } from './sessions.service';
-
-export function bearerTokenIn(authorization = ''): string {
-  return /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
-}
 
 /** The one check that every request passes. Whose data a caller may touch is up to each query. */
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
+    private readonly reflector: Reflector,
     private readonly sessions: SessionsService,
     private readonly meter: RequestMeter,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const { access } = routeOf(context);
+    const access = this.reflector.getAllAndOverride(Access, [context.getHandler(), context.getClass()]);
     if (access === 'public') return true;
 
     const request = context.switchToHttp().getRequest<ApiRequest>();
-    const token = bearerTokenIn(request.headers.authorization);
-    const account = token ? await this.sessions.accountOf(token) : null;
-    if (!account) throw new UnauthorizedException('Sign in to continue.');
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const account = await this.sessions.accountOf(token);
     await this.meter.count(account.id);
     if (access === 'reviewer' && account.role !== 'reviewer') {
-      throw new ForbiddenException('Only a reviewer can do this.');
+      throw account.needsAuthenticator
+        ? new ApiException('authenticator_required', 'Enter your authenticator code to work as a reviewer.')
+        : new ForbiddenException('Only a reviewer can do this.');
     }
     request.account = account;
     return true;

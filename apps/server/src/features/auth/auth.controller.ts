@@ -1,9 +1,19 @@
-import { Controller, Headers, Ip } from '@nestjs/common';
-import { codeRequestSchema, signInSchema, verifyRequestSchema, type SignIn } from '@steadwell/domain/api';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Ip, Param, Post } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import {
+  codeRequestSchema,
+  deviceSchema,
+  signInSchema,
+  verifyRequestSchema,
+  type Device,
+  type SignIn,
+  type VerifyRequest,
+} from '@steadwell/domain/api';
+import { idSchema } from '@steadwell/domain/records';
 
-import { Input, Route } from '../../platform/http/route';
 import { networkOf } from '../../platform/limits/network';
-import { bearerTokenIn } from './access.guard';
+import { Caller, Public } from './access';
+import type { Account } from './account';
 import { SessionsService } from './sessions.service';
 import { SignInCodesService } from './signInCodes.service';
 
@@ -14,35 +24,50 @@ export class AuthController {
     private readonly sessions: SessionsService,
   ) {}
 
-  @Route({
-    method: 'POST',
-    path: '/auth/request-code',
-    access: 'public',
-    summary: 'Mail a six-digit sign-in code',
-    body: codeRequestSchema,
-  })
-  requestCode(@Input('body') { email }: { email: string }, @Ip() ip: string): Promise<void> {
+  @Post('auth/request-code')
+  @Public()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiOperation({ summary: 'Mail a six-digit sign-in code' })
+  requestCode(
+    @Body({ schema: codeRequestSchema }) { email }: { email: string },
+    @Ip() ip: string,
+  ): Promise<void> {
     return this.codes.send(email, networkOf(ip));
   }
 
-  @Route({
-    method: 'POST',
-    path: '/auth/verify',
-    access: 'public',
-    summary: 'Exchange a code for a token',
-    body: verifyRequestSchema,
-    reply: signInSchema,
-  })
+  @Post('auth/verify')
+  @Public()
+  @HttpCode(HttpStatus.OK)
+  @ApiOperation({ summary: 'Exchange a code for a token' })
+  @ApiOkResponse({ standardSchema: signInSchema })
   async verify(
-    @Input('body') { email, code }: { email: string; code: string },
+    @Body({ schema: verifyRequestSchema }) request: VerifyRequest,
     @Ip() ip: string,
   ): Promise<SignIn> {
-    await this.codes.redeem(email, code, networkOf(ip));
-    return this.sessions.open(email);
+    await this.codes.redeem(request, networkOf(ip));
+    return this.sessions.open(request.email, request.device);
   }
 
-  @Route({ method: 'POST', path: '/auth/sign-out', access: 'account', summary: 'End this token' })
-  signOut(@Headers('authorization') authorization: string): Promise<void> {
-    return this.sessions.end(bearerTokenIn(authorization));
+  @Post('auth/sign-out')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiOperation({ summary: 'End this token' })
+  async signOut(@Caller() caller: Account): Promise<void> {
+    await this.codes.forbidRepeats(caller.email);
+    await this.sessions.signOut(caller);
+  }
+
+  @Get('me/devices')
+  @ApiOperation({ summary: 'List the devices that have signed in and not out' })
+  @ApiOkResponse({ standardSchema: deviceSchema.array() })
+  devices(@Caller() caller: Account): Promise<Device[]> {
+    return this.sessions.devicesOf(caller);
+  }
+
+  @Delete('me/devices/:id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiOperation({ summary: 'Sign a device out. It clears itself at its next contact' })
+  async revoke(@Caller() caller: Account, @Param('id', { schema: idSchema }) id: string): Promise<void> {
+    await this.codes.forbidRepeats(caller.email);
+    await this.sessions.revokeDevice(caller.id, id);
   }
 }

@@ -1,90 +1,132 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
-import { Injectable } from '@nestjs/common';
-import type { Role, SignIn } from '@steadwell/domain/api';
+import { Injectable, NotFoundException } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import type { Device, DeviceClaim, SignIn } from '@steadwell/domain/api';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
 import { DataSource, LessThan } from 'typeorm';
 
-import { UserEntity } from '../accounts/user.entity';
 import { Clock } from '../../platform/clock';
-import { runPrepared } from '../../platform/database/driver';
+import { hashOfToken } from '../../platform/encryption/keys';
+import { ApiException } from '../../platform/http/apiException';
+import { MailService } from '../../platform/mail/mail.service';
 import { Settings } from '../../platform/settings/settings';
+import { accountDisabled, SignUpService } from '../accounts/signUp.service';
+import { ReviewersService } from '../reviewers/reviewers.service';
 import type { Account } from './account';
-import { SessionEntity } from './session.entity';
+import { newDeviceMail } from './mails';
+import type { SessionEntity } from './session.entity';
+import { SessionsRepository } from './sessions.repository';
 
 const TOKEN_BYTES = 32;
-const IDLE_LIMIT_MS: Record<Role, number> = { patient: 30 * DAY_MS, reviewer: 12 * HOUR_MS };
 /** Spares a write on most requests. */
 const RENEW_AFTER_MS = MINUTE_MS;
+const KEEP_EXPIRED_MS = 365 * DAY_MS;
 
-const FIND_SESSION = {
-  name: 'find session',
-  text: `SELECT users.id, users.email, last_used_at AS "lastUsedAt"
-         FROM sessions JOIN users ON users.id = user_id
-         WHERE token_hash = $1 AND expires_at > $2`,
+const REFUSALS = {
+  not_signed_in: 'Sign in to continue.',
+  device_revoked: 'This device was signed out from another one.',
+  account_deleted: 'This account has been deleted.',
 };
 
-interface FoundSession {
-  readonly id: string;
-  readonly email: string;
-  readonly lastUsedAt: Date;
+function idleLimitMs(isReviewer: boolean): number {
+  return isReviewer ? 12 * HOUR_MS : 30 * DAY_MS;
 }
 
-function hashOf(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+function refusal(code: keyof typeof REFUSALS = 'not_signed_in'): ApiException {
+  return new ApiException(code, REFUSALS[code]);
 }
 
 @Injectable()
 export class SessionsService {
   constructor(
+    private readonly sessions: SessionsRepository,
     private readonly dataSource: DataSource,
+    private readonly signUp: SignUpService,
+    private readonly reviewers: ReviewersService,
+    private readonly mail: MailService,
     private readonly settings: Settings,
     private readonly clock: Clock,
   ) {}
 
-  /** Signs in an address that has been proved. Its first sign-in makes the account. */
-  async open(email: string): Promise<SignIn> {
+  /** Signs in an address that has been proved. A device's new session takes the place of its last one. */
+  async open(email: string, device?: DeviceClaim): Promise<SignIn> {
+    const isReviewer = await this.reviewers.includes(email);
+    const { userId, isNew } = await this.signUp.admit(email, isReviewer);
     const accessToken = randomBytes(TOKEN_BYTES).toString('base64url');
-    const role = this.roleOf(email);
-    return this.dataSource.transaction(async (manager) => {
-      const user = { id: randomUUID(), email, createdAt: this.clock.now() };
-      await manager.createQueryBuilder().insert().into(UserEntity).values(user).orIgnore().execute();
-      const { id: userId } = await manager.findOneByOrFail(UserEntity, { email });
-      await manager.insert(SessionEntity, { tokenHash: hashOf(accessToken), userId, ...this.lease(role) });
-      return { accessToken, role, userId };
+    const deviceHash = device ? hashOfToken(`${userId} ${device.secret}`) : null;
+    const signedInAt = this.clock.now();
+
+    await this.dataSource.transaction(async () => {
+      const isKnownDevice = deviceHash !== null && (await this.sessions.delete({ userId, deviceHash }));
+      await this.sessions.insert({
+        id: randomUUID(),
+        tokenHash: hashOfToken(accessToken),
+        userId,
+        deviceHash,
+        deviceName: device?.name ?? null,
+        passedAuthenticator: false,
+        signedInAt,
+        ...this.lease(isReviewer),
+      });
+      if (!isNew && !isKnownDevice) await this.mail.enqueue({ userId, ...newDeviceMail(email, signedInAt) });
     });
+    return { accessToken, userId, ...this.standing(isReviewer, false) };
   }
 
-  /** Null for a token that is unknown, ended or has been idle too long. */
-  async accountOf(token: string): Promise<Account | null> {
-    const { manager } = this.dataSource;
-    const tokenHash = hashOf(token);
+  /** Refuses a token that is unknown, ended or has been idle too long. */
+  async accountOf(token: string | undefined): Promise<Account> {
+    if (!token) throw refusal();
+    const tokenHash = hashOfToken(token);
     const now = this.clock.now();
-    const [session] = await runPrepared<FoundSession>(manager, FIND_SESSION, [tokenHash, now]);
-    if (!session) return null;
+    const session = await this.sessions.findLive(tokenHash, now);
+    if (!session) throw refusal(await this.sessions.revocationOf(tokenHash));
+    if (session.isDisabled) throw accountDisabled();
 
     // The role may have changed since the expiry was set, and then the shorter limit holds.
-    const role = this.roleOf(session.email);
+    const isReviewer = this.reviewers.isReviewer(session);
     const idleMs = now.getTime() - session.lastUsedAt.getTime();
-    if (idleMs >= IDLE_LIMIT_MS[role]) return null;
-    if (idleMs >= RENEW_AFTER_MS) await manager.update(SessionEntity, { tokenHash }, this.lease(role));
-    return { id: session.id, email: session.email, role };
+    if (idleMs >= idleLimitMs(isReviewer)) throw refusal();
+    if (idleMs >= RENEW_AFTER_MS) await this.sessions.update({ tokenHash }, this.lease(isReviewer));
+    const { id: sessionId, userId: id, email, passedAuthenticator } = session;
+    return { id, email, sessionId, ...this.standing(isReviewer, passedAuthenticator) };
   }
 
-  async end(token: string): Promise<void> {
-    await this.dataSource.manager.delete(SessionEntity, { tokenHash: hashOf(token) });
+  async signOut({ sessionId }: Account): Promise<void> {
+    await this.sessions.delete({ id: sessionId });
   }
 
+  async devicesOf(account: Account): Promise<Device[]> {
+    const devices = (await this.sessions.listOf(account.id)).map((session) => ({
+      id: session.id,
+      name: session.deviceName,
+      signedInAt: session.signedInAt.toISOString(),
+      lastUsedAt: session.lastUsedAt.toISOString(),
+      current: session.id === account.sessionId,
+    }));
+    return devices.sort((a, b) => Number(b.current) - Number(a.current));
+  }
+
+  async revokeDevice(userId: string, id: string): Promise<void> {
+    if (!(await this.sessions.revoke({ userId, id }, 'device_revoked'))) {
+      throw new NotFoundException('This device is not signed in.');
+    }
+  }
+
+  @Cron(CronExpression.EVERY_HOUR, { waitForCompletion: true })
   async sweep(): Promise<void> {
-    await this.dataSource.manager.delete(SessionEntity, { expiresAt: LessThan(this.clock.now()) });
+    await this.sessions.delete({ expiresAt: LessThan(this.clock.fromNow(-KEEP_EXPIRED_MS)) });
   }
 
-  /** The role is stored nowhere, so the setting alone grants and ends it. */
-  private roleOf(email: string): Role {
-    return this.settings.reviewerEmails.includes(email) ? 'reviewer' : 'patient';
+  private standing(
+    isReviewer: boolean,
+    passedAuthenticator: boolean,
+  ): Pick<Account, 'role' | 'needsAuthenticator'> {
+    const needsAuthenticator = isReviewer && this.settings.reviewerSecondFactor && !passedAuthenticator;
+    return { role: isReviewer && !needsAuthenticator ? 'reviewer' : 'patient', needsAuthenticator };
   }
 
-  private lease(role: Role): Pick<SessionEntity, 'lastUsedAt' | 'expiresAt'> {
-    return { lastUsedAt: this.clock.now(), expiresAt: this.clock.fromNow(IDLE_LIMIT_MS[role]) };
+  private lease(isReviewer: boolean): Pick<SessionEntity, 'lastUsedAt' | 'expiresAt'> {
+    return { lastUsedAt: this.clock.now(), expiresAt: this.clock.fromNow(idleLimitMs(isReviewer)) };
   }
 }

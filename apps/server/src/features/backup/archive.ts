@@ -63,7 +63,7 @@ export async function writeArchive(
   const draft = `${path}.${process.pid}.partial`;
   const handle = await open(draft, 'w', OWNER_ONLY_FILE);
   try {
-    await pipeline(seal(pack(entries), secretKey, LABEL), handle.createWriteStream());
+    await pipeline(seal(pack(entries), { secretKey }, LABEL), handle.createWriteStream());
     await flushToDisk(draft);
     await rename(draft, path);
     await flushToDisk(dirname(path));
@@ -74,7 +74,7 @@ export async function writeArchive(
 
 /** An entry's content must be read before the next entry is asked for. */
 export async function* readArchive(path: string, secretKey: Buffer): AsyncGenerator<Entry> {
-  const reader = new ByteReader(unseal(createReadStream(path), secretKey, LABEL));
+  const reader = new ByteReader(unseal(createReadStream(path), { secretKey }, LABEL));
   try {
     const [version] = await reader.read(1);
     if (version !== VERSION) throw new EnvelopeError('was written by a newer Steadwell');

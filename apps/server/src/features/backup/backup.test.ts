@@ -9,15 +9,15 @@ import { aNote, pdfLikeBytes, REVIEWER, useTestServer, type TestClient } from '.
 import { AWKWARD_TEXT, fillAccount, LETTER } from '../../../test/support/fullAccount';
 import { everyRow } from '../../../test/support/inspect';
 import { newStorage } from '../../../test/support/storage';
-import { SweepsService } from '../../platform/jobs/sweeps.service';
 import { MailService } from '../../platform/mail/mail.service';
 import { readStorageSettings } from '../../platform/settings/readSettings';
+import { SCHEMA } from '../../schema';
 import { backUp } from './backup';
 import { restore } from './restore';
 
 /** Written by the first release, with its schema and file envelope. Every later one must open it. */
 const VERSION_1 = fileURLToPath(new URL('../../../test/fixtures/version-1.backup', import.meta.url));
-const CHANGES_BY_ITSELF = /^pgboss|installation|migrations|rate_limits|sessions/;
+const CHANGES_BY_ITSELF = /^pgboss|installation|migrations|rate_limits|sessions|sign_in_codes|job_heartbeats/;
 
 const cleanUps: (() => Promise<void>)[] = [];
 afterAll(() => Promise.all(cleanUps.map((cleanUp) => cleanUp())));
@@ -45,12 +45,12 @@ beforeAll(async () => {
   await server.db.transaction(async (manager) => {
     await server
       .get(MailService)
-      .enqueue(manager, { userId: ann.userId, to: ann.email, subject: 'Queued', text: 'Hello' });
+      .enqueue({ userId: ann.userId, to: ann.email, subject: 'Queued', text: 'Hello' });
     await manager.query(`UPDATE pgboss.job SET start_after = now() + interval '1 hour'`);
   });
-  await server.get(SweepsService).sweep();
+  await server.runSchedules();
   path = join(String(server.env.DATA_DIR), 'clinic.backup');
-  await backUp(readStorageSettings(server.env), path, new Date());
+  await backUp(readStorageSettings(server.env), SCHEMA, path, new Date());
 });
 
 describe('a backup made while the server runs', () => {
@@ -63,23 +63,25 @@ describe('a backup made while the server runs', () => {
     const env = { ...server.env, DATABASE_URL: '', DATA_DIR: `${path}.target` };
     await writeFile(`${path}.cut`, (await readFile(path)).subarray(0, -1));
 
-    await expect(restore(readStorageSettings(env), `${path}.cut`)).rejects.toThrow('damaged');
-    await expect(restore(readStorageSettings({ ...env, SECRET_KEY: '00'.repeat(32) }), path)).rejects.toThrow(
-      'SECRET_KEY',
-    );
+    await expect(restore(readStorageSettings(env), SCHEMA, `${path}.cut`)).rejects.toThrow('damaged');
+    await expect(
+      restore(readStorageSettings({ ...env, SECRET_KEY: '00'.repeat(32) }), SCHEMA, path),
+    ).rejects.toThrow('SECRET_KEY');
     expect(existsSync(env.DATA_DIR)).toBe(false);
   });
 
-  it('brings back every row, file and waiting job, and has phones start over', async () => {
+  it('brings back every row, file and waiting job, ends every token and has phones start over', async () => {
     const rows = await lastingRows();
     const backedUp = await ann.pull();
     const laterDocument = await ann.addDocument(pdfLikeBytes());
     const { cursor } = await ann.pull();
     const target = await emptyStorage();
-    await restore(readStorageSettings(target), path);
+    await restore(readStorageSettings(target), SCHEMA, path);
     await server.restart(target);
 
     expect(await lastingRows()).toEqual(rows);
+    expect(await ann.get('/me')).toMatchObject({ status: 401, body: { code: 'not_signed_in' } });
+    ann = await server.signIn(ann.email);
     expect((await ann.get(`/files/${letterKey}`)).body).toEqual(LETTER);
     expect((await server.mail.nextMail(ann.email, /Queued/)).text).toContain('Hello');
     const afterwards = await ann.pull(cursor);
@@ -99,26 +101,31 @@ describe('a backup made while the server runs', () => {
 
 it('makes no backup of a folder that holds no data', async () => {
   const settings = readStorageSettings({ ...server.env, DATABASE_URL: '', DATA_DIR: `${path}.mistyped` });
-  await expect(backUp(settings, `${path}.empty`, new Date())).rejects.toThrow('no data to back up');
+  await expect(backUp(settings, SCHEMA, `${path}.empty`, new Date())).rejects.toThrow('no data to back up');
   expect(existsSync(`${path}.empty`)).toBe(false);
 });
 
 it('puts no backup in the place of something that is not a file', async () => {
   await symlink(path, `${path}.link`);
-  await expect(backUp(readStorageSettings(server.env), `${path}.link`, new Date())).rejects.toThrow(
+  await expect(backUp(readStorageSettings(server.env), SCHEMA, `${path}.link`, new Date())).rejects.toThrow(
     'Name a file',
   );
 });
 
 it('opens a backup of version 1', async () => {
   const target = await emptyStorage();
-  await restore(readStorageSettings(target), VERSION_1);
+  await restore(readStorageSettings(target), SCHEMA, VERSION_1);
   await server.restart(target);
   const patient = await server.signIn('ann@patients.example');
   const records = (await patient.pull()).changes.map(({ data }) => data);
   const letter = records.find(({ title }) => title === 'Discharge letter');
   const result = records.find(({ status }) => status === 'ready');
 
+  expect((await patient.get('/me')).body).toMatchObject({
+    sex: 'female',
+    birthDate: '1980-02-29',
+    heightCm: 167.5,
+  });
   expect(records).toContainEqual(expect.objectContaining({ body: AWKWARD_TEXT }));
   expect((await patient.get(`/files/${letter.fileKey}`)).body).toEqual(LETTER);
   expect((await patient.get(`/lab-results/${result.id}`)).body.biomarkers).toMatchObject([

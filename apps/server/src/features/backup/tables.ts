@@ -2,7 +2,7 @@ import { escapeIdentifier } from 'pg';
 import type { EntityManager } from 'typeorm';
 
 /** These describe one installation at one moment, and would be wrong in another. */
-const LEFT_OUT = ['migrations', 'rate_limits', 'sign_in_codes', 'stray_blobs'];
+const LEFT_OUT = ['job_heartbeats', 'migrations', 'rate_limits', 'sign_in_codes', 'stray_blobs'];
 const ROWS_PER_BATCH = 500;
 const BINARY_ROWS_PER_BATCH = 10;
 
@@ -56,7 +56,7 @@ export async function insertRows(
   await manager.query(`INSERT INTO ${table} SELECT * FROM unnest($1::${table}[])`, [rows]);
 }
 
-export async function isInstalled(manager: EntityManager): Promise<boolean> {
-  const found = await manager.query<unknown[]>(`SELECT 1 WHERE to_regclass('installation') IS NOT NULL`);
-  return found.length > 0;
+export async function dropTables(manager: EntityManager): Promise<void> {
+  const tables = ['migrations', ...manager.dataSource.entityMetadatas.map(({ tableName }) => tableName)];
+  await manager.query(`DROP TABLE IF EXISTS ${tables.map(escapeIdentifier).join()} CASCADE`);
 }

@@ -1,28 +1,30 @@
-import { Controller } from '@nestjs/common';
+import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   type Questionnaire,
-  type QuestionnaireDraft,
   questionnaireDraftSchema,
   questionnaireSchema,
   type Template,
-  type TemplateDraft,
   templateDraftSchema,
   templateSchema,
 } from '@steadwell/domain/content';
-import { idSchema } from '@steadwell/domain/records';
+import { idSchema, timestampSchema } from '@steadwell/domain/records';
 import { z } from 'zod';
 
+import { Caller, ReviewersOnly } from '../auth/access';
 import type { Account } from '../auth/account';
-import { Caller, Input, Route } from '../../platform/http/route';
 import { ContentService } from './content.service';
 
-const params = z.object({ id: idSchema });
-type Params = z.infer<typeof params>;
+const listQuerySchema = z.object({ include: z.literal('unpublished').optional() });
+type ListQuery = z.infer<typeof listQuerySchema>;
 
-const query = z.object({ include: z.literal('unpublished').optional() });
-type Query = z.infer<typeof query>;
+const base = { baseUpdatedAt: timestampSchema.nullish() };
+const templateSaveSchema = templateDraftSchema.extend(base);
+type TemplateSave = z.infer<typeof templateSaveSchema>;
+const questionnaireSaveSchema = questionnaireDraftSchema.extend(base);
+type QuestionnaireSave = z.infer<typeof questionnaireSaveSchema>;
 
-function seesUnpublished({ role }: Account, { include }: Query): boolean {
+function seesUnpublished({ role }: Account, { include }: ListQuery): boolean {
   return role === 'reviewer' && include === 'unpublished';
 }
 
@@ -30,56 +32,45 @@ function seesUnpublished({ role }: Account, { include }: Query): boolean {
 export class ContentController {
   constructor(private readonly content: ContentService) {}
 
-  @Route({
-    method: 'GET',
-    path: '/templates',
-    access: 'account',
-    summary: 'List expert plans',
-    query,
-    reply: z.array(templateSchema),
-  })
-  templates(@Caller() caller: Account, @Input('query') wanted: Query): Promise<Template[]> {
-    return this.content.list('templates', seesUnpublished(caller, wanted));
+  @Get('templates')
+  @ApiOperation({ summary: 'List expert plans' })
+  @ApiOkResponse({ standardSchema: templateSchema.array() })
+  templates(
+    @Caller() caller: Account,
+    @Query({ schema: listQuerySchema }) query: ListQuery,
+  ): Promise<Template[]> {
+    return this.content.list('templates', seesUnpublished(caller, query));
   }
 
-  @Route({
-    method: 'PUT',
-    path: '/templates/:id',
-    access: 'reviewer',
-    summary: 'Create or replace an expert plan',
-    params,
-    body: templateDraftSchema,
-    reply: templateSchema,
-  })
-  saveTemplate(@Input('params') { id }: Params, @Input('body') draft: TemplateDraft): Promise<Template> {
-    return this.content.save('templates', { id, ...draft });
+  @Put('templates/:id')
+  @ReviewersOnly()
+  @ApiOperation({ summary: 'Create or replace an expert plan' })
+  @ApiOkResponse({ standardSchema: templateSchema })
+  saveTemplate(
+    @Param('id', { schema: idSchema }) id: string,
+    @Body({ schema: templateSaveSchema }) { baseUpdatedAt, ...draft }: TemplateSave,
+  ): Promise<Template> {
+    return this.content.save('templates', { id, ...draft }, baseUpdatedAt);
   }
 
-  @Route({
-    method: 'GET',
-    path: '/questionnaires',
-    access: 'account',
-    summary: 'List questionnaires',
-    query,
-    reply: z.array(questionnaireSchema),
-  })
-  questionnaires(@Caller() caller: Account, @Input('query') wanted: Query): Promise<Questionnaire[]> {
-    return this.content.list('questionnaires', seesUnpublished(caller, wanted));
+  @Get('questionnaires')
+  @ApiOperation({ summary: 'List questionnaires' })
+  @ApiOkResponse({ standardSchema: questionnaireSchema.array() })
+  questionnaires(
+    @Caller() caller: Account,
+    @Query({ schema: listQuerySchema }) query: ListQuery,
+  ): Promise<Questionnaire[]> {
+    return this.content.list('questionnaires', seesUnpublished(caller, query));
   }
 
-  @Route({
-    method: 'PUT',
-    path: '/questionnaires/:id',
-    access: 'reviewer',
-    summary: 'Create or replace a questionnaire',
-    params,
-    body: questionnaireDraftSchema,
-    reply: questionnaireSchema,
-  })
+  @Put('questionnaires/:id')
+  @ReviewersOnly()
+  @ApiOperation({ summary: 'Create or replace a questionnaire' })
+  @ApiOkResponse({ standardSchema: questionnaireSchema })
   saveQuestionnaire(
-    @Input('params') { id }: Params,
-    @Input('body') draft: QuestionnaireDraft,
+    @Param('id', { schema: idSchema }) id: string,
+    @Body({ schema: questionnaireSaveSchema }) { baseUpdatedAt, ...draft }: QuestionnaireSave,
   ): Promise<Questionnaire> {
-    return this.content.save('questionnaires', { id, ...draft });
+    return this.content.save('questionnaires', { id, ...draft }, baseUpdatedAt);
   }
 }

@@ -1,7 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
 import { ContentController } from './content.controller';
+import { ContentEntity } from './content.entity';
 import { ContentService } from './content.service';
 
-@Module({ controllers: [ContentController], providers: [ContentService] })
+@Module({
+  imports: [TypeOrmModule.forFeature([ContentEntity])],
+  controllers: [ContentController],
+  providers: [ContentService],
+})
 export class ContentModule {}

@@ -1,20 +1,16 @@
-import { Controller } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { suggestDrugs } from '@steadwell/catalogue/medicines';
 import { z } from 'zod';
 
-import { Input, Route } from '../../platform/http/route';
-import { suggestDrugs } from '@steadwell/catalogue/medicines';
+const querySchema = z.object({ q: z.string().max(200).default('') });
 
-@Controller()
+@Controller('drugs')
 export class DrugsController {
-  @Route({
-    method: 'GET',
-    path: '/drugs',
-    access: 'account',
-    summary: 'Suggest medicine names',
-    query: z.object({ q: z.string().max(200).default('') }),
-    reply: z.array(z.object({ name: z.string() })),
-  })
-  suggest(@Input('query') { q }: { q: string }): { name: string }[] {
+  @Get()
+  @ApiOperation({ summary: 'Suggest medicine names' })
+  @ApiOkResponse({ standardSchema: z.array(z.object({ name: z.string() })) })
+  suggest(@Query({ schema: querySchema }) { q }: { q: string }): { name: string }[] {
     return suggestDrugs(q).map((name) => ({ name }));
   }
 }

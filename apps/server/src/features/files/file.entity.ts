@@ -22,4 +22,8 @@ export class FileEntity {
   /** Null while one of the owner's documents names the file. */
   @Column('timestamptz', { nullable: true })
   unusedSince!: Date | null;
+
+  /** Its envelope may be under SECRET_KEY itself, and not yet under the account's key. */
+  @Column('boolean')
+  needsResealing!: boolean;
 }

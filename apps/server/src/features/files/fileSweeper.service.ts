@@ -1,77 +1,82 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, HOUR_MS } from '@steadwell/domain/time';
-import { DataSource, type EntityManager } from 'typeorm';
+import {
+  DataSource,
+  IsNull,
+  LessThan,
+  LessThanOrEqual,
+  Not,
+  Raw,
+  Repository,
+  type FindOptionsWhere,
+} from 'typeorm';
 
 import { Clock } from '../../platform/clock';
 import { describeFailure } from '../../platform/failures';
-import { Settings } from '../../platform/settings/settings';
-import { sweepSpool } from './spool';
 import { BlobStore } from '../../platform/fileStores/blobStore';
+import { sweepSpool } from '../../platform/fileStores/spool';
+import { Settings } from '../../platform/settings/settings';
+import { FileEntity } from './file.entity';
+import { StrayBlobEntity } from './strayBlob.entity';
 
 const KEEP_UNUSED_MS = 30 * DAY_MS;
 const LONGEST_UPLOAD_MS = HOUR_MS;
 
-const IS_USED = 'EXISTS (SELECT FROM records WHERE file_key = files.key AND user_id = files.user_id)';
+const NAMED_BY_A_DOCUMENT = Raw(
+  () => 'EXISTS (SELECT FROM records WHERE file_key = files.key AND user_id = files.user_id)',
+);
 
-/**
- * The database and the file store share no transaction. So a blob that has no row in `files`, either not yet
- * or no longer, is listed in `stray_blobs` until it is gone, and no crash can leave one behind.
- */
+/** Removes the files that nobody uses. Several processes may do so at once. */
 @Injectable()
 export class FileSweeper {
   constructor(
+    @InjectRepository(FileEntity) private readonly files: Repository<FileEntity>,
+    @InjectRepository(StrayBlobEntity) private readonly strays: Repository<StrayBlobEntity>,
     private readonly dataSource: DataSource,
     private readonly settings: Settings,
     private readonly clock: Clock,
     private readonly store: BlobStore,
   ) {}
 
-  /** Call before a blob is stored. Unless it is then spared, it is removed. */
-  async expect(key: string): Promise<void> {
-    await this.dataSource.query('INSERT INTO stray_blobs VALUES ($1, $2)', [
-      key,
-      this.clock.fromNow(LONGEST_UPLOAD_MS),
-    ]);
+  /** Call before a blob is stored, and `cancelRemoval` once it has its row. */
+  async scheduleRemoval(key: string): Promise<void> {
+    await this.strays.insert({ key, removeAfter: this.clock.fromNow(LONGEST_UPLOAD_MS) });
   }
 
-  async spare(manager: EntityManager, key: string): Promise<void> {
-    await manager.query('DELETE FROM stray_blobs WHERE key = $1', [key]);
+  async cancelRemoval(key: string): Promise<void> {
+    await this.strays.delete({ key });
   }
 
-  discardAllOf(manager: EntityManager, userId: string): Promise<void> {
-    return this.discard(manager, 'user_id = $2', userId);
+  /** Deletes the rows, and leaves their blobs to `removeStrays`. */
+  discard(which: FindOptionsWhere<FileEntity>): Promise<void> {
+    return this.dataSource.transaction(async () => {
+      const deletion = this.files.createQueryBuilder().delete().where(which).returning('key');
+      const { raw: deleted }: { raw: { key: string }[] } = await deletion.execute();
+      for (const { key } of deleted) await this.strays.insert({ key, removeAfter: this.clock.now() });
+    });
   }
 
   /** What can't be removed now stays listed for the next sweep. */
   async removeStrays(): Promise<void> {
     try {
-      const sql = 'SELECT key FROM stray_blobs WHERE remove_after <= $1';
-      for (const { key } of await this.dataSource.query<{ key: string }[]>(sql, [this.clock.now()])) {
+      for (const { key } of await this.strays.findBy({ removeAfter: LessThanOrEqual(this.clock.now()) })) {
         await this.store.remove(key);
-        await this.spare(this.dataSource.manager, key);
+        await this.cancelRemoval(key);
       }
     } catch (error) {
       Logger.warn(`Some files will be removed later: ${describeFailure(error)}`, 'Sweep');
     }
   }
 
+  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
   async sweep(): Promise<void> {
-    const { manager } = this.dataSource;
-    await manager.query(
-      `UPDATE files SET unused_since = CASE WHEN unused_since IS NULL THEN $1::timestamptz END
-       WHERE (unused_since IS NULL) <> ${IS_USED}`,
-      [this.clock.now()],
-    );
-    await this.discard(manager, `unused_since < $2 AND NOT ${IS_USED}`, this.clock.fromNow(-KEEP_UNUSED_MS));
+    const unused = Not(NAMED_BY_A_DOCUMENT);
+    await this.files.update({ key: NAMED_BY_A_DOCUMENT, unusedSince: Not(IsNull()) }, { unusedSince: null });
+    await this.files.update({ key: unused, unusedSince: IsNull() }, { unusedSince: this.clock.now() });
+    await this.discard({ key: unused, unusedSince: LessThan(this.clock.fromNow(-KEEP_UNUSED_MS)) });
     await this.removeStrays();
     await sweepSpool(this.settings.dataDir, this.clock.fromNow(-LONGEST_UPLOAD_MS));
-  }
-
-  private async discard(manager: EntityManager, condition: string, value: unknown): Promise<void> {
-    await manager.query(
-      `WITH gone AS (DELETE FROM files WHERE ${condition} RETURNING key)
-       INSERT INTO stray_blobs SELECT key, $1 FROM gone`,
-      [this.clock.now(), value],
-    );
   }
 }

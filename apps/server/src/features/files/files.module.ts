@@ -1,17 +1,19 @@
 import { Global, Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 
-import { LabsModule } from '../labs/labs.module';
-import { ReadingModule } from '../labs/reading/reading.module';
-import { FilesController } from './files.controller';
+import { FileEntity } from './file.entity';
+import { FileResealer } from './fileResealer.service';
 import { FilesService } from './files.service';
 import { FileSweeper } from './fileSweeper.service';
+import { StrayBlobEntity } from './strayBlob.entity';
+import { UploadsController } from './uploads.controller';
 import { UploadsService } from './uploads.service';
 
 @Global()
 @Module({
-  imports: [LabsModule, ReadingModule],
-  controllers: [FilesController],
-  providers: [FilesService, UploadsService, FileSweeper],
-  exports: [FilesService, FileSweeper],
+  imports: [TypeOrmModule.forFeature([FileEntity, StrayBlobEntity])],
+  controllers: [UploadsController],
+  providers: [FileResealer, FilesService, FileSweeper, UploadsService],
+  exports: [FileResealer, FilesService, FileSweeper],
 })
 export class FilesModule {}

@@ -1,67 +1,74 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import {
-  Injectable,
-  Logger,
-  NotFoundException,
-  ServiceUnavailableException,
-  StreamableFile,
-  type OnApplicationBootstrap,
-} from '@nestjs/common';
+import { Injectable, Logger, NotFoundException, type OnApplicationBootstrap } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import type { ErrorCode } from '@steadwell/domain/api';
 import { idSchema } from '@steadwell/domain/records';
-import type { Response } from 'express';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Repository } from 'typeorm';
 
+import { unmanaged, type Managed } from '../../platform/database/managed';
+import { AccountKeys } from '../../platform/encryption/accountKeys.service';
 import { drain, type Bytes } from '../../platform/encryption/byteReader';
-import { seal, unseal } from '../../platform/encryption/envelope';
+import { seal, unseal, type EnvelopeKeys } from '../../platform/encryption/envelope';
 import { isDiskFull } from '../../platform/failures';
-import { sendFailure } from '../../platform/http/errors.filter';
+import { BlobStore } from '../../platform/fileStores/blobStore';
+import { withSpooled } from '../../platform/fileStores/spool';
+import { ApiException } from '../../platform/http/apiException';
 import { Settings } from '../../platform/settings/settings';
 import { FileEntity } from './file.entity';
-import { BlobStore } from '../../platform/fileStores/blobStore';
 
-export const NO_SUCH_FILE = 'This file is not on the server.';
-const WRONG_STORE =
+export const WRONG_STORE =
   "A file that the database lists can't be read. Check DATA_DIR and the S3_ settings: all processes must share one store.";
 const COLUMN_LABEL = 'column';
 
+export function noSuchFile(): NotFoundException {
+  return new NotFoundException('This file is not on the server.', {
+    errorCode: 'file_missing' satisfies ErrorCode,
+  });
+}
+
 export function storeFailure(cause: unknown): never {
   if (isDiskFull(cause)) throw cause;
-  throw new ServiceUnavailableException('The server can’t reach its file store. Try again in a moment.', {
+  throw new ApiException(
+    'file_store_down',
+    'The server can’t reach its file store. Try again in a moment.',
     cause,
-  });
+  );
 }
 
 @Injectable()
 export class FilesService implements OnApplicationBootstrap {
   constructor(
-    private readonly dataSource: DataSource,
+    @InjectRepository(FileEntity) private readonly files: Repository<FileEntity>,
+    private readonly keys: AccountKeys,
     private readonly settings: Settings,
     private readonly store: BlobStore,
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    const [sample] = await this.dataSource.manager.find(FileEntity, { take: 1 });
-    if (sample && !(await this.isIntact(sample))) Logger.warn(WRONG_STORE, 'Files');
+    if (!(await this.isRightStore())) Logger.warn(WRONG_STORE, 'Files');
+  }
+
+  /** Judged by one file that the database lists. */
+  async isRightStore(): Promise<boolean> {
+    const [sample] = await this.files.find({ take: 1 });
+    return !sample || this.isIntact(sample);
   }
 
   /** A document may name any key, so a file is only ever looked up together with its owner. */
-  async find(manager: EntityManager, ownerId: string, fileKey: string): Promise<FileEntity | null> {
+  async find(...args: Managed<[ownerId: string, fileKey: string]>): Promise<FileEntity | null> {
+    const [ownerId, fileKey] = unmanaged<[string, string]>(args);
     const key = idSchema.safeParse(fileKey).data;
-    return key ? manager.findOneBy(FileEntity, { userId: ownerId, key }) : null;
+    return key ? this.files.findOneBy({ userId: ownerId, key }) : null;
+  }
+
+  listOf(userId: string): Promise<FileEntity[]> {
+    return this.files.findBy({ userId });
   }
 
   async read(file: FileEntity): Promise<Buffer> {
     return buffer(await this.contentOf(file));
-  }
-
-  async download(file: FileEntity): Promise<StreamableFile> {
-    const content = Readable.from(await this.contentOf(file), { objectMode: false });
-    const headers = { type: file.mime, length: file.sizeBytes, disposition: 'attachment' };
-    return new StreamableFile(content, headers).setErrorHandler((error, response) =>
-      sendFailure(error, response as Response),
-    );
   }
 
   isIntact(file: FileEntity): Promise<boolean> {
@@ -75,16 +82,31 @@ export class FilesService implements OnApplicationBootstrap {
 
   /** Encrypts bytes that another module keeps in its own table. */
   seal(bytes: Uint8Array): Promise<Buffer> {
-    return buffer(seal(Readable.from([bytes]), this.settings.secretKey, COLUMN_LABEL));
+    return buffer(seal(Readable.from([bytes]), this.settings, COLUMN_LABEL));
   }
 
   open(sealed: Uint8Array): Promise<Buffer> {
-    return buffer(unseal(Readable.from([sealed]), this.settings.secretKey, COLUMN_LABEL));
+    return buffer(unseal(Readable.from([sealed]), this.settings, COLUMN_LABEL));
   }
 
-  private async contentOf({ key }: FileEntity): Promise<Bytes> {
+  async contentOf({ key, userId }: FileEntity): Promise<Bytes> {
+    const keys = await this.keysOf(userId);
     const blob = await this.store.get(key).catch(storeFailure);
-    if (!blob) throw new NotFoundException(NO_SUCH_FILE);
-    return unseal(blob.content, this.settings.secretKey, key);
+    if (!blob) throw noSuchFile();
+    return unseal(blob.content, keys, key);
+  }
+
+  /** Encrypts a file's content into a temporary file, which lasts while `use` runs. */
+  async withSealed<Result>(
+    { key, userId }: Pick<FileEntity, 'key' | 'userId'>,
+    content: Bytes,
+    use: (path: string) => Promise<Result>,
+  ): Promise<Result> {
+    return withSpooled(this.settings.dataDir, seal(content, await this.keysOf(userId), key), use);
+  }
+
+  private async keysOf(userId: string): Promise<EnvelopeKeys> {
+    const { accountKey } = await this.keys.cipherOf(userId);
+    return { secretKey: this.settings.secretKey, accountKey };
   }
 }

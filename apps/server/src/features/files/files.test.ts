@@ -10,7 +10,6 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { pdfLikeBytes, useTestServer, type TestClient } from '../../../test';
 import { storedPaths } from '../../../test/support/inspect';
-import { SweepsService } from '../../platform/jobs/sweeps.service';
 import { MB } from '../../platform/limits/limits';
 import { BlobStore } from '../../platform/fileStores/blobStore';
 
@@ -21,7 +20,7 @@ const pathOf = (key: string) => join(String(server.env.DATA_DIR), 'files', key);
 
 async function sweepAfter(spanMs: number) {
   server.clock.advance(spanMs);
-  await server.get(SweepsService).sweep();
+  await server.runSchedules();
 }
 
 /** An upload that announces no length, and stays open. */

@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
 import { Injectable, PayloadTooLargeException, UnsupportedMediaTypeException } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   FILE_HEAD_BYTES,
   FILE_TOO_LARGE,
@@ -8,26 +9,28 @@ import {
   mimeOfContent,
   UNSUPPORTED_FILE,
 } from '@steadwell/domain/api';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, Repository } from 'typeorm';
 
-import { UserEntity } from '../accounts/user.entity';
 import { Clock } from '../../platform/clock';
+import { AccountKeys } from '../../platform/encryption/accountKeys.service';
 import { ByteReader, type Bytes } from '../../platform/encryption/byteReader';
-import { seal } from '../../platform/encryption/envelope';
-import { deriveKey } from '../../platform/encryption/keys';
+import { BlobStore } from '../../platform/fileStores/blobStore';
+import { ApiException } from '../../platform/http/apiException';
 import { MB } from '../../platform/limits/limits';
 import { RateLimitsService } from '../../platform/limits/rateLimits.service';
 import { Settings } from '../../platform/settings/settings';
+import { AccountsRepository } from '../accounts/accounts.repository';
 import { FileEntity } from './file.entity';
 import { FilesService, storeFailure } from './files.service';
 import { FileSweeper } from './fileSweeper.service';
-import { withSpooled } from './spool';
-import { BlobStore } from '../../platform/fileStores/blobStore';
 
 @Injectable()
 export class UploadsService {
   constructor(
+    @InjectRepository(FileEntity) private readonly rows: Repository<FileEntity>,
     private readonly dataSource: DataSource,
+    private readonly accounts: AccountsRepository,
+    private readonly keys: AccountKeys,
     private readonly settings: Settings,
     private readonly clock: Clock,
     private readonly rates: RateLimitsService,
@@ -52,8 +55,8 @@ export class UploadsService {
     const mime = mimeOfContent(head);
     if (!mime) throw new UnsupportedMediaTypeException(UNSUPPORTED_FILE);
 
-    const { secretKey, dataDir } = this.settings;
-    const hash = createHmac('sha256', deriveKey(secretKey, 'file digest', userId)).update(head);
+    const { digestKey } = await this.keys.cipherOf(userId);
+    const hash = createHmac('sha256', digestKey).update(head);
     let sizeBytes = head.length;
     async function* measured(): Bytes {
       yield head;
@@ -66,7 +69,7 @@ export class UploadsService {
     }
 
     const key = randomUUID();
-    return withSpooled(dataDir, seal(measured(), secretKey, key), async (path) => {
+    return this.files.withSealed({ key, userId }, measured(), async (path) => {
       const file = {
         key,
         userId,
@@ -74,6 +77,7 @@ export class UploadsService {
         sizeBytes,
         digest: hash.digest('hex'),
         unusedSince: this.clock.now(),
+        needsResealing: false,
       };
       return (await this.intactTwinOf(file)) ?? this.keep(file, path);
     });
@@ -81,32 +85,32 @@ export class UploadsService {
 
   /** A repeated upload gets the earlier key, unless that copy has been lost or damaged. */
   private async intactTwinOf({ userId, digest, unusedSince }: FileEntity): Promise<FileEntity | null> {
-    const { manager } = this.dataSource;
-    await manager.update(FileEntity, { userId, digest }, { unusedSince });
-    for (const twin of await manager.findBy(FileEntity, { userId, digest })) {
+    await this.rows.update({ userId, digest }, { unusedSince });
+    for (const twin of await this.rows.findBy({ userId, digest })) {
       if (await this.files.isIntact(twin)) return twin;
     }
     return null;
   }
 
   private async keep(file: FileEntity, path: string): Promise<FileEntity> {
-    await this.checkRoom(this.dataSource.manager, file);
-    await this.sweeper.expect(file.key);
+    await this.checkRoom(file);
+    await this.sweeper.scheduleRemoval(file.key);
     await this.store.put(file.key, path).catch(storeFailure);
-    await this.dataSource.transaction(async (manager) => {
-      await manager.findOne(UserEntity, { where: { id: file.userId }, lock: { mode: 'for_no_key_update' } });
-      await this.checkRoom(manager, file);
-      await manager.insert(FileEntity, file);
-      await this.sweeper.spare(manager, file.key);
+    await this.dataSource.transaction(async () => {
+      await this.accounts.lock(file.userId, 'for_no_key_update');
+      await this.checkRoom(file);
+      await this.rows.insert(file);
+      await this.sweeper.cancelRemoval(file.key);
     });
     return file;
   }
 
-  private async checkRoom(manager: EntityManager, { userId, sizeBytes }: FileEntity): Promise<void> {
+  private async checkRoom({ userId, sizeBytes }: FileEntity): Promise<void> {
     const { accountStorageMb } = this.settings;
-    const usedBytes = (await manager.sum(FileEntity, 'sizeBytes', { userId })) ?? 0;
+    const usedBytes = (await this.rows.sum('sizeBytes', { userId })) ?? 0;
     if (usedBytes + sizeBytes <= accountStorageMb * MB) return;
-    throw new PayloadTooLargeException(
+    throw new ApiException(
+      'account_full',
       `Your files have reached the limit of ${accountStorageMb} MB. A deleted document frees its space after 30 days.`,
     );
   }

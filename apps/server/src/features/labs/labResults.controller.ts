@@ -1,4 +1,5 @@
-import { Controller } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Param, Post } from '@nestjs/common';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   type LabReceipt,
   labReceiptSchema,
@@ -12,13 +13,10 @@ import {
 import { idSchema } from '@steadwell/domain/records';
 import { z } from 'zod';
 
+import { Caller } from '../auth/access';
 import type { Account } from '../auth/account';
-import { Caller, Input, Route } from '../../platform/http/route';
 import { LabResultsService } from './labResults.service';
 import { ReviewService } from './review.service';
-
-export const resultParams = z.object({ id: idSchema });
-export type ResultParams = z.infer<typeof resultParams>;
 
 @Controller()
 export class LabResultsController {
@@ -27,52 +25,43 @@ export class LabResultsController {
     private readonly reviews: ReviewService,
   ) {}
 
-  @Route({
-    method: 'POST',
-    path: '/lab-results',
-    access: 'account',
+  @Post('lab-results')
+  @ApiOperation({
     summary: 'Send documents for interpretation. The same id or the same files give the same result.',
-    body: labRequestSchema,
-    reply: labReceiptSchema,
-    status: 201,
   })
-  submit(@Caller() caller: Account, @Input('body') request: LabRequest): Promise<LabReceipt> {
+  @ApiCreatedResponse({ standardSchema: labReceiptSchema })
+  submit(
+    @Caller() caller: Account,
+    @Body({ schema: labRequestSchema }) request: LabRequest,
+  ): Promise<LabReceipt> {
     return this.results.submit(caller.id, request);
   }
 
-  @Route({
-    method: 'GET',
-    path: '/lab-results/:id',
-    access: 'account',
+  @Get('lab-results/:id')
+  @ApiOperation({
     summary:
       "A result's status, and its biomarkers once ready. A reviewer gets the draft of other people's results.",
-    params: resultParams,
-    reply: z.union([labResultSchema, reviewSchema]),
   })
-  async get(@Caller() caller: Account, @Input('params') { id }: ResultParams): Promise<LabResult | Review> {
+  @ApiOkResponse({ standardSchema: z.union([labResultSchema, reviewSchema]) })
+  async get(
+    @Caller() caller: Account,
+    @Param('id', { schema: idSchema }) id: string,
+  ): Promise<LabResult | Review> {
     return (await this.results.findOwn(caller.id, id)) ?? this.reviews.open(caller, id);
   }
 
-  @Route({
-    method: 'POST',
-    path: '/lab-results/:id/retry',
-    access: 'account',
-    summary: 'Read a failed result again, more thoroughly.',
-    params: resultParams,
-    reply: labResultSchema,
-  })
-  retry(@Caller() caller: Account, @Input('params') { id }: ResultParams): Promise<LabResult> {
+  @Post('lab-results/:id/retry')
+  @HttpCode(HttpStatus.OK)
+  @ApiOperation({ summary: 'Read a failed result again, more thoroughly.' })
+  @ApiOkResponse({ standardSchema: labResultSchema })
+  retry(@Caller() caller: Account, @Param('id', { schema: idSchema }) id: string): Promise<LabResult> {
     return this.results.retry(caller.id, id);
   }
 
-  @Route({
-    method: 'DELETE',
-    path: '/lab-results/:id',
-    access: 'account',
-    summary: 'Delete a result. Its documents stay.',
-    params: resultParams,
-  })
-  delete(@Caller() caller: Account, @Input('params') { id }: ResultParams): Promise<void> {
+  @Delete('lab-results/:id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiOperation({ summary: 'Delete a result. Its documents stay.' })
+  delete(@Caller() caller: Account, @Param('id', { schema: idSchema }) id: string): Promise<void> {
     return this.results.delete(caller.id, id);
   }
 }

@@ -1,4 +1,4 @@
-import { Injectable, UnauthorizedException } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import type { PushResult } from '@steadwell/domain/api';
 import type { RecordKind } from '@steadwell/domain/records';
 import {
@@ -10,12 +10,12 @@ import {
   type Version,
   type WriteDecision,
 } from '@steadwell/domain/sync';
-import { DataSource } from 'typeorm';
 import { z } from 'zod';
 
 import { Clock } from '../../platform/clock';
+import { ApiException } from '../../platform/http/apiException';
 import { KB, MAX_ACCOUNT_RECORD_BYTES, MAX_RECORD_BYTES, MB } from '../../platform/limits/limits';
-import { readRecords, writeRecords, type Reading, type Shelf } from './recordRows';
+import { RecordsRepository, type HeldRecords } from './records.repository';
 
 const MAX_NESTING = 16;
 const TOO_DEEP = `This record is nested more than ${MAX_NESTING} levels deep.`;
@@ -48,7 +48,7 @@ function rejection(input: unknown, reason: string): PushResult {
 @Injectable()
 export class PushService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly records: RecordsRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -61,31 +61,35 @@ export class PushService {
       if (parsed.ok) writes.push({ place, version: parsed.version });
       else results[place] = rejection(input, parsed.reason);
     });
-    while (writes.length > 0) writes = await this.tryWrites({ userId, kind }, writes, results);
+    while (writes.length > 0) writes = await this.tryWrites(userId, kind, writes, results);
     return results;
   }
 
   /** Holds no lock while it decides. Returns the writes that another request overtook, to be decided again. */
-  private async tryWrites(shelf: Shelf, writes: readonly Write[], results: PushResult[]): Promise<Write[]> {
-    const { manager } = this.dataSource;
+  private async tryWrites(
+    userId: string,
+    kind: RecordKind,
+    writes: readonly Write[],
+    results: PushResult[],
+  ): Promise<Write[]> {
     const ids = writes.map(({ version }) => version.id);
-    const reading = await readRecords(manager, shelf, ids);
-    if (!reading) throw new UnauthorizedException('This account has been deleted.');
+    const held = await this.records.readHeld(userId, kind, ids);
+    if (!held) throw new ApiException('account_deleted', 'This account has been deleted.');
 
     const winners = new Map<string, Held>();
     for (const { place, version } of writes) {
-      const { result, next } = this.decide(reading, winners.get(version.id), version);
+      const { result, next } = this.decide(held, winners.get(version.id), version);
       results[place] = result;
       if (next) winners.set(version.id, next);
     }
-    const overtaken = new Set(await writeRecords(manager, shelf, reading, [...winners.values()]));
+    const overtaken = new Set(await this.records.write(held, [...winners.values()]));
     return writes.filter(({ version }) => overtaken.has(version.id));
   }
 
-  private decide(reading: Reading, earlierInBatch: Held | undefined, version: Version): WriteDecision {
-    const decision = decideWrite(earlierInBatch ?? reading.held.get(version.id), version, this.clock.now());
+  private decide(held: HeldRecords, earlierInBatch: Held | undefined, version: Version): WriteDecision {
+    const decision = decideWrite(earlierInBatch ?? held.byId.get(version.id), version, this.clock.now());
     const needsRoom = decision.next && !isTombstone(version);
-    const isFull = reading.accountBytes >= MAX_ACCOUNT_RECORD_BYTES;
+    const isFull = held.accountBytes >= MAX_ACCOUNT_RECORD_BYTES;
     return needsRoom && isFull ? { result: rejection(version, ACCOUNT_FULL) } : decision;
   }
 }

@@ -1,44 +1,48 @@
-import { Controller, Header, PayloadTooLargeException } from '@nestjs/common';
+import { Body, Controller, Get, Param, PayloadTooLargeException, Put, Query } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   currentQuerySchema,
-  type CurrentReply,
   currentReplySchema,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
   pullReplySchema,
   pushReplySchema,
   pushRequestSchema,
+  type CurrentReply,
+  type PullReply,
   type PushReply,
 } from '@steadwell/domain/api';
-import { RECORD_KINDS, type RecordKind } from '@steadwell/domain/records';
+import { RECORD_KINDS, type CalendarDate, type RecordKind } from '@steadwell/domain/records';
 import { z } from 'zod';
 
+import { MaxBodyBytes } from '../../platform/http/jsonBody.guard';
+import { Caller } from '../auth/access';
 import type { Account } from '../auth/account';
-import { Caller, Input, Route } from '../../platform/http/route';
-import { cursorSchema, PullService } from './pull.service';
+import { PullService } from './pull.service';
 import { PushService } from './push.service';
 
-@Controller()
+const pullQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^([0-9a-f]{16}\.\d{1,15})?$/, 'Send back the cursor of the last pull, or none.')
+    .optional(),
+});
+
+@Controller('sync')
 export class SyncController {
   constructor(
     private readonly pushes: PushService,
     private readonly pulls: PullService,
   ) {}
 
-  @Route({
-    method: 'PUT',
-    path: '/sync/:record',
-    access: 'account',
-    summary: 'Send records of one kind, each as the schema of that name or as a tombstone',
-    params: z.object({ record: z.enum(RECORD_KINDS) }),
-    body: pushRequestSchema,
-    maxBodyBytes: MAX_PUSH_BYTES,
-    reply: pushReplySchema,
-  })
+  @Put(':record')
+  @MaxBodyBytes(MAX_PUSH_BYTES)
+  @ApiOperation({ summary: 'Send records of one kind, each as the schema of that name or as a tombstone' })
+  @ApiOkResponse({ standardSchema: pushReplySchema })
   async push(
     @Caller() caller: Account,
-    @Input('params') { record }: { record: RecordKind },
-    @Input('body') { records }: { records: unknown[] },
+    @Param('record', { schema: z.enum(RECORD_KINDS) }) record: RecordKind,
+    @Body({ schema: pushRequestSchema }) { records }: { records: unknown[] },
   ): Promise<PushReply> {
     if (records.length > MAX_PUSH_RECORDS) {
       throw new PayloadTooLargeException(`Send at most ${MAX_PUSH_RECORDS} records at a time.`);
@@ -46,28 +50,23 @@ export class SyncController {
     return { results: await this.pushes.push(caller.id, record, records) };
   }
 
-  @Route({
-    method: 'GET',
-    path: '/sync',
-    access: 'account',
-    summary: 'Fetch what has changed since a cursor',
-    query: z.object({ cursor: cursorSchema.optional() }),
-    reply: pullReplySchema,
-  })
-  @Header('Content-Type', 'application/json')
-  pull(@Caller() caller: Account, @Input('query') { cursor }: { cursor?: string }): Promise<string> {
+  @Get()
+  @ApiOperation({ summary: 'Fetch what has changed since a cursor' })
+  @ApiOkResponse({ standardSchema: pullReplySchema })
+  pull(
+    @Caller() caller: Account,
+    @Query({ schema: pullQuerySchema }) { cursor }: { cursor?: string },
+  ): Promise<PullReply> {
     return this.pulls.pull(caller.id, cursor);
   }
 
-  @Route({
-    method: 'GET',
-    path: '/sync/current',
-    access: 'account',
-    summary: 'Fetch the plan and its recent actions, ahead of a first pull',
-    query: currentQuerySchema,
-    reply: currentReplySchema,
-  })
-  current(@Caller() caller: Account, @Input('query') { since }: { since: string }): Promise<CurrentReply> {
+  @Get('current')
+  @ApiOperation({ summary: 'Fetch what Today needs, ahead of a first pull' })
+  @ApiOkResponse({ standardSchema: currentReplySchema })
+  current(
+    @Caller() caller: Account,
+    @Query({ schema: currentQuerySchema }) { since }: { since: CalendarDate },
+  ): Promise<CurrentReply> {
     return this.pulls.current(caller.id, since);
   }
 }

@@ -1,50 +1,59 @@
 import { Injectable } from '@nestjs/common';
 import type { PulledKind } from '@steadwell/domain/api';
-import type { RecordKind, RecordOf } from '@steadwell/domain/records';
-import { isTombstone, nextStamp, type Version } from '@steadwell/domain/sync';
-import type { EntityManager } from 'typeorm';
+import type { CalendarDate, RecordKind, RecordOf } from '@steadwell/domain/records';
+import { nextStamp, type Version } from '@steadwell/domain/sync';
+import { In, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 
-import { parseStored, readRecords, writeRecords } from './recordRows';
+import { unmanaged, type Managed } from '../../platform/database/managed';
+import type { RecordEntity } from './record.entity';
+import { RecordsRepository } from './records.repository';
 
-const LIVE_RECORDS = 'SELECT data FROM records WHERE user_id = $1 AND kind = $2 AND NOT deleted';
-
-/** How other modules read a patient's records and add to the patient's pull. */
+/** How other features read a patient's records and add to the patient's pull. */
 @Injectable()
 export class SyncService {
-  /** The server's own version always wins. It reaches the pull when the manager's transaction commits. */
-  async publish(manager: EntityManager, userId: string, kind: PulledKind, view: Version): Promise<void> {
-    const shelf = { userId, kind };
-    const reading = await readRecords(manager, shelf, [view.id]);
-    if (!reading) return;
-    const updatedAt = nextStamp(new Date(view.updatedAt), reading.held.get(view.id)?.version.updatedAt);
-    const write = { version: { ...view, updatedAt }, earlierWrites: [] };
-    const overtaken = await writeRecords(manager, shelf, reading, [write]);
-    if (overtaken.length > 0) await this.publish(manager, userId, kind, view);
+  constructor(private readonly records: RecordsRepository) {}
+
+  /** The server's own version always wins. Inside a transaction, it reaches the pull when that commits. */
+  async publish(...args: Managed<[userId: string, kind: PulledKind, view: Version]>): Promise<void> {
+    const [userId, kind, view] = unmanaged<[string, PulledKind, Version]>(args);
+    const held = await this.records.readHeld(userId, kind, [view.id]);
+    if (!held) return;
+    const updatedAt = nextStamp(new Date(view.updatedAt), held.byId.get(view.id)?.version.updatedAt);
+    const overtaken = await this.records.write(held, [
+      { version: { ...view, updatedAt }, earlierWrites: [] },
+    ]);
+    if (overtaken.length > 0) await this.publish(userId, kind, view);
   }
 
-  async isDeleted(manager: EntityManager, userId: string, kind: PulledKind, id: string): Promise<boolean> {
-    const held = (await readRecords(manager, { userId, kind }, [id]))?.held.get(id);
-    return held !== undefined && isTombstone(held.version);
+  async isDeleted(...args: Managed<[userId: string, kind: PulledKind, id: string]>): Promise<boolean> {
+    const [userId, kind, id] = unmanaged<[string, PulledKind, string]>(args);
+    return (await this.records.find(userId, { kind, id, deleted: true })).length > 0;
   }
 
   /** The live records among `ids`, in that order. */
   async find<Kind extends RecordKind>(
-    manager: EntityManager,
-    userId: string,
-    kind: Kind,
-    ids: readonly string[],
+    ...args: Managed<[userId: string, kind: Kind, ids: readonly string[]]>
   ): Promise<RecordOf<Kind>[]> {
-    const sql = `${LIVE_RECORDS} AND id = ANY($3) ORDER BY array_position($3, id)`;
-    const rows = await manager.query<{ data: string }[]>(sql, [userId, kind, ids]);
-    return rows.map(({ data }) => parseStored(data));
+    const [userId, kind, ids] = unmanaged<[string, Kind, readonly string[]]>(args);
+    const found = await this.live(userId, kind, { id: In(ids) });
+    return found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }
 
-  async list<Kind extends RecordKind>(
-    manager: EntityManager,
+  list<Kind extends RecordKind>(userId: string, kind: Kind): Promise<RecordOf<Kind>[]> {
+    return this.live(userId, kind);
+  }
+
+  /** Those that are due on this UTC date or later. */
+  planActionsSince(userId: string, since: CalendarDate): Promise<RecordOf<'plan-actions'>[]> {
+    return this.live(userId, 'plan-actions', { dueOn: MoreThanOrEqual(since) });
+  }
+
+  private async live<Kind extends RecordKind>(
     userId: string,
     kind: Kind,
+    condition?: FindOptionsWhere<RecordEntity>,
   ): Promise<RecordOf<Kind>[]> {
-    const rows = await manager.query<{ data: string }[]>(LIVE_RECORDS, [userId, kind]);
-    return rows.map(({ data }) => parseStored(data));
+    const changes = await this.records.find(userId, { ...condition, kind, deleted: false });
+    return changes.map(({ data }) => data as RecordOf<Kind>);
   }
 }

@@ -20,8 +20,10 @@ function inPieces(bytes: Buffer, size = 50_000) {
   return Readable.from(Array.from({ length: count }, (_, n) => bytes.subarray(n * size, (n + 1) * size)));
 }
 
-const sealed = (plain: Buffer, size?: number) => buffer(seal(inPieces(plain, size), KEY, 'report'));
-const opened = (bytes: Buffer, key = KEY, label = 'report') => buffer(unseal(inPieces(bytes), key, label));
+const sealed = (plain: Buffer, size?: number) =>
+  buffer(seal(inPieces(plain, size), { secretKey: KEY }, 'report'));
+const opened = (bytes: Buffer, secretKey = KEY, label = 'report') =>
+  buffer(unseal(inPieces(bytes), { secretKey }, label));
 
 it('gives back what was sealed, at any length and in any pieces', async () => {
   const lengths = fc.constantFrom(0, 1, CHUNK - 1, CHUNK, CHUNK + 1, 2 * CHUNK, 200_000);
@@ -60,5 +62,5 @@ it.each<[string, (header: Buffer, chunks: Buffer[]) => Buffer[]]>([
 
 it('says so when an envelope is of a later version', async () => {
   const bytes = await sealed(Buffer.from('Glucose'));
-  await expect(opened(bytes.fill(2, 4, 5))).rejects.toThrow('newer Steadwell');
+  await expect(opened(bytes.fill(3, 4, 5))).rejects.toThrow('newer Steadwell');
 });

@@ -8,13 +8,20 @@ import { deriveKey } from './keys';
  * A chunk's nonce is its number and only the last chunk is short, so none can be moved, dropped or cut off.
  */
 const MAGIC = Buffer.from('STWL');
-const VERSION = 1;
+const UNDER_SECRET_KEY = 1;
+const UNDER_ACCOUNT_KEY = 2;
 const SALT_BYTES = 32;
 const HEADER_BYTES = MAGIC.length + 1 + SALT_BYTES;
 const CIPHER = 'aes-256-gcm';
 const CHUNK_BYTES = 64 * 1024;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+
+/** With an account's key, that one seals. An envelope's version says which of the two opens it. */
+export interface EnvelopeKeys {
+  readonly secretKey: Buffer;
+  readonly accountKey?: Buffer;
+}
 
 /** Its message completes a sentence that begins with the file's name. */
 export class EnvelopeError extends Error {
@@ -28,12 +35,16 @@ function nonceOf(chunkNumber: number): Buffer {
 }
 
 /** `label` says what the content is. The envelope opens under no other label, so two can't be swapped. */
-export async function* seal(plain: Bytes, secretKey: Buffer, label: string): AsyncGenerator<Buffer> {
+export async function* seal(
+  plain: Bytes,
+  { secretKey, accountKey }: EnvelopeKeys,
+  label: string,
+): AsyncGenerator<Buffer> {
   const salt = randomBytes(SALT_BYTES);
-  const key = deriveKey(secretKey, `envelope ${label}`, salt);
+  const key = deriveKey(accountKey ?? secretKey, `envelope ${label}`, salt);
   const reader = new ByteReader(plain);
   try {
-    yield Buffer.concat([MAGIC, Buffer.of(VERSION), salt]);
+    yield Buffer.concat([MAGIC, Buffer.of(accountKey ? UNDER_ACCOUNT_KEY : UNDER_SECRET_KEY), salt]);
     for (let number = 0, length = CHUNK_BYTES; length === CHUNK_BYTES; number += 1) {
       const cipher = createCipheriv(CIPHER, key, nonceOf(number));
       length = 0;
@@ -48,12 +59,15 @@ export async function* seal(plain: Bytes, secretKey: Buffer, label: string): Asy
   }
 }
 
-function saltIn(header: Buffer): Buffer {
+function keyFor(header: Buffer, { secretKey, accountKey }: EnvelopeKeys, label: string): Buffer {
   if (header.length < HEADER_BYTES || !header.subarray(0, MAGIC.length).equals(MAGIC)) {
     throw new EnvelopeError('was not written by Steadwell');
   }
-  if (header[MAGIC.length] !== VERSION) throw new EnvelopeError('was written by a newer Steadwell');
-  return header.subarray(-SALT_BYTES);
+  const key = { [UNDER_SECRET_KEY]: secretKey, [UNDER_ACCOUNT_KEY]: accountKey }[
+    header.readUInt8(MAGIC.length)
+  ];
+  if (!key) throw new EnvelopeError('was written by a newer Steadwell');
+  return deriveKey(key, `envelope ${label}`, header.subarray(-SALT_BYTES));
 }
 
 function openChunk(chunk: Buffer, key: Buffer, number: number): Buffer {
@@ -71,10 +85,10 @@ function openChunk(chunk: Buffer, key: Buffer, number: number): Buffer {
 }
 
 /** Gives out no byte before the chunk that holds it has proved to be unchanged. */
-export async function* unseal(sealed: Bytes, secretKey: Buffer, label: string): AsyncGenerator<Buffer> {
+export async function* unseal(sealed: Bytes, keys: EnvelopeKeys, label: string): AsyncGenerator<Buffer> {
   const reader = new ByteReader(sealed);
   try {
-    const key = deriveKey(secretKey, `envelope ${label}`, saltIn(await reader.read(HEADER_BYTES)));
+    const key = keyFor(await reader.read(HEADER_BYTES), keys, label);
     for (let number = 0, length = CHUNK_BYTES; length === CHUNK_BYTES; number += 1) {
       const plain = openChunk(await reader.read(CHUNK_BYTES + TAG_BYTES), key, number);
       length = plain.length;

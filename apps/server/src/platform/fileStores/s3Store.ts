@@ -1,9 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
 import { SECOND_MS } from '@steadwell/domain/time';
+import pLimit from 'p-limit';
 
 import { codeOf, OperatorError } from '../failures';
 import type { S3Settings } from '../settings/settings';
@@ -11,21 +11,22 @@ import type { Blob, BlobStore } from './blobStore';
 
 const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
 const SILENCE_TIMEOUT_MS = 30 * SECOND_MS;
+const ATTEMPTS = 6;
+const UPLOADS_AT_ONCE = 4;
 
 class S3Store implements BlobStore {
+  private readonly inTurn = pLimit(UPLOADS_AT_ONCE);
+
   constructor(
     private readonly s3: S3,
     private readonly bucket: string,
   ) {}
 
+  /** The client can send a buffer again, but not a stream. So a file is in memory while it has its turn. */
   async put(key: string, localPath: string): Promise<void> {
-    const { size } = await stat(localPath);
-    const content = createReadStream(localPath);
-    try {
-      await this.s3.putObject({ Bucket: this.bucket, Key: key, Body: content, ContentLength: size });
-    } finally {
-      content.destroy();
-    }
+    await this.inTurn(async () =>
+      this.s3.putObject({ Bucket: this.bucket, Key: key, Body: await readFile(localPath) }),
+    );
   }
 
   async get(key: string): Promise<Blob | null> {
@@ -53,6 +54,7 @@ export async function openS3Store({
     endpoint,
     region,
     credentials,
+    maxAttempts: ATTEMPTS,
     forcePathStyle: endpoint !== undefined,
     // Many compatible stores lack the newer checksums, and an envelope proves its own content.
     requestChecksumCalculation: 'WHEN_REQUIRED',

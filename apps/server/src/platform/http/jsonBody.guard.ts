@@ -7,15 +7,20 @@ import {
   type CanActivate,
   type ExecutionContext,
 } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
 import { MINUTE_MS } from '@steadwell/domain/time';
 import { json, type Request, type Response } from 'express';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { KB, MAX_BODY_BYTES, MAX_PUBLIC_BODY_BYTES, MB } from '../limits/limits';
-import { routeOf, type ApiRequest } from './route';
 
 const BODIES_AT_ONCE = 4;
 const SILENCE_LIMIT_MS = MINUTE_MS;
+const METHODS_WITH_BODY = ['POST', 'PUT', 'PATCH'];
+
+export const MaxBodyBytes = Reflector.createDecorator<number>();
+/** For a route that reads its body itself. */
+export const StreamsBody = Reflector.createDecorator<void, true>({ transform: () => true });
 
 function tooLarge(limitBytes: number): PayloadTooLargeException {
   const limit = limitBytes < MB ? `${limitBytes / KB} kB` : `${limitBytes / MB} MB`;
@@ -41,11 +46,14 @@ async function readJson(request: Request, response: Response, limit: number): Pr
 export class JsonBodyGuard implements CanActivate {
   private readonly turnsByAccount = new Map<string, { readonly inTurn: LimitFunction; waiting: number }>();
 
-  async canActivate(context: ExecutionContext): Promise<boolean> {
-    const { body, maxBodyBytes = MAX_BODY_BYTES } = routeOf(context);
-    if (!body) return true;
+  constructor(private readonly reflector: Reflector) {}
 
-    const request = context.switchToHttp().getRequest<ApiRequest>();
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const request = context.switchToHttp().getRequest<Request & { account?: { id: string } }>();
+    const handler = context.getHandler();
+    if (!METHODS_WITH_BODY.includes(request.method) || this.reflector.get(StreamsBody, handler)) return true;
+
+    const maxBodyBytes = this.reflector.get(MaxBodyBytes, handler) ?? MAX_BODY_BYTES;
     const limit = request.account ? maxBodyBytes : MAX_PUBLIC_BODY_BYTES;
     if (Number(request.headers['content-length']) > limit) throw tooLarge(limit);
     const read = (): Promise<void> => readJson(request, context.switchToHttp().getResponse(), limit);

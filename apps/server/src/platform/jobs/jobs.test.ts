@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startMailCatcher } from '../../../../../dev/mailCatcher';
 import { useTestServer } from '../../../test';
@@ -15,15 +15,18 @@ const server = useTestServer();
 
 async function queueWith(handler: JobHandler<JobData>) {
   const name = randomUUID();
-  const jobs = new JobsService(server.db);
+  const jobs = server.get(JobsService);
   jobs.work(name, handler);
   await jobs.onApplicationBootstrap();
-  onTestFinished(() => jobs.stopWorking());
   return {
     name,
     jobs,
-    add: (userId: string, manager = server.db.manager) => jobs.enqueue(manager, name, { userId }),
-    rows: () => server.db.query('SELECT state, started_on FROM pgboss.job WHERE name = $1', [name]),
+    add: (userId: string) => jobs.enqueue(name, { userId }),
+    rows: () =>
+      server.db.query(
+        'SELECT state, at FROM pgboss.job LEFT JOIN job_heartbeats ON job_id = id WHERE name = $1',
+        [name],
+      ),
   };
 }
 
@@ -35,13 +38,10 @@ async function runUntilStopped(_: JobData, signal: AbortSignal) {
 describe('a job', () => {
   it('runs only if its transaction commits, and then leaves no row', async () => {
     const ran: string[] = [];
-    const { jobs, add, rows } = await queueWith({ run: async ({ userId }) => void ran.push(userId) });
-    jobs.startWorking();
-    const rolledBack = server.db.transaction((manager) =>
-      add('bob', manager).then(() => Promise.reject(new Error('No'))),
-    );
+    const { add, rows } = await queueWith({ run: async ({ userId }) => void ran.push(userId) });
+    const rolledBack = server.db.transaction(() => add('bob').then(() => Promise.reject(new Error('No'))));
     await expect(rolledBack).rejects.toThrow('No');
-    await server.db.transaction((manager) => add('ann', manager));
+    await server.db.transaction(() => add('ann'));
 
     await expect.poll(rows, PATIENTLY).toEqual([]);
     expect(ran).toEqual(['ann']);
@@ -53,9 +53,8 @@ describe('a job', () => {
       run: vi.fn().mockRejectedValue(new Error('Glucose 7.1')),
       giveUp: vi.fn(),
     };
-    const { jobs, add, rows } = await queueWith(handler);
+    const { add, rows } = await queueWith(handler);
     await add('ann');
-    jobs.startWorking();
 
     await expect.poll(rows, PATIENTLY).toEqual([]);
     expect(handler.run).toHaveBeenCalledTimes(2);
@@ -65,26 +64,27 @@ describe('a job', () => {
 
   it('of a process that has gone silent is taken over', async () => {
     const run = vi.fn();
-    const { jobs, name, add } = await queueWith({ run });
-    await add('ann');
-    await server.db.query(
-      `UPDATE pgboss.job SET state = 'active', started_on = now() - interval '11 s' WHERE name = $1`,
-      [name],
-    );
-    jobs.startWorking();
+    const { name, add } = await queueWith({ run });
+    await server.db.transaction(async (manager) => {
+      await add('ann');
+      await manager.query(
+        `UPDATE pgboss.job SET state = 'active', started_on = now() - interval '11 s' WHERE name = $1`,
+        [name],
+      );
+    });
     await vi.waitFor(() => expect(run).toHaveBeenCalledOnce(), PATIENTLY);
   });
 
-  it('is vouched for while it runs, and handed back when the process stops', async () => {
+  it('has a heartbeat while it runs, and is handed back when the process stops', async () => {
     const { jobs, add, rows } = await queueWith({ run: runUntilStopped });
     await add('ann');
-    jobs.startWorking();
-    await expect.poll(rows, PATIENTLY).toMatchObject([{ state: 'active' }]);
-    const [{ started_on: first }] = await rows();
-    await expect.poll(async () => (await rows())[0].started_on > first, PATIENTLY).toBe(true);
+    await expect.poll(rows, PATIENTLY).toMatchObject([{ state: 'active', at: expect.any(Date) }]);
+    const [{ at: first }] = await rows();
+    await expect.poll(async () => (await rows())[0].at > first, PATIENTLY).toBe(true);
 
     await jobs.stopWorking();
     expect(await rows()).toMatchObject([{ state: 'retry' }]);
+    await server.restart();
   });
 });
 
@@ -94,7 +94,7 @@ describe('while the mail server is down', () => {
     await server.mail.close();
     await server
       .get(MailService)
-      .enqueue(server.db.manager, { userId: 'ann', to: email, subject: 'Ready', text: 'Open the app.' });
+      .enqueue({ userId: 'ann', to: email, subject: 'Ready', text: 'Open the app.' });
     for (let tries = 0; tries <= RATES.codesPerEmail.points; tries += 1) {
       expect(await server.stranger.post('/auth/request-code', { email })).toMatchObject({
         status: 503,

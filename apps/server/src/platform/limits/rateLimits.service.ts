@@ -1,22 +1,30 @@
-import { HttpException, HttpStatus, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { InjectRepository } from '@nestjs/typeorm';
 import { SECOND_MS } from '@steadwell/domain/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, In, LessThan, Repository } from 'typeorm';
 
 import { keyedHash } from '../encryption/keys';
+import { ApiException } from '../http/apiException';
 import { Settings } from '../settings/settings';
-import { RATES, type RateName } from './limits';
+import { RATES, type Rate, type RateName } from './limits';
+import { RateLimitEntity } from './rateLimit.entity';
 
 export type Count = readonly [name: RateName, subject: string];
 
-export class RateLimitException extends HttpException {
+export class RateLimitException extends ApiException {
   readonly retryAfterSeconds: number;
 
   constructor(name: RateName, waitMs: number) {
     const seconds = Math.max(1, Math.ceil(waitMs / SECOND_MS));
     const wait = formatDistanceStrict(0, seconds * SECOND_MS, { roundingMethod: 'ceil' });
-    super(`${RATES[name].refusal} Try again in ${wait}.`, HttpStatus.TOO_MANY_REQUESTS);
+    const { refusal, wayIn }: Rate = RATES[name];
+    super(
+      wayIn ? 'too_many_codes' : 'rate_limited',
+      `${refusal} Try again in ${wait}${wayIn ? `, or ${wayIn}` : ''}.`,
+    );
     this.retryAfterSeconds = seconds;
   }
 }
@@ -25,6 +33,7 @@ export class RateLimitException extends HttpException {
 @Injectable()
 export class RateLimitsService {
   constructor(
+    @InjectRepository(RateLimitEntity) private readonly counts: Repository<RateLimitEntity>,
     private readonly dataSource: DataSource,
     private readonly settings: Settings,
   ) {}
@@ -49,13 +58,18 @@ export class RateLimitsService {
     for (const [name, subject] of counts) await this.limiter(name).reward(this.keyOf(subject));
   }
 
-  async forget(manager: EntityManager, subjects: readonly string[]): Promise<void> {
-    const keys = Object.keys(RATES).flatMap((name) => subjects.map((one) => `${name}:${this.keyOf(one)}`));
-    await manager.query('DELETE FROM rate_limits WHERE key = ANY($1)', [keys]);
+  async spent(name: RateName, subject: string): Promise<number> {
+    return (await this.limiter(name).get(this.keyOf(subject)))?.consumedPoints ?? 0;
   }
 
+  async deleteCountsOf(subjects: readonly string[]): Promise<void> {
+    const keys = Object.keys(RATES).flatMap((name) => subjects.map((one) => `${name}:${this.keyOf(one)}`));
+    await this.counts.delete({ key: In(keys) });
+  }
+
+  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
   async sweep(): Promise<void> {
-    await this.dataSource.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+    await this.counts.delete({ expire: LessThan(String(Date.now())) });
   }
 
   private keyOf(subject: string): string {

@@ -34,8 +34,13 @@ export function readStorageSettings(env: Environment): StorageSettings {
   };
 }
 
+export function readNewSecretKey(env: Environment): Buffer {
+  return Buffer.from(read(env, variables.newSecretKey), 'hex');
+}
+
 export function readSettings(env: Environment): Settings {
   const llmUrl = read(env, variables.llmUrl);
+  const reviewers = read(env, variables.reviewers);
   return {
     ...readStorageSettings(env),
     host: read(env, variables.host),
@@ -43,7 +48,13 @@ export function readSettings(env: Environment): Settings {
     proxyHops: read(env, variables.proxyHops),
     smtpUrl: read(env, variables.smtpUrl),
     mailFrom: read(env, variables.mailFrom),
-    reviewerEmails: read(env, variables.reviewerEmails),
+    reviewerEmails: reviewers.map(({ email }) => email),
+    reviewerNames: new Map(reviewers.flatMap(({ email, name }) => (name ? [[email, name]] : []))),
+    reviewerSecondFactor: read(env, variables.reviewerSecondFactor) === 'on',
+    signUp: read(env, variables.signUp),
+    clinicName: read(env, variables.clinicName),
+    privacyUrl: read(env, variables.privacyUrl),
+    operatorEmail: read(env, variables.operatorEmail),
     accountStorageMb: read(env, variables.accountStorageMb),
     ocrModelDir: read(env, variables.ocrModelDir),
     llm: llmUrl ? { url: llmUrl, model: read(env, variables.llmModel) } : undefined,

@@ -25,6 +25,13 @@ export abstract class Settings extends StorageSettings {
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
   abstract readonly reviewerEmails: readonly string[];
+  /** By address, for those of `reviewerEmails` that were given one. */
+  abstract readonly reviewerNames: ReadonlyMap<string, string>;
+  abstract readonly reviewerSecondFactor: boolean;
+  abstract readonly signUp: 'open' | 'invited';
+  abstract readonly clinicName?: string;
+  abstract readonly privacyUrl?: string;
+  abstract readonly operatorEmail?: string;
   abstract readonly accountStorageMb: number;
   abstract readonly ocrModelDir?: string;
   abstract readonly llm?: { readonly url: string; readonly model: string };

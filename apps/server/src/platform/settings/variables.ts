@@ -7,7 +7,16 @@ const text = z.string();
 const wholeNumber = text.regex(/^\d+$/).transform(Number);
 const webAddress = z.url({ protocol: /^https?$/ });
 const folder = text.refine((path) => statSync(path, { throwIfNoEntry: false })?.isDirectory());
-const emailList = text.transform((list) => list.split(/[\s,;]+/).filter(Boolean)).pipe(z.array(emailSchema));
+const key = z.hex().length(64);
+const KEY_WANTED = '64 hex digits, such as the output of "openssl rand -hex 32"';
+
+/** An address alone, or a name and then the address in angle brackets. */
+const MAILBOX = /([^,;<>@]*)<([^>]*)>|[^\s,;]+/g;
+const mailboxList = text
+  .transform((list) =>
+    [...list.matchAll(MAILBOX)].map(([whole, name = '', email = whole]) => ({ name, email })),
+  )
+  .pipe(z.array(z.object({ name: text.trim(), email: emailSchema })));
 
 export interface Variable<Value> {
   readonly name: string;
@@ -38,11 +47,8 @@ export const variables = {
     text.regex(/^postgres(ql)?:\/\//).optional(),
     'an address such as postgres://user:password@host/steadwell',
   ),
-  secretKey: variable(
-    'SECRET_KEY',
-    z.hex().length(64),
-    '64 hex digits, such as the output of "openssl rand -hex 32"',
-  ),
+  secretKey: variable('SECRET_KEY', key, KEY_WANTED),
+  newSecretKey: variable('NEW_SECRET_KEY', key, KEY_WANTED),
   smtpUrl: variable(
     'SMTP_URL',
     z.url({ protocol: /^smtps?$/, hostname: /./ }),
@@ -53,11 +59,34 @@ export const variables = {
     text.regex(/^.*\S@\S.*$/).default('Steadwell <steadwell@localhost>'),
     'a sender such as "Clinic <care@example.org>"',
   ),
-  reviewerEmails: variable(
+  reviewers: variable(
     'REVIEWER_EMAILS',
-    emailList.default([]),
+    mailboxList.default([]),
     'e-mail addresses with commas between them',
   ),
+  reviewerSecondFactor: variable(
+    'REVIEWER_SECOND_FACTOR',
+    text
+      .toLowerCase()
+      .pipe(z.enum(['on', 'off']))
+      .default('on'),
+    '"on" or "off"',
+  ),
+  signUp: variable(
+    'SIGN_UP',
+    text
+      .toLowerCase()
+      .pipe(z.enum(['open', 'invited']))
+      .default('open'),
+    '"open" or "invited"',
+  ),
+  clinicName: variable('CLINIC_NAME', text.regex(/^.{1,80}$/).optional(), 'a name of up to 80 characters'),
+  privacyUrl: variable(
+    'PRIVACY_URL',
+    webAddress.optional(),
+    'an address such as https://example.org/privacy',
+  ),
+  operatorEmail: variable('OPERATOR_EMAIL', emailSchema.optional(), 'one e-mail address'),
   accountStorageMb: variable(
     'ACCOUNT_STORAGE_MB',
     wholeNumber.pipe(z.int().min(1)).default(5000),

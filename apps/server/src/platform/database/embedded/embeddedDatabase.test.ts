@@ -6,7 +6,8 @@ import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { newStorage } from '../../../../test/support/storage';
 import { readStorageSettings } from '../../settings/readSettings';
 import { poolOf, runPrepared } from '../driver';
-import { openDatabase, reclaimSpace, type Database } from '../openDatabase';
+import { openDatabase, type Database } from '../openDatabase';
+import { reclaimSpace } from '../upkeep.service';
 import { openDurablePglite } from './durablePglite';
 import { databaseFolder, socketPointer } from './places';
 
@@ -16,7 +17,7 @@ let database: Database;
 const query = (sql: string) => database.dataSource.query(sql);
 
 beforeAll(async () => {
-  database = await openDatabase(settings);
+  database = await openDatabase(settings, {});
 });
 afterAll(() => database.close().then(storage.remove));
 
@@ -44,7 +45,7 @@ it('flushes every commit to the disk', async () => {
 });
 
 it('refuses to be opened a second time', async () => {
-  await expect(openDatabase(settings)).rejects.toThrow(/^DATA_DIR .* is in use/);
+  await expect(openDatabase(settings, {})).rejects.toThrow(/^DATA_DIR .* is in use/);
 });
 
 it('reuses the space of old row versions', async () => {

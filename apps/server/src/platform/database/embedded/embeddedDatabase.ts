@@ -1,14 +1,16 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@steadwell/domain/time';
 import type { ClientBase, PoolConfig } from 'pg';
 import { lock } from 'proper-lockfile';
 
-import { OWNER_ONLY_FILE, privateFolder } from '../../dataDir';
+import { privateFolder } from '../../dataDir';
 import { codeOf, describeFailure, OperatorError } from '../../failures';
 import { keepDatabaseRunning } from './databaseThread';
+import { announceHolder, findHolder } from './holder';
 import { SOCKET_PORT, socketPointer } from './places';
 
 /** The lock of a killed process is taken over after this long. */
@@ -21,20 +23,35 @@ export interface EmbeddedDatabase {
   stop(): Promise<void>;
 }
 
+function inUse(dataDir: string): OperatorError {
+  return new OperatorError(
+    `DATA_DIR ${dataDir} is in use by another Steadwell process. Stop that one, or set DATABASE_URL to run several.`,
+  );
+}
+
+/** Any further write could damage the database, so there is no orderly stop. */
+function exitAfterLosingLock(): never {
+  process.stderr.write('The lock on DATA_DIR was removed or taken by another process, so this one stops.\n');
+  process.exit(1);
+}
+
 /** Two processes on one database would lose writes without any error. */
 async function lockDataDir(dataDir: string): Promise<() => Promise<void>> {
   const retries = { retries: LOCK_RETRIES, factor: 1, minTimeout: LOCK_RETRY_MS };
+  // A suspended holder's lock looks as stale as a killed one's. A holder that is stopping is waited for.
+  for (let tries = 0; await findHolder(dataDir); tries += 1) {
+    if (tries === LOCK_RETRIES) throw inUse(dataDir);
+    await sleep(LOCK_RETRY_MS);
+  }
   try {
     return await lock(await privateFolder(dataDir, 'run'), {
       stale: LOCK_STALE_MS,
       update: SECOND_MS,
       retries,
+      onCompromised: exitAfterLosingLock,
     });
   } catch (error) {
-    if (codeOf(error) !== 'ELOCKED') throw error;
-    throw new OperatorError(
-      `DATA_DIR ${dataDir} is in use by another Steadwell process. Stop that one, or set DATABASE_URL to run several.`,
-    );
+    throw codeOf(error) === 'ELOCKED' ? inUse(dataDir) : error;
   }
 }
 
@@ -54,15 +71,17 @@ function poolFor(socketDir: string): PoolConfig {
 export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
   const unlock = await lockDataDir(dataDir);
   const socketDir = await mkdtemp(join(tmpdir(), 'steadwell-'));
+  let endAnnouncement: (() => void) | undefined;
 
   async function release(): Promise<void> {
+    endAnnouncement?.();
     await rm(socketDir, { recursive: true, force: true });
     await rm(socketPointer(dataDir), { force: true });
     await unlock();
   }
 
   try {
-    await writeFile(socketPointer(dataDir), socketDir, { mode: OWNER_ONLY_FILE });
+    endAnnouncement = await announceHolder({ dataDir, socketDir });
     const thread = await keepDatabaseRunning({ dataDir, socketDir });
     return { pool: poolFor(socketDir), stop: (): Promise<void> => thread.stop().finally(release) };
   } catch (error) {
