@@ -1,6 +1,8 @@
-import { type NativeStackNavigationOptions, Redirect, Stack } from 'expo-router';
+import { type NativeStackNavigationOptions, Redirect, Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useArrivals } from '@/features/incoming/useArrivals';
+import { useFirstCheck } from '@/features/reminders/useFirstCheck';
 import { useSession } from '@/state/session';
 
 import { InChosenDisplay } from './InChosenDisplay';
@@ -37,14 +39,24 @@ function guardScreen({ route, children }: Routed & { readonly children: ReactEle
   return <InChosenDisplay>{children}</InChosenDisplay>;
 }
 
+/** Screens that open by themselves. Apart from the stack, which would otherwise redraw at each change of path. */
+function UnaskedScreens(): null {
+  useArrivals();
+  useFirstCheck(EDITOR_ROUTE.test(usePathname().slice(1)));
+  return null;
+}
+
 /** A route's name decides whether it opens as a modal and whether it needs the reviewer role. */
 export function SignedInLayout(): ReactElement {
   return (
-    <Stack
-      screenOptions={screenOptions}
-      screenLayout={(screen) => <StackedScreen>{guardScreen(screen)}</StackedScreen>}
-    >
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <>
+      <Stack
+        screenOptions={screenOptions}
+        screenLayout={(screen) => <StackedScreen>{guardScreen(screen)}</StackedScreen>}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <UnaskedScreens />
+    </>
   );
 }
