@@ -56,6 +56,7 @@ test('a reviewer’s questionnaire keeps answers on the way back, and its scores
     const question = desk.getByRole('group', { name: `Question ${number}` });
     await question.getByLabel('Question text').fill(`Can you climb ${number} floors?`);
     await question.getByLabel('Answer 1').fill('No');
+    await question.getByLabel('Domain').first().selectOption('Cardio');
     await question.getByLabel('Answer 2').fill('Yes');
   }
   await field(desk, 'Points').last().fill('1,5');

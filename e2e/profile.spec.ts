@@ -15,12 +15,17 @@ test('details are checked, and saved to the account', async ({ patient }) => {
 
   await page.getByLabel('Birth date').fill('1961-05-04');
   await page.getByLabel('Height').fill('168,5');
+  await page.getByRole('checkbox', { name: 'Diabetes' }).click();
+  await page.getByRole('textbox', { name: 'Allergies' }).fill('Penicillin');
   await press(page, 'Save');
 
   await expect(row(page, 'Birth date')).toContainText('4 May 1961');
   await expect(row(page, 'Height')).toContainText('168.5 cm');
-  const saved = await (await patient.api()).request('GET', '/me');
-  expect(saved).toMatchObject({ sex: 'female', birthDate: '1961-05-04', heightCm: 168.5 });
+  await expect(row(page, 'Conditions and more')).toContainText('Diabetes · Allergies: Penicillin');
+  const api = await patient.api();
+  await expect
+    .poll(() => api.request('GET', '/me'))
+    .toMatchObject({ sex: 'female', birthDate: '1961-05-04', heightCm: 168.5 });
 });
 
 test('the theme follows the system until one is chosen, and the choice outlasts a restart', async ({
@@ -71,20 +76,27 @@ test('signing out warns of unsent changes, and leaves nothing for the next perso
   await expect(page.getByRole('heading', { name: 'No notes yet' })).toBeVisible();
 });
 
-test('deleting the account signs every device out', async ({ patient, openPhone }) => {
+test('deleting the account clears every device and says why, even if the reply is lost', async ({
+  patient,
+  openPhone,
+}) => {
   const { page } = patient;
   const otherDevice = await openPhone({ email: patient.email });
   await openTab(page, 'Profile');
   await row(page, 'Delete account').click();
   await expect(page.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
 
-  await page.getByRole('switch').click();
+  await page.route('**/me', (route) => route.fetch().then(() => route.abort()));
+  await page.getByRole('switch', { name: /I understand/ }).click();
   await press(page, 'Delete everything');
 
   await expect(page.getByRole('textbox', { name: 'E-mail address' })).toHaveValue('');
 
   await otherDevice.open('/');
-  await press(otherDevice.page, 'Sign out and clear this device');
-  await answer(otherDevice.page, 'Sign out');
-  await expect(otherDevice.page.getByText('Please sign in again')).toBeHidden();
+  for (const device of [page, otherDevice.page]) {
+    await expect(device.getByText('Its records, files and reminders were removed')).toBeVisible();
+    expect(JSON.stringify(await device.context().storageState({ indexedDB: true }))).not.toMatch(
+      /accounts\/|token/,
+    );
+  }
 });

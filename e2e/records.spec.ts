@@ -157,6 +157,30 @@ test('documents are filtered, searched, edited and deleted', async ({ patient })
   await answer(page, 'Delete');
   await press(page, 'Show all documents');
   await expect(listed).toHaveCount(2);
+
+  await page.getByRole('radio', { name: 'Orthopaedics' }).click();
+  await row(page, 'Knee MRI').click();
+  await press(page, 'Delete document');
+  await answer(page, 'Delete');
+  await expect(listed).toHaveText([/Ramipril/]);
+});
+
+test('an upload that waits says why and opens meanwhile, and a damaged photo is called damaged', async ({
+  patient,
+}) => {
+  const { page } = patient;
+  await (await patient.api()).addDocument(readFileSync(HEIC).subarray(0, 200), { title: 'Cut short' });
+  await patient.open('/records');
+  await row(page, 'Cut short').click();
+  await expect(page.getByText(/damaged/)).toBeVisible();
+  await press(page, 'Back');
+
+  await page.route('**/files', (route) => route.fulfill({ status: 507 }));
+  await startDocument(page, 'Rash.heic', readFileSync(HEIC));
+  await press(page, 'Save');
+  await expect(page.getByText('The server is full')).toBeVisible();
+  await press(page, 'Open Rash');
+  await expect(page.getByRole('img', { name: 'Rash' })).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('deleting a lab report’s document asks about its result', async ({ patient }) => {

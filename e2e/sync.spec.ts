@@ -38,7 +38,7 @@ test('a change outlasts a failing server and a restart, and then goes by itself'
   await openNotes(page);
   await writeNote(page, 'Dizzy after breakfast');
   await patient.open('/');
-  await expect(shown(page, 'Can’t sync right now · 1 change saved on this device')).toBeVisible();
+  await expect(shown(page, 'The server is having trouble · 1 change saved on this device')).toBeVisible();
 
   await page.unroute('**/sync/*');
   await expect(shown(page, 'Everything is synced')).toBeVisible({ timeout: 40_000 });
@@ -94,4 +94,23 @@ test('signing out empties the browser’s storage, and signs its other tab out t
   for (const tab of [otherTab, page])
     await expect(tab.getByRole('textbox', { name: 'E-mail address' })).toBeEmpty();
   expect(await stored()).not.toMatch(new RegExp(`For my eyes only|accounts/|token|${email}`));
+});
+
+test('the web app reloads offline, with its records, the questionnaire and the expert plans', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ serviceWorkers: 'allow' });
+  const { page } = phone;
+  await openNotes(page);
+  await writeNote(page, 'Dizzy after breakfast');
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  await page.context().setOffline(true);
+  await page.context().route('**', (route) => route.abort());
+
+  await page.reload();
+  await expect(shown(page, 'Dizzy after breakfast')).toBeVisible();
+  await phone.open('/expert-plans');
+  await expect(row(page, 'Steady weight loss')).toBeVisible();
+  await phone.open('/questionnaire');
+  await expect(shown(page, /Question 1 of 10|10 questions/)).toBeVisible();
 });

@@ -2,6 +2,7 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { bundleOfflineWorker } from './bundleOfflineWorker';
 import { bundleServer } from './bundleServer';
 import { DIST_DIR, EXPO_ENV, MOBILE_DIR, SERVER_DIR, WEB_DIR } from './paths';
 import { run } from './shell';
@@ -15,8 +16,9 @@ interface Part {
   readonly build: () => Promise<void>;
 }
 
-function exportWebApp(): Promise<void> {
-  return run(`npx expo export --platform web --output-dir "${WEB_DIR}"`, { cwd: MOBILE_DIR, env: EXPO_ENV });
+async function exportWebApp(): Promise<void> {
+  await run(`npx expo export --platform web --output-dir "${WEB_DIR}"`, { cwd: MOBILE_DIR, env: EXPO_ENV });
+  await bundleOfflineWorker();
 }
 
 const PARTS: readonly Part[] = [

@@ -1,6 +1,7 @@
 import { storedFileSchema } from '@steadwell/domain/api';
+import { isAxiosError } from 'axios';
 
-import { httpStatusOf } from '@/core/errors';
+import { isRefusal } from '@/core/errors';
 import { api } from '@/services/api/client';
 import type { FileStorage } from '@/services/files/fileStorage';
 import { formWith } from '@/services/files/localFile';
@@ -13,8 +14,17 @@ function pathOf(fileKey: string): string {
 }
 
 function nullIfMissing(error: unknown): null {
-  if (httpStatusOf(error) !== 404) throw error;
+  if (!isRefusal(error, 'not_found', 'file_missing')) throw error;
   return null;
+}
+
+/** A request for bytes gets its refusal as bytes too. */
+function readRefusal(error: unknown): never {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (response && String(response.headers['content-type']).includes('json')) {
+    response.data = JSON.parse(new TextDecoder().decode(response.data));
+  }
+  throw error;
 }
 
 export const fileStorage: FileStorage = {
@@ -35,6 +45,7 @@ export const fileStorage: FileStorage = {
     const path = pathOf(fileKey) + (rendition === 'jpeg' ? '/jpeg' : '');
     const reply = await api
       .get<ArrayBuffer>(path, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS })
+      .catch(readRefusal)
       .catch(nullIfMissing);
     return reply && new Uint8Array(reply.data);
   },

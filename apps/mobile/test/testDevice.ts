@@ -32,6 +32,13 @@ export function tickChange(
 export class TestServer extends MemorySyncStore {
   timeMs = Date.parse('2027-06-07T08:00:00Z');
   override now = () => new Date(this.timeMs);
+
+  async syncInTurn(...devices: TestDevice[]) {
+    for (const device of devices) {
+      await device.sync();
+      this.timeMs += 1000;
+    }
+  }
 }
 
 /** The store and the sync engine of one device, without the app around them. */

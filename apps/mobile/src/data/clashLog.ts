@@ -15,28 +15,38 @@ const noticeSchema = z
 /** An edit of this device's, as it was made, that met another device's and did not come out whole and alone. */
 export type ClashNotice = z.infer<typeof noticeSchema>;
 
+/** Ticks and revisions are deleted only along with their item. */
+function isWorthTelling({ kind, clash }: ClashNotice): boolean {
+  return clash !== 'deleted' || (kind !== 'plan-actions' && kind !== 'plan-revisions');
+}
+
 /** What the user has yet to be told. It is stored, because a sync can run with no screen. */
 export class ClashLog {
   notices: readonly ClashNotice[] = [];
 
-  constructor(private readonly shelf: Shelf) {}
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly onChange: () => void,
+  ) {}
 
   async load(): Promise<void> {
     this.notices = (await this.shelf.get(KEY, z.array(noticeSchema))) ?? [];
   }
 
-  async add(added: readonly ClashNotice[]): Promise<void> {
+  async add(notices: readonly ClashNotice[]): Promise<void> {
+    const added = notices.filter(isWorthTelling);
     if (added.length === 0) return;
     const others = this.notices.filter((old) => !added.some(({ version }) => version.id === old.version.id));
     await this.keep([...others, ...added].slice(-MOST_KEPT));
   }
 
-  dismiss(dismissed: readonly ClashNotice[]): Promise<void> {
-    return this.keep(this.notices.filter((notice) => !dismissed.includes(notice)));
+  dismiss(dismissed: ClashNotice): Promise<void> {
+    return this.keep(this.notices.filter((notice) => notice !== dismissed));
   }
 
   private keep(notices: readonly ClashNotice[]): Promise<void> {
     this.notices = notices;
+    this.onChange();
     return this.shelf.set(KEY, notices);
   }
 }

@@ -1,3 +1,5 @@
+import { throwAsStorageError } from '../core/errors';
+
 export type Entry = readonly [key: string, value: string];
 
 /**
@@ -21,7 +23,7 @@ export function withPrefix(store: KeyValueStore, prefix: string, signal?: AbortS
     read: async (keys) => (await store.read(keys.map(outer))).map(([key, value]) => [inner(key), value]),
     async write(entries) {
       if (signal?.aborted) throw new Error('The account is closed.');
-      await store.write(entries.map(([key, value]) => [outer(key), value]));
+      await store.write(entries.map(([key, value]) => [outer(key), value])).catch(throwAsStorageError);
     },
     remove: (keys) => store.remove(keys.map(outer)),
   };

@@ -40,7 +40,7 @@ export class RecordStore {
     private readonly shelf: Shelf,
     readonly storedKeys: readonly string[],
   ) {
-    this.clashes = new ClashLog(shelf);
+    this.clashes = new ClashLog(shelf, () => this.notify());
     this.outbox = new Outbox(shelf, (changes) => {
       for (const { kind, version } of changes) this.refresh(kind, [version.id]);
       this.notify();

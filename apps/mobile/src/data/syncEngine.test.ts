@@ -14,13 +14,6 @@ beforeEach(async () => {
   phone.requests = [];
 });
 
-async function syncInTurn(...devices: TestDevice[]) {
-  for (const device of devices) {
-    await device.sync();
-    server.timeMs += 1000;
-  }
-}
-
 function publishLabResult(number: number) {
   const fields = {
     documentId: idOf(0),
@@ -52,19 +45,19 @@ test('a note keeps both texts, the later one last, even when that arrives first'
   await phone.save(noteChange(1, 'Earlier'));
   server.timeMs += 1000;
   await tablet.save(noteChange(1, 'Later'));
-  await syncInTurn(tablet, phone, tablet);
+  await server.syncInTurn(tablet, phone, tablet);
 
   expect([await phone.notes(), await tablet.notes()]).toEqual([['Earlier\nLater'], ['Earlier\nLater']]);
 });
 
 test('a device that was away for 100 days brings no deleted note back, and still sends its new ones', async () => {
   await phone.save(noteChange(1, 'Private'));
-  await syncInTurn(phone, tablet);
+  await server.syncInTurn(phone, tablet);
   await phone.save({ kind: 'notes', remove: idOf(1) });
   await phone.sync();
   server.timeMs += 100 * DAY_MS;
   await (await tablet.restart()).save(noteChange(2, 'Written offline'));
-  await syncInTurn(tablet, phone);
+  await server.syncInTurn(tablet, phone);
 
   expect([await phone.notes(), await tablet.notes()]).toEqual([['Written offline'], ['Written offline']]);
   expect([...phone.disk.values.values(), ...tablet.disk.values.values()].join()).not.toContain('Private');
@@ -72,9 +65,9 @@ test('a device that was away for 100 days brings no deleted note back, and still
 
 test('a deleted action goes from a day that the other device has not loaded', async () => {
   await phone.save(tickChange(1, '2025-03-01T08:00:00Z'));
-  await syncInTurn(phone, tablet);
+  await server.syncInTurn(phone, tablet);
   await phone.save({ kind: 'plan-actions', remove: idOf(1) });
-  await syncInTurn(phone, await tablet.restart());
+  await server.syncInTurn(phone, await tablet.restart());
 
   expect([...tablet.disk.values.keys()].join()).not.toContain('2025-03-01');
 });
@@ -82,9 +75,9 @@ test('a deleted action goes from a day that the other device has not loaded', as
 test('a clock that is a year fast is noticed, and blocks nobody', async () => {
   phone.skewMs = 365 * DAY_MS;
   await phone.save(noteChange(1, 'From the future'));
-  await syncInTurn(phone, tablet);
+  await server.syncInTurn(phone, tablet);
   await tablet.save(noteChange(1, 'Corrected'));
-  await syncInTurn(tablet, phone);
+  await server.syncInTurn(tablet, phone);
 
   expect([await phone.notes(), await tablet.notes()]).toEqual([['Corrected'], ['Corrected']]);
   expect([phone.engine.position?.clockOffsetMs, tablet.engine.position?.clockOffsetMs]).toEqual([
@@ -97,10 +90,10 @@ test('a write from a fast clock whose reply was lost does not win a second time'
   Object.assign(phone, { skewMs: 365 * DAY_MS, repliesLeft: 0 });
   await phone.save(noteChange(1, 'From the future'));
   await expect(phone.sync()).rejects.toThrow('lost');
-  await syncInTurn(tablet);
+  await server.syncInTurn(tablet);
   await tablet.save(noteChange(1, 'Corrected'));
   phone.repliesLeft = Infinity;
-  await syncInTurn(tablet, await phone.restart(), tablet);
+  await server.syncInTurn(tablet, await phone.restart(), tablet);
 
   expect([await phone.notes(), await tablet.notes()]).toEqual([['Corrected'], ['Corrected']]);
 });
@@ -110,7 +103,7 @@ test('an edit made while its earlier version is being sent stays queued', async 
   await Promise.all([phone.sync(), phone.save(noteChange(1, 'Second'))]);
   expect(await phone.notes()).toEqual(['Second']);
 
-  await syncInTurn(await phone.restart(), tablet);
+  await server.syncInTurn(await phone.restart(), tablet);
   expect(await tablet.notes()).toEqual(['Second']);
 });
 
@@ -132,7 +125,7 @@ test('an interrupted pull goes on from the page that it had reached', async () =
 test('a rejected record holds up no other, keeps its text, and goes out again once edited', async () => {
   server.refuse = ({ id }) => (id === idOf(1) ? 'The account is full.' : undefined);
   await phone.save([noteChange(1, 'Refused'), noteChange(2, 'Accepted')]);
-  await syncInTurn(phone, tablet, phone);
+  await server.syncInTurn(phone, tablet, phone);
 
   expect(await tablet.notes()).toEqual(['Accepted']);
   expect(await phone.notes()).toEqual(['Refused', 'Accepted']);
@@ -143,7 +136,7 @@ test('a rejected record holds up no other, keeps its text, and goes out again on
 
   server.refuse = () => undefined;
   await phone.save(noteChange(1, 'Shorter'));
-  await syncInTurn(phone, tablet);
+  await server.syncInTurn(phone, tablet);
   expect(await tablet.notes()).toEqual(['Shorter', 'Accepted']);
   expect(phone.records.outbox.written()).toEqual([]);
 });
@@ -152,17 +145,17 @@ describe('after the server is restored from a backup', () => {
   beforeEach(async () => {
     publishLabResult(10);
     await phone.save([noteChange(1, 'Old text'), noteChange(2, 'Deleted later')]);
-    await syncInTurn(phone);
+    await server.syncInTurn(phone);
     const restore = server.backUp();
     publishLabResult(11);
     await phone.save([noteChange(1, 'New text'), { kind: 'notes', remove: idOf(2) }, noteChange(3, 'Added')]);
-    await syncInTurn(phone);
+    await server.syncInTurn(phone);
     restore();
     await phone.restart();
   });
 
   test('the device sends its edits and deletions again, and names the lab result that is gone', async () => {
-    await syncInTurn(phone, tablet);
+    await server.syncInTurn(phone, tablet);
 
     expect(await tablet.notes()).toEqual(['New text', 'Added']);
     expect((await phone.restart()).engine.position?.lostLabResultIds).toEqual([idOf(11)]);
@@ -173,7 +166,7 @@ describe('after the server is restored from a backup', () => {
     phone.repliesLeft = replies;
     await expect(phone.sync()).rejects.toThrow('lost');
     phone.repliesLeft = Infinity;
-    await syncInTurn(await phone.restart(), tablet);
+    await server.syncInTurn(await phone.restart(), tablet);
 
     expect(await tablet.notes()).toEqual(['New text', 'Added']);
     expect(phone.engine.position?.lostLabResultIds).toEqual([idOf(11)]);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { reportError } from '@/services/crashReports';
 import { useAlertRoute } from '@/state/alertAnswers';
 import { resumeDrafts } from '@/state/drafts';
+import { prepareForOffline } from '@/state/offline';
 import { restoreSession } from '@/state/session';
 import { SIGNED_OUT, useSession } from '@/state/sessionStore';
 import { keepReminding, keepSyncing, onEnteringOrLeaving } from '@/state/upkeep';
@@ -28,6 +29,7 @@ export function useAppStart(): void {
   }, []);
   useEffect(() => (account ? keepReminding(account) : undefined), [account]);
   useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);
+  useEffect(() => (isSignedIn ? prepareForOffline() : undefined), [isSignedIn]);
   useEffect(() => {
     const draftRoute = account && isSignedIn ? resumeDrafts(account) : undefined;
     if (draftRoute) router.navigate(draftRoute as Href, { withAnchor: true });

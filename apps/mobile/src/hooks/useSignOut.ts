@@ -1,7 +1,7 @@
 import { confirm, showFailure } from '@/components';
 import { formatCount } from '@/core/format';
 import { signOut } from '@/state/session';
-import { useUnsentCount } from '@/state/unsent';
+import { countUnsent } from '@/state/unsent';
 
 function confirmSignOut(unsentCount: number): Promise<boolean> {
   if (unsentCount === 0) {
@@ -20,10 +20,11 @@ function confirmSignOut(unsentCount: number): Promise<boolean> {
   });
 }
 
+async function askAndSignOut(): Promise<void> {
+  if (await confirmSignOut(await countUnsent())) await signOut();
+}
+
 /** Returns a function that asks, and then clears this device. */
 export function useSignOut(): () => Promise<void> {
-  const unsentCount = useUnsentCount();
-  return async () => {
-    if (await confirmSignOut(unsentCount)) await signOut().catch(showFailure);
-  };
+  return () => askAndSignOut().catch(showFailure);
 }

@@ -3,11 +3,13 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { AppError } from '@/core/errors';
 import type { Change, EditOf } from '@/data/change';
+import type { ClashNotice } from '@/data/clashLog';
 import { ALL_TIME, spanOfDays, type Span } from '@/data/periods';
 import { actionsCompleteFrom } from '@/data/position';
 import type { ActionMonths, RecordStore } from '@/data/recordStore';
 import type { StoredRecord } from '@/data/storedRecord';
 import { reportError } from '@/services/crashReports';
+import { otherTabs } from '@/services/otherTabs';
 
 import { currentAccount, useSession } from './sessionStore';
 import { publishSyncStatus, useSyncStatus } from './sync';
@@ -74,6 +76,14 @@ export function useActionMonths(from?: Date, to?: Date): { months: ActionMonths;
   return { months: useStored((store) => store.actionMonths(), NO_MONTHS), loaded };
 }
 
+export function useClashes(): readonly ClashNotice[] {
+  return useStored((store) => store.clashes.notices, NO_RECORDS);
+}
+
+export function dismissClash(notice: ClashNotice): Promise<void> {
+  return currentAccount().records.clashes.dismiss(notice);
+}
+
 export async function loadRecords<Kind extends PulledKind>(
   kind: Kind,
 ): Promise<readonly StoredRecord<Kind>[]> {
@@ -97,8 +107,9 @@ export async function saveChanges(changes: readonly Change[]): Promise<void> {
     if (error instanceof AppError) throw error;
     reportError(error);
     publishSyncStatus(account, { storageProblem: 'saveFailed' });
-    throw new AppError('This could not be saved. Free some space on your device and try again.');
+    throw error;
   }
+  otherTabs.announceSave();
   const { saveCount, storageProblem } = useSyncStatus.getState();
   publishSyncStatus(account, {
     saveCount: saveCount + 1,

@@ -3,7 +3,7 @@ import type { MedicalDocument } from '@steadwell/domain/records';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { httpStatusOf } from '@/core/errors';
+import { isRefusal } from '@/core/errors';
 import { coalesce } from '@/core/tasks';
 import type { Account } from '@/services/account';
 import { cachedOriginal } from '@/services/files/fileCache';
@@ -37,10 +37,10 @@ async function bringBack(document: MedicalDocument, { records, signal }: Account
   try {
     const stored = await fileStorage.upload(copy, { signal, onProgress: () => undefined });
     const current = records.get('documents', document.id);
-    if (current) await saveChanges([{ kind: 'documents', save: { ...current, ...stored } }]);
+    if (current) await saveChanges([{ kind: 'documents', edit: stored, seen: current }]);
     return true;
   } catch (error) {
-    if (httpStatusOf(error) === 413) return false;
+    if (isRefusal(error, 'too_large', 'account_full')) return false;
     throw error;
   }
 }

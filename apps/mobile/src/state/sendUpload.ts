@@ -2,7 +2,7 @@ import { fileStorage } from '@impl/fileStorage';
 import type { StoredFile } from '@steadwell/domain/api';
 import { documentIdsOf, type LabReceipt } from '@steadwell/domain/labs';
 
-import { AppError, httpStatusOf } from '@/core/errors';
+import { AppError, isRefusal } from '@/core/errors';
 import type { Account } from '@/services/account';
 import { labsApi } from '@/services/api/labsApi';
 import { reportError } from '@/services/crashReports';
@@ -10,7 +10,7 @@ import { cacheUploadedFile } from '@/services/files/fileCache';
 import { copyOf, type QueuedDocument, type QueuedUpload } from '@/services/files/uploadQueue';
 
 import { saveChanges, type Change } from './records';
-import { runSync } from './sync';
+import { runSync, useSyncStatus } from './sync';
 
 interface Attempt {
   readonly account: Account;
@@ -63,8 +63,7 @@ function liveGoalId({ records }: Account, goalId: string | null | undefined): st
 function documentChanges(account: Account, { document: { id, fields }, stored }: SentDocument): Change[] {
   const { records } = account;
   const saved = records.get('documents', id);
-  if (saved)
-    return saved.fileKey === stored.fileKey ? [] : [{ kind: 'documents', save: { ...saved, ...stored } }];
+  if (saved) return [{ kind: 'documents', edit: stored, seen: saved }];
   if (records.outbox.get('documents', id) ?? records.mirror('documents').get(id)) return [];
   return [
     { kind: 'documents', save: { id, ...fields, ...stored, goalId: liveGoalId(account, fields.goalId) } },
@@ -81,7 +80,8 @@ async function recordDocuments(sent: readonly SentDocument[], { account, signal 
   const unconfirmed = sent.find(({ document }) => !account.records.mirror('documents').get(document.id));
   if (!unconfirmed) return;
   const rejection = account.sync.rejections().find(({ version }) => version.id === unconfirmed.document.id);
-  throw rejection ? new AppError(rejection.reason) : new Error('The documents have not reached the server.');
+  if (rejection) throw new AppError(rejection.reason);
+  throw useSyncStatus.getState().lastError ?? new Error('The documents have not reached the server.');
 }
 
 /** Null when none is wanted, or when an earlier attempt made the result and the user has deleted it since. */
@@ -93,7 +93,7 @@ async function requestResult(upload: QueuedUpload, { account, signal }: Attempt)
   try {
     return await labsApi.submit(body, signal);
   } catch (error) {
-    if (httpStatusOf(error) === 410) return null;
+    if (isRefusal(error, 'deleted')) return null;
     throw error;
   }
 }

@@ -3,6 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { deviceStore } from '@/data/deviceStore';
 import { api, signInApi } from '@/services/api/client';
 import { readToken } from '@/services/api/tokenVault';
+import { writeClearing } from '@/services/savedSession';
 
 import { aProfile, restartApp, signInForTest } from '../../test/account';
 import { noConnection, refusal } from '../../test/httpErrors';
@@ -14,7 +15,7 @@ import { reminderScheduler } from '../../test/recordingScheduler';
 import { idOf, noteChange } from '../../test/testDevice';
 import { loadRecords, saveChanges } from './records';
 import { refreshReminders } from './reminders';
-import { beginSession, deleteAccount, refreshProfile, signOut, useSession } from './session';
+import { beginSession, deleteAccount, refreshProfile, restoreSession, signOut, useSession } from './session';
 import { runSync } from './sync';
 import { saveTrendChoice } from './trendChoices';
 import { queueUpload, sendUploads } from './uploads';
@@ -160,4 +161,35 @@ test('a device whose token was refused can still be cleared', async () => {
   await meetRefusedToken();
   await signOut();
   expect([await deviceStore.keys(), reminderScheduler.pending.size]).toEqual([[], 0]);
+});
+
+test.each(['account_deleted', 'device_revoked'] as const)(
+  'on %s the device clears itself, stops ringing, and still says why after a restart',
+  async (code) => {
+    await queueUpload({ documents: [aPickedPdf()] });
+    await sendUploads();
+    api.defaults.adapter = (request) => Promise.reject(refusal(401, 'Gone.', request, code));
+    await expect(api.get('/me')).rejects.toThrow('401');
+    await restoreSession();
+    await restartApp();
+
+    expect(useSession.getState()).toMatchObject({ status: 'signedOut', profile: null, clearedBecause: code });
+    expect([await deviceStore.keys(), filesIn('documents')]).toEqual([['cleared'], []]);
+    expect([await readToken(), reminderScheduler.pending.size]).toEqual([null, 0]);
+  },
+);
+
+test('a clearing that was cut short is finished at the next launch', async () => {
+  await writeClearing('device_revoked');
+  await restartApp();
+  expect([await deviceStore.keys(), reminderScheduler.pending.size]).toEqual([['cleared'], 0]);
+});
+
+test('deleting again, after the first reply was lost, succeeds', async () => {
+  api.defaults.adapter = (request) => Promise.reject(refusal(401, 'Gone.', request, 'account_deleted'));
+  await deleteAccount();
+  expect([useSession.getState().clearedBecause, await deviceStore.keys()]).toEqual([
+    'account_deleted',
+    ['cleared'],
+  ]);
 });

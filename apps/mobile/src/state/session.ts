@@ -1,7 +1,8 @@
 import { syncStore } from '@impl/syncStore';
-import type { Profile, ProfileChange } from '@steadwell/domain/api';
+import type { Profile } from '@steadwell/domain/api';
 import { z } from 'zod';
 
+import { isRefusal, isUnreachable } from '@/core/errors';
 import { createTaskQueue } from '@/core/tasks';
 import { eraseAccountData, eraseAllButUnsent, openAccount, type Account } from '@/services/account';
 import * as accountApi from '@/services/api/accountApi';
@@ -10,15 +11,26 @@ import { eraseToken, readToken, writeToken } from '@/services/api/tokenVault';
 import { reportError } from '@/services/crashReports';
 import { clearFileCache } from '@/services/files/fileCache';
 import { removeUnqueuedCopies } from '@/services/files/uploadQueue';
-import { eraseSession, readSession, writeSession, type SavedSession } from '@/services/savedSession';
+import { otherTabs } from '@/services/otherTabs';
+import {
+  CLEARING_CODES,
+  type ClearingCode,
+  eraseSession,
+  readClearing,
+  readSession,
+  type SavedSession,
+  writeClearing,
+  writeSession,
+} from '@/services/savedSession';
 
 import { loadDrafts } from './drafts';
 import { queryClient } from './queryClient';
 import { clearReminders, useReminders } from './reminders';
 import { useLosses } from './restoredFiles';
 import { SIGNED_OUT, useSession } from './sessionStore';
-import { publishSyncStatus, useSyncStatus } from './sync';
-import { loadUploads, useUploadQueue } from './uploads';
+import { publishSyncStatus, runSync, useSyncStatus } from './sync';
+import { adoptOtherTabsWork } from './unsent';
+import { loadUploads, sendUploads, useUploadQueue } from './uploads';
 
 export { requestCode } from '@/services/api/accountApi';
 export { useSession };
@@ -27,20 +39,31 @@ const OWNER_KEY = 'owner';
 
 const inTurn = createTaskQueue();
 
-function open({ email }: Profile): Promise<Account> {
-  return openAccount(email, () => useSyncStatus.setState({ storageProblem: 'unreadable' }));
+async function open({ email }: Profile): Promise<Account> {
+  const account = await openAccount(email, () => useSyncStatus.setState({ storageProblem: 'unreadable' }));
+  otherTabs.onSave(
+    () => void adoptOtherTabsWork(account).then(sendUploads).catch(reportError),
+    account.signal,
+  );
+  return account;
 }
 
 async function enter(account: Account, { profile, expired }: SavedSession): Promise<void> {
   await Promise.all([loadUploads(account), loadDrafts(account)]);
   publishSyncStatus(account);
-  useSession.setState({ status: expired ? 'signedOut' : 'signedIn', profile, expired, account });
+  useSession.setState({
+    status: expired ? 'signedOut' : 'signedIn',
+    profile,
+    expired,
+    account,
+    clearedBecause: null,
+  });
 }
 
 /** Closes the account and forgets all that was in memory about it. */
-export function leave(): void {
+export function leave(clearedBecause: ClearingCode | null = null): void {
   useSession.getState().account?.close();
-  useSession.setState(SIGNED_OUT);
+  useSession.setState({ ...SIGNED_OUT, clearedBecause });
   useSyncStatus.setState(useSyncStatus.getInitialState());
   useLosses.setState(useLosses.getInitialState());
   useReminders.setState(useReminders.getInitialState());
@@ -48,8 +71,7 @@ export function leave(): void {
   queryClient.clear();
 }
 
-async function erase(account: Account, { email }: Profile): Promise<void> {
-  account.close();
+async function erase({ email }: Profile): Promise<void> {
   await clearReminders();
   await eraseAccountData(email);
   await removeUnqueuedCopies();
@@ -70,9 +92,10 @@ async function wasDeleted({ shelf, sync }: Account, profile: Profile): Promise<b
 export function restoreSession(): Promise<void> {
   return inTurn(async () => {
     if (useSession.getState().account) return;
-    const saved = await readSession();
-    if (saved) await enter(await open(saved.profile), saved);
-    else useSession.setState(SIGNED_OUT);
+    const [saved, clearedBecause] = await Promise.all([readSession(), readClearing()]);
+    if (!saved) useSession.setState({ ...SIGNED_OUT, clearedBecause });
+    else if (clearedBecause) await clear(clearedBecause, saved.profile);
+    else await enter(await open(saved.profile), saved);
   });
 }
 
@@ -86,11 +109,12 @@ export function beginSession({ token, profile }: { token: string; profile: Profi
       await eraseAllButUnsent(previous.email);
       await clearFileCache();
     }
+    await writeClearing(null);
     await writeToken(token);
     let account = useSession.getState().account ?? (await open(profile));
     if (await wasDeleted(account, profile)) {
       leave();
-      await erase(account, profile);
+      await erase(profile);
       account = await open(profile);
     }
     await account.shelf.set(OWNER_KEY, profile.id);
@@ -110,27 +134,26 @@ async function adoptProfile(profile: Profile): Promise<void> {
   await writeSession({ profile, expired });
 }
 
-/** Picks up a changed role, or details edited on another device. */
+/** Picks up a changed role. */
 export async function refreshProfile(): Promise<void> {
   await adoptProfile(await accountApi.fetchProfile());
 }
 
-export async function updateProfile(change: ProfileChange): Promise<void> {
-  await adoptProfile(await accountApi.changeProfile(change));
+/** The reason is stored first, so that a clearing that is cut short is finished at the next launch. */
+async function clear(clearedBecause: ClearingCode | null, profile: Profile | null): Promise<void> {
+  useSession.getState().account?.close();
+  try {
+    await writeClearing(clearedBecause).catch(reportError);
+    await eraseToken().catch(reportError);
+    if (profile) await erase(profile);
+    await eraseSession();
+  } finally {
+    leave(clearedBecause);
+  }
 }
 
-function clearDevice(): Promise<void> {
-  return inTurn(async () => {
-    const { account, profile } = useSession.getState();
-    account?.close();
-    try {
-      await eraseToken().catch(reportError);
-      if (account && profile) await erase(account, profile);
-      await eraseSession();
-    } finally {
-      leave();
-    }
-  });
+function clearDevice(clearedBecause: ClearingCode | null = null): Promise<void> {
+  return inTurn(() => clear(clearedBecause, useSession.getState().profile));
 }
 
 /** Works offline too: a token that can't be revoked is forgotten here, and expires on the server. */
@@ -141,11 +164,19 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await accountApi.eraseAccount();
-  await clearDevice();
+  try {
+    await accountApi.eraseAccount();
+  } catch (error) {
+    // If only the reply was lost, the next request is told that the account is gone.
+    if (isUnreachable(error)) void runSync();
+    if (!isRefusal(error, 'account_deleted')) throw error;
+  }
+  await clearDevice('account_deleted');
 }
 
-whenTokenIsRefused(() => {
+whenTokenIsRefused((refusal) => {
+  const clearingCode = CLEARING_CODES.find((code) => isRefusal(refusal, code));
+  if (clearingCode) return void clearDevice(clearingCode).catch(reportError);
   const { status, profile, account } = useSession.getState();
   if (status !== 'signedIn' || !profile || account?.signal.aborted) return;
   useSession.setState({ status: 'signedOut', expired: true });

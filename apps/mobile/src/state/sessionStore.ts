@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { AppError } from '@/core/errors';
 import type { Account } from '@/services/account';
+import type { ClearingCode } from '@/services/savedSession';
 
 interface Session {
   readonly status: 'starting' | 'signedOut' | 'signedIn';
@@ -10,9 +11,17 @@ interface Session {
   /** The server refused the token. Profile and account stay, so that reminders still ring and can be answered. */
   readonly expired: boolean;
   readonly account: Account | null;
+  /** Why the device has cleared itself, until the next sign-in. */
+  readonly clearedBecause: ClearingCode | null;
 }
 
-export const SIGNED_OUT: Session = { status: 'signedOut', profile: null, expired: false, account: null };
+export const SIGNED_OUT: Session = {
+  status: 'signedOut',
+  profile: null,
+  expired: false,
+  account: null,
+  clearedBecause: null,
+};
 
 export const useSession = create<Session>(() => ({ ...SIGNED_OUT, status: 'starting' }));
 

@@ -7,6 +7,7 @@ import { coalesce } from '@/core/tasks';
 import type { Rejection } from '@/data/pusher';
 import type { Account } from '@/services/account';
 import { reportError } from '@/services/crashReports';
+import { otherTabs } from '@/services/otherTabs';
 
 import { setOnline } from './connection';
 import { connectedAccount, currentAccount } from './sessionStore';
@@ -15,6 +16,8 @@ export interface SyncStatus {
   readonly phase: 'idle' | 'syncing' | 'waiting';
   /** Attempts that have failed in a row. */
   readonly failures: number;
+  /** What the last of them threw. */
+  readonly lastError: unknown;
   /** Counts the saves of this run, for whatever follows each of them. */
   readonly saveCount: number;
   readonly unsentCount: number;
@@ -30,6 +33,7 @@ export interface SyncStatus {
 export const useSyncStatus = create<SyncStatus>(() => ({
   phase: 'idle',
   failures: 0,
+  lastError: null,
   saveCount: 0,
   unsentCount: 0,
   lastSyncedAt: null,
@@ -64,13 +68,19 @@ export const runSync = coalesce(async () => {
   if (!account) return;
   useSyncStatus.setState({ phase: 'syncing' });
   try {
-    await account.sync.run();
+    // A tab that was closed may have left changes behind.
+    if (otherTabs.mayExist) await account.records.outbox.reload();
+    await otherTabs.inTurn('sync', () => account.sync.run());
     setOnline(true);
-    publishSyncStatus(account, { phase: 'idle', failures: 0 });
+    publishSyncStatus(account, { phase: 'idle', failures: 0, lastError: null });
   } catch (error) {
     // The client has reported a failed request already.
     if (!isAxiosError(error) && !account.signal.aborted) reportError(error);
-    publishSyncStatus(account, { phase: 'waiting', failures: useSyncStatus.getState().failures + 1 });
+    publishSyncStatus(account, {
+      phase: 'waiting',
+      failures: useSyncStatus.getState().failures + 1,
+      lastError: error,
+    });
   }
 });
 

@@ -131,11 +131,22 @@ test('on a full device nothing is queued and nothing is left behind', async () =
 });
 
 test('a file opens offline once it has been opened, and one that the server lost says so', async () => {
-  const file = { fileKey: idOf(1), mime: 'application/pdf' };
+  const file = { id: idOf(2), fileKey: idOf(1), mime: 'application/pdf' };
   await expect(viewableFileUri(file)).rejects.toThrow('The server no longer has this file.');
 
   fileStorage.files.set(file.fileKey, new TextEncoder().encode(PDF_TEXT));
   await viewableFileUri(file);
   fileStorage.files.clear();
   expect(await new File(await viewableFileUri(file)).text()).toBe(PDF_TEXT);
+});
+
+test('a photo that a full server refuses says so, and opens from the device meanwhile', async () => {
+  jest.spyOn(fileStorage, 'upload').mockRejectedValue(refusal(507));
+  const { file, fields } = aPickedPdf();
+  await queueUpload({ documents: [{ file: { ...file, mime: 'image/heic' }, fields }] });
+  await sendUploads();
+
+  const [upload] = useUploadQueue.getState().uploads;
+  expect(upload).toMatchObject({ status: 'waiting', error: 'The server is full' });
+  expect(await viewableFileUri({ ...upload!.documents[0]!, fileKey: 'none' })).toMatch(/outgoing.*heic$/);
 });

@@ -1,7 +1,8 @@
+import type { ErrorCode } from '@steadwell/domain/api';
 import { create } from 'zustand';
 
-import { AppError, describeError, httpStatusOf } from '@/core/errors';
-import { coalesce } from '@/core/tasks';
+import { AppError, describeDelay, describeError, isRefusal } from '@/core/errors';
+import { coalesce, createTaskQueue } from '@/core/tasks';
 import type { Account } from '@/services/account';
 import {
   addUpload,
@@ -10,17 +11,29 @@ import {
   type QueuedUpload,
   type UploadRequest,
 } from '@/services/files/uploadQueue';
+import { otherTabs } from '@/services/otherTabs';
 
 import { isOnline } from './connection';
 import { sendUpload } from './sendUpload';
 import { connectedAccount, currentAccount } from './sessionStore';
 
 /** Refusals that the same request would meet again. Anything else is worth another try. */
-const FINAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
+const FINAL_CODES: readonly ErrorCode[] = [
+  'invalid_request',
+  'forbidden',
+  'not_found',
+  'file_missing',
+  'conflict',
+  'too_large',
+  'account_full',
+  'file_unsupported',
+  'file_unreadable',
+];
 
 interface Progress {
   readonly status: 'waiting' | 'uploading' | 'failed';
   readonly progress: number;
+  /** Why it failed, or why it waits if that is not for a connection. */
   readonly error: string | null;
 }
 
@@ -42,6 +55,8 @@ const WAITING: Progress = { status: 'waiting', progress: 0, error: null };
 
 export const useUploadQueue = create<UploadQueue>(() => ({ uploads: [], outcomes: {}, failures: 0 }));
 
+/** Keeps a look at the stored queue from listing an upload again that is just being removed. */
+const inTurn = createTaskQueue();
 const attempts = new Map<string, AbortController>();
 
 export function useUploads(): readonly Upload[] {
@@ -58,11 +73,14 @@ function update(id: string, progress: Progress): void {
   }));
 }
 
-function unlist(id: string, outcome?: UploadOutcome): void {
-  useUploadQueue.setState(({ uploads, outcomes }) => ({
-    uploads: uploads.filter((upload) => upload.id !== id),
-    outcomes: outcome ? { ...outcomes, [id]: outcome } : outcomes,
-  }));
+function remove({ shelf }: Account, removed: Upload, outcome?: UploadOutcome): Promise<void> {
+  return inTurn(() => {
+    useUploadQueue.setState(({ uploads, outcomes }) => ({
+      uploads: uploads.filter(({ id }) => id !== removed.id),
+      outcomes: outcome ? { ...outcomes, [removed.id]: outcome } : outcomes,
+    }));
+    return removeUpload(shelf, removed);
+  });
 }
 
 function findUpload(id: string): Upload | undefined {
@@ -74,8 +92,10 @@ function aboutToStart(): Progress {
 }
 
 function afterFailure(error: unknown): Progress {
-  const isFinal = error instanceof AppError || FINAL_STATUSES.includes(httpStatusOf(error) ?? 0);
-  return isFinal ? { status: 'failed', progress: 0, error: describeError(error) } : WAITING;
+  const isFinal = error instanceof AppError || isRefusal(error, ...FINAL_CODES);
+  return isFinal
+    ? { status: 'failed', progress: 0, error: describeError(error) }
+    : { ...WAITING, error: describeDelay(error) };
 }
 
 async function attempt(account: Account, upload: Upload): Promise<void> {
@@ -90,9 +110,9 @@ async function attempt(account: Account, upload: Upload): Promise<void> {
   account.signal.addEventListener('abort', stop);
   try {
     const receipt = await sendUpload(upload, { account, signal: controller.signal, onProgress });
-    await removeUpload(account.shelf, upload);
-    unlist(
-      upload.id,
+    await remove(
+      account,
+      upload,
       receipt ? { labResultId: receipt.id, alreadyUploaded: receipt.alreadyUploaded } : undefined,
     );
   } catch (error) {
@@ -103,12 +123,18 @@ async function attempt(account: Account, upload: Upload): Promise<void> {
   }
 }
 
-/** Tries each upload that is due, oldest first. A failure shows on the upload itself. */
-export const sendUploads = coalesce(async () => {
+async function attemptAll(): Promise<void> {
+  const opened = connectedAccount();
+  if (opened && otherTabs.mayExist) await loadUploads(opened);
   for (const { id } of useUploadQueue.getState().uploads) {
     const [account, upload] = [connectedAccount(), findUpload(id)];
     if (account && upload && upload.status !== 'failed') await attempt(account, upload);
   }
+}
+
+/** Tries each upload that is due, oldest first. A failure shows on the upload itself. */
+export const sendUploads = coalesce(async () => {
+  await otherTabs.inTurn('uploads', attemptAll);
   useUploadQueue.setState(({ uploads, failures }) => ({
     failures: connectedAccount() && uploads.some(({ status }) => status === 'waiting') ? failures + 1 : 0,
   }));
@@ -116,8 +142,10 @@ export const sendUploads = coalesce(async () => {
 
 /** Resolves with the upload's id once the app has its own copy of the files. */
 export async function queueUpload(request: UploadRequest): Promise<string> {
-  const upload = await addUpload(currentAccount().shelf, request, new Date());
-  useUploadQueue.setState(({ uploads }) => ({ uploads: [...uploads, { ...upload, ...aboutToStart() }] }));
+  const account = currentAccount();
+  const upload = await addUpload(account.shelf, request, new Date());
+  await loadUploads(account, aboutToStart());
+  otherTabs.announceSave();
   void sendUploads();
   return upload.id;
 }
@@ -131,11 +159,16 @@ export function retryUpload(id: string): void {
 export async function cancelUpload(id: string): Promise<void> {
   const upload = findUpload(id);
   attempts.get(id)?.abort();
-  unlist(id);
-  if (upload) await removeUpload(currentAccount().shelf, upload);
+  if (upload) await remove(currentAccount(), upload);
 }
 
-export async function loadUploads(account: Account): Promise<void> {
-  const uploads = (await readUploads(account.shelf)).map((upload) => ({ ...upload, ...WAITING }));
-  useUploadQueue.setState({ uploads, outcomes: {}, failures: 0 });
+/** Lists what is stored, which another tab may have added to or sent. */
+export function loadUploads(account: Account, ifNew = WAITING): Promise<void> {
+  return inTurn(async () => {
+    const stored = await readUploads(account.shelf);
+    if (account.signal.aborted) return;
+    useUploadQueue.setState({
+      uploads: stored.map((upload) => findUpload(upload.id) ?? { ...upload, ...ifNew }),
+    });
+  });
 }

@@ -93,6 +93,31 @@ describe('a stamp from the future', () => {
   });
 });
 
+describe('a write that names its base', () => {
+  const first = { ...note(-9), baseUpdatedAt: null };
+  const second = { ...note(-5, 'Second'), baseUpdatedAt: at(-9) };
+
+  it('is stale over any other version, however late its stamp', () => {
+    const held = heldAfter([first, second]);
+    for (const baseUpdatedAt of [null, at(-9)]) {
+      expect(decideWrite(held, { ...note(0, 'Late'), baseUpdatedAt }, NOW)).toEqual({
+        result: { id, outcome: 'stale', updatedAt: at(-5) },
+      });
+    }
+  });
+
+  it('is stored over that version, however early its stamp, and without the base', () => {
+    const early = { ...note(-YEAR_MS, 'Early'), baseUpdatedAt: at(-9) };
+    expect(heldAfter([first, early])?.version).toEqual(note(0, 'Early'));
+  });
+
+  it('is known as stored when it comes again after another edit', () => {
+    expect(decideWrite(heldAfter([first, second]), first, NOW)).toEqual({
+      result: { id, outcome: 'stored', updatedAt: at(-5) },
+    });
+  });
+});
+
 describe('reading a change', () => {
   it('gives stamps in UTC and drops the owner', () => {
     const sent = {

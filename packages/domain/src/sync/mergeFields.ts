@@ -56,11 +56,13 @@ export function withFieldStamps(kind: RecordKind, before: Version, after: Versio
   return Object.assign({}, after, { fieldStamps });
 }
 
-function mergeMembers(values: Sides<unknown>): unknown[] {
-  const { base, mine, theirs } = eachSide(values, (value): unknown[] => (Array.isArray(value) ? value : []));
+function mergeMembers(...lists: [base: unknown, earlier: unknown, later: unknown]): unknown[] {
+  const [base = [], earlier = [], later = []] = lists.map((list): unknown[] =>
+    Array.isArray(list) ? list : [],
+  );
   const isKept = (member: unknown): boolean =>
-    !base.includes(member) || (mine.includes(member) && theirs.includes(member));
-  return [...new Set([...theirs, ...mine])].filter(isKept);
+    !base.includes(member) || (earlier.includes(member) && later.includes(member));
+  return [...new Set([...earlier, ...later])].filter(isKept);
 }
 
 /** Takes each field from the side that changed it. Where both did, the later wins or the field's rule keeps both. */
@@ -106,7 +108,7 @@ export function mergeFields(kind: RecordKind, base: Version | null, mine: Versio
     if (theirTime === '') return later;
     if (rule === 'lines')
       return mergeLines(String(values.base ?? ''), String(earlier ?? ''), String(later ?? ''));
-    return rule === 'members' ? mergeMembers(values) : later;
+    return rule === 'members' ? mergeMembers(values.base, earlier, later) : later;
   });
   return Object.assign({ id: theirs.id, updatedAt: theirs.updatedAt }, merged, { fieldStamps });
 }

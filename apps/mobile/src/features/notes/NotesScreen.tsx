@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { EmptyState, IconButton, ListScreen, SearchField, SkeletonList } from '@/components';
 import { searchItems } from '@/core/search';
+import { ClashBanners } from '@/features/sync';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 
 import { NoteRow } from './NoteRow';
@@ -35,7 +36,12 @@ export function NotesScreen(): ReactElement {
       title="Notes"
       backTo="/records"
       actions={<IconButton icon="add" label="New note" variant="filled" onPress={writeNote} />}
-      header={hasNotes && <SearchField label="Search notes" value={typed} onChange={setTyped} />}
+      header={
+        <>
+          <ClashBanners kind="notes" />
+          {hasNotes && <SearchField label="Search notes" value={typed} onChange={setTyped} />}
+        </>
+      }
       data={shown}
       keyExtractor={(note) => note.id}
       renderItem={(note) => <NoteRow note={note} />}

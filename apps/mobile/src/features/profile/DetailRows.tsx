@@ -1,9 +1,11 @@
-import type { Profile } from '@steadwell/domain/api';
+import { conditionNames } from '@steadwell/domain/records';
+import { formatQuantity } from '@steadwell/domain/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '@/components';
-import { formatDate, formatNumber } from '@/core/format';
+import { dotted, formatDate } from '@/core/format';
+import { useHealthProfile } from '@/state/profile';
 
 import { SEX_LABELS } from './sexes';
 
@@ -13,8 +15,9 @@ function edit(): void {
   router.push('/profile/edit');
 }
 
-export function DetailRows({ profile }: { readonly profile: Profile }): ReactElement {
-  const { sex, birthDate, heightCm } = profile;
+export function DetailRows(): ReactElement {
+  const profile = useHealthProfile();
+  const { sex, birthDate, heightCm, allergies } = profile;
   return (
     <ListGroup>
       <ListRow
@@ -32,7 +35,17 @@ export function DetailRows({ profile }: { readonly profile: Profile }): ReactEle
       <ListRow
         icon="body-outline"
         title="Height"
-        value={heightCm ? `${formatNumber(heightCm)} cm` : NOT_SET}
+        value={heightCm ? formatQuantity('height', heightCm) : NOT_SET}
+        onPress={edit}
+      />
+      <ListRow
+        icon="medkit-outline"
+        title="Conditions and more"
+        subtitle={
+          dotted(conditionNames(profile).join(', '), allergies && `Allergies: ${allergies}`) ||
+          'Allergies, name and phone'
+        }
+        maxLines={2}
         onPress={edit}
       />
     </ListGroup>

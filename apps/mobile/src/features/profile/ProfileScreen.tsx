@@ -65,8 +65,8 @@ export function ProfileScreen(): ReactElement | null {
       <SyncBanners />
       {profile.role === 'reviewer' && <SpecialistSection />}
 
-      <SectionLabel title="Your details" />
-      <DetailRows profile={profile} />
+      <SectionLabel title="Health profile" />
+      <DetailRows />
 
       <SectionLabel title="App" />
       <ListGroup>

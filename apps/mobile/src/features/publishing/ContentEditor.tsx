@@ -1,69 +1,108 @@
 import type { Content, ContentKind } from '@steadwell/domain/content';
 import { useLocalSearchParams } from 'expo-router';
-import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
-import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { type ComponentType, type ReactElement, useLayoutEffect, useState } from 'react';
+import type { Control, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
 
-import { Screen, showToast } from '@/components';
+import { Banner, Screen, showToast } from '@/components';
 import { SubmitButton } from '@/components/form';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
+import { isRefusal } from '@/core/errors';
 import { newId } from '@/core/ids';
 import { goBack } from '@/core/navigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRevalidation } from '@/hooks/useRevalidation';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useContent } from '@/state/content';
+import { useEditor } from '@/hooks/useEditor';
+import type { Stamped } from '@/services/api/contentApi';
+import { saveContent, useAllContent } from '@/state/content';
+
+import { carryEdits } from './carryEdits';
 
 const LIST_ROUTE = '/publishing';
+const OVERTAKEN =
+  'Not saved: another reviewer changed this meanwhile. You now see their version, with your changes wherever they made none. Check it, then save again.';
 
-export interface EditedContent<Kind extends ContentKind> {
-  readonly id: string;
-  readonly saved?: Content[Kind];
-}
-
-interface ContentLoaderProps<Kind extends ContentKind> {
+/** What sets one kind's editor apart. */
+interface ContentForm<Kind extends ContentKind, Values extends FieldValues> {
   readonly kind: Kind;
-  readonly Editor: ComponentType<EditedContent<Kind>>;
+  readonly noun: string;
+  readonly schema: z.ZodType<Omit<Content[Kind], 'id'> & { published: boolean }, Values>;
+  readonly toValues: (saved?: Content[Kind]) => Values;
+  readonly Fields: ComponentType<{
+    control: Control<Values, unknown, Omit<Content[Kind], 'id'> & { published: boolean }>;
+  }>;
 }
 
-/** Shows the editor once the server's present version of what the route names has come. */
-export function ContentLoader<Kind extends ContentKind>({
-  kind,
-  Editor,
-}: ContentLoaderProps<Kind>): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const [freshId] = useState(newId);
-  const query = useContent(kind, 'unpublished');
-  if (!id) return <Editor id={freshId} />;
-  if (query.data && query.isFetchedAfterMount)
-    return <Editor id={id} saved={query.data.find((one) => one.id === id)} />;
+/** An edit that was refused, because the version that it was made from had been replaced. */
+interface Refused<Values> {
+  readonly count: number;
+  readonly opened: Values;
+  readonly typed: Values;
+}
+
+interface OpenEditorProps<Kind extends ContentKind, Values extends FieldValues> extends ContentForm<
+  Kind,
+  Values
+> {
+  readonly saved: Stamped<Content[Kind]> | undefined;
+  readonly refused: Refused<Values> | undefined;
+  readonly onRefused: (refused: Refused<Values>) => void;
+}
+
+function OpenEditor<Kind extends ContentKind, Values extends FieldValues>(
+  props: OpenEditorProps<Kind, Values>,
+): ReactElement {
+  const { kind, noun, schema, toValues, Fields, saved, refused, onRefused } = props;
+  const [{ id, start }] = useState(() => ({ id: saved?.id ?? newId(), start: toValues(saved) }));
+  const { form, submission, leave } = useEditor({
+    name: `${kind}/${saved?.id ?? 'new'}`,
+    schema,
+    start,
+    record: saved,
+    async save(draft, { seen }) {
+      try {
+        await saveContent(kind, id, { ...draft, baseUpdatedAt: seen?.updatedAt ?? null });
+      } catch (error) {
+        if (!isRefusal(error, 'stale_edit')) throw error;
+        onRefused({ count: (refused?.count ?? 0) + 1, opened: toValues(seen), typed: form.getValues() });
+        return;
+      }
+      showToast(draft.published ? 'Saved and published.' : 'Saved. Patients can’t see it.');
+      leave(() => goBack(LIST_ROUTE));
+    },
+  });
+  const { reset } = form;
+  useLayoutEffect(() => {
+    if (refused) reset(carryEdits(refused.opened, refused.typed, start), { keepDefaultValues: true });
+  }, [refused, start, reset]);
+
+  const footer = (
+    <>
+      {refused && <Banner tone="error" message={OVERTAKEN} />}
+      <SubmitButton submission={submission} />
+    </>
+  );
   return (
-    <Screen kind="editor" title="Edit" backTo={LIST_ROUTE}>
-      <QueryPlaceholder query={query} />
+    <Screen kind="editor" title={`${saved ? 'Edit' : 'New'} ${noun}`} backTo={LIST_ROUTE} footer={footer}>
+      <Fields control={form.control} />
     </Screen>
   );
 }
 
-interface ContentEditorProps<Values extends FieldValues, Draft> {
-  readonly title: string;
-  readonly form: UseFormReturn<Values, unknown, Draft>;
-  readonly save: (draft: Draft) => Promise<void>;
-  readonly children: ReactNode;
-}
-
-export function ContentEditor<Values extends FieldValues, Draft extends { published: boolean }>(
-  props: ContentEditorProps<Values, Draft>,
+/** Shows the editor once the server's present version of what the route names has come. */
+export function ContentEditor<Kind extends ContentKind, Values extends FieldValues>(
+  props: ContentForm<Kind, Values>,
 ): ReactElement {
-  const { title, form, save, children } = props;
-  const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
-  useRevalidation(form);
-  const submission = useSubmit(form, async (draft) => {
-    await save(draft);
-    showToast(draft.published ? 'Saved and published.' : 'Saved. Patients can’t see it.');
-    leave(() => goBack(LIST_ROUTE));
-  });
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const query = useAllContent(props.kind);
+  const [refused, setRefused] = useState<Refused<Values>>();
+  if (id && !(query.data && query.isFetchedAfterMount)) {
+    return (
+      <Screen kind="editor" title="Edit" backTo={LIST_ROUTE}>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  const saved = query.data?.find((one) => one.id === id);
   return (
-    <Screen kind="editor" title={title} backTo={LIST_ROUTE} footer={<SubmitButton submission={submission} />}>
-      {children}
-    </Screen>
+    <OpenEditor key={refused?.count} {...props} saved={saved} refused={refused} onRefused={setRefused} />
   );
 }

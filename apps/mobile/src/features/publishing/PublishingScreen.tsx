@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Badge, ListGroup, ListRow, Screen, SectionLabel } from '@/components';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { formatCount } from '@/core/format';
-import { useContent } from '@/state/content';
+import { useAllContent } from '@/state/content';
 
 interface ContentSectionProps {
   readonly kind: ContentKind;
@@ -20,7 +20,7 @@ function captionOf(content: Content[ContentKind]): string {
 }
 
 function ContentSection({ kind, title, newLabel, editor }: ContentSectionProps): ReactElement {
-  const query = useContent(kind, 'unpublished');
+  const query = useAllContent(kind);
   return (
     <>
       <SectionLabel

@@ -38,7 +38,13 @@ function OptionFields({
         <TextField control={control} name={`${name}.label`} label={`Answer ${index + 1}`} />
       </RemovableField>
       <FieldPair minWidth={120}>
-        <SelectField control={control} name={`${name}.domain`} label="Domain" options={DOMAINS} />
+        <SelectField
+          control={control}
+          name={`${name}.domain`}
+          label="Domain"
+          options={DOMAINS}
+          noneLabel={index > 0 ? 'As answer 1' : undefined}
+        />
         <NumberField control={control} name={`${name}.points`} label="Points" />
       </FieldPair>
     </>
@@ -47,7 +53,7 @@ function OptionFields({
 
 export function QuestionFields({ control, index, onRemove }: FieldsProps): ReactElement {
   const name = `questions.${index}` as const;
-  const [text, firstDomain] = useWatch({ control, name: [`${name}.text`, `${name}.options.0.domain`] });
+  const text = useWatch({ control, name: `${name}.text` });
   const { fields, append, remove } = useFieldArray({ control, name: `${name}.options` });
   const hasError = Boolean(useFormState({ control, name }).errors.questions?.[index]);
 
@@ -78,7 +84,7 @@ export function QuestionFields({ control, index, onRemove }: FieldsProps): React
               icon="add"
               variant="tinted"
               compact
-              onPress={() => append(blankOption(firstDomain, fields.length))}
+              onPress={() => append(blankOption(fields.length))}
             />
           )}
           {onRemove && <Button label="Remove question" variant="danger" compact onPress={onRemove} />}

@@ -1,30 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_QUESTIONS, type QuestionnaireDraft } from '@steadwell/domain/content';
+import { MAX_QUESTIONS } from '@steadwell/domain/content';
 import type { ReactElement } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 
 import { Button, Card, SectionLabel } from '@/components';
 import { SwitchField, TextField } from '@/components/form';
-import { saveContent } from '@/state/content';
 
-import { ContentEditor, ContentLoader, type EditedContent } from './ContentEditor';
-import { blankQuestion, type QuestionnaireForm, questionnaireFormSchema, toQuestionnaireForm } from './forms';
+import { ContentEditor } from './ContentEditor';
+import {
+  blankQuestion,
+  type QuestionnaireControl,
+  questionnaireFormSchema,
+  toQuestionnaireForm,
+} from './forms';
 import { QuestionFields } from './QuestionFields';
 
-function QuestionnaireEditor({ id, saved }: EditedContent<'questionnaires'>): ReactElement {
-  const form = useForm<QuestionnaireForm, unknown, QuestionnaireDraft>({
-    resolver: zodResolver(questionnaireFormSchema),
-    defaultValues: toQuestionnaireForm(saved),
-  });
-  const { control } = form;
+function QuestionnaireFields({ control }: { readonly control: QuestionnaireControl }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'questions' });
 
   return (
-    <ContentEditor
-      title={saved ? 'Edit questionnaire' : 'New questionnaire'}
-      form={form}
-      save={(draft) => saveContent('questionnaires', { ...draft, id })}
-    >
+    <>
       <TextField control={control} name="title" label="Title" />
       <SectionLabel title="Questions" />
       {fields.map((field, index) => (
@@ -46,10 +40,18 @@ function QuestionnaireEditor({ id, saved }: EditedContent<'questionnaires'>): Re
           hint="Answers already given never change"
         />
       </Card>
-    </ContentEditor>
+    </>
   );
 }
 
 export function QuestionnaireEditorScreen(): ReactElement {
-  return <ContentLoader kind="questionnaires" Editor={QuestionnaireEditor} />;
+  return (
+    <ContentEditor
+      kind="questionnaires"
+      noun="questionnaire"
+      schema={questionnaireFormSchema}
+      toValues={toQuestionnaireForm}
+      Fields={QuestionnaireFields}
+    />
+  );
 }

@@ -1,34 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_TEMPLATE_ITEMS, type TemplateDraft } from '@steadwell/domain/content';
+import { MAX_TEMPLATE_ITEMS } from '@steadwell/domain/content';
 import { GOAL_KIND_LABELS } from '@steadwell/domain/goals';
 import { GOAL_KINDS } from '@steadwell/domain/records';
 import type { ReactElement } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 
 import { Button, Card, optionsOf, SectionLabel } from '@/components';
 import { SelectField, SwitchField, TextField } from '@/components/form';
-import { saveContent } from '@/state/content';
 
-import { ContentEditor, ContentLoader, type EditedContent } from './ContentEditor';
-import { BLANK_ITEM, type TemplateForm, templateFormSchema, toTemplateForm } from './forms';
+import { ContentEditor } from './ContentEditor';
+import { BLANK_ITEM, type TemplateControl, templateFormSchema, toTemplateForm } from './forms';
 import { TemplateItemFields } from './TemplateItemFields';
 
 const KINDS = optionsOf(GOAL_KINDS, GOAL_KIND_LABELS);
 
-function TemplateEditor({ id, saved }: EditedContent<'templates'>): ReactElement {
-  const form = useForm<TemplateForm, unknown, TemplateDraft>({
-    resolver: zodResolver(templateFormSchema),
-    defaultValues: toTemplateForm(saved),
-  });
-  const { control } = form;
+function TemplateFields({ control }: { readonly control: TemplateControl }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
 
   return (
-    <ContentEditor
-      title={saved ? 'Edit expert plan' : 'New expert plan'}
-      form={form}
-      save={(draft) => saveContent('templates', { ...draft, id })}
-    >
+    <>
       <TextField control={control} name="title" label="Title" />
       <TextField control={control} name="problem" label="Problem" hint="Plans are listed under this" />
       <TextField control={control} name="summary" label="Summary" multiline />
@@ -54,10 +43,18 @@ function TemplateEditor({ id, saved }: EditedContent<'templates'>): ReactElement
           hint="Goals already adopted never change"
         />
       </Card>
-    </ContentEditor>
+    </>
   );
 }
 
 export function TemplateEditorScreen(): ReactElement {
-  return <ContentLoader kind="templates" Editor={TemplateEditor} />;
+  return (
+    <ContentEditor
+      kind="templates"
+      noun="expert plan"
+      schema={templateFormSchema}
+      toValues={toTemplateForm}
+      Fields={TemplateFields}
+    />
+  );
 }

@@ -9,11 +9,12 @@ import {
   templateDraftSchema,
   type TemplateItem,
 } from '@steadwell/domain/content';
-import type { HealthDomain } from '@steadwell/domain/records';
+import { HEALTH_DOMAINS, type HealthDomain } from '@steadwell/domain/records';
 import { optionalTypedNumber } from '@steadwell/domain/text';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { formSchema } from '@/core/formSchema';
 import { newId } from '@/core/ids';
 
 type WithTyped<Value, Key extends keyof Value> = Omit<Value, Key> & Record<Key, string>;
@@ -75,13 +76,14 @@ export const templateFormSchema = z
   .transform((form: TemplateForm): TemplateDraft => ({ ...form, items: form.items.map(toItem) }))
   .pipe(templateDraftSchema);
 
-type OptionForm = WithTyped<Question['options'][number], 'points'>;
+/** The first answer's domain has to be chosen, and an answer without one follows it. */
+type OptionForm = { label: string; domain: HealthDomain | null; points: string };
 type QuestionForm = Omit<Question, 'options'> & { options: OptionForm[] };
 export type QuestionnaireForm = Omit<QuestionnaireDraft, 'questions'> & { questions: QuestionForm[] };
 export type QuestionnaireControl = Control<QuestionnaireForm, unknown, QuestionnaireDraft>;
 
-export function blankOption(domain: HealthDomain, points: number): OptionForm {
-  return { label: '', domain, points: String(points) };
+export function blankOption(points: number): OptionForm {
+  return { label: '', domain: null, points: String(points) };
 }
 
 export function blankQuestion(): QuestionForm {
@@ -89,7 +91,7 @@ export function blankQuestion(): QuestionForm {
     id: newId(),
     text: '',
     kind: 'single',
-    options: [blankOption('cardio', 0), blankOption('cardio', 1)],
+    options: [blankOption(0), blankOption(1)],
   };
 }
 
@@ -97,24 +99,32 @@ export function toQuestionnaireForm(questionnaire?: Questionnaire): Questionnair
   if (!questionnaire) return { title: '', questions: [blankQuestion()], published: false };
   const questions = questionnaire.questions.map((question) => ({
     ...question,
-    options: question.options.map((option) => ({ ...option, points: String(option.points) })),
+    options: question.options.map(({ label, domain, points }, place, [first]) => ({
+      label,
+      domain: place > 0 && domain === first?.domain ? null : domain,
+      points: String(points),
+    })),
   }));
   return { ...questionnaire, questions };
 }
 
-function toQuestion(question: QuestionForm): Question {
+/** A domain that is still to be chosen is reported once, on the first answer, so here any will do. */
+function toQuestion(question: QuestionForm): unknown {
   return {
     ...question,
     options: question.options.map((option) => ({
       ...option,
+      domain: option.domain ?? question.options[0]?.domain ?? HEALTH_DOMAINS[0],
       points: typedOrNaN.parse(option.points) ?? NaN,
     })),
   };
 }
 
-export const questionnaireFormSchema = z
-  .transform((form: QuestionnaireForm): z.input<typeof questionnaireDraftSchema> => ({
-    ...form,
-    questions: form.questions.map(toQuestion),
-  }))
-  .pipe(questionnaireDraftSchema);
+const chosenDomainSchema = z.enum(HEALTH_DOMAINS, 'Choose the score that this counts towards.');
+
+export const questionnaireFormSchema = formSchema((form: QuestionnaireForm, read) => {
+  form.questions.forEach(({ options }, place) =>
+    read(chosenDomainSchema, options[0]?.domain, 'questions', place, 'options', 0, 'domain'),
+  );
+  return read(questionnaireDraftSchema, { ...form, questions: form.questions.map(toQuestion) });
+});

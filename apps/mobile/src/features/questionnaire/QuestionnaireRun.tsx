@@ -7,6 +7,7 @@ import { Banner, Button, Column, ProgressBar, Row, Screen, Text } from '@/compon
 import { describeError } from '@/core/errors';
 import { goBack } from '@/core/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDraftKeeping } from '@/hooks/useDraft';
 import { writeContext } from '@/state/plan';
 import { type Change, loadRecords, saveChanges } from '@/state/records';
 
@@ -27,13 +28,21 @@ async function saveAnswers(questionnaire: Questionnaire, answers: Answers): Prom
   ]);
 }
 
-export function QuestionnaireRun({
-  questionnaire,
-}: {
+export const DRAFT_NAME = 'questionnaire';
+
+/** A questionnaire, and how far someone has come in it. */
+export interface Progress {
   readonly questionnaire: Questionnaire;
-}): ReactElement | null {
-  const [page, setPage] = useState(0);
-  const [answers, setAnswers] = useState<Answers>(new Map());
+  readonly page?: number;
+  readonly answers?: readonly (readonly [string, readonly number[]])[];
+}
+
+export function QuestionnaireRun({ questionnaire, ...start }: Progress): ReactElement | null {
+  const [page, setPage] = useState(start.page ?? 0);
+  const [answers, setAnswers] = useState<Answers>(new Map(start.answers));
+  useDraftKeeping(DRAFT_NAME, (): Progress | undefined =>
+    answers.size > 0 ? { questionnaire, page, answers: [...answers] } : undefined,
+  );
   const leave = useDiscardGuard(answers.size > 0);
   const submission = useMutation({
     mutationFn: () => saveAnswers(questionnaire, answers),

@@ -1,26 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { MedicalDocument } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { AbsentRecordScreen, IconButton, ListRow, Screen } from '@/components';
 import { SubmitButton } from '@/components/form';
 import { formatBytes } from '@/core/format';
 import { goBack } from '@/core/navigation';
 import { useToday } from '@/hooks/useClock';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditor } from '@/hooks/useEditor';
+import { useHandedFiles } from '@/hooks/useHandedFiles';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
-import { useSubmit } from '@/hooks/useSubmit';
 import type { PickedFile } from '@/services/files/pickFiles';
 import { saveChanges } from '@/state/records';
 import { queueUpload } from '@/state/uploads';
 
 import { DocumentFields, documentFormSchema } from './DocumentFields';
-import { FileSources } from './FileSources';
+import { FileSources, titleOf } from './FileSources';
 
 const FRAME = { kind: 'editor', backTo: '/records' } as const;
-const resolver = zodResolver(documentFormSchema);
 
 function close(): void {
   goBack(FRAME.backTo);
@@ -28,22 +26,25 @@ function close(): void {
 
 function NewDocument({ goalId }: { readonly goalId: string | null }): ReactElement {
   const docDate = useToday();
-  const [file, setFile] = useState<PickedFile | null>(null);
-  const form = useForm({
-    resolver,
-    defaultValues: { title: '', category: 'other', area: '', docDate, goalId },
+  const [handed = null] = useHandedFiles();
+  const handedTitle = handed?.mime === 'application/pdf' ? titleOf(handed.name) : '';
+  const { form, submission, leave } = useEditor({
+    name: 'document/new',
+    schema: documentFormSchema,
+    start: { file: handed, title: handedTitle, category: 'other', area: '', docDate, goalId },
+    record: undefined,
+    hasOtherEdits: handed !== null,
+    async save({ file: picked, ...fields }) {
+      if (picked) await queueUpload({ documents: [{ file: picked, fields }] });
+      leave(close);
+    },
   });
-  const { isDirty, dirtyFields } = form.formState;
-  const leave = useDiscardGuard(isDirty || file !== null);
-
-  const submission = useSubmit(form, async (fields) => {
-    if (!file) return;
-    await queueUpload({ documents: [{ file, fields }] });
-    leave(close);
-  });
+  const { value: file, onChange: setFile } = useController({ control: form.control, name: 'file' }).field;
+  const [suggestedTitle, setSuggestedTitle] = useState(handedTitle);
 
   function attach(picked: PickedFile, title: string): void {
-    if (!dirtyFields.title) form.setValue('title', title);
+    if (form.getValues('title') === suggestedTitle) form.setValue('title', title);
+    setSuggestedTitle(title);
     setFile(picked);
   }
 
@@ -77,11 +78,15 @@ function NewDocument({ goalId }: { readonly goalId: string | null }): ReactEleme
 
 function EditedDocument({ document }: { readonly document: MedicalDocument }): ReactElement {
   const { title, category, area, docDate, goalId = null } = document;
-  const form = useForm({ resolver, defaultValues: { title, category, area, docDate, goalId } });
-  const leave = useDiscardGuard(form.formState.isDirty);
-  const submission = useSubmit(form, async (fields) => {
-    await saveChanges([{ kind: 'documents', save: { ...document, ...fields } }]);
-    leave(close);
+  const { form, submission, leave } = useEditor({
+    name: `document/${document.id}`,
+    schema: documentFormSchema,
+    start: { file: null, title, category, area, docDate, goalId },
+    record: document,
+    async save(_values, { edit, seen }) {
+      await saveChanges([{ kind: 'documents', edit, seen }]);
+      leave(close);
+    },
   });
   return (
     <Screen {...FRAME} title="Edit document" footer={<SubmitButton submission={submission} />}>

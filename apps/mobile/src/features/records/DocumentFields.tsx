@@ -2,23 +2,22 @@ import { documentSchema } from '@steadwell/domain/records';
 import { foldText } from '@steadwell/domain/text';
 import { type ReactElement, useMemo } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { ChipGroup, Column } from '@/components';
 import { ChipsField, DateField, GoalField, TextField } from '@/components/form';
+import { EARLIEST_DATE, pastDateSchema } from '@/core/pastDate';
 import { searchItems } from '@/core/search';
+import { useToday } from '@/hooks/useClock';
+import type { PickedFile } from '@/services/files/pickFiles';
 
 import { CATEGORY_OPTIONS } from './categories';
 import { areaOptions } from './documentFilter';
 import { useDocuments } from './useDocuments';
 
-export const documentFormSchema = documentSchema.pick({
-  title: true,
-  category: true,
-  area: true,
-  docDate: true,
-  goalId: true,
-});
+export const documentFormSchema = documentSchema
+  .pick({ title: true, category: true, area: true, goalId: true })
+  .extend({ docDate: pastDateSchema, file: z.custom<PickedFile | null>() });
 
 const COMMON_AREAS = [
   'General practice',
@@ -61,11 +60,12 @@ function AreaSuggestions({ control }: FieldsProps): ReactElement | null {
 }
 
 export function DocumentFields({ control }: FieldsProps): ReactElement {
+  const today = useToday();
   return (
     <>
       <TextField control={control} name="title" label="Title" placeholder="For example, Chest X-ray" />
       <ChipsField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-      <DateField control={control} name="docDate" label="Date" />
+      <DateField control={control} name="docDate" label="Date" min={EARLIEST_DATE} max={today} />
       <Column gap="xs">
         <TextField control={control} name="area" label="Medical area" placeholder="Optional" />
         <AreaSuggestions control={control} />

@@ -19,9 +19,11 @@ import { goBack } from '@/core/navigation';
 import { useLabResultOfDocument } from '@/features/labs';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { shareDocument } from '@/state/documentFiles';
+import { useUploads } from '@/state/uploads';
 
 import { askAndDeleteDocument } from './deleteDocument';
 import { describeDocument } from './DocumentRow';
+import { QueuedDocument } from './QueuedDocument';
 import { FileViewer } from './viewer/FileViewer';
 
 function OpenDocument({ document }: { readonly document: MedicalDocument }): ReactElement {
@@ -78,8 +80,11 @@ function OpenDocument({ document }: { readonly document: MedicalDocument }): Rea
 export function DocumentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, isLoading } = useOpenRecord('documents', id);
-  if (!record) return <AbsentRecordScreen title="Document" backTo="/records" isLoading={isLoading} />;
-  return <OpenDocument document={record} />;
+  const upload = useUploads().find(({ documents }) => documents.some((each) => each.id === id));
+  const queued = upload?.documents.find((each) => each.id === id);
+  if (record) return <OpenDocument document={record} />;
+  if (upload && queued) return <QueuedDocument upload={upload} queued={queued} />;
+  return <AbsentRecordScreen title="Document" backTo="/records" isLoading={isLoading} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -22,7 +22,7 @@ interface FileSourcesProps {
   readonly onPick: (file: PickedFile, title: string) => void;
 }
 
-function titleOf(fileName: string): string {
+export function titleOf(fileName: string): string {
   return fileName
     .replace(/\.\w+$/, '')
     .replace(/_+/g, ' ')

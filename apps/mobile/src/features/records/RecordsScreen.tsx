@@ -5,7 +5,7 @@ import { EmptyState, IconButton, ListGroup, ListScreen, SectionLabel, SkeletonLi
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useUploads } from '@/state/uploads';
 
-import { filterDocuments, NO_FILTER } from './documentFilter';
+import { filterDocuments, NO_FILTER, withoutLapsedChoices } from './documentFilter';
 import { DocumentFilters } from './DocumentFilters';
 import { DocumentRow } from './DocumentRow';
 import { Shortcuts } from './Shortcuts';
@@ -45,6 +45,8 @@ function NoDocuments({ loaded }: { readonly loaded: boolean }): ReactElement | n
 export function RecordsScreen(): ReactElement {
   const { records: documents, loaded } = useDocuments();
   const [filter, setFilter] = useState(NO_FILTER);
+  const offered = useMemo(() => withoutLapsedChoices(filter, documents), [filter, documents]);
+  if (offered !== filter) setFilter(offered);
   const applied = useDeferredValue(filter);
   const shown = useMemo(() => filterDocuments(documents, applied), [documents, applied]);
   const hasDocuments = documents.length > 0;

@@ -1,6 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Badge, Button, confirm, IconButton, ListRow, ProgressBar, showFailure, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  confirm,
+  IconButton,
+  ListRow,
+  ProgressBar,
+  Row,
+  showFailure,
+  Text,
+} from '@/components';
 import { cancelUpload, retryUpload, type Upload } from '@/state/uploads';
 
 async function askToCancel(uploadId: string): Promise<void> {
@@ -14,10 +25,12 @@ async function askToCancel(uploadId: string): Promise<void> {
   if (isSure) await cancelUpload(uploadId);
 }
 
-function UploadState({ upload }: { readonly upload: Upload }): ReactElement {
+export function UploadState({ upload }: { readonly upload: Upload }): ReactElement {
   switch (upload.status) {
     case 'waiting':
-      return <Badge label="Waiting for connection" tone="caution" icon="cloud-offline-outline" />;
+      return (
+        <Badge label={upload.error ?? 'Waiting for connection'} tone="caution" icon="cloud-offline-outline" />
+      );
     case 'uploading':
       return (
         <>
@@ -47,12 +60,20 @@ export function UploadRow({ upload }: { readonly upload: Upload }): ReactElement
       title={title}
       maxLines={2}
       trailing={
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={`Remove the upload of ${title}`}
-          onPress={() => askToCancel(upload.id).catch(showFailure)}
-        />
+        <Row gap="xs">
+          <IconButton
+            icon="eye-outline"
+            variant="plain"
+            label={`Open ${title}`}
+            onPress={() => router.push(`/document/${upload.documents[0]?.id}`)}
+          />
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={`Remove the upload of ${title}`}
+            onPress={() => askToCancel(upload.id).catch(showFailure)}
+          />
+        </Row>
       }
     >
       <UploadState upload={upload} />

@@ -27,6 +27,17 @@ export function areaOptions(areas: readonly string[]): Option<string>[] {
   return [...options.values()];
 }
 
+/** A category or area that no document has any more loses its chip, and so must stop filtering. */
+export function withoutLapsedChoices(
+  filter: DocumentFilter,
+  documents: readonly MedicalDocument[],
+): DocumentFilter {
+  const category = documents.some((each) => each.category === filter.category) ? filter.category : null;
+  const hasArea = filter.area !== null && documents.some((each) => foldText(each.area) === filter.area);
+  const area = hasArea ? filter.area : null;
+  return category === filter.category && area === filter.area ? filter : { ...filter, category, area };
+}
+
 export function filterDocuments(
   documents: readonly MedicalDocument[],
   { query, category, area }: DocumentFilter,

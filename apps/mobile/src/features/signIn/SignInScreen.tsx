@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Banner, space, Text, themedStyles } from '@/components';
 import { Logo } from '@/components/Logo';
+import { ClearedBanner } from '@/features/sync';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSession } from '@/state/session';
 
@@ -41,6 +42,7 @@ export function SignInScreen(): ReactElement {
               </Text>
             )}
           </View>
+          {!isCodeSent && <ClearedBanner />}
           {hasExpired && !isCodeSent && (
             <Banner
               message="Please sign in again. Your unsent changes and your reminders are kept."

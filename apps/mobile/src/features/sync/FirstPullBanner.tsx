@@ -5,7 +5,6 @@ import { Banner } from '@/components';
 /** Most first pulls are over sooner, and a banner would only flash. */
 const PATIENCE_MS = 1500;
 
-/** The newest ticks arrive last, so until then a dose that was taken can look due. */
 export function FirstPullBanner(): ReactElement | null {
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {
@@ -18,7 +17,7 @@ export function FirstPullBanner(): ReactElement | null {
     <Banner
       icon="cloud-download-outline"
       title="Still fetching your records"
-      message="Doses that you ticked on another device may not show as taken yet."
+      message="Your plan comes first. Earlier history, notes and documents follow."
     />
   );
 }

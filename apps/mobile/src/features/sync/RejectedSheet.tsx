@@ -1,6 +1,4 @@
-import type { RecordKind } from '@steadwell/domain/records';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
 
 import { Banner, Button, Card, Column, confirm, Sheet, Text } from '@/components';
 import { describeError } from '@/core/errors';
@@ -8,27 +6,12 @@ import { formatCount } from '@/core/format';
 import type { Rejection } from '@/data/pusher';
 import { discardRejected, resendRejected, useSyncStatus } from '@/state/sync';
 
+import { KIND_LABELS, wordsOf } from './wording';
+
 const MAX_LISTED = 20;
 
-const KIND_LABELS: Readonly<Record<RecordKind, string>> = {
-  goals: 'Goal',
-  'plan-items': 'Plan item',
-  'plan-revisions': 'Change of schedule',
-  'plan-actions': 'Action',
-  measurements: 'Measurement',
-  notes: 'Note',
-  documents: 'Document',
-  'questionnaire-responses': 'Questionnaire answers',
-  recommendations: 'Recommendation',
-  profile: 'Health profile',
-  preferences: 'Settings',
-};
-
-const wordingSchema = z.object({ title: z.string(), body: z.string(), text: z.string() }).partial();
-
 function RejectionCard({ kind, version, reason }: Rejection): ReactElement {
-  const { title, body, text } = wordingSchema.safeParse(version).data ?? {};
-  const wording = title ?? body ?? text;
+  const wording = wordsOf(version);
   return (
     <Card>
       <Column gap="xs">

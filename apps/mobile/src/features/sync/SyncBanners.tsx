@@ -6,6 +6,7 @@ import { formatCount } from '@/core/format';
 import { useLosses } from '@/state/restoredFiles';
 import { useSyncStatus } from '@/state/sync';
 
+import { ClashBanners } from './ClashBanners';
 import { FirstPullBanner } from './FirstPullBanner';
 import { LossBanner } from './LossBanner';
 import { RejectedSheet } from './RejectedSheet';
@@ -75,6 +76,7 @@ export function SyncBanners(): ReactElement {
       {isFirstPull && <FirstPullBanner />}
       {hasLosses && <LossBanner />}
       <ClockBanner />
+      <ClashBanners />
       {rejectedCount > 0 && <RejectedBanner count={rejectedCount} />}
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text, type IconName } from '@/components';
+import { describeDelay } from '@/core/errors';
 import { formatCount } from '@/core/format';
 import { useOnline } from '@/state/connection';
 import { useSyncStatus } from '@/state/sync';
@@ -10,6 +11,7 @@ import { useUploads } from '@/state/uploads';
 function useStatusLine(): { icon: IconName; text: string } {
   const online = useOnline();
   const isStalled = useSyncStatus(({ failures }) => failures > 0);
+  const delay = useSyncStatus(({ lastError }) => describeDelay(lastError));
   const hasSynced = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt !== null);
   const uploads = useUploads();
   const unsent = useSyncStatus(({ unsentCount }) => unsentCount) + uploads.length;
@@ -18,7 +20,7 @@ function useStatusLine(): { icon: IconName; text: string } {
     uploads.filter(({ status }) => status === 'failed').length;
 
   if (!online || isStalled) {
-    const cause = online ? 'Can’t sync right now' : 'Offline';
+    const cause = online ? (delay ?? 'Can’t reach the server') : 'Offline';
     const text = unsent > 0 ? `${cause} · ${formatCount(unsent, 'change')} saved on this device` : cause;
     return { icon: 'cloud-offline-outline', text };
   }

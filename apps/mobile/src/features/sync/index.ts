@@ -1,2 +1,4 @@
 export { SyncBanners } from './SyncBanners';
 export { SyncStatus } from './SyncStatus';
+export { ClashBanners } from './ClashBanners';
+export { ClearedBanner } from './ClearedBanner';

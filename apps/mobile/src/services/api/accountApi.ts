@@ -1,4 +1,4 @@
-import { profileSchema, signInSchema, type Profile, type ProfileChange } from '@steadwell/domain/api';
+import { profileSchema, signInSchema, type Profile } from '@steadwell/domain/api';
 
 import { api, bearer, signInApi } from './client';
 
@@ -18,10 +18,6 @@ export async function revokeToken(token: string): Promise<void> {
 
 export async function fetchProfile(): Promise<Profile> {
   return profileSchema.parse((await api.get('/me')).data);
-}
-
-export async function changeProfile(change: ProfileChange): Promise<Profile> {
-  return profileSchema.parse((await api.patch('/me', change)).data);
 }
 
 export async function eraseAccount(): Promise<void> {

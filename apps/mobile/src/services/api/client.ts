@@ -7,7 +7,7 @@ import { readToken } from './tokenVault';
 
 const TIMEOUT_MS = 30_000;
 
-let onTokenRefused = (): void => undefined;
+let onTokenRefused = (_refusal: unknown): void => undefined;
 
 export const api = axios.create({ baseURL: settings.serverUrl, timeout: TIMEOUT_MS });
 
@@ -18,7 +18,7 @@ export function bearer(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
 }
 
-export function whenTokenIsRefused(handler: () => void): void {
+export function whenTokenIsRefused(handler: (refusal: unknown) => void): void {
   onTokenRefused = handler;
 }
 
@@ -32,7 +32,7 @@ async function noticeRefusal(error: unknown): Promise<never> {
   if (isAxiosError(error) && error.response?.status === 401) {
     const token = await readToken();
     if (token === null || error.config?.headers.Authorization === bearer(token).Authorization)
-      onTokenRefused();
+      onTokenRefused(error);
   }
   throw error;
 }

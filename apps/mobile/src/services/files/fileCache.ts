@@ -1,7 +1,7 @@
 import { fileStorage } from '@impl/fileStorage';
 import { FILE_MIME_TYPES } from '@steadwell/domain/api';
 
-import { AppError } from '@/core/errors';
+import { AppError, throwAsStorageError } from '@/core/errors';
 
 import { clearTemporaryFiles, openFolder } from './deviceFolders';
 import type { LocalFile, Rendition } from './fileStorage';
@@ -33,7 +33,8 @@ export async function cachedUri(
   const name = nameOf(file, rendition);
   if ((await cache.uriOf(name)) === null) {
     const bytes = await fileStorage.download(file.fileKey, rendition);
-    if (bytes && !signal.aborted) await cache.write(name, bytes, mimeOf(file, rendition));
+    if (bytes && !signal.aborted)
+      await cache.write(name, bytes, mimeOf(file, rendition)).catch(throwAsStorageError);
   }
   const uri = await cache.uriOf(name);
   if (uri === null) throw new AppError(FILE_LOST);

@@ -52,12 +52,12 @@ export interface UploadRequest {
 /** Pickers hand over files in the cache, which the system may empty before the network is back. */
 const outgoing = openFolder('outgoing');
 
-function nameOf({ id, mime }: QueuedDocument): string {
+function nameOf({ id, mime }: { id: string; mime: string }): string {
   return fileNameFor(id, mime);
 }
 
 export async function readUploads(shelf: Shelf): Promise<QueuedUpload[]> {
-  const keys = (await shelf.keys()).filter((key) => key.startsWith(UPLOADS_PREFIX));
+  const keys = await shelf.keys(UPLOADS_PREFIX);
   const uploads = await shelf.read(keys, (data) => queuedUploadSchema.parse(data));
   return [...uploads.values()].sort((a, b) => Date.parse(a.queuedAt) - Date.parse(b.queuedAt));
 }
@@ -100,8 +100,13 @@ export async function removeUnqueuedCopies(): Promise<void> {
   }
 }
 
+/** Null once the document has been uploaded. */
+export function queuedCopyUri(document: { id: string; mime: string }): Promise<string | null> {
+  return outgoing.uriOf(nameOf(document));
+}
+
 export async function copyOf(document: QueuedDocument): Promise<LocalFile> {
-  const uri = await outgoing.uriOf(nameOf(document));
+  const uri = await queuedCopyUri(document);
   if (uri === null)
     throw new AppError('The file is no longer on this device. Remove this upload and add it again.');
   return { uri, name: nameOf(document), mime: document.mime };
