@@ -19,6 +19,8 @@ export default defineConfig({
           name: 'unit',
           include: ['{packages/*,apps/server}/{src,test}/**/*.test.ts', '{dev,scripts}/**/*.test.ts'],
           exclude: SYSTEM_TESTS,
+          // A worker loads NestJS, the catalogue and the OCR models once. A test undoes whatever it sets globally.
+          isolate: false,
         },
       },
       {
