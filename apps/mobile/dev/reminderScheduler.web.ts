@@ -76,7 +76,7 @@ export const reminderScheduler: ReminderScheduler = {
     shown: [...shown.values()].map(({ alert }) => alert),
   }),
   rearm: async () => ringWhatIsDue(),
-  permissions: async () => ({ notifications: permission(), exactAlarms: true }),
+  permissions: async () => ({ notifications: permission() }),
   async requestPermission() {
     await Notification.requestPermission();
   },
