@@ -66,7 +66,7 @@ const WORDING: Record<PhoneSetting, Wording> = {
   doNotDisturb: {
     icon: 'moon-outline',
     title: 'Do Not Disturb',
-    states: ['Rings anyway', 'Silences them'],
+    states: ['Rings anyway', 'May silence them'],
     advice: 'If you use it when a dose is due, switch on “Override Do Not Disturb”.',
   },
   focus: {

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { reportError } from '@/services/crashReports';
 import { PHONE_SETTINGS } from '@/services/reminders/reminderScheduler';
@@ -16,9 +16,13 @@ export function useFirstCheck(isBusy: boolean): void {
       upcoming.length > 0 &&
       PHONE_SETTINGS.some((setting) => (permissions?.[setting] ?? true) !== true),
   );
+  const isOpen = usePathname() === '/reminders';
+  // Also held here, or a full disk would bring the check back at every step.
+  const wasShown = useRef(false);
   useEffect(() => {
-    if (!isDue || isBusy) return;
-    router.push('/reminders?first=1');
+    if (!isDue || isBusy || wasShown.current) return;
+    wasShown.current = true;
+    if (!isOpen) router.push('/reminders?first=1');
     changeChoices(() => ({ checkShown: true })).catch(reportError);
-  }, [isDue, isBusy]);
+  }, [isDue, isBusy, isOpen]);
 }
