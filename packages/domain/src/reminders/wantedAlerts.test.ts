@@ -208,6 +208,11 @@ describe('the limit of the system', () => {
     expect(timesOf(queueOf('2027-07-06'), 'last')).toEqual([]);
   });
 
+  test('ten medicines at three times are queued for a month', () => {
+    const items = Array.from({ length: 10 }, () => anItem({ times: ['08:00', '14:00', '20:00'] }));
+    expect(timesOf(alertsOf(items, { capacity: 300 }), 'last')).toEqual(['07-08 19:59']);
+  });
+
   test('a plan that fits needs no notice', () => {
     const alerts = alertsOf([anItem({ endDate: '2027-06-20' }), aVisit('2028-11-01')]);
 

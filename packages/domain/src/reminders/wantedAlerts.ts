@@ -23,11 +23,15 @@ const REFILL_TIME = '10:00';
 /** Left free for a test alert or a snooze, and so that a replacement can be set before the old one goes. */
 const SPARE_PLACES = 1;
 const PLACES_FOR_RARE_ALERTS = 4;
-/** Where the system has room to spare, the queue ends after ten weeks, unless that leaves it very short. */
+/**
+ * Where the system has room to spare, the queue ends after ten weeks. It is worked out again after each tick, so with
+ * many medicines it ends sooner. Neither limit makes it very short.
+ */
 const REACH_DAYS = 70;
+const MOST_ACTIONS = 1000;
 const SHORTEST_QUEUE = 63;
-/** A busy plan fills the queue within days, so the schedule is read no further than it takes. */
-const HORIZONS_DAYS = [6, 24, REACH_DAYS + 4, 730];
+const SAMPLE_DAYS = 4;
+const FURTHEST_DAYS = 728;
 /** A lead time or a home clock can bring an alert this far before its action's date. */
 const HORIZON_MARGIN_DAYS = 2;
 const MAX_OVERDUE_PER_ITEM = 24;
@@ -109,28 +113,55 @@ function alertsFor(actions: readonly Action[], planning: Planning): Alert[] {
 
 function roomFor(alerts: readonly Alert[], { capacity, clock }: Planning): number {
   const reach = new Date(clock.now.getTime() + REACH_DAYS * DAY_MS).toISOString();
-  const withinReach = alerts.filter(({ fireAt }) => fireAt <= reach).length;
-  return Math.min(capacity - SPARE_PLACES, Math.max(SHORTEST_QUEUE, withinReach));
+  let actionsLeft = MOST_ACTIONS;
+  let withinLimits = 0;
+  for (const { fireAt, actions } of alerts) {
+    actionsLeft -= actions.length;
+    if (fireAt > reach || actionsLeft < 0) break;
+    withinLimits += 1;
+  }
+  return Math.min(capacity - SPARE_PLACES, Math.max(SHORTEST_QUEUE, withinLimits));
 }
 
-/** All of the plan's alerts, or more than fit. None is missing before the last one returned. */
-function nearestAlerts(courses: Plan, planning: Planning): Alert[] {
+function alertsWithin(days: number, courses: Plan, planning: Planning): Alert[] {
   const { clock, capacity } = planning;
-  const limitPerItem = capacity + MAX_OVERDUE_PER_ITEM;
-  let alerts: Alert[] = [];
-  for (const days of HORIZONS_DAYS) {
-    const wholeUntilMs = clock.now.getTime() + (days - HORIZON_MARGIN_DAYS) * DAY_MS;
-    const found = alertsFor(pendingActions(courses, clock, { days, limitPerItem }), planning);
-    alerts = found.filter(({ fireAt }) => Date.parse(fireAt) <= wholeUntilMs);
+  const span = { days: days + HORIZON_MARGIN_DAYS, limitPerItem: capacity + MAX_OVERDUE_PER_ITEM };
+  const end = new Date(clock.now.getTime() + days * DAY_MS).toISOString();
+  return inFiringOrder(
+    alertsFor(pendingActions(courses, clock, span), planning).filter(({ fireAt }) => fireAt <= end),
+  );
+}
+
+/** How long the queue would last if the plan went on like the sample. */
+function likelyDays(sample: readonly Alert[], { capacity }: Planning): number {
+  const due = sample.filter(({ kind }) => kind === 'due');
+  const samplesInQueue = Math.min(
+    capacity / due.length,
+    MOST_ACTIONS / due.flatMap(({ actions }) => actions).length,
+  );
+  return Math.ceil(Math.min(REACH_DAYS, SAMPLE_DAYS * Math.max(SHORTEST_QUEUE / due.length, samplesInQueue)));
+}
+
+/**
+ * All of the plan's alerts, or more than fit. None is missing before the last one returned. A busy plan fills the
+ * queue within days, so the schedule is read no further than it takes.
+ */
+function nearestAlerts(courses: Plan, planning: Planning): Alert[] {
+  let alerts = alertsWithin(SAMPLE_DAYS, courses, planning);
+  const likely = likelyDays(alerts, planning) + 1;
+  for (const days of [likely, 3 * likely, FURTHEST_DAYS]) {
     if (alerts.length > roomFor(alerts, planning)) break;
+    alerts = alertsWithin(days, courses, planning);
   }
   return alerts;
 }
 
 function nextRareAlerts(courses: Plan, planning: Planning): Alert[] {
   const rare = courses.filter(({ item }) => isAppointment(item.type) || isOneOff(item));
-  const days = Math.max(...HORIZONS_DAYS);
-  const alerts = alertsFor(pendingActions(rare, planning.clock, { days, limitPerItem: 1 }), planning);
+  const alerts = alertsFor(
+    pendingActions(rare, planning.clock, { days: FURTHEST_DAYS, limitPerItem: 1 }),
+    planning,
+  );
   return alerts.filter(({ kind }) => kind === 'due');
 }
 
