@@ -10,7 +10,7 @@ import { type Stack, startStack } from '../dev/stack';
 import { SERVER_BIN } from '../scripts/paths';
 import { openNotes, writeNote } from './pages/notes';
 import { shown } from './pages/plan';
-import { openPhone } from './support/phone';
+import { openPhone, signIn } from './support/phone';
 import { expect, test } from './support/test';
 
 const SECRET_KEY = randomBytes(32).toString('hex');
@@ -54,7 +54,9 @@ test('after a restore the phone sends its records and files again, and names the
   await phone.open('/');
   await expect(shown(page, 'Everything is synced')).toBeVisible();
 
+  await openNotes(page);
   await stack.server.stop();
+  await writeNote(page, 'Not sent before the restore');
   const settings = {
     SECRET_KEY,
     DATA_DIR: join(stack.dataDir, 'new'),
@@ -64,16 +66,21 @@ test('after a restore the phone sends its records and files again, and names the
   await steadwell(['restore', backup], settings);
   restored = await startServer(settings);
   await phone.open('/');
+  await page.waitForURL('**/sign-in');
+  await signIn(page, stack, phone.email);
 
   await expect(page.getByText('It no longer has the file “Never opened”.')).toBeVisible();
   await expect(shown(page, 'Everything is synced')).toBeVisible();
-  const records = (await api.pullAll()).map(({ data }) => data);
+  await expect(api.pullAll()).rejects.toThrow('401');
+  const again = await stack.signIn(phone.email);
+  const records = (await again.pullAll()).map(({ data }) => data);
   expect(records).toContainEqual(expect.objectContaining({ body: 'Written after the backup' }));
+  expect(records).toContainEqual(expect.objectContaining({ body: 'Not sent before the restore' }));
   const resent = records
     .map((record) => documentSchema.safeParse(record).data)
     .find((document) => document?.id === opened.id);
   const file = await page.request.get(`/files/${resent?.fileKey}`, {
-    headers: { authorization: `Bearer ${api.token}` },
+    headers: { authorization: `Bearer ${again.token}` },
   });
   expect(await file.body()).toEqual(OPENED_FILE);
   await page.context().close();

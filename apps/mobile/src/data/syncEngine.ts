@@ -3,6 +3,7 @@ import { RECORD_KINDS } from '@steadwell/domain/records';
 import { checkClock, correctedTime, type ClockCheck } from '@steadwell/domain/sync';
 import { DAY_MS } from '@steadwell/domain/time';
 
+import type { QueuedChange } from './outbox';
 import { spanOfDays } from './periods';
 import { POSITION_KEY, positionSchema, type Position } from './position';
 import { Pusher, type Rejection } from './pusher';
@@ -107,21 +108,27 @@ export class SyncEngine {
     const { records, shelf, now } = this.parts;
     await Promise.all(PULLED_KINDS.map((kind) => records.load(kind)));
     const { setAsideCount } = shelf;
-    await this.sendMirror();
+    const overtaken = await this.sendMirror();
 
     const lost = new Set(records.list('lab-results').map(({ id }) => id));
     for (let cursor: string | null = null; ;) {
       const { changes, more, ...answer }: PullReply & ClockCheck = await this.fetchPage(cursor);
       if (answer.epoch !== epoch) return this.recoverFromRestore(answer.epoch);
       for (const id of await this.apply(changes)) lost.delete(id);
-      const syncedAt = now().toISOString();
-      if (!more) return this.moveTo({ ...answer, setAsideCount, syncedAt, lostLabResultIds: [...lost] });
       cursor = answer.cursor;
+      if (more) continue;
+      await records.requeueLostFields(overtaken);
+      return this.moveTo({
+        ...answer,
+        setAsideCount,
+        syncedAt: now().toISOString(),
+        lostLabResultIds: [...lost],
+      });
     }
   }
 
-  /** Gives a restored server back what it had confirmed. The outbox follows in the next round. */
-  private async sendMirror(): Promise<void> {
+  /** Gives a restored server back what it had confirmed, and returns what it has a later version of. */
+  private async sendMirror(): Promise<QueuedChange[]> {
     const { records } = this.parts;
     const mirrored = RECORD_KINDS.flatMap((kind) =>
       records
@@ -134,6 +141,7 @@ export class SyncEngine {
     // The pull would replace a refused record with the backup's older one.
     const refused = mirrored.filter((change) => this.pusher.outcomeOf(change) === 'rejected');
     await records.outbox.add(refused.filter(({ kind, version }) => !records.outbox.get(kind, version.id)));
+    return mirrored.filter((change) => this.pusher.outcomeOf(change) === 'stale');
   }
 
   private fetchPage(cursor: string | null): Promise<PullReply & ClockCheck> {

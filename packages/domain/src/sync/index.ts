@@ -2,6 +2,7 @@ export * from './clock';
 export * from './decideWrite';
 export * from './edit';
 export * from './merge';
+export { withLostFields } from './mergeFields';
 export * from './parseChange';
 export { keepUnknownFields } from './unknownFields';
 export {

@@ -1,4 +1,4 @@
-import type { RecordKind, Timestamp } from '../records';
+import { type RecordKind, recordSchemas, type Timestamp } from '../records';
 import { mergeLines } from './mergeLines';
 import { type FieldRule, MERGE_RULES } from './mergeRules';
 import { compareVersions, type Fields, hasFields, isSameValue, type Version } from './version';
@@ -111,4 +111,22 @@ export function mergeFields(kind: RecordKind, base: Version | null, mine: Versio
     return rule === 'members' ? mergeMembers(values.base, earlier, later) : later;
   });
   return Object.assign({ id: theirs.id, updatedAt: theirs.updatedAt }, merged, { fieldStamps });
+}
+
+/**
+ * After a restore, `held` may have been edited from the backup's version. Gives it back each field that `confirmed`,
+ * a version that the server has lost, changed later than it did.
+ */
+export function withLostFields(kind: RecordKind, confirmed: Version, held: Version): Version {
+  const versions = { base: null, mine: confirmed, theirs: held };
+  const { mine: lostStamps, theirs: fieldStamps } = eachSide(versions, stampsOf);
+  // A program that keeps no stamps means its whole record.
+  if (Object.keys(fieldStamps).length === 0) return held;
+  const merged = mapParts(eachSide(versions, contentOf), MERGE_RULES[kind]?.fields ?? {}, (values, path) => {
+    if (String(lostStamps[path] ?? '') <= String(fieldStamps[path] ?? '')) return values.theirs;
+    fieldStamps[path] = lostStamps[path];
+    return values.mine;
+  });
+  const whole = Object.assign({}, held, merged, { fieldStamps });
+  return recordSchemas[kind].safeParse(whole).success ? whole : held;
 }

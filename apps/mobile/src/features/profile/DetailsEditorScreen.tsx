@@ -107,7 +107,7 @@ export function DetailsEditorScreen(): ReactElement {
           control={control}
           name="sharesWithReviewer"
           label="Share with the specialist"
-          hint="Whoever checks a lab report that you send also sees this profile, your medicines and doses, and recent readings."
+          hint="Whoever checks your lab report sees this profile, your medicines and doses, and recent readings. Your age and sex go with a report either way."
         />
       </Card>
     </Screen>
