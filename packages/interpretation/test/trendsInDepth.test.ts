@@ -66,8 +66,8 @@ describe('a medicine between two tests', () => {
       ]),
     ).toEqual([
       ['started 5 mg on 5 Feb 2026', 4.4, 3.6, 90],
-      ['changed to 10 mg on 15 Feb 2026', 3.6, 2.8, 100],
-      ['changed to 20 mg on 1 Apr 2026', 2.8, undefined, null],
+      ['changed from 5 mg to 10 mg on 15 Feb 2026', 3.6, 2.8, 100],
+      ['changed from 10 mg to 20 mg on 1 Apr 2026', 2.8, undefined, null],
     ]);
   });
 });
@@ -159,6 +159,11 @@ describe('a target', () => {
         covered: expect.closeTo(73.33),
       });
     expect(goalJourney(goal, view)).toMatchObject({ nearness: 'Within the range', covered: 100 });
+  });
+
+  it('brings a value to a visit that is in range but misses it', () => {
+    expect(labsForVisit([trend], '2026-06-01')).toEqual([]);
+    expect(labsForVisit([trend], '2026-06-01', { ldl: { high: 70, unit: 'mg/dL' } })).toEqual([trend]);
   });
 
   it('is not judged by a result that may lie on either side of it', () => {

@@ -95,7 +95,7 @@ function glucoseFigures(series: Series, circumstances: Circumstances): Figure[] 
     { label: 'Average', value: averageText(readings, series) },
     ...byMeal,
     ...extremes(series),
-    share(`Time in range ${range}`, (value) => value >= low && value <= high),
+    share(`Time in range (${range})`, (value) => value >= low && value <= high),
     ...(readings.some(({ value }) => value < low) ? [share('Below range', (value) => value < low)] : []),
   ];
 }

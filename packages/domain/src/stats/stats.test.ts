@@ -133,7 +133,7 @@ describe('a period’s readings', () => {
       'Average fasting 59 mg/dL',
       'Lowest 48 mg/dL',
       'Highest 202 mg/dL',
-      'Time in range 70–180 50% of readings',
+      'Time in range (70–180) 50% of readings',
       'Below range 25% of readings',
     ]);
   });

@@ -12,9 +12,9 @@ import {
   type Plan,
   standingOf,
 } from '../plan';
-import type { CalendarDate } from '../records';
+import type { CalendarDate, HealthProfile } from '../records';
 import { formatDate } from '../text';
-import { comparableBefore, readyInOrder, type Trend, variationsBetween, whatChanged } from '../trends';
+import { comparableBefore, readyInOrder, missesTarget, type Trend, type TrendPoint, variationsBetween, whatChanged } from '../trends';
 
 const MOST_SUGGESTED = 8;
 
@@ -68,23 +68,27 @@ export function medicineList(plan: Plan, range: DateRange, clock: Clock): Listed
     );
 }
 
-/** Against the last result that the doctor could have seen, or else the first one since. */
+/** What the latest result is set against: the last one that the doctor could have seen, or else the first since. */
+export function lastSeen(trend: Trend, since: CalendarDate): TrendPoint | undefined {
+  const earlier = comparableBefore(trend, trend.latest);
+  return earlier.filter(({ sampleDate }) => sampleDate < since).at(-1) ?? earlier[0];
+}
+
 function hasMovedSince(trend: Trend, since: CalendarDate): boolean {
-  const { latest } = trend;
-  const earlier = comparableBefore(trend, latest);
-  const seen = earlier.filter(({ sampleDate }) => sampleDate < since).at(-1) ?? earlier[0];
+  const [{ latest }, seen] = [trend, lastSeen(trend, since)];
   if (!seen || latest.sampleDate < since) return false;
   return (
     isOutOfRange(seen.biomarker) || Math.abs(variationsBetween(seen.biomarker, latest.biomarker) ?? 0) > 1
   );
 }
 
-/** The lab values that are out of range or have changed since a date, the most pressing first. */
-export function labsForVisit(trends: readonly Trend[], since: CalendarDate): Trend[] {
+/** The lab values that are out of range, miss their target or have changed since a date, the most pressing first. */
+export function labsForVisit(trends: readonly Trend[], since: CalendarDate, targets?: HealthProfile['targets']): Trend[] {
   const news = new Set(whatChanged(trends, since).map(({ trend }) => trend));
   const weightOf = (trend: Trend): number => {
     const { biomarker, sampleDate } = trend.latest;
-    const out = isOutOfRange(biomarker) ? 1 + 2 * Number(sampleDate >= since) : 0;
+    const isOut = isOutOfRange(biomarker) || missesTarget(trend, targets?.[trend.key]);
+    const out = isOut ? 1 + 2 * Number(sampleDate >= since) : 0;
     return 8 * Number(biomarker.critical) + out + 2 * Number(news.has(trend) || hasMovedSince(trend, since));
   };
   return trends

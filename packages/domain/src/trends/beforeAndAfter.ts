@@ -9,6 +9,8 @@ export interface DoseChange {
   readonly date: CalendarDate;
   readonly kind: 'started' | 'changed' | 'resumed';
   readonly dose: string | null;
+  /** The dose before, where only the amount changed. */
+  readonly was?: string | null;
 }
 
 /** When a medicine was started, taken up again or given another dose, oldest first. */
@@ -26,7 +28,7 @@ export function doseChanges(course: Course, clock: Clock): DoseChange[] {
         },
       ];
     }
-    return dose === before.dose ? [] : [{ date, kind: 'changed', dose }];
+    return dose === before.dose ? [] : [{ date, kind: 'changed', dose, was: before.dose }];
   });
 }
 
@@ -36,10 +38,9 @@ function howOften(schedule: string): string {
 }
 
 /** "started 20 mg on 1 Feb 2027" */
-export function doseChangeText({ date, kind, dose }: DoseChange): string {
-  return [kind === 'changed' && dose ? 'changed to' : kind, dose, 'on', formatDate(date)]
-    .filter(Boolean)
-    .join(' ');
+export function doseChangeText({ date, kind, dose, was }: DoseChange): string {
+  const to = dose && kind === 'changed' ? `to ${dose}` : dose;
+  return [kind, was && `from ${was}`, to, 'on', formatDate(date)].filter(Boolean).join(' ');
 }
 
 export interface BeforeAndAfter {

@@ -56,3 +56,9 @@ export function nearnessOf(
   const amount = `${withDecimalMark(String(size))} ${unit === '%' ? 'percentage points' : unit}`.trim();
   return `${amount} ${gap > 0 ? 'above' : 'below'} ${name}`;
 }
+
+export function missesTarget(trend: Trend, target: PersonalTarget | null | undefined): boolean {
+  const { biomarker } = trend.latest;
+  const limits = targetIn(target, trend, printedScaleOf(biomarker));
+  return limits !== null && biomarker.value !== null && gapTo(limits, biomarker.value) !== 0;
+}

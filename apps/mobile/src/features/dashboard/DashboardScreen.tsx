@@ -1,3 +1,4 @@
+import type { Concern } from '@steadwell/domain/health';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -18,12 +19,13 @@ import { LatestResult, TrendHighlights } from './LabHighlights';
 import { ScoresCard } from './ScoresCard';
 import { type HealthOverview, useHealthOverview } from './useHealthOverview';
 
-/** The rest are folded away, unless they are urgent. */
-const FIRST_FLAGS = 5;
+/** Of each kind. The rest are folded away, unless they are urgent. */
+const FIRST_FLAGS = 3;
 
 function Flags({ concerns, advice }: HealthOverview): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
-  const shown = concerns.filter(({ urgent }, index) => showsAll || urgent || index < FIRST_FLAGS);
+  const placeOf = (concern: Concern): number => concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
+  const shown = concerns.filter((concern) => showsAll || concern.urgent || placeOf(concern) < FIRST_FLAGS);
   return (
     <>
       <SectionLabel title="Current flags" />

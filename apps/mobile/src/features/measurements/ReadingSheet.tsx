@@ -22,7 +22,7 @@ import { ReadingAdvice } from './ReadingAdvice';
 import { ReadingFields } from './ReadingFields';
 import { hasTyped, METRIC_OPTIONS, readingFormSchema, readingValues, type TimedReading } from './readingForm';
 
-/** Without their icons, the metrics take two lines. */
+/** Without their icons, the metrics leave room for the fields. */
 const METRIC_CHIPS = METRIC_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 /** What the sheet was opened for. With none of these it logs an unplanned reading. */

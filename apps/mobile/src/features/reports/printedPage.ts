@@ -81,9 +81,17 @@ export function printedFlag(row: Biomarker): Markup {
   return html`<span class="${flagTone(row)}">${flagLabel(row)}</span>`;
 }
 
+interface Printed {
+  readonly title: string;
+  readonly subject: string;
+  readonly body: Content;
+  /** Follows the closing note. */
+  readonly appendix?: Content;
+}
+
 /** A whole document, on the person's paper. */
 export function printedPage(
-  { title, subject, body }: { readonly title: string; readonly subject: string; readonly body: Content },
+  { title, subject, body, appendix }: Printed,
   { profile, email, clock }: PrintContext,
 ): string {
   const person = dotted(
@@ -111,6 +119,7 @@ export function printedPage(
         <footer>
           ${DISCLAIMER}. Medicines, doses and readings are as the patient recorded them. ${made}.
         </footer>
+        ${appendix}
       </body>
     </html>`.source;
 }

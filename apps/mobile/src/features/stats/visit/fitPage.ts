@@ -9,7 +9,7 @@ const WIDENING = 1.04;
 /** A phone can't measure a page before it prints it, so lines are counted from the widths of letters. */
 export function linesOf(text: string, width: number): number {
   let [lines, used] = [1, 0];
-  for (const word of text.split(/\s+/)) {
+  for (const word of text.split(/[ \n]+/)) {
     const needed = textWidth(`${word} `, { width, fontSize: TYPE.size }) * WIDENING;
     if (used > 0 && used + needed > width) [lines, used] = [lines + 1, 0];
     lines += Math.floor((used + needed) / width);

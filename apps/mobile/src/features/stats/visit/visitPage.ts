@@ -35,6 +35,7 @@ const SAFE_SHARE = 0.96;
 /** With less than this left beside the medicines, the page runs on to another. */
 const LEAST_ROOM = 60;
 const MOST_NAMED = 6;
+const RESULTS_IN_DETAIL = 6;
 
 const STYLE: Markup = {
   source: `<style>
@@ -100,14 +101,14 @@ export function visitPage(
   const { plan, profile, clock } = view;
   const range = { from: since, to: dateIn(clock.now, clock.zone) };
   const medicines = medicineList(plan, range, clock);
-  const labs = labsForVisit(trends, since);
+  const labs = labsForVisit(trends, since, profile.targets);
   const series = seriesWithin(view.homeSeries, range, clock.zone);
 
   const width = (paperPoints().width - RESERVED.sideMargins) * SAFE_SHARE;
   const height = (paperPoints().height - RESERVED.endMargins) * SAFE_SHARE;
   const background = backgroundParts(profile, range.to, width);
   const medicineRows = medicineParts(medicines, range, view, width);
-  const labRows = labParts(labs, view, width);
+  const labRows = labParts(labs, range, view, width);
   const questionRows = questions.map((question, index) => questionPart(question, index + 1, width));
   const homeRows = series.map((each) => homePart(each, home, width));
 
@@ -133,7 +134,7 @@ export function visitPage(
   const details = (): Markup =>
     html`<div class="details">
       <div class="visit">${section('More questions', questionRows.slice(questionCount))}</div>
-      ${labs.map((trend) => printedTrend(trendView(trend, view)))}
+      ${labs.map((trend) => printedTrend(trendView(trend, view), RESULTS_IN_DETAIL))}
       ${series.map((each) => printedSeries(each, range, home))}
     </div>`;
   const document = (): string => {
@@ -144,15 +145,15 @@ export function visitPage(
         ${section('Lab values that changed or are out of range', labRows.slice(0, labCount))}
         ${section('My questions', questionRows.slice(0, questionCount))}
         ${leftOut && html`<p><b>${withDetails ? 'On the next pages' : 'Did not fit'}:</b> ${leftOut}.</p>`}
-      </div>
-      ${withDetails && labs.length + series.length + unasked > 0 && details()}`;
-    const subject = dotted(occasion, `${formatDate(since)} to ${formatDate(range.to)}`);
-    return printedPage({ title: 'Summary for a visit', subject, body }, printContext(plan, clock));
+      </div>`;
+    const appendix = withDetails && labs.length + series.length + unasked > 0 && details();
+    const subject = dotted(occasion, `Covers ${formatDate(since)} to ${formatDate(range.to)}`);
+    return printedPage({ title: 'Summary for a visit', subject, body, appendix }, printContext(plan, clock));
   };
   const contents = dotted(
     formatCount(medicines.length, 'medicine'),
     formatCount(labs.length, 'lab value'),
-    formatCount(series.flatMap(({ readings }) => readings).length, 'home reading'),
+    series.length > 0 && 'your home readings',
   );
   return { contents, leftOut, pages, document };
 }

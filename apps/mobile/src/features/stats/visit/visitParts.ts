@@ -1,20 +1,21 @@
 import { circumstancesOn, readingText, type Series } from '@steadwell/domain/measurements';
 import { adherence, type DateRange, tally } from '@steadwell/domain/plan';
 import { conditionNames, type HealthProfile } from '@steadwell/domain/records';
-import { type ListedMedicine, seriesFigures } from '@steadwell/domain/stats';
+import { lastSeen, type ListedMedicine, seriesFigures } from '@steadwell/domain/stats';
 import {
-  comparableBefore,
   doseChanges,
   doseChangeText,
   resultText,
   scaleOfTrend,
   showPoint,
+  targetIn,
+  targetLabel,
   type Trend,
   whenTaken,
 } from '@steadwell/domain/trends';
 
 import { pictureMarkup } from '@/components/chart';
-import { dotted, formatCount, formatDate, formatPercent, NO_VALUE } from '@/core/format';
+import { dotted, formatCount, formatDate, formatPercent, formatShortDate, NO_VALUE } from '@/core/format';
 import { html, type Markup } from '@/core/markup';
 import { printedFlag } from '@/features/reports';
 import { type HomeContext, sparklineOf, type ViewContext } from '@/features/trends';
@@ -104,7 +105,7 @@ export function medicineParts(
     const told = changes.filter(({ kind }) => !steps || kind !== 'changed').map(doseChangeText);
     const story = [...told, status].filter(Boolean).join('; ');
     const texts = [
-      `${course.item.title} ${dose ?? ''}`,
+      `${course.item.title} ${dose?.replace(/(\d) /, '$1\u00a0') ?? ''}`,
       dotted(schedule, steps),
       story || NO_VALUE,
       taken || NO_VALUE,
@@ -127,16 +128,19 @@ export function homePart(series: Series, { zone, circumstances }: HomeContext, w
   return row(width, [`${label} (${readings.length})`, 0.2, 'strong'], [text, 0.8]);
 }
 
-function labCell(trend: Trend, { preferences }: ViewContext, width: number): Part {
+function labCell(trend: Trend, range: DateRange, { preferences, profile }: ViewContext, width: number): Part {
   const scale = scaleOfTrend(trend, chosenUnit(trend, preferences));
   const latest = showPoint(trend.latest, scale);
-  const before = comparableBefore(trend, latest).at(-1);
+  const before = lastSeen(trend, range.from);
+  const target = targetIn(profile.targets?.[trend.key], trend, scale);
+  const dayOf = (date: string): string => (date.slice(0, 4) === range.to.slice(0, 4) ? formatShortDate : formatDate)(date);
   const notes = dotted(
-    formatDate(latest.sampleDate),
+    dayOf(latest.sampleDate),
     whenTaken(latest),
     latest.source === 'patient' && 'entered by the patient',
     latest.range && `range ${latest.range}`,
-    before && `was ${showPoint(before, scale).label} on ${formatDate(before.sampleDate)}`,
+    target && `target ${targetLabel(target)}`,
+    before && `was ${showPoint(before, scale).label} on ${dayOf(before.sampleDate)}`,
   );
   const room = width - SPARKLINE_WIDTH - 2 * CELL_GAP;
   const lines =
@@ -155,11 +159,11 @@ function labCell(trend: Trend, { preferences }: ViewContext, width: number): Par
   return { markup, height: Math.max(lines * TYPE.line, SPARKLINE_WIDTH / 2) + TYPE.rowPadding };
 }
 
-export function labParts(trends: readonly Trend[], context: ViewContext, width: number): Part[] {
+export function labParts(trends: readonly Trend[], range: DateRange, context: ViewContext, width: number): Part[] {
   return Array.from({ length: Math.ceil(trends.length / LABS_IN_A_ROW) }, (_, index) => {
     const cells = trends
       .slice(index * LABS_IN_A_ROW, (index + 1) * LABS_IN_A_ROW)
-      .map((trend) => labCell(trend, context, width / LABS_IN_A_ROW));
+      .map((trend) => labCell(trend, range, context, width / LABS_IN_A_ROW));
     return {
       markup: html`<div role="row" class="line">${cells.map(({ markup }) => markup)}</div>`,
       height: Math.max(...cells.map(({ height }) => height)),

@@ -85,6 +85,7 @@ function Comparison({ options, initialKeys, context }: ComparisonProps): ReactEl
       ) : (
         <Card>
           <StackedCharts key={period} {...stack} />
+          <Text variant="caption">Green is the usual range, and a dashed level is a target or limit.</Text>
           {stack.charts.length < keys.length && (
             <Text variant="caption">What has no result in this period is left out.</Text>
           )}

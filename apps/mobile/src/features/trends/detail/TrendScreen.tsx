@@ -87,8 +87,8 @@ function TrendDetail({
       {hasChart && <Segments label="Period" options={TREND_PERIODS} value={period} onChange={setPeriod} />}
       <TrendCard view={view} period={period} />
       {hasChart && <LaneChoice view={view} />}
-      {hasChart && <UnitChoice view={view} />}
       {hasChart && <BeforeAndAfter view={view} />}
+      {hasChart && <UnitChoice view={view} />}
       <KeptApart trend={trend} />
       {hasChart && <NextSteps view={view} />}
       <SectionLabel title="All results" />

@@ -1,9 +1,11 @@
 import {
   changeAt,
+  nearnessOf,
   type News,
   scaleOfTrend,
   showPoint,
   SOURCE_LABELS,
+  targetIn,
   type Trend,
   whenTaken,
 } from '@steadwell/domain/trends';
@@ -15,6 +17,7 @@ import { Card, Icon, Row, space, Text, toneColor } from '@/components';
 import { Picture } from '@/components/chart';
 import { dotted, formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
+import { useHealthProfile } from '@/state/profile';
 
 import { DirectionIcon } from '../DirectionIcon';
 import { NEWS_LOOKS } from '../news';
@@ -36,6 +39,8 @@ export const BiomarkerRow = memo(function BiomarkerRow({
   const scale = scaleOfTrend(trend, unit);
   const latest = showPoint(trend.latest, scale);
   const change = changeAt(trend, undefined, scale.unit);
+  const target = targetIn(useHealthProfile().targets?.[trend.key], trend, scale);
+  const nearness = target && nearnessOf(latest, target);
   const date = formatDate(latest.sampleDate);
 
   return (
@@ -72,6 +77,7 @@ export const BiomarkerRow = memo(function BiomarkerRow({
         </View>
         {latest.shown.value !== null && <Picture drawing={sparklineOf(trend, scale)} />}
       </Row>
+      {nearness !== null && <Text variant="caption">{nearness}</Text>}
       {news && (
         <Text variant="caption" weight="bold" color={toneColor(NEWS_LOOKS[news.kind].tone)}>
           {news.label}

@@ -51,7 +51,7 @@ function overview(views: readonly TrendView[]): Markup {
     ${printedTable(['Test', 'Sample date', 'Result', 'Range', 'Flag', 'Since the test before'], rows)}`;
 }
 
-export function printedTrend(view: TrendView): Markup {
+export function printedTrend(view: TrendView, maxRows: number): Markup {
   const { trend, scale, points, courses, bearing, clock } = view;
   const change = changeAt(trend, undefined, scale.unit);
   const chart = trendChart(view, 'all');
@@ -61,12 +61,12 @@ export function printedTrend(view: TrendView): Markup {
   const table = printedTable(
     ['Sample date', scale.unit || 'Result', 'Range', 'Flag'],
     points
-      .slice(-MAX_ROWS)
+      .slice(-maxRows)
       .reverse()
       .map((point) => cellsOf(point, point.label)),
   );
   const rest =
-    points.length > MAX_ROWS && html`<small>The latest ${MAX_ROWS} of ${points.length} results.</small>`;
+    points.length > maxRows && html`<small>The latest ${maxRows} of ${points.length} results.</small>`;
   return html`<section>
     <h2>${trend.name} <small>${scale.unit}</small></h2>
     ${change && html`<p>${change.sentence} ${planBetween(change, courses, bearing, clock)}</p>`}
@@ -95,7 +95,7 @@ export function trendsReport(views: readonly TrendView[], context: PrintContext)
   const body = [
     views.length > 1 && overview(views),
     printedMedicines(context),
-    views.map(printedTrend),
+    views.map((view) => printedTrend(view, MAX_ROWS)),
     planHistory(views, context),
   ];
   return printedPage(

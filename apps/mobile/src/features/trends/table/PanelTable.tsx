@@ -146,7 +146,7 @@ export function PanelTable({ label, trends, unitOf }: PanelTableProps): ReactEle
         <Row wrap justify="space-between">
           <IconButton
             repeats
-            icon="chevron-back"
+            icon="arrow-back"
             label="Earlier dates"
             disabled={first === 0}
             onPress={() => setPage(page + 1)}
@@ -154,7 +154,7 @@ export function PanelTable({ label, trends, unitOf }: PanelTableProps): ReactEle
           <Text variant="caption">{`${first + 1}–${first + dates.length} of ${all.length} dates`}</Text>
           <IconButton
             repeats
-            icon="chevron-forward"
+            icon="arrow-forward"
             label="Later dates"
             disabled={page === 0}
             onPress={() => setPage(page - 1)}
@@ -183,5 +183,6 @@ const useStyles = themedStyles(({ colors }) => ({
   heading: { backgroundColor: colors.track },
   ruled: { borderTopWidth: 1, borderTopColor: colors.outline },
   name: { width: '100%', marginBottom: 2 },
-  cell: { flex: 1 },
+  // With no width at all, the cells would stay on the name's line.
+  cell: { flexGrow: 1, flexBasis: 1, minWidth: 0 },
 }));
