@@ -63,7 +63,7 @@ test('stats follow the period and the goal, and refuse dates in the wrong order'
   await expect(page.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
 });
 
-test('measurements are charted, and the PDF has them, current medicines and a goal’s title as typed', async ({
+test('a goal’s report has every reading, current and paused medicines and its title as typed', async ({
   stack,
   openPhone,
 }) => {
@@ -73,14 +73,15 @@ test('measurements are charted, and the PDF has them, current medicines and a go
     new PlanFixture('2026-06-01 07:00', { title: 'Walk', type: 'habit' }, goal),
     '2026-06-29',
   );
-  await pushPlans(api, walk, new PlanFixture('2026-06-01 07:00'));
+  const paused = new PlanFixture('2026-06-01 07:00', { title: 'Metformin' }).at('2026-06-10 12:00').setState('paused');
+  await pushPlans(api, walk, paused, new PlanFixture('2026-06-01 07:00'));
   const readings = [
     { metric: 'weight', value: 80, unit: 'kg' },
-    { metric: 'blood_pressure', value: 150, value2: 85, unit: 'mmHg' },
-    { metric: 'blood_pressure', value: 130, value2: 81, unit: 'mmHg' },
+    { metric: 'blood_pressure', value: 150, value2: 71, unit: 'mmHg' },
+    { metric: 'blood_pressure', value: 130, value2: 95, unit: 'mmHg' },
   ].map((reading, day) => {
     const takenAt = `2026-06-2${5 + day}T06:00:00.000Z`;
-    return { ...reading, id: randomUUID(), goalId: walk.goal.id, takenAt, updatedAt: takenAt };
+    return { ...reading, id: randomUUID(), goalId: day === 0 ? walk.goal.id : null, takenAt, updatedAt: takenAt };
   });
   await api.push('measurements', readings);
   const { page, open } = await openPhone({ email: api.email, time: TIME });
@@ -94,6 +95,9 @@ test('measurements are charted, and the PDF has them, current medicines and a go
   await expect(sheet.getByRole('row', { name: 'Ramipril 5 mg Every day at 08:00' })).toBeVisible();
   await expect(sheet.getByRole('row', { name: '<b>x</b> 6 1 0 86%' })).toBeVisible();
   await expect(sheet.getByText('Average 140/83')).toBeVisible();
+  await expect(sheet.getByText('Highest systolic 150/71 · Highest diastolic 130/95')).toBeVisible();
+  await expect(sheet.getByRole('listitem')).toHaveText([/80 kg/, /150\/71 mmHg\s+High/, /130\/95 mmHg\s+High/]);
+  await expect(sheet.getByRole('row', { name: 'Metformin paused since 10 Jun 2026' })).toBeVisible();
   await expect(sheet.locator('svg')).toHaveCount(3);
 });
 

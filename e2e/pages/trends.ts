@@ -39,6 +39,7 @@ export async function countDrawn(chart: Locator, name: string | RegExp) {
 
 /** Presses the button, and opens what it sends to the printer as a page of its own. */
 export async function printedPage(page: Page, button: Locator) {
+  await page.evaluate(() => document.querySelector('iframe')?.remove());
   const printed = await page.evaluateHandle(() => ({
     html: new Promise<string>((resolve) => {
       new MutationObserver(() =>
@@ -51,4 +52,8 @@ export async function printedPage(page: Page, button: Locator) {
   const sheet = await page.context().newPage();
   await sheet.setContent(html);
   return sheet;
+}
+
+export function pushReadings(api: ApiClient, readings: readonly { takenAt: string }[]) {
+  return api.push('measurements', readings.map((reading) => ({ ...reading, id: crypto.randomUUID(), updatedAt: reading.takenAt })));
 }
