@@ -73,7 +73,9 @@ test('a goal’s report has every reading, current and paused medicines and its 
     new PlanFixture('2026-06-01 07:00', { title: 'Walk', type: 'habit' }, goal),
     '2026-06-29',
   );
-  const paused = new PlanFixture('2026-06-01 07:00', { title: 'Metformin' }).at('2026-06-10 12:00').setState('paused');
+  const paused = new PlanFixture('2026-06-01 07:00', { title: 'Metformin' })
+    .at('2026-06-10 12:00')
+    .setState('paused');
   await pushPlans(api, walk, paused, new PlanFixture('2026-06-01 07:00'));
   const readings = [
     { metric: 'weight', value: 80, unit: 'kg' },
@@ -81,7 +83,13 @@ test('a goal’s report has every reading, current and paused medicines and its 
     { metric: 'blood_pressure', value: 130, value2: 95, unit: 'mmHg' },
   ].map((reading, day) => {
     const takenAt = `2026-06-2${5 + day}T06:00:00.000Z`;
-    return { ...reading, id: randomUUID(), goalId: day === 0 ? walk.goal.id : null, takenAt, updatedAt: takenAt };
+    return {
+      ...reading,
+      id: randomUUID(),
+      goalId: day === 0 ? walk.goal.id : null,
+      takenAt,
+      updatedAt: takenAt,
+    };
   });
   await api.push('measurements', readings);
   const { page, open } = await openPhone({ email: api.email, time: TIME });
@@ -96,7 +104,11 @@ test('a goal’s report has every reading, current and paused medicines and its 
   await expect(sheet.getByRole('row', { name: '<b>x</b> 6 1 0 86%' })).toBeVisible();
   await expect(sheet.getByText('Average 140/83')).toBeVisible();
   await expect(sheet.getByText('Highest systolic 150/71 · Highest diastolic 130/95')).toBeVisible();
-  await expect(sheet.getByRole('listitem')).toHaveText([/80 kg/, /150\/71 mmHg\s+High/, /130\/95 mmHg\s+High/]);
+  await expect(sheet.getByRole('listitem')).toHaveText([
+    /80 kg/,
+    /150\/71 mmHg\s+High/,
+    /130\/95 mmHg\s+High/,
+  ]);
   await expect(sheet.getByRole('row', { name: 'Metformin paused since 10 Jun 2026' })).toBeVisible();
   await expect(sheet.locator('svg')).toHaveCount(3);
 });

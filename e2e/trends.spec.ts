@@ -83,7 +83,10 @@ test('acceptance check 12: reports in mg/dL and mmol/L share the line, in the un
   await expect(selected(page)).toHaveText(/High.*128 mg\/dL.*70–99.*Printed as 7\.1 mmol\/L/);
 });
 
-test('pins and units outlast a restart and a sign-out, and hold on the Dashboard', async ({ stack, openPhone }) => {
+test('pins and units outlast a restart and a sign-out, and hold on the Dashboard', async ({
+  stack,
+  openPhone,
+}) => {
   const { email, addReport } = await newLabPatient(stack);
   await addReport('2026-06-15', [SODIUM, glucose('5.0'), ldl('4.2')]);
   const { page, open } = await openPhone({ email });
@@ -101,6 +104,7 @@ test('pins and units outlast a restart and a sign-out, and hold on the Dashboard
   ]);
 
   await open('/profile');
+  await expect(shown(page, /Everything is synced/)).toBeVisible();
   await row(page, 'Sign out').click();
   await answer(page, 'Sign out');
   await page.waitForURL('**/sign-in');
@@ -120,7 +124,11 @@ test('pins and units outlast a restart and a sign-out, and hold on the Dashboard
 
 test('the list, its search and a trend work offline', async ({ stack, openPhone }) => {
   const { email, addReport } = await newLabPatient(stack);
-  await addReport('2026-06-15', [SODIUM, ldl('2.4'), { name: 'SGPT', value: '22', unit: 'U/L', range: '0-35' }]);
+  await addReport('2026-06-15', [
+    SODIUM,
+    ldl('2.4'),
+    { name: 'SGPT', value: '22', unit: 'U/L', range: '0-35' },
+  ]);
   const { page } = await openPhone({ email });
   await expect(shown(page, /Everything is synced/)).toBeVisible();
   await page.context().setOffline(true);

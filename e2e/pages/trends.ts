@@ -55,5 +55,8 @@ export async function printedPage(page: Page, button: Locator) {
 }
 
 export function pushReadings(api: ApiClient, readings: readonly { takenAt: string }[]) {
-  return api.push('measurements', readings.map((reading) => ({ ...reading, id: crypto.randomUUID(), updatedAt: reading.takenAt })));
+  return api.push(
+    'measurements',
+    readings.map((reading) => ({ ...reading, id: crypto.randomUUID(), updatedAt: reading.takenAt })),
+  );
 }

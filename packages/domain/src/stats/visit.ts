@@ -14,7 +14,15 @@ import {
 } from '../plan';
 import type { CalendarDate, HealthProfile } from '../records';
 import { formatDate } from '../text';
-import { comparableBefore, readyInOrder, missesTarget, type Trend, type TrendPoint, variationsBetween, whatChanged } from '../trends';
+import {
+  comparableBefore,
+  readyInOrder,
+  missesTarget,
+  type Trend,
+  type TrendPoint,
+  variationsBetween,
+  whatChanged,
+} from '../trends';
 
 const MOST_SUGGESTED = 8;
 
@@ -83,7 +91,11 @@ function hasMovedSince(trend: Trend, since: CalendarDate): boolean {
 }
 
 /** The lab values that are out of range, miss their target or have changed since a date, the most pressing first. */
-export function labsForVisit(trends: readonly Trend[], since: CalendarDate, targets?: HealthProfile['targets']): Trend[] {
+export function labsForVisit(
+  trends: readonly Trend[],
+  since: CalendarDate,
+  targets?: HealthProfile['targets'],
+): Trend[] {
   const news = new Set(whatChanged(trends, since).map(({ trend }) => trend));
   const weightOf = (trend: Trend): number => {
     const { biomarker, sampleDate } = trend.latest;

@@ -24,7 +24,8 @@ const FIRST_FLAGS = 3;
 
 function Flags({ concerns, advice }: HealthOverview): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
-  const placeOf = (concern: Concern): number => concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
+  const placeOf = (concern: Concern): number =>
+    concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
   const shown = concerns.filter((concern) => showsAll || concern.urgent || placeOf(concern) < FIRST_FLAGS);
   return (
     <>

@@ -133,7 +133,8 @@ function labCell(trend: Trend, range: DateRange, { preferences, profile }: ViewC
   const latest = showPoint(trend.latest, scale);
   const before = lastSeen(trend, range.from);
   const target = targetIn(profile.targets?.[trend.key], trend, scale);
-  const dayOf = (date: string): string => (date.slice(0, 4) === range.to.slice(0, 4) ? formatShortDate : formatDate)(date);
+  const dayOf = (date: string): string =>
+    (date.slice(0, 4) === range.to.slice(0, 4) ? formatShortDate : formatDate)(date);
   const notes = dotted(
     dayOf(latest.sampleDate),
     whenTaken(latest),
@@ -159,7 +160,12 @@ function labCell(trend: Trend, range: DateRange, { preferences, profile }: ViewC
   return { markup, height: Math.max(lines * TYPE.line, SPARKLINE_WIDTH / 2) + TYPE.rowPadding };
 }
 
-export function labParts(trends: readonly Trend[], range: DateRange, context: ViewContext, width: number): Part[] {
+export function labParts(
+  trends: readonly Trend[],
+  range: DateRange,
+  context: ViewContext,
+  width: number,
+): Part[] {
   return Array.from({ length: Math.ceil(trends.length / LABS_IN_A_ROW) }, (_, index) => {
     const cells = trends
       .slice(index * LABS_IN_A_ROW, (index + 1) * LABS_IN_A_ROW)
