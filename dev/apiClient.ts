@@ -106,13 +106,14 @@ export class ApiClient {
     }
   }
 
-  /** As a reviewer, confirms every doubtful row and approves. */
+  /** As a reviewer, settles every doubt in the draft's favour and approves. */
   async approveLab(id: string): Promise<void> {
-    const review = await this.request<Review>('GET', `/lab-results/${id}`);
-    const biomarkers = review.biomarkers
-      .filter((row) => row.needsCheck)
-      .map((row) => ({ id: row.id, confirmed: true }));
-    if (biomarkers.length > 0) await this.request('PATCH', `/lab-results/${id}`, { biomarkers });
+    const { doubts, urgency } = await this.request<Review>('GET', `/lab-results/${id}`);
+    const change = {
+      settled: doubts.map((doubt) => doubt.id),
+      ...(doubts.some(({ kind }) => kind === 'urgency') && { urgency }),
+    };
+    if (doubts.length > 0) await this.request('PATCH', `/lab-results/${id}`, change);
     await this.request('POST', `/lab-results/${id}/approve`);
   }
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { referenceOf } from '@steadwell/domain/labs';
 import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
 
@@ -42,7 +42,14 @@ export function openFromQueue(page: Page, id: string) {
   return page.getByRole('button', { name: referenceOf(id) }).click();
 }
 
+/** On a phone. Approve waits until every row has been on screen. */
 export async function approve(page: Page) {
+  const button = page.getByRole('button', { name: 'Approve', exact: true });
+  await button.waitFor();
+  await page.mouse.move(195, 400);
+  await expect
+    .poll(() => page.mouse.wheel(0, 2000).then(() => button.isEnabled()), { intervals: [100] })
+    .toBe(true);
   await press(page, 'Approve');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Approve' }).click();
   await page.getByRole('heading', { name: 'Review queue' }).waitFor();

@@ -57,14 +57,18 @@ async function seedLongPlan(patient: ApiClient, { now, zone }: Clock) {
 }
 
 async function seedAwkwardLabs({ patient, reviewer }: DemoAccounts, sampleDate: string) {
-  async function submit(rows: readonly PrintedRow[], laboratory: string) {
-    const id = await patient.submitLab(await reportPdf({ rows, sampleDate, laboratory }), sampleDate);
+  async function submit(rows: readonly PrintedRow[], laboratory: string, fields = {}) {
+    const id = await patient.submitLab(await reportPdf({ rows, sampleDate, laboratory }), sampleDate, fields);
     await patient.waitForLab(id);
     return id;
   }
   const readyLab = await submit(AWKWARD_ROWS, 'Hill Road Laboratory');
   await reviewer.approveLab(readyLab);
+  const labBatch = crypto.randomUUID();
+  for (const laboratory of ['North Laboratory', 'South Laboratory'])
+    await submit(AWKWARD_ROWS, laboratory, { batchId: labBatch });
   return {
+    labBatch,
     readyLab,
     waitingLab: await submit(AWKWARD_ROWS, 'Mill Lane Laboratory'),
     failedLab: await submit([], 'Mill Lane Laboratory'),

@@ -1,11 +1,5 @@
 import type { Questionnaire, Template } from '@steadwell/domain/content';
-import {
-  type Biomarker,
-  DISCLAIMER,
-  type LabResult,
-  type QueueEntry,
-  type Review,
-} from '@steadwell/domain/labs';
+import { type Biomarker, DISCLAIMER, type LabResult, type QueueEntry } from '@steadwell/domain/labs';
 import { trendKeyOf } from '@steadwell/domain/trends';
 
 import { saveChanges } from '@/state/records';
@@ -14,6 +8,7 @@ import { receiveFromServer } from './account';
 import { fileStorage } from './memoryFileStorage';
 import { aPickedPdf } from './pickedFiles';
 import { savePlanWith } from './planItems';
+import { aReview, aReviewRow } from './labResults';
 import { idOf } from './testDevice';
 
 const STAMP = '2027-06-02T08:00:00.000Z';
@@ -56,37 +51,19 @@ const result: LabResult = {
   disclaimer: DISCLAIMER,
 };
 
-const review: Review = {
-  ...result,
-  status: 'in_review',
-  revision: 1,
-  amending: false,
-  reviewedAt: null,
-  reviewedBy: null,
-  printedDate: null,
-  patient: { sex: 'female', ageYears: 66, fasting: true, pregnant: null, comment: null, medicines: [] },
-  pageCount: 1,
-  fileKeys: [],
-  summary: '',
-  summaryEdited: false,
-  summarySecondLook: false,
-  biomarkers: [
-    {
-      ...glucose,
-      needsCheck: true,
-      checkReasons: ['The print is faint.'],
-      explanationEdited: false,
-      secondLook: false,
-      source: null,
-      earlier: [],
-    },
-  ],
-  removed: [],
-  disclaimer: DISCLAIMER,
-};
+const review = aReview({
+  id: result.id,
+  sampleDate: result.sampleDate,
+  biomarkers: [aReviewRow({ ...glucose, needsCheck: true })],
+  doubts: [{ id: 'faint', kind: 'row', rowId: glucose.id, message: 'The print is faint.' }],
+});
 
 const queued: QueueEntry = {
   ...review,
+  urgency: 'routine',
+  patientRef: 'a',
+  reportCount: 1,
+  awaitsAnswer: false,
   waitingSince: STAMP,
   critical: false,
   panels: [],
@@ -123,7 +100,7 @@ export async function fillAccount() {
     { kind: 'notes', save: { id: idOf(5), goalId: goal.id, body: 'Dizzy after lunch' } },
     { kind: 'measurements', save: { ...reading, id: idOf(6), goalId: goal.id } },
   ]);
-  await receiveFromServer('lab-results', [{ ...result, goalId: goal.id }]);
+  await receiveFromServer('lab-results', [{ ...result, goalId: goal.id, batchId: RESULT_ID }]);
   const template: Template = {
     id: idOf(7),
     problem: 'Blood pressure',
@@ -145,6 +122,7 @@ export async function fillAccount() {
     answers: {
       '/lab-results': [queued],
       [`/lab-results/${RESULT_ID}`]: review,
+      [`/lab-batches/${RESULT_ID}`]: { id: RESULT_ID, reports: [review], beingRead: 0 },
       '/questionnaires': [questionnaire],
       '/templates': [template],
     },

@@ -1,4 +1,10 @@
-import { type Biomarker, DISCLAIMER, type LabResult, type ReviewRow } from '@steadwell/domain/labs';
+import {
+  type Biomarker,
+  DISCLAIMER,
+  type LabResult,
+  type Review,
+  type ReviewRow,
+} from '@steadwell/domain/labs';
 
 import { idOf } from './testDevice';
 
@@ -57,4 +63,46 @@ export function aReadyResult(overrides: Partial<LabResult> = {}): LabResult {
 export function aReviewRow(overrides: Partial<ReviewRow> = {}): ReviewRow {
   const marks = { needsCheck: false, checkReasons: [], explanationEdited: false, secondLook: false };
   return { ...marks, source: null, earlier: [], ...aBiomarker(overrides) };
+}
+
+/** A report of one high glucose that waits for review, with nothing in doubt. */
+export function aReview(overrides: Partial<Review> = {}): Review {
+  return {
+    id: idOf(1),
+    status: 'in_review',
+    error: null,
+    revision: 0,
+    work: 'review',
+    amending: false,
+    amendments: [],
+    rechecks: [],
+    batchId: null,
+    reviewedAt: null,
+    reviewedBy: null,
+    reviewerName: null,
+    openedBy: null,
+    patientOpenedAt: null,
+    awaitsOpening: false,
+    sampleDate: '2027-01-04',
+    printedDate: null,
+    dateChoices: [],
+    patient: { sex: 'female', ageYears: 66, fasting: true, pregnant: null, comment: null, medicines: [] },
+    shared: null,
+    sendBacks: [],
+    thread: [],
+    fileKeys: [],
+    pageCount: 1,
+    doubts: [],
+    urgency: 'routine',
+    suggestedUrgency: 'routine',
+    dismissedFindings: [],
+    summary: 'One result is above its range.',
+    summaryEdited: false,
+    summarySecondLook: false,
+    note: '',
+    biomarkers: [aReviewRow()],
+    removed: [],
+    disclaimer: DISCLAIMER,
+    ...overrides,
+  };
 }

@@ -8,9 +8,9 @@ import { ContentEntity } from './features/content/content.entity';
 import { ContentMigration } from './features/content/content.migration';
 import { FileEntity } from './features/files/file.entity';
 import { StrayBlobEntity } from './features/files/strayBlob.entity';
-import { LabPictureEntity, LabResultEntity } from './features/labs/labResult.entity';
+import { LAB_ENTITIES } from './features/labs/labEntities';
 import { Labs1799300000000 } from './features/labs/labs.migration';
-import { ReviewLogEntity } from './features/labs/reviewLog';
+import { ReviewDeskMigration } from './features/labs/reviewDesk.migration';
 import { ReviewerEntity } from './features/reviewers/reviewer.entity';
 import { DeletedAccountEntity } from './features/rights/deletedAccount.entity';
 import { RecordEntity } from './features/sync/record.entity';
@@ -34,12 +34,17 @@ const entities = [
   FileEntity,
   StrayBlobEntity,
   ContentEntity,
-  LabResultEntity,
-  LabPictureEntity,
-  ReviewLogEntity,
+  ...LAB_ENTITIES,
 ];
 
 /** A released migration never changes: backups name the ones that they were made under. */
-const migrations = [CoreMigration, Labs1799300000000, ContentMigration, AccessMigration, EncryptionMigration];
+const migrations = [
+  CoreMigration,
+  Labs1799300000000,
+  ContentMigration,
+  AccessMigration,
+  EncryptionMigration,
+  ReviewDeskMigration,
+];
 
 export const SCHEMA: Schema = { entities, migrations };

@@ -8,10 +8,19 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { aDocument, aNote, REVIEWER, TestClient, useTestServer } from '.';
 import { STARTER_QUESTIONNAIRES } from '../src/features/content/starters/questionnaires';
 import { STARTER_TEMPLATES } from '../src/features/content/starters/templates';
-import { HIGH_GLUCOSE, NORMAL_SODIUM, SAMPLE_DATE, submitRows } from './support/labs';
+import {
+  HIGH_GLUCOSE,
+  NORMAL_SODIUM,
+  SAMPLE_DATE,
+  shareProfile,
+  submitFiles,
+  submitRows,
+  untilRead,
+} from './support/labs';
 import { plainRecords } from './support/plainRecords';
 
 const SECRET = 'Known to the owner alone';
+const FOR_REVIEWERS = 'Known to the owner and reviewers';
 const LATER = '2026-06-01T08:00:00.000Z';
 const server = useTestServer();
 
@@ -40,6 +49,7 @@ async function setScene() {
   const goal = { ...plainRecords('absent').goals, title: SECRET };
   await owner.push('notes', [note]);
   await owner.push('goals', [goal]);
+  await shareProfile(owner, { allergies: FOR_REVIEWERS });
   const photo = await owner.addDocument(await glucoseHeic(), { title: SECRET });
   const [result, unreadable] = [
     await submitRows(owner, [HIGH_GLUCOSE]),
@@ -47,7 +57,11 @@ async function setScene() {
   ];
   const tablet = await server.signIn(owner.email);
   const tabletId = (await tablet.get('/me/devices')).body[0].id;
-  return { owner, other, reviewer, tabletId, note, goal, photo, result, unreadable };
+  const batchId = randomUUID();
+  const batched = await submitRows(owner, [HIGH_GLUCOSE, NORMAL_SODIUM], { batchId, comment: FOR_REVIEWERS });
+  const empty = await submitFiles(owner, [Buffer.from('%PDF-1.3')]);
+  await untilRead(owner, empty.id);
+  return { owner, other, reviewer, tabletId, note, goal, photo, result, unreadable, empty, batchId, batched };
 }
 
 let scene: Awaited<ReturnType<typeof setScene>>;
@@ -57,7 +71,7 @@ beforeAll(async () => {
 
 /** Each step leaves things as the next one needs them. */
 function walk(): Step[] {
-  const { photo, result, unreadable } = scene;
+  const { photo, result, unreadable, empty, batchId, batched } = scene;
   const form = new FormData();
   form.append('file', new Blob(['%PDF-1.7']));
   const email = 'nobody@patients.example';
@@ -97,6 +111,36 @@ function walk(): Step[] {
     { route: 'GET /lab-results/:id/pages/:page', at: result.id, statuses: REVIEWERS },
     { route: 'GET /lab-results/:id/pages/:page/crops', at: result.id, statuses: REVIEWERS },
     { route: 'GET /lab-results/:id/log', at: result.id, statuses: REVIEWERS },
+    { route: 'GET /lab-queue', statuses: REVIEWERS },
+    { route: 'GET /lab-queue/waiting-time', statuses: ACCOUNTS(200) },
+    {
+      route: 'POST /lab-results/typed',
+      body: { ...result.request, values: [{ printedName: 'Urea', value: 5 }] },
+      statuses: OWNER(201),
+    },
+    {
+      route: 'PUT /lab-results/:id/sample-date',
+      at: result.id,
+      body: { sampleDate: SAMPLE_DATE },
+      statuses: OWNER(200),
+    },
+    {
+      route: 'POST /lab-results/:id/messages',
+      at: result.id,
+      body: { text: FOR_REVIEWERS },
+      statuses: [401, 404, 200, 200],
+    },
+    { route: 'POST /lab-results/:id/close', at: result.id, statuses: REVIEWERS },
+    { route: 'POST /lab-results/:id/opened', at: result.id, statuses: OWNER(200) },
+    { route: 'PUT /lab-results/:id/presence', at: result.id, statuses: REVIEWERS },
+    { route: 'DELETE /lab-results/:id/presence', at: result.id, statuses: [401, 403, 403, 204] },
+    { route: 'GET /lab-batches/:id', at: batchId, statuses: REVIEWERS },
+    {
+      route: 'POST /lab-batches/:id/approve',
+      at: batchId,
+      body: { revisions: { [batched.id]: 0 } },
+      statuses: [401, 403, 403, 204],
+    },
     { route: 'POST /lab-results/:id/approve', at: result.id, statuses: REVIEWERS },
     { route: 'PATCH /lab-results/:id', at: result.id, body: { summary: 'Amended' }, statuses: REVIEWERS },
     { route: 'POST /lab-results/:id/discard-amendment', at: result.id, statuses: REVIEWERS },
@@ -106,7 +150,7 @@ function walk(): Step[] {
       body: { reason: 'Blurred' },
       statuses: REVIEWERS,
     },
-    { route: 'POST /lab-results/:id/retry', at: unreadable.id, statuses: OWNER(200) },
+    { route: 'POST /lab-results/:id/retry', at: empty.id, statuses: OWNER(200) },
     { route: 'DELETE /lab-results/:id', at: result.id, statuses: OWNER(204) },
     { route: 'POST /auth/sign-out', statuses: ACCOUNTS(204) },
     { route: 'DELETE /me', statuses: ACCOUNTS(204) },
@@ -154,6 +198,28 @@ describe("an id that points into someone else's data", () => {
       const reply = await other.post('/lab-results', { id: randomUUID(), sampleDate: SAMPLE_DATE, ...ids });
       expect(reply.status, JSON.stringify(ids)).toBe(404);
     }
+  });
+});
+
+describe('a thread and what the patient shared', () => {
+  it('reach the owner and reviewers, and neither another patient nor a stranger', async () => {
+    const { owner, other, reviewer, batched, batchId } = scene;
+    const thread = [{ text: FOR_REVIEWERS }];
+
+    expect((await owner.get(batched.path)).body).toMatchObject({ thread });
+    expect((await reviewer.get(batched.path)).body).toMatchObject({
+      thread,
+      shared: { allergies: FOR_REVIEWERS },
+    });
+    expect([
+      (await other.get(batched.path)).status,
+      (await server.stranger.get(batched.path)).status,
+    ]).toEqual([404, 401]);
+    await expect(submitRows(other, [HIGH_GLUCOSE], { batchId })).rejects.toThrow('404');
+    const { receipt } = await submitRows(other, [HIGH_GLUCOSE], { replaces: batched.id });
+    expect(JSON.stringify([receipt, await other.pull()])).not.toMatch(
+      new RegExp(`${FOR_REVIEWERS}|${batched.id}`),
+    );
   });
 });
 
@@ -226,7 +292,7 @@ describe('the walk over every route', () => {
       ).toEqual(statuses);
       expect((await ask(new TestClient(server, 'made-up'))).status, route).toBe(statuses[0]);
       expect(JSON.stringify([byStranger, byOther]), route).not.toMatch(
-        new RegExp(`${SECRET}|${owner.userId}|${owner.email}`),
+        new RegExp(`${SECRET}|${FOR_REVIEWERS}|${owner.userId}|${owner.email}`),
       );
       expect(JSON.stringify(byReviewer), route).not.toContain(SECRET);
       if (path === '/auth/sign-out') {

@@ -4,8 +4,9 @@ import {
   type LabReceipt,
   type LabRequest,
   type LabResult,
-  type LabStatus,
+  type NewMessage,
 } from '@steadwell/domain/labs';
+import type { CalendarDate } from '@steadwell/domain/records';
 import { type Query, useQueries } from '@tanstack/react-query';
 
 import { labsApi } from '@/services/api/labsApi';
@@ -40,15 +41,15 @@ export function useStatusPolling(results: readonly LabResult[]): void {
     )
     .slice(0, MAX_POLLED_RESULTS);
   useQueries({
-    queries: polled.map(({ id, status }) => ({
+    queries: polled.map(({ id, status, updatedAt }) => ({
       queryKey: ['lab-status', id, status],
-      refetchInterval: ({ state }: Query<LabStatus>) =>
+      refetchInterval: ({ state }: Query<string>) =>
         isBeingRead(status) && !state.error ? QUICK_POLL_MS : SLOW_POLL_MS,
       notifyOnChangeProps: [],
       queryFn: async () => {
         const latest = await labsApi.get(id);
-        if (latest.status !== status) await runSync();
-        return latest.status;
+        if (latest.status !== status || latest.updatedAt > updatedAt) await runSync();
+        return latest.updatedAt;
       },
     })),
   });
@@ -64,6 +65,16 @@ export async function interpretDocuments(request: LabRequest): Promise<LabReceip
 
 export async function retryLabResult(id: string): Promise<void> {
   await labsApi.retry(id);
+  await runSync();
+}
+
+export async function askAboutResult(id: string, message: NewMessage): Promise<void> {
+  await labsApi.ask(id, message);
+  await runSync();
+}
+
+export async function answerSampleDate(id: string, sampleDate: CalendarDate): Promise<void> {
+  await labsApi.setSampleDate(id, { sampleDate });
   await runSync();
 }
 

@@ -1,11 +1,21 @@
-import { type ReportRow, UNREADABLE_REPORT } from '@steadwell/lab-reader';
 import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
+import { type Report, type ReportRow, UNREADABLE_REPORT } from '@steadwell/lab-reader';
 
-import { draftFromReport } from '../../src/features/labs/draft/draft';
+import type { Background } from '../../src/features/labs/draft/background';
+import { redraft } from '../../src/features/labs/draft/redraft';
+import { datingOf, firstDraft } from '../../src/features/labs/intake/firstDraft';
+import { splitReports } from '../../src/features/labs/intake/splitReports';
 
-export const NO_HISTORY = {
-  patient: { sex: null, ageYears: null, fasting: null, pregnant: null, comment: null, medicines: null },
-  earlier: [],
+const SAMPLE_DATE = '2026-03-02';
+
+export const NO_HISTORY: Background = {
+  sex: null,
+  birthDate: null,
+  details: {},
+  shared: null,
+  uploadDate: SAMPLE_DATE,
+  approved: [],
+  batch: [],
 };
 
 /** A high glucose, unless the overrides say otherwise. */
@@ -33,10 +43,24 @@ function aReadRow({ printedName = 'Glucose', unit = 'mmol/L', ...overrides }: Pa
   };
 }
 
+type ReadPage = Partial<Report['pages'][number]> & { rows: Partial<ReportRow>[] };
+
+export function aReadFile(...pages: ReadPage[]) {
+  const report: Report = {
+    ...UNREADABLE_REPORT,
+    pages: pages.map((page, index) => ({
+      number: index + 1,
+      sampleDate: null,
+      sampleDateChoices: [],
+      problem: null,
+      ...page,
+    })),
+    rows: pages.flatMap(({ rows }, index) => rows.map((row) => aReadRow({ ...row, page: index + 1 }))),
+  };
+  return { report, pictures: [] };
+}
+
 export function aDraft(...rows: Partial<ReportRow>[]) {
-  return draftFromReport(
-    { ...UNREADABLE_REPORT, pages: [], rows: rows.map(aReadRow) },
-    '2026-03-02',
-    NO_HISTORY,
-  );
+  const [pages = []] = splitReports([aReadFile({ rows })], SAMPLE_DATE);
+  return redraft(firstDraft(pages, datingOf(pages, SAMPLE_DATE, SAMPLE_DATE), []), NO_HISTORY);
 }

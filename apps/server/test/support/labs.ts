@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { PROFILE_ID } from '@steadwell/domain/records';
+import { DAY_MS } from '@steadwell/domain/time';
 import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
 import { vi } from 'vitest';
 
@@ -17,6 +19,23 @@ export const DOUBTFUL_CALCIUM = {
   flag: 'H',
 };
 export const SAMPLE_DATE = '2026-03-02';
+
+/** Only a recent sample has an urgency. */
+export function daysAgo(days: number) {
+  return new Date(Date.now() - days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function shareProfile(patient: TestClient, fields: object) {
+  return patient.push('profile', [
+    { id: PROFILE_ID, updatedAt: new Date().toISOString(), sharesWithReviewer: true, ...fields },
+  ]);
+}
+
+export async function queueEntryOf(reviewer: TestClient, id: string, list = 'in_review') {
+  return bodyOf(await reviewer.get(`/lab-results?status=${list}`)).find(
+    (entry: { id: string }) => entry.id === id,
+  );
+}
 
 export function untilRead(patient: TestClient, id: string) {
   return vi.waitUntil(

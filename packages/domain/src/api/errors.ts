@@ -20,6 +20,8 @@ export const ERROR_STATUSES = {
   file_missing: 404,
   conflict: 409,
   stale_edit: 409,
+  doubts_unsettled: 409,
+  sent_back: 409,
   deleted: 410,
   too_large: 413,
   account_full: 413,

@@ -34,6 +34,8 @@ export const biomarkerSchema = z.object({
   refHigh: z.number().nullable(),
   ...printedDetailFields,
   refText: z.string().nullable(),
+  /** What tells several results of one test on one day apart: "fasting", "2 h", "08:00". */
+  timing: z.string().optional(),
   flag: z.enum(FLAGS).nullable(),
   critical: z.boolean(),
   explanation: z.string(),
@@ -52,13 +54,15 @@ export type UnreadPage = z.infer<typeof unreadPageSchema>;
 /** A result as its patient sees it. The fields from `reviewedBy` on are there once it is ready. */
 export const labResultSchema = z.object({
   ...syncedFields,
-  documentId: idSchema,
+  /** Null for values that the patient typed. */
+  documentId: idSchema.nullable(),
   extraDocumentIds: z.array(idSchema),
   goalId: idSchema.nullable(),
   sampleDate: calendarDateSchema,
   fasting: z.boolean().nullable(),
   status: z.enum(LAB_STATUSES),
   error: z.string().nullable(),
+  fileName: z.string().optional(),
   submittedAt: timestampSchema.optional(),
   /** Shared by the reports that were sent together. */
   batchId: idSchema.optional(),

@@ -2,8 +2,13 @@ import { z } from 'zod';
 
 import { SEXES } from '../api';
 import { calendarDateSchema, idSchema, timestampSchema } from '../records';
+import { doubtSchema } from './doubt';
+import { findingSchema, interpretationSchema } from './findings';
 import { biomarkerSchema } from './labResult';
+import { sharedContextSchema } from './sharedContext';
 import { LAB_STATUSES } from './status';
+import { messageSchema } from './thread';
+import { urgencySchema } from './urgency';
 
 /** Where a row was printed. The box is in fractions of the page, and pages count on through a result's files. */
 const sourceSchema = z.object({
@@ -23,14 +28,80 @@ const reviewRowSchema = biomarkerSchema.extend({
   /** Why the reader was unsure. The reasons stay once the row is confirmed. */
   checkReasons: z.array(z.string()),
   explanationEdited: z.boolean(),
-  /** The result changed after its explanation was edited. This blocks approval too. */
+  /** The result changed after a reviewer wrote about it. This blocks approval too. */
   secondLook: z.boolean(),
-  /** Null for a row that a reviewer added. */
+  /** Null for a row that was typed. */
   source: sourceSchema.nullable(),
-  /** The patient's approved values of this test in this row's unit, newest first. */
+  /** The patient's earlier values of this test in this row's unit, newest first. */
   earlier: z.array(earlierValueSchema),
 });
 export type ReviewRow = z.infer<typeof reviewRowSchema>;
+
+/** What a result is waiting for. `unopened` is an urgent result that its patient has not opened. */
+export const WORK_KINDS = ['review', 'amendment', 'question', 'unopened'] as const;
+export type WorkKind = (typeof WORK_KINDS)[number];
+
+/** A result as a reviewer sees it. */
+export const reviewSchema = z.object({
+  id: idSchema,
+  status: z.enum(LAB_STATUSES),
+  error: z.string().nullable(),
+  /** Goes up with each change to the draft. */
+  revision: z.int(),
+  work: z.enum(WORK_KINDS).nullable(),
+  /** A ready result has changes that its patient can't see yet. */
+  amending: z.boolean(),
+  /** What the patient would be told of those changes. */
+  amendments: z.array(z.string()),
+  /** Approved findings that rested on an earlier value which has since been amended or deleted. */
+  rechecks: z.array(z.string()),
+  /** There while other reports wait to be approved with this one. */
+  batchId: idSchema.nullable(),
+  reviewedAt: timestampSchema.nullable(),
+  reviewedBy: idSchema.nullable(),
+  reviewerName: z.string().nullable(),
+  /** The address of a colleague who has it open. */
+  openedBy: z.string().nullable(),
+  patientOpenedAt: timestampSchema.nullable(),
+  awaitsOpening: z.boolean(),
+  sampleDate: calendarDateSchema,
+  printedDate: calendarDateSchema.nullable(),
+  /** What an ambiguous printed date may mean. */
+  dateChoices: z.array(calendarDateSchema),
+  patient: z.object({
+    sex: z.enum(SEXES).nullable(),
+    ageYears: z.int().nullable(),
+    fasting: z.boolean().nullable(),
+    pregnant: z.boolean().nullable(),
+    comment: z.string().nullable(),
+    medicines: z.array(z.string()).nullable(),
+  }),
+  /** Null without the patient's agreement. */
+  shared: sharedContextSchema.nullable(),
+  /** Why this patient's recent files were sent back. */
+  sendBacks: z.array(z.object({ at: timestampSchema, reviewerName: z.string(), reason: z.string() })),
+  thread: z.array(messageSchema),
+  fileKeys: z.array(z.string()),
+  pageCount: z.int(),
+  doubts: z.array(doubtSchema),
+  ...interpretationSchema.partial().shape,
+  suggestedUrgency: urgencySchema.nullable(),
+  dismissedFindings: z.array(findingSchema.pick({ id: true, title: true })),
+  summary: z.string(),
+  summaryEdited: z.boolean(),
+  summarySecondLook: z.boolean(),
+  note: z.string(),
+  biomarkers: z.array(reviewRowSchema),
+  removed: z.array(reviewRowSchema),
+  disclaimer: z.string(),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+/** The answer to a desk that says it still has a result on screen. It tells whether that copy is out of date. */
+export const presenceSchema = reviewSchema
+  .pick({ openedBy: true, revision: true, work: true })
+  .extend({ messageCount: z.int() });
+export type Presence = z.infer<typeof presenceSchema>;
 
 export const LOGGED_ACTIONS = [
   'opened',
@@ -40,6 +111,8 @@ export const LOGGED_ACTIONS = [
   'amended',
   'discarded',
   'sent_back',
+  'wrote',
+  'closed',
 ] as const;
 export type LoggedAction = (typeof LOGGED_ACTIONS)[number];
 
@@ -51,50 +124,6 @@ export const logEntrySchema = z.object({
   detail: z.string().nullable(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
-
-/** A result as a reviewer sees it. */
-export const reviewSchema = z.object({
-  id: idSchema,
-  status: z.enum(LAB_STATUSES),
-  error: z.string().nullable(),
-  /** Goes up with each change by a reviewer. */
-  revision: z.int(),
-  /** A ready result has changes that its patient can't see yet. */
-  amending: z.boolean(),
-  reviewedAt: timestampSchema.nullable(),
-  reviewedBy: idSchema.nullable(),
-  sampleDate: calendarDateSchema,
-  printedDate: calendarDateSchema.nullable(),
-  patient: z.object({
-    sex: z.enum(SEXES).nullable(),
-    ageYears: z.int().nullable(),
-    fasting: z.boolean().nullable(),
-    pregnant: z.boolean().nullable(),
-    comment: z.string().nullable(),
-    medicines: z.array(z.string()).nullable(),
-  }),
-  fileKeys: z.array(z.string()),
-  pageCount: z.int(),
-  summary: z.string(),
-  summaryEdited: z.boolean(),
-  summarySecondLook: z.boolean(),
-  biomarkers: z.array(reviewRowSchema),
-  removed: z.array(reviewRowSchema),
-  disclaimer: z.string(),
-});
-export type Review = z.infer<typeof reviewSchema>;
-
-export const queueEntrySchema = reviewSchema
-  .pick({ id: true, status: true, sampleDate: true, amending: true, reviewedAt: true })
-  .extend({
-    waitingSince: timestampSchema,
-    critical: z.boolean(),
-    panels: z.array(z.string()),
-    rowCount: z.int(),
-    outOfRangeCount: z.int(),
-    doubtfulCount: z.int(),
-  });
-export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
 /** Pictures travel as `data:` addresses, so that no cache on a reviewer's device keeps them. */
 export const pictureSchema = z.object({ uri: z.string(), width: z.int(), height: z.int() });

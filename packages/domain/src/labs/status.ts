@@ -9,11 +9,11 @@ export const STATUS_LABELS: Readonly<Record<LabStatus, string>> = {
   failed: 'Could not read results',
 };
 
-/** A ready result stays ready while it is amended. A reviewer who sends a file back fails it. */
+/** A ready result stays ready while it is amended. Sending a file back fails it, and a retaken photo has it read again. */
 const NEXT_STATUSES: Readonly<Record<LabStatus, readonly LabStatus[]>> = {
   pending: ['processing', 'failed'],
   processing: ['in_review', 'failed'],
-  in_review: ['ready', 'failed'],
+  in_review: ['ready', 'failed', 'pending'],
   ready: [],
   failed: ['pending'],
 };

@@ -7,7 +7,7 @@ import { space } from '../theme';
 
 export const TAB_BAR_HEIGHT = 64;
 export const PAGE_MAX_WIDTH = 640;
-const WIDE_PAGE_MAX_WIDTH = 1280;
+const WIDE_PAGE_MAX_WIDTH = 2000;
 
 /** How far a page scrolls before its large title is out of sight. */
 const TITLE_HEIGHT = 40;

@@ -1,4 +1,4 @@
-import { MAX_RESULT_FILES } from '@steadwell/domain/labs';
+import { MAX_UPLOAD_FILES } from '@steadwell/domain/labs';
 import { router, useNavigation } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
@@ -15,8 +15,8 @@ function sendTo(editor: '/labs/upload' | '/document/edit', count: number): void 
 
 function Destinations({ files, origin }: Arrival): ReactElement {
   const isSingle = files.length === 1;
-  const reportSize = Math.min(files.length, MAX_RESULT_FILES);
-  const together = `${reportSize < files.length ? 'The first' : 'These'} ${reportSize} files as one report`;
+  const reportSize = Math.min(files.length, MAX_UPLOAD_FILES);
+  const together = `${reportSize < files.length ? 'The first' : 'These'} ${reportSize} files`;
   return (
     <>
       {origin === 'recovered' && (

@@ -8,7 +8,7 @@ import { useLabEntries } from './useLabEntries';
 
 /** The Lab results section of a goal. */
 export function GoalLabResults({ goalId }: { readonly goalId: string }): ReactElement {
-  const { entries } = useLabEntries(goalId);
+  const { entries } = useLabEntries({ goalId });
   const upload = (): void => router.push({ pathname: '/labs/upload', params: { goalId } });
   return (
     <>

@@ -1,9 +1,15 @@
-import { type LabResult, panelsLabel, panelsOf, STATUS_LABELS } from '@steadwell/domain/labs';
+import {
+  type LabResult,
+  panelsLabel,
+  panelsOf,
+  STATUS_LABELS,
+  UNTITLED_REPORT,
+} from '@steadwell/domain/labs';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge, ListRow, ProgressBar } from '@/components';
-import { formatDate } from '@/core/format';
+import { dotted, formatDate } from '@/core/format';
 
 import { FlagCountBadges } from './FlagCountBadges';
 import { UPLOAD_LOOKS } from './uploadLooks';
@@ -14,9 +20,28 @@ interface LabEntryRowProps {
   readonly card?: boolean;
 }
 
-function subtitleOf({ status, biomarkers, amendedAt }: LabResult): string {
-  const label = amendedAt === undefined ? STATUS_LABELS[status] : 'Amended';
-  return biomarkers ? `${label} · ${panelsLabel(panelsOf(biomarkers))}` : label;
+/** The sample date, and until that is known the name of the file. */
+function titleOf(entry: LabEntry): string {
+  const { sampleDate, fileName } = 'upload' in entry ? (entry.upload.labRequest ?? {}) : entry.result;
+  const isDated = sampleDate && !('result' in entry && entry.result.undated);
+  return isDated ? formatDate(sampleDate) : (fileName ?? UNTITLED_REPORT);
+}
+
+function subtitleOf({ status, biomarkers, amendedAt, sentBack, progress }: LabResult): string {
+  if (sentBack) return 'Sent back';
+  return dotted(
+    amendedAt === undefined ? STATUS_LABELS[status] : 'Amended',
+    progress && progress.pageCount > 1 && `page ${progress.page} of ${progress.pageCount}`,
+    biomarkers && panelsLabel(panelsOf(biomarkers)),
+  );
+}
+
+/** What the patient can do to help a waiting result along. */
+function requestOf({ status, undated, unreadPages, thread }: LabResult): string | null {
+  if (status !== 'in_review') return null;
+  if (thread?.at(-1)?.from === 'reviewer') return 'The specialist has written';
+  if (undated) return 'Needs its sample date';
+  return unreadPages?.length ? 'A page could not be read' : null;
 }
 
 const STATUS_LOOKS = {
@@ -30,7 +55,7 @@ const STATUS_LOOKS = {
 export function LabEntryRow({ entry, card }: LabEntryRowProps): ReactElement {
   const row = {
     card,
-    title: formatDate(entry.sampleDate),
+    title: titleOf(entry),
     onPress: (): void => router.push(`/labs/${entry.id}`),
   };
   if ('upload' in entry) {
@@ -43,9 +68,11 @@ export function LabEntryRow({ entry, card }: LabEntryRowProps): ReactElement {
     );
   }
   const { result, isNew, isLost } = entry;
+  const request = requestOf(result);
   return (
     <ListRow {...row} {...STATUS_LOOKS[result.status]} subtitle={subtitleOf(result)}>
       {isLost && <Badge tone="caution" icon="cloud-offline-outline" label="No longer on the server" />}
+      {request !== null && <Badge tone="caution" icon="hand-left-outline" label={request} />}
       {result.biomarkers && (
         <FlagCountBadges rows={result.biomarkers}>
           {isNew && <Badge tone="action" label="New" />}

@@ -10,7 +10,7 @@ export function OriginalFiles({ result }: { readonly result: LabResult }): React
   const ids = [...new Set(documentIdsOf(result))].filter((id) =>
     records.some((document) => document.id === id),
   );
-  if (!loaded) return null;
+  if (!loaded || result.documentId === null) return null;
   if (ids.length === 0) return <Text variant="caption">The original was deleted from Records.</Text>;
   return (
     <Row wrap>

@@ -16,7 +16,7 @@ import { formatDate } from '@/core/format';
 import { goBack } from '@/core/navigation';
 import { cancelUpload, retryUpload, type Upload } from '@/state/uploads';
 
-import { DoNotWait, StatusLine } from './StatusLine';
+import { DoNotWait, StatusLine } from './waiting/StatusLine';
 import { UPLOAD_LOOKS } from './uploadLooks';
 
 async function askAndCancel(id: string): Promise<void> {
@@ -39,7 +39,11 @@ export function QueuedUpload({ upload }: { readonly upload: Upload }): ReactElem
   return (
     <Screen
       title="Lab result"
-      subtitle={labRequest && `Sample taken ${formatDate(labRequest.sampleDate)}`}
+      subtitle={
+        labRequest?.sampleDate
+          ? `Sample taken ${formatDate(labRequest.sampleDate)}`
+          : (labRequest?.fileName ?? undefined)
+      }
       backTo="/labs"
     >
       <Card role="status">

@@ -2,27 +2,28 @@ import type { LabResult } from '@steadwell/domain/labs';
 
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
-import { useLabNews } from '@/state/labNews';
+import { isReplaced, useLabNews } from '@/state/labNews';
 import { useLostResultIds, useStatusPolling } from '@/state/labResults';
 import { useRecords } from '@/state/records';
 import { type Upload, useUploads } from '@/state/uploads';
 
 /** A line in a list of results: one that the server has answered for, or an upload on its way there. */
-export type LabEntry = Pick<LabResult, 'id' | 'sampleDate'> &
+export type LabEntry = Pick<LabResult, 'id'> &
   (
     | { readonly upload: Upload }
     | { readonly result: LabResult; readonly isNew: boolean; readonly isLost: boolean }
   );
 
-function unfinishedThenNewest(a: LabResult, b: LabResult): number {
-  return (
-    Number(a.status === 'ready') - Number(b.status === 'ready') ||
-    b.sampleDate.localeCompare(a.sampleDate) ||
-    a.id.localeCompare(b.id)
-  );
+interface Belonging {
+  readonly goalId?: string | null;
+  readonly batchId?: string | null;
 }
 
-export function useLabEntries(goalId?: string): { entries: LabEntry[]; isLoading: boolean } {
+/** What is still open comes first, and then the newest sample. */
+export function useLabEntries({ goalId, batchId }: Belonging = {}): {
+  entries: LabEntry[];
+  isLoading: boolean;
+} {
   const { records, loaded } = useRecords('lab-results');
   const isFirstPull = useIsFirstSync();
   const news = useLabNews(useCurrentMinute());
@@ -30,18 +31,28 @@ export function useLabEntries(goalId?: string): { entries: LabEntry[]; isLoading
   const uploads = useUploads();
   useStatusPolling(records);
 
-  const belongs = (candidate: unknown): boolean => goalId === undefined || candidate === goalId;
-  const onTheirWay = uploads.flatMap((upload) => {
-    const { id, labRequest } = upload;
-    if (!labRequest || !belongs(labRequest.goalId) || records.some((result) => result.id === id)) return [];
-    return { id, sampleDate: labRequest.sampleDate, upload };
-  });
+  const belongs = (to: Belonging): boolean =>
+    (goalId ?? to.goalId) === to.goalId && (batchId ?? to.batchId) === to.batchId;
+  const isClosed = (result: LabResult): boolean => result.status === 'ready' || isReplaced(result, records);
+  const onTheirWay = uploads
+    .filter(
+      ({ id, labRequest }) =>
+        labRequest && belongs(labRequest) && !records.some((result) => result.id === id),
+    )
+    .map((upload) => ({ id: upload.id, upload }));
   const arrived = records
-    .filter((result) => belongs(result.goalId))
-    .sort(unfinishedThenNewest)
-    .map((result) => {
-      const { id, sampleDate } = result;
-      return { id, sampleDate, result, isNew: news.includes(result), isLost: lostIds.includes(id) };
-    });
+    .filter(belongs)
+    .sort(
+      (a, b) =>
+        Number(isClosed(a)) - Number(isClosed(b)) ||
+        b.sampleDate.localeCompare(a.sampleDate) ||
+        a.id.localeCompare(b.id),
+    )
+    .map((result) => ({
+      id: result.id,
+      result,
+      isNew: news.includes(result),
+      isLost: lostIds.includes(result.id),
+    }));
   return { entries: [...onTheirWay, ...arrived], isLoading: !loaded || isFirstPull };
 }

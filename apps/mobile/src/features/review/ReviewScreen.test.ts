@@ -1,9 +1,8 @@
-import { DISCLAIMER, type Review } from '@steadwell/domain/labs';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Alert } from 'react-native';
 
 import { signInForTest } from '../../../test/account';
-import { aReviewRow } from '../../../test/labResults';
+import { aReview, aReviewRow } from '../../../test/labResults';
 import { idOf } from '../../../test/testDevice';
 import { launchApp, settle } from '../../../test/wholeApp';
 
@@ -14,14 +13,32 @@ const DOUBTFUL = aReviewRow({
   checkReasons: ['The print is faint.'],
 });
 
-const REVIEW: Review = {
-  id: idOf(1),
-  status: 'in_review',
-  error: null,
-  revision: 0,
-  amending: false,
-  reviewedAt: null,
-  reviewedBy: null,
+const REVIEW = aReview({
+  shared: {
+    name: null,
+    phone: '555-0142',
+    conditions: ['Diabetes'],
+    allergies: null,
+    dueDate: null,
+    pregnancyEndedOn: null,
+    targets: [{ trendKey: 'glucose', name: 'Glucose', high: 8, unit: 'mmol/L' }],
+    medicines: [
+      {
+        name: 'Metformin',
+        dose: '500 mg',
+        schedule: 'Every day',
+        startDate: '2026-01-05',
+        endDate: null,
+        dosesTaken: 21,
+        adherencePercent: 75,
+      },
+    ],
+    homeReadings: [
+      { metric: 'blood_pressure', value: 142, value2: 91, unit: 'mmHg', takenAt: '2026-03-01T12:00:00.000Z' },
+    ],
+  },
+  thread: [{ id: idOf(9), at: '2026-03-09T10:00:00.000Z', from: 'patient', text: 'Tired lately' }],
+  doubts: [{ id: 'row', kind: 'row', rowId: DOUBTFUL.id, message: 'The print is faint.' }],
   sampleDate: '2026-03-09',
   printedDate: '2026-03-02',
   patient: {
@@ -32,15 +49,8 @@ const REVIEW: Review = {
     comment: null,
     medicines: ['Iron 65 mg'],
   },
-  fileKeys: [],
-  pageCount: 1,
-  summary: 'Two results are above their range.',
-  summaryEdited: false,
-  summarySecondLook: false,
   biomarkers: [aReviewRow(), DOUBTFUL],
-  removed: [],
-  disclaimer: DISCLAIMER,
-};
+});
 
 async function press(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -66,6 +76,19 @@ describe('the review screen', () => {
     ).toBeOnTheScreen();
     expect(screen.getByText('The print is faint.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  it('shows what the patient shared: conditions, doses really taken, targets, home readings and the comment', () => {
+    expect(screen.getByLabelText('Patient')).toHaveTextContent(
+      /555-0142.*Diabetes.*Metformin 500 mg.*75% taken.*Glucose up to 8 mmol\/L.*142\/91/,
+    );
+    expect(screen.getByText('Tired lately')).toBeOnTheScreen();
+  });
+
+  it('does not call a change saved that was not', async () => {
+    await press('Confirm: Urea');
+
+    expect(screen.getByText('2 results · Last change not saved')).toBeOnTheScreen();
   });
 
   it('keeps typed text when it could not be sent, and asks before dropping it', async () => {

@@ -1,1 +1,1 @@
-export { QueueNotice } from './QueueNotice';
+export { QueueNotice } from './queue/QueueNotice';

@@ -1,43 +1,39 @@
-import type { LabStatus, QueueEntry, Review, ReviewChange } from '@steadwell/domain/labs';
-import {
-  useIsMutating,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { Picture, Review, ReviewChange } from '@steadwell/domain/labs';
+import { useIsMutating, useMutation, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
-import { httpStatusOf } from '@/core/errors';
+import { isRefusal } from '@/core/errors';
 import { reviewApi, type ReviewStep } from '@/services/api/reviewApi';
 
-const QUEUE_KEY = 'review-queue';
+export const QUEUE_KEY = 'review-queue';
+export const BATCH_KEY = 'review-batch';
 
 /** Other people's results stay in memory only while a screen shows them, and never change there unasked. */
 export const WHILE_SHOWN = { staleTime: Infinity, gcTime: 0 } as const;
 
-export function useQueue(status: LabStatus, reference: string, pollMs: number): UseQueryResult<QueueEntry[]> {
-  return useQuery({
-    queryKey: [QUEUE_KEY, status, reference],
-    queryFn: () => reviewApi.queue(status, reference),
-    staleTime: 0,
-    refetchInterval: pollMs,
-  });
+/** The refusal shows that the server knows something that the screen doesn't. */
+export function isOutOfDate(error: unknown): boolean {
+  return isRefusal(error, 'stale_edit', 'doubts_unsettled', 'conflict');
 }
 
-export function useReview(id: string): UseQueryResult<Review> {
-  return useQuery({ ...WHILE_SHOWN, queryKey: ['review', id], queryFn: () => reviewApi.open(id) });
+export function reviewQuery(id: string, ahead = false): UseQueryOptions<Review> {
+  return { ...WHILE_SHOWN, queryKey: ['review', id], queryFn: () => reviewApi.open(id, ahead) };
 }
 
-interface ReviewSteps {
+export function pageQuery(id: string, page: number): UseQueryOptions<Picture> {
+  return { ...WHILE_SHOWN, queryKey: ['review-page', id, page], queryFn: () => reviewApi.page(id, page) };
+}
+
+export interface ReviewSteps {
   readonly take: (step: ReviewStep) => Promise<void>;
   readonly edit: (change: ReviewChange) => Promise<void>;
+  readonly saveState: 'saved' | 'saving' | 'failed';
 }
 
 /** Steps go out one after another, each naming the revision that the one before it returned. */
 export function useReviewSteps(shown: Review): ReviewSteps {
   const client = useQueryClient();
-  const queryKey = ['review', shown.id];
-  const { mutateAsync: take } = useMutation({
+  const { queryKey } = reviewQuery(shown.id);
+  const { mutateAsync: take, isError } = useMutation({
     mutationKey: queryKey,
     scope: { id: shown.id },
     gcTime: 0,
@@ -46,15 +42,17 @@ export function useReviewSteps(shown: Review): ReviewSteps {
         queryKey,
         await reviewApi.take(client.getQueryData<Review>(queryKey) ?? shown, step),
       );
-      void client.invalidateQueries({ queryKey: [QUEUE_KEY] });
+      if (step.action !== 'edit') void client.invalidateQueries({ queryKey: [QUEUE_KEY] });
+      // One report's edit redrafts the others of its batch.
+      await client.invalidateQueries({ queryKey: [BATCH_KEY] });
     },
     onError: (error) => {
-      if (httpStatusOf(error) === 409) void client.invalidateQueries({ queryKey });
+      if (!isOutOfDate(error)) return;
+      void client.invalidateQueries({ queryKey });
+      void client.invalidateQueries({ queryKey: [BATCH_KEY] });
     },
   });
-  return { take, edit: (body) => take({ action: 'edit', body }) };
-}
-
-export function useIsSaving({ id }: Review): boolean {
-  return useIsMutating({ mutationKey: ['review', id] }) > 0;
+  const isSaving = useIsMutating({ mutationKey: queryKey }) > 0;
+  const atRest = isError ? 'failed' : 'saved';
+  return { take, edit: (body) => take({ action: 'edit', body }), saveState: isSaving ? 'saving' : atRest };
 }

@@ -61,16 +61,21 @@ interface PickOptions {
   readonly multiple?: boolean;
   /** What the form already holds. It comes back with the photo, should the system end the app meanwhile. */
   readonly earlierPages?: readonly PickedFile[];
+  /** With this, a file that can't be used is left out alone, and this is told why. */
+  readonly onRefusal?: (problem: string) => void;
 }
 
 /** Empty if the user cancels. Rejects, in words for the user, if a file is too large or of another type. */
 export async function pickFiles(
   source: FileSource,
-  { multiple = false, earlierPages = [] }: PickOptions = {},
+  { multiple = false, earlierPages = [], onRefusal }: PickOptions = {},
 ): Promise<PickedFile[]> {
   noteEarlierPages(earlierPages);
   const choices = await { files: chooseFiles, camera: takePhoto, photos: choosePhotos }[source](multiple);
-  return Promise.all(choices.map((choice) => check(choice, choices.length > 1)));
+  if (!onRefusal) return Promise.all(choices.map((choice) => check(choice, choices.length > 1)));
+  const { files, problems } = await checkEach(choices);
+  for (const problem of problems) onRefusal(problem);
+  return [...files];
 }
 
 /** Files that reached the app with no form waiting for them. */
@@ -81,16 +86,18 @@ export interface Arrival {
   readonly problems: readonly string[];
 }
 
-async function arrivalOf(origin: Arrival['origin'], choices: readonly Choice[]): Promise<Arrival | null> {
-  if (choices.length === 0) return null;
+async function checkEach(choices: readonly Choice[]): Promise<Omit<Arrival, 'origin'>> {
   const checks = await Promise.allSettled(choices.map((choice) => check(choice, choices.length > 1)));
   return {
-    origin,
     files: checks.flatMap((checked) => (checked.status === 'fulfilled' ? checked.value : [])),
     problems: checks.flatMap((checked) =>
       checked.status === 'rejected' ? describeError(checked.reason) : [],
     ),
   };
+}
+
+async function arrivalOf(origin: Arrival['origin'], choices: readonly Choice[]): Promise<Arrival | null> {
+  return choices.length === 0 ? null : { origin, ...(await checkEach(choices)) };
 }
 
 /** What another app has shared with this one, once. */

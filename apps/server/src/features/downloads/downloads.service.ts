@@ -7,7 +7,7 @@ import type { Account } from '../auth/account';
 import type { FileEntity } from '../files/file.entity';
 import { FilesService, noSuchFile } from '../files/files.service';
 import { PictureProcess } from '../labs/reading/readerProcesses';
-import { ReviewService } from '../labs/review.service';
+import { ReviewAccessService } from '../labs/review/reviewAccess.service';
 
 @Injectable()
 export class DownloadsService {
@@ -18,7 +18,7 @@ export class DownloadsService {
     private readonly files: FilesService,
     private readonly rates: RateLimitsService,
     private readonly pictures: PictureProcess,
-    private readonly reviews: ReviewService,
+    private readonly reviews: ReviewAccessService,
   ) {}
 
   async original(caller: Account, fileKey: string): Promise<StreamableFile> {

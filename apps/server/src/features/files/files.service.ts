@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { Injectable, Logger, NotFoundException, type OnApplicationBootstrap } from '@nestjs/common';
@@ -20,7 +19,6 @@ import { FileEntity } from './file.entity';
 
 export const WRONG_STORE =
   "A file that the database lists can't be read. Check DATA_DIR and the S3_ settings: all processes must share one store.";
-const COLUMN_LABEL = 'column';
 
 export function noSuchFile(): NotFoundException {
   return new NotFoundException('This file is not on the server.', {
@@ -56,11 +54,16 @@ export class FilesService implements OnApplicationBootstrap {
     return !sample || this.isIntact(sample);
   }
 
-  /** A document may name any key, so a file is only ever looked up together with its owner. */
+  /** A document may name any key, so a file is looked up together with its owner. */
   async find(...args: Managed<[ownerId: string, fileKey: string]>): Promise<FileEntity | null> {
     const [ownerId, fileKey] = unmanaged<[string, string]>(args);
     const key = idSchema.safeParse(fileKey).data;
     return key ? this.files.findOneBy({ userId: ownerId, key }) : null;
+  }
+
+  /** Whoever owns it. The caller must then prove a right to it. */
+  findByKey(key: string): Promise<FileEntity | null> {
+    return this.files.findOneBy({ key });
   }
 
   listOf(userId: string): Promise<FileEntity[]> {
@@ -78,15 +81,6 @@ export class FilesService implements OnApplicationBootstrap {
         () => true,
         () => false,
       );
-  }
-
-  /** Encrypts bytes that another module keeps in its own table. */
-  seal(bytes: Uint8Array): Promise<Buffer> {
-    return buffer(seal(Readable.from([bytes]), this.settings, COLUMN_LABEL));
-  }
-
-  open(sealed: Uint8Array): Promise<Buffer> {
-    return buffer(unseal(Readable.from([sealed]), this.settings, COLUMN_LABEL));
   }
 
   async contentOf({ key, userId }: FileEntity): Promise<Bytes> {

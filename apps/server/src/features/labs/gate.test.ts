@@ -4,10 +4,16 @@ import { reportPdf } from '@steadwell/lab-reader/testing';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../test';
-import { CRITICAL_POTASSIUM, HIGH_GLUCOSE, SAMPLE_DATE, submitRows } from '../../../test/support/labs';
+import {
+  CRITICAL_POTASSIUM,
+  daysAgo,
+  HIGH_GLUCOSE,
+  SAMPLE_DATE,
+  submitRows,
+} from '../../../test/support/labs';
 
 const server = useTestServer();
-const HEALTH_DATA = /potassium|glucose|mmol|"(biomarkers|flag|critical|summary|explanation|uri)"/i;
+const HEALTH_DATA = /potassium|glucose|mmol|"(biomarkers|flag|critical|urgency|summary|explanation|uri)"/i;
 let reviewer;
 
 beforeAll(async () => {
@@ -18,7 +24,7 @@ beforeAll(async () => {
 async function routesOf(id) {
   const { paths } = (await reviewer.get('/openapi.json')).body;
   return Object.entries(paths)
-    .filter(([path]) => path.startsWith('/lab-results') || path === '/sync')
+    .filter(([path]) => /^\/lab-(?!catalogue)/.test(path) || path === '/sync')
     .flatMap(([path, methods]) =>
       Object.keys(methods).map((method) => [
         method.toUpperCase(),
@@ -36,13 +42,14 @@ describe('before approval', () => {
     const owner = await server.signIn(email);
     const { id, path, request } = await submitRows(owner, [CRITICAL_POTASSIUM, HIGH_GLUCOSE], {
       status: 'ready',
+      sampleDate: daysAgo(1),
     });
     expect(JSON.stringify((await reviewer.get(path)).body)).toMatch(HEALTH_DATA);
     const routes = await routesOf(id);
     expect(routes.length).toBeGreaterThan(10);
 
     for (const [method, url] of routes) {
-      for (const body of [request, { ...request, id: randomUUID(), reason: 'Why not' }]) {
+      for (const body of [request, { ...request, id: randomUUID(), reason: 'Why not', text: 'Any news?' }]) {
         const reply = await owner.request(method, url, method === 'GET' ? undefined : body);
         expect(JSON.stringify(reply.body), `${method} ${url}`).not.toMatch(HEALTH_DATA);
       }

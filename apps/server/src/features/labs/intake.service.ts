@@ -1,26 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 import type { Sex } from '@steadwell/domain/api';
+import { documentIdsOf, type LabResult } from '@steadwell/domain/labs';
+import { addDays } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
-import { DataSource, type EntityManager } from 'typeorm';
 
-import { MailService } from '../../platform/mail/mail.service';
 import { Settings } from '../../platform/settings/settings';
-import { UserEntity } from '../accounts/user.entity';
-import { draftFromReport } from './draft/draft';
+import { ProfileService } from '../profile/profile.service';
+import { ChartService } from './chart/chart.service';
+import { RedraftingService } from './chart/redrafting.service';
+import type { Draft } from './draft/draft';
+import { redraft } from './draft/redraft';
+import { unreadPagesOf } from './draft/release';
 import { reword } from './draft/reword';
-import type { LabResultEntity } from './labResult.entity';
-import { BEING_READ, LabStore, setDraft, setStatus } from './labStore.service';
-import { URGENT_REVIEW_MAIL } from './mails';
+import { datingOf, firstDraft } from './intake/firstDraft';
+import { datesOf, splitReports, type UploadedPage } from './intake/splitReports';
 import { PagesService } from './pages.service';
-import { loadHistory } from './patientHistory';
-import { joinReports } from './reading/joinReports';
 import { CAUSES } from './reading/readingFailure';
 import type { FileReading } from './reading/tasks';
+import { DocumentTitlesService } from './store/documentTitles.service';
+import { LabResultsRepository } from './store/labResults.repository';
+import { BEING_READ, LabStore } from './store/labStore.service';
+import { NameMatchesRepository } from './store/nameMatches.repository';
+import { dateOf, newResult, setStatus, type StoredResult } from './store/storedResult';
 
 const REWORDING_TIME_MS = 30_000;
 
 /** One attempt at reading one result's files. */
-export type LabJob = Pick<LabResultEntity, 'id' | 'userId' | 'attempt'>;
+export type LabJob = Pick<StoredResult, 'id' | 'userId' | 'attempt'>;
 
 export interface FilesToRead extends LabJob {
   readonly fileKeys: readonly string[];
@@ -29,6 +37,50 @@ export interface FilesToRead extends LabJob {
     readonly sex: Sex | null;
     readonly birthDate: CalendarDate | null;
     readonly pregnant: boolean | null;
+    readonly dueDate: CalendarDate | null;
+  };
+}
+
+/** One of the reports that an upload turned out to hold. */
+interface Part {
+  readonly pages: readonly UploadedPage[];
+  readonly draft: Draft;
+}
+
+/** A typed date can speak for one report only. */
+function dated(
+  { details, submittedAt }: StoredResult,
+  pages: readonly UploadedPage[],
+  isAlone: boolean,
+): ReturnType<typeof datingOf> {
+  return datingOf(pages, isAlone ? details.request.sampleDate : null, dateOf(submittedAt));
+}
+
+/** A further report of the same upload, as a result of its own. */
+function offshootOf(
+  { userId, details, fileKeys, fingerprint, submittedAt }: StoredResult,
+  { pages }: Part,
+): StoredResult {
+  const request = { ...details.request, id: randomUUID(), comment: null, sampleDate: null };
+  const sources = { fileKeys, fingerprint: `${fingerprint}/${datesOf(pages).join()}` };
+  return { ...newResult(userId, request, sources, submittedAt), status: 'processing' };
+}
+
+/** Narrows a result to the files and pages of its own report, and puts it in review. */
+function assign(result: StoredResult, { pages, draft }: Part): void {
+  const { details, fileKeys, fingerprint } = result;
+  const isUsed = (_: string, index: number): boolean => pages.some(({ fileIndex }) => fileIndex === index);
+  const [documentId = null, ...extraDocumentIds] = documentIdsOf(details.request).filter(isUsed);
+  setStatus(result, 'in_review');
+  details.request = { ...details.request, documentId, extraDocumentIds };
+  details.pages = pages.map(({ fileIndex, number }) => ({ fileKey: fileKeys[fileIndex] ?? '', number }));
+  details.undated = draft.undated;
+  details.unreadPages = unreadPagesOf(draft);
+  result.fileKeys = fileKeys.filter(isUsed);
+  result.sampleDate = draft.sampleDate;
+  result.draft = {
+    ...draft,
+    sentBackFor: details.sendBacks.findLast((sent) => sent.fingerprint === fingerprint)?.reason,
   };
 }
 
@@ -36,80 +88,123 @@ export interface FilesToRead extends LabJob {
 @Injectable()
 export class IntakeService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly results: LabResultsRepository,
     private readonly store: LabStore,
+    private readonly charts: ChartService,
+    private readonly redrafting: RedraftingService,
+    private readonly matches: NameMatchesRepository,
     private readonly pages: PagesService,
-    private readonly mail: MailService,
+    private readonly titles: DocumentTitlesService,
+    private readonly profiles: ProfileService,
     private readonly settings: Settings,
   ) {}
 
   /** Null where the result was deleted, finished or retried meanwhile. */
   async begin(job: LabJob): Promise<FilesToRead | null> {
-    const result = await this.ifStillWanted(job, async (wanted, manager) => {
+    const result = await this.ifStillWanted(job, async (wanted) => {
       if (wanted.status === 'processing') return;
       setStatus(wanted, 'processing');
-      await this.store.saveAndPublish(manager, wanted);
+      await this.store.saveAndPublish(wanted);
     });
     if (!result) return null;
-    const { sex, birthDate } = await this.dataSource.manager.findOneByOrFail(UserEntity, { id: job.userId });
-    const pregnant = result.request.pregnant ?? null;
-    return { ...job, fileKeys: result.fileKeys, patient: { sex, birthDate, pregnant } };
+    const {
+      sex = null,
+      birthDate = null,
+      pregnancy,
+      sharesWithReviewer,
+    } = await this.profiles.of(job.userId);
+    const pregnant = result.details.request.pregnant ?? null;
+    const dueDate = (sharesWithReviewer && pregnancy?.dueDate) || null;
+    return { ...job, fileKeys: result.fileKeys, patient: { sex, birthDate, pregnant, dueDate } };
   }
 
   /** False once the result is no longer wanted. */
-  progress(job: LabJob, _progress: { page: number; pageCount: number }): Promise<boolean> {
-    return this.whileWanted(job, () => Promise.resolve());
+  async progress(job: LabJob, progress: LabResult['progress']): Promise<boolean> {
+    const result = await this.ifStillWanted(job, (wanted) => {
+      wanted.details.progress = progress;
+      return this.store.saveAndPublish(wanted);
+    });
+    return result !== null;
   }
 
   async finish(job: LabJob, files: readonly FileReading[], stopping: AbortSignal): Promise<void> {
-    const report = joinReports(files);
-    if (report.rows.length === 0) return this.fail(job, CAUSES.noResults);
-    const read = await this.ifStillWanted(job, () => Promise.resolve());
-    if (!read) return;
-    const { llm } = this.settings;
-    const drafted = draftFromReport(
-      report,
-      read.sampleDate,
-      await loadHistory(this.dataSource.manager, read),
-    );
-    const draft = llm ? await reword(drafted, { ...llm, timeLimitMs: REWORDING_TIME_MS }, stopping) : drafted;
+    const upload = await this.results.findOne({ id: job.id, userId: job.userId });
+    if (!upload) return;
+    // It is already tomorrow somewhere.
+    const reports = splitReports(files, addDays(dateOf(upload.submittedAt), 1));
+    if (reports.length === 0) return this.fail(job, CAUSES.noResults);
 
-    await this.ifStillWanted(job, async (result, manager) => {
-      setStatus(result, 'in_review');
-      setDraft(result, draft);
-      result.pageCounts = files.map((file) => file.pageCount);
-      await this.store.saveAndPublish(manager, result);
-      await this.pages.keepPictures(manager, result, files);
-      if (result.critical) await this.alertReviewers(manager, result);
-    });
+    const parts: Part[] = [];
+    for (const pages of reports) {
+      const read = firstDraft(
+        pages,
+        dated(upload, pages, reports.length === 1),
+        documentIdsOf(upload.details.request),
+      );
+      parts.push({ pages, draft: await this.reworded(upload, await this.matches.proposeIn(read), stopping) });
+    }
+    await this.ifStillWanted(job, (result) => this.sendToReview(result, parts, files));
   }
 
   async fail(job: LabJob, cause: string): Promise<void> {
-    await this.ifStillWanted(job, async (result, manager) => {
+    await this.ifStillWanted(job, (result) => {
       setStatus(result, 'failed', cause);
-      await this.store.saveAndPublish(manager, result);
+      return this.store.saveAndPublish(result);
     });
   }
 
   /** Runs `work` in a transaction that holds the result. False, with nothing done, once it is no longer wanted. */
-  async whileWanted(job: LabJob, work: (manager: EntityManager) => Promise<void>): Promise<boolean> {
-    return (await this.ifStillWanted(job, (_, manager) => work(manager))) !== null;
+  async whileWanted(job: LabJob, work: () => Promise<void>): Promise<boolean> {
+    return (await this.ifStillWanted(job, work)) !== null;
   }
 
-  private async alertReviewers(manager: EntityManager, { userId }: LabResultEntity): Promise<void> {
-    // A reviewer who is this result's patient must not learn of a critical value before approval.
-    const patient = await manager.findOneByOrFail(UserEntity, { id: userId });
-    for (const to of this.settings.reviewerEmails.filter((email) => email !== patient.email)) {
-      await this.mail.enqueue(manager, { userId, to, ...URGENT_REVIEW_MAIL });
+  /** A language model is slow, so it works before the lock is taken. Later drafting keeps what still holds. */
+  private async reworded(upload: StoredResult, draft: Draft, stopping: AbortSignal): Promise<Draft> {
+    const { llm } = this.settings;
+    if (!llm) return draft;
+    const background = await this.charts.backgroundOf(upload, { sampleDate: draft.sampleDate });
+    return reword(redraft(draft, background), { ...llm, timeLimitMs: REWORDING_TIME_MS }, stopping);
+  }
+
+  private async sendToReview(
+    upload: StoredResult,
+    parts: readonly Part[],
+    files: readonly FileReading[],
+  ): Promise<void> {
+    const { userId, details } = upload;
+    const pictures = new Map(upload.fileKeys.map((key, index) => [key, files[index]?.pictures ?? []]));
+    if (parts.length > 1) {
+      upload.batchId ??= details.request.batchId ?? upload.id;
+      details.request = { ...details.request, batchId: upload.batchId };
     }
+
+    const results: StoredResult[] = [];
+    // The upload's own result is narrowed last, since the others start as copies of it.
+    for (const part of parts.toReversed()) {
+      const result = part === parts[0] ? upload : offshootOf(upload, part);
+      if (result !== upload && (await this.results.count({ userId, fingerprint: result.fingerprint })) > 0)
+        continue;
+      // The patient may have sent the date while the files were being read.
+      assign(result, { ...part, draft: { ...part.draft, ...dated(upload, part.pages, parts.length === 1) } });
+      results.push(result);
+    }
+
+    const chart = await this.charts.load(userId, results);
+    for (const result of results) {
+      result.draft &&= redraft(result.draft, chart(result));
+      await this.store.saveAndPublish(result);
+      await this.pages.keepPictures(result, pictures);
+    }
+    await this.titles.nameByDate(results);
+    if (upload.batchId !== null) await this.redrafting.reassessWaiting(userId);
   }
 
   private ifStillWanted(
     { id, userId, attempt }: LabJob,
-    work: (result: LabResultEntity, manager: EntityManager) => Promise<void>,
-  ): Promise<LabResultEntity | null> {
-    return this.store.withLock({ id, userId, attempt, status: BEING_READ }, async (result, manager) => {
-      if (result) await work(result, manager);
+    work: (result: StoredResult) => Promise<void>,
+  ): Promise<StoredResult | null> {
+    return this.store.withResult({ id, userId, attempt, status: BEING_READ }, async (result) => {
+      if (result) await work(result);
       return result;
     });
   }

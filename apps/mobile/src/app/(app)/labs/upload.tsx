@@ -1,1 +1,1 @@
-export { UploadScreen as default } from '@/features/labs/UploadScreen';
+export { UploadScreen as default } from '@/features/labs/upload/UploadScreen';

@@ -1,1 +1,1 @@
-export { QueueScreen as default } from '@/features/review/QueueScreen';
+export { QueueScreen as default } from '@/features/review/queue/QueueScreen';

@@ -1,5 +1,4 @@
 import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
 
 import { JobsService } from '../../../platform/jobs/jobs.service';
 import { Settings } from '../../../platform/settings/settings';
@@ -21,7 +20,6 @@ const JOB_ATTEMPTS = 25;
 @Injectable()
 export class ReadingService implements OnModuleInit {
   constructor(
-    private readonly dataSource: DataSource,
     private readonly intake: IntakeService,
     private readonly textProcess: TextProcess,
     private readonly ocrProcess: OcrProcess,
@@ -40,13 +38,9 @@ export class ReadingService implements OnModuleInit {
     }
   }
 
-  async enqueue(
-    manager: EntityManager,
-    { id, userId, attempt }: LabJob,
-    queue: Queue = 'lab-text',
-  ): Promise<void> {
+  async enqueue({ id, userId, attempt }: LabJob, queue: Queue = 'lab-text'): Promise<void> {
     const job: LabJob = { id, userId, attempt };
-    await this.jobs.enqueue(manager, queue, job);
+    await this.jobs.enqueue(queue, job);
   }
 
   private async run(job: LabJob, queue: Queue, stopping: AbortSignal): Promise<void> {
@@ -55,7 +49,7 @@ export class ReadingService implements OnModuleInit {
     try {
       const readings = await this.read(wanted, queue, stopping);
       if (readings) await this.intake.finish(job, readings, stopping);
-      else await this.intake.whileWanted(job, (manager) => this.enqueue(manager, job, 'lab-ocr'));
+      else await this.intake.whileWanted(job, () => this.enqueue(job, 'lab-ocr'));
     } catch (error) {
       if (error instanceof ReadingFailure) return this.intake.fail(job, error.message);
       if (error instanceof NotFoundException) return this.intake.fail(job, CAUSES.fileGone);
@@ -92,7 +86,7 @@ export class ReadingService implements OnModuleInit {
   }
 
   private async findFile({ userId }: LabJob, key: string): Promise<FileEntity> {
-    const file = await this.files.find(this.dataSource.manager, userId, key);
+    const file = await this.files.find(userId, key);
     if (!file) throw new NotFoundException();
     return file;
   }

@@ -1,6 +1,6 @@
 import { UnprocessableEntityException } from '@nestjs/common';
 
-export const MAX_RESULT_PAGES = 50;
+export const MAX_RESULT_PAGES = 100;
 
 export const CAUSES = {
   noResults:

@@ -1,0 +1,1 @@
+export { BatchReviewScreen as default } from '@/features/review/batch/BatchReviewScreen';

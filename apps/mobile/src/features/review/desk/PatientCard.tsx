@@ -1,0 +1,69 @@
+import type { Review } from '@steadwell/domain/labs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, IconButton, Row, space, Text } from '@/components';
+import { dotted, formatCount, formatDate } from '@/core/format';
+
+import { sharedRemarks } from './sharedWords';
+
+const SEX_WORDS = { female: 'Female', male: 'Male', other: 'Other sex' } as const;
+
+function describePatient({ sex, ageYears, pregnant }: Review['patient']): string {
+  const age = ageYears === null ? 'age unknown' : formatCount(ageYears, 'year');
+  return `${sex === null ? 'Sex unknown' : SEX_WORDS[sex]}, ${ageYears === 0 ? 'under a year' : age}${pregnant ? ', pregnant' : ''}`;
+}
+
+function describeSample({ sampleDate, doubts, patient: { fasting } }: Review): string {
+  const isUndated = doubts.some(({ kind }) => kind === 'undated');
+  const taken = isUndated ? 'Sample date unknown' : `Sample taken ${formatDate(sampleDate)}`;
+  if (fasting === null) return taken;
+  return `${taken}, ${fasting ? 'fasting' : 'not fasting'}`;
+}
+
+interface PatientCardProps {
+  readonly review: Review;
+  readonly onEditDate?: () => void;
+}
+
+/** The patient as they were when the sample was taken. */
+export function PatientCard({ review, onEditDate }: PatientCardProps): ReactElement {
+  const { shared } = review;
+  const contact = dotted(shared?.name, shared?.phone);
+  return (
+    <Card role="group" aria-label="Patient" style={styles.card}>
+      <Row>
+        <Column grow style={styles.who}>
+          <Text variant="heading">{describePatient(review.patient)}</Text>
+          <Text variant="caption">{describeSample(review)}</Text>
+          {contact !== '' && (
+            <Text variant="caption" color="text" selectable>
+              {contact}
+            </Text>
+          )}
+        </Column>
+        {onEditDate && (
+          <IconButton
+            icon="calendar-outline"
+            variant="tinted"
+            label="Change the sample date"
+            onPress={onEditDate}
+          />
+        )}
+      </Row>
+      {sharedRemarks(review).map(({ label, lines }) => (
+        <Text key={label} variant="caption" color="text">
+          <Text
+            variant="caption"
+            color="text"
+            weight="bold"
+          >{`${label}:${lines.length > 1 ? '\n' : ' '}`}</Text>
+          {lines.join('\n')}
+        </Text>
+      ))}
+      {shared === null && <Text variant="caption">The patient has not shared their profile and plan.</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 6, padding: space.md }, who: { gap: 0 } });

@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+import { isAtLeast, isBeingRead, isSameDay, LAB_STATUSES } from '@steadwell/domain/labs';
+import { DataSource, In } from 'typeorm';
+
+import { Clock } from '../../../platform/clock';
+import { SyncService } from '../../sync/sync.service';
+import { LabMailService } from '../mail/labMail.service';
+import { URGENT_REVIEW_MAIL } from '../mail/mails';
+import { LabResultsRepository, type ResultsWhere } from './labResults.repository';
+import { patientView } from './patientView';
+import type { StoredResult } from './storedResult';
+import { workOf } from './work';
+
+export const BEING_READ = In(LAB_STATUSES.filter(isBeingRead));
+
+/** Every change to a result goes through here, one at a time for each patient across all servers. */
+@Injectable()
+export class LabStore {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly results: LabResultsRepository,
+    private readonly sync: SyncService,
+    private readonly mail: LabMailService,
+    private readonly clock: Clock,
+  ) {}
+
+  withPatient<Answer>(userId: string, work: () => Promise<Answer>): Promise<Answer> {
+    return this.dataSource.transaction(async () => {
+      await this.results.lockPatient(userId);
+      return work();
+    });
+  }
+
+  withResult<Answer>(
+    where: ResultsWhere,
+    work: (result: StoredResult | null) => Promise<Answer>,
+  ): Promise<Answer> {
+    return this.withPatient(where.userId, async () => work(await this.results.findOne(where)));
+  }
+
+  /** For a reviewer's work in progress, of which the patient's devices learn nothing. */
+  async saveUnseen(result: StoredResult): Promise<void> {
+    await this.placeInQueue(result);
+    await this.results.save(result);
+  }
+
+  async saveAndPublish(result: StoredResult): Promise<void> {
+    result.updatedAt = new Date(Math.max(this.clock.now().getTime(), result.updatedAt.getTime() + 1));
+    await this.saveUnseen(result);
+    await this.sync.publish(result.userId, 'lab-results', patientView(result));
+  }
+
+  /** Done on every save, so that work can't turn urgent by any way that alerts nobody. */
+  private async placeInQueue(result: StoredResult): Promise<void> {
+    const now = this.clock.now();
+    const { work, urgency } = workOf(result);
+    // A new report has been waiting since its upload.
+    if (work !== result.work && work !== 'review') result.waitingSince = now;
+
+    if (work === null || work === 'unopened' || !isSameDay(urgency)) {
+      result.urgentSince = null;
+      result.operatorAlerted = false;
+    } else if (result.urgentSince === null || !isAtLeast(result.urgency, urgency)) {
+      result.urgentSince ??= now;
+      result.reviewersAlertedAt = now;
+      await this.mail.toReviewers([result], URGENT_REVIEW_MAIL);
+    }
+    result.work = work;
+    result.urgency = urgency;
+  }
+}
