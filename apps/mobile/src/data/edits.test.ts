@@ -134,6 +134,11 @@ test('a new device has the recent ticks after one request, and knows that older 
 
   expect(await (await added.restart()).all('plan-actions')).toMatchObject([{ id: idOf(1) }]);
   expect(actionsCompleteFrom(added.engine.position)).toBe('2027-04-23');
+  added.repliesLeft = 1;
+  added.engine.hurryActionsSince('2026-11-01');
+  await expect(added.sync()).rejects.toThrow('lost');
+  expect(await added.all('plan-actions')).toHaveLength(2);
+  expect(actionsCompleteFrom(added.engine.position)).toBe('2026-11-01');
   added.repliesLeft = Infinity;
   await added.sync();
   expect(actionsCompleteFrom(added.engine.position)).toBe('0000');

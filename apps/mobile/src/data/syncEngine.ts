@@ -4,16 +4,17 @@ import { checkClock, correctedTime, type ClockCheck } from '@steadwell/domain/sy
 import { DAY_MS } from '@steadwell/domain/time';
 
 import type { QueuedChange } from './outbox';
-import { spanOfDays } from './periods';
-import { POSITION_KEY, positionSchema, type Position } from './position';
+import { ALL_TIME, spanOfDays } from './periods';
+import { actionsCompleteFrom, POSITION_KEY, positionSchema, type Position } from './position';
 import { Pusher, type Rejection } from './pusher';
 import type { RecordStore } from './recordStore';
 import type { Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 import type { SyncStore } from './syncStore';
 
-/** A new device fetches this many days of ticks ahead of the rest of its history. */
+/** A new device fetches this many days of ticks ahead of the rest of its history, and more on request. */
 const RECENT_DAYS = 45;
+const MOST_DAYS_AHEAD = 400;
 
 /** A record that other devices keep changing in between waits for the next run. */
 const MAX_ROUNDS = 4;
@@ -32,6 +33,7 @@ interface SyncParts {
  */
 export class SyncEngine {
   private readonly pusher: Pusher;
+  private wantedSince = ALL_TIME.last;
 
   private constructor(
     private readonly parts: SyncParts,
@@ -68,10 +70,19 @@ export class SyncEngine {
     this.pusher.forgetRejections();
   }
 
+  /** Lets the ticks from this UTC day on jump the queue of a first pull, as a counted supply needs. */
+  hurryActionsSince(day: string): void {
+    if (day < this.wantedSince && day >= this.dayBefore(MOST_DAYS_AHEAD)) this.wantedSince = day;
+  }
+
+  private dayBefore(days: number): string {
+    return spanOfDays(new Date(this.parts.now().getTime() - days * DAY_MS)).first;
+  }
+
   /** Ticks are stored before their items, so that no dose shows as missed for want of them. */
   private async pullCurrent(): Promise<Position> {
-    const { remote, shelf, signal, now } = this.parts;
-    const actionsSince = spanOfDays(new Date(now().getTime() - RECENT_DAYS * DAY_MS)).first;
+    const { remote, shelf, signal } = this.parts;
+    const actionsSince = this.dayBefore(RECENT_DAYS);
     const { changes, ...answer } = await this.timed(() => remote.pullCurrent(actionsSince, signal));
     await this.apply(changes.filter(({ record }) => record !== 'plan-items'));
     const position = await this.moveTo({
@@ -86,10 +97,19 @@ export class SyncEngine {
     return position;
   }
 
+  private async pullWanted(position: Position): Promise<Position> {
+    const actionsSince = this.wantedSince;
+    const { changes, epoch } = await this.parts.remote.pullCurrent(actionsSince, this.parts.signal);
+    if (epoch !== position.epoch) return position;
+    await this.apply(changes);
+    return this.moveTo({ ...position, actionsSince });
+  }
+
   private async pull(start: Position): Promise<Position> {
     const { setAsideCount } = this.parts.shelf;
     let position = start.setAsideCount === setAsideCount ? start : { ...start, setAsideCount, cursor: null };
     for (;;) {
+      if (this.wantedSince < actionsCompleteFrom(position)) position = await this.pullWanted(position);
       const { changes, more, ...answer } = await this.fetchPage(position.cursor);
       if (answer.epoch !== position.epoch) return this.recoverFromRestore(answer.epoch);
       const labResultIds = await this.apply(changes);

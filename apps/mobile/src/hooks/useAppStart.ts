@@ -5,7 +5,7 @@ import { reportError } from '@/services/crashReports';
 import { useAlertRoute } from '@/state/alertAnswers';
 import { resumeDrafts } from '@/state/drafts';
 import { prepareForOffline } from '@/state/offline';
-import { restoreSession } from '@/state/session';
+import { askAfterEndedToken, restoreSession } from '@/state/session';
 import { SIGNED_OUT, useSession } from '@/state/sessionStore';
 import { keepReminding, keepSyncing, onEnteringOrLeaving } from '@/state/upkeep';
 
@@ -22,7 +22,7 @@ export function useAppStart(): void {
   const route = useAlertRoute((request) => request.route);
 
   useEffect(() => {
-    const restore = (): void => void restoreSession().catch(fallBackToSignIn);
+    const restore = (): void => void restoreSession().then(askAfterEndedToken, fallBackToSignIn);
     restore();
     // iOS can start the app before the phone's first unlock, when its files can't be read.
     return onEnteringOrLeaving(restore);

@@ -6,7 +6,7 @@ import { startCrashReports } from '@/services/crashReports';
 
 import { catchUpInBackground, handleAlertEvent } from './alertAnswers';
 import { followDisplaySettings } from './display';
-import { restoreSession } from './session';
+import { askAfterEndedToken, restoreSession } from './session';
 import { sendUploads } from './uploads';
 
 // This runs on import, ahead of the router: the system also starts the app with no screen at all.
@@ -21,4 +21,5 @@ runPeriodically(async () => {
   await restoreSession();
   await catchUpInBackground();
   await sendUploads();
+  await askAfterEndedToken();
 });

@@ -71,6 +71,7 @@ export function useRecord<Kind extends PulledKind>(
 export function useActionMonths(from?: Date, to?: Date): { months: ActionMonths; loaded: boolean } {
   const span = spanOfDays(from, to);
   const sync = useSession(({ account }) => account?.sync);
+  useEffect(() => sync?.hurryActionsSince(span.first), [sync, span.first]);
   const haveArrived = useStored(() => span.first >= actionsCompleteFrom(sync?.position), false);
   const loaded = useLoaded('plan-actions', span) && haveArrived;
   return { months: useStored((store) => store.actionMonths(), NO_MONTHS), loaded };

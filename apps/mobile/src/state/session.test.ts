@@ -15,7 +15,15 @@ import { reminderScheduler } from '../../test/recordingScheduler';
 import { idOf, noteChange } from '../../test/testDevice';
 import { loadRecords, saveChanges } from './records';
 import { refreshReminders } from './reminders';
-import { beginSession, deleteAccount, refreshProfile, restoreSession, signOut, useSession } from './session';
+import {
+  askAfterEndedToken,
+  beginSession,
+  deleteAccount,
+  refreshProfile,
+  restoreSession,
+  signOut,
+  useSession,
+} from './session';
 import { runSync } from './sync';
 import { saveTrendChoice } from './trendChoices';
 import { queueUpload, sendUploads } from './uploads';
@@ -178,6 +186,14 @@ test.each(['account_deleted', 'device_revoked'] as const)(
     expect([await readToken(), reminderScheduler.pending.size]).toEqual([null, 0]);
   },
 );
+
+test('a device whose token had ended before the account was deleted is cleared too', async () => {
+  await meetRefusedToken();
+  api.defaults.adapter = (request) => Promise.reject(refusal(401, 'Gone.', request, 'account_deleted'));
+  await askAfterEndedToken();
+  await restoreSession();
+  expect([await deviceStore.keys(), reminderScheduler.pending.size]).toEqual([['cleared'], 0]);
+});
 
 test('a clearing that was cut short is finished at the next launch', async () => {
   await writeClearing('device_revoked');

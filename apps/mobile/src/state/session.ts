@@ -139,6 +139,11 @@ export async function refreshProfile(): Promise<void> {
   await adoptProfile(await accountApi.fetchProfile());
 }
 
+/** A device whose token has ended syncs no more, but must still learn if it is to clear itself. */
+export async function askAfterEndedToken(): Promise<void> {
+  if (useSession.getState().expired) await accountApi.fetchProfile().catch(() => undefined);
+}
+
 /** The reason is stored first, so that a clearing that is cut short is finished at the next launch. */
 async function clear(clearedBecause: ClearingCode | null, profile: Profile | null): Promise<void> {
   useSession.getState().account?.close();
