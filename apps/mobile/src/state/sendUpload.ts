@@ -108,3 +108,20 @@ export async function sendUpload(upload: QueuedUpload, attempt: Attempt): Promis
   await runSync();
   return receipt;
 }
+
+/** Takes back what the attempts at a cancelled upload had got done. */
+export async function undoUpload(
+  { records }: Account,
+  { id, documents, labRequest }: QueuedUpload,
+): Promise<void> {
+  await records.load('documents');
+  const saved = documents.filter((document) => records.get('documents', document.id));
+  if (saved.length === 0) return;
+  await saveChanges(saved.map((document) => ({ kind: 'documents', remove: document.id })));
+  // The result exists only if an answer was lost. Should this fail too, it shows up in the list and can be deleted there.
+  if (labRequest)
+    labsApi.delete(id).then(
+      () => runSync(),
+      () => undefined,
+    );
+}

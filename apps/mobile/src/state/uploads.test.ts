@@ -116,6 +116,17 @@ test('a refusal is shown in the server’s words, and waits for the user to retr
   expect([uploads(), ownCopies(), (await loadRecords('documents')).length]).toEqual([[], [], 1]);
 });
 
+test('a cancelled upload leaves no document, and no result whose answer was lost', async () => {
+  jest.spyOn(labsApi, 'submit').mockRejectedValue(noConnection());
+  const deletion = jest.spyOn(labsApi, 'delete').mockRejectedValue(noConnection());
+  const id = await upload({ documents: [aPickedPdf()], labRequest: LAB });
+  expect(await loadRecords('documents')).toHaveLength(1);
+
+  await cancelUpload(id);
+
+  expect([await loadRecords('documents'), deletion.mock.calls]).toEqual([[], [[id]]]);
+});
+
 test('progress counts the bytes of all files of an upload', async () => {
   const seen = new Set<number | undefined>();
   const stop = useUploadQueue.subscribe((queue) => seen.add(queue.uploads[0]?.progress));

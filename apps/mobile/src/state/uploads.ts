@@ -14,7 +14,7 @@ import {
 import { otherTabs } from '@/services/otherTabs';
 
 import { isOnline } from './connection';
-import { sendUpload } from './sendUpload';
+import { sendUpload, undoUpload } from './sendUpload';
 import { connectedAccount, currentAccount } from './sessionStore';
 
 /** Refusals that the same request would meet again. Anything else is worth another try. */
@@ -159,7 +159,9 @@ export function retryUpload(id: string): void {
 export async function cancelUpload(id: string): Promise<void> {
   const upload = findUpload(id);
   attempts.get(id)?.abort();
-  if (upload) await remove(currentAccount(), upload);
+  if (!upload) return;
+  await remove(currentAccount(), upload);
+  await undoUpload(currentAccount(), upload);
 }
 
 /** Lists what is stored, which another tab may have added to or sent. */

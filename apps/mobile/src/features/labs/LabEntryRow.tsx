@@ -12,7 +12,7 @@ import { Badge, ListRow, ProgressBar } from '@/components';
 import { dotted, formatDate } from '@/core/format';
 
 import { FlagCountBadges } from './FlagCountBadges';
-import { UPLOAD_LOOKS } from './uploadLooks';
+import { uploadLook } from './uploadLooks';
 import type { LabEntry } from './useLabEntries';
 
 interface LabEntryRowProps {
@@ -60,7 +60,7 @@ export function LabEntryRow({ entry, card }: LabEntryRowProps): ReactElement {
   };
   if ('upload' in entry) {
     const { status, progress } = entry.upload;
-    const { label, icon, tone } = UPLOAD_LOOKS[status];
+    const { label, icon, tone } = uploadLook(entry.upload);
     return (
       <ListRow {...row} subtitle={label} icon={icon} tone={tone}>
         {status === 'uploading' && <ProgressBar value={progress} label="Upload progress" />}

@@ -17,12 +17,12 @@ import { goBack } from '@/core/navigation';
 import { cancelUpload, retryUpload, type Upload } from '@/state/uploads';
 
 import { DoNotWait, StatusLine } from './waiting/StatusLine';
-import { UPLOAD_LOOKS } from './uploadLooks';
+import { uploadLook } from './uploadLooks';
 
 async function askAndCancel(id: string): Promise<void> {
   const isSure = await confirm({
     title: 'Cancel this upload?',
-    message: 'The report will not be read.',
+    message: 'The report will not be read, or kept in Records.',
     confirmLabel: 'Cancel upload',
     cancelLabel: 'Keep it',
     destructive: true,
@@ -34,8 +34,8 @@ async function askAndCancel(id: string): Promise<void> {
 
 /** A report that is still on its way from this device. */
 export function QueuedUpload({ upload }: { readonly upload: Upload }): ReactElement {
-  const { id, status, progress, error, labRequest } = upload;
-  const { label, icon, tone, detail } = UPLOAD_LOOKS[status];
+  const { id, status, progress, labRequest } = upload;
+  const { label, icon, tone, detail } = uploadLook(upload);
   return (
     <Screen
       title="Lab result"
@@ -53,7 +53,7 @@ export function QueuedUpload({ upload }: { readonly upload: Upload }): ReactElem
             <Text variant="heading" role="heading">
               {label}
             </Text>
-            <Text color="textSecondary">{status === 'failed' ? (error ?? detail) : detail}</Text>
+            <Text color="textSecondary">{detail}</Text>
           </Column>
         </Row>
         {status === 'uploading' && <ProgressBar value={progress} label="Upload progress" />}

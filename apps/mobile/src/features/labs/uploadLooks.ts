@@ -8,7 +8,7 @@ interface UploadLook {
   readonly tone: Tone;
 }
 
-export const UPLOAD_LOOKS: Readonly<Record<Upload['status'], UploadLook>> = {
+const UPLOAD_LOOKS: Readonly<Record<Upload['status'], UploadLook>> = {
   waiting: {
     label: 'Waiting for connection',
     detail: 'Your report is saved on this device, and is sent as soon as the app is back online.',
@@ -28,3 +28,10 @@ export const UPLOAD_LOOKS: Readonly<Record<Upload['status'], UploadLook>> = {
     tone: 'error',
   },
 };
+
+export function uploadLook({ status, error }: Upload): UploadLook {
+  const look = UPLOAD_LOOKS[status];
+  if (error === null) return look;
+  if (status === 'failed') return { ...look, detail: error };
+  return { ...look, label: error, detail: 'Your report is saved on this device, and the app keeps trying.' };
+}
