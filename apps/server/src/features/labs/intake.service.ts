@@ -32,6 +32,8 @@ export type LabJob = Pick<StoredResult, 'id' | 'userId' | 'attempt'>;
 
 export interface FilesToRead extends LabJob {
   readonly fileKeys: readonly string[];
+  /** These same files have been read before, and gave nothing. */
+  readonly thorough: boolean;
   /** Settles which of several printed ranges applies. */
   readonly patient: {
     readonly sex: Sex | null;
@@ -115,7 +117,7 @@ export class IntakeService {
     } = await this.profiles.of(job.userId);
     const pregnant = result.details.request.pregnant ?? null;
     const dueDate = (sharesWithReviewer && pregnancy?.dueDate) || null;
-    return { ...job, fileKeys: result.fileKeys, patient: { sex, birthDate, pregnant, dueDate } };
+    return { ...job, fileKeys: result.fileKeys, thorough: result.details.isRetry ?? false, patient: { sex, birthDate, pregnant, dueDate } };
   }
 
   /** False once the result is no longer wanted. */

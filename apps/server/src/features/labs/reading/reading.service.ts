@@ -64,7 +64,7 @@ export class ReadingService implements OnModuleInit {
     stopping: AbortSignal,
   ): Promise<FileReading[] | null> {
     const options = {
-      thorough: wanted.attempt > 1,
+      thorough: wanted.thorough,
       textOnly: queue === 'lab-text',
       modelDir: this.settings.ocrModelDir,
     };

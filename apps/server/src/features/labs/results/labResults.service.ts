@@ -46,7 +46,7 @@ export class LabResultsService {
       if (result.status !== 'failed') throw wrongStatus(result);
       if (result.details.sentBack)
         throw new ApiException('sent_back', 'A specialist sent this file back. Please upload another file.');
-      await this.readAgain(result);
+      await this.readAgain(result, true);
     });
   }
 
@@ -95,11 +95,12 @@ export class LabResultsService {
     await this.reading.enqueue(result);
   }
 
-  async readAgain(result: StoredResult): Promise<void> {
+  async readAgain(result: StoredResult, isRetry: boolean): Promise<void> {
     if (result.status === 'failed') result.waitingSince = this.clock.now();
     if (!isBeingRead(result.status)) setStatus(result, 'pending');
     if (result.draft) revise(result, null);
     result.details.unreadPages = undefined;
+    result.details.isRetry = isRetry;
     result.attempt += 1;
     await this.read(result);
   }

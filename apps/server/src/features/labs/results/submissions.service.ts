@@ -146,7 +146,8 @@ export class SubmissionsService {
   }
 
   private async takeFiles(result: StoredResult, sources: Sources, details: SampleDetails): Promise<void> {
-    const { request } = result.details;
+    const { request, sentBack } = result.details;
+    const isRetry = result.status === 'failed' && !sentBack && result.fingerprint === sources.fingerprint;
     this.takeComment(result, details);
     result.fileKeys = sources.fileKeys;
     result.fingerprint = sources.fingerprint;
@@ -158,7 +159,7 @@ export class SubmissionsService {
         : request;
     result.details.request = { ...kept, ...sources.documents };
     await this.own.takeDetails(result, details);
-    await this.own.readAgain(result);
+    await this.own.readAgain(result, isRetry);
   }
 
   private takeComment(result: StoredResult, { id, comment }: SampleDetails): void {

@@ -33,6 +33,7 @@ export interface Details extends Pick<
   request: Request;
   /** Page `n` of the result is the place at `n - 1`. */
   pages: PagePlace[];
+  isRetry?: boolean;
   thread: Message[];
   /** The patient has asked something that no reviewer has answered. */
   hasQuestion?: boolean;
