@@ -103,8 +103,9 @@ export async function sendUpload(upload: QueuedUpload, attempt: Attempt): Promis
   await recordDocuments(await sendFiles(upload, attempt), attempt);
   const receipt = await requestResult(upload, attempt);
   if (!receipt) return null;
-  const spare = upload.documents.filter(({ id }) => !documentIdsOf(receipt).includes(id));
-  await saveChanges(spare.map(({ id }) => ({ kind: 'documents', remove: id })));
+  // A receipt that names some of them is the first of several results, and the others have the rest.
+  const areSpare = !upload.documents.some(({ id }) => documentIdsOf(receipt).includes(id));
+  if (areSpare) await saveChanges(upload.documents.map(({ id }) => ({ kind: 'documents', remove: id })));
   await runSync();
   return receipt;
 }

@@ -117,7 +117,12 @@ export class IntakeService {
     } = await this.profiles.of(job.userId);
     const pregnant = result.details.request.pregnant ?? null;
     const dueDate = (sharesWithReviewer && pregnancy?.dueDate) || null;
-    return { ...job, fileKeys: result.fileKeys, thorough: result.details.isRetry ?? false, patient: { sex, birthDate, pregnant, dueDate } };
+    return {
+      ...job,
+      fileKeys: result.fileKeys,
+      thorough: result.details.isRetry ?? false,
+      patient: { sex, birthDate, pregnant, dueDate },
+    };
   }
 
   /** False once the result is no longer wanted. */

@@ -122,17 +122,25 @@ describe('a lab result', () => {
   });
 
   it('names a photo that gave nothing to both people, and takes a new one in its place', async () => {
-    const [first, second] = await Promise.all([HIGH_GLUCOSE, NORMAL_SODIUM].map(async (row) => pngOf(await reportPdf({ rows: [row] }))));
+    const [first, second] = await Promise.all(
+      [HIGH_GLUCOSE, NORMAL_SODIUM].map(async (row) => pngOf(await reportPdf({ rows: [row] }))),
+    );
     const { id, path } = await submitFiles(ann, [first, await sharp(second).blur(14).toBuffer()]);
     const named = [{ page: 2, message: expect.stringContaining('Nothing was read from page 2') }];
 
     expect((await untilRead(ann, id)).unreadPages).toMatchObject(named);
-    expect((await reviewer.post(`${path}/approve`)).body).toMatchObject({ statusCode: 409, message: named[0].message });
+    expect((await reviewer.post(`${path}/approve`)).body).toMatchObject({
+      statusCode: 409,
+      message: named[0].message,
+    });
 
     expect((await submitFiles(ann, [second], { replaces: id })).id).toBe(id);
 
     expect((await untilRead(ann, id)).unreadPages).toEqual([]);
-    expect((await reviewer.get(path)).body).toMatchObject({ pageCount: 2, biomarkers: [{ value: 7.1 }, { value: 140 }] });
+    expect((await reviewer.get(path)).body).toMatchObject({
+      pageCount: 2,
+      biomarkers: [{ value: 7.1 }, { value: 140 }],
+    });
   });
 
   it('is finished after a restart in the middle of reading', async () => {

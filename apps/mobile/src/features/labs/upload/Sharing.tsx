@@ -2,7 +2,7 @@ import { conditionNames, type HealthProfile } from '@steadwell/domain/records';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow, showFailure, SwitchRow, Text } from '@/components';
+import { ListRow, showFailure, SwitchRow, Text } from '@/components';
 import { formatList } from '@/core/format';
 import { editProfile, useHealthProfile } from '@/state/profile';
 
@@ -17,7 +17,7 @@ export function SharingSwitch(): ReactElement {
   return (
     <SwitchRow
       label="Share my profile and medicines"
-      hint="The specialist then also sees your health profile with its name and phone number, your medicines and the doses you took, and recent home readings. We remember your choice."
+      hint="With your name and phone number, the doses you took and recent home readings. We remember your choice."
       value={sharesWithReviewer === true}
       onChange={(shares) => void editProfile({ sharesWithReviewer: shares }).catch(showFailure)}
     />
@@ -29,15 +29,16 @@ export function ProfileOffer({ isFirst }: { readonly isFirst: boolean }): ReactE
   const missing = missingFrom(useHealthProfile()).filter((part) => isFirst || part !== 'conditions');
   if (!isFirst && missing.length === 0) return null;
   return (
-    <ListGroup>
+    <>
       <ListRow
+        card
         icon="person-outline"
         title={missing.length > 0 ? `Add your ${formatList(missing)}` : 'Check your health profile'}
         subtitle="Optional. It helps the specialist judge your results."
         onPress={() => router.push('/profile/edit')}
       />
       {isFirst && <SharingSwitch />}
-    </ListGroup>
+    </>
   );
 }
 

@@ -104,6 +104,7 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
           <Chip
             role="checkbox"
             label="As printed"
+            icon={date.value === null ? 'checkmark' : undefined}
             selected={date.value === null}
             onPress={() => date.onChange(null)}
           />
@@ -129,4 +130,4 @@ export function UploadScreen(): ReactElement {
   return <UploadForm document={document} goalId={goal?.id} replaces={replaces} />;
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 }, asPrinted: { paddingBottom: 3 } });
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 }, asPrinted: { paddingBottom: 7 } });

@@ -102,6 +102,7 @@ export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps):
   const { names, cells } = useMemo(() => gridOf(reports), [reports]);
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const [width, height] = [COLUMN_WIDTH * scale, (MIN_TARGET + 1) * scale];
+  const seeUpTo = (right: number): void => onSeen(Math.floor((right + space.sm) / width));
   const line = [styles.line, { height }];
 
   function renderColumn(report: Review): ReactElement {
@@ -157,9 +158,9 @@ export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps):
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         renderItem={({ item }) => renderColumn(item)}
         scrollEventThrottle={32}
-        onLayout={({ nativeEvent: { layout } }) => onSeen(Math.round(layout.width / width))}
+        onLayout={({ nativeEvent: { layout } }) => seeUpTo(layout.width)}
         onScroll={({ nativeEvent }) =>
-          onSeen(Math.round((nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width) / width))
+          seeUpTo(nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width)
         }
       />
     </View>

@@ -1,22 +1,10 @@
 import type { BatchReview, Review } from '@steadwell/domain/labs';
-import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Column,
-  confirm,
-  EmptyState,
-  ErrorState,
-  Row,
-  Screen,
-  showFailure,
-  showToast,
-  SkeletonList,
-} from '@/components';
+import { Banner, Button, Column, EmptyState, ErrorState, Row, Screen, SkeletonList } from '@/components';
 import { describeError, isRefusal } from '@/core/errors';
 import { formatCount, formatDate } from '@/core/format';
 import { goBack } from '@/core/navigation';
@@ -31,10 +19,9 @@ import { ThreadCard } from '../desk/ThreadCard';
 import { usePresence } from '../desk/usePresence';
 import { PageSheet } from '../original/PageSheet';
 import { DeskSheets } from '../sheets/DeskSheets';
-import { BATCH_KEY, isOutOfDate, QUEUE_KEY, WHILE_SHOWN } from '../useReview';
+import { BATCH_KEY, WHILE_SHOWN } from '../useReview';
+import { BatchApproval } from './BatchApproval';
 import { BatchGrid } from './BatchGrid';
-
-const leave = (): void => goBack('/review');
 
 /** What one report of the batch needs said or settled, and its sheets. */
 function Member({ review, sheet, openSheet }: Pick<Desk, 'review' | 'sheet' | 'openSheet'>): ReactElement {
@@ -65,75 +52,27 @@ function Batch({
   readonly reload: () => void;
 }): ReactElement {
   const { reports, beingRead } = batch;
-  const client = useQueryClient();
   const grid = useRef<FlatList<Review>>(null);
   const [open, setOpen] = useState<{ id: string; sheet: OpenSheet | null }>();
   const [seenCount, setSeenCount] = useState(0);
   const colleague = (usePresence(newest) ?? newest).openedBy;
-  const isSaving = useIsMutating() > 0;
-  const doubts = reports.flatMap(({ id, doubts: own }) => own.map(({ rowId }) => ({ id, rowId })));
-  const unseenCount = reports.length - seenCount;
-  const approval = useMutation({
-    mutationFn: () => reviewApi.approveBatch(batch),
-    onSuccess: () => {
-      void client.invalidateQueries({ queryKey: [QUEUE_KEY] });
-      leave();
-      showToast('Approved and sent to the patient');
-    },
-    onError: (error) => {
-      showFailure(error);
-      if (isOutOfDate(error)) reload();
-    },
-  });
-
-  async function approve(): Promise<void> {
-    const rowCount = reports.reduce((sum, { biomarkers }) => sum + biomarkers.length, 0);
-    const message = `The patient gets ${formatCount(rowCount, 'result')} with explanations, and one summary.`;
-    if (
-      await confirm({
-        title: `Approve ${formatCount(reports.length, 'report')}?`,
-        message,
-        confirmLabel: 'Approve',
-      })
-    )
-      approval.mutate();
-  }
-
-  function footer(): ReactElement {
-    const { id, rowId } = doubts.find((doubt) => doubt.rowId !== undefined) ?? {};
-    if (doubts.length > 0) {
-      const check = (): void => setOpen(id && rowId ? { id, sheet: { name: 'row', rowId } } : undefined);
-      return (
-        <Button
-          variant="tinted"
-          icon="eye-outline"
-          label={`${doubts.length} to check before you approve`}
-          disabled={!rowId}
-          onPress={check}
-        />
-      );
-    }
-    if (unseenCount > 0) {
-      const showMore = (): void =>
-        grid.current?.scrollToIndex({ index: Math.max(0, seenCount - 1), animated: false });
-      return (
-        <Button
-          variant="tinted"
-          icon="arrow-forward"
-          label={`${formatCount(unseenCount, 'report')} not seen yet`}
-          onPress={showMore}
-        />
-      );
-    }
-    return <Button icon="checkmark" label="Approve all" busy={isSaving} onPress={approve} />;
-  }
+  const showMore = (): void => grid.current?.scrollToIndex({ index: seenCount, animated: false });
+  const footer = (
+    <BatchApproval
+      batch={batch}
+      unseenCount={reports.length - seenCount}
+      onShowMore={showMore}
+      onCheck={(id, rowId) => setOpen({ id, sheet: { name: 'row', rowId } })}
+      onOutOfDate={reload}
+    />
+  );
 
   return (
     <Screen
       wide
       title={`${formatCount(reports.length, 'report')} of one patient`}
       backTo="/review"
-      footer={footer()}
+      footer={footer}
     >
       {colleague !== null && <Banner icon="person" message={`${colleague} has this batch open too.`} />}
       {beingRead > 0 && (
@@ -194,7 +133,7 @@ export function BatchReviewScreen(): ReactElement {
           icon="checkmark-done-outline"
           title="Nothing to approve here"
           message="No report of this batch is waiting."
-          action={{ label: 'Back to the queue', onPress: leave }}
+          action={{ label: 'Back to the queue', onPress: () => goBack('/review') }}
         />
       )}
       {!isGone &&

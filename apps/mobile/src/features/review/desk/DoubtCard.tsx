@@ -81,16 +81,18 @@ export function DoubtCard({ doubt, lead, isInFocus }: DoubtCardProps): ReactElem
           {doubt.message}
         </Text>
       </Row>
-      {remediesOf(doubt, desk).map((remedy) => (
-        <Button {...remedy} key={remedy.label} compact variant="outlined" />
-      ))}
-      {isConfirmable(doubt) && (
-        <Button
-          compact
-          label={CONFIRMATIONS[doubt.kind] ?? 'It still holds'}
-          onPress={() => desk.change({ settled: [doubt.id] })}
-        />
-      )}
+      <Row wrap gap="xs" style={styles.remedies}>
+        {remediesOf(doubt, desk).map((remedy) => (
+          <Button {...remedy} key={remedy.label} compact variant="outlined" />
+        ))}
+        {isConfirmable(doubt) && (
+          <Button
+            compact
+            label={CONFIRMATIONS[doubt.kind] ?? 'It still holds'}
+            onPress={() => desk.change({ settled: [doubt.id] })}
+          />
+        )}
+      </Row>
     </Row>
   );
 }
@@ -105,6 +107,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.infoTint,
   },
   inFocus: { borderColor: colors.action },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 300, paddingVertical: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260, paddingVertical: space.xs },
   message: { flex: 1 },
+  remedies: { flexShrink: 1 },
 }));

@@ -30,7 +30,7 @@ function PagePicture({ picture, width, box }: PagePictureProps): ReactElement {
   const height = (width * picture.height) / picture.width;
 
   useEffect(() => {
-    if (box) scroller.current?.scrollTo({ y: Math.max(0, box.y * drawnHeight - LEAD_IN), animated: false });
+    scroller.current?.scrollTo({ y: Math.max(0, (box?.y ?? 0) * drawnHeight - LEAD_IN), animated: false });
   }, [box, drawnHeight]);
 
   const mark = box && {

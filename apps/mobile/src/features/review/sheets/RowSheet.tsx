@@ -1,4 +1,4 @@
-import { rangeLabel, resultLabel, type Review, type ReviewRow } from '@steadwell/domain/labs';
+import { isConfirmable, rangeLabel, resultLabel, type Review, type ReviewRow } from '@steadwell/domain/labs';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -42,8 +42,14 @@ export function RowSheet({ rowId, page }: { readonly rowId: string; readonly pag
   });
   const { control } = editor.form;
   const doubts = doubtsAbout(review, { id: rowId });
+  const onlyConfirms = doubts.some(isConfirmable) && !editor.form.formState.isDirty;
   return (
-    <EditSheet title={row?.name ?? 'Add a result'} editor={editor} onClose={close}>
+    <EditSheet
+      title={row?.name ?? 'Add a result'}
+      submitLabel={onlyConfirms ? 'Confirm' : 'Save'}
+      editor={editor}
+      onClose={close}
+    >
       {describeRow(latest) !== describeRow(row) && !editor.submission.isBusy && (
         <Banner tone="caution" title="This row was changed meanwhile" message={describeRow(latest)} />
       )}

@@ -8,10 +8,13 @@ import { Paragraphs } from '@/features/labs/Paragraphs';
 
 import { useDesk } from '../desk/deskContext';
 import { remarksOn, RowDoubts, RowNote } from '../desk/RowRemarks';
+import { CropPicture } from '../original/CropPicture';
+import { useCrops } from '../original/useCrops';
 
 /** All about the row in focus that the table has no room for. Its height is fixed, so that the page above stays still. */
 export function RowPanel({ row }: { readonly row: ReviewRow }): ReactElement {
   const { review, openSheet } = useDesk();
+  const crops = useCrops(review);
   const remarks = dotted(
     row.printedName !== row.name && `Printed as “${row.printedName}”`,
     remarksOn(row, review),
@@ -38,6 +41,7 @@ export function RowPanel({ row }: { readonly row: ReviewRow }): ReactElement {
             onPress={() => openSheet({ name: 'row', rowId: row.id })}
           />
         </Row>
+        {row.source && <CropPicture crop={crops.cropOf(row)} />}
         <RowDoubts row={row} />
         {valueLabel(row) !== '' && <Paragraphs compact text={row.explanation} />}
         <RowNote row={row} />
@@ -47,7 +51,7 @@ export function RowPanel({ row }: { readonly row: ReviewRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { height: '34%', padding: 0 },
+  card: { height: '40%', padding: 0 },
   content: { gap: space.sm, padding: space.md, paddingTop: space.sm },
   words: { flex: 1 },
 });
