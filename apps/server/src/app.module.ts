@@ -11,6 +11,7 @@ import { DrugsModule } from './features/drugs/drugs.module';
 import { FilesModule } from './features/files/files.module';
 import { LabsModule } from './features/labs/labs.module';
 import { MetaModule } from './features/meta/meta.module';
+import { OperatorModule } from './features/operator/operator.module';
 import { ProfileModule } from './features/profile/profile.module';
 import { ReviewersModule } from './features/reviewers/reviewers.module';
 import { RightsModule } from './features/rights/rights.module';
@@ -35,6 +36,7 @@ import { PlatformModule, type Foundations } from './platform/platform.module';
     LabsModule,
     DownloadsModule,
     RightsModule,
+    OperatorModule,
   ],
   providers: [
     // Guards run in this order.

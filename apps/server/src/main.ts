@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import manifest from '../package.json' with { type: 'json' };
+import { addOperatorCommands } from './cli/operatorCommands';
 import { isDiskFull, OperatorError } from './platform/failures';
 
 // Each command loads its own code, so that none waits for another's libraries.
@@ -40,6 +41,8 @@ program
   .description('load a backup into an empty database')
   .argument('<file>', 'a backup made with the same SECRET_KEY')
   .action(async (file: string) => (await import('./cli/backup')).restoreCommand(file));
+
+addOperatorCommands(program);
 
 await program.parseAsync().catch((error: Error) => {
   if (!(error instanceof OperatorError) && !isDiskFull(error)) throw error;

@@ -6,7 +6,9 @@ import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-ex
 
 import { AppModule } from './app.module';
 import { OpenApiService } from './features/meta/openApi.service';
+import { OperatorService, type OperatorCommand } from './features/operator/operator.service';
 import { Clock } from './platform/clock';
+import { serveCommands, type Outcome } from './platform/database/embedded/commandSocket';
 import { openDatabase } from './platform/database/openDatabase';
 import { prepareDatabase } from './platform/database/prepareDatabase';
 import { scrubIfMarked } from './platform/database/scrub';
@@ -61,6 +63,9 @@ async function startParts(
   undo.push(() => jobs.stopWorking());
   const url = answersRequests ? await listen(app.getHttpServer(), settings) : null;
   undo.push(() => stopListening(app.getHttpServer()));
+  const operate = (command: OperatorCommand): Promise<Outcome> => app.get(OperatorService).run(command);
+  const commands = answersRequests && (await serveCommands(settings, operate));
+  if (commands) undo.push(() => stopListening(commands));
   if (runsJobs) jobs.startWorking();
   return { app, url };
 }

@@ -83,6 +83,7 @@ function walk(): Step[] {
     { route: 'GET /auth/authenticator', statuses: ACCOUNTS(200) },
     { route: 'POST /auth/authenticator', body: { token: 'wrong' }, statuses: ACCOUNTS(403) },
     { route: 'POST /auth/authenticator/verify', body: { code: '123456' }, statuses: ACCOUNTS(204) },
+    { route: 'GET /me/export', statuses: ACCOUNTS(200) },
     { route: 'GET /me/devices', statuses: ACCOUNTS(200) },
     { route: 'DELETE /me/devices/:id', at: scene.tabletId, statuses: OWNER(204) },
     { route: 'GET /openapi.json', statuses: ACCOUNTS(200) },

@@ -1,21 +1,8 @@
 import { backUp } from '../features/backup/backup';
 import { restore } from '../features/backup/restore';
-import { EnvelopeError } from '../platform/encryption/envelope';
-import { codeOf, isDiskFull, OperatorError } from '../platform/failures';
 import { readStorageSettings } from '../platform/settings/readSettings';
 import { SCHEMA } from '../schema';
-
-const FILE_PROBLEMS: Readonly<Record<string, string>> = {
-  ENOENT: 'there is no such file or folder',
-  EACCES: 'permission is denied',
-  EISDIR: 'it is a folder',
-};
-
-function explained(error: unknown, file: string): unknown {
-  if (error instanceof EnvelopeError) return new OperatorError(`${file} ${error.message}.`);
-  const problem = isDiskFull(error) ? 'the disk is full' : FILE_PROBLEMS[codeOf(error)];
-  return problem ? new OperatorError(`${file} can't be used: ${problem}.`) : error;
-}
+import { explainFileFailure } from './fileFailure';
 
 export async function backupCommand(file: string): Promise<void> {
   try {
@@ -35,7 +22,7 @@ export async function backupCommand(file: string): Promise<void> {
       process.exitCode = 2;
     }
   } catch (error) {
-    throw explained(error, file);
+    throw explainFileFailure(error, file);
   }
 }
 
@@ -47,6 +34,6 @@ export async function restoreCommand(file: string): Promise<void> {
         'Before you start the server, repeat later deletions with "accounts erase --from", and check "accounts list" and "reviewers list".\n',
     );
   } catch (error) {
-    throw explained(error, file);
+    throw explainFileFailure(error, file);
   }
 }

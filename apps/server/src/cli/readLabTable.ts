@@ -1,10 +1,12 @@
 import type { Report, ReportRow } from '@steadwell/lab-reader';
 
+import { alignedLines } from '../platform/textTable';
+
 const HEADINGS = ['Test', 'Result', 'Unit', 'Reference', 'Flag', 'LOINC', 'Page'];
 
 function cellsOf(row: ReportRow): string[] {
   const result = row.value === null ? (row.text ?? '?') : `${row.comparator ?? ''}${row.value}`;
-  const cells = [
+  return [
     row.printedName,
     result,
     row.unit,
@@ -13,19 +15,12 @@ function cellsOf(row: ReportRow): string[] {
     row.code ?? '',
     `${row.page}`,
   ];
-  // A file's text must not steer the terminal.
-  return cells.map((cell) => cell.replace(/\p{C}/gu, ''));
 }
 
 /** A report as aligned plain text, with each reason for a check under its row. */
 export function tableOf(file: string, { sampleDate, rows }: Report): string {
   if (rows.length === 0) return `${file}: no results found\n`;
-  const widths = rows.map(cellsOf).reduce(
-    (widest, cells) => widest.map((width, index) => Math.max(width, cells[index]?.length ?? 0)),
-    HEADINGS.map(({ length }) => length),
-  );
-  const lineOf = (cells: readonly string[]): string =>
-    `  ${cells.map((cell, index) => cell.padEnd(widths[index] ?? 0)).join('  ')}`.trimEnd();
+  const [heading, ...lines] = alignedLines([HEADINGS, ...rows.map(cellsOf)]).map((line) => `  ${line}`);
 
   const markedCount = rows.filter(({ needsCheck }) => needsCheck).length;
   const summary = [
@@ -35,9 +30,9 @@ export function tableOf(file: string, { sampleDate, rows }: Report): string {
   ];
   return [
     `${file}: ${summary.filter(Boolean).join(', ')}`,
-    lineOf(HEADINGS),
-    ...rows.flatMap((row) => [
-      lineOf(cellsOf(row)),
+    heading,
+    ...rows.flatMap((row, index) => [
+      lines[index],
       ...row.checkReasons.map((reason) => `    Check: ${reason}`),
     ]),
     '',

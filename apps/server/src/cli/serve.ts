@@ -1,12 +1,14 @@
 import { fileURLToPath } from 'node:url';
 
+import { StatusService } from '../features/operator/status.service';
 import { OperatorError } from '../platform/failures';
+import { MailService } from '../platform/mail/mail.service';
 import { readSettings } from '../platform/settings/readSettings';
 import type { Settings } from '../platform/settings/settings';
-import type { StartOptions } from '../start';
+import { start, type StartOptions } from '../start';
 
 const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
-const NO_REVIEWER = 'No reviewer is set, so lab results will stay in review. Name one in REVIEWER_EMAILS.\n';
+
 
 /** The listeners stay, since npm passes on a Ctrl-C that the terminal has already delivered. */
 function stopRequested(): Promise<unknown> {
@@ -14,15 +16,17 @@ function stopRequested(): Promise<unknown> {
 }
 
 async function runUntilStopped(settings: Settings, options: StartOptions): Promise<void> {
-  const { start } = await import('../start');
   // A log that can't be written, as on a full disk, is no reason to stop.
   for (const log of [process.stdout, process.stderr]) log.on('error', () => undefined);
   const stopping = stopRequested();
   const running = await start(settings, options);
-  if (settings.reviewerEmails.length === 0) process.stderr.write(NO_REVIEWER);
+  const reviewerGap = await running.app.get(StatusService).findReviewerGap();
+  if (reviewerGap) process.stderr.write(`${reviewerGap}\n`);
   process.stdout.write(
     running.url ? `Steadwell is ready at ${running.url}\n` : 'The Steadwell worker is ready.\n',
   );
+  // The next check is up to ten minutes away, and will tell what this one can't.
+  running.app.get(MailService).logFault().catch(() => undefined);
   await stopping;
   await running.stop();
 }

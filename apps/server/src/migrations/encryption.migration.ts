@@ -48,6 +48,7 @@ const NEW_TABLES = `
 
 const CLEAN_UP = `
   DROP TABLE plain_records;
+  ALTER TABLE users DROP sex, DROP birth_date, DROP height_cm;
   CREATE INDEX records_changes ON records (user_id, change_number);
   CREATE INDEX records_files ON records (file_key) WHERE file_key IS NOT NULL;
   CREATE INDEX records_due ON records (user_id, due_on) WHERE due_on IS NOT NULL`;

@@ -73,14 +73,18 @@ class TestServer {
     return this;
   }
 
+  stop() {
+    return this.running.stop();
+  }
+
   /** Data and clients carry over. */
   async restart(env: Environment = {}) {
-    await this.running.stop();
+    await this.stop();
     await this.launch({ ...this.env, ...env });
   }
 
   async close() {
-    await this.running.stop();
+    await this.stop();
     await this.mail.close();
     await this.removeStorage();
   }

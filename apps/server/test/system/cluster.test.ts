@@ -92,7 +92,7 @@ it('a busy clinic moves by backup from the embedded database to PostgreSQL and S
   ];
   const file = join(small.env.DATA_DIR, 'clinic.backup');
   await small.launch('serve');
-  const ann = await small.signIn();
+  let ann = await small.signIn();
   const { letter, result } = await fillAccount(ann, await small.signIn(REVIEWER));
   const seenByAnn = async () => ({
     records: (await ann.pull()).changes,
@@ -115,6 +115,8 @@ it('a busy clinic moves by backup from the embedded database to PostgreSQL and S
     await busy.expectNothingLost();
     expect(await steadwell(to.env, 'restore', file)).toMatchObject({ exitCode: 0 });
     small.front.url = (await to.launch('serve')).url;
+    expect((await ann.get('/me')).body.code).toBe('not_signed_in');
+    ann = await new TestClient(small.front).signIn(to.mail, ann.email);
     expect(await seenByAnn()).toEqual(before);
   }
   expect(await steadwell(large.env, 'restore', file)).toMatchObject({

@@ -20,6 +20,10 @@ export class AccountsRepository {
     return this.users.find({ order: { email: 'ASC' } });
   }
 
+  count(): Promise<number> {
+    return this.users.count();
+  }
+
   async disabledAddresses(): Promise<string[]> {
     return (await this.users.findBy({ disabledAt: Not(IsNull()) })).map(({ email }) => email);
   }

@@ -60,7 +60,7 @@ export class AuthController {
   @ApiOperation({ summary: 'List the devices that have signed in and not out' })
   @ApiOkResponse({ standardSchema: deviceSchema.array() })
   devices(@Caller() caller: Account): Promise<Device[]> {
-    return this.sessions.devicesOf(caller);
+    return this.sessions.devicesOf(caller.id, caller.sessionId);
   }
 
   @Delete('me/devices/:id')

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { describe, expect, it } from 'vitest';
 
-import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../test';
+import { startMailCatcher } from '../../../../../dev/mailCatcher';
+import { REVIEWER, useTestServer } from '../../../test';
 import { everyRow } from '../../../test/support/inspect';
+import { letterCodeIn } from '../../../test/support/operator';
 import { RATES } from '../../platform/limits/limits';
 import { networkOf } from '../../platform/limits/network';
 import { RateLimitsService } from '../../platform/limits/rateLimits.service';
@@ -12,7 +14,7 @@ import { RateLimitsService } from '../../platform/limits/rateLimits.service';
 const server = useTestServer({ TRUST_PROXY: '1' });
 
 const newEmail = () => `${randomUUID()}@patients.example`;
-const verify = (email: string, code: string) => server.stranger.post('/auth/verify', { email, code });
+const verify = (email: string, code: string, device?: object) => server.stranger.post('/auth/verify', { email, code, device });
 const wrong = (code: string) => (code === '000000' ? '000001' : '000000');
 
 function requestCode(email: string, forwardedFor = '192.0.2.1') {
@@ -41,23 +43,47 @@ describe('a sign-in code', () => {
   });
 
   it.each([
-    [9, 200],
-    [10, 401],
-  ])('after %i minutes answers %i', async (minutes, status) => {
+    [9, 200, undefined],
+    [10, 401, 'code_expired'],
+  ])('after %i minutes answers %i', async (minutes, status, cause) => {
     const email = newEmail();
     const code = await codeFor(email);
     server.clock.advance(minutes * MINUTE_MS);
-    expect((await verify(email, code)).status).toBe(status);
+    const reply = await verify(email, code);
+    expect([reply.status, reply.body.code]).toEqual([status, cause]);
   });
 
   it.each([
-    [4, 200],
-    [5, 401],
-  ])('after %i wrong tries answers %i', async (tries, status) => {
+    [4, 200, undefined],
+    [5, 401, 'code_locked'],
+  ])('after %i wrong tries answers %i', async (tries, status, cause) => {
     const email = newEmail();
     const code = await codeFor(email);
     await statusesOf(tries, () => verify(email, wrong(code)));
-    expect((await verify(email, code)).status).toBe(status);
+    const reply = await verify(email, code);
+    expect([reply.status, reply.body.code]).toEqual([status, cause]);
+  });
+
+  it('works again for the device whose answer was lost, and for no other', async () => {
+    const email = newEmail();
+    const code = await codeFor(email);
+    const device = { secret: randomUUID(), name: 'Phone' };
+    await verify(email, code, device);
+
+    expect((await verify(email, code, { ...device, secret: randomUUID() })).body.code).toBe('code_used');
+    expect((await verify(email, code, device)).status).toBe(200);
+  });
+
+  it('is replaced by a resend that went out, and not by one that failed', async () => {
+    const email = newEmail();
+    const [first, second] = [await codeFor(email), await codeFor(email)];
+    await server.mail.close();
+    const failed = await requestCode(email);
+    server.mail = await startMailCatcher({ port: server.mail.port });
+
+    expect(failed.body.code).toBe('mail_down');
+    expect((await verify(email, first === second ? wrong(second) : first)).body.code).toBe('code_wrong');
+    expect((await verify(email, second)).status).toBe(200);
   });
 
   it('works for no other address', async () => {
@@ -114,6 +140,21 @@ describe('limits', () => {
     expect((await requestCode(newEmail())).status).toBe(204);
   });
 
+  it('that a stranger has used up still let the owner in, with a long code', async () => {
+    const email = newEmail();
+    const newestLongCode = () => letterCodeIn(server.mail.mails.findLast(({ to }) => to === email)?.text ?? '');
+    await server.get(RateLimitsService).spend('guessesPerDay', email, RATES.guessesPerDay.points);
+    expect((await verify(email, await codeFor(email))).body.code).toBe('too_many_codes');
+    expect((await verify(email, 'BBBB-BBBB-BBBB-BBBB')).status).toBe(401);
+    expect((await verify(newEmail(), newestLongCode())).status).toBe(401);
+    expect(await statusesOf(2, () => verify(email, newestLongCode().toLowerCase()))).toEqual([200, 401]);
+
+    await statusesOf(RATES.codesPerEmail.points, () => requestCode(email));
+    server.clock.advance(50 * MINUTE_MS);
+    expect((await requestCode(email)).body.code).toBe('too_many_codes');
+    expect((await verify(email, newestLongCode())).status).toBe(200);
+  });
+
   it('let a waiting room sign in from one network address', async () => {
     const patients = await Promise.all(Array.from({ length: 40 }, () => server.signIn()));
     expect(new Set(patients.map(({ userId }) => userId)).size).toBe(40);
@@ -132,39 +173,5 @@ describe('limits', () => {
     await server.get(RateLimitsService).spend('requests', ann.userId, RATES.requests.points);
     await statusesOf(50, () => ann.get('/me'));
     expect([(await ann.get('/me')).status, (await bob.get('/me')).status]).toEqual([429, 200]);
-  });
-});
-
-describe('a token', () => {
-  it("ends at sign-out, and leaves the account's other devices signed in", async () => {
-    const phone = await server.signIn();
-    const tablet = await server.signIn(phone.email);
-    await phone.post('/auth/sign-out');
-    expect([(await phone.get('/me')).status, (await tablet.get('/me')).status]).toEqual([401, 200]);
-  });
-
-  it.each([
-    ['a patient', undefined, 30 * DAY_MS],
-    ['a reviewer', REVIEWER, 12 * HOUR_MS],
-  ])('of %s lasts while it is used and ends when idle', async (_, email, idleMs) => {
-    const client = await server.signIn(email);
-    const statuses = [];
-    for (const pauseMs of [idleMs - HOUR_MS, idleMs - HOUR_MS, idleMs]) {
-      server.clock.advance(pauseMs);
-      statuses.push((await client.get('/me')).status);
-    }
-    expect(statuses).toEqual([200, 200, 401]);
-  });
-
-  it("loses the reviewer's role with the setting, and an expired one stays expired", async () => {
-    const expired = await server.signIn(REVIEWER);
-    server.clock.advance(13 * HOUR_MS);
-    const former = await server.signIn(REVIEWER);
-    expect((await former.get('/me')).body.role).toBe('reviewer');
-    await server.restart({ REVIEWER_EMAILS: SECOND_REVIEWER });
-
-    expect((await former.get('/me')).body.role).toBe('patient');
-    expect((await former.put(`/templates/${randomUUID()}`, {})).status).toBe(403);
-    expect((await expired.get('/me')).status).toBe(401);
   });
 });

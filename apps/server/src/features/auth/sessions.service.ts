@@ -96,13 +96,13 @@ export class SessionsService {
     await this.sessions.delete({ id: sessionId });
   }
 
-  async devicesOf(account: Account): Promise<Device[]> {
-    const devices = (await this.sessions.listOf(account.id)).map((session) => ({
+  async devicesOf(userId: string, currentSessionId?: string): Promise<Device[]> {
+    const devices = (await this.sessions.listOf(userId)).map((session) => ({
       id: session.id,
       name: session.deviceName,
       signedInAt: session.signedInAt.toISOString(),
       lastUsedAt: session.lastUsedAt.toISOString(),
-      current: session.id === account.sessionId,
+      current: session.id === currentSessionId,
     }));
     return devices.sort((a, b) => Number(b.current) - Number(a.current));
   }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { readFile, stat, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -15,8 +15,8 @@ import { SCHEMA } from '../../schema';
 import { backUp } from './backup';
 import { restore } from './restore';
 
-/** Written by the first release, with its schema and file envelope. Every later one must open it. */
-const VERSION_1 = fileURLToPath(new URL('../../../test/fixtures/version-1.backup', import.meta.url));
+/** One from each release, with its schema and file envelope. Every later one must open them. */
+const FIXTURES = fileURLToPath(new URL('../../../test/fixtures', import.meta.url));
 const CHANGES_BY_ITSELF = /^pgboss|installation|migrations|rate_limits|sessions|sign_in_codes|job_heartbeats/;
 
 const cleanUps: (() => Promise<void>)[] = [];
@@ -112,9 +112,9 @@ it('puts no backup in the place of something that is not a file', async () => {
   );
 });
 
-it('opens a backup of version 1', async () => {
+it.each(readdirSync(FIXTURES).filter((name) => name.endsWith('.backup')))('opens %s', async (name) => {
   const target = await emptyStorage();
-  await restore(readStorageSettings(target), SCHEMA, VERSION_1);
+  await restore(readStorageSettings(target), SCHEMA, join(FIXTURES, name));
   await server.restart(target);
   const patient = await server.signIn('ann@patients.example');
   const records = (await patient.pull()).changes.map(({ data }) => data);

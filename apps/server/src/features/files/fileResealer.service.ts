@@ -1,12 +1,12 @@
-import { Injectable, Logger, NotFoundException, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 
-import { EnvelopeError } from '../../platform/encryption/envelope';
 import { BlobStore } from '../../platform/fileStores/blobStore';
 import { FileEntity } from './file.entity';
 import { FilesService } from './files.service';
+import { isLostFile } from './lostFile';
 
 /** Moves the files that are sealed with SECRET_KEY itself to their accounts' keys. It can be killed at any point. */
 @Injectable()
@@ -29,7 +29,7 @@ export class FileResealer implements OnModuleDestroy {
     for (const file of await this.rows.findBy({ needsResealing: true })) {
       if (this.isStopping) break;
       await this.reseal(file).catch((error: unknown) => {
-        if (!(error instanceof EnvelopeError || error instanceof NotFoundException)) throw error;
+        if (!isLostFile(error)) throw error;
         Logger.warn(`The file ${file.key} is missing from the store, or damaged.`, 'Files');
       });
     }

@@ -6,7 +6,6 @@ import type { ErrorCode } from '@steadwell/domain/api';
 import { idSchema } from '@steadwell/domain/records';
 import { Repository } from 'typeorm';
 
-import { unmanaged, type Managed } from '../../platform/database/managed';
 import { AccountKeys } from '../../platform/encryption/accountKeys.service';
 import { drain, type Bytes } from '../../platform/encryption/byteReader';
 import { seal, unseal, type EnvelopeKeys } from '../../platform/encryption/envelope';
@@ -55,8 +54,7 @@ export class FilesService implements OnApplicationBootstrap {
   }
 
   /** A document may name any key, so a file is looked up together with its owner. */
-  async find(...args: Managed<[ownerId: string, fileKey: string]>): Promise<FileEntity | null> {
-    const [ownerId, fileKey] = unmanaged<[string, string]>(args);
+  async find(ownerId: string, fileKey: string): Promise<FileEntity | null> {
     const key = idSchema.safeParse(fileKey).data;
     return key ? this.files.findOneBy({ userId: ownerId, key }) : null;
   }

@@ -7,7 +7,6 @@ import { DataSource } from 'typeorm';
 
 import { Clock } from '../../platform/clock';
 import { AccountsRepository } from '../accounts/accounts.repository';
-import { UserEntity } from '../accounts/user.entity';
 import type { Account } from '../auth/account';
 import { PushService } from '../sync/push.service';
 import { SyncService } from '../sync/sync.service';
@@ -53,8 +52,7 @@ export class ProfileService {
       throw new BadRequestException('A birth date can’t be in the future, or before 1900.');
     }
     if (Object.keys(change).length === 0) return;
-    await this.dataSource.transaction(async (manager) => {
-      await manager.update(UserEntity, userId, change);
+    await this.dataSource.transaction(async () => {
       // No push can come between the read and the write.
       await this.accounts.lock(userId, 'for_no_key_update');
       const held = await this.of(userId);

@@ -4,7 +4,6 @@ import type { CalendarDate, RecordKind, RecordOf } from '@steadwell/domain/recor
 import { nextStamp, type Version } from '@steadwell/domain/sync';
 import { In, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 
-import { unmanaged, type Managed } from '../../platform/database/managed';
 import type { RecordEntity } from './record.entity';
 import { RecordsRepository } from './records.repository';
 
@@ -14,8 +13,7 @@ export class SyncService {
   constructor(private readonly records: RecordsRepository) {}
 
   /** The server's own version always wins. Inside a transaction, it reaches the pull when that commits. */
-  async publish(...args: Managed<[userId: string, kind: PulledKind, view: Version]>): Promise<void> {
-    const [userId, kind, view] = unmanaged<[string, PulledKind, Version]>(args);
+  async publish(userId: string, kind: PulledKind, view: Version): Promise<void> {
     const held = await this.records.readHeld(userId, kind, [view.id]);
     if (!held) return;
     const updatedAt = nextStamp(new Date(view.updatedAt), held.byId.get(view.id)?.version.updatedAt);
@@ -25,16 +23,14 @@ export class SyncService {
     if (overtaken.length > 0) await this.publish(userId, kind, view);
   }
 
-  async isDeleted(...args: Managed<[userId: string, kind: PulledKind, id: string]>): Promise<boolean> {
-    const [userId, kind, id] = unmanaged<[string, PulledKind, string]>(args);
+  async isDeleted(userId: string, kind: PulledKind, id: string): Promise<boolean> {
     return (await this.records.find(userId, { kind, id, deleted: true })).length > 0;
   }
 
   /** The live records among `ids`, in that order. */
   async find<Kind extends RecordKind>(
-    ...args: Managed<[userId: string, kind: Kind, ids: readonly string[]]>
+    userId: string, kind: Kind, ids: readonly string[]
   ): Promise<RecordOf<Kind>[]> {
-    const [userId, kind, ids] = unmanaged<[string, Kind, readonly string[]]>(args);
     const found = await this.live(userId, kind, { id: In(ids) });
     return found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }

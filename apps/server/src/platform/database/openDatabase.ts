@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { SECOND_MS } from '@steadwell/domain/time';
 import type { PoolConfig } from 'pg';
 import { DefaultNamingStrategy, type DataSource, type DataSourceOptions } from 'typeorm';
@@ -29,7 +31,7 @@ function connect(schema: Schema, pool: PoolConfig): Promise<DataSource> {
     ...schema,
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
-    applicationName: 'steadwell',
+    applicationName: `steadwell ${randomUUID()}`,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     extra: {
       idleTimeoutMillis: 0,
@@ -69,4 +71,13 @@ async function openEmbedded(schema: Schema, dataDir: string): Promise<Database> 
 /** Connects, and leaves the tables as they are. */
 export function openDatabase({ databaseUrl, dataDir }: StorageSettings, schema: Schema): Promise<Database> {
   return databaseUrl ? openPostgres(schema, databaseUrl) : openEmbedded(schema, dataDir);
+}
+
+/** Whether another Steadwell process is connected to this PostgreSQL database. */
+export async function hasOtherProcesses(dataSource: DataSource): Promise<boolean> {
+  const others = await dataSource.query<unknown[]>(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database()
+       AND application_name LIKE 'steadwell%' AND application_name <> current_setting('application_name')`,
+  );
+  return others.length > 0;
 }

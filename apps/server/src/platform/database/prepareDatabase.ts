@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { MigrationExecutor, type EntityManager } from 'typeorm';
 
-import { keyCheckOf } from '../encryption/keys';
+import { keyCheckOf, WRONG_KEY } from '../encryption/keys';
 import { lendSecretKey } from '../encryption/migrationKeys';
 import { OperatorError } from '../failures';
 import { InstallationEntity } from './installation.entity';
 
-export const WRONG_KEY = 'SECRET_KEY is not the key that this data was written with. Set it to that key.';
 
 /** Servers that start together take turns. The lock ends with the transaction. */
 export async function lockSchema(manager: EntityManager): Promise<void> {

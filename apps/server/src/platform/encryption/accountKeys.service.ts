@@ -3,12 +3,11 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { DataSource, Repository } from 'typeorm';
 
 import { InstallationEntity } from '../database/installation.entity';
-import { WRONG_KEY } from '../database/prepareDatabase';
 import { OperatorError } from '../failures';
 import { Settings } from '../settings/settings';
 import { KeyWrapper, type AccountCipher } from './accountCipher';
 import { AccountKeyEntity } from './accountKey.entity';
-import { keyCheckOf } from './keys';
+import { keyCheckOf, WRONG_KEY } from './keys';
 
 @Injectable()
 export class AccountKeys {
@@ -42,16 +41,14 @@ export class AccountKeys {
   }
 
   /** One transaction, so that a kill leaves every key under the old SECRET_KEY or every one under the new. */
-  rewrapAll(newSecretKey: Buffer): Promise<number> {
+  rewrapAll(newSecretKey: Buffer): Promise<void> {
     const successor = new KeyWrapper(newSecretKey);
     return this.dataSource.transaction(async () => {
       const { keyCheck } = await this.lockSecretKey('pessimistic_write');
-      const all = await this.keys.find();
-      for (const { userId, wrapped } of all) {
+      for (const { userId, wrapped } of await this.keys.find()) {
         await this.keys.update({ userId }, { wrapped: this.wrapper.rewrap(userId, wrapped, successor) });
       }
       await this.installation.update({ keyCheck }, { keyCheck: keyCheckOf(newSecretKey), needsScrub: true });
-      return all.length;
     });
   }
 

@@ -28,6 +28,7 @@ export class Cipher {
   }
 
   open(label: string, sealed: Uint8Array): Buffer {
+    if (sealed[0] !== VERSION) throw new Error('A sealed value is of an unknown version.');
     const nonce = sealed.subarray(1, HEADER_BYTES);
     const decipher = createDecipheriv(ALGORITHM, this.key, nonce, { authTagLength: TAG_BYTES });
     decipher.setAAD(Buffer.from(label)).setAuthTag(sealed.subarray(-TAG_BYTES));

@@ -1,6 +1,7 @@
 import { createHash, createHmac, hkdfSync } from 'node:crypto';
 
 export const KEY_BYTES = 32;
+export const WRONG_KEY = 'SECRET_KEY is not the key that this data was written with. Set it to that key.';
 
 /** Each use of a key gets a key of its own, so that no use can weaken another. */
 export function deriveKey(secretKey: Buffer, purpose: string, salt: Uint8Array | string = ''): Buffer {

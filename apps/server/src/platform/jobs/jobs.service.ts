@@ -2,7 +2,6 @@ import { Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common'
 import { Cron, CronExpression, Interval } from '@nestjs/schedule';
 import { SECOND_MS } from '@steadwell/domain/time';
 
-import { unmanaged, type Managed } from '../database/managed';
 import { describeFailure } from '../failures';
 import { JobsRepository } from './jobs.repository';
 import { QueueWorker, type JobHandler } from './queueWorker';
@@ -29,8 +28,7 @@ export class JobsService implements OnApplicationBootstrap {
   }
 
   /** Inside a transaction, the job exists and workers hear of it only if that commits. */
-  enqueue<Data extends JobData>(...args: Managed<[queue: string, data: Data]>): Promise<void> {
-    const [queue, data] = unmanaged<[string, Data]>(args);
+  enqueue<Data extends JobData>(queue: string, data: Data): Promise<void> {
     return this.jobs.send({ queue, data, backoff: this.workers.get(queue)?.handler.backoff ?? false });
   }
 

@@ -7,7 +7,6 @@ import { Repository } from 'typeorm';
 import { z } from 'zod';
 
 import { InstallationEntity } from '../database/installation.entity';
-import { unmanaged, type Managed } from '../database/managed';
 import { codeOf } from '../failures';
 import { ApiException } from '../http/apiException';
 import { JobsService, type JobData } from '../jobs/jobs.service';
@@ -80,8 +79,7 @@ export class MailService implements OnModuleInit {
   }
 
   /** Sends once the transaction has committed, and keeps trying while the mail server is down. */
-  enqueue(...args: Managed<[mail: Mail & JobData]>): Promise<void> {
-    const [mail] = unmanaged<[Mail & JobData]>(args);
+  enqueue(mail: Mail & JobData): Promise<void> {
     return this.jobs.enqueue(QUEUE, mail);
   }
 

@@ -13,6 +13,8 @@ it('needs only a key and a mail server', () => {
     dataDir: resolve('data'),
     databaseUrl: undefined,
     reviewerEmails: [],
+    reviewerSecondFactor: true,
+    signUp: 'open',
     proxyHops: 0,
     s3: undefined,
     llm: undefined,
@@ -34,7 +36,18 @@ it('takes values as people type them, and an empty one as unset', () => {
   );
 });
 
+it("takes a reviewer's name before the address", () => {
+  expect(readSettings({ ...REQUIRED, REVIEWER_EMAILS: 'bob@clinic.org, Dr Ann Lee <Ann@clinic.org>' })).toMatchObject({
+    reviewerEmails: ['bob@clinic.org', 'ann@clinic.org'],
+    reviewerNames: new Map([['ann@clinic.org', 'Dr Ann Lee']]),
+  });
+});
+
 it.each([
+  [{ REVIEWER_SECOND_FACTOR: 'no' }, 'REVIEWER_SECOND_FACTOR is not valid'],
+  [{ SIGN_UP: 'closed' }, 'SIGN_UP is not valid'],
+  [{ PRIVACY_URL: 'javascript:alert(1)' }, 'PRIVACY_URL is not valid'],
+  [{ OPERATOR_EMAIL: 'root' }, 'OPERATOR_EMAIL is not valid'],
   [{ SECRET_KEY: '' }, 'SECRET_KEY is missing'],
   [{ SECRET_KEY: 'hunter2' }, 'SECRET_KEY is not valid'],
   [{ SMTP_URL: '' }, 'SMTP_URL is missing'],

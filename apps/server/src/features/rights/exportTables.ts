@@ -1,0 +1,47 @@
+import type { LabResult } from '@steadwell/domain/labs';
+import type { Version } from '@steadwell/domain/sync';
+
+const BOOKKEEPING = ['userId', 'fieldStamps'];
+const NAMED_REFERENCES: Readonly<Record<string, string>> = { goalId: 'goal', planItemId: 'planItem' };
+
+/** A record as a row for people to read: it names its goal and plan item, and its id comes last. */
+export function readableRow({ id, updatedAt, ...fields }: Version, titles: ReadonlyMap<unknown, string>): object {
+  const cells = Object.entries(fields).flatMap(([field, value]): unknown[][] => {
+    if (BOOKKEEPING.includes(field)) return [];
+    return Object.hasOwn(NAMED_REFERENCES, field) ? [[NAMED_REFERENCES[field], titles.get(value)]] : [[field, value]];
+  });
+  return { ...Object.fromEntries(cells), updatedAt, id };
+}
+
+export function labValueRows(results: readonly LabResult[]): object[] {
+  return results.flatMap(({ id: labResultId, sampleDate, biomarkers = [] }) =>
+    biomarkers.map(({ name, comparator, value, text, unit, refLow, refHigh, flag, explanation, code }) => ({
+      sampleDate,
+      name,
+      comparator,
+      value: value ?? text,
+      unit,
+      refLow,
+      refHigh,
+      flag,
+      explanation,
+      code,
+      labResultId,
+    })),
+  );
+}
+
+export function exportReadme(email: string, madeAt: Date, missingFiles: readonly string[]): string {
+  const lines = [
+    `The Steadwell account of ${email}, as the server held it on ${madeAt.toUTCString()}.`,
+    '',
+    'documents   Your files, as you added them.',
+    'tables      Your records and lab values, for a spreadsheet. Times that end in Z are in UTC.',
+    'data        Your records and lab results in full, as JSON, with who opened each result.',
+    '',
+    'A lab result has values only once a specialist has approved it.',
+    'This archive is not encrypted. Keep it somewhere safe.',
+    ...(missingFiles.length > 0 ? ['', 'These files are missing or damaged on the server:', ...missingFiles] : []),
+  ];
+  return `${lines.join('\r\n')}\r\n`;
+}
