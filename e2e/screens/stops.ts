@@ -56,11 +56,14 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/dashboard' },
   { route: '/questionnaire' },
   { route: '/stats', steps: [pick('Custom'), 'Actions as a table'] },
-  { route: '/profile', steps: ['Theme', 'Close', 'Delete account'] },
+  { route: '/profile', steps: ['Theme', 'Close', 'Download everything', 'Close', 'Delete account'] },
   { route: '/profile/edit' },
   { route: '/reminders' },
   { route: '/incoming' },
   { route: '/about' },
+  { route: '/devices' },
+  // It turns a patient away. Its steps are checked in signInClinic.spec.ts.
+  { route: '/authenticator' },
   { route: '/+not-found' },
 ];
 

@@ -17,7 +17,15 @@ import { newStorage } from './support/storage';
 
 const VERSION_1 = fileURLToPath(new URL('fixtures/version-1.backup', import.meta.url));
 /** What `fillAccount` stores: a note, a medicine, a goal, a lab value, a document's title and a birth date. */
-const HEALTH_DATA = ['Slept well', 'Metformin', 'Lose weight', 'Glucose', 'mmol/L', 'Discharge', '1980-02-29'];
+const HEALTH_DATA = [
+  'Slept well',
+  'Metformin',
+  'Lose weight',
+  'Glucose',
+  'mmol/L',
+  'Discharge',
+  '1980-02-29',
+];
 const NEW_SECRET_KEY = '7a'.repeat(32);
 
 const migrated = await newStorage(process.env.TEST_DATABASE_URL);
@@ -38,7 +46,9 @@ async function filesHolding(needles: readonly Buffer[]) {
 async function expectNothingReadable() {
   const needles = HEALTH_DATA.map((text) => Buffer.from(text));
   const dump = JSON.stringify(await everyRow(server.db));
-  expect(needles.filter((one) => dump.includes(String(one)) || dump.includes(one.toString('hex'))).join()).toBe('');
+  expect(
+    needles.filter((one) => dump.includes(String(one)) || dump.includes(one.toString('hex'))).join(),
+  ).toBe('');
   expect(await filesHolding(needles)).toEqual([]);
 }
 

@@ -1,5 +1,6 @@
+import { fileNameFor } from '@steadwell/domain/api';
+
 import { cachedOriginal, cachedUri, type RemoteFile } from '@/services/files/fileCache';
-import { fileNameFor } from '@/services/files/fileName';
 import { drawableHeicUri } from '@/services/files/heic';
 import { shareFile } from '@/services/files/share';
 import { queuedCopyUri } from '@/services/files/uploadQueue';

@@ -12,7 +12,8 @@ import type { Settings } from '../platform/settings/settings';
 import { SCHEMA } from '../schema';
 import { start } from '../start';
 
-const NO_DATA = "There is no data yet. Set DATA_DIR or DATABASE_URL to the server's own, or start the server first.";
+const NO_DATA =
+  "There is no data yet. Set DATA_DIR or DATABASE_URL to the server's own, or start the server first.";
 const NOT_UPGRADED = 'An earlier Steadwell is still using this database. Stop it, and start this one.';
 
 /** A mistyped setting must not make a new database, nor a command upgrade one under a running server. */
@@ -25,7 +26,8 @@ async function checkData(settings: Settings): Promise<void> {
   const { dataSource } = database;
   try {
     if (!(await dataSource.transaction(isInstalled))) throw new OperatorError(NO_DATA);
-    if ((await dataSource.showMigrations()) && (await hasOtherProcesses(dataSource))) throw new OperatorError(NOT_UPGRADED);
+    if ((await dataSource.showMigrations()) && (await hasOtherProcesses(dataSource)))
+      throw new OperatorError(NOT_UPGRADED);
   } finally {
     await database.close();
   }
@@ -36,13 +38,20 @@ function toStderr(line: unknown): void {
 }
 
 /** The application, with no requests, jobs or schedules, for as long as `use` runs. */
-export async function withData(settings: Settings, use: (app: INestApplicationContext) => Promise<void>): Promise<void> {
+export async function withData(
+  settings: Settings,
+  use: (app: INestApplicationContext) => Promise<void>,
+): Promise<void> {
   await checkData(settings);
   const logger = { warn: toStderr, error: toStderr };
   const running = await start(settings, { answersRequests: false, runsJobs: false, logger });
   await use(running.app).finally(() => running.stop());
 }
 
-export function runHere(settings: Settings, command: OperatorCommand, finish: (outcome: Outcome) => Promise<void>): Promise<void> {
+export function runHere(
+  settings: Settings,
+  command: OperatorCommand,
+  finish: (outcome: Outcome) => Promise<void>,
+): Promise<void> {
   return withData(settings, (app) => app.get(OperatorService).run(command).then(finish));
 }

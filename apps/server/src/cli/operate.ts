@@ -37,7 +37,9 @@ export async function exportAccount(who: string, file: string): Promise<void> {
   const explained = (error: unknown): Promise<never> => Promise.reject(explainFileFailure(error, file));
   const handle = await open(file, 'wx', OWNER_ONLY_FILE).catch(explained);
   try {
-    await operate({ does: 'accounts export', who }, (archive) => pipeline(archive, handle.createWriteStream()).catch(explained));
+    await operate({ does: 'accounts export', who }, (archive) =>
+      pipeline(archive, handle.createWriteStream()).catch(explained),
+    );
   } catch (error) {
     await handle.close();
     await rm(file);

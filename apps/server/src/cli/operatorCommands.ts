@@ -14,7 +14,10 @@ function hours(typed: string): number {
   return Number(typed);
 }
 
-async function erase(who: string | undefined, { from, yes }: { from?: string; yes?: boolean }): Promise<void> {
+async function erase(
+  who: string | undefined,
+  { from, yes }: { from?: string; yes?: boolean },
+): Promise<void> {
   if (from && !who) return (await import('./operate')).eraseLoggedAccounts(from);
   if (from || !who) throw new OperatorError('Name either one account or, with --from, a log.');
   if (!yes) throw new OperatorError(`This erases ${who} and all its data for good. Add --yes to go on.`);
@@ -22,7 +25,10 @@ async function erase(who: string | undefined, { from, yes }: { from?: string; ye
 }
 
 function addAccountCommands(accounts: Command): void {
-  accounts.command('list').description('list accounts and open invitations').action(() => run({ does: 'accounts list' }));
+  accounts
+    .command('list')
+    .description('list accounts and open invitations')
+    .action(() => run({ does: 'accounts list' }));
   accounts
     .command('invite <addresses...>')
     .description('mail invitations, which let people sign up where SIGN_UP is "invited"')
@@ -52,7 +58,10 @@ function addAccountCommands(accounts: Command): void {
     .description('delete an account and all its data')
     .argument('[account]', WHO[1])
     .option('--yes', "confirm that this can't be undone")
-    .option('--from <log>', 'after a restore: repeat the deletions that a log names ("-" reads the standard input)')
+    .option(
+      '--from <log>',
+      'after a restore: repeat the deletions that a log names ("-" reads the standard input)',
+    )
     .action(erase);
   accounts
     .command('deletions')
@@ -63,11 +72,16 @@ function addAccountCommands(accounts: Command): void {
     .description('print who opened or changed which lab result, as CSV')
     .argument('[account]', "only this patient's")
     .option('--since <date>', 'from this day on, in UTC')
-    .action((who: string | undefined, { since }: { since?: string }) => run({ does: 'accounts access-log', who, since }));
+    .action((who: string | undefined, { since }: { since?: string }) =>
+      run({ does: 'accounts access-log', who, since }),
+    );
 }
 
 function addReviewerCommands(reviewers: Command): void {
-  reviewers.command('list').description('list reviewers').action(() => run({ does: 'reviewers list' }));
+  reviewers
+    .command('list')
+    .description('list reviewers')
+    .action(() => run({ does: 'reviewers list' }));
   reviewers
     .command('add <address>')
     .description('make someone a reviewer, and print the token that sets up their authenticator')
@@ -85,11 +99,17 @@ function addReviewerCommands(reviewers: Command): void {
 }
 
 export function addOperatorCommands(program: Command): void {
-  addAccountCommands(program.command('accounts').description('list, invite, disable, export and erase accounts'));
-  addReviewerCommands(program.command('reviewers').description('add and remove reviewers, and enrol their authenticators'));
+  addAccountCommands(
+    program.command('accounts').description('list, invite, disable, export and erase accounts'),
+  );
+  addReviewerCommands(
+    program.command('reviewers').description('add and remove reviewers, and enrol their authenticators'),
+  );
   program
     .command('status')
-    .description('check the database, file store, mail, last backup and review queue; exits with 1 on a problem')
+    .description(
+      'check the database, file store, mail, last backup and review queue; exits with 1 on a problem',
+    )
     .option('--json', 'one line of JSON')
     .option('--max-backup-age <hours>', 'count an older backup, or none, as a problem', hours)
     .action((options: { json?: boolean; maxBackupAge?: number }) => run({ does: 'status', ...options }));

@@ -9,7 +9,6 @@ import { start, type StartOptions } from '../start';
 
 const WEB_DIR = fileURLToPath(new URL('../web', import.meta.url));
 
-
 /** The listeners stay, since npm passes on a Ctrl-C that the terminal has already delivered. */
 function stopRequested(): Promise<unknown> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
@@ -26,7 +25,10 @@ async function runUntilStopped(settings: Settings, options: StartOptions): Promi
     running.url ? `Steadwell is ready at ${running.url}\n` : 'The Steadwell worker is ready.\n',
   );
   // The next check is up to ten minutes away, and will tell what this one can't.
-  running.app.get(MailService).logFault().catch(() => undefined);
+  running.app
+    .get(MailService)
+    .logFault()
+    .catch(() => undefined);
   await stopping;
   await running.stop();
 }

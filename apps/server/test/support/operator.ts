@@ -16,7 +16,8 @@ export function letterCodeIn(text: string) {
 /** Runs an operator's command while the server runs: through its socket, where the database is embedded. */
 export async function operate(server: ReturnType<typeof useTestServer>, command: OperatorCommand) {
   const { output, exitCode = 0 } =
-    (await sendCommand(readSettings(server.env), command)) ?? (await server.get(OperatorService).run(command));
+    (await sendCommand(readSettings(server.env), command)) ??
+    (await server.get(OperatorService).run(command));
   const bytes = await buffer(Readable.from(output));
   return { bytes, text: String(bytes), exitCode };
 }

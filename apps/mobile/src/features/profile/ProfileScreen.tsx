@@ -63,6 +63,15 @@ export function ProfileScreen(): ReactElement | null {
         </Row>
       </Card>
       <SyncBanners />
+      {profile.needsAuthenticator && (
+        <ListRow
+          card
+          icon="key-outline"
+          title="Specialist sign-in"
+          subtitle="Patients’ reports need your authenticator"
+          onPress={() => router.push('/authenticator')}
+        />
+      )}
       {profile.role === 'reviewer' && <SpecialistSection />}
 
       <SectionLabel title="Health profile" />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useArrivals } from '@/features/incoming/useArrivals';
 import { useFirstCheck } from '@/features/reminders/useFirstCheck';
+import { useAuthenticatorPrompt } from '@/features/authenticator/useAuthenticatorPrompt';
 import { useSession } from '@/state/session';
 
 import { InChosenDisplay } from './InChosenDisplay';
@@ -48,6 +49,7 @@ function UnaskedScreens(): null {
 
 /** A route's name decides whether it opens as a modal and whether it needs the reviewer role. */
 export function SignedInLayout(): ReactElement {
+  useAuthenticatorPrompt();
   return (
     <>
       <Stack

@@ -5,19 +5,25 @@ import { useForm } from 'react-hook-form';
 
 import { Column, Text } from '@/components';
 import { SubmitButton, TextField } from '@/components/form';
+import { isRefusal } from '@/core/errors';
 import { useSubmit } from '@/hooks/useSubmit';
 import { requestCode } from '@/state/session';
 
 interface AddressStepProps {
   readonly initialEmail: string;
-  readonly onSent: (email: string) => void;
+  readonly onSent: (email: string, needsLongCode: boolean) => void;
 }
 
 export function AddressStep({ initialEmail, onSent }: AddressStepProps): ReactElement {
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
   const submission = useSubmit(form, async ({ email }) => {
-    await requestCode(email);
-    onSent(email);
+    try {
+      await requestCode(email);
+      onSent(email, false);
+    } catch (error) {
+      if (!isRefusal(error, 'too_many_codes')) throw error;
+      onSent(email, true);
+    }
   });
 
   return (
@@ -31,6 +37,7 @@ export function AddressStep({ initialEmail, onSent }: AddressStepProps): ReactEl
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         enterKeyHint="send"
         onSubmitEditing={submission.submit}
       />

@@ -1,59 +1,58 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { verifyRequestSchema } from '@steadwell/domain/api';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Column, fonts, Row, Text } from '@/components';
-import { SubmitButton, TextField } from '@/components/form';
-import { describeError, httpStatusOf } from '@/core/errors';
-import { useSubmit } from '@/hooks/useSubmit';
+import { Banner, Button, Column, Row, Text } from '@/components';
+import { describeError, isRefusal } from '@/core/errors';
 import { requestCode, verifyCode } from '@/state/session';
 
-const WRONG_CODE = 'That code is wrong or has expired. Check it, or send a new one.';
-
-const codeFormSchema = z.object({
-  code: verifyRequestSchema.shape.code.regex(/^\d{6}$/, 'Enter the six digits from the e-mail.'),
-});
+import { CodeForm } from './CodeForm';
 
 interface CodeStepProps {
   readonly email: string;
+  /** The address's limits are used up, perhaps by a stranger, so no mail has just been sent. */
+  readonly startsWithLongCode: boolean;
   readonly onChangeAddress: () => void;
 }
 
-export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
-  const resend = useMutation({ mutationFn: () => requestCode(email), onSuccess: () => form.reset() });
-  const submission = useSubmit(form, async ({ code }) => {
-    resend.reset();
-    try {
-      await verifyCode(email, code);
-    } catch (error) {
-      if (httpStatusOf(error) !== 401) throw error;
-      form.setError('code', { message: WRONG_CODE }, { shouldFocus: true });
-    }
+export function CodeStep({ email, startsWithLongCode, onChangeAddress }: CodeStepProps): ReactElement {
+  const [needsLongCode, setNeedsLongCode] = useState(startsWithLongCode);
+  const [resendCount, setResendCount] = useState(0);
+
+  function noticeLimit(error: unknown): never {
+    if (isRefusal(error, 'too_many_codes')) setNeedsLongCode(true);
+    throw error;
+  }
+
+  const resend = useMutation({
+    mutationFn: () => requestCode(email).catch(noticeLimit),
+    onSuccess: () => setResendCount((count) => count + 1),
   });
+
+  function signIn(code: string): Promise<void> {
+    resend.reset();
+    return verifyCode(email, code).catch(noticeLimit);
+  }
 
   return (
     <Column>
-      <Text align="center">
-        We sent six digits to <Text weight="bold">{email}</Text>. They work for 10 minutes.
-      </Text>
-      <TextField
-        control={form.control}
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={submission.submit}
-        style={styles.code}
+      {needsLongCode ? (
+        <Text align="center">
+          There have been too many tries for <Text weight="bold">{email}</Text>. Enter the long code at the
+          end of our latest e-mail. If it has none, tap Resend.
+        </Text>
+      ) : (
+        <Text align="center">
+          We sent six digits to <Text weight="bold">{email}</Text>. They work for 10 minutes.
+        </Text>
+      )}
+      <CodeForm
+        key={resendCount}
+        submitLabel="Sign in"
+        letterCodeLabel={needsLongCode ? 'Long code' : undefined}
+        onCode={signIn}
       />
       {resend.isSuccess && <Banner tone="good" message="A new code is on its way." />}
       {resend.isError && <Banner tone="error" message={describeError(resend.error)} />}
-      <SubmitButton label="Sign in" submission={submission} />
       <Row wrap justify="center" gap="xs">
         <Button
           label="Resend"
@@ -67,7 +66,3 @@ export function CodeStep({ email, onChangeAddress }: CodeStepProps): ReactElemen
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { minHeight: 60, fontFamily: fonts.bold, fontSize: 28, letterSpacing: 8, textAlign: 'center' },
-});

@@ -10,6 +10,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { useSession } from '@/state/session';
 
 import { AddressStep } from './AddressStep';
+import { ClinicNotice } from './ClinicNotice';
 import { CodeStep } from './CodeStep';
 
 export function SignInScreen(): ReactElement {
@@ -21,8 +22,10 @@ export function SignInScreen(): ReactElement {
   const askAndSignOut = useSignOut();
   const [email, setEmail] = useState(knownEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const [needsLongCode, setNeedsLongCode] = useState(false);
 
-  function awaitCode(sentTo: string): void {
+  function awaitCode(sentTo: string, isLong: boolean): void {
+    setNeedsLongCode(isLong);
     setEmail(sentTo);
     setIsCodeSent(true);
   }
@@ -42,6 +45,7 @@ export function SignInScreen(): ReactElement {
               </Text>
             )}
           </View>
+          {!isCodeSent && <ClinicNotice />}
           {!isCodeSent && <ClearedBanner />}
           {hasExpired && !isCodeSent && (
             <Banner
@@ -50,7 +54,11 @@ export function SignInScreen(): ReactElement {
             />
           )}
           {isCodeSent ? (
-            <CodeStep email={email} onChangeAddress={() => setIsCodeSent(false)} />
+            <CodeStep
+              email={email}
+              startsWithLongCode={needsLongCode}
+              onChangeAddress={() => setIsCodeSent(false)}
+            />
           ) : (
             <AddressStep initialEmail={email} onSent={awaitCode} />
           )}

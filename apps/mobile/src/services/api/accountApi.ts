@@ -1,13 +1,15 @@
 import { profileSchema, signInSchema, type Profile } from '@steadwell/domain/api';
 
 import { api, bearer, signInApi } from './client';
+import { deviceClaim } from './deviceClaim';
 
 export async function requestCode(email: string): Promise<void> {
   await signInApi.post('/auth/request-code', { email });
 }
 
 export async function redeemCode(email: string, code: string): Promise<{ token: string; profile: Profile }> {
-  const { accessToken } = signInSchema.parse((await signInApi.post('/auth/verify', { email, code })).data);
+  const request = { email, code, device: await deviceClaim() };
+  const { accessToken } = signInSchema.parse((await signInApi.post('/auth/verify', request)).data);
   const { data } = await signInApi.get('/me', { headers: bearer(accessToken) });
   return { token: accessToken, profile: profileSchema.parse(data) };
 }

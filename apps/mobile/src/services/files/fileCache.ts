@@ -1,11 +1,10 @@
 import { fileStorage } from '@impl/fileStorage';
-import { FILE_MIME_TYPES } from '@steadwell/domain/api';
+import { FILE_MIME_TYPES, fileNameFor } from '@steadwell/domain/api';
 
 import { AppError, throwAsStorageError } from '@/core/errors';
 
 import { clearTemporaryFiles, openFolder } from './deviceFolders';
 import type { LocalFile, Rendition } from './fileStorage';
-import { fileNameFor } from './fileName';
 
 export interface RemoteFile {
   readonly fileKey: string;

@@ -1,11 +1,16 @@
-import { FILE_TOO_LARGE, MAX_FILE_BYTES, mimeOfContent, UNSUPPORTED_FILE } from '@steadwell/domain/api';
+import {
+  FILE_TOO_LARGE,
+  MAX_FILE_BYTES,
+  mimeOfContent,
+  UNSUPPORTED_FILE,
+  fileNameFor,
+} from '@steadwell/domain/api';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
 import { AppError, describeError } from '@/core/errors';
 
 import type { LocalFile } from './fileStorage';
-import { fileNameFor } from './fileName';
 import { noteEarlierPages, takeEarlierPages, takeSharedFiles } from './incoming';
 import { inspectFile } from './localFile';
 

@@ -1,10 +1,10 @@
+import { fileNameFor } from '@steadwell/domain/api';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { cachedFile, PDF_TEXT } from '../../../test/pickedFiles';
 import { clearTemporaryFiles } from './deviceFolders';
-import { fileNameFor } from './fileName';
 import { sharePdf, shareText } from './share';
 
 jest.mock('expo-print');

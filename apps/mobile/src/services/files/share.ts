@@ -8,7 +8,11 @@ import { SHARED_FOLDER } from './deviceFolders';
 const MARGIN_POINTS = 40;
 
 /** The receiving app shows the file's name, and may read it late, so it stays until the next share. */
-async function share(name: string, mime: string, fill: (file: File) => void | Promise<void>): Promise<void> {
+export async function share(
+  name: string,
+  mime: string,
+  fill: (file: File) => void | Promise<void>,
+): Promise<void> {
   const folder = new Directory(Paths.cache, SHARED_FOLDER);
   if (folder.exists) folder.delete();
   folder.create({ intermediates: true });

@@ -1,4 +1,4 @@
-import { FILE_MIME_TYPES } from '@steadwell/domain/api';
+import { FILE_MIME_TYPES, fileNameFor } from '@steadwell/domain/api';
 import { labRequestSchema } from '@steadwell/domain/labs';
 import { documentSchema, idSchema, timestampSchema } from '@steadwell/domain/records';
 import { z } from 'zod';
@@ -11,7 +11,6 @@ import type { Shelf } from '@/data/shelf';
 import { reportError } from '../crashReports';
 import { openFolder } from './deviceFolders';
 import type { LocalFile } from './fileStorage';
-import { fileNameFor } from './fileName';
 import type { PickedFile } from './pickFiles';
 
 export const UPLOADS_PREFIX = 'uploads/';

@@ -14,7 +14,8 @@ import { RateLimitsService } from '../../platform/limits/rateLimits.service';
 const server = useTestServer({ TRUST_PROXY: '1' });
 
 const newEmail = () => `${randomUUID()}@patients.example`;
-const verify = (email: string, code: string, device?: object) => server.stranger.post('/auth/verify', { email, code, device });
+const verify = (email: string, code: string, device?: object) =>
+  server.stranger.post('/auth/verify', { email, code, device });
 const wrong = (code: string) => (code === '000000' ? '000001' : '000000');
 
 function requestCode(email: string, forwardedFor = '192.0.2.1') {
@@ -142,7 +143,8 @@ describe('limits', () => {
 
   it('that a stranger has used up still let the owner in, with a long code', async () => {
     const email = newEmail();
-    const newestLongCode = () => letterCodeIn(server.mail.mails.findLast(({ to }) => to === email)?.text ?? '');
+    const newestLongCode = () =>
+      letterCodeIn(server.mail.mails.findLast(({ to }) => to === email)?.text ?? '');
     await server.get(RateLimitsService).spend('guessesPerDay', email, RATES.guessesPerDay.points);
     expect((await verify(email, await codeFor(email))).body.code).toBe('too_many_codes');
     expect((await verify(email, 'BBBB-BBBB-BBBB-BBBB')).status).toBe(401);

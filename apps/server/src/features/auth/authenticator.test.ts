@@ -35,12 +35,21 @@ describe("with default settings, a reviewer's mailbox alone", () => {
     const ann = await server.signIn();
     const report = pdfLikeBytes();
     const { path } = await submitFiles(ann, [report]);
-    const paths = ['/lab-results?status=in_review', path, `${path}/log`, `/files/${(await ann.upload(report)).body.fileKey}`];
-    const statusesFor = (client: TestClient) => Promise.all(paths.map(async (one) => (await client.get(one)).status));
+    const paths = [
+      '/lab-results?status=in_review',
+      path,
+      `${path}/log`,
+      `/files/${(await ann.upload(report)).body.fileKey}`,
+    ];
+    const statusesFor = (client: TestClient) =>
+      Promise.all(paths.map(async (one) => (await client.get(one)).status));
     const { email, client } = await enrolledReviewer();
 
     for (const mailboxOnly of [await server.signIn(REVIEWER), await server.signIn(email)]) {
-      expect((await mailboxOnly.get('/me')).body).toMatchObject({ role: 'patient', needsAuthenticator: true });
+      expect((await mailboxOnly.get('/me')).body).toMatchObject({
+        role: 'patient',
+        needsAuthenticator: true,
+      });
       expect(await statusesFor(mailboxOnly)).toEqual([403, 404, 403, 404]);
       expect((await mailboxOnly.post(`${path}/approve`)).body.code).toBe('authenticator_required');
     }
@@ -51,7 +60,8 @@ describe("with default settings, a reviewer's mailbox alone", () => {
     const [enrolled, waiting] = [await enrolledReviewer(), await newReviewer()];
     await (await server.signIn(enrolled.email)).delete('/me');
     const mailboxOnly = await server.signIn(enrolled.email);
-    for (const token of ['', enrolled.token, waiting.token]) expect((await enrol(mailboxOnly, token)).status).toBe(403);
+    for (const token of ['', enrolled.token, waiting.token])
+      expect((await enrol(mailboxOnly, token)).status).toBe(403);
     expect((await verify(mailboxOnly, '123456')).status).toBe(403);
 
     server.clock.advance(3 * DAY_MS);
@@ -83,7 +93,10 @@ describe('an authenticator', () => {
     for (let tries = 0; tries < RATES.authenticatorGuesses.points; tries += 1) await verify(guesser, '0');
     const client = await server.signIn(email);
 
-    expect(await verify(client, shownBy(uri))).toMatchObject({ status: 429, body: { message: expect.stringContaining('recovery code') } });
+    expect(await verify(client, shownBy(uri))).toMatchObject({
+      status: 429,
+      body: { message: expect.stringContaining('recovery code') },
+    });
     await verify(client, recoveryCodes[1]);
     expect(await roleOf(client)).toBe('reviewer');
   });
@@ -103,9 +116,13 @@ describe('an authenticator', () => {
 it('a reviewer is removed without a restart, even one whom the setting lists', async () => {
   const { email, client } = await enrolledReviewer();
   await operate(server, { does: 'reviewers add', who: email.toUpperCase(), name: 'Dr Ada Osei' });
-  expect((await operate(server, { does: 'reviewers list' })).text).toMatch(new RegExp(`${email} +set up +Dr Ada Osei`));
+  expect((await operate(server, { does: 'reviewers list' })).text).toMatch(
+    new RegExp(`${email} +set up +Dr Ada Osei`),
+  );
 
   for (const who of [email, REVIEWER]) await operate(server, { does: 'reviewers remove', who });
   expect((await client.get('/me')).body).toMatchObject({ role: 'patient', needsAuthenticator: false });
-  expect((await operate(server, { does: 'reviewers list' })).text).not.toMatch(new RegExp(`^(${email}|${REVIEWER})`, 'm'));
+  expect((await operate(server, { does: 'reviewers list' })).text).not.toMatch(
+    new RegExp(`^(${email}|${REVIEWER})`, 'm'),
+  );
 });

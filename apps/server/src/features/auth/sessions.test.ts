@@ -13,7 +13,9 @@ async function signInOn(device: object, email: string) {
   await server.stranger.post('/auth/request-code', { email });
   const request = { email, device, code: await server.mail.nextCode(email) };
   const { accessToken } = (await server.stranger.post('/auth/verify', request)).body;
-  return Object.assign(new TestClient(server, accessToken), { repeatSignIn: () => server.stranger.post('/auth/verify', request) });
+  return Object.assign(new TestClient(server, accessToken), {
+    repeatSignIn: () => server.stranger.post('/auth/verify', request),
+  });
 }
 
 describe('a device', () => {
@@ -28,12 +30,17 @@ describe('a device', () => {
       { name: 'Phone', current: false },
     ]);
     await expect.poll(() => server.db.query('SELECT FROM pgboss.job'), { timeout: 60_000 }).toEqual([]);
-    expect(server.mail.mails.filter(({ to, subject }) => to === email && subject.includes('new device'))).toHaveLength(1);
+    expect(
+      server.mail.mails.filter(({ to, subject }) => to === email && subject.includes('new device')),
+    ).toHaveLength(1);
   });
 
   it("that is signed out from another is told to clear itself, and can't get back in with its code", async () => {
     const email = 'bob@patients.example';
-    const [tablet, lost] = [await signInOn(aDevice('Tablet'), email), await signInOn(aDevice('Phone'), email)];
+    const [tablet, lost] = [
+      await signInOn(aDevice('Tablet'), email),
+      await signInOn(aDevice('Phone'), email),
+    ];
     await tablet.delete(`/me/devices/${(await tablet.get('/me/devices')).body[1].id}`);
 
     expect(await lost.get('/sync')).toMatchObject({ status: 401, body: { code: 'device_revoked' } });

@@ -42,7 +42,12 @@ export class AccountCommands {
       dayOf(disabledAt ?? createdAt),
       id,
     ]);
-    const invited = (await this.signUp.openInvitations()).map(({ email, invitedAt }) => [email, 'invited', dayOf(invitedAt), '']);
+    const invited = (await this.signUp.openInvitations()).map(({ email, invitedAt }) => [
+      email,
+      'invited',
+      dayOf(invitedAt),
+      '',
+    ]);
     return alignedLines([['Address', 'State', 'Since', 'Id'], ...accounts, ...invited]);
   }
 
@@ -52,7 +57,12 @@ export class AccountCommands {
       const hasAccount = (await this.accounts.find({ email })) !== null;
       if (!hasAccount) {
         await this.signUp.invite(email).catch(() => {
-          throw new OperatorError([...lines, `${email} could not be mailed, and is not invited. Check the address, and "steadwell status".`].join('\n'));
+          throw new OperatorError(
+            [
+              ...lines,
+              `${email} could not be mailed, and is not invited. Check the address, and "steadwell status".`,
+            ].join('\n'),
+          );
         });
       }
       lines.push(hasAccount ? `${email} has an account already.` : `Invited ${email}.`);
@@ -62,7 +72,8 @@ export class AccountCommands {
 
   async uninvite(typed: string): Promise<string[]> {
     const email = typedAddress(typed);
-    if (!(await this.signUp.withdrawInvitation(email))) throw new OperatorError(`${email} has no open invitation.`);
+    if (!(await this.signUp.withdrawInvitation(email)))
+      throw new OperatorError(`${email} has no open invitation.`);
     return [`Withdrew the invitation of ${email}.`];
   }
 
@@ -110,14 +121,19 @@ export class AccountCommands {
       order: { at: 'ASC' },
     });
     const addresses = new Map((await this.accounts.list()).map(({ id, email }) => [id, email]));
-    const rows = entries.map((entry) => ({ ...entry, at: entry.at.toISOString(), patient: addresses.get(entry.patientId) }));
+    const rows = entries.map((entry) => ({
+      ...entry,
+      at: entry.at.toISOString(),
+      patient: addresses.get(entry.patientId),
+    }));
     return csvOf(rows, ACCESS_LOG_COLUMNS);
   }
 
   private async find(who: string): Promise<UserEntity> {
     const id = idSchema.safeParse(who.trim()).data;
     const user = await this.accounts.find(id ? { id } : { email: typedAddress(who) });
-    if (!user) throw new OperatorError(`There is no account ${who}. "steadwell accounts list" shows them all.`);
+    if (!user)
+      throw new OperatorError(`There is no account ${who}. "steadwell accounts list" shows them all.`);
     return user;
   }
 }

@@ -20,7 +20,9 @@ export class KeyRotation {
   /** The key changes in one commit. The step before it can be repeated, and any later start finishes the one after. */
   async rotate(newSecretKey: Buffer, skipLostFiles: boolean): Promise<void> {
     if (this.settings.databaseUrl && (await hasOtherProcesses(this.dataSource))) {
-      throw new OperatorError('Other Steadwell processes are using the database. Stop every server and worker first.');
+      throw new OperatorError(
+        'Other Steadwell processes are using the database. Stop every server and worker first.',
+      );
     }
     const lostFiles = await this.resealer.resealAll();
     if (lostFiles > 0 && !skipLostFiles) {

@@ -72,7 +72,14 @@ export class OperatorService {
   private async reportStatus({ json, maxBackupAge }: StatusCommand): Promise<Outcome> {
     const checks = await this.status.check(maxBackupAge);
     const ok = Object.values(checks).every((check) => check.ok);
-    const rows = Object.entries(checks).map(([part, check]) => [part, check.ok ? 'ok' : 'PROBLEM', check.detail]);
-    return { ...printed(json ? [JSON.stringify({ ok, ...checks })] : alignedLines(rows)), exitCode: ok ? 0 : 1 };
+    const rows = Object.entries(checks).map(([part, check]) => [
+      part,
+      check.ok ? 'ok' : 'PROBLEM',
+      check.detail,
+    ]);
+    return {
+      ...printed(json ? [JSON.stringify({ ok, ...checks })] : alignedLines(rows)),
+      exitCode: ok ? 0 : 1,
+    };
   }
 }

@@ -14,7 +14,11 @@ import { noteBackup } from '../backup/lastBackup';
 import { deletedIdsIn } from '../rights/deletionLog';
 
 const CLINIC = { name: 'Elm Street Clinic', privacyUrl: 'https://elm.example/privacy' };
-const server = useTestServer({ SIGN_UP: 'invited', CLINIC_NAME: CLINIC.name, PRIVACY_URL: CLINIC.privacyUrl });
+const server = useTestServer({
+  SIGN_UP: 'invited',
+  CLINIC_NAME: CLINIC.name,
+  PRIVACY_URL: CLINIC.privacyUrl,
+});
 
 const listed = async () => (await operate(server, { does: 'accounts list' })).text;
 
@@ -88,7 +92,14 @@ describe('accounts', () => {
     };
 
     expect(await entries()).toEqual([
-      { at: expect.any(String), reviewer: REVIEWER, action: 'opened', patient: fay.email, patientId: fay.userId, resultId: id },
+      {
+        at: expect.any(String),
+        reviewer: REVIEWER,
+        action: 'opened',
+        patient: fay.email,
+        patientId: fay.userId,
+        resultId: id,
+      },
     ]);
     expect(await entries('2999-01-01')).toEqual([]);
   });

@@ -48,7 +48,10 @@ export class StatusService {
   ) {}
 
   async check(maxBackupAgeHours?: number): Promise<Record<string, Check>> {
-    const failed = (error: unknown): Check => ({ ok: false, detail: `The check failed: ${describeFailure(error)}` });
+    const failed = (error: unknown): Check => ({
+      ok: false,
+      detail: `The check failed: ${describeFailure(error)}`,
+    });
     return {
       database: await this.checkDatabase().catch(failed),
       files: await this.checkFileStore().catch(failed),
@@ -93,7 +96,11 @@ export class StatusService {
   private async checkBackup(maxAgeHours?: number): Promise<Check & { at: Date | null }> {
     const at = await lastBackupAt(this.settings.dataDir);
     const ok = maxAgeHours === undefined || (at !== null && at >= this.clock.fromNow(-maxAgeHours * HOUR_MS));
-    return { ok, at, detail: at ? `Last made at ${at.toISOString()}.` : 'None has been made with this DATA_DIR.' };
+    return {
+      ok,
+      at,
+      detail: at ? `Last made at ${at.toISOString()}.` : 'None has been made with this DATA_DIR.',
+    };
   }
 
   private async checkQueue(): Promise<Check & { waiting: number; urgentWaitMinutes: number | null }> {

@@ -71,7 +71,10 @@ export class ExportService {
   }
 
   private async *recordEntries(userId: string): AsyncGenerator<Entry> {
-    const titled = [...(await this.sync.list(userId, 'goals')), ...(await this.sync.list(userId, 'plan-items'))];
+    const titled = [
+      ...(await this.sync.list(userId, 'goals')),
+      ...(await this.sync.list(userId, 'plan-items')),
+    ];
     const titles = new Map(titled.map(({ id, title }) => [id, title]));
     for (const kind of RECORD_KINDS) {
       const records = await this.sync.list(userId, kind);
@@ -86,14 +89,20 @@ export class ExportService {
     const stored = new Map((await this.files.listOf(userId)).map((file) => [file.key, file]));
     const wanted = new Map<string, { title: string; mime: string }>([
       ...[...stored].map(([key, { mime }]) => [key, { title: 'Not in Records', mime }] as const),
-      ...documents.map(({ fileKey, docDate, title, mime }) => [fileKey, { title: `${docDate} ${title}`, mime }] as const),
+      ...documents.map(
+        ({ fileKey, docDate, title, mime }) => [fileKey, { title: `${docDate} ${title}`, mime }] as const,
+      ),
     ]);
 
     const nameFor = fileNamer();
     const missing: string[] = [];
     for (const [key, { title, mime }] of wanted) {
       const [name, file] = [nameFor(title, mime), stored.get(key)];
-      const input = file && (await this.files.read(file).catch((error: unknown) => (isLostFile(error) ? null : Promise.reject(error))));
+      const input =
+        file &&
+        (await this.files
+          .read(file)
+          .catch((error: unknown) => (isLostFile(error) ? null : Promise.reject(error))));
       if (input) yield { name, input };
       else missing.push(name);
     }

@@ -20,7 +20,10 @@ beforeAll(async () => {
   await bob.push('notes', [aNote({ body: 'Not hers' })]);
   await fillAccount(ann, await server.signIn(REVIEWER));
   const goalId = (await ann.pull()).changes.find(({ record }) => record === 'goals')?.data.id;
-  await ann.push('notes', [aNote({ body: '=1+1\nLine two', goalId }), aNote({ body: 'Thrown away', deletedAt: STAMP })]);
+  await ann.push('notes', [
+    aNote({ body: '=1+1\nLine two', goalId }),
+    aNote({ body: 'Thrown away', deletedAt: STAMP }),
+  ]);
   await submitRows(ann, [NORMAL_SODIUM]);
   await ann.addDocument(pdfLikeBytes(), { title: '../../X-ray' });
   await ann.addDocument(pdfLikeBytes(), { title: 'x-ray' });
@@ -41,8 +44,12 @@ describe("an account's archive", () => {
   });
 
   it('holds the records exactly as JSON, and as tables in which no text is a formula', () => {
-    expect(JSON.parse(textOf('data/notes.json'))).toContainEqual(expect.objectContaining({ body: AWKWARD_TEXT }));
-    expect(tableOf('notes')).toContainEqual(expect.objectContaining({ body: "'=1+1\nLine two", goal: 'Lose weight' }));
+    expect(JSON.parse(textOf('data/notes.json'))).toContainEqual(
+      expect.objectContaining({ body: AWKWARD_TEXT }),
+    );
+    expect(tableOf('notes')).toContainEqual(
+      expect.objectContaining({ body: "'=1+1\nLine two", goal: 'Lose weight' }),
+    );
     expect(tableOf('plan-items')).toMatchObject([{ title: 'Metformin' }]);
     expect(tableOf('profile')).toMatchObject([{ birthDate: '1980-02-29' }]);
     expect(tableOf('lab-values')).toMatchObject([{ value: '7.1', unit: 'mmol/L', flag: 'high' }]);

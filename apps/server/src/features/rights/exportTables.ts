@@ -5,10 +5,15 @@ const BOOKKEEPING = ['userId', 'fieldStamps'];
 const NAMED_REFERENCES: Readonly<Record<string, string>> = { goalId: 'goal', planItemId: 'planItem' };
 
 /** A record as a row for people to read: it names its goal and plan item, and its id comes last. */
-export function readableRow({ id, updatedAt, ...fields }: Version, titles: ReadonlyMap<unknown, string>): object {
+export function readableRow(
+  { id, updatedAt, ...fields }: Version,
+  titles: ReadonlyMap<unknown, string>,
+): object {
   const cells = Object.entries(fields).flatMap(([field, value]): unknown[][] => {
     if (BOOKKEEPING.includes(field)) return [];
-    return Object.hasOwn(NAMED_REFERENCES, field) ? [[NAMED_REFERENCES[field], titles.get(value)]] : [[field, value]];
+    return Object.hasOwn(NAMED_REFERENCES, field)
+      ? [[NAMED_REFERENCES[field], titles.get(value)]]
+      : [[field, value]];
   });
   return { ...Object.fromEntries(cells), updatedAt, id };
 }
@@ -41,7 +46,9 @@ export function exportReadme(email: string, madeAt: Date, missingFiles: readonly
     '',
     'A lab result has values only once a specialist has approved it.',
     'This archive is not encrypted. Keep it somewhere safe.',
-    ...(missingFiles.length > 0 ? ['', 'These files are missing or damaged on the server:', ...missingFiles] : []),
+    ...(missingFiles.length > 0
+      ? ['', 'These files are missing or damaged on the server:', ...missingFiles]
+      : []),
   ];
   return `${lines.join('\r\n')}\r\n`;
 }

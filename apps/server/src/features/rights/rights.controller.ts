@@ -10,7 +10,11 @@ import { ExportService } from './export.service';
 
 @Controller('me')
 export class RightsController {
-  constructor(private readonly erasure: ErasureService, private readonly exports: ExportService, private readonly rates: RateLimitsService) {}
+  constructor(
+    private readonly erasure: ErasureService,
+    private readonly exports: ExportService,
+    private readonly rates: RateLimitsService,
+  ) {}
 
   @Get('export')
   @ApiOperation({ summary: "Download the account's files and readable data" })

@@ -29,7 +29,9 @@ export class SyncService {
 
   /** The live records among `ids`, in that order. */
   async find<Kind extends RecordKind>(
-    userId: string, kind: Kind, ids: readonly string[]
+    userId: string,
+    kind: Kind,
+    ids: readonly string[],
   ): Promise<RecordOf<Kind>[]> {
     const found = await this.live(userId, kind, { id: In(ids) });
     return found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));

@@ -7,7 +7,6 @@ import { lendSecretKey } from '../encryption/migrationKeys';
 import { OperatorError } from '../failures';
 import { InstallationEntity } from './installation.entity';
 
-
 /** Servers that start together take turns. The lock ends with the transaction. */
 export async function lockSchema(manager: EntityManager): Promise<void> {
   await manager.query(`SELECT pg_advisory_xact_lock(hashtext('steadwell schema'))`);

@@ -17,7 +17,13 @@ it('sends a file again, whole, after the store has answered 503', async () => {
   await once(busyStore.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void busyStore.close());
   const endpoint = `http://127.0.0.1:${(busyStore.address() as AddressInfo).port}`;
-  const store = await openS3Store({ endpoint, region: 'us-east-1', bucket: 'files', accessKeyId: 'id', secretAccessKey: 'secret' });
+  const store = await openS3Store({
+    endpoint,
+    region: 'us-east-1',
+    bucket: 'files',
+    accessKeyId: 'id',
+    secretAccessKey: 'secret',
+  });
 
   await store.put('key', import.meta.filename);
   expect(received).toEqual(Array(3).fill(await readFile(import.meta.filename)));

@@ -17,8 +17,17 @@ it.each([
   onTestFinished(catcher.close);
   // The catcher stands in for that host, under the options that the host would get.
   const transport = createTransport({ url: catcher.url + new URL(requiringTls(smtpUrl)).search });
-  const sending = transport.sendMail({ from: 'care@clinic.example', to: 'ann@patients.example', text: 'Code' });
+  const sending = transport.sendMail({
+    from: 'care@clinic.example',
+    to: 'ann@patients.example',
+    text: 'Code',
+  });
 
-  expect(await sending.then(() => 'sent', ({ code }) => code)).toBe(outcome);
+  expect(
+    await sending.then(
+      () => 'sent',
+      ({ code }) => code,
+    ),
+  ).toBe(outcome);
   expect(catcher.mails).toHaveLength(outcome === 'sent' ? 1 : 0);
 });

@@ -37,7 +37,9 @@ it('takes values as people type them, and an empty one as unset', () => {
 });
 
 it("takes a reviewer's name before the address", () => {
-  expect(readSettings({ ...REQUIRED, REVIEWER_EMAILS: 'bob@clinic.org, Dr Ann Lee <Ann@clinic.org>' })).toMatchObject({
+  expect(
+    readSettings({ ...REQUIRED, REVIEWER_EMAILS: 'bob@clinic.org, Dr Ann Lee <Ann@clinic.org>' }),
+  ).toMatchObject({
     reviewerEmails: ['bob@clinic.org', 'ann@clinic.org'],
     reviewerNames: new Map([['ann@clinic.org', 'Dr Ann Lee']]),
   });

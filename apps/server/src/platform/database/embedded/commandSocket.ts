@@ -18,7 +18,8 @@ const SOCKET = 'commands';
 const SILENCE_LIMIT_MS = MINUTE_MS;
 const RETRY_PAUSE_MS = 250;
 const FAILED = 500;
-const NO_ANSWER = "The process that has DATA_DIR open doesn't answer. It may be suspended, or still starting.";
+const NO_ANSWER =
+  "The process that has DATA_DIR open doesn't answer. It may be suspended, or still starting.";
 
 export interface Outcome {
   readonly output: string | Bytes;
@@ -55,7 +56,12 @@ export async function serveCommands<Command>(
 }
 
 async function post(socketDir: string, authorization: string, command: object): Promise<Outcome> {
-  const options = { socketPath: join(socketDir, SOCKET), method: 'POST', headers: { authorization }, agent: false };
+  const options = {
+    socketPath: join(socketDir, SOCKET),
+    method: 'POST',
+    headers: { authorization },
+    agent: false,
+  };
   const sent = request(options).end(JSON.stringify(command));
   sent.setTimeout(SILENCE_LIMIT_MS, () => sent.destroy(new OperatorError(NO_ANSWER)));
   const [response] = (await once(sent, 'response')) as [IncomingMessage];
