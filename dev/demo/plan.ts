@@ -83,7 +83,7 @@ async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promi
     demo.items,
     contextOn(demo.goal.startDate, clock.zone),
   );
-  const [course] = buildPlan({ goals: [goal], items, revisions, actions: {} }, clock.zone);
+  const [course] = buildPlan({ goals: [goal], items, revisions, actions: [] }, clock.zone);
   const edit =
     course &&
     demo.change &&
@@ -92,7 +92,7 @@ async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promi
     goals: [goal],
     items: items.map((item) => (item.id === edit?.item.id ? edit.item : item)),
     revisions: [...revisions, ...(edit?.revisions ?? [])],
-    actions: {},
+    actions: [],
   };
 
   const today = dateIn(clock.now, clock.zone);

@@ -7,8 +7,9 @@ import {
   type Decision,
   decisionRecord,
   editItem,
-  groupByMonth,
+  type EditOptions,
   instantAt,
+  previewOf,
   stateRevision,
   zoneRevisions,
 } from '../src/plan';
@@ -75,7 +76,7 @@ export class PlanFixture {
 
   get plan() {
     const { goal, item, revisions, records } = this;
-    return buildPlan({ goals: [goal], items: [item], revisions, actions: groupByMonth(records) }, this.zone);
+    return buildPlan({ goals: [goal], items: [item], revisions, actions: records }, this.zone);
   }
 
   get course() {
@@ -97,8 +98,12 @@ export class PlanFixture {
     return this;
   }
 
-  edit(fields: Partial<ItemDraft>) {
-    return this.save(editItem(this.course, { ...this.course.item, ...fields }, this.context));
+  edit(fields: Partial<ItemDraft>, options?: EditOptions) {
+    return this.save(editItem(this.course, { ...this.course.item, ...fields }, this.context, options));
+  }
+
+  preview(fields: Partial<ItemDraft>) {
+    return previewOf({ ...this.course.item, ...fields }, this.course, this.context);
   }
 
   setState(state: RunningState) {
@@ -121,6 +126,11 @@ export class PlanFixture {
   /** `06-07 08:00 done` for each action. */
   lines(from: string, to = from) {
     return this.actions(from, to).map(({ day, time, status }) => `${day.slice(5)} ${time} ${status}`);
+  }
+
+  /** `06-07 08:00 5 mg` for each action. */
+  doses(from: string, to = from) {
+    return this.actions(from, to).map(({ day, time, dose }) => `${day.slice(5)} ${time} ${dose}`);
   }
 
   record(actions: readonly Action[], decision: Decision, doneAt?: Date) {

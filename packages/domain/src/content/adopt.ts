@@ -1,5 +1,6 @@
 import { createGoal } from '../goals';
-import { addDays, dateIn, daysBetween, type WriteContext } from '../plan';
+import { addDays, type Clock, dateIn, daysBetween, instantAt, type WriteContext } from '../plan';
+import { MISSED_AFTER_MS } from '../plan/timeline/timing';
 import type { CalendarDate } from '../records';
 import type { Template, TemplateItem } from './template';
 
@@ -18,19 +19,34 @@ export function daySpanOf(item: TemplateItem, { items }: Pick<Template, 'items'>
   };
 }
 
-/** The template's items with the dates that they get when it is adopted on `today`. */
+/** The template's items with the dates that they get when its day 1 is `startDate`. */
 export function datedItems(
   template: Template,
-  today: CalendarDate,
+  startDate: CalendarDate,
 ): (TemplateItem & { startDate: CalendarDate })[] {
   return template.items.map((item) => {
     const { firstDay, lastDay } = daySpanOf(item, template);
     return {
       ...item,
-      startDate: addDays(today, firstDay - 1),
-      endDate: lastDay === null ? null : addDays(today, lastDay - 1),
+      startDate: addDays(startDate, firstDay - 1),
+      endDate: lastDay === null ? null : addDays(startDate, lastDay - 1),
     };
   });
+}
+
+/** The items whose first turn would be over before it was planned, were the plan to start today. */
+export function itemsOverToday(template: Template, { now, zone }: Clock): TemplateItem[] {
+  const today = dateIn(now, zone);
+  const isOver = (time: string): boolean =>
+    instantAt(today, time, zone).getTime() + MISSED_AFTER_MS <= now.getTime();
+  return datedItems(template, today).filter(
+    ({ startDate, times }) => startDate === today && times.some(isOver),
+  );
+}
+
+/** Today, unless part of day 1 is already over. */
+export function likelyFirstDay(template: Template, clock: Clock): CalendarDate {
+  return addDays(dateIn(clock.now, clock.zone), itemsOverToday(template, clock).length > 0 ? 1 : 0);
 }
 
 /** A goal with its own copies of the items, which no later edit of the template touches. */
@@ -38,16 +54,16 @@ export function adoptTemplate(
   template: Template,
   context: WriteContext,
   trendKey?: string,
+  startDate: CalendarDate = likelyFirstDay(template, context),
 ): ReturnType<typeof createGoal> {
-  const today = dateIn(context.now, context.zone);
   const kind = template.goalKind ?? 'other';
   const goal = {
     title: template.title,
     kind,
     targetMetric: kind === 'weight' ? 'weight' : null,
-    startDate: today,
+    startDate,
     templateId: template.id,
     trendKey: trendKey ?? template.trendKeys?.[0],
   };
-  return createGoal(goal, datedItems(template, today), context);
+  return createGoal(goal, datedItems(template, startDate), context);
 }

@@ -1,2 +1,4 @@
+export * from './closing';
 export * from './lifecycle';
 export * from './progress';
+export * from './starters';

@@ -1,4 +1,4 @@
-import { createItem, type Plan, revise, type WriteContext } from '../plan';
+import { createItem, type Plan, type WriteContext } from '../plan';
 import type { Goal, GoalDraft, GoalKind, ItemDraft, PlanItem, PlanRevision } from '../records';
 
 export const GOAL_KIND_LABELS: Readonly<Record<GoalKind, string>> = {
@@ -18,7 +18,7 @@ export const GOAL_STATUS_LABELS: Readonly<Record<Goal['status'], string>> = {
 };
 
 export function planOfGoal(plan: Plan, goalId: string): Plan {
-  return plan.filter((course) => course.goal.id === goalId);
+  return plan.filter((course) => course.goal?.id === goalId);
 }
 
 export function createGoal(
@@ -37,22 +37,5 @@ export function createGoal(
     goal,
     items: created.map(({ item }) => item),
     revisions: created.flatMap(({ revisions }) => revisions),
-  };
-}
-
-/** Its items rest while a goal isn't active. One that was paused by itself is still paused afterwards. */
-export function changeGoalStatus(
-  goal: Goal,
-  status: Goal['status'],
-  plan: Plan,
-  context: WriteContext,
-): { goal: Goal; revisions: PlanRevision[] } {
-  const goalActive = status === 'active';
-  return {
-    goal: { ...goal, status, updatedAt: context.now.toISOString() },
-    revisions: planOfGoal(plan, goal.id).flatMap((course) => [
-      ...course.unsaved,
-      revise(course, { goalActive }, context),
-    ]),
   };
 }

@@ -3,9 +3,10 @@ import { DAY_MS } from '@steadwell/domain/time';
 import { type CalendarDate, PLAN_ITEM_TYPES } from '../records';
 import { type Action, actionsBetween, inOrderDue } from './actions';
 import { addDays, type Clock, type DateRange, dayNumber } from './calendar';
-import { type Course, periodAt, type Plan } from './course';
+import type { Course, Plan } from './course';
 import { groupBy } from './groupBy';
-import { MISSED_AFTER_MS } from './slots';
+import { periodAt } from './timeline/timeline';
+import { MISSED_AFTER_MS } from './timeline/timing';
 import { dateIn, dayIn, offsetMs } from './zones';
 
 export type TimeGroup = Pick<Action, 'dueAt' | 'day' | 'time' | 'zone'> & { actions: Action[] };
@@ -26,10 +27,11 @@ function isFromLastNight(action: Action, today: CalendarDate, { now, zone }: Clo
 }
 
 /** The schedule's dates whose actions can show on a day. With another zone in play they can be two dates off. */
-function datesShownOn(day: CalendarDate, { periods }: Course, { now, zone }: Clock): DateRange {
+function datesShownOn(day: CalendarDate, { periods, runs }: Course, { now, zone }: Clock): DateRange {
   const sinceMs = (dayNumber(day) - 4) * DAY_MS;
   const recent = periods.slice(periods.indexOf(periodAt(periods, sinceMs)));
-  if (recent.some((period) => period.zone !== zone || period.clockZone !== zone)) {
+  const isOnOtherClock = runs.some((run) => run.lastDay * DAY_MS >= sinceMs && run.timing.zone !== zone);
+  if (isOnOtherClock || recent.some((period) => period.zone !== zone)) {
     return { from: addDays(day, -2), to: addDays(day, 2) };
   }
   const isNightOpen = dayIn(now.getTime() - MISSED_AFTER_MS, zone) === dayNumber(day) - 1;
@@ -57,9 +59,11 @@ export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
   return { groups, planned, asNeededDoses: own.filter((action) => action.asNeeded) };
 }
 
-/** A tick on an earlier day's missed action fills in the record, so it counts as done on time. */
+/** A tick on an overtaken dose, or on an earlier day's missed action, fills in the record: it was done on time. */
 export function likelyDoneAt(action: Action, { now, zone }: Clock): Date {
-  return action.status !== 'pending' && action.day < dateIn(now, zone) ? new Date(action.dueAt) : now;
+  const { status, day, lateness, dueAt } = action;
+  const isOver = lateness ? lateness === 'overtaken' : status !== 'pending' && day < dateIn(now, zone);
+  return isOver ? new Date(dueAt) : now;
 }
 
 /** A later day's action can't be ticked by mistake, but one due just after midnight can be done before it. */

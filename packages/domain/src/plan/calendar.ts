@@ -1,19 +1,33 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
 
 import type { CalendarDate, WallTime } from '../records/fields';
+import { cached } from './cached';
 
 export type Clock = { readonly now: Date; readonly zone: string };
 
 /** Both ends are included. */
 export type DateRange = { readonly from: CalendarDate; readonly to: CalendarDate };
 
+// Every dose of every item asks about the same few dates and times.
+const daysByDate = new Map<CalendarDate, number>();
+const datesByDay = new Map<number, CalendarDate>();
+const timesByMinute = new Map<number, WallTime>();
+const printMinute = (minute: number): WallTime => new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
+const parseDay = (date: CalendarDate): number => Date.parse(date) / DAY_MS;
+const printDay = (day: number): CalendarDate => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
 /** Days since 1 January 1970. Schedules count in these, which no clock change can stretch. */
 export function dayNumber(date: CalendarDate): number {
-  return Date.parse(date) / DAY_MS;
+  return cached(daysByDate, date, parseDay);
 }
 
 export function dateOfDay(day: number): CalendarDate {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+  return cached(datesByDay, day, printDay);
+}
+
+/** The remainder that is never negative. */
+export function modulo(value: number, divisor: number): number {
+  return ((value % divisor) + divisor) % divisor;
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
@@ -34,7 +48,7 @@ export function msSinceMidnight(time: WallTime): number {
 }
 
 export function wallTimeOf(wallMs: number): WallTime {
-  return new Date(wallMs).toISOString().slice(11, 16);
+  return cached(timesByMinute, Math.floor(modulo(wallMs, DAY_MS) / MINUTE_MS), printMinute);
 }
 
 /** The gaps that divide a day, and so give the same times on every day. */

@@ -1,29 +1,25 @@
-import { DAY_MS } from '@steadwell/domain/time';
-
-import type { Goal, PlanItem, PlanRevision } from '../records';
-import { type ActionsByMonth, type DecisionLog, decisionLog } from './decisionLog';
+import type { Goal, PlanAction, PlanItem, PlanRevision } from '../records';
+import { type DecisionLog, decisionLog, type DecisionSource, sourceOf } from './decisionLog';
 import { groupBy } from './groupBy';
 import { tidySchedule } from './schedule';
-import {
-  type ClockReadings,
-  impliedRevisions,
-  inOrderOfEffect,
-  onSlowClock,
-  type Period,
-  periodsOf,
-} from './timeline';
+import { impliedRevisions } from './timeline/implied';
+import { clockCorrections, type Clocks, inOrderOfEffect, onSlowClock } from './timeline/order';
+import { replay } from './timeline/replay';
+import { periodAt, type Timeline } from './timeline/timeline';
+import { dayIn } from './zones';
 
-/** A plan item with its whole history. Its own period fields are those of its latest period. */
-export type Course = Period & {
+type History = Timeline & {
   item: PlanItem;
-  goal: Goal;
+  /** Undefined where its `goalId` leads nowhere. */
+  goal: Goal | undefined;
   /** In order of effect, the unsaved ones included. */
   revisions: readonly PlanRevision[];
-  /** Revisions that the records imply but nobody has stored yet. */
+  /** Revisions that the records or the clock imply, but that nobody has stored yet. */
   unsaved: readonly PlanRevision[];
-  periods: readonly Period[];
-  decisions: DecisionLog;
 };
+
+/** A plan item with its whole history. */
+export type Course = History & { decisions: DecisionLog };
 
 export type Plan = readonly Course[];
 
@@ -31,57 +27,57 @@ export type PlanRecords = {
   goals: readonly Goal[];
   items: readonly PlanItem[];
   revisions: readonly PlanRevision[];
-  actions: ActionsByMonth;
+  actions: readonly PlanAction[] | DecisionSource;
 };
 
-/** Moments before the item existed count as its first period. */
-export function periodAt(periods: readonly Period[], instantMs: number): Period {
-  return periods.reduce((found, period) => (period.fromMs <= instantMs ? period : found));
-}
-
 /** No action of the course lies before this day. */
-export function firstDayOf({ periods, decisions }: Course): number {
-  return Math.min(Math.floor(periodAt(periods, -Infinity).fromMs / DAY_MS) - 1, decisions.firstDay());
+export function firstDayOf({ runs, decisions }: Course): number {
+  return runs.reduce((day, run) => Math.min(day, run.firstDay), decisions.firstDay);
 }
 
-export function buildCourse(
+export function historyOf(
   item: PlanItem,
-  goal: Goal,
-  { revisions: stored, actions }: Pick<PlanRecords, 'revisions' | 'actions'>,
+  goal: Goal | undefined,
+  stored: readonly PlanRevision[],
   deviceZone: string,
-  clocks?: ClockReadings,
-): Course {
+  clocks?: Clocks,
+): History {
   const ordered = inOrderOfEffect(stored);
-  const unsaved = impliedRevisions(item, goal, ordered);
-  const revisions = unsaved.length > 0 ? inOrderOfEffect([...stored, ...unsaved]) : ordered;
-  const periods = periodsOf(clocks ? onSlowClock(revisions, clocks) : revisions, deviceZone);
-  const latest = periodAt(periods, Infinity);
-  return {
-    ...latest,
-    // A rename from a stale phone carries an old schedule with it. The revisions know better.
-    item: { ...item, ...tidySchedule(latest.schedule) },
-    goal,
-    revisions,
-    unsaved,
-    periods,
-    decisions: decisionLog(actions, item.id, (instantMs) => periodAt(periods, instantMs).clockZone),
-  };
+  const including = (more: readonly PlanRevision[]): PlanRevision[] =>
+    more.length > 0 ? inOrderOfEffect([...stored, ...more]) : ordered;
+  const implied = impliedRevisions(item, goal, ordered);
+  const unsaved = [...implied, ...(clocks ? clockCorrections(including(implied), clocks) : [])];
+  const revisions = including(unsaved);
+  const timeline = replay(
+    clocks ? onSlowClock(revisions, clocks) : revisions,
+    deviceZone,
+    clocks?.now.getTime(),
+  );
+  // The item's own copy of the schedule may come from a stale phone. The revisions know better.
+  return { ...timeline, item: { ...item, ...tidySchedule(timeline.schedule) }, goal, revisions, unsaved };
 }
 
-/** Items in order of title. One whose goal is deleted, or has not arrived yet, is left out. */
+/** Items in order of title. */
 export function buildPlan(
   { goals, items, revisions, actions }: PlanRecords,
   deviceZone: string,
-  clocks?: ClockReadings,
+  clocks?: Clocks,
 ): Plan {
   const goalsById = new Map(goals.map((goal) => [goal.id, goal]));
   const revisionsByItem = groupBy(revisions, (revision) => revision.planItemId);
+  const source = sourceOf(actions);
   const sortKey = (item: PlanItem): string => `${item.title.toLowerCase()}\n${item.id}`;
   return [...items]
     .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))
-    .flatMap((item) => {
-      const goal = goalsById.get(item.goalId);
-      const own = { revisions: revisionsByItem.get(item.id) ?? [], actions };
-      return goal ? [buildCourse(item, goal, own, deviceZone, clocks)] : [];
+    .map((item) => {
+      const stored = revisionsByItem.get(item.id) ?? [];
+      const history = historyOf(item, goalsById.get(item.goalId), stored, deviceZone, clocks);
+      const dayAt = (instantMs: number): number =>
+        dayIn(instantMs, periodAt(history.periods, instantMs).clockZone);
+      return { ...history, decisions: decisionLog(source, item.id, dayAt) };
     });
+}
+
+export function isMedicine({ item }: { item: Pick<PlanItem, 'type'> }): boolean {
+  return item.type === 'medication';
 }

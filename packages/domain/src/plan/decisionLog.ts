@@ -1,36 +1,39 @@
 import type { PlanAction } from '../records';
-import { dateOfDay, dayNumber } from './calendar';
+import { DAY_MS } from '../time';
+import { cached } from './cached';
+import { dayNumber } from './calendar';
 import { groupBy } from './groupBy';
-import { recall } from './recall';
-import { dayIn } from './zones';
 
-/** Keyed by `dueAt.slice(0, 7)`. A month's array keeps its identity until something in it changes. */
-export type ActionsByMonth = Readonly<Record<string, readonly PlanAction[]>>;
+type Batch = readonly PlanAction[];
 
-/** One item's stored decisions. Only the months asked about are read, so a long history costs nothing. */
-export type DecisionLog = {
-  on: (day: number) => readonly PlanAction[];
+/** Stored decisions, in whatever batches suit their keeper. A batch keeps its identity until it changes. */
+export type DecisionSource = {
+  /** The batches that hold what was due on this day, in any zone. */
+  around: (day: number) => readonly Batch[];
   /** No decision is older than this. */
-  firstDay: () => number;
-  lastDone: () => PlanAction | undefined;
+  firstDay: number;
 };
 
-const NONE: readonly PlanAction[] = [];
-const itemsOfMonth = new WeakMap<readonly PlanAction[], Map<string, PlanAction[]>>();
-const monthsAroundDay = new Map<number, readonly string[]>();
-const dayOfDate = new Map<string, number>();
+/** One item's decisions. Only the days asked about are read, so a long history costs nothing. */
+export type DecisionLog = { on: (day: number) => Batch; firstDay: number };
 
-export function groupByMonth(actions: readonly PlanAction[]): ActionsByMonth {
-  return Object.fromEntries(groupBy(actions, (action) => action.dueAt.slice(0, 7)));
+const NONE: Batch = [];
+const itemsOfBatch = new WeakMap<Batch, Map<string, PlanAction[]>>();
+
+export function sourceOf(actions: Batch | DecisionSource): DecisionSource {
+  if ('around' in actions) return actions;
+  const [first] = actions;
+  const earliest =
+    first && actions.reduce((found, { dueAt }) => (dueAt < found ? dueAt : found), first.dueAt);
+  const batches = [actions];
+  return {
+    around: () => batches,
+    firstDay: earliest ? Math.floor(Date.parse(earliest) / DAY_MS) - 1 : Infinity,
+  };
 }
 
-/** A local day overlaps the UTC days on either side of it, and they may lie in different months. */
-function monthsAround(day: number): string[] {
-  return [...new Set([dateOfDay(day - 1).slice(0, 7), dateOfDay(day + 1).slice(0, 7)])];
-}
-
-function groupByItem(actions: readonly PlanAction[]): Map<string, PlanAction[]> {
-  return groupBy(actions, (action) => action.planItemId);
+function groupByItem(batch: Batch): Map<string, PlanAction[]> {
+  return groupBy(batch, (action) => action.planItemId);
 }
 
 export function takenAtMs({ doneAt, dueAt }: PlanAction): number {
@@ -38,36 +41,33 @@ export function takenAtMs({ doneAt, dueAt }: PlanAction): number {
 }
 
 export function decisionLog(
-  actions: ActionsByMonth,
+  { around, firstDay }: DecisionSource,
   itemId: string,
-  clockZoneAt: (instantMs: number) => string,
+  dayAt: (instantMs: number) => number,
 ): DecisionLog {
-  const daysOfMonth = new Map<string, Map<number, PlanAction[]>>();
-  const inMonth = (month: string): readonly PlanAction[] =>
-    recall(itemsOfMonth, actions[month] ?? NONE, groupByItem).get(itemId) ?? NONE;
-  const dayOf = ({ slot, dueAt }: PlanAction): number =>
-    slot ? recall(dayOfDate, slot.date, dayNumber) : dayIn(dueAt, clockZoneAt(Date.parse(dueAt)));
-  const groupByDay = (month: string): Map<number, PlanAction[]> => groupBy(inMonth(month), dayOf);
+  const daysOfBatch = new Map<Batch, Map<number, PlanAction[]>>();
+  const dayOf = ({ slot, dueDate, dueAt }: PlanAction): number =>
+    slot ? dayNumber(dueDate ?? slot.date) : dayAt(Date.parse(dueAt));
+  const groupByDay = (batch: Batch): Map<number, PlanAction[]> =>
+    groupBy(cached(itemsOfBatch, batch, groupByItem).get(itemId) ?? NONE, dayOf);
 
-  return {
-    on: (day) => {
-      let found = NONE;
-      for (const month of recall(monthsAroundDay, day, monthsAround)) {
-        const more = recall(daysOfMonth, month, groupByDay).get(day);
-        if (more) found = found === NONE ? more : [...found, ...more];
-      }
-      return found;
-    },
-    firstDay: () => {
-      const [month] = Object.keys(actions).sort();
-      return month ? dayNumber(`${month}-01`) - 1 : Infinity;
-    },
-    lastDone: () => {
-      for (const month of Object.keys(actions).sort().reverse()) {
-        const done = inMonth(month).filter((action) => action.status === 'done');
-        if (done.length > 0) return done.sort((a, b) => takenAtMs(a) - takenAtMs(b)).pop();
-      }
-      return undefined;
-    },
-  };
+  function on(day: number): Batch {
+    let found = NONE;
+    for (const batch of around(day)) {
+      const more = cached(daysOfBatch, batch, groupByDay).get(day);
+      if (more) found = found === NONE ? more : [...found, ...more];
+    }
+    return found;
+  }
+
+  return { on, firstDay };
+}
+
+/** The doses that were due on these days and were taken. */
+export function takenBetween(log: DecisionLog, firstDay: number, lastDay: number): PlanAction[] {
+  const taken: PlanAction[] = [];
+  for (let day = Math.max(firstDay, log.firstDay); day <= lastDay; day += 1) {
+    for (const record of log.on(day)) if (record.status === 'done') taken.push(record);
+  }
+  return taken;
 }

@@ -1,12 +1,16 @@
-import type { PlanAction, Timestamp } from '../records';
+import type { PlanAction } from '../records';
 import type { Action } from './actions';
+import { amountTaken } from './amounts';
 import type { Course } from './course';
-import type { WriteContext } from './revisions';
+import type { WriteContext } from './revise';
+import { currentAmount } from './terms';
 
 /** `pending` takes a decision back. Nobody decides "missed": it follows from the clock. */
 export type Decision = 'done' | 'skipped' | 'pending';
 
+/** Records the action's own dose and reason, so change those on it first. */
 export function decisionRecord(action: Action, status: Decision, now: Date, doneAt: Date = now): PlanAction {
+  const { slot, date, skipReason } = action;
   return {
     id: action.id,
     updatedAt: now.toISOString(),
@@ -14,10 +18,12 @@ export function decisionRecord(action: Action, status: Decision, now: Date, done
     dueAt: action.asNeeded && status === 'done' ? doneAt.toISOString() : action.dueAt,
     status,
     doneAt: status === 'done' ? doneAt.toISOString() : null,
-    slot: action.slotId === null ? null : { date: action.date, id: action.slotId },
+    slot,
     dose: action.dose,
     units: action.units,
+    ...(slot && slot.date !== date && { dueDate: date }),
     ...(action.asNeeded && { asNeeded: true }),
+    ...(status === 'skipped' && skipReason && { skipReason }),
   };
 }
 
@@ -27,22 +33,17 @@ export function undoRecord(action: Action, now: Date): PlanAction {
   return decisionRecord(action, status, now, new Date(action.doneAt ?? now));
 }
 
-export function asNeededRecord({ item }: Course, { now, newId }: WriteContext): PlanAction {
-  const takenAt = now.toISOString();
+/** `typed` is the amount that was taken, where it wasn't the usual one. */
+export function asNeededRecord(course: Course, context: WriteContext, typed: string = ''): PlanAction {
+  const takenAt = context.now.toISOString();
   return {
-    id: newId(),
+    id: context.newId(),
     updatedAt: takenAt,
-    planItemId: item.id,
+    planItemId: course.item.id,
     dueAt: takenAt,
     status: 'done',
     doneAt: takenAt,
-    dose: item.details ?? null,
-    units: item.unitsPerDose ?? 1,
+    ...amountTaken(typed, currentAmount(course, context)),
     asNeeded: true,
   };
-}
-
-export function lastTakenAt(course: Course): Timestamp | null {
-  const record = course.decisions.lastDone();
-  return record ? (record.doneAt ?? record.dueAt) : null;
 }

@@ -1,64 +1,86 @@
-import { DAY_MS } from '@steadwell/domain/time';
-
 import type { PlanAction } from '../records';
-import { dayNumber } from './calendar';
 import type { Course } from './course';
-import { dueMsOf, isMissedBy, type Slot, slotsOn } from './slots';
+import { dayOfDose, type Dose, dosesAfter, dosesOn, dueMsOf, hasKey, isMissedBy } from './timeline/doses';
+import { SLOTS_PER_PRESCRIPTION } from './timeline/runs';
+import { MISSED_AFTER_MS } from './timeline/timing';
 
 export type ActionStatus = PlanAction['status'];
 
+/** A dose, with whatever was recorded about it. */
+export type DoseEntry = { day: number; dose: Dose; record: PlanAction | undefined };
+
 /**
- * An action before its id and exact time are worked out, which counting doesn't need. It is a slot, with
- * whatever was recorded about it, or a decision that the schedule has no slot for.
+ * An action before its id and exact time are worked out, which counting doesn't need. It may also be a decision
+ * that the day has no dose for.
  */
-export type Entry =
-  | { day: number; slot: Slot; record: PlanAction | undefined }
-  | { day: number; slot: undefined; record: PlanAction };
+export type Entry = DoseEntry | { day: number; dose: undefined; record: PlanAction };
 
 const WEIGHT: Readonly<Record<ActionStatus, number>> = { done: 3, skipped: 2, missed: 1, pending: 0 };
 
-function isAbout(record: PlanAction, slot: Slot): boolean {
-  if (record.asNeeded) return false;
-  return record.slot ? record.slot.id === slot.id : Date.parse(record.dueAt) === dueMsOf(slot);
+/** Another program, or a phone that had missed a new prescription, names a dose only by its time. */
+function isAbout({ asNeeded, slot, dueAt }: PlanAction, dose: Dose): boolean {
+  if (asNeeded) return false;
+  const isOwn = slot && slot.id - (slot.id % SLOTS_PER_PRESCRIPTION) === dose.run.prescription.firstSlotId;
+  return isOwn ? hasKey(dose, slot) : Date.parse(dueAt) === dueMsOf(dose);
 }
 
-/** Another program's ids differ from ours, so a slot can have two records. "Done" is never outvoted. */
-function recordAbout(slot: Slot, records: readonly PlanAction[]): PlanAction | undefined {
+/** So a dose can have two records. "Done" is never outvoted. */
+function recordAmong(records: readonly PlanAction[], dose: Dose): PlanAction | undefined {
   let found: PlanAction | undefined;
   for (const record of records) {
-    if (isAbout(record, slot) && (!found || WEIGHT[record.status] > WEIGHT[found.status])) found = record;
+    if (isAbout(record, dose) && (!found || WEIGHT[record.status] > WEIGHT[found.status])) found = record;
   }
   return found;
 }
 
-export function entriesOn({ periods, decisions }: Course, day: number): Entry[] {
-  const slots = slotsOn(periods, day);
-  const records = decisions.on(day);
-  const entries = slots.map((slot): Entry => ({ day, slot, record: recordAbout(slot, records) }));
+export function isAnswer(
+  record: PlanAction | undefined,
+): record is PlanAction & { status: 'done' | 'skipped' | 'missed' } {
+  return record !== undefined && record.status !== 'pending';
+}
+
+/** An answer given on a phone that had the dose on another day. */
+function answerElsewhere({ decisions, reachDays }: Course, dose: Dose, day: number): PlanAction | undefined {
+  for (let other = day - reachDays; other <= day + reachDays; other += 1) {
+    const record = other === day ? undefined : recordAmong(decisions.on(other), dose);
+    if (isAnswer(record)) return record;
+  }
+  return undefined;
+}
+
+export function entryOf(course: Course, dose: Dose): DoseEntry {
+  const day = dayOfDose(dose);
+  const record = recordAmong(course.decisions.on(day), dose);
+  return { day, dose, record: isAnswer(record) ? record : (answerElsewhere(course, dose, day) ?? record) };
+}
+
+/** An answered dose counts for the day on which it was answered as due. */
+export function entriesOn(course: Course, day: number): Entry[] {
+  const doses = dosesOn(course.runs, day);
+  const records = course.decisions.on(day);
+  const entries: Entry[] = [];
+  for (const dose of doses) {
+    const record = recordAmong(records, dose);
+    if (isAnswer(record) || !answerElsewhere(course, dose, day)) entries.push({ day, dose, record });
+  }
   for (const record of records) {
-    if (record.status !== 'pending' && !slots.some((slot) => isAbout(record, slot))) {
-      entries.push({ day, slot: undefined, record });
+    if (isAnswer(record) && !doses.some((dose) => isAbout(record, dose))) {
+      entries.push({ day, dose: undefined, record });
     }
   }
   return entries;
 }
 
-export function statusOf({ slot, record }: Entry, nowMs: number): ActionStatus {
-  if (record && record.status !== 'pending') return record.status;
-  return slot && isMissedBy(slot, nowMs) ? 'missed' : 'pending';
+export function statusOf({ dose, record }: Entry, nowMs: number): ActionStatus {
+  if (isAnswer(record)) return record.status;
+  return dose && isMissedBy(dose, nowMs) ? 'missed' : 'pending';
 }
 
-/** Day by day, and only as far as the caller reads. */
-export function* pendingEntries(course: Course, now: Date, untilDay: number): Generator<Entry> {
-  const nowMs = now.getTime();
-  const utcDay = Math.floor(nowMs / DAY_MS);
-  // Slots from before the latest change can outlast it by a day or two.
-  const settledDay = Math.max(utcDay, Math.floor(course.fromMs / DAY_MS)) + 2;
-  const lastPlannedDay = course.running && !course.schedule.asNeeded ? course.pattern.lastDay : -Infinity;
-  const lastDay = Math.min(untilDay, Math.max(settledDay, lastPlannedDay));
-  const startDay = dayNumber(course.schedule.startDate);
-  const dayAfter = (day: number): number => (day < settledDay ? day + 1 : Math.max(day + 1, startDay));
-  for (let day = utcDay - 1; day <= lastDay; day = dayAfter(day)) {
-    yield* entriesOn(course, day).filter((entry) => statusOf(entry, nowMs) === 'pending');
+/** In order, and only as far as the caller reads. */
+export function* pendingEntries(course: Course, now: Date, untilDay: number): Generator<DoseEntry, void> {
+  for (const dose of dosesAfter(course.runs, now.getTime() - MISSED_AFTER_MS)) {
+    if (dayOfDose(dose) > untilDay) return;
+    const entry = entryOf(course, dose);
+    if (!isAnswer(entry.record)) yield entry;
   }
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { PlanFixture } from '../../test/planFixture';
 import type { ItemDraft } from '../records';
+import { wantedAlerts } from '../reminders';
 import { asNeededRecord, refillRevision, supplyHistoryFrom, supplyOf, supplyRevision } from '.';
 
 const supply = (phone: PlanFixture) => supplyOf(phone.course, phone.context);
@@ -21,6 +22,7 @@ describe('supply', () => {
       runsOutOn: '2027-06-09',
       remindOn: '2027-06-02',
       low: false,
+      lowSince: null,
     });
     expect(supply(phone.decide('2027-06-01'))).toMatchObject({ left: 14, daysLeft: 7, low: false });
     phone.at('2027-06-02 07:00');
@@ -35,6 +37,22 @@ describe('supply', () => {
       .decide('2027-06-03')
       .decide('2027-06-03', 'pending');
     expect(supply(phone)?.left).toBe(9.5);
+  });
+
+  it('has one stock for amounts that differ by time', () => {
+    const phone = stocked(15, {
+      times: ['08:00', '20:00'],
+      details: '1 tablet',
+      amounts: [{ time: '20:00', dose: '½ tablet' }],
+    });
+    expect(supply(phone)).toMatchObject({ daysLeft: 10 });
+  });
+
+  it('goes down by the amount in the dose’s words', () => {
+    expect(supply(stocked(30, { details: '1.5 tablets' }).decide('2027-06-01'))).toMatchObject({
+      left: 28.5,
+      daysLeft: 19,
+    });
   });
 
   it('follows the steps of a taper, and does not warn when it covers the course', () => {
@@ -96,6 +114,9 @@ describe('supply', () => {
     expect(supply(phone)?.low).toBe(false);
     phone.save({ records: [asNeededRecord(phone.course, phone.context)] });
     expect(supply(phone)).toMatchObject({ left: 3, daysLeft: null, low: true });
+    expect(
+      wantedAlerts(phone.plan, phone.context, { capacity: 9, snoozes: {}, hideNames: false }),
+    ).toMatchObject([{ kind: 'refill', fireAt: '2027-06-01T08:00:00.000Z', body: 'You have 3 left.' }]);
   });
 
   it('does not warn while the medicine is paused', () => {

@@ -1,11 +1,13 @@
 import { DAY_MS } from '@steadwell/domain/time';
 
-import type { CalendarDate, PlanRevision } from '../records';
+import type { CalendarDate, PlanAction, PlanRevision, Timestamp } from '../records';
 import { type Clock, dateOfDay } from './calendar';
 import type { Course, Plan } from './course';
-import { takenAtMs } from './decisionLog';
+import { takenAtMs, takenBetween } from './decisionLog';
 import { pendingEntries } from './entries';
-import { revise, type WriteContext } from './revisions';
+import { revise, type WriteContext } from './revise';
+import { currentAmount, standingOf } from './terms';
+import { amountOfDose } from './timeline/doses';
 import { dayIn } from './zones';
 
 const REFILL_NOTICE_DAYS = 7;
@@ -22,6 +24,8 @@ export type Supply = {
   daysLeft: number | null;
   remindOn: CalendarDate | null;
   low: boolean;
+  /** For a medicine taken as needed that is low: when it was last taken or counted. */
+  lowSince: Timestamp | null;
 };
 
 type Refill = { added: number; atMs: number };
@@ -59,17 +63,17 @@ function rounded(units: number): number {
   return Math.round(units * 1000) / 1000;
 }
 
-function unitsTaken(course: Course, sinceMs: number, untilMs: number, now: Date): number {
+function takenSince({ decisions }: Course, sinceMs: number, now: Date): PlanAction[] {
   const lastDay = Math.floor(now.getTime() / DAY_MS) + LATE_DOSE_DAYS;
-  let units = 0;
-  for (let day = firstDayCounted(sinceMs); day <= lastDay; day += 1) {
-    for (const record of course.decisions.on(day)) {
-      if (record.status === 'done' && takenAtMs(record) >= sinceMs && takenAtMs(record) < untilMs) {
-        units += record.units ?? course.schedule.unitsPerDose ?? 1;
-      }
-    }
-  }
-  return units;
+  return takenBetween(decisions, firstDayCounted(sinceMs), lastDay).filter(
+    (record) => takenAtMs(record) >= sinceMs,
+  );
+}
+
+function unitsTaken(course: Course, sinceMs: number, untilMs: number, now: Date): number {
+  return takenSince(course, sinceMs, now)
+    .filter((record) => takenAtMs(record) < untilMs)
+    .reduce((sum, { units }) => sum + (units ?? course.schedule.unitsPerDose ?? 1), 0);
 }
 
 /** Doses ticked with nothing left are not held against the next refill. */
@@ -85,8 +89,8 @@ function unitsLeft(course: Course, stock: Stock, now: Date, untilMs = Infinity):
 
 function firstUncoveredDay(course: Course, left: number, { now, zone }: Clock): number | null {
   let needed = 0;
-  for (const { day, slot } of pendingEntries(course, now, dayIn(now, zone) + FORECAST_DAYS)) {
-    needed = rounded(needed + (slot?.step.units ?? 0));
+  for (const { day, dose } of pendingEntries(course, now, dayIn(now, zone) + FORECAST_DAYS)) {
+    needed = rounded(needed + amountOfDose(dose).units);
     if (needed > left) return day;
   }
   return null;
@@ -99,10 +103,15 @@ export function supplyOf(course: Course, clock: Clock): Supply | null {
   const left = unitsLeft(course, stock, clock.now);
   const day = firstUncoveredDay(course, left, clock);
   if (day === null) {
-    const { asNeeded, unitsPerDose } = course.schedule;
-    const isInUse = course.running && course.pattern.lastDay >= dayIn(clock.now, clock.zone);
-    const low = Boolean(asNeeded) && isInUse && left <= LOW_AS_NEEDED_DOSES * (unitsPerDose ?? 1);
-    return { left, runsOutOn: null, daysLeft: null, remindOn: null, low };
+    const isInUse = Boolean(course.schedule.asNeeded) && standingOf(course, clock) === 'running';
+    const reserve = Math.max(LOW_AS_NEEDED_DOSES, course.item.maxPerDay ?? 0);
+    const low = isInUse && left <= reserve * currentAmount(course, clock).units;
+    const lastMs = Math.max(
+      stock.countedMs,
+      ...takenSince(course, stock.countedMs, clock.now).map(takenAtMs),
+    );
+    const lowSince = low ? new Date(lastMs).toISOString() : null;
+    return { left, runsOutOn: null, daysLeft: null, remindOn: null, low, lowSince };
   }
   const today = dayIn(clock.now, clock.zone);
   const [stillToTake] = pendingEntries(course, clock.now, today);
@@ -112,6 +121,7 @@ export function supplyOf(course: Course, clock: Clock): Supply | null {
     daysLeft: Math.max(0, day - (stillToTake ? today : today + 1)),
     remindOn: dateOfDay(day - REFILL_NOTICE_DAYS),
     low: day - REFILL_NOTICE_DAYS <= today,
+    lowSince: null,
   };
 }
 

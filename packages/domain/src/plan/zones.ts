@@ -1,10 +1,15 @@
 import { DAY_MS, MINUTE_MS } from '@steadwell/domain/time';
 
 import type { CalendarDate, WallTime } from '../records';
+import { cached } from './cached';
 import { dateOfDay, dayNumber, msSinceMidnight, wallTimeOf } from './calendar';
 
 type Instant = Date | string | number;
-type ZoneRules = { format: Intl.DateTimeFormat; offsetByDay: Map<number, number> };
+type ZoneRules = {
+  format: Intl.DateTimeFormat;
+  offsetByDay: Map<number, number>;
+  changeByDay: Map<number, number>;
+};
 
 const rulesByZone = new Map<string, ZoneRules>();
 
@@ -22,7 +27,7 @@ function rulesOf(zone: string): ZoneRules {
     hour: 'numeric',
     minute: 'numeric',
   });
-  const rules = { format, offsetByDay: new Map<number, number>() };
+  const rules = { format, offsetByDay: new Map<number, number>(), changeByDay: new Map<number, number>() };
   rulesByZone.set(zone, rules);
   return rules;
 }
@@ -51,17 +56,29 @@ function measureOffsetMs({ format }: ZoneRules, instantMs: number): number {
 }
 
 function offsetAtStartOf(day: number, rules: ZoneRules): number {
-  const offset = rules.offsetByDay.get(day) ?? measureOffsetMs(rules, day * DAY_MS);
-  rules.offsetByDay.set(day, offset);
-  return offset;
+  const known = rules.offsetByDay.get(day);
+  return known ?? cached(rules.offsetByDay, day, () => measureOffsetMs(rules, day * DAY_MS));
 }
 
-/** Intl is slow on phones, so it is asked once a day, and again only on a day when the clocks change. */
+/** The minute of a day at which the clocks change, found by halving. */
+function measureChangeMs(day: number, rules: ZoneRules): number {
+  let [beforeMs, afterMs] = [day * DAY_MS, (day + 1) * DAY_MS];
+  while (afterMs - beforeMs > MINUTE_MS) {
+    const middleMs = Math.floor((beforeMs + afterMs) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (measureOffsetMs(rules, middleMs) === offsetAtStartOf(day, rules)) beforeMs = middleMs;
+    else afterMs = middleMs;
+  }
+  return afterMs;
+}
+
+/** Intl is slow on phones, so it is asked once a day, and a few times more on a day when the clocks change. */
 export function offsetMs(instantMs: number, zone: string): number {
   const rules = rulesOf(zone);
   const day = Math.floor(instantMs / DAY_MS);
-  const offset = offsetAtStartOf(day, rules);
-  return offset === offsetAtStartOf(day + 1, rules) ? offset : measureOffsetMs(rules, instantMs);
+  const before = offsetAtStartOf(day, rules);
+  const after = offsetAtStartOf(day + 1, rules);
+  if (before === after) return before;
+  return instantMs < cached(rules.changeByDay, day, () => measureChangeMs(day, rules)) ? before : after;
 }
 
 /**
@@ -71,6 +88,7 @@ export function offsetMs(instantMs: number, zone: string): number {
 export function instantOfWall(wallMs: number, zone: string): number {
   const byOldOffset = wallMs - offsetMs(wallMs - DAY_MS, zone);
   const byNewOffset = wallMs - offsetMs(wallMs + DAY_MS, zone);
+  if (byOldOffset === byNewOffset) return byOldOffset;
   return [byOldOffset, byNewOffset].find((instant) => wallOf(instant, zone) === wallMs) ?? byOldOffset;
 }
 

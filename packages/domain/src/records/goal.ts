@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, idSchema, optionalText, requiredText, syncedFields } from './fields';
+import {
+  calendarDateSchema,
+  idSchema,
+  optionalText,
+  requiredText,
+  syncedFields,
+  timestampSchema,
+} from './fields';
 import { checkLimit, WEIGHT_LIMIT } from './measurementLimits';
 import { checkDates } from './regimenRules';
 
@@ -38,9 +45,22 @@ function checkGoal(goal: GoalDraft, context: z.RefinementCtx): void {
   }
 }
 
+export const targetWeightSchema = z
+  .number()
+  .nullable()
+  .superRefine((kg, context) => {
+    if (kg !== null) checkLimit(WEIGHT_LIMIT, kg, null, context);
+  });
+
 export const goalDraftSchema = z.object(draftFields).superRefine(checkGoal);
 
 export const goalSchema = z
-  .object({ ...syncedFields, ...draftFields, status: z.enum(['active', 'archived', 'completed']) })
+  .object({
+    ...syncedFields,
+    ...draftFields,
+    status: z.enum(['active', 'archived', 'completed']),
+    /** When it was archived or completed in the app, which then ended only the items that the person agreed to. */
+    closedAt: timestampSchema.nullish(),
+  })
   .superRefine(checkGoal);
 export type Goal = z.infer<typeof goalSchema>;

@@ -39,10 +39,10 @@ function betweenWords({ min, max, unit, quantity }: Limit): string {
 export function checkLimit(
   limit: Limit,
   value: number | null | undefined,
-  field: string,
+  field: string | null,
   context: z.RefinementCtx,
 ): void {
   if (isWithin(limit, value)) return;
   const message = `${limit.name} must be between ${betweenWords(limit)}.`;
-  context.addIssue({ code: 'custom', path: [field], message });
+  context.addIssue({ code: 'custom', path: field ? [field] : [], message });
 }

@@ -23,14 +23,27 @@ const taperStepSchema = z.object({
 });
 export type TaperStep = z.infer<typeof taperStepSchema>;
 
+/** Monday is 1. Sunday is 7 or 0. */
+const weekdaySchema = z.int().min(0).max(7);
+
+export const MAX_AMOUNTS = 7 * MAX_DAILY_TIMES;
+
+/** The dose at one time of day, on one weekday, or at both. */
+export const amountSchema = z.object({
+  time: wallTimeSchema.nullish(),
+  weekday: weekdaySchema.nullish(),
+  dose: requiredText(120, 'Enter the dose.'),
+  units: unitsSchema.nullish(),
+});
+export type ScheduledAmount = z.infer<typeof amountSchema>;
+
 /** How often and how much, without dates. */
 export const regimenFields = {
   /** A medicine's dose, or what to know about any other action. */
   details: optionalText(500),
   scheduleKind: z.enum(SCHEDULE_KINDS),
   times: z.array(wallTimeSchema).max(MAX_DAILY_TIMES, `Use ${MAX_DAILY_TIMES} times a day or fewer.`),
-  /** Monday is 1. Sunday is 7 or 0. */
-  weekdays: z.array(z.int().min(0).max(7)).max(7).nullish(),
+  weekdays: z.array(weekdaySchema).max(7).nullish(),
   intervalDays: wholeNumber(1, 3660).nullish(),
   /** Stands in for `intervalDays`. A month too short for the start day uses its last day. */
   intervalMonths: wholeNumber(1, 120).nullish(),
@@ -39,6 +52,10 @@ export const regimenFields = {
   taper: z.array(taperStepSchema).min(1, 'Add a step.').max(MAX_TAPER_STEPS).nullish(),
   asNeeded: z.boolean().nullish(),
   unitsPerDose: unitsSchema.nullish(),
+  /** The first that fits a dose stands in for `details` and `unitsPerDose`. */
+  amounts: z.array(amountSchema).max(MAX_AMOUNTS).nullish(),
+  /** The amount is entered each time it is taken. */
+  asksAmount: z.boolean().nullish(),
 };
 export type Regimen = z.infer<z.ZodObject<typeof regimenFields>>;
 

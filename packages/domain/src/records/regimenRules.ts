@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { dayNumber, weekdayOf } from '../plan/calendar';
-import type { Regimen, Schedule } from './regimen';
+import type { Regimen, Schedule, ScheduledAmount } from './regimen';
 
 type Rule<Value> = { field: keyof Value; message: string; isBroken: (value: Value) => boolean };
 
@@ -13,6 +13,15 @@ function missesEveryWeekday(schedule: Schedule): boolean {
   if (schedule.scheduleKind !== 'weekdays' || !schedule.weekdays?.length) return false;
   const first = weekdayOf(dayNumber(schedule.startDate));
   return schedule.weekdays.every((weekday) => (weekday - first + 7) % 7 >= lengthInDays(schedule));
+}
+
+function isScheduled(
+  { time, weekday }: ScheduledAmount,
+  { times, scheduleKind, weekdays }: Regimen,
+): boolean {
+  if (time && !times.includes(time)) return false;
+  if (typeof weekday !== 'number' || scheduleKind !== 'weekdays') return true;
+  return (weekdays ?? []).some((chosen) => chosen % 7 === weekday % 7);
 }
 
 const REGIMEN_RULES: readonly Rule<Regimen>[] = [
@@ -48,6 +57,16 @@ const REGIMEN_RULES: readonly Rule<Regimen>[] = [
     message: 'A medicine taken as needed has no times, cycle or steps.',
     isBroken: ({ asNeeded, times, cycle, taper }) =>
       Boolean(asNeeded && (times.length > 0 || cycle || taper)),
+  },
+  {
+    field: 'amounts',
+    message: 'A dose that changes in steps, or is taken as needed, is the same at every time.',
+    isBroken: ({ amounts, taper, asNeeded }) => Boolean(amounts?.length && (taper || asNeeded)),
+  },
+  {
+    field: 'amounts',
+    message: 'An amount is given for a time or a day that is not in the schedule.',
+    isBroken: (regimen) => !(regimen.amounts ?? []).every((amount) => isScheduled(amount, regimen)),
   },
 ];
 
@@ -89,4 +108,8 @@ export function checkRoutine(regimen: Regimen, context: z.RefinementCtx): void {
 export function checkSchedule(schedule: Schedule, context: z.RefinementCtx): void {
   checkRoutine(schedule, context);
   enforce(DATE_RULES, schedule, context);
+}
+
+export function isSoundSchedule(schedule: Schedule): boolean {
+  return ![...REGIMEN_RULES, ...DATE_RULES].some(({ isBroken }) => isBroken(schedule));
 }

@@ -5,6 +5,7 @@ import {
   addDays,
   type Clock,
   type Course,
+  dateIn,
   daysBetween,
   instantAt,
   isAppointment,
@@ -165,15 +166,21 @@ function nextRareAlerts(courses: Plan, planning: Planning): Alert[] {
   return alerts.filter(({ kind }) => kind === 'due');
 }
 
-/** A week before the supply ends, and once that has passed, on the day before. */
+/** A week before the supply ends, and once that has passed, on the day before. As needed: the morning after each dose while it is low. */
 function refillAlerts(course: Course, clock: Clock, { hideNames }: AlertOptions): Alert[] {
-  const { remindOn, runsOutOn } = supplyOf(course, clock) ?? {};
+  const { remindOn, runsOutOn, lowSince, left = 0 } = supplyOf(course, clock) ?? {};
+  if (lowSince) {
+    const at = [0, 1]
+      .map((days) => instantAt(addDays(dateIn(lowSince, clock.zone), days), REFILL_TIME, clock.zone))
+      .find((morning) => morning > new Date(lowSince));
+    return at && at > clock.now ? [refillAlert(course.item, at, { left }, hideNames)] : [];
+  }
   if (!remindOn || !runsOutOn) return [];
   return [remindOn, addDays(runsOutOn, -1)]
     .map((date) => ({ at: instantAt(date, REFILL_TIME, clock.zone), daysLeft: daysBetween(date, runsOutOn) }))
     .filter(({ at }) => at > clock.now)
     .slice(0, 1)
-    .map(({ at, daysLeft }) => refillAlert(course.item, at, daysLeft, hideNames));
+    .map(({ at, daysLeft }) => refillAlert(course.item, at, { daysLeft }, hideNames));
 }
 
 /**

@@ -1,16 +1,12 @@
-import type { Action } from '../plan';
+import { type Action, isMedicine, needsEntry } from '../plan';
 import type { PlanItem } from '../records';
-import { formatList, formatWallTime } from '../text';
+import { formatList, formatNumber, formatWallTime } from '../text';
 import { type Alert, mentionOf, SNOOZE_MINUTES } from './alert';
 
 /** Android shows about this much, and a shared alert must have room to name every action. */
 const MAX_DETAIL_CHARS = 80;
 
 type Heading = Pick<Alert, 'id' | 'kind' | 'fireAt' | 'daily'>;
-
-function isMedicine({ item }: Action): boolean {
-  return item.type === 'medication';
-}
 
 function detailOf({ dose }: Action): string {
   const letters = [...(dose ?? '').replace(/\s+/g, ' ')];
@@ -61,10 +57,14 @@ function skipLabel(count: number): string {
 
 /** Android has room for three. */
 function buttonsOf(actions: readonly Action[]): Alert['buttons'] {
-  const tickable = actions.filter(({ item }) => item.type !== 'measurement');
+  const tickable = actions.filter(({ item }) => !needsEntry(item));
+  const isAmountNext = actions.find(({ item }) => needsEntry(item))?.item.type === 'medication';
   const isEverything = tickable.length === actions.length;
-  const done = { id: 'done', label: doneLabel(tickable, isEverything) } as const;
-  const log = { id: 'log', label: 'Log reading' } as const;
+  const done = {
+    id: 'done',
+    label: isAmountNext ? 'The rest is done' : doneLabel(tickable, isEverything),
+  } as const;
+  const log = { id: 'log', label: isAmountNext ? 'Enter amount' : 'Log reading' } as const;
   const skip = { id: 'skip', label: skipLabel(actions.length) } as const;
   const snooze = { id: 'snooze', label: `Snooze ${SNOOZE_MINUTES} min` } as const;
   if (isEverything) return [done, skip, snooze];
@@ -95,8 +95,18 @@ function notice(kind: Alert['kind'], at: Date, title: string, body: string): Ale
   return { id: kind, kind, fireAt: at.toISOString(), title, body, actions: [], buttons: [] };
 }
 
-export function refillAlert(item: PlanItem, at: Date, daysLeft: number, hideNames: boolean): Alert {
-  const body = `Your supply runs out ${daysLeft === 1 ? 'tomorrow' : `in ${daysLeft} days`}.`;
+/** A medicine taken as needed has an amount left, but no day on which it runs out. */
+export function refillAlert(
+  item: PlanItem,
+  at: Date,
+  supply: { daysLeft: number } | { left: number },
+  hideNames: boolean,
+): Alert {
+  const inDays = (days: number): string => (days === 1 ? 'tomorrow' : `in ${days} days`);
+  const body =
+    'left' in supply
+      ? `You have ${formatNumber(supply.left)} left.`
+      : `Your supply runs out ${inDays(supply.daysLeft)}.`;
   const discreet = { title: 'Time to refill a medicine', body };
   const title = hideNames ? discreet.title : `Time to refill ${item.title}`;
   return { ...notice('refill', at, title, body), discreet, id: `${item.id}:refill`, planItemId: item.id };

@@ -5,15 +5,11 @@ import {
   type DateRange,
   type DosePeriod,
   dosePeriods,
-  instantAt,
   type Plan,
+  plannedDays,
   standingOf,
   tallyByDay,
 } from '../plan';
-import { dateOfDay, dayNumber } from '../plan/calendar';
-import { periodAt } from '../plan/course';
-import { slotsOn } from '../plan/slots';
-import type { Period } from '../plan/timeline';
 import type { CalendarDate, PlanItemType, Schedule } from '../records';
 import { formatDate } from '../text';
 
@@ -93,37 +89,19 @@ function rhythmOf({ asNeeded, cycle, intervalDays, intervalMonths }: Schedule): 
   return intervalDays && intervalDays >= SPARSE_DAYS ? `every ${intervalDays} days` : null;
 }
 
-function daysOn(
-  { periods }: Course,
-  { pattern, fromMs, zone }: Period,
-  { from, to }: DateRange,
-): DateRange[] {
-  // Days from before the schedule was entered have no slots, but its pattern reaches back to them.
-  const enteredDay = dayNumber(dateIn(fromMs, zone));
-  const runs: [first: number, last: number][] = [];
-  for (let day = dayNumber(from), lastDay = dayNumber(to); day <= lastDay; day += 1) {
-    if (day <= enteredDay ? !pattern.stepOn(day) : slotsOn(periods, day).length === 0) continue;
-    const run = runs.at(-1);
-    if (run?.[1] === day - 1) run[1] = day;
-    else runs.push([day, day]);
-  }
-  return runs.map(([first, last]) => ({ from: dateOfDay(first), to: dateOfDay(last) }));
-}
-
 export function laneStretches(course: Course, range: DateRange, clock: Clock): LaneStretch[] {
-  return periodsWithin(course, range, clock).map(({ from, to, dose, startsHere }) => {
-    const period = periodAt(course.periods, instantAt(from, '23:59', clock.zone).getTime());
+  return periodsWithin(course, range, clock).map(({ from, to, dose, startsHere, regimen }) => {
     const stretch = {
       from,
       to,
       dose,
       startsHere,
-      rhythm: rhythmOf(period.schedule),
+      rhythm: rhythmOf(regimen),
       runs: [],
       singleDoses: [],
     };
     if (!stretch.rhythm) return { ...stretch, runs: [{ from, to }] };
-    if (period.schedule.cycle) return { ...stretch, runs: daysOn(course, period, stretch) };
+    if (regimen.cycle) return { ...stretch, runs: plannedDays(course, stretch) };
     const days = tallyByDay([course], stretch, clock).filter(({ done, asNeeded }) => done + asNeeded > 0);
     return { ...stretch, singleDoses: days.map(({ date }) => date) };
   });

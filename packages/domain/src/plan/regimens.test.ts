@@ -67,14 +67,14 @@ describe('regimens', () => {
 
   it('keeps doses taken as needed out of adherence', () => {
     const phone = new PlanFixture('2027-05-20 07:00', { asNeeded: true, times: [] });
-    expect(lastTakenAt(phone.course)).toBeNull();
+    expect(lastTakenAt(phone.course, phone.context)).toBeNull();
     for (const when of ['2027-06-02 15:00', '2027-06-02 09:00', '2027-05-30 09:00']) {
       phone.save({ records: [asNeededRecord(phone.course, phone.at(when).context)] });
     }
     const week = tally(phone.plan, lastDays(7, phone.at('2027-06-03 12:00').context), phone.context);
     expect(week.asNeeded).toBe(3);
     expect(adherence(week)).toBeNull();
-    expect(lastTakenAt(phone.course)).toBe('2027-06-02T13:00:00.000Z');
+    expect(lastTakenAt(phone.course, phone.context)).toBe('2027-06-02T13:00:00.000Z');
   });
 });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { itemDraft, NEW_YORK, newId, PlanFixture } from '../../test/planFixture';
-import { currentMedicines, dosePeriods, previewActions, standingOf, zoneRevisions } from '.';
+import { currentMedicines, dosePeriods, previewOf, standingOf, zoneRevisions } from '.';
 
 describe('an edit', () => {
   it('moves a coming dose, and never asks again for one already taken', () => {
@@ -15,14 +15,14 @@ describe('an edit', () => {
     expect(phone.lines('2027-06-07', '2027-06-08')).toEqual(['06-07 15:30 done', '06-08 19:00 pending']);
   });
 
-  it('changes only the actions that are not yet due', () => {
+  it('moves only the doses that are not yet due, and changes the amount of all that are open', () => {
     const phone = new PlanFixture('2027-06-07 07:00')
       .at('2027-06-08 09:00')
-      .edit({ times: ['20:00'], details: '10 mg' });
+      .edit({ times: ['19:00'], details: '10 mg' });
     expect(phone.actions('2027-06-07', '2027-06-09')).toMatchObject([
       { time: '08:00', dose: '5 mg', status: 'missed' },
-      { time: '08:00', dose: '5 mg', status: 'pending' },
-      { time: '20:00', dose: '10 mg', status: 'pending' },
+      { time: '08:00', dose: '10 mg', status: 'pending' },
+      { time: '19:00', dose: '10 mg', status: 'pending' },
     ]);
   });
 
@@ -33,11 +33,11 @@ describe('an edit', () => {
     ]);
   });
 
-  it('keeps a tick with its dose when an earlier time is added', () => {
+  it('keeps a tick with its dose, and adds none beside it, when an earlier time is added', () => {
     const phone = new PlanFixture('2027-06-07 05:00')
       .decide('2027-06-07')
       .edit({ times: ['06:00', '08:30'] });
-    expect(phone.lines('2027-06-07')).toEqual(['06-07 06:00 pending', '06-07 08:00 done']);
+    expect(phone.lines('2027-06-07')).toEqual(['06-07 08:00 done']);
   });
 
   it('keeps a taken dose whose time is removed', () => {
@@ -48,15 +48,18 @@ describe('an edit', () => {
     ]);
   });
 
-  it('writes no revision for a new title', () => {
-    expect(new PlanFixture('2027-06-07 07:00').edit({ title: 'Tritace' }).revisions).toHaveLength(1);
+  it('writes nothing of the schedule for a new title', () => {
+    const { id, updatedAt, planItemId, effectiveAt, ...change } = new PlanFixture('2027-06-07 07:00').edit({
+      title: 'Tritace',
+    }).revisions[1]!;
+    expect(change).toEqual({ formerTitle: 'Ramipril' });
   });
 
   it('is previewed without the dose already taken today', () => {
     const phone = new PlanFixture('2027-06-07 07:00').decide('2027-06-07').setState('paused');
     const draft = itemDraft({ times: ['19:00'] });
-    expect(previewActions(draft, phone.course, phone.context, 1)).toMatchObject([{ day: '2027-06-08' }]);
-    expect(previewActions(draft, undefined, phone.context, 1)).toMatchObject([{ day: '2027-06-07' }]);
+    expect(previewOf(draft, phone.course, phone.context).next[0]).toMatchObject({ day: '2027-06-08' });
+    expect(previewOf(draft, undefined, phone.context).next[0]).toMatchObject({ day: '2027-06-07' });
   });
 });
 
@@ -139,7 +142,7 @@ describe('a second device', () => {
     const fast = phone.secondDevice().at('2028-06-07 12:00').edit({ details: '10 mg' });
     const updatedAt = '2027-06-07T10:00:00.000Z';
     phone.save({ item: { ...fast.item, updatedAt }, revisions: [{ ...fast.revisions[1]!, updatedAt }] });
-    phone.at('2027-06-08 12:00').edit({ details: '2.5 mg' });
+    phone.at('2027-06-08 15:00').edit({ details: '2.5 mg' });
     const doses = ['2027-06-08', '2027-06-09', '2028-07-01'].map((date) => phone.actions(date)[0]?.dose);
     expect(doses).toEqual(['5 mg', '2.5 mg', '2.5 mg']);
   });

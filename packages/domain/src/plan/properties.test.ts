@@ -88,9 +88,10 @@ describe('across any schedules, edits and zones', () => {
           const phone = new PlanFixture('2027-03-18 12:00', { ...schedule, asNeeded: false, times }).at(
             START,
           );
-          const planned = idsOf(all(phone));
+          const row = () => phone.actions('2027-03-10', '2027-06-10').map(({ id }) => id);
+          const planned = row().slice(0, all(phone).length);
           for (const [minutes, move] of moves) take(wait(phone, minutes), move);
-          expect(idsOf(all(phone))).toEqual(planned);
+          expect(row().slice(0, planned.length)).toEqual(planned);
         },
       ),
       RUNS,
@@ -107,8 +108,10 @@ describe('across any schedules, edits and zones', () => {
         expect(tally(phone.plan, RANGE, phone.context)).toEqual(counts);
 
         const open = all(phone).filter(
-          ({ status, dueAt }) =>
-            !['done', 'skipped'].includes(status) && Date.parse(dueAt) + 6 * 3_600_000 > phone.now.getTime(),
+          ({ status, dueAt, lateness }) =>
+            !lateness &&
+            !['done', 'skipped'].includes(status) &&
+            Date.parse(dueAt) + 6 * 3_600_000 > phone.now.getTime(),
         );
         const pending = pendingActions(phone.plan, phone.context, { days: 20 });
         expect(idsOf(pending.filter(({ date }) => date <= RANGE.to))).toEqual(idsOf(open));

@@ -1,0 +1,122 @@
+import type { ScheduleEdit, SlottedSchedule } from '../../records';
+import { dayNumber } from '../calendar';
+import { sharedNumber } from '../ids';
+import { placeAfter } from './doses';
+import { type Dosing, dosingOf, stepsStartAt } from './dosing';
+import { dosageOf, movesTimes } from './edits';
+import type { Handovers, Moment } from './handover';
+import { moveDoses } from './move';
+import { prescribe, refitOldDoses } from './prescribe';
+import {
+  changeLatest,
+  endByDate,
+  firstDueAfter,
+  latestRun,
+  type Run,
+  runOf,
+  type Runs,
+  SLOTS_PER_PRESCRIPTION,
+} from './runs';
+import { firstFrom, MISSED_AFTER_MS, type Timing, timingOf } from './timing';
+
+/** One change to a medicine, with the schedule on either side of it. */
+export type PacedChange = {
+  id: string;
+  edit: ScheduleEdit;
+  before: SlottedSchedule;
+  schedule: SlottedSchedule;
+  /** Whose clock the times are to be read on. */
+  zone: string;
+  isJourney: boolean;
+  today: number;
+  moment: Moment;
+};
+
+export type PacedResult = {
+  runs: Runs;
+  handovers?: () => Handovers;
+  needsAnswer?: boolean;
+  /** The rule found no way to the new times, so the old ones still hold. */
+  isHeld?: boolean;
+  /** With a new prescription: whether the old one goes on until it begins. */
+  keepsOld?: boolean;
+};
+
+/** Steps that are under way keep their place, and a start date put in the past is taken as it is. */
+function dosingAfter(change: PacedChange, old: Dosing, timing: Timing, firstOpen: number): Dosing {
+  const { before, schedule, today } = change;
+  const startDay = dayNumber(schedule.startDate);
+  const isRedated = schedule.startDate !== before.startDate;
+  if (before.taper && !isRedated) return dosingOf(dosageOf(schedule), timing, old.stepsStart);
+  const earliest = isRedated && startDay < today ? -Infinity : firstOpen;
+  const fromDay = startDay === today || (startDay < today && !isRedated) ? -Infinity : startDay;
+  return dosingOf(dosageOf(schedule), timing, stepsStartAt(timing, fromDay, earliest));
+}
+
+function withPrescription(runs: Runs, change: PacedChange): PacedResult {
+  const { id, schedule, zone, today, moment } = change;
+  const { restingSince, dosing } = latestRun(runs);
+  const fresh = runOf(schedule, zone, moment.atMs, (sharedNumber(id) + 1) * SLOTS_PER_PRESCRIPTION);
+  const startsLater = dayNumber(schedule.startDate) > today;
+  // No dose is due while it rests, so resuming must bring back none of the old ones.
+  const from = restingSince === null ? moment : { ...moment, comingAfterMs: moment.openAfterMs };
+  const result = prescribe(runs, { ...fresh, restingSince }, from, startsLater);
+  const { timing, first } = latestRun(result.runs);
+  const dosed = changeLatest(result.runs, () => first, {
+    dosing: dosingAfter(change, dosing, timing, first),
+  });
+  return { ...result, runs: dosed, needsAnswer: !moment.choice };
+}
+
+function wasWaiting({ before, today }: PacedChange): boolean {
+  return dayNumber(before.startDate) > today;
+}
+
+/** From its start date, for every dose that is not yet missed. An answered dose keeps what was recorded. */
+function withDosage(runs: Runs, change: PacedChange): Runs {
+  const { schedule, moment, today } = change;
+  const latest = latestRun(runs);
+  const own = runs.filter(({ prescription }) => prescription === latest.prescription);
+  const next = placeAfter(own, moment.openAfterMs);
+  const startDay = dayNumber(schedule.startDate);
+  const keepsSteps = change.before.taper && schedule.startDate === change.before.startDate;
+  const dosing = dosingAfter(
+    change,
+    latest.dosing,
+    keepsSteps ? latest.dosing.timing : latest.timing,
+    next.number,
+  );
+  const sinceMs = schedule.taper ? moment.openAfterMs : moment.atMs - MISSED_AFTER_MS;
+  const firstUnmissed = (run: Run): number => firstDueAfter(run, sinceMs);
+  if (startDay <= today) return changeLatest(runs, firstUnmissed, { dosing });
+  // An earlier change that was waiting for its own start date gives way to this one.
+  const inForce = own.filter((run) => run.firstDay <= today).at(-1) ?? next.run;
+  const meanwhile = wasWaiting(change) ? changeLatest(runs, firstUnmissed, { dosing: inForce.dosing }) : runs;
+  return changeLatest(meanwhile, (run) => Math.max(firstUnmissed(run), firstFrom(run.timing, startDay)), {
+    dosing,
+  });
+}
+
+function withEnd(runs: Runs, { schedule, moment }: PacedChange): Runs {
+  const end = endByDate(latestRun(runs).timing, schedule);
+  return changeLatest(runs, (run) => firstDueAfter(run, moment.atMs - MISSED_AFTER_MS), { end });
+}
+
+function withTimes(runs: Runs, { schedule, zone, moment }: PacedChange): PacedResult {
+  const { runs: moved, ...rest } = moveDoses(runs, timingOf(schedule, zone), moment);
+  if (!moved) return { ...rest, runs, isHeld: true };
+  const followZone = (old: Runs): Runs =>
+    moveDoses(old, timingOf(latestRun(old).timing.schedule, zone), { ...moment, choice: null }).runs ?? old;
+  return { ...rest, runs: refitOldDoses(moved, moment, followZone) };
+}
+
+/** Applies a change so that no dose is doubled or dropped. */
+export function pace(runs: Runs, change: PacedChange): PacedResult {
+  const { edit, schedule, isJourney } = change;
+  if (edit.rhythm) return withPrescription(runs, change);
+  const shiftsInterval = Boolean(edit.startDate) && schedule.scheduleKind === 'interval';
+  const result = isJourney || movesTimes(edit) || shiftsInterval ? withTimes(runs, change) : { runs };
+  const redatesDosage = Boolean(edit.startDate) && (wasWaiting(change) || Boolean(schedule.taper));
+  const dosed = edit.dosage || redatesDosage ? withDosage(result.runs, change) : result.runs;
+  return { ...result, runs: edit.end ? withEnd(dosed, change) : dosed };
+}

@@ -1,0 +1,127 @@
+import { DAY_MS } from '../../time';
+import { instantOfWall } from '../zones';
+import {
+  awake,
+  dayOfDose,
+  type Dose,
+  dosesAfter,
+  dosesUntil,
+  dueMsOf,
+  firstFew,
+  isMissedBy,
+  unbroken,
+} from './doses';
+import type { Handover, Handovers, Moment } from './handover';
+import { altered, changeFrom, firstDueAfter, openingRun, type Run, type Runs } from './runs';
+import { MISSED_AFTER_MS, usualGapMs } from './timing';
+
+export type PrescribeResult = { runs: Runs; keepsOld: boolean; handovers: () => Handovers };
+
+function isStillToBegin(runs: Runs, { comingAfterMs }: Moment): boolean {
+  const opening = openingRun(runs);
+  return firstDueAfter(opening, comingAfterMs) === opening.first;
+}
+
+/** The runs before the latest prescription, with the coming doses that it replaced put back. */
+function beforeLatest(runs: Runs, { comingAfterMs }: Moment): Run[] {
+  const { prescription } = openingRun(runs);
+  const older = runs.filter((run) => run.prescription !== prescription);
+  return changeFrom(older, (run) => firstDueAfter(run, comingAfterMs), { isReplaced: false });
+}
+
+/** Half the shorter of the gap after the old dose and the gap before the new one. */
+function leastGapMs(old: Dose | undefined, { run, number }: Dose): number {
+  return (
+    Math.min(old ? usualGapMs(old.run.timing, old.number + 1) : Infinity, usualGapMs(run.timing, number)) / 2
+  );
+}
+
+/** Old doses that are kept stop with the day before the first new one, and never come too close to it. */
+function endBefore(old: Runs, first: Dose, keepsOld: boolean, { comingAfterMs }: Moment): Run[] {
+  const dayStartMs = instantOfWall(dayOfDose(first) * DAY_MS, first.run.timing.zone);
+  let untilMs = keepsOld ? dayStartMs - 1 : comingAfterMs;
+  for (const dose of dosesUntil(awake(old), untilMs)) {
+    if (dueMsOf(first) - dueMsOf(dose) >= leastGapMs(dose, first)) break;
+    untilMs = dueMsOf(dose) - 1;
+  }
+  // Nothing is due for a medicine taken as needed, so its day can give way at any hour.
+  const earliestMs = (run: Run): number =>
+    comingAfterMs - (run.timing.schedule.asNeeded ? MISSED_AFTER_MS : 0);
+  const from = (run: Run): number =>
+    firstDueAfter(run, Math.max(keepsOld ? untilMs : -Infinity, earliestMs(run)));
+  return changeFrom(old, from, { isReplaced: true });
+}
+
+function handoverOf(old: Runs, first: Dose, keepsOld: boolean, moment: Moment): Handover {
+  const ended = endBefore(old, first, keepsOld, moment);
+  const dueMs = dueMsOf(first);
+  const [previous] = dosesUntil(ended, dueMs);
+  const previousMs = Math.max(previous ? dueMsOf(previous) : -Infinity, moment.lastTakenMs);
+  return {
+    choice: { dueAt: new Date(dueMs).toISOString(), keepsOld },
+    staying: firstFew(dosesAfter(ended, moment.comingAfterMs), 2).length,
+    previousMs: Number.isFinite(previousMs) ? previousMs : null,
+    dueMs,
+  };
+}
+
+/**
+ * Ends the old prescription and begins `fresh`, with the dose that the person named or else with the first
+ * that is far enough from the last. One that had still to begin is dropped.
+ */
+export function prescribe(runs: Runs, fresh: Run, moment: Moment, keepsByDefault: boolean): PrescribeResult {
+  const { comingAfterMs, choice } = moment;
+  const old = (isStillToBegin(runs, moment) ? beforeLatest(runs, moment) : runs).filter(
+    (run) => !run.isReplaced,
+  );
+  const [nearest] = dosesUntil(awake(old), comingAfterMs);
+  const [previous] =
+    nearest && !isMissedBy(nearest, moment.atMs) ? [nearest] : dosesUntil(old, comingAfterMs);
+  const previousMs = Math.max(previous ? dueMsOf(previous) : -Infinity, moment.lastTakenMs);
+  const share = (dose: Dose): number => (dueMsOf(dose) - previousMs) / leastGapMs(previous, dose);
+  const firsts = firstFew(dosesAfter(awake([fresh]), comingAfterMs), 5)
+    .filter((dose) => share(dose) >= 1 / 2)
+    .slice(0, 3);
+  const named = firsts.find((dose) => choice && dueMsOf(dose) === Date.parse(choice.dueAt));
+  const planned = named ?? firsts.find((dose) => share(dose) >= 1) ?? firsts.at(-1);
+  const openMs = comingAfterMs - (fresh.timing.schedule.asNeeded ? MISSED_AFTER_MS : 0);
+  const first = planned ?? { run: fresh, number: firstDueAfter(fresh, openMs) };
+  const keepsOld = choice?.keepsOld ?? keepsByDefault;
+
+  function handovers(): Handovers {
+    const taken = planned ? handoverOf(old, planned, keepsOld, moment) : null;
+    const all = firsts.flatMap((dose) => {
+      const kept = handoverOf(old, dose, true, moment);
+      return [handoverOf(old, dose, false, moment), ...(kept.staying > 0 ? [kept] : [])];
+    });
+    return {
+      taken,
+      others: all.filter(({ dueMs, staying }) => dueMs !== taken?.dueMs || staying !== taken.staying),
+    };
+  }
+
+  return {
+    runs: [...endBefore(old, first, keepsOld, moment), altered(fresh, { first: first.number })],
+    keepsOld: keepsOld && old.length > 0,
+    handovers,
+  };
+}
+
+/**
+ * After a move of a prescription that has still to begin: the old doses that lead up to it go through `move`
+ * too, and then end where it now begins.
+ */
+export function refitOldDoses(runs: Runs, moment: Moment, move: (old: Runs) => Runs): Runs {
+  const opening = openingRun(runs);
+  const [next] = dosesAfter(unbroken(runs, moment.atMs), moment.comingAfterMs);
+  const leadsUp =
+    next && next.run.prescription !== opening.prescription && runs.some((run) => run.isReplaced);
+  if (!leadsUp) return runs;
+  const old = endBefore(
+    move(beforeLatest(runs, moment)),
+    { run: opening, number: opening.first },
+    true,
+    moment,
+  );
+  return [...old, ...runs.slice(runs.indexOf(opening))];
+}
