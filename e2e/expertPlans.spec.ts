@@ -1,5 +1,5 @@
 import { field, saveAndClose, shown } from './pages/plan';
-import { openTab, press, row } from './pages/shell';
+import { answer, openTab, press, row } from './pages/shell';
 import { expect, test } from './support/test';
 
 test('acceptance check 10: adopting a template with 4 items makes a goal whose 4 items can be edited', async ({
@@ -72,4 +72,23 @@ test('a reviewer publishes, edits and unpublishes a plan, and an adopted goal st
   await patient.open('/expert-plans');
   await expect(row(patient.page, 'Steady weight loss')).toBeVisible();
   await expect(row(patient.page, 'Back on your feet')).toBeHidden();
+});
+
+test('a plan adopted in the evening starts tomorrow, asks before a second adoption, and not once withdrawn', async ({
+  openPhone,
+}) => {
+  const { page, open } = await openPhone({ time: '2027-06-07T21:00:00+02:00' });
+  const openPlan = () => open('/expert-plans').then(() => row(page, 'A regular night’s sleep').click());
+  await openPlan();
+  await expect(field(page, 'First day')).toHaveValue('2027-06-08');
+  await press(page, 'Adopt');
+  await expect(row(page, 'Go to bed')).toBeVisible();
+
+  await openPlan();
+  await press(page, 'Adopt');
+  await expect(page.getByRole('alertdialog')).toContainText('You already follow this plan');
+  await answer(page, 'Cancel');
+  await page.route('**/templates*', (route) => route.fulfill({ json: [] }));
+  await press(page, 'Adopt');
+  await expect(shown(page, 'This plan is no longer published')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { press } from './shell';
+import { press, row } from './shell';
 
 /** Screens further down the stack stay in the page, hidden. */
 export const field = (page: Page, label: string) =>
@@ -51,10 +51,10 @@ export async function enterMedication(
   page: Page,
   { name, dose, times = [], minutesBefore, howOften }: Medication,
 ) {
-  await page
-    .getByRole('button', { name: /^Add (a plan item|to your plan)$/ })
-    .first()
-    .click();
+  const add = page.getByRole('button', { name: /^Add( a plan item)?$/ }).first();
+  const isOnToday = (await add.getAttribute('aria-label')) === 'Add';
+  await add.click();
+  if (isOnToday) await row(page, 'Medicine').click();
   await field(page, 'Type').selectOption({ label: 'Medication' });
   await field(page, 'Name').fill(name);
   if (dose) await field(page, 'Dose').fill(dose);

@@ -1,5 +1,5 @@
 import { reminderScheduler } from '@impl/reminders';
-import { decisionRecord, findAction, type Action, type Clock } from '@steadwell/domain/plan';
+import { decisionRecord, findAction, needsEntry, type Action, type Clock } from '@steadwell/domain/plan';
 import { asLastRung, SNOOZE_MINUTES, type Alert } from '@steadwell/domain/reminders';
 import { addMinutes } from 'date-fns/addMinutes';
 import { create } from 'zustand';
@@ -7,8 +7,9 @@ import { create } from 'zustand';
 import { reportError } from '@/services/crashReports';
 import type { AlertAnswer } from '@/services/reminders/reminderScheduler';
 
+import { loadPlanSince } from './plan';
 import { saveChanges } from './records';
-import { changeChoices, deviceClock, loadPlanSince, refreshReminders } from './reminders';
+import { changeChoices, deviceClock, refreshReminders } from './reminders';
 import { restoreSession, useSession } from './session';
 import { currentAccount } from './sessionStore';
 import { runSync } from './sync';
@@ -16,8 +17,8 @@ import { runSync } from './sync';
 /** Where a pressed alert leads. It waits here until the app has screens and a signed-in user. */
 export const useAlertRoute = create<{ route: string | null }>(() => ({ route: null }));
 
-function isMeasurement({ item }: Action): boolean {
-  return item.type === 'measurement';
+function isToEnter({ item }: Action): boolean {
+  return needsEntry(item);
 }
 
 /** What was decided since the alert rang, here or on another device, stands. */
@@ -46,7 +47,7 @@ function snooze(actions: readonly Action[], { now }: Clock): Promise<void> {
 
 function routeFor({ alert, choice }: AlertAnswer, actions: readonly Action[]): string {
   if (alert.planItemId) return `/item/${alert.planItemId}`;
-  const toLog = choice === 'log' || actions.every(isMeasurement) ? actions.find(isMeasurement) : undefined;
+  const toLog = choice === 'log' || actions.every(isToEnter) ? actions.find(isToEnter) : undefined;
   return toLog ? `/?log=${toLog.id}&date=${toLog.date}` : '/';
 }
 
@@ -54,7 +55,7 @@ function routeFor({ alert, choice }: AlertAnswer, actions: readonly Action[]): s
 async function carryOut(answer: AlertAnswer, clock: Clock): Promise<void> {
   const { alert, choice } = answer;
   const actions = await undecidedActions(alert, clock);
-  const tickable = actions.filter((action) => !isMeasurement(action));
+  const tickable = actions.filter((action) => !isToEnter(action));
   if (choice === 'done') await decide(tickable, 'done', clock);
   else if (choice === 'skip') await decide(actions, 'skipped', clock);
   else if (choice === 'snooze') await snooze(actions, clock);

@@ -1,11 +1,13 @@
-import { actionsBetween, buildPlan, decisionRecord, editItem } from '@steadwell/domain/plan';
+import { actionsBetween, buildPlan, decisionRecord, editItem, standingOf } from '@steadwell/domain/plan';
 
 import { newId } from '@/core/ids';
 
 import { closeApp, restartApp, signInForTest } from '../../test/account';
 import { syncStore } from '../../test/memorySyncStore';
 import { onTheDay, savePlanWith } from '../../test/planItems';
-import { deleteGoal, deleteReading, devicePlan, savePlanRecords, writeContext } from './plan';
+import { currentPlan, savePlanRecords, writeContext } from './plan';
+import { answerChange, deleteReading, logReading } from './planAnswers';
+import { deleteGoal } from './planGoals';
 import { loadRecords, saveChanges } from './records';
 import { runSync } from './sync';
 
@@ -15,14 +17,12 @@ const FIRST_DAYS = { from: '2027-06-07', to: '2027-06-10' };
 
 async function storedRecords() {
   return {
-    actions: {},
+    actions: [],
     goals: await loadRecords('goals'),
     items: await loadRecords('plan-items'),
     revisions: await loadRecords('plan-revisions'),
   };
 }
-
-const storedPlan = async () => devicePlan(await storedRecords());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: onTheDay('07:00'), advanceTimers: true });
@@ -38,11 +38,11 @@ describe('an edit on a phone whose clock is slow', () => {
     await runSync();
     await restartApp();
 
-    const course = (await storedPlan())[0]!;
+    const course = currentPlan()[0]!;
     await savePlanRecords(editItem(course, { ...course.item, details: '10 mg' }, writeContext()));
     serverClock.mockRestore();
 
-    expect(actionsBetween(await storedPlan(), FIRST_DAYS, writeContext())[0]?.dose).toBe('10 mg');
+    expect(actionsBetween(currentPlan(), FIRST_DAYS, writeContext())[0]?.dose).toBe('10 mg');
     const { zone } = writeContext();
     const actions = actionsBetween(buildPlan(await storedRecords(), zone), FIRST_DAYS, { now, zone });
     expect(actions.map(({ dose, status }) => `${dose} ${status}`)).toEqual([
@@ -54,10 +54,20 @@ describe('an edit on a phone whose clock is slow', () => {
   });
 });
 
+describe('an answer to a dose that was shown as open', () => {
+  it('leaves a Taken that has arrived since', async () => {
+    await savePlanWith({});
+    const shown = actionsBetween(currentPlan(), FIRST_DAYS, writeContext())[0]!;
+    await savePlanRecords({ actions: [decisionRecord(shown, 'done', new Date())] });
+    await saveChanges([answerChange(shown, decisionRecord(shown, 'skipped', new Date()))]);
+    expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'done' }]);
+  });
+});
+
 describe('deleting a reading', () => {
   it('opens its action again once no other reading completes it', async () => {
     await savePlanWith({ type: 'measurement', title: 'Weigh in' });
-    const action = actionsBetween(await storedPlan(), FIRST_DAYS, writeContext())[0]!;
+    const action = actionsBetween(currentPlan(), FIRST_DAYS, writeContext())[0]!;
     const reading = {
       metric: 'weight',
       value: 80,
@@ -70,10 +80,8 @@ describe('deleting a reading', () => {
       { ...reading, id: newId() },
       { ...reading, id: newId() },
     ];
-    await savePlanRecords({
-      measurements: [first, second],
-      actions: [decisionRecord(action, 'done', new Date())],
-    });
+    await logReading(first, action);
+    await logReading(second, action);
 
     await deleteReading(first);
     expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'done' }]);
@@ -84,9 +92,9 @@ describe('deleting a reading', () => {
 });
 
 describe('deleting a goal', () => {
-  it('removes its plan and history, unlinks the rest, and leaves other goals alone', async () => {
-    const other = await savePlanWith({ title: 'Aspirin' });
-    const { goal, items } = await savePlanWith({});
+  it('stops the agreed items, rewrites nothing else, and leaves other goals alone', async () => {
+    await savePlanWith({ title: 'Aspirin' });
+    const { goal, items } = await savePlanWith({}, { title: 'Warfarin' });
     const linked = () => ({ id: newId(), goalId: goal.id });
     const file = { fileKey: 'key', mime: 'application/pdf', sizeBytes: 1 };
     await saveChanges([
@@ -99,13 +107,24 @@ describe('deleting a goal', () => {
       { kind: 'measurements', save: { ...linked(), metric: 'weight', value: 80, unit: 'kg', takenAt: AT } },
     ]);
 
-    await deleteGoal(goal.id);
+    const untouched = () =>
+      Promise.all(
+        (['plan-items', 'plan-actions', 'documents', 'notes', 'measurements'] as const).map(loadRecords),
+      );
+    const before = await untouched();
+    await deleteGoal(goal.id, [items[0]!.id]);
 
-    expect(await loadRecords('plan-items')).toMatchObject([{ goalId: other.goal.id }]);
-    expect(await loadRecords('plan-revisions')).toMatchObject([{ planItemId: other.items[0]?.id }]);
-    expect(await loadRecords('plan-actions')).toEqual([]);
-    for (const kind of ['documents', 'notes', 'measurements'] as const) {
-      expect(await loadRecords(kind)).toMatchObject([{ goalId: null }]);
-    }
+    expect(await untouched()).toEqual(before);
+    expect(
+      currentPlan().map((course) => [
+        course.item.title,
+        course.goal?.title,
+        standingOf(course, writeContext()),
+      ]),
+    ).toEqual([
+      ['Aspirin', 'Heart', 'running'],
+      ['Ramipril', undefined, 'stopped'],
+      ['Warfarin', undefined, 'running'],
+    ]);
   });
 });

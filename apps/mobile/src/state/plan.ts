@@ -1,33 +1,45 @@
 import {
   addDays,
   buildPlan,
+  dateIn,
   type DateRange,
   type Plan,
   type PlanRecords,
+  supplyHistoryFrom,
   type WriteContext,
 } from '@steadwell/domain/plan';
-import type { Goal, Measurement, PlanAction, PlanItem, PlanRevision } from '@steadwell/domain/records';
+import type { Goal, PlanAction, PlanItem, PlanRevision } from '@steadwell/domain/records';
 import { useMemo } from 'react';
 
 import { deviceZone } from '@/core/calendar';
 import { newId } from '@/core/ids';
+import { spanOfDays } from '@/data/periods';
+import type { Account } from '@/services/account';
 
-import { type Change, loadRecords, saveChanges, useActionMonths, useRecords } from './records';
-import { useSession } from './sessionStore';
+import { decisionSource } from './planDecisions';
+import { type Change, loadRecords, saveChanges, serverNow, useActionMonths, useRecords } from './records';
+import { currentAccount } from './sessionStore';
 
 /** Decisions are stored by UTC day, and a day's agenda also reads the dates around it. */
 const MARGIN_DAYS = 3;
 
-function useDecisions({ from, to }: Partial<DateRange>): ReturnType<typeof useActionMonths> {
+function marginOf(plan: Plan): number {
+  return MARGIN_DAYS + Math.max(0, ...plan.map(({ reachDays }) => reachDays));
+}
+
+function useDecisions(
+  { from, to }: Partial<DateRange>,
+  marginDays: number,
+): ReturnType<typeof useActionMonths> {
   return useActionMonths(
-    from ? new Date(addDays(from, -MARGIN_DAYS)) : undefined,
-    to ? new Date(addDays(to, MARGIN_DAYS)) : undefined,
+    from ? new Date(addDays(from, -marginDays)) : undefined,
+    to ? new Date(addDays(to, marginDays)) : undefined,
   );
 }
 
 /** Reads more dates into the plan that `usePlan` gives, and says when they are there. */
 export function usePlanHistory(range: Partial<DateRange>): boolean {
-  return useDecisions(range).loaded;
+  return useDecisions(range, MARGIN_DAYS).loaded;
 }
 
 /**
@@ -38,21 +50,41 @@ export function usePlan(range: Partial<DateRange> = {}): { plan: Plan; loaded: b
   const goals = useRecords('goals').records;
   const items = useRecords('plan-items').records;
   const revisions = useRecords('plan-revisions').records;
-  const { months, loaded } = useDecisions(range);
-  return useMemo(
-    () => ({ plan: devicePlan({ goals, items, revisions, actions: months }), loaded }),
-    [goals, items, revisions, months, loaded],
+  const { months } = useDecisions(range, MARGIN_DAYS);
+  const plan = useMemo(
+    () => devicePlan({ goals, items, revisions, actions: decisionSource(months) }),
+    [goals, items, revisions, months],
   );
+  const { loaded } = useDecisions(range, marginOf(plan));
+  return useMemo(() => ({ plan, loaded }), [plan, loaded]);
 }
 
 export function writeContext(): WriteContext {
-  const serverTime = useSession.getState().account?.sync.position?.serverTime;
-  return { now: new Date(), zone: deviceZone(), newId, serverTime };
+  return { now: new Date(), zone: deviceZone(), newId, serverTime: serverNow().toISOString() };
 }
 
-export function devicePlan(records: PlanRecords): Plan {
+function devicePlan(records: PlanRecords): Plan {
   const context = writeContext();
   return buildPlan(records, context.zone, context);
+}
+
+/** The plan as it is this instant, with the decisions that are in memory. */
+export function currentPlan({ records }: Account = currentAccount()): Plan {
+  return devicePlan({
+    goals: records.list('goals'),
+    items: records.list('plan-items'),
+    revisions: records.list('plan-revisions'),
+    actions: decisionSource(records.actionMonths()),
+  });
+}
+
+/** The plan with its decisions from around `since` on, and those that its supplies are counted from. */
+export async function loadPlanSince(account: Account, since: Date): Promise<Plan> {
+  const plan = currentPlan(account);
+  const [asked, counted] = [dateIn(since, deviceZone()), supplyHistoryFrom(plan, writeContext())];
+  const from = addDays(asked < counted ? asked : counted, -marginOf(plan));
+  await account.records.load('plan-actions', spanOfDays(new Date(from)));
+  return currentPlan(account);
 }
 
 interface PlanSave {
@@ -60,59 +92,29 @@ interface PlanSave {
   readonly items?: readonly PlanItem[];
   readonly revisions?: readonly PlanRevision[];
   readonly actions?: readonly PlanAction[];
-  readonly measurements?: readonly Omit<Measurement, 'updatedAt'>[];
 }
 
-export function savePlanRecords(records: PlanSave): Promise<void> {
-  const { goals = [], items = [], revisions = [], actions = [], measurements = [] } = records;
-  return saveChanges([
+export function planChanges({ goals = [], items = [], revisions = [], actions = [] }: PlanSave): Change[] {
+  return [
     ...goals.map((save): Change => ({ kind: 'goals', save })),
     ...items.map((save): Change => ({ kind: 'plan-items', save })),
     ...revisions.map((save): Change => ({ kind: 'plan-revisions', save })),
     ...actions.map((save): Change => ({ kind: 'plan-actions', save })),
-    ...measurements.map((save): Change => ({ kind: 'measurements', save })),
-  ]);
+  ];
 }
 
-/** The action that the reading completed opens again, unless another reading completes it too. */
-export async function deleteReading({ id, actionId }: Measurement): Promise<void> {
-  const changes: Change[] = [{ kind: 'measurements', remove: id }];
-  const others = (await loadRecords('measurements')).filter((other) => other.id !== id);
-  if (actionId && !others.some((other) => other.actionId === actionId)) {
-    const action = (await loadRecords('plan-actions')).find((each) => each.id === actionId);
-    if (action?.status === 'done') {
-      changes.push({ kind: 'plan-actions', save: { ...action, status: 'pending', doneAt: null } });
-    }
-  }
-  await saveChanges(changes);
-}
-
-async function itemRemovals(itemIds: readonly string[]): Promise<Change[]> {
-  if (itemIds.length === 0) return [];
-  const removals = itemIds.map((id): Change => ({ kind: 'plan-items', remove: id }));
-  for (const kind of ['plan-revisions', 'plan-actions'] as const) {
-    for (const { id, planItemId } of await loadRecords(kind)) {
-      if (itemIds.includes(planItemId)) removals.push({ kind, remove: id });
-    }
-  }
-  return removals;
+/** For records that are new, or made from `currentPlan` in the same instant. */
+export function savePlanRecords(records: PlanSave): Promise<void> {
+  return saveChanges(planChanges(records));
 }
 
 /** Removes the item with its whole history. Readings that it asked for stay. */
 export async function deleteItem(itemId: string): Promise<void> {
-  await saveChanges(await itemRemovals([itemId]));
-}
-
-/** Removes the goal and its plan. Its documents, notes and readings stay, without the link. */
-export async function deleteGoal(goalId: string): Promise<void> {
-  const unlinked = <Linked extends { goalId?: string | null }>(records: readonly Linked[]): Linked[] =>
-    records.filter((record) => record.goalId === goalId).map((record) => ({ ...record, goalId: null }));
-  const items = (await loadRecords('plan-items')).filter((item) => item.goalId === goalId);
-  await saveChanges([
-    { kind: 'goals', remove: goalId },
-    ...(await itemRemovals(items.map((item) => item.id))),
-    ...unlinked(await loadRecords('documents')).map((save): Change => ({ kind: 'documents', save })),
-    ...unlinked(await loadRecords('notes')).map((save): Change => ({ kind: 'notes', save })),
-    ...unlinked(await loadRecords('measurements')).map((save): Change => ({ kind: 'measurements', save })),
-  ]);
+  const removals: Change[] = [{ kind: 'plan-items', remove: itemId }];
+  for (const kind of ['plan-revisions', 'plan-actions'] as const) {
+    for (const { id, planItemId } of await loadRecords(kind)) {
+      if (planItemId === itemId) removals.push({ kind, remove: id });
+    }
+  }
+  await saveChanges(removals);
 }

@@ -1,32 +1,25 @@
 import { reminderScheduler } from '@impl/reminders';
-import { supplyHistoryFrom, zoneRevisions, type Clock, type Plan } from '@steadwell/domain/plan';
+import { zoneRevisions, type Clock } from '@steadwell/domain/plan';
 import { testAlert, type Alert } from '@steadwell/domain/reminders';
 import { MINUTE_MS } from '@steadwell/domain/time';
-import { min } from 'date-fns/min';
-import { subDays } from 'date-fns/subDays';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { deviceZone } from '@/core/calendar';
 import { AppError } from '@/core/errors';
-import { newId } from '@/core/ids';
 import { coalesce, createTaskQueue } from '@/core/tasks';
-import { spanOfDays } from '@/data/periods';
 import type { Account } from '@/services/account';
 import { reportError } from '@/services/crashReports';
 import { readChoices, writeChoices, type DeviceChoices } from '@/services/reminders/deviceChoices';
 import { reconcile, removeAllAlerts, scheduleAlert } from '@/services/reminders/reconcile';
 import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
 
-import { devicePlan } from './plan';
+import { loadPlanSince, writeContext } from './plan';
 import { saveChanges } from './records';
 import { currentAccount, useSession } from './sessionStore';
 import { useSyncStatus } from './sync';
 
 export const TEST_ALERT_SECONDS = 5;
-
-/** Decisions are stored by UTC day, and an action stays open past its own. */
-const MARGIN_DAYS = 3;
 
 /** An alert on display goes within this time of its dose being missed. */
 const PASS_LASTS_MS = 10 * MINUTE_MS;
@@ -58,26 +51,11 @@ export function deviceClock(): Clock {
   return { now: new Date(), zone: deviceZone() };
 }
 
-/** The plan with its decisions from around `since` on, and those that its supplies are counted from. */
-export async function loadPlanSince({ records }: Account, since: Date): Promise<Plan> {
-  const build = (): Plan => {
-    const [goals, items, revisions] = [
-      records.list('goals'),
-      records.list('plan-items'),
-      records.list('plan-revisions'),
-    ];
-    return devicePlan({ goals, items, revisions, actions: records.actionMonths() });
-  };
-  const from = subDays(min([since, supplyHistoryFrom(build(), deviceClock())]), MARGIN_DAYS);
-  await records.load('plan-actions', spanOfDays(from));
-  return build();
-}
-
 /** Half a first pull could pass for a plan that was never placed in a zone. */
 async function followZone(account: Account, clock: Clock, { arrivedAt }: DeviceChoices): Promise<void> {
   const plan = await loadPlanSince(account, clock.now);
   if (account.signal.aborted || useSyncStatus.getState().lastSyncedAt === null) return;
-  const revisions = zoneRevisions(plan, { ...clock, newId }, arrivedAt);
+  const revisions = zoneRevisions(plan, writeContext(), arrivedAt);
   await saveChanges(revisions.map((save) => ({ kind: 'plan-revisions', save })));
 }
 

@@ -10,7 +10,7 @@ import { onTheDay, savePlanWith } from '../../test/planItems';
 import { reminderScheduler } from '../../test/recordingScheduler';
 import { noteChange } from '../../test/testDevice';
 import { isOnline } from './connection';
-import { deleteGoal } from './plan';
+import { deleteGoal } from './planGoals';
 import { saveChanges } from './records';
 import { currentAccount } from './sessionStore';
 import { useSyncStatus } from './sync';
@@ -87,11 +87,14 @@ test.each([
 });
 
 test('alerts follow the plan by themselves', async () => {
-  const { goal } = await savePlanWith({});
+  const { goal, items } = await savePlanWith({});
   await wait(1);
   expect(reminderScheduler.pending.size).toBe(49);
 
-  await deleteGoal(goal.id);
+  await deleteGoal(
+    goal.id,
+    items.map(({ id }) => id),
+  );
   await wait(1);
   expect(reminderScheduler.pending.size).toBe(0);
 });

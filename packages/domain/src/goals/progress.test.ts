@@ -10,7 +10,9 @@ function weighing(value: number, date: string) {
 }
 
 function progressTowards(targetValue: number, weights: number[]) {
-  const phone = new PlanFixture('2027-06-01 07:00', {}, { kind: 'weight', targetValue }).at('2027-07-01 07:00');
+  const phone = new PlanFixture('2027-06-01 07:00', {}, { kind: 'weight', targetValue }).at(
+    '2027-07-01 07:00',
+  );
   const earlier = weighing(120, '2027-05-31');
   const readings = weights.map((value, index) => weighing(value, `2027-06-0${index + 1}`)).reverse();
   return goalProgress(phone.goal, phone.plan, [earlier, ...readings], phone.context);

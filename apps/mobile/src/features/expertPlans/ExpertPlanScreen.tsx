@@ -1,38 +1,23 @@
-import { adoptTemplate, datedItems, type Template } from '@steadwell/domain/content';
+import { datedItems, itemsOverToday, likelyFirstDay, type Template } from '@steadwell/domain/content';
 import { describeDates, describeSchedule, isOneOff } from '@steadwell/domain/plan';
+import type { CalendarDate } from '@steadwell/domain/records';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionLabel,
-  showToast,
-  Text,
-} from '@/components';
+import { Banner, Button, EmptyState, ListGroup, ListRow, Screen, SectionLabel, Text } from '@/components';
+import { DateInput } from '@/components/form';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { describeError } from '@/core/errors';
-import { formatCount } from '@/core/format';
+import { formatCount, formatList } from '@/core/format';
 import { ITEM_TYPE_ICONS } from '@/features/planItems';
 import { useToday } from '@/hooks/useClock';
+import { usePlanClock } from '@/hooks/usePlanClock';
 import { useContent } from '@/state/content';
-import { savePlanRecords, writeContext } from '@/state/plan';
-import { askForReminderPermission } from '@/state/reminders';
+
+import { adopt } from './adopt';
 
 const LIST_ROUTE = '/expert-plans';
-
-async function adopt(template: Template, trendKey?: string): Promise<void> {
-  const { goal, items, revisions } = adoptTemplate(template, writeContext(), trendKey);
-  await savePlanRecords({ goals: [goal], items, revisions });
-  if (items.some(({ reminderOn }) => reminderOn)) void askForReminderPermission();
-  showToast('Plan adopted. Open an item to change it.');
-  router.replace(`/goal/${goal.id}`);
-}
 
 function Preview({
   template,
@@ -41,8 +26,14 @@ function Preview({
   readonly template: Template;
   readonly trendKey?: string;
 }): ReactElement {
-  const items = datedItems(template, useToday());
-  const adoption = useMutation({ mutationFn: () => adopt(template, trendKey) });
+  const clock = usePlanClock();
+  const today = useToday();
+  const [chosenDay, chooseDay] = useState<CalendarDate | null>(() => likelyFirstDay(template, clock));
+  const firstDay = chosenDay ?? today;
+  const isValid = chosenDay !== null && chosenDay >= today;
+  const over = firstDay === today ? itemsOverToday(template, clock).map(({ title }) => title) : [];
+  const items = datedItems(template, firstDay);
+  const adoption = useMutation({ mutationFn: () => adopt(template, firstDay, trendKey) });
   return (
     <Screen
       title={template.title}
@@ -51,9 +42,18 @@ function Preview({
       footer={
         <>
           {adoption.isError && <Banner tone="error" message={describeError(adoption.error)} />}
+          <DateInput
+            label="First day"
+            value={chosenDay}
+            min={today}
+            onChange={chooseDay}
+            hint={over.length > 0 ? `Today’s time has passed for ${formatList(over)}.` : undefined}
+            error={isValid ? undefined : 'Choose today or a later day.'}
+          />
           <Button
             label="Adopt"
-            busy={adoption.isPending || adoption.isSuccess}
+            disabled={!isValid}
+            busy={adoption.isPending}
             onPress={() => adoption.mutate()}
           />
         </>

@@ -1,20 +1,11 @@
 import { GOAL_KIND_LABELS, planOfGoal } from '@steadwell/domain/goals';
 import { metricLabel } from '@steadwell/domain/measurements';
+import { lastDays, RECENT_DAYS, supplyHistoryFrom } from '@steadwell/domain/plan';
 import type { Goal } from '@steadwell/domain/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionLabel,
-  SkeletonList,
-  Text,
-} from '@/components';
+import { Button, Card, IconButton, ListGroup, ListRow, Screen, SectionLabel, Text } from '@/components';
 import { dotted, formatDate, formatNumber } from '@/core/format';
 import { GoalLabResults } from '@/features/labs';
 import { LogMeasurementSheet } from '@/features/measurements';
@@ -22,23 +13,19 @@ import { GoalNotes } from '@/features/notes';
 import { ItemRow } from '@/features/planItems';
 import { GoalDocuments } from '@/features/records';
 import { GoalTrend } from '@/features/trends';
+import { usePlanHistory } from '@/state/plan';
 import { useRecord } from '@/state/records';
 
 import { ClosedGoalBanner, GoalControls } from './GoalControls';
-import { type GoalHistory, GoalProgress, useGoalHistory } from './GoalProgress';
+import { GoalProgress, type GoalProps, useGoalHistory } from './GoalProgress';
 import { GoalStats } from './GoalStats';
 import { MissingGoal } from './MissingGoal';
-
-interface SectionProps {
-  readonly goal: Goal;
-  readonly history: GoalHistory;
-}
 
 function datesText({ startDate, endDate }: Goal): string {
   return endDate ? `${formatDate(startDate)} to ${formatDate(endDate)}` : `From ${formatDate(startDate)}`;
 }
 
-function ProgressCard({ goal, history }: SectionProps): ReactElement {
+function ProgressCard({ goal, history }: GoalProps): ReactElement {
   const { id, kind, status, targetValue, targetMetric } = goal;
   const [isWeighing, setIsWeighing] = useState(false);
   return (
@@ -57,8 +44,10 @@ function ProgressCard({ goal, history }: SectionProps): ReactElement {
   );
 }
 
-function PlanSection({ goal, history }: SectionProps): ReactElement {
+function PlanSection({ goal, history }: GoalProps): ReactElement {
   const courses = planOfGoal(history.plan, goal.id);
+  const hasStreaks = usePlanHistory(lastDays(RECENT_DAYS, history.clock));
+  const hasSupplies = usePlanHistory({ from: supplyHistoryFrom(courses, history.clock) });
   const add = goal.status === 'active' ? (): void => router.push(`/item/edit?goalId=${goal.id}`) : undefined;
   return (
     <>
@@ -68,7 +57,7 @@ function PlanSection({ goal, history }: SectionProps): ReactElement {
       />
       <ListGroup>
         {courses.map((course) => (
-          <ItemRow key={course.item.id} course={course} hasHistory={history.loaded} />
+          <ItemRow key={course.item.id} course={course} hasHistory={hasStreaks && hasSupplies} />
         ))}
         {courses.length === 0 && (
           <ListRow
@@ -89,7 +78,6 @@ export function GoalDetailScreen(): ReactElement {
   const history = useGoalHistory();
   if (!goal) return <MissingGoal />;
 
-  const plan = planOfGoal(history.plan, id);
   return (
     <Screen
       title={goal.title}
@@ -103,7 +91,7 @@ export function GoalDetailScreen(): ReactElement {
         />
       }
     >
-      {goal.status !== 'active' && <ClosedGoalBanner goal={goal} plan={plan} />}
+      {goal.status !== 'active' && <ClosedGoalBanner goal={goal} />}
       <ProgressCard goal={goal} history={history} />
       <GoalTrend goal={goal} />
       <PlanSection goal={goal} history={history} />
@@ -111,8 +99,8 @@ export function GoalDetailScreen(): ReactElement {
       <GoalLabResults goalId={id} />
       <GoalNotes goalId={id} />
       <SectionLabel title="Stats" />
-      {history.loaded ? <GoalStats goal={goal} history={history} /> : <SkeletonList rows={2} />}
-      <GoalControls goal={goal} plan={plan} />
+      <GoalStats goal={goal} history={history} />
+      <GoalControls goal={goal} />
     </Screen>
   );
 }

@@ -1,21 +1,19 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createGoal, GOAL_KIND_LABELS } from '@steadwell/domain/goals';
 import { type Goal, GOAL_KINDS, GOAL_TITLE_MAX_LENGTH, type GoalDraft } from '@steadwell/domain/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Disclosure, Screen } from '@/components';
 import { ChipsField, DateField, NumberField, SubmitButton, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
+import { QuantityField } from '@/components/form/QuantityField';
 import { goBack } from '@/core/navigation';
 import { useToday } from '@/hooks/useClock';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRevalidation } from '@/hooks/useRevalidation';
-import { useSubmit } from '@/hooks/useSubmit';
-import { savePlanRecords, writeContext } from '@/state/plan';
-import { useRecord } from '@/state/records';
+import { useEditor } from '@/hooks/useEditor';
+import { writeContext } from '@/state/plan';
+import { saveChanges, useRecord } from '@/state/records';
 
 import { goalFormSchema, goalValues } from './goalForm';
 import { GOAL_ICONS } from './looks';
@@ -44,20 +42,20 @@ function GoalEditor({
   readonly start: GoalDraft;
   readonly edited: Goal | undefined;
 }): ReactElement {
-  const form = useForm({ defaultValues: goalValues(start), resolver: zodResolver(goalFormSchema) });
-  const { control } = form;
-  const { isDirty, errors } = form.formState;
-  const [kind, startDate, endDate] = useWatch({ control, name: ['kind', 'startDate', 'endDate'] });
-  const leave = useDiscardGuard(isDirty);
-  useRevalidation(form);
-
-  const submission = useSubmit(form, async (draft) => {
-    const goal = edited
-      ? { ...edited, ...draft }
-      : createGoal({ ...start, ...draft }, [], writeContext()).goal;
-    await savePlanRecords({ goals: [goal] });
-    leave(() => (edited ? goBack(`/goal/${goal.id}`) : router.replace(`/goal/${goal.id}`)));
+  const { form, submission, leave } = useEditor({
+    name: `goal/${edited?.id ?? 'new'}`,
+    schema: goalFormSchema,
+    start: goalValues(start),
+    record: edited,
+    async save(draft, { edit, seen }): Promise<void> {
+      const goal = seen ?? createGoal({ ...start, ...draft }, [], writeContext()).goal;
+      await saveChanges([seen ? { kind: 'goals', edit, seen } : { kind: 'goals', save: goal }]);
+      leave(() => (seen ? goBack(`/goal/${goal.id}`) : router.replace(`/goal/${goal.id}`)));
+    },
   });
+  const { control } = form;
+  const { errors } = form.formState;
+  const [kind, startDate, endDate] = useWatch({ control, name: ['kind', 'startDate', 'endDate'] });
 
   return (
     <Screen
@@ -75,11 +73,10 @@ function GoalEditor({
       />
       <ChipsField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
       {kind === 'weight' && (
-        <NumberField
+        <QuantityField
           control={control}
-          name="targetValue"
+          name="targetWeight"
           label="Target weight"
-          unit="kg"
           hint="Progress counts from the first weight that you log."
         />
       )}

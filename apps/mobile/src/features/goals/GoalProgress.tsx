@@ -1,55 +1,46 @@
-import { goalProgress, targetWeight, weightJourney } from '@steadwell/domain/goals';
+import {
+  goalProgress,
+  PROGRESS_DAYS,
+  progressRange,
+  targetWeight,
+  weightJourney,
+} from '@steadwell/domain/goals';
 import type { Clock, Plan } from '@steadwell/domain/plan';
-import type { Goal, Measurement } from '@steadwell/domain/records';
+import type { Goal } from '@steadwell/domain/records';
 import { type ReactElement, useMemo } from 'react';
 
 import { Column, ProgressBar, Row, Skeleton, Text } from '@/components';
-import { formatNumber, formatPercent } from '@/core/format';
+import { formatPercent, formatQuantity } from '@/core/format';
+import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { usePlan } from '@/state/plan';
+import { usePlan, usePlanHistory } from '@/state/plan';
 import { useRecords } from '@/state/records';
 
-/** What progress is worked out from. */
+/** The plan as a goal's screens see it. Each part reads the days that it needs. */
 export interface GoalHistory {
   readonly plan: Plan;
-  readonly measurements: readonly Measurement[];
   readonly clock: Clock;
-  readonly loaded: boolean;
+}
+
+export interface GoalProps {
+  readonly goal: Goal;
+  readonly history: GoalHistory;
 }
 
 export function useGoalHistory(): GoalHistory {
   const clock = usePlanClock();
-  const { plan, loaded: hasPlan } = usePlan();
-  const { records: measurements, loaded: hasReadings } = useRecords('measurements');
-  const loaded = hasPlan && hasReadings;
-  return useWhileFocused(
-    useMemo(() => ({ plan, measurements, clock, loaded }), [plan, measurements, clock, loaded]),
-  );
+  const { plan } = usePlan({ from: useToday() });
+  return useWhileFocused(useMemo(() => ({ plan, clock }), [plan, clock]));
 }
 
-function basisOf(goal: Goal, { measurements, clock }: GoalHistory, percent: number | null): string {
-  const target = targetWeight(goal);
-  if (target === null) return percent === null ? 'Nothing to count yet' : 'Planned actions done';
-  const journey = weightJourney(goal, measurements, clock.zone);
-  if (!journey) return `Target ${formatNumber(target)} kg. Log your weight to start.`;
-  return `Start ${formatNumber(journey.start)} · now ${formatNumber(journey.latest)} · target ${formatNumber(target)} kg`;
-}
-
-export function GoalProgress({
-  goal,
-  history,
+function Figure({
+  percent,
+  basis,
 }: {
-  readonly goal: Goal;
-  readonly history: GoalHistory;
+  readonly percent: number | null;
+  readonly basis: string;
 }): ReactElement {
-  const progress = useMemo(() => {
-    if (!history.loaded) return null;
-    const percent = goalProgress(goal, history.plan, history.measurements, history.clock);
-    return { percent, basis: basisOf(goal, history, percent) };
-  }, [goal, history]);
-  if (!progress) return <Skeleton height={42} />;
-  const { percent, basis } = progress;
   return (
     <Column gap="xs">
       <Row align="flex-end">
@@ -61,4 +52,36 @@ export function GoalProgress({
       <ProgressBar label="Progress" value={(percent ?? 0) / 100} tone={percent === 100 ? 'good' : 'action'} />
     </Column>
   );
+}
+
+function WeightProgress({
+  goal,
+  history: { plan, clock },
+  target,
+}: GoalProps & { readonly target: number }): ReactElement {
+  const { records, loaded } = useRecords('measurements');
+  if (!loaded) return <Skeleton height={42} />;
+  const journey = weightJourney(goal, records, clock);
+  const weight = (kg: number): string => formatQuantity('weight', kg);
+  const basis = journey
+    ? `Start ${weight(journey.start)} · ${goal.status === 'active' ? 'now' : 'end'} ${weight(journey.latest)} · target ${weight(target)}`
+    : `Target ${weight(target)}. Log your weight to start.`;
+  return <Figure percent={goalProgress(goal, plan, records, clock)} basis={basis} />;
+}
+
+function PlanProgress({ goal, history: { plan, clock } }: GoalProps): ReactElement {
+  const loaded = usePlanHistory(progressRange(goal, plan, clock));
+  if (!loaded) return <Skeleton height={42} />;
+  const percent = goalProgress(goal, plan, [], clock);
+  return (
+    <Figure
+      percent={percent}
+      basis={percent === null ? 'Nothing to count yet' : `Done in its last ${PROGRESS_DAYS} days`}
+    />
+  );
+}
+
+export function GoalProgress(props: GoalProps): ReactElement {
+  const target = targetWeight(props.goal);
+  return target === null ? <PlanProgress {...props} /> : <WeightProgress {...props} target={target} />;
 }

@@ -1,11 +1,24 @@
-import { type CalendarDate, type GoalDraft, goalDraftSchema, type GoalKind } from '@steadwell/domain/records';
-import { optionalTypedNumber } from '@steadwell/domain/text';
+import {
+  type CalendarDate,
+  type GoalDraft,
+  goalDraftSchema,
+  type GoalKind,
+  targetWeightSchema,
+} from '@steadwell/domain/records';
+import {
+  optionalTypedNumber,
+  type QuantityInput,
+  quantityInput,
+  typedQuantity,
+  withDecimalMark,
+} from '@steadwell/domain/text';
 
 import { formSchema } from '@/core/formSchema';
 
 interface GoalValues {
   title: string;
   kind: GoalKind;
+  targetWeight: QuantityInput;
   targetValue: string;
   targetMetric: string;
   startDate: CalendarDate | null;
@@ -23,17 +36,24 @@ export function goalValues({
   return {
     title,
     kind,
-    targetValue: String(targetValue ?? ''),
+    targetWeight: quantityInput('weight', (kind === 'weight' && targetValue) || null),
+    targetValue:
+      kind !== 'weight' && typeof targetValue === 'number' ? withDecimalMark(String(targetValue)) : '',
     targetMetric: kind === 'weight' ? '' : (targetMetric ?? ''),
     startDate,
     endDate: endDate ?? null,
   };
 }
 
-export const goalFormSchema = formSchema((values: GoalValues, read) =>
-  read(goalDraftSchema, {
+export const goalFormSchema = formSchema((values: GoalValues, read) => {
+  const isWeight = values.kind === 'weight';
+  // The goal's own rules speak of `targetValue`, which for a weight is shown as another field.
+  const targetValue = isWeight
+    ? read(typedQuantity.pipe(targetWeightSchema), values.targetWeight, 'targetWeight')
+    : read(optionalTypedNumber, values.targetValue, 'targetValue');
+  return read(goalDraftSchema, {
     ...values,
-    targetValue: read(optionalTypedNumber, values.targetValue, 'targetValue'),
-    targetMetric: values.kind === 'weight' ? 'weight' : values.targetMetric.trim() || null,
-  }),
-);
+    targetValue,
+    targetMetric: isWeight ? 'weight' : values.targetMetric.trim() || null,
+  });
+});

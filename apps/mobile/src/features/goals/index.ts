@@ -1,1 +1,2 @@
 export { GOAL_ICONS } from './looks';
+export { closeGoal } from './closeGoal';

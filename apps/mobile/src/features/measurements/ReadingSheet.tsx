@@ -1,5 +1,5 @@
 import { adviceOn, metricOfItem, type Series } from '@steadwell/domain/measurements';
-import { type Action, decisionRecord, likelyDoneAt } from '@steadwell/domain/plan';
+import { type Action, likelyDoneAt } from '@steadwell/domain/plan';
 import { type Measurement, type Reading, standardReading } from '@steadwell/domain/records';
 import { foldText } from '@steadwell/domain/text';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +15,8 @@ import { useCircumstances } from '@/hooks/useCircumstances';
 import { useToday, useZone } from '@/hooks/useClock';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useEditForm } from '@/hooks/useEditor';
-import { deleteReading, savePlanRecords, writeContext } from '@/state/plan';
+import { writeContext } from '@/state/plan';
+import { deleteReading, logReading } from '@/state/planAnswers';
 import { saveChanges } from '@/state/records';
 
 import { ReadingAdvice } from './ReadingAdvice';
@@ -58,10 +59,7 @@ function startingMoment({ action, editing }: LogRequest): Date {
 }
 
 function saveNew({ action, goalId }: LogRequest, reading: TimedReading): Promise<void> {
-  return savePlanRecords({
-    measurements: [{ ...reading, id: newId(), goalId: action?.item.goalId ?? goalId, actionId: action?.id }],
-    actions: action ? [decisionRecord(action, 'done', new Date(), new Date(reading.takenAt))] : [],
-  });
+  return logReading({ ...reading, id: newId(), goalId }, action);
 }
 
 /** The record may hold another unit than the form, so a new value never goes without its own. */

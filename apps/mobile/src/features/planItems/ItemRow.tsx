@@ -1,7 +1,9 @@
 import {
   type Course,
   currentDose,
+  currentSchedule,
   describeSchedule,
+  RECENT_DAYS,
   standingOf,
   streakOf,
   supplyOf,
@@ -27,13 +29,13 @@ export function ItemRow({ course, hasHistory }: ItemRowProps): ReactElement {
   const standing = standingOf(course, clock);
   const isCounted = hasHistory && standing === 'running';
   const supply = isCounted ? supplyOf(course, clock) : null;
-  const streak = isCounted && item.type === 'habit' ? streakOf(course, clock) : null;
+  const streak = isCounted && item.type === 'habit' ? streakOf(course, clock, RECENT_DAYS) : null;
   return (
     <ListRow
       icon={ITEM_TYPE_ICONS[item.type]}
       tone={standing === 'running' || standing === 'upcoming' ? 'action' : 'neutral'}
       title={item.title}
-      subtitle={dotted(currentDose(course, clock), describeSchedule(item))}
+      subtitle={dotted(currentDose(course, clock), describeSchedule(currentSchedule(course, clock)))}
       maxLines={3}
       onPress={() => router.push(`/item/${item.id}`)}
     >

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { Badge, EmptyState, IconButton, ListRow, ListScreen, SkeletonList, Text } from '@/components';
-import { dotted, formatDay } from '@/core/format';
+import { dotted, formatDay, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
@@ -21,7 +21,7 @@ function VisitRow({ visit: { item, day, time, dose } }: { readonly visit: Action
       card
       icon={ITEM_TYPE_ICONS[item.type]}
       title={item.title}
-      subtitle={dotted(`${formatDay(day, today)}, ${time}`, dose)}
+      subtitle={dotted(`${formatDay(day, today)}, ${formatWallTime(time)}`, dose)}
       maxLines={3}
       onPress={() => router.push(`/item/${item.id}`)}
     >

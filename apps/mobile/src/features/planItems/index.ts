@@ -1,8 +1,9 @@
 export { ActionSheet } from './actions/ActionSheet';
+export { AmountSheet } from './actions/AmountSheet';
 export { decide, takeAsNeeded } from './actions/decide';
 export { StatusBadge } from './actions/StatusBadge';
-export { TimesField } from './editor/TimesField';
-export { WEEKDAY_OPTIONS } from './editor/WhenFields';
+export { HandoverChoice } from './HandoverChoice';
+export { ASK_ABOUT_GAPS, handoverText, momentText } from './handoverText';
 export { ItemRow } from './ItemRow';
-export { doneText, ITEM_TYPE_ICONS, streakText, supplyText } from './looks';
+export { doneText, ITEM_TYPE_ICONS, LATE_ADVICE, streakText, supplyText } from './looks';
 export { PlanLinks } from './PlanLinks';

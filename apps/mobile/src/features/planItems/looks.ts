@@ -2,7 +2,7 @@ import { type Action, dateIn, type Standing, type Streak, type Supply, timeIn } 
 import type { PlanItem, PlanItemType } from '@steadwell/domain/records';
 
 import type { IconName } from '@/components';
-import { formatCount, formatNumber, formatShortDate } from '@/core/format';
+import { formatCount, formatNumber, formatShortDate, formatWallTime } from '@/core/format';
 
 export const ITEM_TYPE_ICONS: Readonly<Record<PlanItemType, IconName>> = {
   medication: 'pill',
@@ -22,6 +22,8 @@ export const STANDING_LABELS: Readonly<Record<Exclude<Standing, 'running'>, stri
   upcoming: 'Coming up',
 };
 
+export const LATE_ADVICE = 'Check the leaflet or ask a pharmacist before taking it late.';
+
 export function doneWord({ type }: PlanItem): string {
   return type === 'medication' ? 'Taken' : 'Done';
 }
@@ -30,7 +32,7 @@ export function doneWord({ type }: PlanItem): string {
 export function doneText({ item, doneAt, day, zone }: Action): string | null {
   if (!doneAt) return null;
   const date = dateIn(doneAt, zone);
-  return `${doneWord(item)}${date === day ? '' : ` on ${formatShortDate(date)}`} at ${timeIn(doneAt, zone)}`;
+  return `${doneWord(item)}${date === day ? '' : ` on ${formatShortDate(date)}`} at ${formatWallTime(timeIn(doneAt, zone))}`;
 }
 
 export function statusWord({ status, item }: Action): string {

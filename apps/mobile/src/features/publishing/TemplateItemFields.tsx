@@ -1,26 +1,18 @@
 import { METRIC_LABELS } from '@steadwell/domain/measurements';
 import { ITEM_TYPE_LABELS } from '@steadwell/domain/plan';
-import { BUILT_IN_METRICS, PLAN_ITEM_TYPES, SCHEDULE_KINDS } from '@steadwell/domain/records';
+import { BUILT_IN_METRICS, PLAN_ITEM_TYPES } from '@steadwell/domain/records';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { Button, Card, Disclosure, optionsOf } from '@/components';
-import {
-  ChipsField,
-  MultiChipsField,
-  NumberField,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '@/components/form';
+import { NumberField, SelectField, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
-import { TimesField, WEEKDAY_OPTIONS } from '@/features/planItems';
+import { ScheduleFields } from '@/features/planItems/schedule';
 
 import type { TemplateControl } from './forms';
 
 const TYPES = optionsOf(PLAN_ITEM_TYPES, ITEM_TYPE_LABELS);
 const METRICS = optionsOf(BUILT_IN_METRICS, METRIC_LABELS);
-const SCHEDULES = optionsOf(SCHEDULE_KINDS, { daily: 'Daily', weekdays: 'Weekdays', interval: 'Interval' });
 
 interface TemplateItemFieldsProps {
   readonly control: TemplateControl;
@@ -30,11 +22,18 @@ interface TemplateItemFieldsProps {
 
 export function TemplateItemFields({ control, index, onRemove }: TemplateItemFieldsProps): ReactElement {
   const name = `items.${index}` as const;
-  const [title, type, scheduleKind, reminderOn] = useWatch({
-    control,
-    name: [`${name}.title`, `${name}.type`, `${name}.scheduleKind`, `${name}.reminderOn`],
-  });
+  const values = useWatch({ control, name });
+  const { title, type } = values;
   const hasError = Boolean(useFormState({ control, name }).errors.items?.[index]);
+  const firstDay = (
+    <NumberField
+      control={control}
+      name={`${name}.firstDay`}
+      label={values.repeat === 'once' ? 'Day' : 'First day'}
+      hint="The plan starts with day 1"
+      integer
+    />
+  );
 
   return (
     <Disclosure title={`Item ${index + 1}`} summary={title} initiallyOpen={!title} forceOpen={hasError}>
@@ -51,59 +50,25 @@ export function TemplateItemFields({ control, index, onRemove }: TemplateItemFie
           />
         )}
         <TextField control={control} name={`${name}.details`} label="Dose or details" multiline />
-        <ChipsField control={control} name={`${name}.scheduleKind`} label="Schedule" options={SCHEDULES} />
-        {scheduleKind === 'weekdays' && (
-          <MultiChipsField
-            control={control}
-            name={`${name}.weekdays`}
-            label="Days"
-            options={WEEKDAY_OPTIONS}
-          />
-        )}
-        {scheduleKind === 'interval' && (
-          <FieldPair minWidth={120}>
-            <NumberField
-              control={control}
-              name={`${name}.intervalDays`}
-              label="Repeat every"
-              unit="days"
-              integer
-            />
-            <NumberField
-              control={control}
-              name={`${name}.intervalMonths`}
-              label="Or every"
-              unit="months"
-              integer
-            />
-          </FieldPair>
-        )}
-        <TimesField control={control} name={`${name}.times`} />
-        <FieldPair minWidth={120}>
-          <NumberField
-            control={control}
-            name={`${name}.firstDay`}
-            label="First day"
-            hint="Day 1 is the day of adoption"
-            integer
-          />
-          <NumberField
-            control={control}
-            name={`${name}.lastDay`}
-            label="Last day"
-            hint="Leave empty for no end"
-            integer
-          />
-        </FieldPair>
-        <SwitchField control={control} name={`${name}.reminderOn`} label="Reminder" />
-        {reminderOn && (
-          <NumberField
-            control={control}
-            name={`${name}.reminderMinutesBefore`}
-            label="Minutes before"
-            integer
-          />
-        )}
+        <ScheduleFields
+          control={control}
+          pathOf={(field) => `${name}.${field}` as const}
+          values={values}
+          isMedicine={type === 'medication'}
+          onlyDay={firstDay}
+          span={
+            <FieldPair minWidth={120}>
+              {firstDay}
+              <NumberField
+                control={control}
+                name={`${name}.lastDay`}
+                label="Last day"
+                hint="Leave empty for no end"
+                integer
+              />
+            </FieldPair>
+          }
+        />
         {onRemove && <Button label="Remove item" variant="danger" compact onPress={onRemove} />}
       </Card>
     </Disclosure>

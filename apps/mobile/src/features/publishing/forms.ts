@@ -16,16 +16,13 @@ import { z } from 'zod';
 
 import { formSchema } from '@/core/formSchema';
 import { newId } from '@/core/ids';
-
-type WithTyped<Value, Key extends keyof Value> = Omit<Value, Key> & Record<Key, string>;
+import { EVERY_MORNING, routineOf, type ScheduleValues, scheduleValues } from '@/features/planItems/schedule';
 
 /** What is no number becomes NaN, which the schema refuses in the field's own words. */
 const typedOrNaN = optionalTypedNumber.catch(NaN);
 
-type ItemForm = WithTyped<
-  TemplateItem,
-  'intervalDays' | 'intervalMonths' | 'firstDay' | 'lastDay' | 'reminderMinutesBefore'
->;
+type ItemForm = Omit<TemplateItem, keyof ScheduleValues | 'firstDay' | 'lastDay'> &
+  ScheduleValues & { firstDay: string; lastDay: string };
 export type TemplateForm = Omit<TemplateDraft, 'items'> & { items: ItemForm[] };
 export type TemplateControl = Control<TemplateForm, unknown, TemplateDraft>;
 
@@ -34,13 +31,9 @@ export const BLANK_ITEM: ItemForm = {
   title: '',
   details: '',
   scheduleKind: 'daily',
-  times: ['08:00'],
-  intervalDays: '',
-  intervalMonths: '',
+  ...scheduleValues(EVERY_MORNING),
   firstDay: '1',
   lastDay: '',
-  reminderOn: true,
-  reminderMinutesBefore: '0',
 };
 
 export function toTemplateForm(template?: Template): TemplateForm {
@@ -51,11 +44,9 @@ export function toTemplateForm(template?: Template): TemplateForm {
       ...item,
       startDate: null,
       endDate: null,
-      intervalDays: String(item.intervalDays ?? ''),
-      intervalMonths: String(item.intervalMonths ?? ''),
+      ...scheduleValues(item, firstDay === lastDay),
       firstDay: String(firstDay),
       lastDay: String(lastDay ?? ''),
-      reminderMinutesBefore: String(item.reminderMinutesBefore),
     };
   });
   return { ...blank, ...template, goalKind: template?.goalKind ?? 'other', items: items ?? [BLANK_ITEM] };
@@ -64,11 +55,9 @@ export function toTemplateForm(template?: Template): TemplateForm {
 function toItem(item: ItemForm): TemplateItem {
   return {
     ...item,
-    intervalDays: item.scheduleKind === 'interval' ? typedOrNaN.parse(item.intervalDays) : null,
-    intervalMonths: item.scheduleKind === 'interval' ? typedOrNaN.parse(item.intervalMonths) : null,
+    ...routineOf(item),
     firstDay: typedOrNaN.parse(item.firstDay),
-    lastDay: typedOrNaN.parse(item.lastDay),
-    reminderMinutesBefore: item.reminderOn ? (typedOrNaN.parse(item.reminderMinutesBefore) ?? 0) : 0,
+    lastDay: typedOrNaN.parse(item.repeat === 'once' ? item.firstDay || '1' : item.lastDay),
   };
 }
 

@@ -36,7 +36,7 @@ function itemCells(stats: ItemStats): Content[] {
   const { course, total } = stats;
   return [
     withNote(html`<b>${course.item.title}</b>`, regimenText(stats)),
-    course.goal.title,
+    course.goal?.title ?? '',
     total.asNeeded > 0
       ? dotted(total.done > 0 && String(total.done), `${total.asNeeded} as needed`)
       : total.done,

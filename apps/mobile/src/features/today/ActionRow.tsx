@@ -1,12 +1,12 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
-import { type Action, canBeDone, placeOfZone, timeIn } from '@steadwell/domain/plan';
+import { type Action, canBeDone, dateIn, needsEntry, placeOfZone, timeIn } from '@steadwell/domain/plan';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, Row, space, Text, themedStyles, Touchable } from '@/components';
-import { dotted } from '@/core/format';
+import { dotted, formatWallTime } from '@/core/format';
 import { ActionReading } from '@/features/measurements';
-import { decide, doneText, ITEM_TYPE_ICONS, StatusBadge } from '@/features/planItems';
+import { decide, doneText, ITEM_TYPE_ICONS, LATE_ADVICE, StatusBadge } from '@/features/planItems';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
 import { TickCircle } from './TickCircle';
@@ -23,7 +23,7 @@ interface ActionRowProps extends ActionHandlers {
 
 function homeTime({ item: { homeZone }, dueAt, time }: Action): string | null {
   if (!homeZone || timeIn(dueAt, homeZone) === time) return null;
-  return `${timeIn(dueAt, homeZone)} in ${placeOfZone(homeZone)}`;
+  return `${formatWallTime(timeIn(dueAt, homeZone))} in ${placeOfZone(homeZone)}`;
 }
 
 function PlainActionRow({ action, streak, onOpen, onLog }: ActionRowProps): ReactElement {
@@ -32,18 +32,29 @@ function PlainActionRow({ action, streak, onOpen, onLog }: ActionRowProps): Reac
   const isCramped = useIsCramped();
   const isDone = status === 'done';
   const isMeasurement = item.type === 'measurement';
-  const isDoable = canBeDone(action, usePlanClock());
-  const note = dotted(doneText(action), !isDone && homeTime(action));
+  const clock = usePlanClock();
+  const isDoable = canBeDone(action, clock);
+  // Beside the dose that is due, a plain tick would read as "take this one too".
+  const isOvertaken =
+    action.lateness === 'overtaken' && (status === 'pending' || action.day === dateIn(clock.now, clock.zone));
+  const note = dotted(
+    doneText(action),
+    !isDone && homeTime(action),
+    action.skipReason,
+    isOvertaken && 'Only record it if you took it earlier',
+    action.lateness === 'late' && LATE_ADVICE,
+  );
 
   function tick(): void {
     if (isMeasurement && !isDone) onLog(action);
-    else decide([action], isDone ? 'pending' : 'done');
+    else if (isOvertaken || (needsEntry(item) && !isDone)) onOpen(action);
+    else void decide([action], isDone ? 'pending' : 'done');
   }
 
   return (
     <View style={[styles.row, isDone && styles.done]}>
       <TickCircle
-        label={[item.title, dose, time].filter(Boolean).join(', ')}
+        label={[item.title, dose, formatWallTime(time)].filter(Boolean).join(', ')}
         status={status}
         disabled={!isDoable}
         onPress={tick}

@@ -1,22 +1,25 @@
 import {
   type Action,
+  asNeededWait,
   type Course,
+  currentDose,
+  currentSchedule,
   lastDays,
   lastTakenAt,
   type Plan,
+  RECENT_DAYS,
   standingOf,
 } from '@steadwell/domain/plan';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListGroup, ListRow, SectionLabel, Text } from '@/components';
+import { Badge, Button, ListGroup, ListRow, SectionLabel, Text } from '@/components';
 import { dotted, formatMoment } from '@/core/format';
-import { doneText, takeAsNeeded } from '@/features/planItems';
+import { AmountSheet, doneText, momentText, takeAsNeeded } from '@/features/planItems';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlanHistory } from '@/state/plan';
 
-const LOOK_BACK_DAYS = 30;
 const MINUTES_IN_DAY = 24 * 60;
 
 /** Within a day, the time since the last dose is what decides whether another is safe. */
@@ -28,12 +31,14 @@ function elapsed(since: string, now: Date): string {
 }
 
 function AsNeededRow({ course }: { readonly course: Course }): ReactElement {
-  const { title, details } = course.item;
+  const { title, asksAmount } = course.item;
+  const [isAsking, setIsAsking] = useState(false);
   const clock = usePlanClock();
   const today = useToday();
-  const recent = lastDays(LOOK_BACK_DAYS, clock);
+  const recent = lastDays(RECENT_DAYS, clock);
   const loaded = usePlanHistory(recent);
-  const last = lastTakenAt(course);
+  const last = lastTakenAt(course, clock);
+  const wait = asNeededWait(course, clock);
   const lastText =
     last && last >= recent.from
       ? `Last: ${formatMoment(last, today)}${elapsed(last, clock.now)}`
@@ -45,13 +50,21 @@ function AsNeededRow({ course }: { readonly course: Course }): ReactElement {
         variant="tinted"
         label="Log a dose"
         aria-label={`Log a dose of ${title}`}
-        onPress={() => takeAsNeeded(course)}
+        onPress={() => (asksAmount ? setIsAsking(true) : takeAsNeeded(course))}
       />
+      {isAsking && <AmountSheet course={course} onClose={() => setIsAsking(false)} />}
     </View>
   );
   return (
-    <ListRow title={title} subtitle={details} trailing={button}>
+    <ListRow title={title} subtitle={currentDose(course, clock)} trailing={button}>
       <Text variant="caption">{loaded ? lastText : ' '}</Text>
+      {wait && (
+        <Badge
+          label={`Next from ${momentText(wait.nextFrom, today).replace('today ', '')}`}
+          tone="caution"
+          icon="time-outline"
+        />
+      )}
     </ListRow>
   );
 }
@@ -67,7 +80,7 @@ interface AsNeededSectionProps {
 export function AsNeededSection({ plan, doses, isToday, onOpen }: AsNeededSectionProps): ReactElement | null {
   const clock = usePlanClock();
   const courses = plan.filter(
-    (course) => isToday && course.item.asNeeded && standingOf(course, clock) === 'running',
+    (course) => isToday && currentSchedule(course, clock).asNeeded && standingOf(course, clock) === 'running',
   );
   if (courses.length + doses.length === 0) return null;
   return (

@@ -8,6 +8,7 @@ import { useToday } from '@/hooks/useClock';
 import type { ActionHandlers } from './ActionRow';
 import { AsNeededSection } from './AsNeededSection';
 import { EmptyDay } from './EmptyDay';
+import { LateDoses } from './LateDoses';
 import { TimeGroupCard } from './TimeGroupCard';
 import { useStreaks } from './useStreaks';
 
@@ -24,6 +25,7 @@ export function DayPlan({ plan, day, agenda, ...handlers }: DayPlanProps): React
   const mayFold = isToday && planned.some(({ status }) => status === 'pending');
   return (
     <>
+      {isToday && <LateDoses plan={plan} {...handlers} />}
       {groups.length > 0 && (
         <Column gap="sm">
           {groups.map((group) => (
@@ -31,7 +33,7 @@ export function DayPlan({ plan, day, agenda, ...handlers }: DayPlanProps): React
               key={group.dueAt}
               {...handlers}
               group={group}
-              isLastNight={group.day < day}
+              dayName={group.day < day ? 'Last night' : undefined}
               mayFold={mayFold}
               streaks={streaks}
             />
@@ -39,7 +41,7 @@ export function DayPlan({ plan, day, agenda, ...handlers }: DayPlanProps): React
         </Column>
       )}
       <AsNeededSection plan={plan} doses={asNeededDoses} isToday={isToday} onOpen={handlers.onOpen} />
-      {groups.length === 0 && <EmptyDay isToday={isToday} />}
+      {groups.length === 0 && <EmptyDay plan={plan} isToday={isToday} />}
     </>
   );
 }

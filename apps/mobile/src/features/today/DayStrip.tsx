@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Plan, tallyByDay } from '@steadwell/domain/plan';
+import { addDays, daysBetween, lastPlannedDate, type Plan, tallyByDay } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
 import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,16 +13,22 @@ import { usePlanHistory } from '@/state/plan';
 import { DAY_WIDTH, DayCell, markOf } from './DayCell';
 
 const REACH_DAYS = 14;
-/** From the strip's left edge to its first day: the page's margin and the button for earlier days. */
+/** From the strip's left edge to its first day: the page's margin and the button for other days. */
 const LEAD_WIDTH = space.lg + DAY_WIDTH;
 
 interface DayChoice {
+  readonly plan: Plan;
   readonly day: CalendarDate;
   readonly onSelect: (date: CalendarDate) => void;
 }
 
-function EarlierDays({ day, onSelect }: DayChoice): ReactElement {
-  const today = useToday();
+function OtherDays({
+  plan,
+  day,
+  onSelect,
+  isAhead,
+}: DayChoice & { readonly isAhead?: boolean }): ReactElement {
+  const last = lastPlannedDate(plan, usePlanClock());
   const [isOpen, setIsOpen] = useState(false);
   const [date, setDate] = useState<CalendarDate | null>(day);
 
@@ -32,21 +38,25 @@ function EarlierDays({ day, onSelect }: DayChoice): ReactElement {
   }
 
   return (
-    <View style={styles.lead}>
-      <IconButton icon="calendar-outline" label="Choose an earlier day" onPress={() => setIsOpen(true)} />
+    <View style={[styles.lead, isAhead && styles.tail]}>
+      <IconButton
+        icon="calendar-outline"
+        label={isAhead ? 'Choose a later day' : 'Choose an earlier day'}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         visible={isOpen}
         title="Go to a day"
         onClose={() => setIsOpen(false)}
         footer={<Button label="Show this day" onPress={show} />}
       >
-        <DateInput label="Date" value={date} max={addDays(today, REACH_DAYS)} onChange={setDate} />
+        <DateInput label="Date" value={date} max={last ?? undefined} onChange={setDate} />
       </Sheet>
     </View>
   );
 }
 
-export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: Plan }): ReactElement {
+export function DayStrip({ plan, day, onSelect }: DayChoice): ReactElement {
   const today = useToday();
   const clock = usePlanClock();
   const isStill = useReducedMotion();
@@ -79,7 +89,7 @@ export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: P
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.strip, width === 0 && styles.unplaced]}
     >
-      <EarlierDays day={day} onSelect={onSelect} />
+      <OtherDays plan={plan} day={day} onSelect={onSelect} />
       <View role="radiogroup" aria-label="Day" style={styles.days}>
         {days.map((counts) => (
           <DayCell
@@ -92,6 +102,7 @@ export function DayStrip({ plan, day, onSelect }: DayChoice & { readonly plan: P
           />
         ))}
       </View>
+      <OtherDays plan={plan} day={day} onSelect={onSelect} isAhead />
     </ScrollView>
   );
 }
@@ -100,5 +111,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   unplaced: { opacity: 0 },
   lead: { justifyContent: 'center', width: LEAD_WIDTH, paddingLeft: space.lg },
-  days: { flexDirection: 'row', paddingRight: space.lg },
+  tail: { paddingLeft: space.xs },
+  days: { flexDirection: 'row' },
 });

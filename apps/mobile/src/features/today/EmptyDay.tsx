@@ -1,31 +1,46 @@
+import { nextActions, type Plan, standingOf } from '@steadwell/domain/plan';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState, SkeletonList } from '@/components';
+import { momentText } from '@/features/planItems';
+import { useToday } from '@/hooks/useClock';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
-import { useRecords } from '@/state/records';
+import { usePlanClock } from '@/hooks/usePlanClock';
 
-export function EmptyDay({ isToday }: { readonly isToday: boolean }): ReactElement {
-  const hasGoals = useRecords('goals').records.some(({ status }) => status === 'active');
+import { addLabReport, addMedicine } from './AddMenu';
+
+export function EmptyDay({
+  plan,
+  isToday,
+}: {
+  readonly plan: Plan;
+  readonly isToday: boolean;
+}): ReactElement {
+  const clock = usePlanClock();
+  const today = useToday();
   const isArriving = useIsFirstSync();
   if (isArriving) return <SkeletonList />;
   if (!isToday) return <EmptyState icon="calendar-clear-outline" title="No actions on this day" />;
+
+  // A day off in a plan that is running calls for nothing new.
+  const running = plan.filter((course) => ['running', 'upcoming'].includes(standingOf(course, clock)));
+  const [next] = running
+    .flatMap((course) => nextActions(course, clock, 1))
+    .sort((a, b) => a.dueAt.localeCompare(b.dueAt));
+  if (running.length > 0) {
+    const message = next && `Next: ${next.item.title}, ${momentText(next.dueAt, today)}.`;
+    return <EmptyState icon="sunny-outline" title="No actions today" message={message} />;
+  }
   return (
     <EmptyState
       icon="sunny-outline"
       title="No actions today"
-      message={
-        hasGoals
-          ? 'Nothing in your plan is due today.'
-          : 'Start with a goal, then add the medicines, visits or habits that lead to it.'
-      }
+      message="Start with a goal, a medicine that you take, or a lab report."
       action={{ label: 'Create goal', onPress: () => router.push('/goal/edit') }}
     >
-      {hasGoals ? (
-        <Button variant="tinted" label="Add a plan item" onPress={() => router.push('/item/edit')} />
-      ) : (
-        <Button variant="tinted" label="Browse expert plans" onPress={() => router.push('/expert-plans')} />
-      )}
+      <Button variant="tinted" icon="pill" label="Add a medicine" onPress={addMedicine} />
+      <Button variant="tinted" icon="flask-outline" label="Add a lab report" onPress={addLabReport} />
     </EmptyState>
   );
 }

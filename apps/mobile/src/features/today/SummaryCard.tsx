@@ -1,21 +1,24 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { type Action, daysBetween } from '@steadwell/domain/plan';
 import type { CalendarDate } from '@steadwell/domain/records';
-import { format } from 'date-fns/format';
+import { formatWeekdayDate } from '@steadwell/domain/text';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CompletionDial, corners, space, Text, themedStyles, Touchable, useTheme } from '@/components';
-import { fromCalendarDate } from '@/core/calendar';
-import { dotted, formatCount, formatPercent, formatTime } from '@/core/format';
+import { toWallTime } from '@/core/calendar';
+import { dotted, formatCount, formatLongDate, formatPercent, formatShortDate } from '@/core/format';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
+import { useIsCramped } from '@/hooks/useIsCramped';
+
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 /** Short enough for one line, so the card keeps its height from day to day. */
-const DATE_PATTERN = 'EEEE, d\u00a0MMM';
-const CRAMPED_DATE_PATTERN = 'EEE, d\u00a0MMM';
-const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+function heading(day: CalendarDate, isCramped: boolean): string {
+  const [weekday] = (isCramped ? formatWeekdayDate(day) : formatLongDate(day)).split(/[ ,]/);
+  return `${weekday}, ${formatShortDate(day).replace(' ', '\u00a0')}`;
+}
 
 function greeting(daysAhead: number, hour: number): string {
   if (daysAhead !== 0) return daysAhead < 0 ? 'Looking back' : 'Looking ahead';
@@ -40,8 +43,8 @@ interface SummaryCardProps {
 export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hour = Number(formatTime(useCurrentMinute()).slice(0, 2));
-  const datePattern = useIsCramped() ? CRAMPED_DATE_PATTERN : DATE_PATTERN;
+  const hour = Number(toWallTime(useCurrentMinute()).slice(0, 2));
+  const isCramped = useIsCramped();
   const daysAhead = daysBetween(useToday(), day);
   const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
   const percent = planned?.length ? (done * 100) / planned.length : null;
@@ -52,7 +55,7 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
           {greeting(daysAhead, hour)}
         </Text>
         <Text variant="stat" weight="extrabold" role="heading" color="onHero">
-          {format(fromCalendarDate(day), datePattern)}
+          {heading(day, isCramped)}
         </Text>
         <Text color="onHero" tabular>
           {planned ? standing(planned, done, daysAhead > 0) : ' '}

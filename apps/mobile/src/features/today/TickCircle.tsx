@@ -1,11 +1,12 @@
 import type { ActionStatus } from '@steadwell/domain/plan';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Animated } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
 
 import { corners, Icon, space, themedStyles, Touchable } from '@/components';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
-const SPRING_FROM = 0.6;
+/** Slightly underdamped, so the mark grows a little past its size and settles. */
+const MARK_SPRING = { stiffness: 420, damping: 19, mass: 1, useNativeDriver: true } as const;
 
 interface TickCircleProps {
   readonly label: string;
@@ -14,23 +15,21 @@ interface TickCircleProps {
   readonly onPress: () => void;
 }
 
-function useSpringOnChange(status: ActionStatus): Animated.Value {
-  const [scale] = useState(() => new Animated.Value(1));
-  const isStill = useReducedMotion();
-  const shown = useRef(status);
+/** The check mark's size, which follows whether the action is done. A row that appears done starts at rest. */
+function useMarkSize(isDone: boolean): Animated.Value | number {
+  const goal = Number(isDone);
+  const [size] = useState(() => new Animated.Value(goal));
   useEffect(() => {
-    if (shown.current !== status && status === 'done' && !isStill) {
-      scale.setValue(SPRING_FROM);
-      Animated.spring(scale, { toValue: 1, speed: 18, bounciness: 12, useNativeDriver: true }).start();
-    }
-    shown.current = status;
-  }, [isStill, scale, status]);
-  return scale;
+    const motion = Animated.spring(size, { ...MARK_SPRING, toValue: goal });
+    motion.start();
+    return () => motion.stop();
+  }, [size, goal]);
+  return useReducedMotion() ? goal : size;
 }
 
 export function TickCircle({ label, status, disabled, onPress }: TickCircleProps): ReactElement {
   const styles = useStyles();
-  const scale = useSpringOnChange(status);
+  const scale = useMarkSize(status === 'done');
   return (
     <Touchable
       role="checkbox"
@@ -40,12 +39,14 @@ export function TickCircle({ label, status, disabled, onPress }: TickCircleProps
       onPress={onPress}
       style={styles.target}
     >
-      <Animated.View
-        style={[styles.circle, styles[status], disabled && styles.notYet, { transform: [{ scale }] }]}
-      >
-        {status === 'done' && <Icon name="checkmark" size={24} color="onAction" />}
+      <View style={[styles.circle, styles[status], disabled && styles.notYet]}>
+        {status === 'done' && (
+          <Animated.View style={{ transform: [{ scale }] }}>
+            <Icon name="checkmark" size={24} color="onAction" />
+          </Animated.View>
+        )}
         {status === 'skipped' && <Icon name="remove" size={22} />}
-      </Animated.View>
+      </View>
     </Touchable>
   );
 }

@@ -1,9 +1,16 @@
-import { type Action, canBeDone, placeOfZone, type TimeGroup, timeIn } from '@steadwell/domain/plan';
+import {
+  type Action,
+  canBeDone,
+  needsEntry,
+  placeOfZone,
+  type TimeGroup,
+  timeIn,
+} from '@steadwell/domain/plan';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Card, Divider, Icon, ListRow, MIN_TARGET, Row, space, Text } from '@/components';
-import { formatList } from '@/core/format';
+import { formatList, formatWallTime } from '@/core/format';
 import { decide } from '@/features/planItems';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
@@ -14,11 +21,12 @@ const FOLD_FROM_ACTIONS = 3;
 
 interface TimeGroupCardProps extends ActionHandlers {
   readonly group: TimeGroup;
-  readonly isLastNight: boolean;
+  /** For a group from an earlier day. */
+  readonly dayName?: string;
   /** Lets a long group that was finished a while ago make room for what is still to do. */
-  readonly mayFold: boolean;
+  readonly mayFold?: boolean;
   /** By plan item. */
-  readonly streaks: ReadonlyMap<string, string>;
+  readonly streaks?: ReadonlyMap<string, string>;
 }
 
 function tickAllLabel(actions: readonly Action[]): string {
@@ -28,26 +36,24 @@ function tickAllLabel(actions: readonly Action[]): string {
   return actions.some(({ status }) => status === 'missed') ? `Mark ${all} as taken` : `Take ${all}`;
 }
 
-function GroupHeader({
-  group,
-  isLastNight,
-}: Pick<TimeGroupCardProps, 'group' | 'isLastNight'>): ReactElement {
+function GroupHeader({ group, dayName }: Pick<TimeGroupCardProps, 'group' | 'dayName'>): ReactElement {
   const { actions, dueAt, time, zone } = group;
   const clock = usePlanClock();
   const isDue =
-    Date.parse(dueAt) <= clock.now.getTime() && actions.some(({ status }) => status === 'pending');
-  // A skip was meant, and a measurement needs its value.
+    Date.parse(dueAt) <= clock.now.getTime() &&
+    actions.some(({ status, lateness }) => status === 'pending' && !lateness);
+  // A skip was meant, a reading or an amount must be entered, and an overtaken dose is not to be taken.
   const tickable = actions.filter(
     (action) =>
-      ['pending', 'missed'].includes(action.status) &&
-      action.item.type !== 'measurement' &&
+      (action.status === 'missed' || (action.status === 'pending' && !action.lateness)) &&
+      !needsEntry(action.item) &&
       canBeDone(action, clock),
   );
   const label = tickAllLabel(tickable);
   return (
     <Row wrap style={styles.header}>
       <Text variant="heading" role="heading" tabular>
-        {isLastNight ? `Last night, ${time}` : time}
+        {dayName ? `${dayName}, ${formatWallTime(time)}` : formatWallTime(time)}
       </Text>
       {timeIn(dueAt, clock.zone) !== time && <Text variant="caption">in {placeOfZone(zone)}</Text>}
       {isDue && <Badge label="Due now" tone="action" icon="time-outline" />}
@@ -57,7 +63,7 @@ function GroupHeader({
           variant="plain"
           icon="checkmark-done"
           label={label}
-          aria-label={`${label} at ${time}`}
+          aria-label={`${label} at ${formatWallTime(time)}`}
           onPress={() => decide(tickable, 'done')}
           style={styles.all}
         />
@@ -68,7 +74,7 @@ function GroupHeader({
 
 export function TimeGroupCard({
   group,
-  isLastNight,
+  dayName,
   mayFold,
   streaks,
   ...handlers
@@ -82,7 +88,7 @@ export function TimeGroupCard({
   const isFolded = mayFold && isLongDone && actions.length >= FOLD_FROM_ACTIONS && !isUnfolded;
   return (
     <View>
-      <GroupHeader group={group} isLastNight={isLastNight} />
+      <GroupHeader group={group} dayName={dayName} />
       {isFolded ? (
         <ListRow
           card
@@ -99,7 +105,7 @@ export function TimeGroupCard({
           {actions.map((action, index) => (
             <Fragment key={action.id}>
               {index > 0 && <Divider />}
-              <ActionRow {...handlers} action={action} streak={streaks.get(action.item.id)} />
+              <ActionRow {...handlers} action={action} streak={streaks?.get(action.item.id)} />
             </Fragment>
           ))}
         </Card>

@@ -59,7 +59,7 @@ describe('Today', () => {
   it('opens the sheet of the measurement that a reminder names, and completes it', async () => {
     const saved = await savePlanWith({ type: 'measurement', title: 'Weigh in', details: null });
     const clock = writeContext();
-    const plan = buildPlan({ ...saved, goals: [saved.goal], actions: {} }, clock.zone);
+    const plan = buildPlan({ ...saved, goals: [saved.goal], actions: [] }, clock.zone);
     const [action] = actionsBetween(plan, { from: '2027-06-07', to: '2027-06-07' }, clock);
     await launchApp(`/?log=${action?.id}&date=2027-06-07`);
 

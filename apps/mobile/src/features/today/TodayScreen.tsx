@@ -18,9 +18,11 @@ import { usePlan } from '@/state/plan';
 import { useSession } from '@/state/session';
 import { runSync } from '@/state/sync';
 
-import { AlertMeasurement } from './AlertMeasurement';
+import { AddMenu } from './AddMenu';
+import { AlertEntry } from './AlertEntry';
 import { DayPlan } from './DayPlan';
 import { DayStrip } from './DayStrip';
+import { GoalEndNotices, SetAsideNotices } from './PlanNotices';
 import { SummaryCard } from './SummaryCard';
 import { SupplyNotice } from './SupplyNotice';
 import { TravelNotice } from './TravelNotice';
@@ -64,12 +66,7 @@ export function TodayScreen(): ReactElement {
     day === today ? (
       <>
         <IconButton icon="pulse-outline" label="Log a measurement" onPress={() => setLogging({})} />
-        <IconButton
-          icon="add"
-          variant="filled"
-          label="Add to your plan"
-          onPress={() => router.push('/item/edit')}
-        />
+        <AddMenu onLogReading={() => setLogging({})} />
       </>
     ) : (
       <Button compact variant="tinted" label="Back to today" onPress={() => chooseDay(today)} />
@@ -89,6 +86,8 @@ export function TodayScreen(): ReactElement {
         {isReviewer && <QueueNotice />}
         <ReadyNotice />
         <TravelNotice plan={plan} />
+        <SetAsideNotices plan={plan} />
+        <GoalEndNotices plan={plan} />
         <RemindersBanner />
         {agenda && day === today && <SupplyNotice plan={plan} />}
         {agenda ? (
@@ -103,7 +102,7 @@ export function TodayScreen(): ReactElement {
         <ActionSheet action={opened} onClose={() => setOpened(null)} onOpenItem={() => openItem(opened)} />
       )}
       {logging && <LogMeasurementSheet {...logging} onClose={() => setLogging(null)} />}
-      <AlertMeasurement />
+      <AlertEntry />
     </>
   );
 }

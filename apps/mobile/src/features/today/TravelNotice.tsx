@@ -1,61 +1,115 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
-  type CloserDoses,
+  coursesElsewhere,
+  declaredJourney,
+  type Handover,
   type Journey,
+  journeyAnswer,
+  type JourneyMove,
   placeOfZone,
   type Plan,
   recentJourney,
 } from '@steadwell/domain/plan';
-import type { CalendarDate } from '@steadwell/domain/records';
-import type { ReactElement } from 'react';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { type ReactElement, useMemo } from 'react';
 
-import { Banner } from '@/components';
-import { formatCount, formatList, formatMoment } from '@/core/format';
+import { Badge, Banner, Card, Column, Row, Text } from '@/components';
+import { attempt } from '@/components/overlay/attempt';
+import { formatList, formatNumber } from '@/core/format';
+import { ASK_ABOUT_GAPS, HandoverChoice, handoverText } from '@/features/planItems';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
+import { savePlanRecords, writeContext } from '@/state/plan';
 
-const useDismissed = create<{ journeyAt: unknown }>()(
-  persist((): { journeyAt: unknown } => ({ journeyAt: null }), {
-    name: 'travel-notice',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+import { dismiss, useDismissals } from './useDismissals';
 
-function hours(count: number): string {
-  return formatCount(Math.round(Math.abs(count) * 100) / 100, 'hour');
-}
-
-function closerText(
-  { earlier, later, hoursApart, usualHoursApart }: CloserDoses,
-  today: CalendarDate,
-): string {
-  const moments = `${formatMoment(earlier.dueAt, today)} and ${formatMoment(later.dueAt, today)}`;
-  return `${later.item.title}: two doses are ${hours(hoursApart)} apart, not the usual ${hours(usualHoursApart)} (${moments}).`;
-}
-
-function journeyText({ shiftHours, keptOnHomeClock, closerDoses }: Journey, today: CalendarDate): string {
+function journeyText({ shiftHours, keptOnHomeClock, moves }: Journey): string {
+  const hours = Math.abs(shiftHours) === 1 ? '1 hour' : `${formatNumber(Math.abs(shiftHours))} hours`;
   const except =
     keptOnHomeClock.length > 0 ? `, but home time still holds for ${formatList(keptOnHomeClock)}` : '';
-  const news = `Your clock went ${shiftHours > 0 ? 'forward' : 'back'} ${hours(shiftHours)}. Your plan follows it${except}.`;
-  if (closerDoses.length === 0) return news;
-  const advice = 'If that seems too close, ask a pharmacist or your clinician.';
-  return [news, ...closerDoses.map((doses) => closerText(doses, today)), advice].join('\n\n');
+  const held = moves.filter(({ taken }) => !taken).map(({ course }) => course.item.title);
+  const waiting =
+    held.length > 0 ? ` The old times hold for ${formatList(held)} until you choose below.` : '';
+  return `Your clock went ${shiftHours > 0 ? 'forward' : 'back'} ${hours}. Your plan follows it${except}.${waiting}`;
 }
 
-export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | null {
+function MoveRow({
+  move: { course, taken, others, needsAnswer },
+}: {
+  readonly move: JourneyMove;
+}): ReactElement {
   const today = useToday();
-  const journey = recentJourney(plan, usePlanClock());
-  const dismissed = useDismissed((state) => state.journeyAt);
-  if (!journey || journey.at === dismissed) return null;
+  const { title } = course.item;
+  const handovers = [...(taken ? [taken] : []), ...others].sort(
+    (a, b) => a.dueMs - b.dueMs || b.staying - a.staying,
+  );
+  const answer = (handover: Handover): Promise<boolean> =>
+    attempt(savePlanRecords({ revisions: [journeyAnswer(course, handover, writeContext())] }));
   return (
-    <Banner
-      icon="airplane"
-      tone={journey.closerDoses.length > 0 ? 'caution' : 'info'}
-      title={`You are now on ${placeOfZone(journey.zone)} time`}
-      message={journeyText(journey, today)}
-      onDismiss={() => useDismissed.setState({ journeyAt: journey.at })}
-    />
+    <Column gap="xs">
+      <Row wrap>
+        <Text weight="bold">{title}</Text>
+        {needsAnswer && (
+          <Badge
+            label={taken ? 'Bedtime dose: please check' : 'Please choose'}
+            tone="caution"
+            icon="warning"
+          />
+        )}
+      </Row>
+      {taken && others.length === 0 ? (
+        <Text variant="label" weight="regular">
+          {handoverText(taken, today)}
+        </Text>
+      ) : (
+        <HandoverChoice
+          label={`Next dose of ${title}`}
+          handovers={handovers}
+          value={taken}
+          onChange={answer}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** What a journey did to each medicine. On a device that made no journey, it offers to make one. */
+export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | null {
+  const clock = usePlanClock();
+  const dismissed = useDismissals();
+  const journey = useMemo(() => recentJourney(plan, clock), [plan, clock]);
+  const [elsewhere] = coursesElsewhere(plan, clock);
+  if (elsewhere) {
+    const key = `${elsewhere.zone} ${clock.zone}`;
+    const move = (): Promise<boolean> =>
+      attempt(savePlanRecords({ revisions: declaredJourney(plan, writeContext()) }));
+    return dismissed.includes(key) ? null : (
+      <Banner
+        icon="globe-outline"
+        title={`Your plan is on ${placeOfZone(elsewhere.zone)} time`}
+        message="This device shows it by its own clock. Nothing has moved."
+        action={{ label: `Move it to ${placeOfZone(clock.zone)} time`, onPress: move }}
+        onDismiss={() => dismiss(key)}
+      />
+    );
+  }
+  const isWaiting = journey?.moves.some(({ taken }) => !taken);
+  if (!journey || (dismissed.includes(journey.at) && !isWaiting)) return null;
+  return (
+    <>
+      <Banner
+        icon="airplane"
+        tone={journey.moves.some(({ needsAnswer }) => needsAnswer) ? 'caution' : 'info'}
+        title={`You are now on ${placeOfZone(journey.zone)} time`}
+        message={journeyText(journey)}
+        onDismiss={isWaiting ? undefined : () => dismiss(journey.at)}
+      />
+      {journey.moves.length > 0 && (
+        <Card>
+          {journey.moves.map((move) => (
+            <MoveRow key={move.course.item.id} move={move} />
+          ))}
+          <Text variant="caption">{ASK_ABOUT_GAPS}</Text>
+        </Card>
+      )}
+    </>
   );
 }

@@ -1,12 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type Action, canBeDone, type Decision, likelyDoneAt } from '@steadwell/domain/plan';
+import {
+  type Action,
+  amountTaken,
+  canBeDone,
+  type Decision,
+  isMedicine,
+  likelyDoneAt,
+} from '@steadwell/domain/plan';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { Button, ListRow, Sheet } from '@/components';
-import { DateField, TimeField } from '@/components/form';
+import { Banner, Button, ChipGroup, Disclosure, ListRow, Sheet } from '@/components';
+import { DateField, TextField, TimeField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
-import { formatDay } from '@/core/format';
+import { formatDay, formatWallTime } from '@/core/format';
 import { formSchema } from '@/core/formSchema';
 import {
   LogMeasurementSheet,
@@ -16,13 +21,27 @@ import {
 } from '@/features/measurements';
 import { useToday } from '@/hooks/useClock';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { useEditForm } from '@/hooks/useEditor';
 import { usePlanClock } from '@/hooks/usePlanClock';
-import { useRevalidation } from '@/hooks/useRevalidation';
 import { writeContext } from '@/state/plan';
 
-import { doneWord, ITEM_TYPE_ICONS } from '../looks';
+import { doneWord, ITEM_TYPE_ICONS, LATE_ADVICE } from '../looks';
+import { amountTakenSchema } from './AmountSheet';
 import { decide } from './decide';
+import { isLikelyDate } from './questions';
 import { StatusBadge } from './StatusBadge';
+
+const SKIP_REASONS = ['Side effects', 'Told not to take it', 'Ran out', 'Felt unwell', 'Not needed'].map(
+  (reason) => ({
+    value: reason,
+    label: reason,
+  }),
+);
+
+const LATENESS_NOTES = {
+  late: LATE_ADVICE,
+  overtaken: 'The time for this dose is over, so don’t take it now. If you took it earlier, record when.',
+} as const;
 
 interface ActionSheetProps {
   readonly action: Action;
@@ -30,29 +49,39 @@ interface ActionSheetProps {
   readonly onOpenItem?: () => void;
 }
 
-/** All that can be said of one action: done and when, skipped, or neither. */
+/** All that can be said of one action: done, when and how much; skipped, and why; or neither. */
 export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): ReactElement {
-  const { item, status, zone, asNeeded } = action;
+  const { item, status, zone, asNeeded, lateness } = action;
   const today = useToday();
   const isDoable = canBeDone(action, usePlanClock());
   const [isLogging, setIsLogging] = useState(false);
   const [offeredAt] = useState(() => new Date(action.doneAt ?? likelyDoneAt(action, writeContext())));
-  const form = useForm({
-    defaultValues: momentValues(offeredAt, zone),
-    resolver: zodResolver(
-      formSchema((values: MomentValues, read) => read(pastMomentSchema(offeredAt, zone), values)),
-    ),
+  const needsAmount = Boolean(item.asksAmount) && status !== 'done';
+
+  function settle(decision: Decision, changed: Partial<Action> = {}, doneAt?: Date): void {
+    onClose();
+    void decide([{ ...action, ...changed }], decision, doneAt);
+  }
+
+  const { form, submission } = useEditForm({
+    name: `action/${action.id}`,
+    schema: formSchema((values: MomentValues & { amount: string }, read) => {
+      const doneAt = read(pastMomentSchema(offeredAt, zone), values);
+      const amount = needsAmount ? read(amountTakenSchema, values.amount, 'amount') : values.amount;
+      return doneAt && amount !== undefined ? { doneAt, amount } : undefined;
+    }),
+    start: { ...momentValues(offeredAt, zone), amount: needsAmount ? '' : (action.dose ?? '') },
+    record: null,
+    async save({ doneAt, amount }): Promise<void> {
+      if (doneAt === offeredAt || (await isLikelyDate(action, doneAt))) {
+        settle('done', amountTaken(amount, { dose: action.dose, units: action.units }), doneAt);
+      }
+    },
   });
   const { isDirty } = form.formState;
-  useRevalidation(form);
   const done = doneWord(item).toLowerCase();
   const needsReading = item.type === 'measurement' && status !== 'done';
   const asksForTime = isDoable && !needsReading;
-
-  function settle(decision: Decision, doneAt?: Date): void {
-    onClose();
-    decide([action], decision, doneAt);
-  }
 
   async function leave(next: () => void): Promise<void> {
     if (!isDirty || (await confirmDiscard())) next();
@@ -64,10 +93,7 @@ export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): 
     <>
       {isDoable && needsReading && <Button label="Log measurement" onPress={() => setIsLogging(true)} />}
       {asksForTime && (
-        <Button
-          label={status === 'done' ? 'Save time' : `Mark as ${done}`}
-          onPress={form.handleSubmit((doneAt) => settle('done', doneAt))}
-        />
+        <Button label={status === 'done' ? 'Save' : `Mark as ${done}`} onPress={submission.submit} />
       )}
       {status !== 'skipped' && !asNeeded && (
         <Button
@@ -89,18 +115,44 @@ export function ActionSheet({ action, onClose, onOpenItem }: ActionSheetProps): 
       <ListRow
         card
         icon={ITEM_TYPE_ICONS[item.type]}
-        title={asNeeded ? 'As needed' : `${formatDay(action.day, today)}, ${action.time}`}
+        title={asNeeded ? 'As needed' : `${formatDay(action.day, today)}, ${formatWallTime(action.time)}`}
         subtitle={action.dose}
         value={onOpenItem && 'Details'}
         onPress={onOpenItem && (() => leave(onOpenItem))}
       >
         {status !== 'pending' && <StatusBadge action={action} />}
       </ListRow>
+      {lateness && <Banner tone="caution" message={LATENESS_NOTES[lateness]} />}
+      {asksForTime && isMedicine(action) && (
+        <TextField
+          control={form.control}
+          name="amount"
+          label="Amount taken"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={needsAmount}
+          maxLength={500}
+        />
+      )}
       {asksForTime && (
         <FieldPair>
           <DateField control={form.control} name="date" label={`Date ${done}`} max={today} />
           <TimeField control={form.control} name="time" label={`Time ${done}`} />
         </FieldPair>
+      )}
+      {isMedicine(action) && status !== 'done' && (
+        <Disclosure
+          title="Give a reason for skipping"
+          summary={action.skipReason ?? 'Optional'}
+          initiallyOpen={status === 'skipped'}
+        >
+          <ChipGroup
+            label="Reason"
+            options={SKIP_REASONS}
+            value={action.skipReason}
+            onChange={(skipReason) => settle('skipped', { skipReason })}
+          />
+        </Disclosure>
       )}
     </Sheet>
   );

@@ -4,24 +4,23 @@ import {
   type Course,
   type Decision,
   decisionRecord,
-  lastTakenAt,
+  doubtAbout,
+  doubtAboutAsNeeded,
   likelyDoneAt,
   undoRecord,
 } from '@steadwell/domain/plan';
-import type { PlanAction } from '@steadwell/domain/records';
 
 import { confirm, showToast } from '@/components';
 import { attempt } from '@/components/overlay/attempt';
-import { formatTime } from '@/core/format';
 import { haptic } from '@/core/haptics';
-import { savePlanRecords, writeContext } from '@/state/plan';
+import { currentPlan, savePlanRecords, writeContext } from '@/state/plan';
+import { answerChange } from '@/state/planAnswers';
+import { type Change, saveChanges } from '@/state/records';
 
 import { doneWord } from '../looks';
+import { askAboutLateDose, askAboutReadings, doubtText } from './questions';
 
-function saveWithUndo(message: string, actions: readonly PlanAction[], undone: readonly PlanAction[]): void {
-  void attempt(savePlanRecords({ actions }));
-  showToast(message, { onUndo: () => attempt(savePlanRecords({ actions: undone })) });
-}
+type Taking = { action: Action; doneAt: Date };
 
 function outcome(actions: readonly Action[], decision: Decision): string {
   const only = actions.length === 1 ? actions[0] : undefined;
@@ -30,29 +29,67 @@ function outcome(actions: readonly Action[], decision: Decision): string {
   return `${only?.item.title ?? `All ${actions.length}`} ${result}`;
 }
 
-/** Shows at once, is saved afterwards, and can be undone from the toast. */
-export function decide(actions: readonly Action[], decision: Decision, doneAt?: Date): void {
-  const clock = writeContext();
-  haptic(decision === 'done' ? 'success' : 'selection');
-  saveWithUndo(
-    outcome(actions, decision),
-    actions.map((action) =>
-      decisionRecord(action, decision, clock.now, doneAt ?? likelyDoneAt(action, clock)),
-    ),
-    actions.map((action) => undoRecord(action, clock.now)),
+/** The question that a decision raises. There is usually none, and the tick then shows in the same frame. */
+function questionOf(takings: readonly Taking[], decision: Decision): Promise<Change[] | null> | undefined {
+  const [first] = takings;
+  if (decision !== 'done') {
+    const hasReading = first?.action.item.type === 'measurement' && first.action.status === 'done';
+    return hasReading ? askAboutReadings(first.action) : undefined;
+  }
+  const plan = currentPlan();
+  const doubts: string[] = [];
+  for (const { action, doneAt } of takings) {
+    const course = plan.find(({ item }) => item.id === action.item.id);
+    if (!course || action.status === 'done') continue;
+    if (action.lateness === 'late' && takings.length === 1) return askAboutLateDose(course, action, doneAt);
+    const doubt = doubtAbout(course, action, doneAt, writeContext());
+    if (doubt) doubts.push(doubtText(doubt, action.item));
+  }
+  if (doubts.length === 0) return undefined;
+  const title = takings.length === 1 ? 'Did you take this dose?' : 'Did you take these doses?';
+  return confirm({ title, message: doubts.join('\n'), confirmLabel: 'Yes, taken' }).then((isSure) =>
+    isSure ? [] : null,
   );
 }
 
-/** A second dose this soon is more likely a second tap. */
-const REPEAT_WITHIN_MS = 5 * 60_000;
+/** Shows at once, is saved afterwards, and can be undone from the toast. */
+export async function decide(actions: readonly Action[], decision: Decision, doneAt?: Date): Promise<void> {
+  const clock = writeContext();
+  const takings = actions.map((action) => ({ action, doneAt: doneAt ?? likelyDoneAt(action, clock) }));
+  const question = questionOf(takings, decision);
+  const besides = question ? await question : [];
+  if (!besides) return;
 
-export async function takeAsNeeded(course: Course): Promise<void> {
-  const last = lastTakenAt(course);
-  if (last && Date.now() - Date.parse(last) < REPEAT_WITHIN_MS) {
-    const message = `You logged ${course.item.title} at ${formatTime(last)}.`;
+  const answers = takings.map(({ action, ...taking }) => ({
+    action,
+    record: decisionRecord(action, decision, clock.now, taking.doneAt),
+  }));
+  const undoing = answers.map(({ action, record }): Change => ({
+    kind: 'plan-actions',
+    save: undoRecord(action, clock.now),
+    seen: record,
+  }));
+  haptic(decision === 'done' ? 'success' : 'selection');
+  void attempt(
+    saveChanges([...answers.map(({ action, record }) => answerChange(action, record)), ...besides]),
+  );
+  showToast(
+    outcome(actions, decision),
+    besides.length > 0 ? {} : { onUndo: () => attempt(saveChanges(undoing)) },
+  );
+}
+
+/** `typed` is the amount, for a medicine that asks for it. */
+export async function takeAsNeeded(course: Course, typed?: string): Promise<void> {
+  const doubt = doubtAboutAsNeeded(course, writeContext());
+  if (doubt) {
+    const message = doubtText(doubt, course.item);
     if (!(await confirm({ title: 'Log another dose?', message, confirmLabel: 'Log another' }))) return;
   }
-  const dose = asNeededRecord(course, writeContext());
+  const dose = asNeededRecord(course, writeContext(), typed);
   haptic('success');
-  saveWithUndo(`${course.item.title} logged`, [dose], [{ ...dose, status: 'pending', doneAt: null }]);
+  void attempt(savePlanRecords({ actions: [dose] }));
+  showToast(`${course.item.title} logged`, {
+    onUndo: () => attempt(savePlanRecords({ actions: [{ ...dose, status: 'pending', doneAt: null }] })),
+  });
 }

@@ -7,7 +7,7 @@ import { Banner, Button, confirm } from '@/components';
 import { FieldPair } from '@/components/form/FieldPair';
 import { attempt } from '@/components/overlay/attempt';
 import { goBack } from '@/core/navigation';
-import { deleteItem, savePlanRecords, writeContext } from '@/state/plan';
+import { currentPlan, deleteItem, savePlanRecords, writeContext } from '@/state/plan';
 
 import { STANDING_LABELS } from '../looks';
 
@@ -17,7 +17,8 @@ interface ControlProps {
 }
 
 async function setState(course: Course, state: RunningState): Promise<void> {
-  const revisions = [stateRevision(course, state, writeContext())];
+  const latest = currentPlan().find(({ item }) => item.id === course.item.id) ?? course;
+  const revisions = [...latest.unsaved, stateRevision(latest, state, writeContext())];
   await attempt(
     savePlanRecords({ revisions }),
     `${course.item.title} ${state === 'running' ? 'resumed' : state}`,
@@ -33,7 +34,7 @@ async function stop(course: Course): Promise<void> {
   if (isSure) await setState(course, 'stopped');
 }
 
-export async function confirmDeletion({ item }: Course): Promise<void> {
+export async function confirmDeletion({ item, goal }: Course): Promise<void> {
   const isSure = await confirm({
     title: `Delete ${item.title}?`,
     message: 'Its whole history is deleted too, and this cannot be undone. To keep the history, use Stop.',
@@ -41,7 +42,7 @@ export async function confirmDeletion({ item }: Course): Promise<void> {
     destructive: true,
   });
   if (!isSure) return;
-  goBack(`/goal/${item.goalId}`);
+  goBack(goal ? `/goal/${goal.id}` : '/');
   await attempt(deleteItem(item.id), `${item.title} deleted`);
 }
 
@@ -53,8 +54,9 @@ export function StandingBanner({ course, standing }: ControlProps): ReactElement
     return (
       <Banner tone="neutral" title={title} message="Its last day has passed. Edit the dates to carry on." />
     );
-  if (standing === 'inactive') {
-    const action = { label: 'Open the goal', onPress: (): void => router.push(`/goal/${course.goal.id}`) };
+  const { goal } = course;
+  if (standing === 'inactive' && goal) {
+    const action = { label: 'Open the goal', onPress: (): void => router.push(`/goal/${goal.id}`) };
     return <Banner title={title} message="Nothing is planned until you restore the goal." action={action} />;
   }
   const { taper, cycle } = course.item;
@@ -69,9 +71,9 @@ export function StandingBanner({ course, standing }: ControlProps): ReactElement
 }
 
 export function ItemControls({ course, standing }: ControlProps): ReactElement | null {
-  if (standing === 'finished' || standing === 'inactive') return null;
+  if (standing === 'finished' || (standing === 'inactive' && course.goal)) return null;
   const resume = (): Promise<void> => setState(course, 'running');
-  if (standing === 'stopped')
+  if (standing === 'stopped' || standing === 'inactive')
     return <Button variant="tinted" icon="play" label="Start again" onPress={resume} />;
   return (
     <FieldPair minWidth={130}>

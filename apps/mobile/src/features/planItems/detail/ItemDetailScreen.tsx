@@ -1,11 +1,14 @@
 import {
   type Course,
   currentDose,
+  currentSchedule,
+  describeAmounts,
   describeDates,
   describeSchedule,
   describeTaper,
   isOneOff,
   ITEM_TYPE_LABELS,
+  lastDateOf,
   nextActions,
   standingOf,
   supplyOf,
@@ -15,12 +18,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, IconButton, ListGroup, ListRow, Screen, SkeletonList } from '@/components';
-import { dotted, formatCount, formatDay } from '@/core/format';
+import { dotted, formatCount, formatDate, formatDay, formatNumber, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
 
 import { ITEM_TYPE_ICONS } from '../looks';
+import { EarlierDoses } from './EarlierDoses';
 import { confirmDeletion, ItemControls, StandingBanner } from './ItemControls';
 import { ItemChanges, ItemFigures, ItemHistory } from './ItemHistory';
 import { MissingItem } from './MissingItem';
@@ -31,11 +35,21 @@ function reminderText({ reminderOn, reminderMinutesBefore: minutes }: PlanItem):
   return minutes === 0 ? 'Reminder on time' : `Reminder ${formatCount(minutes, 'minute')} before`;
 }
 
+function limitsOf({ asNeeded, minGapHours, maxPerDay }: PlanItem): (string | null)[] {
+  if (!asNeeded) return [];
+  return [
+    minGapHours ? `at least ${formatNumber(minGapHours)} h apart` : null,
+    maxPerDay ? `at most ${maxPerDay} in 24 hours` : null,
+  ];
+}
+
 function Facts({ course, loaded }: { readonly course: Course; readonly loaded: boolean }): ReactElement {
   const { item } = course;
   const clock = usePlanClock();
   const today = useToday();
   const dose = currentDose(course, clock);
+  const schedule = currentSchedule(course, clock);
+  const isChanging = schedule !== course.schedule;
   const [next] = loaded ? nextActions(course, clock, 1) : [];
   return (
     <ListGroup>
@@ -43,19 +57,36 @@ function Facts({ course, loaded }: { readonly course: Course; readonly loaded: b
         <ListRow
           icon={ITEM_TYPE_ICONS[item.type]}
           title={dose}
-          subtitle={item.taper && describeTaper(item.taper)}
+          subtitle={schedule.taper && describeTaper(schedule.taper)}
         />
       )}
       <ListRow
         icon="calendar-outline"
-        title={describeSchedule(item)}
-        subtitle={isOneOff(item) ? null : describeDates(item)}
+        title={dotted(describeSchedule(schedule), ...limitsOf(item))}
+        subtitle={isOneOff(item) || isChanging ? null : describeDates(item, lastDateOf(course))}
       />
+      {isChanging && (
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={`Changes on ${formatDate(item.startDate)}`}
+          subtitle={dotted(
+            item.taper ? describeTaper(item.taper) : describeAmounts(item),
+            describeSchedule(item),
+          )}
+        />
+      )}
       {next && (
         <ListRow
           icon={item.reminderOn ? 'notifications-outline' : 'notifications-off-outline'}
-          title={`Next: ${formatDay(next.day, today)}, ${next.time}`}
+          title={`Next: ${formatDay(next.day, today)}, ${formatWallTime(next.time)}`}
           subtitle={reminderText(item)}
+        />
+      )}
+      {next && item.type === 'doctor_visit' && (
+        <ListRow
+          icon="document-text-outline"
+          title="Prepare for this visit"
+          onPress={() => router.push(`/visit-page?itemId=${item.id}`)}
         />
       )}
     </ListGroup>
@@ -75,8 +106,8 @@ export function ItemDetailScreen(): ReactElement {
   return (
     <Screen
       title={item.title}
-      subtitle={dotted(ITEM_TYPE_LABELS[item.type], goal.title)}
-      backTo={`/goal/${goal.id}`}
+      subtitle={dotted(ITEM_TYPE_LABELS[item.type], goal?.title)}
+      backTo={goal ? `/goal/${goal.id}` : '/'}
       actions={
         <IconButton
           icon="create-outline"
@@ -93,6 +124,7 @@ export function ItemDetailScreen(): ReactElement {
           <ItemFigures course={course} />
           {supply && <SupplySection course={course} supply={supply} />}
           <ItemHistory course={course} />
+          <EarlierDoses course={course} />
           <ItemChanges course={course} />
         </>
       ) : (

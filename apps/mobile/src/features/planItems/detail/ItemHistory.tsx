@@ -12,7 +12,7 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { Button, ListGroup, ListRow, NumberTile, Row, SectionLabel } from '@/components';
-import { dotted, formatDate, formatDay, formatPercent } from '@/core/format';
+import { dotted, formatDate, formatDay, formatPercent, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
@@ -84,8 +84,8 @@ export function ItemHistory({ course }: CourseProps): ReactElement | null {
         {past.slice(0, rows).map((action) => (
           <ListRow
             key={action.id}
-            title={`${formatDay(action.day, today)}, ${action.time}`}
-            subtitle={dotted(action.dose, !action.asNeeded && doneText(action))}
+            title={`${formatDay(action.day, today)}, ${formatWallTime(action.time)}`}
+            subtitle={dotted(action.dose, !action.asNeeded && doneText(action), action.skipReason)}
             maxLines={2}
             trailing={<StatusBadge action={action} />}
             onPress={() => setCorrected(action)}

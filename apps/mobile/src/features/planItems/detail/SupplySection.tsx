@@ -1,16 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type Course, refillRevision, type Supply, supplyRevision } from '@steadwell/domain/plan';
 import { supplyCountSchema } from '@steadwell/domain/records';
 import { typedNumber } from '@steadwell/domain/text';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Badge, Button, Card, Column, Row, SectionLabel, Sheet, Text } from '@/components';
 import { NumberField, SubmitButton } from '@/components/form';
 import { formatDate } from '@/core/format';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useEditForm } from '@/hooks/useEditor';
 import { savePlanRecords, writeContext } from '@/state/plan';
 
 import { supplyText } from '../looks';
@@ -21,17 +19,22 @@ type Entry = typeof REFILL;
 
 const amountSchema = z.object({ amount: typedNumber.pipe(supplyCountSchema) });
 
-interface AmountSheetProps {
+interface StockSheetProps {
   readonly course: Course;
   readonly entry: Entry;
   readonly onClose: () => void;
 }
 
-function AmountSheet({ course, entry, onClose }: AmountSheetProps): ReactElement {
-  const form = useForm({ defaultValues: { amount: '' }, resolver: zodResolver(amountSchema) });
-  const submission = useSubmit(form, async ({ amount }) => {
-    await savePlanRecords({ revisions: [entry.revise(course, amount, writeContext())] });
-    onClose();
+function StockSheet({ course, entry, onClose }: StockSheetProps): ReactElement {
+  const { form, submission } = useEditForm({
+    name: `supply/${course.item.id}/${entry.label}`,
+    schema: amountSchema,
+    start: { amount: '' },
+    record: null,
+    async save({ amount }): Promise<void> {
+      await savePlanRecords({ revisions: [entry.revise(course, amount, writeContext())] });
+      onClose();
+    },
   });
 
   async function close(): Promise<void> {
@@ -75,7 +78,7 @@ export function SupplySection({
           <Button compact variant="plain" label={RECOUNT.title} onPress={() => setEntry(RECOUNT)} />
         </Row>
       </Card>
-      {entry && <AmountSheet course={course} entry={entry} onClose={() => setEntry(null)} />}
+      {entry && <StockSheet course={course} entry={entry} onClose={() => setEntry(null)} />}
     </>
   );
 }

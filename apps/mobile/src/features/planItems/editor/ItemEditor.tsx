@@ -1,85 +1,115 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type Course, nextActions, previewActions } from '@steadwell/domain/plan';
-import type { Goal, ItemDraft } from '@steadwell/domain/records';
+import { STARTER_GOALS } from '@steadwell/domain/goals';
+import { type Course, editBaseOf, type Handover, type Preview, previewOf } from '@steadwell/domain/plan';
+import type { DoseChoice, Goal } from '@steadwell/domain/records';
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { confirm, Screen, SectionLabel, showToast } from '@/components';
+import { Screen, SectionLabel, showToast } from '@/components';
 import { SelectField, SubmitButton } from '@/components/form';
+import { AppError } from '@/core/errors';
 import { goBack } from '@/core/navigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useRevalidation } from '@/hooks/useRevalidation';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { writeContext } from '@/state/plan';
 import { askForReminderPermission } from '@/state/reminders';
 
-import { ExtraFields, ReminderFields } from './ExtraFields';
-import { itemFormSchema } from './itemForm';
+import { ExtraFields } from './ExtraFields';
+import { HandoverSheet } from './HandoverSheet';
+import { type ItemFieldsProps, itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
-import { saveEditedItem, saveNewItem, STARTER_GOALS } from './saveItem';
-import { SchedulePreview } from './SchedulePreview';
+import { isMeant, saveEditedItem, saveNewItem } from './saveItem';
+import { chosenHandover, SchedulePreview } from './SchedulePreview';
 import { WhatFields } from './WhatFields';
 import { WhenFields } from './WhenFields';
 
 interface ItemEditorProps {
   readonly start: ItemValues;
   readonly edited?: Course;
-  /** The goals to choose from, when the editor wasn't opened inside one. */
-  readonly goalChoices?: readonly Goal[];
+  /** The goals to choose from, unless the editor was opened to add to one. */
+  readonly goalChoices: readonly Goal[];
 }
 
-/** A mistyped year would end a medicine, or plan nothing, without anyone noticing. */
-async function mayEndNow(draft: ItemDraft, edited: Course | undefined): Promise<boolean> {
-  const clock = writeContext();
-  const wasOver = edited && nextActions(edited, clock, 1).length === 0;
-  if (draft.asNeeded || wasOver || previewActions(draft, edited, clock, 1).length > 0) return true;
-  return confirm({
-    title: 'Nothing will be planned',
-    message: 'All of its dates and times have passed, so it will not show on Today or remind you.',
-    confirmLabel: 'Save anyway',
-    cancelLabel: 'Keep editing',
+interface Question {
+  readonly preview: Preview;
+  readonly answer: (handover: Handover | null) => void;
+}
+
+function GoalChoice(props: ItemFieldsProps & Omit<ItemEditorProps, 'start'>): ReactElement | null {
+  const { form, values, edited, goalChoices } = props;
+  const starter = STARTER_GOALS[values.type].title;
+  const goals = goalChoices.filter(({ title }) => edited ?? title !== starter);
+  if (goals.every((goal) => goal === edited?.goal)) return null;
+  const withoutGoal = edited?.goal ? undefined : 'No goal';
+  return (
+    <SelectField
+      control={form.control}
+      name="goalId"
+      label="Goal"
+      noneLabel={edited ? withoutGoal : starter}
+      options={goals.map(({ id, title }) => ({ value: id, label: title }))}
+    />
+  );
+}
+
+export function ItemEditor({ start, edited, goalChoices }: ItemEditorProps): ReactElement {
+  const [choice, setChoice] = useState<DoseChoice | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [record] = useState(
+    () => edited && { base: editBaseOf(edited), seenDraft: itemFormSchema.safeParse(start).data?.draft },
+  );
+
+  async function ask(preview: Preview): Promise<Handover | null> {
+    const handover = await new Promise<Handover | null>((answer) => setQuestion({ preview, answer }));
+    setQuestion(null);
+    return handover;
+  }
+
+  const { form, submission, leave } = useEditor({
+    name: `item/${edited?.item.id ?? 'new'}`,
+    schema: itemFormSchema,
+    start,
+    record,
+    async save(input, { edit, seen }): Promise<void> {
+      const { draft } = input;
+      const preview = previewOf(draft, edited, writeContext(), seen);
+      if (preview.isSetAside) {
+        throw new AppError(
+          'Its schedule has just been changed on another device. Close this and open it again.',
+        );
+      }
+      if (!(await isMeant(draft, edited, preview))) return;
+      const mustAsk = preview.needsAnswer && preview.others.length > 0;
+      const handover = mustAsk ? await ask(preview) : chosenHandover(preview, choice);
+      if (mustAsk && !handover) return;
+      await (edited
+        ? saveEditedItem(edited.item.id, draft, edit, { ...seen, choice: handover?.choice })
+        : saveNewItem(input));
+      leave(() => goBack());
+      showToast(`${draft.title} ${edited ? 'saved' : 'added to your plan'}`);
+      if (draft.reminderOn || input.supplyCount !== null) void askForReminderPermission();
+    },
   });
-}
-
-export function ItemEditor({ start, edited, goalChoices = [] }: ItemEditorProps): ReactElement {
-  const form = useForm({ defaultValues: start, resolver: zodResolver(itemFormSchema) });
-  const { isDirty } = form.formState;
   const values = useWatch({ control: form.control, compute: (all: ItemValues) => all });
-  const [shownCount] = useState(start.countsSupply ? Number(start.supplyCount) : null);
-  const leave = useDiscardGuard(isDirty);
-  useRevalidation(form);
-
-  const submission = useSubmit(form, async (input) => {
-    const { draft } = input;
-    if (!(await mayEndNow(draft, edited))) return;
-    await (edited ? saveEditedItem(edited, input, shownCount) : saveNewItem(input));
-    leave(() => goBack());
-    showToast(`${draft.title} ${edited ? 'saved' : 'added to your plan'}`);
-    if (draft.reminderOn || input.supplyCount !== null) void askForReminderPermission();
-  });
 
   const footer = (
     <>
-      <SchedulePreview values={values} edited={edited} />
+      <SchedulePreview
+        values={values}
+        edited={edited}
+        options={record}
+        choice={choice}
+        onChoose={setChoice}
+      />
       <SubmitButton submission={submission} />
     </>
   );
   return (
     <Screen kind="editor" title={edited ? 'Edit plan item' : 'Add to your plan'} footer={footer}>
       <WhatFields form={form} values={values} isNew={!edited} />
-      {goalChoices.length > 0 && (
-        <SelectField
-          control={form.control}
-          name="goalId"
-          label="Goal"
-          noneLabel={`New goal: ${STARTER_GOALS[values.type].title}`}
-          options={goalChoices.map(({ id, title }) => ({ value: id, label: title }))}
-        />
-      )}
+      <GoalChoice form={form} values={values} edited={edited} goalChoices={goalChoices} />
       <SectionLabel title="Schedule" />
-      <WhenFields form={form} values={values} />
-      {values.repeat !== 'asNeeded' && <ReminderFields form={form} values={values} />}
+      <WhenFields form={form} values={values} edited={edited} />
       <ExtraFields form={form} values={values} />
+      {question && <HandoverSheet preview={question.preview} onAnswer={question.answer} />}
     </Screen>
   );
 }

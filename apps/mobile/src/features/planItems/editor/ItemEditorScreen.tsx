@@ -1,4 +1,4 @@
-import { supplyHistoryFrom, supplyOf } from '@steadwell/domain/plan';
+import { currentDose, lastDays, RECENT_DAYS, supplyHistoryFrom, supplyOf } from '@steadwell/domain/plan';
 import {
   calendarDateSchema,
   type GoalKind,
@@ -6,7 +6,7 @@ import {
   type PlanItemType,
 } from '@steadwell/domain/records';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 
 import { Screen, SkeletonList } from '@/components';
@@ -18,7 +18,6 @@ import { useRecords } from '@/state/records';
 import { MissingItem } from '../detail/MissingItem';
 import { ItemEditor } from './ItemEditor';
 import { newItemValues, valuesOfItem } from './itemValues';
-import { STARTER_GOALS } from './saveItem';
 
 const paramsSchema = z.object({
   id: z.string().optional().catch(undefined),
@@ -42,11 +41,8 @@ function NewItem(params: Readonly<z.infer<typeof paramsSchema>>): ReactElement {
   const goals = useRecords('goals').records.filter((goal) => goal.status === 'active');
   const given = goals.find((goal) => goal.id === params.goalId);
   const type = params.type ?? LIKELY_TYPES[given?.kind ?? 'other'] ?? 'medication';
-  const likely =
-    goals.length === 1 ? goals[0] : goals.find((goal) => goal.title === STARTER_GOALS[type].title);
-  const goalId = (given ?? likely)?.id ?? null;
   const start = newItemValues({
-    goalId,
+    goalId: given?.id ?? null,
     type,
     title: params.title,
     startDate: params.date === undefined ? today : params.date,
@@ -57,8 +53,13 @@ function NewItem(params: Readonly<z.infer<typeof paramsSchema>>): ReactElement {
 
 function ExistingItem({ id }: { readonly id: string }): ReactElement {
   const clock = usePlanClock();
-  const courses = usePlan({ from: useToday() }).plan.filter(({ item }) => item.id === id);
-  const loaded = usePlanHistory({ from: supplyHistoryFrom(courses, clock) });
+  const goals = useRecords('goals').records;
+  const { plan, loaded: hasRecent } = usePlan({ from: lastDays(RECENT_DAYS, clock).from });
+  const courses = plan.filter(({ item }) => item.id === id);
+  const hasHistory = usePlanHistory({ from: supplyHistoryFrom(courses, clock) }) && hasRecent;
+  // A change can make the plan read more days. The open editor must outlast that.
+  const [loaded, setLoaded] = useState(false);
+  if (hasHistory && !loaded) setLoaded(true);
   const [course] = courses;
   if (!course) return <MissingItem />;
   if (!loaded) {
@@ -68,12 +69,15 @@ function ExistingItem({ id }: { readonly id: string }): ReactElement {
       </Screen>
     );
   }
-  return (
-    <ItemEditor
-      edited={course}
-      start={valuesOfItem(course.item, supplyOf(course, clock)?.left ?? null, clock.zone)}
-    />
-  );
+  const { item, goal, zone } = course;
+  const start = {
+    ...valuesOfItem(item, supplyOf(course, clock)?.left ?? null, zone),
+    goalId: goal?.id ?? null,
+    // With its steps switched off, a taper stays at the dose that it has reached.
+    ...(item.taper && { details: currentDose(course, clock) ?? '' }),
+  };
+  const goalChoices = goals.filter((each) => each.status === 'active' || each === goal);
+  return <ItemEditor edited={course} start={start} goalChoices={goalChoices} />;
 }
 
 export function ItemEditorScreen(): ReactElement {

@@ -1,64 +1,118 @@
 import {
   type Course,
+  currentDose,
+  describeAmounts,
   describeSchedule,
   describeTaper,
+  type EditOptions,
+  type Handover,
   isOneOff,
-  previewActions,
+  type Preview,
+  previewOf,
 } from '@steadwell/domain/plan';
+import type { CalendarDate, DoseChoice, ItemDraft } from '@steadwell/domain/records';
+import { isSameValue } from '@steadwell/domain/sync';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, space, Text } from '@/components';
-import { dotted, formatDay } from '@/core/format';
+import { dotted, formatDay, formatShortDate, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { usePlanClock } from '@/hooks/usePlanClock';
+import { writeContext } from '@/state/plan';
 
+import { HandoverChoice } from '../HandoverChoice';
+import { handoverText } from '../handoverText';
 import { itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
 
-const PREVIEWED_ACTIONS = 3;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Stand-ins for the fields that have no bearing on the schedule, so that it shows before they are filled in. */
-const UNRELATED = { title: 'Item', metric: '', reminderOn: false, countsSupply: false } as const;
+const UNRELATED = { title: 'Item', metric: '', reminderOn: false, supplyCount: '0' } as const;
 
 interface SchedulePreviewProps {
   readonly values: ItemValues;
   readonly edited: Course | undefined;
+  readonly options: EditOptions | undefined;
+  readonly choice: DoseChoice | null;
+  readonly onChoose: (choice: DoseChoice) => void;
 }
 
-/** Sits over the Save button, so that nobody saves a weekly medicine as daily without reading it. */
-export function SchedulePreview({ values, edited }: SchedulePreviewProps): ReactElement | null {
+/** A choice lapses when further edits take it off the list. */
+export function chosenHandover({ others }: Preview, choice: DoseChoice | null): Handover | undefined {
+  return others.find((other) => isSameValue(other.choice, choice));
+}
+
+function nextText({ next }: Preview, draft: ItemDraft, today: CalendarDate): string | null {
+  if (draft.asNeeded) return 'No reminders. Log each dose from Today.';
+  if (next.length === 0) return 'Nothing is coming up: these dates have passed.';
+  if (isOneOff(draft)) return null;
+  const moments = next.map(({ day, time }) =>
+    `${formatDay(day, today)} ${formatWallTime(time)}`.replace(/ /g, NO_BREAK_SPACE),
+  );
+  return `Next: ${dotted(...moments)}`;
+}
+
+/** Sits over the Save button, so that nobody saves a change without reading what it does. */
+export function SchedulePreview({
+  values,
+  edited,
+  options,
+  choice,
+  onChoose,
+}: SchedulePreviewProps): ReactElement | null {
   const clock = usePlanClock();
   const today = useToday();
-  const lines = useIsTyping() ? 1 : 3;
+  const isTyping = useIsTyping();
   const draft = useMemo(() => itemFormSchema.safeParse({ ...values, ...UNRELATED }).data?.draft, [values]);
   if (!draft) return null;
 
-  const next = previewActions(draft, edited, clock, PREVIEWED_ACTIONS);
+  const preview = previewOf(draft, edited, writeContext(), options);
+  const { taken, others, needsAnswer, next } = preview;
+  const handover = chosenHandover(preview, choice) ?? taken;
+  const offersChoice = taken && others.length > 0 && !needsAnswer && !isTyping;
   const isOver = next.length === 0 && !draft.asNeeded;
-  const moments = next.map(({ day, time }) =>
-    `${formatDay(day, today)} ${time}`.replace(/ /g, NO_BREAK_SPACE),
-  );
+  const amounts = draft.taper ? describeTaper(draft.taper) : draft.amounts && describeAmounts(draft);
+  const waits =
+    edited && !needsAnswer && draft.startDate > today && next.some(({ date }) => date < draft.startDate);
+  const caption = handover ? handoverText(handover, today) : nextText(preview, draft, today);
+  const lines = isTyping ? 1 : 3;
   return (
-    <Row role="group" aria-label="Schedule preview" align="flex-start" style={styles.preview}>
-      <Icon name={isOver ? 'warning' : 'calendar-outline'} color={isOver ? 'caution' : 'action'} />
-      <Column grow style={styles.words}>
-        <Text variant="label" weight="bold" numberOfLines={lines}>
-          {describeSchedule(draft)}
-          {draft.taper && `: ${describeTaper(draft.taper)}`}
-        </Text>
-        {(isOver || !isOneOff(draft)) && (
-          <Text variant="caption" numberOfLines={lines} color={isOver ? 'caution' : undefined}>
-            {draft.asNeeded && 'No reminders. Log each dose from Today.'}
-            {isOver && 'Nothing is coming up: these dates have passed.'}
-            {next.length > 0 && `Next: ${dotted(...moments)}`}
+    <Column role="group" aria-label="Schedule preview" style={styles.preview}>
+      <Row align="flex-start">
+        <Icon name={isOver ? 'warning' : 'calendar-outline'} color={isOver ? 'caution' : 'action'} />
+        <Column grow style={styles.words}>
+          <Text variant="label" weight="bold" numberOfLines={lines}>
+            {describeSchedule(draft)}
+            {amounts && `: ${amounts}`}
           </Text>
-        )}
-      </Column>
-    </Row>
+          {waits && (
+            <Text variant="caption" color="text" numberOfLines={lines}>
+              {currentDose(edited, clock) ?? 'The dose'} as before, then the new dose from{' '}
+              {formatShortDate(draft.startDate)}
+            </Text>
+          )}
+          {!offersChoice && caption && (
+            <Text variant="caption" numberOfLines={lines} color={isOver ? 'caution' : undefined}>
+              {needsAnswer && !taken && others.length > 0
+                ? 'Save asks when the next dose is to be.'
+                : caption}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {offersChoice && (
+        <HandoverChoice
+          label="Next dose"
+          handovers={[taken, ...others]}
+          value={handover}
+          onChange={(picked) => onChoose(picked.choice)}
+        />
+      )}
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ preview: { paddingHorizontal: space.xs }, words: { gap: 0 } });
+const styles = StyleSheet.create({ preview: { gap: 0, paddingHorizontal: space.xs }, words: { gap: 0 } });

@@ -2,14 +2,14 @@ import { MAX_TAPER_STEPS } from '@steadwell/domain/records';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { Button, Row } from '@/components';
+import { Button, Row, SwitchRow } from '@/components';
 import { NumberField, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 
+import { EMPTY_STEP } from './doseValues';
 import type { ItemFieldsProps } from './itemForm';
-import { EMPTY_STEP, usesSupply } from './itemValues';
 
-export function TaperFields({ form: { control }, values }: ItemFieldsProps): ReactElement {
+function Steps({ form: { control } }: ItemFieldsProps): ReactElement {
   const { fields: steps, append, remove } = useFieldArray({ control, name: 'taper' });
   return (
     <>
@@ -30,14 +30,6 @@ export function TaperFields({ form: { control }, values }: ItemFieldsProps): Rea
             unit="days"
             integer
           />
-          {usesSupply(values) && (
-            <NumberField
-              control={control}
-              name={`taper.${index}.units`}
-              label="Used per dose"
-              aria-label={`Step ${index + 1} used per dose`}
-            />
-          )}
         </FieldPair>
       ))}
       <Row wrap>
@@ -53,6 +45,25 @@ export function TaperFields({ form: { control }, values }: ItemFieldsProps): Rea
           <Button compact variant="plain" label="Remove last step" onPress={() => remove(steps.length - 1)} />
         )}
       </Row>
+    </>
+  );
+}
+
+export function TaperFields(props: ItemFieldsProps): ReactElement {
+  const { setValue } = props.form;
+  const { hasTaper, taper, details } = props.values;
+
+  function toggle(isOn: boolean): void {
+    setValue('hasTaper', isOn, { shouldDirty: true });
+    if (isOn && !taper[0]?.dose) setValue('taper.0.dose', details);
+    if (!isOn && !details) setValue('details', taper[0]?.dose ?? '');
+  }
+
+  const hint = hasTaper ? 'It ends after the last step.' : 'For tapering off or building up.';
+  return (
+    <>
+      <SwitchRow label="Change the dose in steps" hint={hint} value={hasTaper} onChange={toggle} />
+      {hasTaper && <Steps {...props} />}
     </>
   );
 }

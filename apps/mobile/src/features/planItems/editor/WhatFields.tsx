@@ -8,8 +8,9 @@ import { SelectInput, TextField } from '@/components/form';
 import { FieldPair } from '@/components/form/FieldPair';
 import { METRIC_OPTIONS, type MetricChoice } from '@/features/measurements';
 
+import { doseCells, usesTaper } from './doseValues';
 import type { ItemFieldsProps } from './itemForm';
-import { metricChoiceOf, typeDefaults, usesTaper } from './itemValues';
+import { metricChoiceOf, typeDefaults } from './itemValues';
 import { MedicineSuggestions } from './MedicineSuggestions';
 
 const TYPE_OPTIONS = optionsOf(PLAN_ITEM_TYPES, ITEM_TYPE_LABELS);
@@ -32,7 +33,7 @@ export function WhatFields({
   const { control, setValue, formState } = form;
   const { type, title } = values;
   const isMedicine = type === 'medication';
-  const hasDetails = !usesTaper(values);
+  const hasDetails = !usesTaper(values) && doseCells(values).length === 0;
 
   function changeType(next: PlanItemType | null): void {
     if (!next) return;

@@ -1,3 +1,4 @@
+import { setDisplay } from '@steadwell/domain/text';
 import fc from 'fast-check';
 
 import { anySchedule } from '../../../../../../packages/domain/test/planArbitraries';
@@ -47,12 +48,34 @@ describe('the plan item form', () => {
   });
 
   it('reads half a tablet written with a comma', () => {
-    const { data } = parse({ countsSupply: true, supplyCount: ' 28 ', unitsPerDose: '0,5' });
+    const { data } = parse({ countsSupply: true, supplyCount: ' 28 ', units: [{ dose: '', typed: '0,5' }] });
     expect(data).toMatchObject({ draft: { unitsPerDose: 0.5 }, supplyCount: 28 });
   });
 
+  it('takes from the supply in proportion to each dose', () => {
+    const doses = [[], ['1000 mg'], ['500 mg']];
+    const { data } = parse({
+      times: ['08:00', '20:00'],
+      variesByTime: true,
+      doses,
+      countsSupply: true,
+      supplyCount: '60',
+    });
+    expect(data?.draft.amounts).toMatchObject([
+      { time: '08:00', dose: '1000 mg', units: 2 },
+      { time: '20:00', dose: '500 mg', units: null },
+    ]);
+  });
+
+  it('asks about a stock of 1.500 where the decimal mark is a comma', () => {
+    setDisplay({ decimalMark: ',' });
+    const { error } = parse({ countsSupply: true, supplyCount: '1.500' });
+    setDisplay({});
+    expect(error?.issues[0]?.message).toBe('1.500 can be read two ways. Type 1500 or 1,500.');
+  });
+
   it('names every field at fault at once', () => {
-    const taper = [{ dose: '', days: '2.5', units: '1' }];
+    const taper = [{ dose: '', days: '2.5' }];
     const { error } = parse({ title: ' ', hasTaper: true, taper, countsSupply: true });
     expect(error?.issues.map(({ path }) => path.join('.'))).toEqual([
       'title',

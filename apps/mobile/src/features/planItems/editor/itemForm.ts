@@ -1,14 +1,17 @@
-import { type ItemDraft, itemDraftSchema, supplyCountSchema } from '@steadwell/domain/records';
-import { typedNumber } from '@steadwell/domain/text';
+import { unitsInWords } from '@steadwell/domain/plan';
+import { type ItemDraft, itemDraftSchema, supplyCountSchema, unitsSchema } from '@steadwell/domain/records';
+import { optionalTypedNumber, typedNumber } from '@steadwell/domain/text';
 import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
 
 import { formSchema, type ReadPart } from '@/core/formSchema';
 
-import { type ItemValues, metricChoiceOf, usesSupply, usesTaper } from './itemValues';
+import { routineOf, wholeNumberIn } from '../schedule/scheduleValues';
+import { doseCells, unitsText, usesTaper } from './doseValues';
+import { type ItemValues, metricChoiceOf, usesSupply } from './itemValues';
 
 export interface ItemInput {
   draft: ItemDraft;
-  /** Null asks for a new goal. */
   goalId: string | null;
   supplyCount: number | null;
 }
@@ -19,42 +22,39 @@ export interface ItemFieldsProps {
   readonly values: ItemValues;
 }
 
-/** Anything but digits becomes NaN, which the item's schema answers with the range it allows. */
-function whole(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
-}
-
-function rhythmOf(values: ItemValues): Partial<ItemDraft> {
-  const { cycle } = values;
-  switch (values.repeat) {
-    case 'daily':
-      return {};
-    case 'once':
-      return { endDate: values.startDate };
-    case 'weekdays':
-      return { scheduleKind: 'weekdays', weekdays: values.weekdays };
-    case 'days':
-      return { scheduleKind: 'interval', intervalDays: whole(values.intervalDays) };
-    case 'months':
-      return { scheduleKind: 'interval', intervalMonths: whole(values.intervalMonths) };
-    case 'cycle':
-      return { cycle: { daysOn: whole(cycle.daysOn), daysOff: whole(cycle.daysOff) } };
-    case 'asNeeded':
-      return { asNeeded: true, times: [], homeZone: null, reminderOn: false, reminderMinutesBefore: 0 };
-  }
-}
+const cellSchema = z.string().min(1, 'Enter the dose.').max(120, 'Use 120 characters or fewer.');
 
 function dosingOf(values: ItemValues, read: ReadPart): Partial<ItemDraft> {
-  const units = (text: string, ...path: PropertyKey[]): number | null =>
-    (usesSupply(values) ? read(typedNumber, text, ...path) : null) ?? null;
-  if (!usesTaper(values))
-    return { details: values.details, unitsPerDose: units(values.unitsPerDose, 'unitsPerDose') };
-  const taper = values.taper.map((step, index) => ({
-    dose: step.dose,
-    days: whole(step.days),
-    units: units(step.units, 'taper', index, 'units'),
-  }));
-  return { taper, endDate: null };
+  /** Left out where the dose's words say the same, so that it goes on following them. */
+  function unitsOf(typedDose: string): number | null {
+    const dose = typedDose.trim();
+    const units = usesSupply(values)
+      ? read(typedNumber.pipe(unitsSchema), unitsText(values, dose), 'units')
+      : null;
+    return units && units !== (unitsInWords(dose) ?? 1) ? units : null;
+  }
+
+  if (usesTaper(values)) {
+    const taper = values.taper.map(({ dose, days, apart }) => ({
+      dose,
+      days: wholeNumberIn(days),
+      units: apart?.dose === dose ? apart.units : unitsOf(dose),
+    }));
+    return { taper, endDate: null };
+  }
+  const amounts = doseCells(values)
+    .filter(({ dose, row, weekday, time }) => read(cellSchema, dose, 'doses', row, weekday) && time !== '')
+    .map(({ dose, time, weekday }) => ({ dose, time, weekday: weekday || null, units: unitsOf(dose) }));
+  const details = amounts[0]?.dose ?? values.details;
+  return { details, unitsPerDose: unitsOf(details), amounts: amounts.length > 0 ? amounts : null };
+}
+
+function limitsOf({ repeat, minGapHours, maxPerDay }: ItemValues, read: ReadPart): Partial<ItemDraft> {
+  if (repeat !== 'asNeeded') return {};
+  return {
+    minGapHours: read(optionalTypedNumber, minGapHours, 'minGapHours'),
+    maxPerDay: maxPerDay.trim() === '' ? null : wholeNumberIn(maxPerDay),
+  };
 }
 
 function metricOf(values: ItemValues): string | null {
@@ -64,20 +64,18 @@ function metricOf(values: ItemValues): string | null {
 }
 
 export const itemFormSchema = formSchema((values: ItemValues, read): ItemInput | undefined => {
-  const { type, title, times, startDate, endDate, reminderOn, goalId } = values;
+  const { type, title, repeat, startDate, endDate, goalId } = values;
   const draft = read(itemDraftSchema, {
     type,
     title,
     metric: metricOf(values),
-    scheduleKind: 'daily',
-    times,
     startDate,
-    endDate,
-    reminderOn,
-    reminderMinutesBefore: reminderOn ? whole(values.reminderMinutesBefore || '0') : 0,
-    homeZone: values.staysOnHomeClock ? values.homeZone : null,
+    endDate: repeat === 'once' ? startDate : endDate,
+    homeZone: values.staysOnHomeClock && repeat !== 'asNeeded' ? values.homeZone : null,
+    asksAmount: type === 'medication' && values.asksAmount,
+    ...routineOf(values),
     ...dosingOf(values, read),
-    ...rhythmOf(values),
+    ...limitsOf(values, read),
   });
   const count = usesSupply(values)
     ? read(typedNumber.pipe(supplyCountSchema), values.supplyCount, 'supplyCount')

@@ -1,41 +1,106 @@
-import { createGoal } from '@steadwell/domain/goals';
-import { type Course, createItem, dateIn, editItem, supplyRevision } from '@steadwell/domain/plan';
-import type { GoalDraft, PlanItemType } from '@steadwell/domain/records';
+import { sharedIngredients } from '@steadwell/catalogue/medicines';
+import { starterGoal } from '@steadwell/domain/goals';
+import {
+  type Course,
+  createItem,
+  dateIn,
+  daysBetween,
+  editItem,
+  type EditOptions,
+  isMedicine,
+  medicineLabel,
+  nextActions,
+  type Preview,
+  standingOf,
+  supplyRevision,
+} from '@steadwell/domain/plan';
+import type { ItemDraft } from '@steadwell/domain/records';
+import { foldText } from '@steadwell/domain/text';
 
-import { savePlanRecords, writeContext } from '@/state/plan';
+import { confirm } from '@/components';
+import { AppError } from '@/core/errors';
+import { formatDate, formatList } from '@/core/format';
+import { currentPlan, savePlanRecords, writeContext } from '@/state/plan';
+import { loadRecords } from '@/state/records';
 
 import type { ItemInput } from './itemForm';
 
-const CHECK_UPS = { title: 'Check-ups', kind: 'monitoring' } as const;
-const HABITS = { title: 'Healthy habits', kind: 'habit' } as const;
+type Query = { title: string; message: string } | null;
 
-/** Every item belongs to a goal. One added without a goal gets this one. */
-export const STARTER_GOALS: Readonly<Record<PlanItemType, Pick<GoalDraft, 'title' | 'kind'>>> = {
-  medication: { title: 'My medicines', kind: 'medication' },
-  doctor_visit: CHECK_UPS,
-  examination: CHECK_UPS,
-  measurement: { title: 'My readings', kind: 'monitoring' },
-  exercise: HABITS,
-  nutrition: HABITS,
-  habit: HABITS,
-};
+/** A medicine that starts this far ahead more likely has a mistyped year. */
+const FAR_START_DAYS = 300;
 
-export function saveNewItem({ draft, goalId, supplyCount }: ItemInput): Promise<void> {
-  const context = writeContext();
-  const startDate = dateIn(context.now, context.zone);
-  const starter = createGoal({ ...STARTER_GOALS[draft.type], startDate }, [], context).goal;
-  const { item, revisions } = createItem(goalId ?? starter.id, draft, context, supplyCount);
-  return savePlanRecords({ goals: goalId ? [] : [starter], items: [item], revisions });
+/** A mistyped year would end a medicine, or plan nothing, without anyone noticing. */
+function dateQuery(draft: ItemDraft, edited: Course | undefined, { next }: Preview): Query {
+  const clock = writeContext();
+  const isFar = daysBetween(dateIn(clock.now, clock.zone), draft.startDate) >= FAR_START_DAYS;
+  if (isFar && draft.type === 'medication' && draft.startDate !== edited?.item.startDate) {
+    return {
+      title: `Start on ${formatDate(draft.startDate)}?`,
+      message: 'That is a long way off. Check the year.',
+    };
+  }
+  const wasOver = edited && nextActions(edited, clock, 1).length === 0;
+  if (draft.asNeeded || wasOver || next.length > 0) return null;
+  return {
+    title: 'Nothing will be planned',
+    message: 'All of its dates and times have passed, so it will not show on Today or remind you.',
+  };
 }
 
-/** `shownCount` is the supply that the editor opened with. Left as it was, it is not a new count. */
-export function saveEditedItem(
-  course: Course,
-  { draft, supplyCount }: ItemInput,
-  shownCount: number | null,
-): Promise<void> {
+function ingredientQuery({ type, title }: ItemDraft, edited: Course | undefined): Query {
+  if (type !== 'medication' || title === edited?.item.title) return null;
+  const clock = writeContext();
+  const twins = currentPlan()
+    .filter((course) => isMedicine(course) && course.item.id !== edited?.item.id)
+    .filter((course) => ['running', 'upcoming', 'paused'].includes(standingOf(course, clock)))
+    .map((course) => ({ course, shared: sharedIngredients(title, course.item.title) }))
+    .filter(({ course, shared }) => shared.length > 0 || foldText(course.item.title) === foldText(title));
+  if (twins.length === 0) return null;
+  const names = [...new Set(twins.flatMap(({ shared }) => shared))];
+  return {
+    title: `Your plan already has ${formatList(names) || title}`,
+    message: `${twins.map(({ course }) => medicineLabel(course, clock)).join('\n')}\n\nWith both you may take it twice. To change a dose or add a time, edit the one that you have.`,
+  };
+}
+
+/** Asks about whatever looks like a slip. False if the person wants to go on editing. */
+export async function isMeant(
+  draft: ItemDraft,
+  edited: Course | undefined,
+  preview: Preview,
+): Promise<boolean> {
+  for (const query of [dateQuery(draft, edited, preview), ingredientQuery(draft, edited)]) {
+    if (query && !(await confirm({ ...query, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' })))
+      return false;
+  }
+  return true;
+}
+
+export async function saveNewItem({ draft, goalId, supplyCount }: ItemInput): Promise<void> {
+  const goals = await loadRecords('goals');
   const context = writeContext();
-  const { item, revisions } = editItem(course, draft, context);
-  const recount = supplyCount === shownCount ? [] : [supplyRevision(course, supplyCount, context)];
+  const chosen = goals.find(({ id, status }) => id === goalId && status === 'active');
+  const goal = chosen ?? starterGoal(draft.type, goals, context);
+  const { item, revisions } = createItem(goal.id, draft, context, supplyCount);
+  await savePlanRecords({ goals: goals.includes(goal) ? [] : [goal], items: [item], revisions });
+}
+
+/** `changed` holds the goal and the supply only if the person changed them. */
+export function saveEditedItem(
+  id: string,
+  draft: ItemDraft,
+  changed: Partial<ItemInput>,
+  options: EditOptions,
+): Promise<void> {
+  const course = currentPlan().find(({ item }) => item.id === id);
+  if (!course) throw new AppError(`${draft.title} was deleted on another device.`);
+  const context = writeContext();
+  const { item, revisions } = editItem(course, draft, context, {
+    ...options,
+    goalId: changed.goalId ?? undefined,
+  });
+  const recount =
+    changed.supplyCount === undefined ? [] : [supplyRevision(course, changed.supplyCount, context)];
   return savePlanRecords({ items: [item], revisions: [...revisions, ...recount] });
 }

@@ -1,4 +1,3 @@
-import { RemovableField } from '@/components/form/RemovableField';
 import { HOUR_INTERVALS, timesEvery } from '@steadwell/domain/plan';
 import { MAX_DAILY_TIMES, type WallTime } from '@steadwell/domain/records';
 import { type ReactElement, useState } from 'react';
@@ -7,6 +6,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Button, ChipGroup, Column, Row } from '@/components';
 import { FieldError, FieldFrame, TimeInput } from '@/components/form';
 import type { Bound } from '@/components/form/Fields';
+import { RemovableField } from '@/components/form/RemovableField';
+import { formatWallTime } from '@/core/format';
 
 const MORNING = '08:00';
 const USUAL_TIMES = [
@@ -22,12 +23,13 @@ const HOUR_OPTIONS = HOUR_INTERVALS.map((hours) => ({ value: hours, label: `${ho
 interface TimesFieldProps<Values extends FieldValues, Output> extends Bound<Values, Output> {
   /** Leaves out the ways to add times. */
   readonly isOneOff?: boolean;
+  readonly onRemove?: (index: number) => void;
 }
 
 export function TimesField<Values extends FieldValues, Output>(
   props: TimesFieldProps<Values, Output>,
 ): ReactElement {
-  const { control, name, isOneOff } = props;
+  const { control, name, isOneOff, onRemove } = props;
   const { field, fieldState } = useController({ control, name });
   const { onChange } = field;
   const times: readonly WallTime[] = field.value;
@@ -40,13 +42,18 @@ export function TimesField<Values extends FieldValues, Output>(
     onChange(movesAll ? timesEvery(spacing, time) : times.map((each, at) => (at === index ? time : each)));
   }
 
+  function remove(index: number): void {
+    onRemove?.(index);
+    onChange(times.filter((_, at) => at !== index));
+  }
+
   return (
     <Column gap="sm">
       {times.map((time, index) => (
         <RemovableField
           key={index}
-          label={`Remove ${time}`}
-          onRemove={times.length > 1 ? () => onChange(times.filter((_, at) => at !== index)) : undefined}
+          label={`Remove ${formatWallTime(time)}`}
+          onRemove={times.length > 1 ? () => remove(index) : undefined}
         >
           <TimeInput
             label={times.length > 1 ? `Time ${index + 1}` : 'Time'}
@@ -72,7 +79,7 @@ export function TimesField<Values extends FieldValues, Output>(
         </Row>
       )}
       {!isOneOff && offersHours && (
-        <FieldFrame label={`From ${first}, every`}>
+        <FieldFrame label={`From ${formatWallTime(first)}, every`}>
           <ChipGroup
             label="Hours apart"
             options={HOUR_OPTIONS}

@@ -1,0 +1,2 @@
+export { ScheduleFields } from './ScheduleFields';
+export * from './scheduleValues';
