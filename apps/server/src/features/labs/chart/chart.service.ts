@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { CONTEXT_DAYS } from '@steadwell/domain/labs';
-import { addDays, buildPlan, groupByMonth } from '@steadwell/domain/plan';
+import { addDays, buildPlan } from '@steadwell/domain/plan';
 import type { CalendarDate, HealthProfile } from '@steadwell/domain/records';
 import { In, Not } from 'typeorm';
 
@@ -91,9 +91,7 @@ export class ChartService {
       goals: await this.sync.list(userId, 'goals'),
       items: await this.sync.list(userId, 'plan-items'),
       revisions: await this.sync.list(userId, 'plan-revisions'),
-      actions: groupByMonth(
-        await this.sync.planActionsSince(userId, addDays(firstSample, -CONTEXT_DAYS - 1)),
-      ),
+      actions: await this.sync.planActionsSince(userId, addDays(firstSample, -CONTEXT_DAYS - 1)),
     };
     return {
       profile,
