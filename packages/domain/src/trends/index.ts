@@ -14,4 +14,3 @@ export * from './target';
 export * from './timing';
 export * from './trend';
 export * from './view';
-export { valueIn as readingIn } from './convert';

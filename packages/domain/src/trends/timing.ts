@@ -33,7 +33,7 @@ export function timingOf({
   timing,
   printedName,
   name,
-}: Biomarker & { timing?: string | null }): string | null {
+}: Biomarker): string | null {
   return timing ? (timingIn(timing) ?? foldText(timing)) : (timingIn(printedName) ?? timingIn(name));
 }
 

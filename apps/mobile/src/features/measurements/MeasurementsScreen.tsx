@@ -10,7 +10,8 @@ import {
   shownUnitOf,
 } from '@steadwell/domain/measurements';
 import type { Measurement } from '@steadwell/domain/records';
-import { useLocalSearchParams } from 'expo-router';
+import { HOME_PREFIX } from '@steadwell/domain/trends';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import {
@@ -19,6 +20,7 @@ import {
   ChipGroup,
   EmptyState,
   Icon,
+  IconButton,
   ListRow,
   ListScreen,
   SectionLabel,
@@ -99,6 +101,7 @@ export function MeasurementsScreen(): ReactElement {
     <>
       <ListScreen
         title="Measurements"
+        actions={series && <IconButton icon="layers-outline" label="Compare" onPress={() => router.push({ pathname: '/biomarkers/compare', params: { with: HOME_PREFIX + series.key } })} />}
         header={
           <>
             {notice}
