@@ -29,11 +29,7 @@ const timingIn = memoizeByText((printed): string | null => {
 });
 
 /** When a row's sample was taken, in one spelling: `fasting`, `16:00`, `at 30 min`, `morning`. */
-export function timingOf({
-  timing,
-  printedName,
-  name,
-}: Biomarker): string | null {
+export function timingOf({ timing, printedName, name }: Biomarker): string | null {
   return timing ? (timingIn(timing) ?? foldText(timing)) : (timingIn(printedName) ?? timingIn(name));
 }
 

@@ -1,4 +1,11 @@
-import { isAtLeast, isOutOfRange, isSameDay, type LabResult, panelsLabel, panelsOf } from '@steadwell/domain/labs';
+import {
+  isAtLeast,
+  isOutOfRange,
+  isSameDay,
+  type LabResult,
+  panelsLabel,
+  panelsOf,
+} from '@steadwell/domain/labs';
 import { daysBetween } from '@steadwell/domain/plan';
 import { readyInOrder, resultText, scaleOfTrend, showPoint } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
@@ -19,7 +26,8 @@ const ADVICE_DAYS = 7;
 function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
   const { id, sampleDate, urgency = 'none', advice, reviewedAt, biomarkers = [] } = result;
   const today = useToday();
-  const isPressing = isAtLeast(urgency, 'days') && daysBetween(toCalendarDate(reviewedAt ?? 0), today) <= ADVICE_DAYS;
+  const isPressing =
+    isAtLeast(urgency, 'days') && daysBetween(toCalendarDate(reviewedAt ?? 0), today) <= ADVICE_DAYS;
   const tone = isSameDay(urgency) ? 'error' : 'caution';
   const flagged = biomarkers.filter(isOutOfRange).length;
   const counts =
@@ -34,7 +42,11 @@ function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
       tone={isPressing ? tone : undefined}
       onPress={() => router.push(`/labs/${id}`)}
     >
-      {isPressing && <Text variant="caption" weight="bold" color={tone}>{advice}</Text>}
+      {isPressing && (
+        <Text variant="caption" weight="bold" color={tone}>
+          {advice}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -101,7 +101,17 @@ export function MeasurementsScreen(): ReactElement {
     <>
       <ListScreen
         title="Measurements"
-        actions={series && <IconButton icon="layers-outline" label="Compare" onPress={() => router.push({ pathname: '/biomarkers/compare', params: { with: HOME_PREFIX + series.key } })} />}
+        actions={
+          series && (
+            <IconButton
+              icon="layers-outline"
+              label="Compare"
+              onPress={() =>
+                router.push({ pathname: '/biomarkers/compare', params: { with: HOME_PREFIX + series.key } })
+              }
+            />
+          )
+        }
         header={
           <>
             {notice}
