@@ -28,10 +28,6 @@ export function isRefusal(error: unknown, ...codes: readonly ErrorCode[]): boole
   return codes.some((each) => each === code);
 }
 
-export function httpStatusOf(error: unknown): number | undefined {
-  return isAxiosError(error) ? error.response?.status : undefined;
-}
-
 /** The request got no answer: no network, no server or a timeout. */
 export function isUnreachable(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
@@ -53,5 +49,7 @@ export function describeDelay(error: unknown): string | null {
   if (isUnreachable(error)) return null;
   if (isRefusal(error, 'server_full')) return 'The server is full';
   if (isRefusal(error, 'rate_limited')) return 'The server is busy';
-  return (httpStatusOf(error) ?? 0) >= 500 ? 'The server is having trouble' : 'Can’t sync right now';
+  return isAxiosError(error) && Number(error.response?.status) >= 500
+    ? 'The server is having trouble'
+    : 'Can’t sync right now';
 }

@@ -42,11 +42,12 @@ test('Taken is kept, and the session resumes, after a launch at which storage co
   await signInForTest();
   await savePlanWith({});
   await refreshReminders();
-  jest.spyOn(deviceStore, 'read').mockRejectedValueOnce(new Error('The file is protected.'));
+  const locked = jest.spyOn(deviceStore, 'read').mockRejectedValue(new Error('The file is protected.'));
   mockUseFontsLoaded.setState(true);
   const app = await launchApp('/');
   expect(app.getPathname()).toBe('/sign-in');
 
+  locked.mockRestore();
   jest.setSystemTime(onTheDay('08:01'));
   await act(() => handleAlertEvent({ alert: reminderScheduler.ring(new Date())[0]!, choice: 'done' }));
   await settle();

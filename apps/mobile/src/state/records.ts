@@ -103,7 +103,7 @@ export async function saveChanges(changes: readonly Change[]): Promise<void> {
   if (changes.length === 0) return;
   const account = currentAccount();
   try {
-    await account.records.save(changes, new Date());
+    await account.records.save(changes, account.sync.serverNow());
   } catch (error) {
     if (error instanceof AppError) throw error;
     reportError(error);

@@ -34,10 +34,17 @@ export function BrowserZoom({ title, children }: BrowserZoomProps): ReactElement
         </div>
       </div>
       <Row style={styles.buttons}>
-        <IconButton icon="remove" label="Zoom out" disabled={zoom === 1} onPress={() => setZoom(zoom - 1)} />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          repeats
+          disabled={zoom === 1}
+          onPress={() => setZoom(zoom - 1)}
+        />
         <IconButton
           icon="add"
           label="Zoom in"
+          repeats
           disabled={zoom === MAX_ZOOM}
           onPress={() => setZoom(zoom + 1)}
         />
