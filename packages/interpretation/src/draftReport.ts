@@ -1,13 +1,18 @@
-import type { Interpretation, Urgency } from '@steadwell/domain/labs';
+import { trendKeyOf } from '@steadwell/catalogue/biomarkers';
+import { byUrgency, type Finding, type Interpretation, isSameDay, type Urgency } from '@steadwell/domain/labs';
+import { daysBetween } from '@steadwell/domain/plan';
 
-import { assess } from './assess';
-import { explain } from './explain';
-import { findingOf } from './finding';
-import { historyOf, historyText } from './history';
+import { explain } from './drafting/explain';
+import type { DraftFinding } from './drafting/finding';
+import { leftOverFindings } from './drafting/leftOver';
+import { matchPatterns } from './drafting/matchPatterns';
+import { nextStepsOf, warningSignsOf } from './drafting/nextSteps';
+import { amountText, inParagraphs, inThePast } from './drafting/phrases';
+import { isUnjudged, leadingFindings, summarise } from './drafting/summary';
 import type { DraftInput } from './input';
-import { mostUrgent } from './meaning';
-import { summarise } from './summary';
-import { adviceFor } from './timing';
+import { type Report, reportOf } from './report/report';
+import type { Result } from './report/result';
+import { adviceFor, historyAdvice, NOTHING_JUDGED_ADVICE } from './timing';
 
 export interface ReportDraft {
   /** One for each row, in the rows' order. */
@@ -18,45 +23,95 @@ export interface ReportDraft {
   readonly interpretation: Interpretation;
   /** What the rules say, whatever the reviewer chose. */
   readonly suggestedUrgency: Urgency;
-  /** A flagged test is one that the rules don't know, and no urgency has been chosen. */
+  /** The rules can't weigh a result that may matter, and no urgency has been chosen. */
   readonly needsUrgencyChoice: boolean;
   /** An old sample has a same-day finding, which stands until the reviewer confirms the date. */
   readonly needsDateConfirmation: boolean;
 }
 
-const URGENCY_OF = {
-  harmless: 'none',
-  routine: 'routine',
-  soon: 'days',
-  today: 'today',
-  now: 'emergency',
-} as const;
+/** A sample from longer than this before its upload is history. */
+export const HISTORY_AFTER_DAYS = 90;
 
-/** Drafts a report's texts for a reviewer to check. */
+function byUrgencyOf(a: DraftFinding, b: DraftFinding): number {
+  return byUrgency(a.urgency, b.urgency);
+}
+
+function asHistory(finding: DraftFinding): DraftFinding {
+  return { ...finding, urgency: 'none', lead: inThePast(finding.lead), next: '', ask: [], warnings: [], retestWeeks: undefined };
+}
+
+/** A flagged test that the catalogue lacks or has in no such unit, or an answer that can't be placed to a test that can be an emergency. */
+function isUnweighed({ entry, row, outcome, words, value }: Result): boolean {
+  if (row.superseded) return false;
+  const isUnknown = !entry || (row.value !== null && value === null && !entry.inWords);
+  return isUnknown ? (row.flag ?? 'normal') !== 'normal' : outcome === 'unjudged' && words.positive?.urgency === 'emergency';
+}
+
+/** A printed row goes under the finding that took it, or else under one that took a value calculated from it. */
+function findingsByRow(findings: readonly DraftFinding[]): Map<number, DraftFinding> {
+  const places = (isCalculated: boolean): [number, DraftFinding][] =>
+    findings.flatMap((finding) =>
+      finding.results.filter(({ method }) => !!method === isCalculated).map(({ place }): [number, DraftFinding] => [place, finding]),
+    );
+  return new Map([...places(true).reverse(), ...places(false)]);
+}
+
+function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number, DraftFinding>): Finding[] {
+  const leading = leadingFindings(findings);
+  return findings.map((finding) => ({
+    id: finding.id,
+    title: finding.title,
+    rows: [...new Set(finding.results.map(({ place }) => place))].filter((place) => byRow.get(place) === finding),
+    outlook: inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
+    questions: [...finding.ask],
+    restsOn: [...new Map(finding.earlier.map((each) => [each.row, each])).values()].map(
+      ({ sampleDate, value, entry }) => ({ sampleDate, value, trendKey: trendKeyOf(entry) }),
+    ),
+  }));
+}
+
+function adviceOf(urgency: Urgency, [first]: readonly DraftFinding[], { person, results }: Report): string {
+  if (urgency === 'none' && results.some((result) => !result.method && isUnjudged(result))) return NOTHING_JUDGED_ADVICE;
+  const isForMaternity = isSameDay(urgency) ? first?.maternity : person.pregnancy?.stage === 'pregnant';
+  return adviceFor(urgency, isForMaternity ? 'maternity' : 'doctor');
+}
+
+/** Drafts what a report means, for a reviewer to check. */
 export function draftReport(input: DraftInput): ReportDraft {
-  const { rows, patient, sampleDate } = input;
-  const findings = rows.map(findingOf);
-  const assessments = findings.map((finding) => assess(finding, findings, patient));
-  const history = historyOf(input);
-  const isUrgent = assessments.some(({ urgency }) => urgency === 'now');
-  const suggestedUrgency = URGENCY_OF[mostUrgent(assessments.flatMap(({ urgency }) => urgency ?? []))];
-  const urgency = input.chosenUrgency ?? suggestedUrgency;
+  const { sampleDate, uploadDate = sampleDate, chosenUrgency = null } = input;
+  const report = reportOf(input);
+  const printed = report.results.slice(0, input.rows.length);
+  const matched = matchPatterns(report, input.dismissedFindings ?? []);
+  const found = [...matched, ...leftOverFindings(report, matched)].sort(byUrgencyOf);
+  const standing = found.filter(({ anchors }) => anchors.some(({ row }) => !row.superseded));
+
+  const isOld = daysBetween(sampleDate, uploadDate) > HISTORY_AFTER_DAYS;
+  const needsDateConfirmation = isOld && !input.sampleDateConfirmed && isSameDay(standing[0]?.urgency);
+  const countsAsOld = isOld && !needsDateConfirmation;
+  const suggestedUrgency = countsAsOld ? 'none' : (standing[0]?.urgency ?? 'none');
+  const urgency = chosenUrgency ?? suggestedUrgency;
+  const isHistory = urgency === 'none' && (countsAsOld || (printed.length > 0 && printed.every(({ row }) => row.superseded)));
+
+  const current = isHistory ? [] : standing;
+  const findings = [...current, ...found.filter((finding) => !current.includes(finding)).map(asHistory)];
+  const byRow = findingsByRow(findings);
+  const summary = summarise(printed, findings);
   return {
-    critical: findings.map(({ critical }) => critical),
+    explanations: printed.map((result) => explain(result, byRow.get(result.place), report, isHistory || !!result.row.superseded)),
+    critical: printed.map(({ place }) => report.results.some((result) => result.place === place && result.critical)),
+    summary: isHistory ? inThePast(summary) : summary,
     interpretation: {
       urgency,
-      advice: adviceFor(urgency, 'doctor'),
-      warningSigns: [],
-      findings: [],
-      nextSteps: [],
-      calculated: [],
+      advice: isHistory ? historyAdvice(sampleDate, found[0]?.urgency ?? 'none') : adviceOf(urgency, current, report),
+      warningSigns: warningSignsOf(current, urgency),
+      findings: published(findings, byRow),
+      nextSteps: nextStepsOf(current, urgency, report),
+      calculated: report.results.flatMap(({ key, name, row, method }) =>
+        key && method ? [{ id: key, name, result: amountText(row), note: method }] : [],
+      ),
     },
     suggestedUrgency,
-    needsUrgencyChoice: false,
-    needsDateConfirmation: false,
-    explanations: assessments.map((result) =>
-      explain(result, patient, historyText(result, history, sampleDate), isUrgent),
-    ),
-    summary: summarise(assessments, patient),
+    needsUrgencyChoice: chosenUrgency === null && !countsAsOld && suggestedUrgency !== 'emergency' && printed.some(isUnweighed),
+    needsDateConfirmation,
   };
 }

@@ -1,4 +1,6 @@
+export { describeRules } from './describeRules';
 export { draftReport, type ReportDraft } from './draftReport';
 export type * from './input';
-export { keepsFacts } from './keepsFacts';
+export { isUsableRewording } from './rewording';
 export { timingsIn } from './timing';
+export { wholeText } from './wholeText';

@@ -80,6 +80,6 @@ export interface DraftInput extends EarlierReport {
   readonly sampleDateConfirmed?: boolean;
   /** The reviewer's choice, which every text then follows. */
   readonly chosenUrgency?: Urgency | null;
-  /** The ids of findings that the reviewer struck out. Their rows are then explained one by one. */
+  /** The ids of findings that the reviewer struck out. Their rows go to the next rule that fits. */
   readonly dismissedFindings?: readonly string[];
 }

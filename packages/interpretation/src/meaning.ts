@@ -1,11 +1,9 @@
 import type { BiomarkerId } from '@steadwell/catalogue/biomarkers';
-
-/** How soon a result should reach a clinician, least pressing first. */
-const URGENCIES = ['harmless', 'routine', 'soon', 'today', 'now'] as const;
-export type Urgency = (typeof URGENCIES)[number];
+import type { Urgency } from '@steadwell/domain/labs';
 
 /** What one outcome of a test tends to mean. */
 export interface Meaning {
+  /** Counts where the test has no severity band for that side. */
   readonly urgency: Urgency;
   /** Common reasons. A sentence that starts "In women," or "In men," is left out for the other sex. */
   readonly reasons: string;
@@ -34,16 +32,8 @@ function meaningWith(urgency: Urgency): (reasons: string, nextStep?: string) => 
   return (reasons, nextStep) => ({ urgency, reasons, nextStep });
 }
 
-export const harmless = meaningWith('harmless');
+export const harmless = meaningWith('none');
 export const routine = meaningWith('routine');
-export const soon = meaningWith('soon');
+export const soon = meaningWith('days');
 export const today = meaningWith('today');
-export const now = meaningWith('now');
-
-export function byUrgency(a: Urgency, b: Urgency): number {
-  return URGENCIES.indexOf(b) - URGENCIES.indexOf(a);
-}
-
-export function mostUrgent(urgencies: readonly Urgency[]): Urgency {
-  return [...urgencies].sort(byUrgency)[0] ?? 'harmless';
-}
+export const now = meaningWith('emergency');

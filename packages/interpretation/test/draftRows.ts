@@ -3,6 +3,7 @@ import { flagOf, type Comparator, type Flag } from '@steadwell/domain/labs';
 import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
 import {
   draftReport,
+  type DraftInput,
   type DraftRow,
   type EarlierReport,
   type PatientContext,
@@ -28,12 +29,14 @@ export function wordRow(printedName: string, text: string, flag: Flag | null): D
   return { ...numberRow(printedName, 0, ''), code, value: null, text, flag };
 }
 
-/** The draft for a sample of 15 June 2027. */
+export const SAMPLE_DATE = '2027-06-15';
+
 export function draftOf(
   rows: readonly DraftRow[],
   patient: Partial<PatientContext> = {},
   earlier: readonly EarlierReport[] = [],
+  review: Partial<DraftInput> = {},
 ): ReportDraft {
   const unsaid = { sex: null, ageYears: null, fasting: null, pregnant: null };
-  return draftReport({ rows, sampleDate: '2027-06-15', patient: { ...unsaid, ...patient }, earlier });
+  return draftReport({ rows, sampleDate: SAMPLE_DATE, patient: { ...unsaid, ...patient }, earlier, ...review });
 }

@@ -1,4 +1,4 @@
-import type { Comparator, Flag, UnitScale } from '@steadwell/domain/labs';
+import type { UnitScale } from '@steadwell/domain/labs';
 
 import { canonicalUnit, measuresOf } from '../units';
 import type { CatalogueEntry } from './entries';
@@ -6,13 +6,6 @@ import type { CatalogueEntry } from './entries';
 const STANDARD_DIGITS = 4;
 /** Enough to keep any printed value, and few enough to drop floating-point dust. */
 const EXACT_DIGITS = 12;
-
-export interface PrintedValue {
-  readonly value: number | null;
-  readonly comparator: Comparator | null;
-  readonly unit: string;
-  readonly flag: Flag | null;
-}
 
 /** Every unit of an entry, the standard one first. */
 export function scalesOf({ unit, otherUnits = {} }: CatalogueEntry): UnitScale[] {
@@ -68,18 +61,4 @@ export function isPlausible(entry: CatalogueEntry, value: number, unit: string):
   const [min, max] = entry.plausible;
   const standard = exactStandard(value, scale);
   return standard >= min && standard <= max;
-}
-
-/** The critical limit that a value reaches. With a comparator, all that the value could be must reach it. */
-export function criticalSide(
-  entry: CatalogueEntry,
-  { value, comparator, unit, flag }: PrintedValue,
-): 'low' | 'high' | null {
-  if (entry.criticalWhenRaised && (flag === 'high' || flag === 'abnormal')) return 'high';
-  const scale = entry.critical && scaleOf(entry, unit);
-  if (!scale || value === null) return null;
-  const { low = -Infinity, high = Infinity } = entry.critical;
-  const standard = exactStandard(value, scale);
-  if (standard <= low && !comparator?.startsWith('>')) return 'low';
-  return standard >= high && !comparator?.startsWith('<') ? 'high' : null;
 }

@@ -26,10 +26,6 @@ export interface BiomarkerFacts<Id extends string = string> {
   readonly wholeNumbers?: boolean;
   /** A value outside these is more likely a misreading than a result. */
   readonly plausible?: readonly [min: number, max: number];
-  /** A value at or beyond either needs a clinician at once. */
-  readonly critical?: { readonly low?: number; readonly high?: number };
-  /** Assays differ too much for one critical limit, so the laboratory's own upper limit serves. */
-  readonly criticalWhenRaised?: true;
   /** Reference change values in percent, on the standard unit unless another is named. */
   readonly variation?: { readonly fall: number; readonly rise: number; readonly unit?: string };
   /** The id of the entry on whose trend line this one is drawn. */
@@ -37,13 +33,15 @@ export interface BiomarkerFacts<Id extends string = string> {
   readonly variant?: string;
   readonly keptApart?: KeptApartFamily;
   readonly domain?: HealthDomain;
+  /** The level of a medicine that the patient may still be taking. */
+  readonly isMedicine?: boolean;
   /** Usually reported in words. */
   readonly inWords?: boolean;
   /** The name is common to many specimens, as "Colour" is, so the report must say which. */
   readonly needsSpecimen?: boolean;
 }
 
-export interface Panel<Id extends string = string> {
+export interface Panel<Id extends string = string> extends Pick<BiomarkerFacts, 'isMedicine'> {
   readonly title: string;
   readonly specimen: Specimen;
   /** Not measured in urine or stool, so such a heading further up the page has no say. */

@@ -1,5 +1,5 @@
 export { analyteOf, trendKeyOf } from './analyte';
-export { allowedUnits, criticalSide, isPlausible, scaleOf, standardValue } from './convert';
+export { allowedUnits, isPlausible, scaleOf, standardValue } from './convert';
 export { CATALOGUE, entryByCode, type BiomarkerId, type CatalogueEntry } from './entries';
 export type { Specimen } from './entry';
 export { isBiomarkerName, matchBiomarker, unitsForName, type BiomarkerMatch } from './match';

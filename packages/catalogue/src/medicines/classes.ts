@@ -47,7 +47,7 @@ export const CLASSES = {
   glp1Agonist: { ingredients: /glutide$|enatide$|tirzepatide/, raises: ['lipase', 'amylase'], lowers: SUGAR },
   otherDiabetes: { ingredients: /gliptin$|glitazone$|acarbose/, lowers: SUGAR },
   reninBlocker: {
-    ingredients: /...pril$|sartan$|aliskiren/,
+    ingredients: /...pril$|sartan$|aliskiren|ace inhibitor/,
     raises: ['potassium', ...KIDNEY_WASTE],
     lowers: ['egfr', 'sodium', 'albuminCreatinineRatio'],
   },
@@ -70,7 +70,7 @@ export const CLASSES = {
   potassiumLowering: { ingredients: /patiromer|zirconium|fludrocortisone|liquorice/, lowers: ['potassium'] },
   nsaid: {
     ingredients:
-      /profen$|fenac$|oxicam$|coxib$|naproxen|indometh?acin|ketorolac|etodolac|mefenamic|nabumetone|sulindac|oxaprozin|diflunisal|nimesulide/,
+      /profen$|fenac$|oxicam$|coxib$|naproxen|indometh?acin|ketorolac|etodolac|mefenamic|nabumetone|sulindac|oxaprozin|diflunisal|nimesulide|^nsaid$/,
     raises: ['potassium', ...KIDNEY_WASTE, 'calprotectin'],
     lowers: ['egfr', 'haemoglobin'],
     oftenLocal: true,
@@ -195,7 +195,8 @@ export const CLASSES = {
     lowers: ['egfr'],
     oftenLocal: true,
   },
-  warfarinBoosting: {
+  /** They slow the breakdown of warfarin, statins and transplant medicines. */
+  interacting: {
     ingredients:
       /(?:clari|ery)thromycin|floxacin$|metronidazole|(?:flu|mi|vori)conazole|sulfamethoxazole|amiodarone/,
   },

@@ -1,7 +1,7 @@
 import { foldText, memoizeByText } from '@steadwell/domain/text';
 
 import { CLASSES, type ClassFacts, type MedicineClass } from './classes';
-import { ingredientsOf } from './ingredients';
+import { ingredientsOf, knownIngredients } from './ingredients';
 
 const LOCAL_FORM =
   /\b(?:cream|ointment|gel|emulgel|lotion|drops?|shampoo|topical|inhaler|inhaled|nasal|spray)\b/;
@@ -37,4 +37,9 @@ export function movesTrend(typed: string, trendKey: string): boolean {
     ({ medicineClass }) =>
       classMoves(medicineClass, trendKey, 'raises') || classMoves(medicineClass, trendKey, 'lowers'),
   );
+}
+
+export function ingredientsByClass(): Map<MedicineClass, string[]> {
+  const ingredients = knownIngredients();
+  return new Map(CLASS_IDS.map((id) => [id, ingredients.filter((name) => factsOf(id).ingredients.test(name))]));
 }

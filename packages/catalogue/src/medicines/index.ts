@@ -1,4 +1,4 @@
 export type { MedicineClass } from './classes';
-export { classesOf, classMoves, movesTrend, type ClassedIngredient } from './effects';
+export { classesOf, classMoves, ingredientsByClass, movesTrend, type ClassedIngredient } from './effects';
 export { ingredientsOf, sharedIngredients } from './ingredients';
 export { suggestDrugs } from './suggestDrugs';

@@ -85,3 +85,7 @@ export const ingredientsOf = memoizeByText((typed): readonly string[] => {
 export function sharedIngredients(a: string, b: string): string[] {
   return ingredientsOf(a).filter((ingredient) => ingredientsOf(b).includes(ingredient));
 }
+
+export function knownIngredients(): string[] {
+  return [...new Set([...(builtIndex ??= buildIndex()).values()].flat())].sort();
+}

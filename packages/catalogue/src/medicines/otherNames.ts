@@ -1,5 +1,7 @@
 /** An ingredient, or several joined by `/`, with its other generic names, its salts and what patients call it. */
 export const OTHER_NAMES: Readonly<Record<string, readonly string[]>> = {
+  'ace inhibitor': ['acei'],
+  nsaid: ['anti-inflammatory'],
   aciclovir: ['acyclovir'],
   adrenaline: ['epinephrine'],
   alendronate: ['alendronic acid'],
@@ -47,6 +49,7 @@ export const OTHER_NAMES: Readonly<Record<string, readonly string[]>> = {
   salbutamol: ['albuterol'],
   senna: ['sennosides'],
   statin: [],
+  'sulfamethoxazole/trimethoprim': ['co-trimoxazole', 'cotrimoxazole', 'tmp-smx'],
   steroid: [],
   'anabolic steroid': [],
   testosterone: ['trt'],

@@ -48,6 +48,11 @@ describe('the pace of a change', () => {
     expect(movementOf(every(days, values))).toMatchObject({ pace, direction });
   });
 
+  it('sees a slow drift through the noise of frequent tests', () => {
+    const values = Array.from({ length: 40 }, (_, month) => 82 - month * 0.9 + [2, -2, -1, 2, 0][month % 5]);
+    expect(movementOf(every(30, values))).toMatchObject({ pace: 'drifting', direction: 'falling' });
+  });
+
   it('starts a drift where the results turned', () => {
     const points = every(365, [70, 95, 87, 79, 71]);
     expect(movementOf(points).from).toBe(points[1]);

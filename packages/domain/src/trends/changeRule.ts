@@ -7,8 +7,8 @@ import { convert, isSameScale } from './convert';
 
 const SUDDEN_WITHIN_DAYS = 90;
 const DRIFT = { results: 3, days: 90 };
-/** A step against a drift that is under this share of the usual variation doesn't end it. */
-const WOBBLE_SHARE = 0.25;
+/** A swing against a drift that is under this share of the usual variation doesn't end it. */
+const WOBBLE_SHARE = 0.5;
 /** Where one step or the early half makes more than this share of the whole, it was a jump, or it has ended. */
 const JUMP_SHARE = 0.8;
 
@@ -109,7 +109,7 @@ function driftTo<Point extends DatedResult>(
     const total = walked.total + step * sign;
     walked = { from, total, largest: Math.max(walked.largest, step * sign), results: totals.push(total) };
     if (total > start.total) start = walked;
-    else if (total < start.total - WOBBLE_SHARE || walked.results > start.results + 1) break;
+    else if (total < start.total - WOBBLE_SHARE) break;
   }
   const { from, total, largest, results } = start;
   const earlyHalf = total - (totals[Math.floor(results / 2)] ?? 0);

@@ -100,7 +100,7 @@ export const AUTOANTIBODIES_WORDS = {
   mitochondrialAntibodies: {
     about: 'These antibodies are linked to an immune condition of the small bile ducts.',
     negative: harmless('Having little or none is the usual result.'),
-    positive: soon(
+    positive: routine(
       'They are seen in primary biliary cholangitis, which treatment slows well.',
       'They need to be read with your liver tests.',
     ),

@@ -37,7 +37,7 @@ export const BLOOD_INFECTIONS_WORDS = {
     about: 'This looks in your blood for the parasite that causes malaria.',
     negative: harmless('None was found. One test can miss it, so it is repeated while a fever lasts.'),
     positive: now(
-      'Malaria can get much worse within hours. Quick treatment cures it.',
+      'The parasite is passed on by mosquitoes, and can show months after a trip.',
       'Say where you have travelled, and when.',
     ),
   },

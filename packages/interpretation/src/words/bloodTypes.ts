@@ -43,14 +43,14 @@ export const BLOOD_TYPES_WORDS = {
   haemoglobinS: {
     about: 'Haemoglobin S is the form of haemoglobin made by the sickle cell gene.',
     low: harmless('Most people have none at all.'),
-    high: soon(
+    high: routine(
       'It is found in healthy carriers as well as in sickle cell disease. The amount helps to tell them apart.',
       'Ask what it means for you and your family.',
     ),
   },
   g6pd: {
     about: 'G6PD is an enzyme that protects red blood cells from damage.',
-    low: soon(
+    low: routine(
       'A low level runs in families. Most people feel fine, but broad beans and some medicines can harm their red cells.',
       'Mention it before you start any new medicine.',
     ),

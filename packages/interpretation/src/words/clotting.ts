@@ -21,7 +21,7 @@ export const CLOTTING_WORDS = {
     about: 'INR compares how long your blood takes to clot with the usual time.',
     low: routine(
       'This is harmless if you take no blood thinner. On warfarin, it means less protection from clots.',
-      'If you take warfarin, tell your clinic today.',
+      'If you take warfarin, tell your clinic.',
     ),
     high: soon(
       'Warfarin is meant to raise it, and then your own target applies. Liver trouble or a lack of vitamin K can also raise it.',
@@ -40,7 +40,7 @@ export const CLOTTING_WORDS = {
   thrombinTime: {
     about: 'This times the last step of making a blood clot.',
     low: harmless('A quick time is rarely a concern.'),
-    high: soon(
+    high: routine(
       'Some blood thinners slow it a great deal. So does a lack of the clotting protein fibrinogen.',
       'Mention any blood thinner or easy bleeding.',
     ),
@@ -63,7 +63,7 @@ export const CLOTTING_WORDS = {
       'Age, infection, injury and surgery all raise it. So can a clot, and this test can’t tell which.',
       'Call emergency services if you have chest pain or are short of breath.',
     ),
-    caveat: 'Still get care at once for chest pain, trouble breathing or a swollen leg.',
+    caveat: 'Still get care at once if you have chest pain, trouble breathing or a swollen leg.',
   },
   dDimerDdu: {
     about: 'D-dimer is a small piece of protein that is set free as a blood clot dissolves.',
@@ -72,11 +72,11 @@ export const CLOTTING_WORDS = {
       'Age, infection, injury and surgery all raise it. So can a clot, and this test can’t tell which.',
       'Call emergency services if you have chest pain or are short of breath.',
     ),
-    caveat: 'Still get care at once for chest pain, trouble breathing or a swollen leg.',
+    caveat: 'Still get care at once if you have chest pain, trouble breathing or a swollen leg.',
   },
   antithrombin: {
     about: 'Antithrombin is one of your body’s own brakes on clotting.',
-    low: soon(
+    low: routine(
       'Heparin, a recent clot, and liver or kidney trouble can lower it. A lack that runs in families makes clots more likely.',
       'It needs a repeat test before it means anything lasting.',
     ),
@@ -84,7 +84,7 @@ export const CLOTTING_WORDS = {
   },
   proteinC: {
     about: 'Protein C helps to stop your blood from clotting too much.',
-    low: soon(
+    low: routine(
       'Warfarin, a lack of vitamin K and liver trouble can lower it. A lack that runs in families makes clots more likely.',
       'Mention any clots in you or your family.',
     ),
@@ -92,7 +92,7 @@ export const CLOTTING_WORDS = {
   },
   proteinS: {
     about: 'Protein S works with protein C to keep clotting in check.',
-    low: soon(
+    low: routine(
       'Warfarin, oestrogen and a recent illness can lower it. A lack that runs in families makes clots more likely.',
       'Mention any clots in you or your family.',
     ),

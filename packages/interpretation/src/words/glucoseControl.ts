@@ -44,7 +44,7 @@ export const GLUCOSE_CONTROL_WORDS = {
   },
   cPeptide: {
     about: 'C-peptide shows how much insulin your own pancreas makes.',
-    low: soon(
+    low: routine(
       'It falls after a long fast, with insulin treatment, or when the pancreas makes little.',
       'It needs to be read with your blood sugar.',
     ),

@@ -44,7 +44,7 @@ export const IMMUNITY_WORDS = {
   },
   c3: {
     about: 'C3 is a protein that helps your immune system clear germs.',
-    low: soon(
+    low: routine(
       'It gets used when the immune system is very active, as in lupus or some kidney conditions. Liver trouble can also lower it.',
     ),
     high: routine('It rises with any inflammation, and with extra weight. On its own, it rarely matters.'),
@@ -75,10 +75,10 @@ export const IMMUNITY_WORDS = {
   },
   kappaLambdaRatio: {
     about: 'This checks the balance between two kinds of antibody piece, kappa and lambda.',
-    low: soon(
+    low: routine(
       'One group of marrow cells may be making extra lambda. This is often mild, but it needs a closer look.',
     ),
-    high: soon(
+    high: routine(
       'Slow kidneys can shift it a little. A larger shift can mean one group of marrow cells makes extra kappa.',
     ),
   },
@@ -92,7 +92,7 @@ export const IMMUNITY_WORDS = {
   },
   cd4Percent: {
     about: 'This is the share of your lymphocytes that are CD4 helper cells.',
-    low: soon(
+    low: routine(
       'Some viruses and immune medicines lower it.',
       'It is best read with the count and your earlier results.',
     ),

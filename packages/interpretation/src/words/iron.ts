@@ -1,4 +1,4 @@
-import { routine, soon, type PanelWords } from '../meaning';
+import { routine, type PanelWords } from '../meaning';
 
 export const IRON_WORDS = {
   ferritin: {
@@ -78,7 +78,7 @@ export const IRON_WORDS = {
   },
   haptoglobin: {
     about: 'Haptoglobin is a protein that catches haemoglobin from broken red cells.',
-    low: soon(
+    low: routine(
       'It gets used when red cells wear out early. Liver trouble, long runs and family traits can also lower it.',
       'It needs to be read with your blood count.',
     ),

@@ -45,7 +45,7 @@ export const KIDNEY_WASTE_WORDS = {
   },
   creatinineClearance: {
     about: 'This uses a timed urine sample to measure how fast your kidneys clean your blood.',
-    low: soon(
+    low: routine(
       'Missing some urine during the collection is a common reason. It can also mean the kidneys filter more slowly.',
       'Say so if any urine was missed.',
     ),
@@ -53,7 +53,7 @@ export const KIDNEY_WASTE_WORDS = {
   },
   cockcroftGault: {
     about: 'This estimates kidney filtering from your creatinine, age and weight.',
-    low: soon(
+    low: routine(
       'It falls with age and low body weight, and when the kidneys slow.',
       'Ask whether your medicines still suit your kidneys.',
     ),

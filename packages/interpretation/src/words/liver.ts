@@ -2,7 +2,7 @@ import { harmless, routine, soon, today, type PanelWords } from '../meaning';
 
 export const LIVER_WORDS = {
   alt: {
-    about: 'ALT is an enzyme that leaks into the blood when liver cells are irritated.',
+    about: 'ALT is an enzyme found mostly in your liver cells.',
     low: harmless('A low level is rarely a concern for the liver.'),
     high: routine(
       'Fat in the liver, alcohol, medicines and viruses are common reasons. The liver often recovers once the cause is gone.',
@@ -18,7 +18,7 @@ export const LIVER_WORDS = {
     ),
   },
   alp: {
-    about: 'ALP is an enzyme that comes mostly from your bones and bile ducts.',
+    about: 'ALP is an enzyme that comes mostly from your bones and liver.',
     low: routine(
       'This is often harmless. A lack of zinc or magnesium, a slow thyroid or a rare bone trait can lower it.',
       'It only needs a closer look if it stays low.',
@@ -29,7 +29,7 @@ export const LIVER_WORDS = {
     ),
   },
   ggt: {
-    about: 'Gamma-GT is an enzyme from your liver and bile ducts.',
+    about: 'Gamma-GT is an enzyme that your liver makes.',
     low: harmless('A low level is not a concern for the liver.'),
     high: routine(
       'Alcohol, fat in the liver and some medicines are common reasons. It also rises when bile drains slowly.',

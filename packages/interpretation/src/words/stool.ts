@@ -1,4 +1,4 @@
-import { harmless, soon, today, type PanelWords } from '../meaning';
+import { harmless, routine, soon, today, type PanelWords } from '../meaning';
 
 export const STOOL_WORDS = {
   occultBlood: {
@@ -31,7 +31,7 @@ export const STOOL_WORDS = {
   },
   elastase: {
     about: 'Elastase in stool shows whether your pancreas makes enough enzymes to digest food.',
-    low: soon(
+    low: routine(
       'The pancreas may be making too few. A watery sample can also read low.',
       'Mention any greasy stools or weight loss.',
     ),
@@ -40,7 +40,7 @@ export const STOOL_WORDS = {
   pyloriAntigen: {
     about: 'This looks in stool for H. pylori, a germ that can cause stomach ulcers.',
     negative: harmless('The germ was not found. Recent antibiotics or stomach acid medicine can hide it.'),
-    positive: soon(
+    positive: routine(
       'It points to a current infection. This is common, and a course of treatment mostly clears it.',
     ),
   },

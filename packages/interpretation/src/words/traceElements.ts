@@ -24,7 +24,7 @@ export const TRACE_ELEMENTS_WORDS = {
   },
   caeruloplasmin: {
     about: 'This is the protein that carries most of the copper in your blood.',
-    low: soon(
+    low: routine(
       'A lack of copper or liver trouble can lower it. Rarely, an inherited copper condition is the reason.',
       'A urine copper test can help explain it.',
     ),
@@ -52,7 +52,7 @@ export const TRACE_ELEMENTS_WORDS = {
   mercury: {
     about: 'Mercury is a metal that gets into the body mostly through food.',
     low: harmless('The less there is, the better.'),
-    high: soon(
+    high: routine(
       'Large fish such as tuna and swordfish are the usual source. Some jobs and skin creams are others.',
       'Mention how often you eat fish, and any tingling or shaking.',
     ),

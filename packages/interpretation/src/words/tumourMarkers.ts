@@ -19,7 +19,7 @@ export const TUMOUR_MARKERS_WORDS = {
   },
   freePsaPercent: {
     about: 'This is the share of your PSA that floats free. It helps to make sense of a borderline PSA.',
-    low: soon(
+    low: routine(
       'A small share matters only when total PSA is raised. Then it makes a closer look at the prostate worthwhile.',
     ),
     high: harmless('A large share leans towards harmless growth of the prostate.'),
@@ -71,7 +71,7 @@ export const TUMOUR_MARKERS_WORDS = {
   beta2Microglobulin: {
     about: 'This is a small protein that immune cells shed and your kidneys clear.',
     low: harmless('A low level is not a concern.'),
-    high: soon(
+    high: routine(
       'Slow kidneys, infection and inflammation raise it. So do some blood conditions.',
       'It needs to be read with your kidney results.',
     ),

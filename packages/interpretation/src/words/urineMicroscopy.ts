@@ -20,7 +20,7 @@ export const URINE_MICROSCOPY_WORDS = {
   urineRedCells: {
     about: 'This is how many red blood cells were seen in your urine under a microscope.',
     low: harmless('Few or none is the usual finding.'),
-    high: soon(
+    high: routine(
       'An infection, a stone or hard exercise can cause it. In women, a period is a common reason. If it stays, the kidneys and bladder need a check.',
       'Ask about a repeat test.',
     ),
@@ -28,7 +28,7 @@ export const URINE_MICROSCOPY_WORDS = {
   urineRedCellCount: {
     about: 'This counts the red blood cells in a set amount of your urine.',
     low: harmless('Few or none is the usual finding.'),
-    high: soon(
+    high: routine(
       'An infection, a stone or hard exercise can cause it. In women, a period is a common reason. If it stays, the kidneys and bladder need a check.',
       'Ask about a repeat test.',
     ),

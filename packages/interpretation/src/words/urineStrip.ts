@@ -6,7 +6,7 @@ export const URINE_STRIP_WORDS = {
     negative: harmless('Any shade from pale straw to amber is usual.'),
     positive: routine(
       'Foods, vitamins and medicines can all tint it. Red or brown can also come from blood or bile.',
-      'Get it checked within days if it stays red or brown.',
+      'Get it checked if it stays red or brown.',
     ),
   },
   urineAppearance: {

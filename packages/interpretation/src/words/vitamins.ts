@@ -64,7 +64,7 @@ export const VITAMINS_WORDS = {
   methylmalonicAcid: {
     about: 'This acid collects when your cells are short of vitamin B12.',
     low: harmless('It suggests that your cells get enough vitamin B12.'),
-    high: soon(
+    high: routine(
       'A lack of vitamin B12 is the usual reason. Slow kidneys can also raise it.',
       'Mention any tingling, numbness or memory trouble.',
     ),

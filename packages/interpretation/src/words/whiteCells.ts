@@ -2,7 +2,7 @@ import { harmless, routine, soon, type PanelWords } from '../meaning';
 
 export const WHITE_CELLS_WORDS = {
   whiteCells: {
-    about: 'White blood cells fight infection. This is the count of all types together.',
+    about: 'White blood cells are your body’s defence. This is the count of all types together.',
     low: soon(
       'A recent virus is a common reason, and some medicines lower it. Some healthy people always have a low count.',
       'A repeat count shows if it recovers. Get care the same day if you have a fever.',

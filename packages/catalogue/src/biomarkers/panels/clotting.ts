@@ -63,7 +63,6 @@ export const CLOTTING = definePanel({
       ],
       unit: '',
       plausible: [0.5, 20],
-      critical: { high: 5 },
       keptApart: 'prothrombin',
     },
     {

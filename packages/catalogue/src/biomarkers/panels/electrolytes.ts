@@ -13,7 +13,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mEq/L': 1 },
       plausible: [95, 200],
-      critical: { low: 125, high: 150 },
       variation: { fall: 3.3, rise: 3.4 },
     },
     {
@@ -25,7 +24,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mEq/L': 1 },
       plausible: [1, 12],
-      critical: { low: 2.8, high: 6 },
       variation: { fall: 15.3, rise: 18.1 },
     },
     {
@@ -48,7 +46,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mEq/L': 1 },
       plausible: [2, 65],
-      critical: { low: 13, high: 40 },
       variation: { fall: 15.9, rise: 18.8 },
     },
     {
@@ -77,7 +74,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.2495, 'mg/L': 0.02495, 'mEq/L': 0.5 },
       plausible: [0.8, 5.5],
-      critical: { low: 1.8, high: 3 },
       variation: { fall: 6.4, rise: 6.9 },
       keptApart: 'calcium',
     },
@@ -91,7 +87,6 @@ export const ELECTROLYTES = definePanel({
       otherUnits: { 'mg/dL': 0.2495, 'mg/L': 0.02495 },
       plausible: [0.8, 5.5],
       variation: { fall: 6.4, rise: 6.9 },
-      critical: { low: 1.8, high: 3 },
     },
     {
       id: 'ionisedCalcium',
@@ -126,7 +121,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.323, 'mg/L': 0.0323 },
       plausible: [0.05, 7],
-      critical: { low: 0.35, high: 3 },
       variation: { fall: 23.8, rise: 31.2 },
     },
     {
@@ -138,7 +132,6 @@ export const ELECTROLYTES = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.4114, 'mg/L': 0.04114, 'mEq/L': 0.5 },
       plausible: [0.1, 6],
-      critical: { low: 0.4, high: 2 },
     },
     {
       id: 'osmolality',

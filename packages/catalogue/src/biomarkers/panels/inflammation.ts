@@ -14,7 +14,6 @@ export const INFLAMMATION = definePanel({
       unit: 'mg/L',
       otherUnits: { 'mg/dL': 10 },
       plausible: [0, 700],
-      critical: { high: 300 },
       variation: { fall: 77.8, rise: 349.6 },
     },
     {
@@ -35,7 +34,6 @@ export const INFLAMMATION = definePanel({
       unit: 'mg/L',
       otherUnits: { 'mg/dL': 10 },
       plausible: [0, 700],
-      critical: { high: 300 },
       variation: { fall: 77.8, rise: 349.6 },
       trendWith: 'crp',
       variant: 'high sensitivity',

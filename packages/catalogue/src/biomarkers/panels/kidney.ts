@@ -16,7 +16,6 @@ export const KIDNEY = definePanel({
       unit: 'µmol/L',
       otherUnits: { 'mg/dL': 88.4, 'mg/L': 8.84 },
       plausible: [8, 2500],
-      critical: { high: 200 },
       variation: { fall: 17.9, rise: 21.8 },
     },
     {

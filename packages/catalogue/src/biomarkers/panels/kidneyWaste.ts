@@ -13,7 +13,6 @@ export const KIDNEY_WASTE = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.1665, 'g/L': 16.65 },
       plausible: [0.3, 120],
-      critical: { high: 30 },
       variation: { fall: 39.8, rise: 66.2 },
     },
     {
@@ -38,7 +37,6 @@ export const KIDNEY_WASTE = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.357 },
       plausible: [0.3, 120],
-      critical: { high: 30 },
       variation: { fall: 39.8, rise: 66.2 },
       trendWith: 'urea',
       variant: 'urea nitrogen',

@@ -122,7 +122,6 @@ export const LIPIDS = definePanel({
       unit: 'mmol/L',
       otherUnits: { 'mg/dL': 0.01129, 'g/L': 1.129 },
       plausible: [0.1, 120],
-      critical: { high: 12 },
       variation: { fall: 51.1, rise: 104.7 },
       domain: 'cardio',
     },

@@ -28,7 +28,6 @@ export const LIVER = definePanel({
       unit: 'U/L',
       otherUnits: { 'µkat/L': 60 },
       plausible: [1, 15000],
-      critical: { high: 525 },
       variation: { fall: 37.6, rise: 60.2 },
       domain: 'metabolic',
     },
@@ -55,7 +54,6 @@ export const LIVER = definePanel({
       unit: 'U/L',
       otherUnits: { 'µkat/L': 60 },
       plausible: [1, 20000],
-      critical: { high: 600 },
       variation: { fall: 32, rise: 47.1 },
     },
     {

@@ -3,6 +3,7 @@ import { definePanel } from '../entry';
 export const MEDICINE_LEVELS = definePanel({
   title: 'Medicine levels',
   specimen: 'blood',
+  isMedicine: true,
   entries: [
     {
       id: 'lithium',

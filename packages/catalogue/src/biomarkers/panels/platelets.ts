@@ -25,7 +25,6 @@ export const PLATELETS = definePanel({
       unit: '10^9/L',
       otherUnits: { '10^3/µL': 1, '/µL': 0.001, 'lakh/µL': 100 },
       plausible: [2, 3000],
-      critical: { low: 50, high: 1000 },
       variation: { fall: 19.7, rise: 24.5 },
     },
     {

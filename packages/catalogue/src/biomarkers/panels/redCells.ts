@@ -14,7 +14,6 @@ export const RED_CELLS = definePanel({
       unit: 'g/L',
       otherUnits: { 'g/dL': 10, 'mmol/L': 16.1 },
       plausible: [20, 260],
-      critical: { low: 80, high: 200 },
       variation: { fall: 7.9, rise: 8.6 },
     },
     {

@@ -92,7 +92,6 @@ export const WHITE_CELLS = definePanel({
       unit: '10^9/L',
       otherUnits: { '10^3/µL': 1, '/µL': 0.001 },
       plausible: [0.05, 500],
-      critical: { low: 1, high: 25 },
       variation: { fall: 31.4, rise: 45.8 },
     },
     {
@@ -114,7 +113,6 @@ export const WHITE_CELLS = definePanel({
       unit: '10^9/L',
       otherUnits: { '10^3/µL': 1, '/µL': 0.001 },
       plausible: [0, 200],
-      critical: { low: 1, high: 30 },
       variation: { fall: 42.6, rise: 74.3 },
       keptApart: 'neutrophils',
     },

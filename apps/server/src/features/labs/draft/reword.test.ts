@@ -10,7 +10,7 @@ import { HIGH_GLUCOSE, submitRows } from '../../../../test/support/labs';
 import { reword } from './reword';
 
 const friendly = (text) => `In plain words: ${text}`;
-let requests, answer;
+let requests, answer, finishReason;
 
 // A stand-in for an OpenAI-compatible server. An answer of undefined never comes.
 const model = createServer(async (request, response) => {
@@ -18,7 +18,7 @@ const model = createServer(async (request, response) => {
   requests.push({ url: request.url, ...body });
   const content = answer(body.messages.at(-1).content);
   if (content !== undefined)
-    response.end(JSON.stringify({ choices: [{ message: { role: 'assistant', content } }] }));
+    response.end(JSON.stringify({ choices: [{ finish_reason: finishReason, message: { role: 'assistant', content } }] }));
 });
 await once(model.listen(0, '127.0.0.1'), 'listening');
 const origin = `http://127.0.0.1:${model.address().port}`;
@@ -33,6 +33,7 @@ const reworded = (draft, options?) =>
 beforeEach(() => {
   requests = [];
   answer = friendly;
+  finishReason = 'stop';
 });
 afterAll(() => {
   model.closeAllConnections();
@@ -72,6 +73,9 @@ describe('rewording by a language model', () => {
   it.each([
     ['changes a number', (text) => text.replace('7.1', '7.7')],
     ['changes a direction', (text) => text.replace(/above|high/g, 'below')],
+    ['ends in the middle of a sentence', (text) => text.slice(0, -12)],
+    ['has Markdown', (text) => text.replace('Glucose', '**Glucose**')],
+    ['shows the model’s thinking', (text) => `<think>Be kind.</think> ${text}`],
     ['is empty', () => ''],
     ['is no text', () => ({ refusal: true })],
   ])('leaves the draft when the reply %s', async (_fault, faultyAnswer) => {
@@ -80,6 +84,12 @@ describe('rewording by a language model', () => {
 
     expect((await reworded(draft)).rows).toEqual(draft.rows);
     expect(requests).not.toEqual([]);
+  });
+
+  it('leaves the draft when the server says that the reply was cut off', async () => {
+    const draft = aDraft({});
+    finishReason = 'length';
+    expect(await reworded(draft)).toEqual(draft);
   });
 
   it('leaves the draft when no reply comes in time', async () => {

@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { isOutOfRange } from '@steadwell/domain/labs';
-import { keepsFacts } from '@steadwell/interpretation';
+import { isUsableRewording } from '@steadwell/interpretation';
 import { z } from 'zod';
 
 import type { Draft, Row } from './draft';
@@ -21,7 +21,9 @@ const INSTRUCTION =
   'Add nothing: no diagnosis and no dosing advice. Answer with the note alone.';
 
 const replySchema = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string().trim().min(1).max(4000) }) })),
+  choices: z.array(z.object({
+// Any other reason means that the reply was cut off or filtered.
+finish_reason: z.literal('stop').nullish(), message: z.object({ content: z.string().trim().min(1).max(4000) }) })),
 });
 
 const logger = new Logger('Rewording');
@@ -64,7 +66,7 @@ function textsToSend({ summary, rows }: Draft): string[] {
   return [summary.text, ...explanations];
 }
 
-/** A reply that fails, comes too late, or changes a number or a direction leaves the text as drafted. */
+/** A reply that fails, comes too late, is not whole plain prose, or changes a fact leaves the text as drafted. */
 export async function reword(draft: Draft, model: LanguageModel, stopping: AbortSignal): Promise<Draft> {
   const timeUp = AbortSignal.timeout(model.timeLimitMs);
   const texts = new Set(textsToSend(draft));
@@ -75,7 +77,7 @@ export async function reword(draft: Draft, model: LanguageModel, stopping: Abort
   async function askInTurn(): Promise<void> {
     for (const text of waiting) {
       const reply = await ask(model, text, AbortSignal.any([timeUp, stopping])).catch(() => null);
-      if (reply !== null && keepsFacts(text, reply)) accepted.set(text, reply);
+      if (reply !== null && isUsableRewording(text, reply)) accepted.set(text, reply);
     }
   }
   await Promise.all(Array.from({ length: PARALLEL_REQUESTS }, askInTurn));

@@ -1,0 +1,26 @@
+import type { Urgency } from '@steadwell/domain/labs';
+
+import type { Medicine } from '../person/person';
+import type { EarlierResult } from '../report/history';
+import type { Result } from '../report/result';
+
+/** A finding with all that the draft's texts are made from. */
+export interface DraftFinding {
+  readonly id: string;
+  readonly title: string;
+  readonly urgency: Urgency;
+  /** The results that it is about. */
+  readonly anchors: readonly Result[];
+  /** Those, and the ones that it accounts for. */
+  readonly results: readonly Result[];
+  readonly lead: string;
+  /** What its main row says in place of the test's general causes. Null where those stand. */
+  readonly rowLead: string | null;
+  readonly next: string;
+  readonly ask: readonly string[];
+  readonly warnings: readonly string[];
+  readonly suspects: readonly Medicine[];
+  readonly earlier: readonly EarlierResult[];
+  readonly retestWeeks?: number;
+  readonly maternity?: boolean;
+}

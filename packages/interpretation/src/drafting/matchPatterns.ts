@@ -1,0 +1,91 @@
+import { isAtLeast, isSameDay, mostUrgent, type Urgency } from '@steadwell/domain/labs';
+
+import { PATTERNS } from '../patterns';
+import type { Report } from '../report/report';
+import type { Result } from '../report/result';
+import { type Pattern, takes } from '../rules';
+import { all, type Match, merged } from '../rules/criterion';
+import type { Note } from '../rules/pattern';
+import { changeOf, dangersText, missedDosesText, wasTaken } from './context';
+import type { DraftFinding } from './finding';
+import { filled, inParagraphs, medicinesText } from './phrases';
+
+const UNKNOWN_MEDICINE = 'We don’t know every medicine on your list, so ask whether one could play a part.';
+const RULES = PATTERNS.map((pattern) => ({ pattern, conditions: all(...(pattern.when ?? [])) }));
+
+interface Candidate {
+  readonly pattern: Pattern;
+  readonly match: Match;
+  readonly notes: readonly (Note & { readonly match: Match })[];
+  /** Without that of its rows. */
+  readonly urgency: Urgency;
+}
+
+function candidatesIn(report: Report): Candidate[] {
+  return RULES.flatMap(({ pattern, conditions }) => {
+    const on = pattern.on.match(report);
+    const when = on && conditions.match(report);
+    if (!on || !when) return [];
+    const notes = (pattern.notes ?? []).flatMap((note) => {
+      const match = note.when.match(report);
+      return match ? [{ ...note, match }] : [];
+    });
+    const urgency = mostUrgent([pattern, ...notes].map((each) => each.urgency ?? pattern.settlesAs ?? 'none'));
+    return [{ pattern, match: { ...merged([on, when]), results: on.results }, notes, urgency }];
+  });
+}
+
+function findingOf({ pattern, match, notes, urgency }: Candidate, results: readonly Result[], report: Report): DraftFinding {
+  const { id, title, next, ask, warning, retestWeeks, maternity, settlesAs } = pattern;
+  const anchors = match.results;
+  const lead = filled(pattern.lead, match, report);
+  const noted = notes.map((note) => filled(note.text, note.match, report));
+  const suspects = takes(...(pattern.suspects ?? [])).match(report)?.medicines.filter(wasTaken) ?? [];
+  const told = [lead, ...noted].join(' ').toLowerCase();
+  const unnamed = suspects.filter(({ label }) => !told.includes(label.toLowerCase()));
+  const quotesEarlier = [{ text: pattern.lead, match }, ...notes].some(
+    (each) => each.text.includes('{was}') && each.match.earlier.length > 0,
+  );
+  const [change] = quotesEarlier ? [] : anchors.flatMap((anchor) => changeOf(anchor, report) ?? []);
+  return {
+    id, title, next, ask, retestWeeks, maternity, anchors, results, suspects,
+    urgency: settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]),
+    lead: inParagraphs([
+      [
+        lead,
+        dangersText(anchors, anchors),
+        ...noted,
+        unnamed.length > 0 && `Of your medicines, ${medicinesText(unnamed)} can cause this or add to it.`,
+        pattern.suspects && report.person.hasUnknownMedicine && UNKNOWN_MEDICINE,
+        anchors[0] && missedDosesText(anchors[0], report),
+        change?.text,
+        dangersText(results.filter((result) => !anchors.some(({ place }) => place === result.place)), []),
+      ],
+    ]),
+    // A row quotes no earlier value: the app sets it beside the one that is there now.
+    rowLead: filled(pattern.lead, { ...match, earlier: [] }, report),
+    warnings: warning ? [warning] : [],
+    earlier: [...merged([match, ...notes.map((note) => note.match)]).earlier, ...(change ? [change.from] : [])],
+  };
+}
+
+/** The patterns that a report shows, each with the rows that no pattern before it took. */
+export function matchPatterns(report: Report, dismissed: readonly string[]): DraftFinding[] {
+  const taken = new Set<Result>();
+  return candidatesIn(report)
+    .filter(({ pattern }) => !dismissed.includes(pattern.id))
+    .sort((a, b) => Number(isSameDay(b.urgency)) - Number(isSameDay(a.urgency)))
+    .flatMap((candidate) => {
+      const { explains = [], settlesAs } = candidate.pattern;
+      const anchors = candidate.match.results.filter((result) => !taken.has(result) && !(settlesAs && result.critical));
+      if (anchors.length === 0) return [];
+      const explained = explains
+        .flatMap((criterion) => criterion.match(report)?.results ?? [])
+        .filter((result) => !taken.has(result) && !(settlesAs && isAtLeast(result.urgency, 'days')))
+        // A finding that is history must not take a result that still stands.
+        .filter(({ row }) => row.superseded || anchors.some((anchor) => !anchor.row.superseded));
+      const results = [...new Set([...anchors, ...explained])];
+      for (const result of results) taken.add(result);
+      return [findingOf({ ...candidate, match: { ...candidate.match, results: anchors } }, results, report)];
+    });
+}

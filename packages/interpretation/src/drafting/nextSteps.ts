@@ -1,0 +1,85 @@
+import { isSameDay, type NextStep, type Urgency } from '@steadwell/domain/labs';
+
+import { dangerOf } from '../bands/dangers';
+import type { Person } from '../person/person';
+import type { Report } from '../report/report';
+import type { Result } from '../report/result';
+import type { DraftFinding } from './finding';
+import { medicinesText, namesText } from './phrases';
+
+const VISIT_IN_DAYS: Readonly<Partial<Record<Urgency, number>>> = { days: 2, routine: 14 };
+const SEEK_CARE = /^(?:Get emergency care|Get care at once|Call emergency services)/;
+const MAX_TITLE_CHARS = 80;
+const WEEKS_IN_MONTH = 4.33;
+
+function visit(urgency: Urgency): NextStep[] {
+  const inDays = VISIT_IN_DAYS[urgency];
+  if (inDays === undefined) return [];
+  const plan = { type: 'doctor_visit' as const, title: 'Talk over my lab results', inDays, trendKeys: [] };
+  return [{ id: 'visit', text: 'Book a visit, and bring this report.', plan }];
+}
+
+/** A draft never says to stop a medicine, only to ask first. */
+function askBeforeDose(sameDay: readonly DraftFinding[]): string[] {
+  const taken = sameDay.flatMap(({ suspects }) => suspects).filter(({ hasEnded }) => !hasEnded);
+  const toxic = sameDay
+    .flatMap(({ results }) => results)
+    .filter(({ outcome, entry, key }) => outcome === 'high' && (entry?.isMedicine || key === 'adjustedPhenytoin'))
+    .map(({ entry }) => ({ label: entry?.name.toLowerCase() ?? 'phenytoin' }))
+    .filter(({ label }) => !taken.some(({ ingredient }) => ingredient === label));
+  const medicines = [...toxic, ...taken];
+  return medicines.length > 0 ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}.`] : [];
+}
+
+function firstSteps(findings: readonly DraftFinding[], { pregnancy }: Person): NextStep[] {
+  const sameDay = findings.filter(({ urgency }) => isSameDay(urgency));
+  const saysPregnant = pregnancy && sameDay.length > 0 && !sameDay[0]?.maternity;
+  const texts = new Set([
+    ...askBeforeDose(sameDay),
+    ...sameDay.flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? [])),
+    ...(saysPregnant ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`] : []),
+    'Have this report with you when you call or go in.',
+  ]);
+  return [...texts].map((text, index) => ({ id: `first-${index + 1}`, text }));
+}
+
+function retests(findings: readonly DraftFinding[], printed: readonly Result[]): NextStep[] {
+  const byWeeks = new Map<number, Result[]>();
+  for (const { retestWeeks, anchors } of findings) {
+    const tests = anchors.flatMap(({ place }) => printed[place] ?? []).slice(0, 2);
+    if (retestWeeks) byWeeks.set(retestWeeks, [...(byWeeks.get(retestWeeks) ?? []), ...tests]);
+  }
+  return [...byWeeks]
+    .sort(([a], [b]) => a - b)
+    .map(([weeks, tests]) => {
+      const title = `Retest ${namesText(tests)}`;
+      const wait = weeks < 12 ? `${weeks} weeks` : `${Math.round(weeks / WEEKS_IN_MONTH)} months`;
+      return {
+        id: `retest-${weeks}`,
+        text: `${title}, usually after about ${wait}.`,
+        plan: {
+          type: 'examination',
+          title: title.length > MAX_TITLE_CHARS ? 'Repeat lab tests' : title,
+          inDays: weeks * 7,
+          trendKeys: [...new Set(tests.flatMap(({ key }) => key ?? []))],
+        },
+      };
+    });
+}
+
+/** Beside a same-day call, a visit or a later retest would read as leave to wait. */
+export function nextStepsOf(findings: readonly DraftFinding[], urgency: Urgency, { person, results }: Report): NextStep[] {
+  if (isSameDay(urgency)) return firstSteps(findings, person);
+  return [...visit(urgency), ...retests(findings, results)];
+}
+
+/** Beside a same-day call, only the signs of what caused it. */
+export function warningSignsOf(findings: readonly DraftFinding[], urgency: Urgency): string[] {
+  const signs = findings
+    .filter((finding) => !isSameDay(urgency) || isSameDay(finding.urgency))
+    .flatMap(({ results, warnings }) => [...results.flatMap((result) => dangerOf(result)?.warning ?? []), ...warnings]);
+  // In an emergency, care is needed anyway, and the signs only say how to get there.
+  return [...new Set(signs)]
+    .filter((sign) => !isSameDay(urgency) || !sign.includes('same day'))
+    .map((sign) => (urgency === 'emergency' ? sign.replace(SEEK_CARE, 'Call an ambulance') : sign));
+}

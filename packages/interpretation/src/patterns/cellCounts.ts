@@ -1,0 +1,33 @@
+import { aboveRange, agedUnder, all, any, atLeast, belowRange, child, CREATININE_RISING, critical, drifting, fell, given, has, high, improved, lasting, low, maternal, normal, not, note, outside, stable, takes, timesLimit, under, WARNINGS, type Pattern } from '../rules';
+import { BLEEDING_MEDICINES, CELL_SIZE, feverish, MARROW_MEDICINES, notAnaemic, WHITE_CELLS } from './shared';
+
+const SHARES = ['neutrophils', 'lymphocytes', 'monocytes', 'eosinophils', 'basophils', 'granulocytes', 'midCells'] as const;
+
+export const CELL_COUNTS: readonly Pattern[] = [
+  { id: 'usual-low-neutrophils', title: 'A neutrophil count that is low by nature', on: belowRange('neutrophils', 'whiteCells'), when: [any(has('a naturally low neutrophil count'), all(lasting(180, 'neutrophils'), stable('neutrophils'))), notAnaemic, not(low('platelets'), critical('neutrophils'))], explains: [belowRange('neutrophilsPercent'), aboveRange('lymphocytesPercent')], settlesAs: 'none',
+    lead: 'Your neutrophils are a little low, and that seems to be normal for you. It is common and harmless, most of all in people with African or Middle Eastern roots.', next: 'It needs no treatment.', ask: [], source: 'bsh' },
+  { id: 'neutropenia', title: 'Low neutrophils', on: low('neutrophils'), explains: [belowRange(...WHITE_CELLS), aboveRange('lymphocytesPercent')], lead: 'Your neutrophils are low (neutropenia). These are the white cells that fight bacteria.',
+    notes: [note(not(critical('neutrophils')), 'A mild dip often follows a virus, and some healthy people always have one.'), note(all(critical('neutrophils'), feverish), 'With a fever, this is treated as sepsis.', 'emergency')], suspects: MARROW_MEDICINES,
+    next: 'The count is repeated, with a blood film.', ask: ['Could a medicine be the cause?'], warning: 'Get care the same day if you have a fever.', retestWeeks: 4, source: 'bsh' },
+  { id: 'eosinophilia', title: 'Raised eosinophils', on: high('eosinophils'), explains: [aboveRange('eosinophilsPercent', 'ige', 'whiteCells')], lead: 'Your eosinophils are raised. Allergies and asthma are the usual reasons. A new medicine or a parasite picked up abroad can also do it.',
+    notes: [note(all(has('allergies'), under('eosinophils', 1.5)), 'A mild rise fits the condition that you listed.'), note(atLeast('eosinophils', 1.5), 'If they stay this high, they can harm the heart, lungs or nerves.'), note(all(atLeast('eosinophils', 1.5), any(timesLimit(2, 'alt'), CREATININE_RISING)), 'With strain on the liver or kidneys, this is seen in a serious reaction to a medicine.', 'today')],
+    next: 'The count is repeated. Mention any rash, new medicine or travel.', ask: ['Do I need a test for parasites?'], retestWeeks: 6, source: 'bsh' },
+  { id: 'low-platelets', title: 'Low platelets', on: low('platelets'), explains: [outside('mpv', 'plateletcrit', 'pdw')],
+    lead: 'Your platelets are low (thrombocytopenia). This is seen after a virus, with some medicines and in an immune condition called ITP.',
+    notes: [note(not(critical('platelets')), 'At times they only clump in the tube, which makes the count read low.'), note(all(under('platelets', 75), takes(...BLEEDING_MEDICINES)), '{Medicine} can add to the risk of bleeding.', 'today')],
+    suspects: [...MARROW_MEDICINES, 'valproate'], next: 'The count is repeated, with a blood film.', ask: ['Which painkillers are safe for me?'], warning: 'Get care the same day if you bruise or bleed for no clear reason.', retestWeeks: 4, source: 'bsh' },
+  { id: 'high-platelets', title: 'High platelets', on: high('platelets'), explains: [aboveRange('plateletcrit')], lead: 'Your platelets are high (thrombocytosis). They often rise for a while with an infection, a lack of iron or after surgery.',
+    notes: [note(any(lasting(80, 'platelets'), atLeast('platelets', 700)), 'A count that stays high can come from the bone marrow (essential thrombocythaemia), or from an illness that has not yet shown itself.')],
+    next: 'The count is repeated with ferritin and CRP. If it stays high, more tests follow.', ask: ['What if it stays high?'], retestWeeks: 6, source: 'bsh' },
+  { id: 'large-red-cells', title: 'Large red cells', on: high('mcv'), explains: [aboveRange(...CELL_SIZE)], lead: 'Your red cells are larger than usual (macrocytosis).',
+    notes: [note(not(normal('vitaminB12')), 'A lack of vitamin B12 or folate is a common reason.'), note(not(child, maternal, takes('methotrexate', 'immuneSuppressant', 'hydroxycarbamide')), 'Alcohol, a slow thyroid and some medicines can cause it.')],
+    suspects: ['methotrexate', 'immuneSuppressant', 'hydroxycarbamide', 'phenytoin'], next: 'B12, folate, liver and thyroid tests mostly show the reason.', ask: ['Does this need more tests?'], retestWeeks: 12 },
+  { id: 'haemoglobin-drift', title: 'A steady fall in haemoglobin', on: any(drifting('falling', 'haemoglobin'), fell('haemoglobin', { by: 25, days: 400 })), when: [not(maternal, improved('haemoglobin'), agedUnder(1)), any(fell('haemoglobin', { by: 5, days: 800 }), belowRange('haemoglobin'))], urgency: 'routine',
+    lead: 'Your haemoglobin has been falling, to {value} from {was}. A fall like this can be an early sign of slow blood loss or a lack of iron.', suspects: BLEEDING_MEDICINES, next: 'Ferritin is checked, and the count is repeated.', ask: ['Could I be losing blood?'], retestWeeks: 8 },
+  { id: 'platelet-fall', title: 'A fast fall in platelets', on: fell('platelets', { percent: 50, days: 30 }), when: [not(improved('platelets'))], urgency: 'days',
+    lead: 'Your platelets have fallen to {value}, from {was}. A fall of half can come from a medicine or an infection.', suspects: MARROW_MEDICINES, next: 'The count is repeated to see whether it is still falling.', ask: ['Could a medicine be the cause?'], warning: WARNINGS.bleeding },
+  { id: 'white-cell-share', title: 'A shift in the share of white cells', on: any(...SHARES.map((count) => given(outside(`${count}Percent`), normal(count)))), settlesAs: 'none',
+    lead: 'Your white cells are shared out a little differently from usual. The actual count of these cells is in range, and that is what matters.', next: 'Shares move from day to day.', ask: [] },
+  { id: 'red-cell-indices', title: 'Small shifts in red cell measures', on: outside('mch', 'mchc', 'rdw', 'rdwSd', 'redCells', 'haematocrit'), when: [normal('haemoglobin'), normal('mcv'), not(atLeast('rdw', 17), atLeast('mchc', 370))], settlesAs: 'none',
+    lead: 'Your haemoglobin and red cell size are in range. Beside those, a small shift in the other red cell measures rarely means anything.', next: 'They are checked again with your next blood count.', ask: [] },
+];

@@ -1,0 +1,36 @@
+import { aboveRange, agedFrom, agedUnder, all, any, atLeast, belowRange, child, drifting, female, given, has, high, low, male, maternal, measured, not, note, outside, over, pregnant, takes, timesLimit, WARNINGS, type Pattern } from '../rules';
+import { PROLACTIN } from './shared';
+
+const ANDROGENS = ['testosterone', 'freeTestosterone', 'bioavailableTestosterone', 'freeAndrogenIndex', 'androstenedione', 'dheas'] as const;
+const LOW_TESTOSTERONE = low('testosterone', 'freeTestosterone', 'bioavailableTestosterone');
+const OVARY_ROWS = outside('fsh', 'lh', 'estradiol', 'amh', 'progesterone');
+
+export const HORMONES: readonly Pattern[] = [
+  { id: 'low-cortisol', title: 'Low cortisol', on: low('cortisol'), explains: [outside('acth')], urgency: 'days', lead: 'Your cortisol is low. In a morning sample, this is seen when the adrenal glands make too little (adrenal insufficiency).',
+    notes: [note(high('acth'), 'Your ACTH is high, as is seen in Addison’s disease.', 'today'), note(takes('steroid'), '{Medicine} can turn down your own supply, which is why a sudden halt is unsafe.'), note(takes('checkpointInhibitor'), '{Medicine} can inflame the glands that control it.', 'today')],
+    next: 'A stimulation test (Synacthen) shows how well the glands respond.', ask: ['What should I do if I fall ill before the test?'], warning: WARNINGS.adrenal, source: 'niceAdrenal' },
+  { id: 'prolactin-expected', title: 'Prolactin after a birth', on: aboveRange(...PROLACTIN), when: [any(maternal, has('breastfeeding'))], settlesAs: 'none', lead: 'Your prolactin is high, as is expected after a birth and while breastfeeding.', next: 'It falls by itself afterwards.', ask: [] },
+  { id: 'high-prolactin', title: 'Raised prolactin', on: high(...PROLACTIN), explains: [belowRange('testosterone', 'lh', 'fsh', 'estradiol')], lead: 'Your prolactin is raised. It can affect sex drive and fertility, and cause breast milk.',
+    notes: [note(all(not(timesLimit(4, ...PROLACTIN), takes('prolactinRaising'))), 'Stress, even from the needle, often causes a mild rise.'), note(all(timesLimit(4, ...PROLACTIN), any(not(takes('prolactinRaising')), timesLimit(10, ...PROLACTIN))), 'A level this high is seen with a benign growth in the pituitary gland (prolactinoma), which tablets mostly shrink.')],
+    suspects: ['prolactinRaising'], next: 'It is repeated at rest, with a check for a harmless form called macroprolactin. An MRI scan follows if no cause is found.', ask: ['Could a medicine be the cause?'], warning: 'Get care the same day if you have a bad headache or a change in your sight.', source: 'endocrine' },
+  { id: 'very-high-androgens', title: 'Very high male-type hormones', on: any(over('testosterone', 5), over('dheas', 19)), when: [female, not(takes('testosterone'), pregnant)], explains: [aboveRange(...ANDROGENS)], urgency: 'days',
+    lead: 'Your {name} is higher than polycystic ovaries mostly cause. Doctors then look for a source in an ovary or an adrenal gland.', next: 'It is confirmed by a second method, and a specialist arranges a scan.', ask: ['Do I need a scan?'], source: 'endocrine' },
+  { id: 'polycystic-ovaries', title: 'Raised male-type hormones', on: high(...ANDROGENS), when: [female, not(takes('testosterone'), pregnant, agedFrom(52), agedUnder(12))], explains: [aboveRange('lh', 'amh', 'insulin', 'homaIr'), belowRange('shbg')],
+    lead: 'Your male-type hormones (androgens) are a little high. With irregular periods, acne or extra hair, this is seen in polycystic ovary syndrome (PCOS). It is common, and can be managed well.',
+    next: 'Thyroid, prolactin and adrenal causes are ruled out. Blood sugar is checked too.', ask: ['What does this mean for my periods and fertility?'], source: 'endocrine' },
+  { id: 'early-menopause', title: 'A high FSH at a young age', on: atLeast('fsh', 25), when: [female, agedUnder(45)], explains: [OVARY_ROWS], urgency: 'routine',
+    lead: 'Your FSH is high for your age. If periods have become rare, this is seen when the ovaries slow down early (premature ovarian insufficiency, or early menopause).', next: 'It is repeated after four to six weeks. Treatment protects the bones and heart.', ask: ['What does this mean for my fertility and bones?'], retestWeeks: 6, source: 'niceMenopause' },
+  { id: 'menopause', title: 'Hormones of the menopause', on: any(high('fsh'), atLeast('fsh', 25)), when: [female, agedFrom(45)], explains: [OVARY_ROWS], settlesAs: 'none',
+    lead: 'Your FSH is high. At your age, that is a natural part of the menopause and the years around it.', next: 'Symptoms guide any treatment, more than tests do.', ask: ['What can help with symptoms?'], source: 'niceMenopause' },
+  { id: 'ovaries-resting', title: 'Low sex hormones with a weak signal', on: low('estradiol'), when: [female, agedUnder(45), measured('fsh', 'lh'), not(high('fsh'), takes('estrogen'), child)], explains: [OVARY_ROWS],
+    lead: 'Your oestradiol is low, and the brain is not calling for more. If periods have stopped, this is seen with low weight, hard training or stress (hypothalamic amenorrhoea). Less often, the pituitary gland is the cause.', next: 'Prolactin and thyroid tests are done, and bone strength may be checked.', ask: ['Are my bones at risk?'], source: 'endocrine' },
+  { id: 'low-testosterone', title: 'Low testosterone', on: LOW_TESTOSTERONE, when: [male, not(child, takes('hormoneBlocking'))], explains: [outside('lh', 'fsh', 'shbg', 'freeAndrogenIndex')],
+    lead: 'Your testosterone is low. With low sex drive or tiredness, and on two morning tests, this is called hypogonadism.', notes: [note(high('lh', 'fsh'), 'Your level of {names} is high, which points to the testes.'), note(all(measured('lh'), not(high('lh', 'fsh'))), 'Your LH has not risen to match. Extra weight, illness, strong painkillers or the pituitary gland can be the reason.')],
+    next: 'It is repeated early in the morning, with LH and prolactin.', ask: ['What is the cause?'], retestWeeks: 4, source: 'endocrine' },
+  { id: 'psa-after-surgery', title: 'PSA after prostate surgery', on: atLeast('psa', 0.2), when: [has('prostate removal')], urgency: 'days',
+    lead: 'Your PSA is {value}. After the prostate is removed it should be too low to measure, so the printed range does not apply. This can be an early sign that the cancer has come back (recurrence).', next: 'Your specialist repeats it, and may arrange a scan.', ask: ['How fast is it rising?'] },
+  { id: 'raised-psa', title: 'A raised or rising PSA', on: any(high('psa'), given(drifting('rising', 'psa'), atLeast('psa', 2)), given(atLeast('psa', 2), takes('prostateShrinking'))), explains: [outside('freePsa', 'freePsaPercent')], urgency: 'routine',
+    lead: 'Your PSA is higher than expected. An enlarged or inflamed prostate is the most common reason, but prostate cancer needs to be ruled out.',
+    notes: [note(takes('prostateShrinking'), '{Medicine} can halve PSA, so doctors double the result.'), note(drifting('rising', 'psa'), 'Your level has been rising steadily, from {was}.'), note(all(high('psa'), any(drifting('rising', 'psa'), low('freePsaPercent'), takes('prostateShrinking'))), 'That makes a closer look more important.', 'days')],
+    next: 'It is repeated when you have no urine infection. A urologist may then arrange an MRI scan.', ask: ['Do I need an MRI scan?'], retestWeeks: 6, source: 'niceCancer' },
+];

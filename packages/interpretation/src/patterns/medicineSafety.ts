@@ -1,0 +1,41 @@
+import { aboveRange, all, any, atLeast, atMost, belowRange, fell, given, has, high, low, missing, not, note, over, positive, takes, timesLimit, under, WARNINGS, type Pattern } from '../rules';
+import { feverish, MARROW_MEDICINES, RED_CELLS, THYROID_HORMONES, WHITE_CELLS } from './shared';
+
+const DMARDS = ['methotrexate', 'immuneSuppressant'] as const;
+
+export const MEDICINE_SAFETY: readonly Pattern[] = [
+  { id: 'neutropenia-on-treatment', title: 'Low neutrophils during treatment', on: any(atMost('neutrophils', 1), given(under('whiteCells', 2), missing('neutrophils'))), when: [any(takes(...MARROW_MEDICINES), has('chemotherapy'))],
+    explains: [belowRange(...WHITE_CELLS, ...RED_CELLS, 'lymphocytes', 'platelets'), aboveRange('mcv', 'lymphocytesPercent')], urgency: 'today',
+    lead: 'Your neutrophils are very low (neutropenia), so your body can’t fight infection well. Treatment that slows the bone marrow is a likely cause.',
+    notes: [note(atMost('neutrophils', 0.5), 'At this level, sepsis can set in with few signs.', 'emergency'), note(takes('antithyroid', 'clozapine'), 'With {medicine}, this is a rare reaction called agranulocytosis.'), note(feverish, 'With a fever or a sore throat, this is treated as sepsis.', 'emergency'), note(low('haemoglobin', 'platelets'), 'Your count of {names} is low too.')],
+    suspects: MARROW_MEDICINES, next: 'Your specialist team checks you for infection and repeats the count.', ask: ['Whom do I call at night if I get a fever?'], warning: WARNINGS.fever, source: 'bnf' },
+  { id: 'white-cells-on-clozapine', title: 'Falling white cells on a closely watched medicine', on: any(under('neutrophils', 2), under('whiteCells', 3.5)), when: [any(takes('clozapine'), all(takes('antithyroid'), under('neutrophils', 1.5)))], explains: [belowRange(...WHITE_CELLS)], urgency: 'days',
+    lead: 'Your white cells are below the level that is watched for with {medicine}. It can make neutrophils fall fast, which raises the risk of infection.',
+    notes: [note(any(under('neutrophils', 1.5), under('whiteCells', 3)), 'Your count is past the safety limit for this medicine.', 'today')], suspects: ['clozapine', 'antithyroid'],
+    next: 'The team that prescribes it repeats the count more often.', ask: ['When is my next count?'], warning: WARNINGS.fever, source: 'bnf' },
+  { id: 'dmard-blood-count', title: 'Low blood counts on an immune medicine', on: any(under('whiteCells', 3.5), under('neutrophils', 1.6), under('platelets', 140)), when: [takes(...DMARDS)],
+    explains: [belowRange(...WHITE_CELLS, ...RED_CELLS, 'lymphocytes'), aboveRange('mcv', 'mch')], urgency: 'days',
+    lead: 'Your count of {names} is below the safety limit for {medicine}, which can slow the bone marrow.',
+    notes: [note(any(under('whiteCells', 3), under('neutrophils', 1.3), under('platelets', 100), all(under('whiteCells', 3.5), under('platelets', 140))), 'A fall of this size raises the risk of infection or bleeding.', 'today'), note(takes('trimethoprim', 'urateLowering'), '{Medicine} can make this much worse.', 'today')],
+    suspects: [...DMARDS, 'trimethoprim'], next: 'The team that prescribes it decides whether it is safe to go on, and repeats the count.', ask: ['Is my next dose safe to take?'], warning: WARNINGS.fever, source: 'dmards' },
+  { id: 'dmard-liver', title: 'Raised liver enzymes on an immune medicine', on: high('alt', 'ast'), when: [takes(...DMARDS)], explains: [aboveRange('alt', 'ast', 'ggt')], urgency: 'routine',
+    lead: 'Your liver enzymes are raised. {Medicine} can irritate the liver, which is why they are watched.',
+    notes: [note(any(over('alt', 100), over('ast', 100)), 'Your level is past the limit at which the team that prescribes it needs to know.', 'days'), note(timesLimit(5, 'alt', 'ast'), 'A rise of this size can mean liver injury.', 'today')],
+    suspects: DMARDS, next: 'Alcohol and your other medicines are reviewed, and the test is repeated.', ask: ['Is my next dose safe to take?'], warning: WARNINGS.jaundice, retestWeeks: 2, source: 'dmards' },
+  { id: 'heparin-platelets', title: 'Falling platelets on heparin', on: any(fell('platelets', { percent: 40, days: 30 }), under('platelets', 100)), when: [takes('heparin')], urgency: 'today',
+    lead: 'Your platelets have fallen while you are on {medicine}. This is seen in a reaction called heparin-induced thrombocytopenia (HIT), which can cause blood clots.', suspects: ['heparin'],
+    next: 'A test for the reaction is done, and you are checked for clots.', ask: ['Do I need another kind of blood thinner?'], warning: WARNINGS.clot, source: 'bsh' },
+  { id: 'valproate-harm', title: 'A possible effect of valproate', on: any(high('ammonia'), timesLimit(3, 'alt', 'ast')), when: [takes('valproate')], urgency: 'today',
+    lead: 'Your level of {names} is high. {Medicine} can strain the liver and raise ammonia, even when its own level is in range.', suspects: ['valproate'],
+    next: 'Your liver tests and clotting are checked. A sudden change can bring on seizures, so leave that to your doctor.', ask: ['Is this medicine still safe for me?'], warning: WARNINGS.brain, source: 'bnf' },
+  { id: 'chemotherapy-counts', title: 'Low blood counts during cancer treatment', on: low('haemoglobin', 'whiteCells', 'neutrophils', 'platelets'), when: [any(takes('chemotherapy'), has('chemotherapy'))],
+    explains: [belowRange(...RED_CELLS, ...WHITE_CELLS, 'lymphocytes')], lead: 'Your count of {names} is low. That is common with chemotherapy, which slows the bone marrow for a while.',
+    next: 'Your cancer team checks the count before each round.', ask: ['Are my counts high enough for the next round?'], warning: WARNINGS.fever },
+  { id: 'steroid-white-cells', title: 'Raised white cells on a steroid', on: aboveRange(...WHITE_CELLS), when: [takes('steroid', 'growthFactor'), not(atLeast('whiteCells', 20), atLeast('crp', 20), feverish)], explains: [belowRange('lymphocytes', 'lymphocytesPercent')], settlesAs: 'none',
+    lead: 'Your white cells are raised. That is an expected effect of {medicine}, which moves more of them into the blood.', next: 'The count settles after the treatment ends.', ask: [], warning: 'Get care the same day if you have a fever, as this treatment can hide the signs of illness.' },
+  { id: 'sglt2-urine-sugar', title: 'Sugar in the urine, as intended', on: positive('urineGlucoseStrip', 'urineGlucose'), when: [takes('sglt2Inhibitor')], settlesAs: 'none',
+    lead: 'Your urine has sugar in it. That is expected, since {medicine} works by passing sugar into the urine.', next: 'Blood tests are the ones to go by.', ask: [] },
+  { id: 'biotin-interference', title: 'Thyroid results while taking biotin', on: any(low('tsh'), high(...THYROID_HORMONES)), when: [takes('biotin')], explains: [positive('tshReceptorAntibodies')], settlesAs: 'routine',
+    lead: 'Your thyroid results are out of range, but {medicine} can interfere with these tests. It can make a healthy thyroid look overactive.',
+    next: 'The tests are usually repeated after a few days without biotin.', ask: ['How should I prepare for the repeat test?'], warning: WARNINGS.thyroid, retestWeeks: 2 },
+];

@@ -1,0 +1,72 @@
+import type { MedicineClass } from '@steadwell/catalogue/medicines';
+
+import type { Condition } from '../person/conditions';
+import type { Person } from '../person/person';
+import { type Criterion, criterion, EMPTY_MATCH } from './criterion';
+
+function who(text: string, holds: (person: Person) => boolean): Criterion {
+  return criterion(text, ({ person }) => holds(person));
+}
+
+export function has(...conditions: Condition[]): Criterion {
+  return who(`has ${conditions.join(' or ')}`, (person) => conditions.some((each) => person.conditions.has(each)));
+}
+
+export function takes(...classes: readonly MedicineClass[]): Criterion {
+  return {
+    text: `takes ${classes.join(' or ')}`,
+    match({ person }) {
+      const medicines = person.medicines.filter(({ medicineClass }) => classes.includes(medicineClass));
+      return medicines.length > 0 ? { ...EMPTY_MATCH, medicines } : null;
+    },
+  };
+}
+
+export function agedFrom(years: number): Criterion {
+  return who(`aged ${years} or more`, ({ ageYears }) => ageYears !== null && ageYears >= years);
+}
+
+export function agedUnder(years: number): Criterion {
+  return who(`aged under ${years}`, ({ ageYears }) => ageYears !== null && ageYears < years);
+}
+
+/** Unknown weeks count as late, when more can go wrong. */
+export function beforeWeek(week: number): Criterion {
+  return who(`under ${week} weeks pregnant`, ({ pregnancy }) => (pregnancy?.weeks ?? Infinity) < week);
+}
+
+export const female = who('female', ({ sex }) => sex === 'female');
+export const male = who('male', ({ sex }) => sex === 'male');
+export const child = agedUnder(18);
+export const newborn = { ...agedUnder(28 / 365), text: 'under four weeks old' };
+export const pregnant = who('pregnant', ({ pregnancy }) => pregnancy?.stage === 'pregnant');
+export const maternal = who('pregnant or within six weeks of the birth', ({ pregnancy }) => pregnancy !== null);
+export const saidFasted = who('fasted', ({ fasting }) => fasting === true);
+export const hadEaten = who('not fasted', ({ fasting }) => fasting === false);
+export const listsMedicines = who('shared a list of medicines', (person) => person.listsMedicines);
+export const unknownMedicine = who('takes a medicine that we don’t recognise', (person) => person.hasUnknownMedicine);
+
+function pressures({ homeReadings }: Person): { value: number; value2?: number | null }[] {
+  return homeReadings.filter(({ metric }) => metric === 'blood_pressure');
+}
+
+export function anyHomePressure(systolic: number, diastolic: number): Criterion {
+  return who(`a home blood pressure ≥ ${systolic}/${diastolic} within two weeks`, (person) =>
+    pressures(person).some(({ value, value2 }) => value >= systolic || (value2 ?? 0) >= diastolic),
+  );
+}
+
+export const highHomePressure = who('home blood pressure averages ≥ 135/85 within two weeks', (person) => {
+  const excess = (of: (reading: ReturnType<typeof pressures>[number]) => number): number =>
+    pressures(person).reduce((sum, reading) => sum + of(reading), 0);
+  const isHigh = excess(({ value }) => value - 135) >= 0 || excess(({ value2 }) => (value2 ?? 0) - 85) >= 0;
+  return pressures(person).length >= 3 && isHigh;
+});
+
+/** Home readings are stored in mmol/L and °C. */
+export const lowHomeGlucose = who('a home glucose < 3.9 mmol/L within two weeks', ({ homeReadings }) =>
+  homeReadings.some(({ metric, value }) => metric === 'glucose' && value < 3.9),
+);
+export const homeFever = who('a home temperature ≥ 38 °C within two weeks', ({ homeReadings }) =>
+  homeReadings.some(({ metric, value }) => metric === 'temperature' && value >= 38),
+);

@@ -1,0 +1,22 @@
+import { readdirSync } from 'node:fs';
+
+import { expect, it } from 'vitest';
+
+import { draftReport, wholeText } from '../src';
+import { readCases } from './readCases';
+import { gradeOf } from './readingGrade';
+
+const FOLDER = new URL('cases/', import.meta.url);
+
+// Invented and model-labelled. They tell an emergency from a same-day call.
+it.each(readdirSync(FOLDER).flatMap((file) => readCases(new URL(file, FOLDER))))(
+  '$title is given the urgency $urgency, and its story',
+  ({ urgency, input, says, never }) => {
+    const draft = draftReport(input);
+    const text = [wholeText(draft), ...draft.explanations].join('\n');
+    expect(draft.interpretation.urgency).toBe(urgency);
+    expect(says.filter((pattern) => !pattern.test(text))).toEqual([]);
+    expect(gradeOf(wholeText(draft))).toBeLessThanOrEqual(8);
+    expect(never.filter((pattern) => pattern.test(text))).toEqual([]);
+  },
+);
