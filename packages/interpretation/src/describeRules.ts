@@ -40,7 +40,10 @@ function bandLines(key: TestKey, band: Band): string[] {
   const limits = (side: 'low' | 'high', sign: string): string[] =>
     band[side] && limitsOf(band[side]).length === 0
       ? [`${side}: routine at any level`]
-      : limitsOf(band[side]).map(({ urgency, value, source }) => `${sign} ${inStandardUnit(key, value)}: ${urgency}. ${cited(source)}`);
+      : limitsOf(band[side]).map(
+          ({ urgency, value, source }) =>
+            `${sign} ${inStandardUnit(key, value)}: ${urgency}. ${cited(source)}`,
+        );
   return bullets([
     band.usual && `Without a printed range: ${span(band.usual)}. ${cited()}`,
     band.target && `Target: ${span(band.target)}. ${cited(band.target[2])}`,
@@ -52,7 +55,19 @@ function bandLines(key: TestKey, band: Band): string[] {
 }
 
 function patternLines(pattern: Pattern): string[] {
-  const { id, title, on, when = [], explains = [], urgency, settlesAs, notes = [], suspects, ask, retestWeeks } = pattern;
+  const {
+    id,
+    title,
+    on,
+    when = [],
+    explains = [],
+    urgency,
+    settlesAs,
+    notes = [],
+    suspects,
+    ask,
+    retestWeeks,
+  } = pattern;
   return [
     `\n### ${title} [${id}]\n`,
     ...bullets([
@@ -61,7 +76,9 @@ function patternLines(pattern: Pattern): string[] {
       ...explains.map(({ text }) => `Also explains: ${text}`),
       `Urgency: ${settlesAs ? `${settlesAs}, in place of its rows' own` : `that of its rows${urgency ? `, and at least ${urgency}` : ''}`}`,
       `Says: ${pattern.lead}`,
-      ...notes.map((note) => `If ${note.when.text}${note.urgency ? `, then ${note.urgency}` : ''}: ${note.text}`),
+      ...notes.map(
+        (note) => `If ${note.when.text}${note.urgency ? `, then ${note.urgency}` : ''}: ${note.text}`,
+      ),
       suspects && `Suspects: ${suspects.join(', ')}`,
       `Next: ${pattern.next}`,
       retestWeeks && `Retest: after ${retestWeeks} weeks`,
@@ -90,10 +107,23 @@ export function describeRules(): string {
       ...special.flatMap((band) => [`\nInstead, if ${band.for.text}:\n`, ...bandLines(key as TestKey, band)]),
     ]),
     '\n## Critical values\n',
-    ...bullets(DANGERS.map(({ tests, side, risk, step, warning }) => `${testName(...tests)}, ${side}: ${risk} ${step} ${warning}`)),
+    ...bullets(
+      DANGERS.map(
+        ({ tests, side, risk, step, warning }) =>
+          `${testName(...tests)}, ${side}: ${risk} ${step} ${warning}`,
+      ),
+    ),
     '\n## Calculated values\n',
-    ...bullets(FORMULAS.map(({ key, name, method, when, source }) => `${name ?? testName(key)}${when ? `, if ${when.text}` : ''}: ${method} ${cited(source)}`)),
-    ...Object.entries(SUBJECTS).flatMap(([subject, patterns]) => [`\n## Patterns: ${subject}`, ...patterns.flatMap(patternLines)]),
+    ...bullets(
+      FORMULAS.map(
+        ({ key, name, method, when, source }) =>
+          `${name ?? testName(key)}${when ? `, if ${when.text}` : ''}: ${method} ${cited(source)}`,
+      ),
+    ),
+    ...Object.entries(SUBJECTS).flatMap(([subject, patterns]) => [
+      `\n## Patterns: ${subject}`,
+      ...patterns.flatMap(patternLines),
+    ]),
     '\n## Classes of medicine\n',
     ...bullets([...ingredientsByClass()].map(([name, ingredients]) => `${name}: ${ingredients.join(', ')}`)),
     `\n## Urgency where no band or pattern applies\n\n${cited()}\n`,

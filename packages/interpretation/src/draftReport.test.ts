@@ -27,8 +27,17 @@ describe('where a result stands', () => {
     ],
     [numberRow('TSH', 5, 'mIU/L', [0.4, 4], '<'), 'not exact enough to compare'],
     [{ ...highGlucose, flag: 'normal' as const }, 'Your result is 7.1 mmol/L. That is as expected'],
-    [{ ...numberRow('HbA1c', 5.7, '%', [null, 5.7]), refHighStrict: true, flag: 'high' }, '5.7%, is above this report’s range of less than 5.7.'],
-    [{ ...numberRow('Creatinine', 1, 'mg/dL', [0.6, 1.3]), printedDecimals: { value: 2, refLow: 2, refHigh: 2 } }, '1.00 mg/dL, is within this report’s range of 0.60 to 1.30.'],
+    [
+      { ...numberRow('HbA1c', 5.7, '%', [null, 5.7]), refHighStrict: true, flag: 'high' },
+      '5.7%, is above this report’s range of less than 5.7.',
+    ],
+    [
+      {
+        ...numberRow('Creatinine', 1, 'mg/dL', [0.6, 1.3]),
+        printedDecimals: { value: 2, refLow: 2, refHigh: 2 },
+      },
+      '1.00 mg/dL, is within this report’s range of 0.60 to 1.30.',
+    ],
     [{ ...highGlucose, value: null, flag: null }, 'could not be read'],
   ])('puts $printedName $value, flagged $flag, into words', (row, expected) => {
     expect(firstText([row])).toContain(expected);
@@ -49,14 +58,21 @@ describe('where a result stands', () => {
 
 describe('urgency', () => {
   it('gives a critical value its own first step and warning signs, and offers no excuse for it', () => {
-    const { explanations, summary, interpretation } = draftOf([normalSodium, numberRow('Glucose', 25, 'mmol/L', [3.9, 5.5])], { fasting: false });
+    const { explanations, summary, interpretation } = draftOf(
+      [normalSodium, numberRow('Glucose', 25, 'mmol/L', [3.9, 5.5])],
+      { fasting: false },
+    );
     expect(interpretation.advice).toMatch(/^Speak to a doctor today/);
     expect(explanations[1]).toMatch(/test for ketones.*Get emergency care if you are being sick/);
     expect(`${summary} ${explanations[1]}`).not.toMatch(/fasted|after food|within a week/);
   });
 
   it('gives no other row leave to wait beside a critical value', () => {
-    const draft = draftOf([highTsh, numberRow('Haematocrit', 19.5, '%', [42, 52]), numberRow('Hb', 6.5, 'g/dL', [14, 18])]);
+    const draft = draftOf([
+      highTsh,
+      numberRow('Haematocrit', 19.5, '%', [42, 52]),
+      numberRow('Hb', 6.5, 'g/dL', [14, 18]),
+    ]);
     expect(draft.interpretation.urgency).toBe('emergency');
     expect([wholeText(draft), ...draft.explanations].join()).not.toMatch(/within a week|visit|Retest/);
   });
@@ -85,8 +101,13 @@ describe('urgency', () => {
   });
 
   it('is left to the reviewer where a flagged test is unknown', () => {
-    const needsChoice = (value, review?) => draftOf([numberRow('Zonulin', value, 'ng/mL', [null, 48])], {}, [], review).needsUrgencyChoice;
-    expect([needsChoice(80), needsChoice(20), needsChoice(80, { chosenUrgency: 'days' })]).toEqual([true, false, false]);
+    const needsChoice = (value, review?) =>
+      draftOf([numberRow('Zonulin', value, 'ng/mL', [null, 48])], {}, [], review).needsUrgencyChoice;
+    expect([needsChoice(80), needsChoice(20), needsChoice(80, { chosenUrgency: 'days' })]).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 });
 
@@ -119,9 +140,14 @@ describe('the rest of the report', () => {
     const { explanations, summary, interpretation } = draftOf([lowFerritin, lowHaemoglobin, normalSodium]);
     expect(explanations[0]).toContain('Anaemia with low iron');
     expect(explanations[1]).toContain('Your haemoglobin and your iron are both low');
-    expect(summary).toMatch(/^Your haemoglobin and your iron.*iron deficiency anaemia.*1 of 3 results in range\.$/s);
+    expect(summary).toMatch(
+      /^Your haemoglobin and your iron.*iron deficiency anaemia.*1 of 3 results in range\.$/s,
+    );
     expect(interpretation.findings).toMatchObject([{ id: 'iron-deficiency-anaemia', rows: [1, 0] }]);
-    expect(interpretation.nextSteps.map(({ plan }) => plan)).toMatchObject([{ type: 'doctor_visit' }, { type: 'examination', inDays: 28, trendKeys: ['haemoglobin'] }]);
+    expect(interpretation.nextSteps.map(({ plan }) => plan)).toMatchObject([
+      { type: 'doctor_visit' },
+      { type: 'examination', inDays: 28, trendKeys: ['haemoglobin'] },
+    ]);
   });
 
   it('hands the rows of a finding that the reviewer struck out to the next rule', () => {
@@ -131,8 +157,12 @@ describe('the rest of the report', () => {
   });
 
   it('reads TSH by its free T4', () => {
-    expect(storyOf([highTsh, numberRow('FT4', 8, 'pmol/L', [12, 22])])).toMatch(/within a week.*seen in an underactive thyroid/s);
-    expect(storyOf([highTsh, numberRow('FT4', 15, 'pmol/L', [12, 22])])).toMatch(/routine visit.*still making enough/s);
+    expect(storyOf([highTsh, numberRow('FT4', 8, 'pmol/L', [12, 22])])).toMatch(
+      /within a week.*seen in an underactive thyroid/s,
+    );
+    expect(storyOf([highTsh, numberRow('FT4', 15, 'pmol/L', [12, 22])])).toMatch(
+      /routine visit.*still making enough/s,
+    );
     expect(storyOf([highTsh])).not.toContain('free T4');
   });
 
@@ -148,15 +178,62 @@ describe('the rest of the report', () => {
   });
 
   it.each([
-    ['adjustedCalcium', '12.6 mg/dL', [['Calcium', 11.6, 'mg/dL'], ['Albumin', 2.8, 'g/dL']]],
-    ['anionGap', '24 mmol/L', [['Sodium', 136, 'mmol/L'], ['Chloride', 100, 'mmol/L'], ['Bicarbonate', 12, 'mmol/L']]],
+    [
+      'adjustedCalcium',
+      '12.6 mg/dL',
+      [
+        ['Calcium', 11.6, 'mg/dL'],
+        ['Albumin', 2.8, 'g/dL'],
+      ],
+    ],
+    [
+      'anionGap',
+      '24 mmol/L',
+      [
+        ['Sodium', 136, 'mmol/L'],
+        ['Chloride', 100, 'mmol/L'],
+        ['Bicarbonate', 12, 'mmol/L'],
+      ],
+    ],
     ['egfr', '69 mL/min/1.73m²', [['Creatinine', 1.2, 'mg/dL']]],
-    ['nonHdl', '170 mg/dL', [['Cholesterol', 220, 'mg/dL'], ['HDL', 50, 'mg/dL']]],
-    ['fib4', '2', [['AST', 60, 'U/L', [0, 40]], ['ALT', 81, 'U/L', [0, 40]], ['Platelets', 200, '10^9/L']]],
-    ['liverRatio', '10', [['ALT', 400, 'U/L', [0, 40]], ['ALP', 130, 'U/L', [30, 130]]]],
-    ['neutrophils', '0.4 × 10^9/L', [['WBC', 2, '10^9/L', [4, 11]], ['Neutrophils', 20, '%']]],
+    [
+      'nonHdl',
+      '170 mg/dL',
+      [
+        ['Cholesterol', 220, 'mg/dL'],
+        ['HDL', 50, 'mg/dL'],
+      ],
+    ],
+    [
+      'fib4',
+      '2',
+      [
+        ['AST', 60, 'U/L', [0, 40]],
+        ['ALT', 81, 'U/L', [0, 40]],
+        ['Platelets', 200, '10^9/L'],
+      ],
+    ],
+    [
+      'liverRatio',
+      '10',
+      [
+        ['ALT', 400, 'U/L', [0, 40]],
+        ['ALP', 130, 'U/L', [30, 130]],
+      ],
+    ],
+    [
+      'neutrophils',
+      '0.4 × 10^9/L',
+      [
+        ['WBC', 2, '10^9/L', [4, 11]],
+        ['Neutrophils', 20, '%'],
+      ],
+    ],
   ])('calculates %s as %s', (id, result, rows) => {
-    const { interpretation } = draftOf(rows.map((row) => numberRow(...row)), { sex: 'male', ageYears: 60 });
+    const { interpretation } = draftOf(
+      rows.map((row) => numberRow(...row)),
+      { sex: 'male', ageYears: 60 },
+    );
     expect(interpretation.calculated).toContainEqual(expect.objectContaining({ id, result }));
   });
 });
@@ -178,7 +255,9 @@ describe('the patient', () => {
     expect(firstText([numberRow('hCG', 25000, 'IU/L', [null, 5])], { pregnant: true })).not.toContain(
       'growth',
     );
-    expect(storyOf([wordRow('Urine protein', '++', 'abnormal')], { pregnant: true })).toContain('maternity unit today');
+    expect(storyOf([wordRow('Urine protein', '++', 'abnormal')], { pregnant: true })).toContain(
+      'maternity unit today',
+    );
   });
 
   it('is told that age explains a mild drop, but not a deep one', () => {
@@ -188,7 +267,6 @@ describe('the patient', () => {
     expect(textAt(32)).not.toContain('common at your age');
   });
 });
-
 
 describe('any rows', () => {
   it('get one whole explanation each, which gives no timing', () => {

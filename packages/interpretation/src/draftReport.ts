@@ -1,5 +1,11 @@
 import { trendKeyOf } from '@steadwell/catalogue/biomarkers';
-import { byUrgency, type Finding, type Interpretation, isSameDay, type Urgency } from '@steadwell/domain/labs';
+import {
+  byUrgency,
+  type Finding,
+  type Interpretation,
+  isSameDay,
+  type Urgency,
+} from '@steadwell/domain/labs';
 import { daysBetween } from '@steadwell/domain/plan';
 
 import { explain } from './drafting/explain';
@@ -37,21 +43,34 @@ function byUrgencyOf(a: DraftFinding, b: DraftFinding): number {
 }
 
 function asHistory(finding: DraftFinding): DraftFinding {
-  return { ...finding, urgency: 'none', lead: inThePast(finding.lead), next: '', ask: [], warnings: [], retestWeeks: undefined };
+  return {
+    ...finding,
+    urgency: 'none',
+    lead: inThePast(finding.lead),
+    change: finding.change && inThePast(finding.change),
+    next: '',
+    ask: [],
+    warnings: [],
+    retestWeeks: undefined,
+  };
 }
 
 /** A flagged test that the catalogue lacks or has in no such unit, or an answer that can't be placed to a test that can be an emergency. */
 function isUnweighed({ entry, row, outcome, words, value }: Result): boolean {
   if (row.superseded) return false;
   const isUnknown = !entry || (row.value !== null && value === null && !entry.inWords);
-  return isUnknown ? (row.flag ?? 'normal') !== 'normal' : outcome === 'unjudged' && words.positive?.urgency === 'emergency';
+  return isUnknown
+    ? (row.flag ?? 'normal') !== 'normal'
+    : outcome === 'unjudged' && words.positive?.urgency === 'emergency';
 }
 
 /** A printed row goes under the finding that took it, or else under one that took a value calculated from it. */
 function findingsByRow(findings: readonly DraftFinding[]): Map<number, DraftFinding> {
   const places = (isCalculated: boolean): [number, DraftFinding][] =>
     findings.flatMap((finding) =>
-      finding.results.filter(({ method }) => !!method === isCalculated).map(({ place }): [number, DraftFinding] => [place, finding]),
+      finding.results
+        .filter(({ method }) => !!method === isCalculated)
+        .map(({ place }): [number, DraftFinding] => [place, finding]),
     );
   return new Map([...places(true).reverse(), ...places(false)]);
 }
@@ -61,7 +80,10 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
   return findings.map((finding) => ({
     id: finding.id,
     title: finding.title,
-    rows: [...new Set(finding.results.map(({ place }) => place))].filter((place) => byRow.get(place) === finding),
+    rows: [...new Set(finding.results.map(({ place }) => place))].filter(
+      (place) => byRow.get(place) === finding,
+    ),
+    change: finding.change,
     outlook: inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
     questions: [...finding.ask],
     restsOn: [...new Map(finding.earlier.map((each) => [each.row, each])).values()].map(
@@ -71,7 +93,8 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
 }
 
 function adviceOf(urgency: Urgency, [first]: readonly DraftFinding[], { person, results }: Report): string {
-  if (urgency === 'none' && results.some((result) => !result.method && isUnjudged(result))) return NOTHING_JUDGED_ADVICE;
+  if (urgency === 'none' && results.some((result) => !result.method && isUnjudged(result)))
+    return NOTHING_JUDGED_ADVICE;
   const isForMaternity = isSameDay(urgency) ? first?.maternity : person.pregnancy?.stage === 'pregnant';
   return adviceFor(urgency, isForMaternity ? 'maternity' : 'doctor');
 }
@@ -90,19 +113,27 @@ export function draftReport(input: DraftInput): ReportDraft {
   const countsAsOld = isOld && !needsDateConfirmation;
   const suggestedUrgency = countsAsOld ? 'none' : (standing[0]?.urgency ?? 'none');
   const urgency = chosenUrgency ?? suggestedUrgency;
-  const isHistory = urgency === 'none' && (countsAsOld || (printed.length > 0 && printed.every(({ row }) => row.superseded)));
+  const isHistory =
+    urgency === 'none' && (countsAsOld || (printed.length > 0 && printed.every(({ row }) => row.superseded)));
 
   const current = isHistory ? [] : standing;
   const findings = [...current, ...found.filter((finding) => !current.includes(finding)).map(asHistory)];
   const byRow = findingsByRow(findings);
   const summary = summarise(printed, findings);
   return {
-    explanations: printed.map((result) => explain(result, byRow.get(result.place), report, isHistory || !!result.row.superseded)),
-    critical: printed.map(({ place }) => report.results.some((result) => result.place === place && result.critical)),
+    explanations: printed.map((result) =>
+      explain(result, byRow.get(result.place), report, isHistory || !!result.row.superseded),
+    ),
+    critical: printed.map(({ place }) =>
+      report.results.some((result) => result.place === place && result.critical),
+    ),
     summary: isHistory ? inThePast(summary) : summary,
     interpretation: {
       urgency,
-      advice: isHistory ? historyAdvice(sampleDate, found[0]?.urgency ?? 'none') : adviceOf(urgency, current, report),
+      isHistory,
+      advice: isHistory
+        ? historyAdvice(sampleDate, found[0]?.urgency ?? 'none')
+        : adviceOf(urgency, current, report),
       warningSigns: warningSignsOf(current, urgency),
       findings: published(findings, byRow),
       nextSteps: nextStepsOf(current, urgency, report),
@@ -111,7 +142,8 @@ export function draftReport(input: DraftInput): ReportDraft {
       ),
     },
     suggestedUrgency,
-    needsUrgencyChoice: chosenUrgency === null && !countsAsOld && suggestedUrgency !== 'emergency' && printed.some(isUnweighed),
+    needsUrgencyChoice:
+      chosenUrgency === null && !countsAsOld && suggestedUrgency !== 'emergency' && printed.some(isUnweighed),
     needsDateConfirmation,
   };
 }

@@ -3,33 +3,47 @@ import { describe, expect, it } from 'vitest';
 import { draftOf, numberRow } from '../test/draftRows';
 import { timingsIn, wholeText } from '.';
 
-const glucose = (value, unit = 'mmol/L') => numberRow('Glucose', value, unit, unit === 'mmol/L' ? [3.9, 5.5] : undefined);
+const glucose = (value, unit = 'mmol/L') =>
+  numberRow('Glucose', value, unit, unit === 'mmol/L' ? [3.9, 5.5] : undefined);
 const on = (sampleDate, ...rows) => ({ sampleDate, rows });
 
 describe('earlier results', () => {
   it.each([
-    [glucose(90, 'mg/dL'), 'has risen, from 5 mmol/L on 2 Mar 2027.'],
-    [glucose(10), 'has improved, from 10 mmol/L on 2 Mar 2027.'],
+    [glucose(90, 'mg/dL'), 'has risen since 2 Mar 2027.'],
+    [glucose(10), 'has improved since 2 Mar 2027.'],
     [glucose(6.9), 'has been stable since 2 Mar 2027.'],
-  ])('are told in the summary, in the unit of the row: $value $unit', (row, expected) => {
-    expect(draftOf([glucose(7.1)], {}, [on('2027-03-02', row)]).summary).toContain(expected);
+  ])('are weighed apart from the summary, in any unit: $value $unit', (row, expected) => {
+    const { summary, interpretation } = draftOf([glucose(7.1)], {}, [on('2027-03-02', row)]);
+    expect(interpretation.findings[0].change).toContain(expected);
+    expect(summary).not.toContain('Mar');
   });
 
-  it('are never quoted in a row, where an amendment could not reach them', () => {
+  it('are quoted in the row’s unit where the change is the finding, and never in a row', () => {
     const creatinine = (value) => numberRow('Creatinine', value, 'mg/dL', [0.6, 1.3]);
-    const { explanations, interpretation } = draftOf([creatinine(1.28)], {}, [on('2027-06-09', creatinine(0.62))]);
+    const { explanations, summary, interpretation } = draftOf([creatinine(1.28)], {}, [
+      on('2027-06-09', numberRow('Creatinine', 54.8, 'µmol/L')),
+    ]);
+    expect(summary).toContain('from 0.62 mg/dL on 9 Jun 2027');
     expect(explanations[0]).not.toContain('0.62');
-    expect(interpretation.findings[0].restsOn).toEqual([{ sampleDate: '2027-06-09', trendKey: 'creatinine', value: expect.closeTo(54.8, 1) }]);
+    expect(interpretation.findings[0].restsOn).toEqual([
+      { sampleDate: '2027-06-09', trendKey: 'creatinine', value: expect.closeTo(54.8, 1) },
+    ]);
   });
 
   it('count from the latest before this sample, in whatever order they come', () => {
-    const earlier = [on('2027-01-10', glucose(12)), on('2027-09-01', glucose(9)), on('2027-04-01', glucose(5))];
-    expect(draftOf([glucose(7.1)], {}, earlier).summary).toContain('from 5 mmol/L on 1 Apr 2027');
+    const earlier = [
+      on('2027-01-10', glucose(12)),
+      on('2027-09-01', glucose(9)),
+      on('2027-04-01', glucose(5)),
+    ];
+    expect(wholeText(draftOf([glucose(7.1)], {}, earlier))).toContain('risen since 1 Apr 2027');
   });
 
   it('are not compared where they cannot be converted', () => {
     const earlier = [on('2027-01-10', numberRow('Lp(a)', 30, 'mg/dL'))];
-    expect(wholeText(draftOf([numberRow('Lp(a)', 170, 'nmol/L', [null, 75])], {}, earlier))).not.toContain('Jan');
+    expect(wholeText(draftOf([numberRow('Lp(a)', 170, 'nmol/L', [null, 75])], {}, earlier))).not.toContain(
+      'Jan',
+    );
   });
 });
 
@@ -47,7 +61,10 @@ describe('a sample from long before its upload', () => {
   });
 
   it('keeps a critical value urgent until the reviewer confirms the date', () => {
-    expect(uploaded(potassium, '2033-01-01')).toMatchObject({ needsDateConfirmation: true, interpretation: { urgency: 'emergency' } });
+    expect(uploaded(potassium, '2033-01-01')).toMatchObject({
+      needsDateConfirmation: true,
+      interpretation: { urgency: 'emergency' },
+    });
     const confirmed = uploaded(potassium, '2033-01-01', { sampleDateConfirmed: true });
     expect(confirmed).toMatchObject({ needsDateConfirmation: false, interpretation: { urgency: 'none' } });
     expect(confirmed.explanations[0]).not.toMatch(/emergency|ECG/);
@@ -69,7 +86,9 @@ describe('the patient on the sample date', () => {
     ['a day later', { dueDate: '2027-05-20', pregnancyEndedOn: '2027-05-03' }, false],
     ['before the pregnancy began', { dueDate: '2028-05-01', pregnant: true }, false],
   ])('is sent to the maternity unit %s: %j, %s', (_when, patient, isSent) => {
-    expect(draftOf(hellp, patient).interpretation.advice.startsWith('Call your maternity unit now')).toBe(isSent);
+    expect(draftOf(hellp, patient).interpretation.advice.startsWith('Call your maternity unit now')).toBe(
+      isSent,
+    );
   });
 
   it.each([
@@ -78,18 +97,32 @@ describe('the patient on the sample date', () => {
     [{ endDate: '2027-06-10' }, true, false],
     [{ endDate: '2027-04-10' }, false, false],
     [{ adherencePercent: 0 }, false, false],
-  ])('has a medicine with %j named as a cause: %s, and is told to ask before a dose: %s', (course, isNamed, asks) => {
-    const text = wholeText(draftOf([numberRow('Potassium', 6.2, 'mmol/L')], { medicines: [{ name: 'Aldactone 25 mg', ...course }] }));
-    expect([text.includes('spironolactone (Aldactone) can cause'), text.includes('next dose')]).toEqual([isNamed, asks]);
-  });
+  ])(
+    'has a medicine with %j named as a cause: %s, and is told to ask before a dose: %s',
+    (course, isNamed, asks) => {
+      const text = wholeText(
+        draftOf([numberRow('Potassium', 6.2, 'mmol/L')], {
+          medicines: [{ name: 'Aldactone 25 mg', ...course }],
+        }),
+      );
+      expect([text.includes('spironolactone (Aldactone) can cause'), text.includes('next dose')]).toEqual([
+        isNamed,
+        asks,
+      ]);
+    },
+  );
 
   it('is reminded of the doses that were really taken', () => {
     const medicines = [{ name: 'Levothyroxine', adherencePercent: 55 }];
-    expect(draftOf([numberRow('TSH', 9, 'mIU/L', [0.4, 4])], { medicines }).summary).toContain('55% of the doses of levothyroxine');
+    expect(draftOf([numberRow('TSH', 9, 'mIU/L', [0.4, 4])], { medicines }).summary).toContain(
+      '55% of the doses of levothyroxine',
+    );
   });
 
   it('is judged by their own target, in any unit, typed or set', () => {
-    const urgencyWith = (patient) => draftOf([numberRow('HbA1c', 7.8, '%', [4, 5.6])], { conditions: ['diabetes'], ...patient }).interpretation.urgency;
+    const urgencyWith = (patient) =>
+      draftOf([numberRow('HbA1c', 7.8, '%', [4, 5.6])], { conditions: ['diabetes'], ...patient })
+        .interpretation.urgency;
     expect(urgencyWith({})).toBe('routine');
     expect(urgencyWith({ targets: [{ trendKey: 'hba1c', high: 64, unit: 'mmol/mol' }] })).toBe('none');
     expect(urgencyWith({ conditions: ['T2DM, HbA1c goal under 8,0'] })).toBe('none');
@@ -97,9 +130,16 @@ describe('the patient on the sample date', () => {
 
   it('is hurried by a high blood pressure at home in pregnancy', () => {
     const urgencyAt = (value, takenAt) =>
-      draftOf([numberRow('Platelets', 120, '10^9/L', [150, 400])], { pregnant: true, homeReadings: [{ metric: 'blood_pressure', value, value2: 80, takenAt }] }).interpretation.urgency;
+      draftOf([numberRow('Platelets', 120, '10^9/L', [150, 400])], {
+        pregnant: true,
+        homeReadings: [{ metric: 'blood_pressure', value, value2: 80, takenAt }],
+      }).interpretation.urgency;
     const recently = '2027-06-14T08:00:00Z';
-    expect([urgencyAt(120, recently), urgencyAt(145, recently), urgencyAt(165, recently)]).toEqual(['routine', 'today', 'emergency']);
+    expect([urgencyAt(120, recently), urgencyAt(145, recently), urgencyAt(165, recently)]).toEqual([
+      'routine',
+      'today',
+      'emergency',
+    ]);
     expect(urgencyAt(165, '2026-06-14T08:00:00Z')).toBe('routine');
   });
 });

@@ -2,10 +2,13 @@ import { expect, it } from 'vitest';
 
 import { isUsableRewording } from './rewording';
 
-const DRAFT = 'Your result, 5.8 mmol/L, is above the range. Of your medicines, ramipril can cause this. The test is repeated.';
+const DRAFT =
+  'Your result, 5.8 mmol/L, is above the range. Of your medicines, ramipril can cause this. The test is repeated.';
 
 it('takes a reply that says the same in other words', () => {
-  expect(isUsableRewording(DRAFT, DRAFT.replace('The test is repeated', 'You will be offered a second test'))).toBe(true);
+  expect(
+    isUsableRewording(DRAFT, DRAFT.replace('The test is repeated', 'You will be offered a second test')),
+  ).toBe(true);
 });
 
 it.each([

@@ -33,7 +33,9 @@ export const NOTHING_JUDGED_ADVICE =
 /** An old sample sets no timing. `urgencyThen` is what it would have had when it was new. */
 export function historyAdvice(sampleDate: string, urgencyThen: Urgency): string {
   const opening = `This report is history. It shows how things stood on ${formatDate(sampleDate)}.`;
-  return urgencyThen === 'none' ? opening : `${opening} If it was never followed up, ask your doctor for a new test.`;
+  return urgencyThen === 'none'
+    ? opening
+    : `${opening} If it was never followed up, ask your doctor for a new test.`;
 }
 
 const TIMING_WORDS: Readonly<Record<Urgency, RegExp>> = {

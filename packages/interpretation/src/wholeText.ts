@@ -7,7 +7,7 @@ export function wholeText({ summary, interpretation }: ReportDraft): string {
     [advice, ...warningSigns].join(' '),
     summary,
     nextSteps.map(({ text }) => text).join(' '),
-    ...findings.map(({ outlook, questions }) => [outlook, ...questions].join(' ').trim()),
+    ...findings.map(({ change, outlook, questions }) => [change, outlook, ...questions].join(' ').trim()),
     ...calculated.map(({ name, result, note }) => `${name} (calculated): ${result}. ${note}`),
   ]
     .filter(Boolean)

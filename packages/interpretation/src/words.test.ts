@@ -31,11 +31,22 @@ function draftsFor(entry: CatalogueEntry) {
   ] as const;
   return values.map(([flag, value]) => {
     const row = { ...numberRow(entry.name, value, entry.unit, [at(0.4), at(0.6)]), code: entry.code };
-    const { explanations, summary, critical, interpretation } = draftOf([row], {}, [], { dismissedFindings: PATTERN_IDS });
+    const { explanations, summary, critical, interpretation } = draftOf([row], {}, [], {
+      dismissedFindings: PATTERN_IDS,
+    });
     const [text = ''] = explanations;
     // Neither a critical value nor a trivial one is given the everyday reasons.
     const hasReasons = !critical[0] && !text.includes('A difference this small');
-    return { id: entry.id, words: WORDS[entry.id], flag, value, text, summary, hasReasons, ...interpretation };
+    return {
+      id: entry.id,
+      words: WORDS[entry.id],
+      flag,
+      value,
+      text,
+      summary,
+      hasReasons,
+      ...interpretation,
+    };
   });
 }
 
@@ -70,7 +81,11 @@ describe('every biomarker, drafted as low, normal and high', () => {
   });
 
   it('has a summary that agrees with the row', () => {
-    const expected = { low: /is (critically )?(low|negative)|Outside the range/, normal: /is in range/, high: /is (critically )?(high|positive)|Outside the range/ };
+    const expected = {
+      low: /is (critically )?(low|negative)|Outside the range/,
+      normal: /is in range/,
+      high: /is (critically )?(high|positive)|Outside the range/,
+    };
     expect(draftsWhere(({ summary, flag }) => !expected[flag].test(summary))).toEqual([]);
   });
 
@@ -113,13 +128,17 @@ describe('the words', () => {
   it('explain both answers of every test that is reported in words', () => {
     const unexplained = CATALOGUE.filter(({ id, code, inWords }) => {
       const textFor = (answer: string) =>
-        draftOf([{ ...wordRow('', answer, null), code }], {}, [], { dismissedFindings: PATTERN_IDS }).explanations.join();
+        draftOf([{ ...wordRow('', answer, null), code }], {}, [], {
+          dismissedFindings: PATTERN_IDS,
+        }).explanations.join();
       const { negative, positive, about } = WORDS[id];
       return (
         inWords &&
         !(
           textFor('Negative').includes(negative?.reasons ?? about) &&
-          textFor('Positive (2+)').includes(dangerOf({ key: id, outcome: 'high', critical: true })?.risk ?? positive?.reasons ?? about)
+          textFor('Positive (2+)').includes(
+            dangerOf({ key: id, outcome: 'high', critical: true })?.risk ?? positive?.reasons ?? about,
+          )
         )
       );
     });

@@ -38,5 +38,11 @@ export function draftOf(
   review: Partial<DraftInput> = {},
 ): ReportDraft {
   const unsaid = { sex: null, ageYears: null, fasting: null, pregnant: null };
-  return draftReport({ rows, sampleDate: SAMPLE_DATE, patient: { ...unsaid, ...patient }, earlier, ...review });
+  return draftReport({
+    rows,
+    sampleDate: SAMPLE_DATE,
+    patient: { ...unsaid, ...patient },
+    earlier,
+    ...review,
+  });
 }

@@ -10,7 +10,13 @@ function rowOf(typed: string) {
   const words = /^"(.*)"(!?)$/.exec(result);
   if (words) return wordRow(name, words[1], words[2] ? 'abnormal' : null);
   const [, sign, value, unit, low, high] = /^([<>]?)(-?[\d.]+) ?(.*?) ?(?:\[(.*)\.\.(.*)\])?$/.exec(result);
-  return numberRow(name, Number(value), unit, [low ? Number(low) : null, high ? Number(high) : null], sign || null);
+  return numberRow(
+    name,
+    Number(value),
+    unit,
+    [low ? Number(low) : null, high ? Number(high) : null],
+    sign || null,
+  );
 }
 
 /**
@@ -25,13 +31,18 @@ export function readCases(file: string | URL) {
       const [heading, ...lines] = paragraph.split('\n');
       const [title, urgency] = heading.split(': ');
       const listed = (word: string) =>
-        lines.filter((line) => line.startsWith(`${word} `)).flatMap((line) => line.slice(word.length + 1).split('; '));
+        lines
+          .filter((line) => line.startsWith(`${word} `))
+          .flatMap((line) => line.slice(word.length + 1).split('; '));
       const [sex, age, ...states] = listed('who')[0].split(' ');
       const days = lines.flatMap((line) => /^was (\d+)/.exec(line)?.[1] ?? []);
       const input = {
         sampleDate: SAMPLE_DATE,
         rows: listed('rows').map(rowOf),
-        earlier: days.map((ago) => ({ sampleDate: addDays(SAMPLE_DATE, -ago), rows: listed(`was ${ago}`).map(rowOf) })),
+        earlier: days.map((ago) => ({
+          sampleDate: addDays(SAMPLE_DATE, -ago),
+          rows: listed(`was ${ago}`).map(rowOf),
+        })),
         patient: {
           sex,
           ageYears: Number(age),

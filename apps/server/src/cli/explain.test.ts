@@ -8,7 +8,12 @@ import { explainCommand } from './explain';
 
 const folder = await mkdtemp(join(tmpdir(), 'steadwell-explain-'));
 const file = join(folder, 'cases.json');
-const aCase = (fields) => ({ id: 'one', sampleDate: '2021-03-02', patient: { age: 58, sex: 'male' }, ...fields });
+const aCase = (fields) => ({
+  id: 'one',
+  sampleDate: '2021-03-02',
+  patient: { age: 58, sex: 'male' },
+  ...fields,
+});
 
 async function printed(cases, options = { json: true }) {
   const log = vi.spyOn(console, 'log').mockReturnValue();
@@ -29,15 +34,29 @@ describe('steadwell explain', () => {
       earlier: [{ date: '2021-02-24', rows: [creatinine('0,62')] }],
       remark: 'ignored',
     });
-    const lines = await printed([injury, aCase({ id: 'two', rows: [{ name: 'Lithium', value: '>3.5', unit: 'mmol/L' }] })]);
+    const lines = await printed([
+      injury,
+      aCase({ id: 'two', rows: [{ name: 'Lithium', value: '>3.5', unit: 'mmol/L' }] }),
+    ]);
     expect(lines.map((line) => JSON.parse(line))).toMatchObject([
-      { id: 'one', urgency: 'today', summary: expect.stringMatching(/today.*sudden fall in kidney function.*next dose of ibuprofen/s) },
-      { id: 'two', urgency: 'emergency', rows: [{ name: 'Lithium', explanation: expect.stringContaining('more than 3.5') }] },
+      {
+        id: 'one',
+        urgency: 'today',
+        summary: expect.stringMatching(/today.*sudden fall in kidney function.*next dose of ibuprofen/s),
+      },
+      {
+        id: 'two',
+        urgency: 'emergency',
+        rows: [{ name: 'Lithium', explanation: expect.stringContaining('more than 3.5') }],
+      },
     ]);
   });
 
   it('reads a strict limit from the printed reference', async () => {
-    const [text] = await printed([aCase({ rows: [{ name: 'HbA1c', value: 5.7, unit: '%', refText: '<5.7' }] })], {});
+    const [text] = await printed(
+      [aCase({ rows: [{ name: 'HbA1c', value: 5.7, unit: '%', refText: '<5.7' }] })],
+      {},
+    );
     expect(text).toMatch(/^# one: Routine.*prediabetes.*is above this report’s range of less than 5.7/s);
   });
 

@@ -38,7 +38,9 @@ function asText({ id, urgency, needsUrgencyChoice, findings, summary, rows }: Ex
     `# ${id}: ${URGENCY_LABELS[urgency]}${needsUrgencyChoice ? ' (the reviewer must choose)' : ''}`,
     `Rules: ${findings.join(', ') || 'none'}`,
     summary,
-    ...rows.map(({ name, critical, explanation }) => `## ${name}${critical ? ' (critical)' : ''}\n\n${explanation}`),
+    ...rows.map(
+      ({ name, critical, explanation }) => `## ${name}${critical ? ' (critical)' : ''}\n\n${explanation}`,
+    ),
     '',
   ].join('\n\n');
 }
@@ -55,8 +57,12 @@ async function casesIn(file: string): Promise<Case[]> {
 }
 
 /** Prints the server's own drafts for a file of cases, or the rules that they follow. */
-export async function explainCommand(file: string | undefined, { json, rules }: { json?: boolean; rules?: boolean }): Promise<void> {
+export async function explainCommand(
+  file: string | undefined,
+  { json, rules }: { json?: boolean; rules?: boolean },
+): Promise<void> {
   if (rules) return console.log(describeRules());
   if (file === undefined) throw new OperatorError('Name a JSON file of cases, or pass --rules.');
-  for (const each of (await casesIn(file)).map(explainCase)) console.log(json ? JSON.stringify(each) : asText(each));
+  for (const each of (await casesIn(file)).map(explainCase))
+    console.log(json ? JSON.stringify(each) : asText(each));
 }

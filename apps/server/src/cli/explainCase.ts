@@ -16,7 +16,9 @@ const rowSchema = z.object({
 });
 
 /** A list, or all of it in one text. */
-const typedList = z.union([z.array(z.string()), z.string().transform((text) => text.split(/[\n;]|, /))]).optional();
+const typedList = z
+  .union([z.array(z.string()), z.string().transform((text) => text.split(/[\n;]|, /))])
+  .optional();
 
 export const casesSchema = z.array(
   z.object({
@@ -38,7 +40,14 @@ export const casesSchema = z.array(
 );
 export type Case = z.infer<typeof casesSchema>[number];
 
-const SIGNS: Readonly<Record<string, Comparator>> = { '<': '<', '<=': '<=', '≤': '<=', '>': '>', '>=': '>=', '≥': '>=' };
+const SIGNS: Readonly<Record<string, Comparator>> = {
+  '<': '<',
+  '<=': '<=',
+  '≤': '<=',
+  '>': '>',
+  '>=': '>=',
+  '≥': '>=',
+};
 const SEXES: Readonly<Record<string, 'female' | 'male'>> = { f: 'female', w: 'female', m: 'male' };
 
 /** `5.7` or `<0.01`. Null for words. */
@@ -48,12 +57,24 @@ function figureIn(printed: string): { value: number; comparator: Comparator | nu
   return value === undefined ? null : { value, comparator: SIGNS[sign] ?? null };
 }
 
-function rangeOf({ refLow = null, refHigh = null, refText }: z.infer<typeof rowSchema>): Pick<DraftRow, 'refLow' | 'refHigh' | 'refLowStrict' | 'refHighStrict'> {
+function rangeOf({
+  refLow = null,
+  refHigh = null,
+  refText,
+}: z.infer<typeof rowSchema>): Pick<DraftRow, 'refLow' | 'refHigh' | 'refLowStrict' | 'refHighStrict'> {
   const limit = figureIn(refText ?? '');
   if (!limit?.comparator) return { refLow, refHigh };
   return limit.comparator.startsWith('<')
-    ? { refLow, refHigh: refHigh ?? limit.value, refHighStrict: limit.comparator === '<' && (refHigh ?? limit.value) === limit.value }
-    : { refHigh, refLow: refLow ?? limit.value, refLowStrict: limit.comparator === '>' && (refLow ?? limit.value) === limit.value };
+    ? {
+        refLow,
+        refHigh: refHigh ?? limit.value,
+        refHighStrict: limit.comparator === '<' && (refHigh ?? limit.value) === limit.value,
+      }
+    : {
+        refHigh,
+        refLow: refLow ?? limit.value,
+        refLowStrict: limit.comparator === '>' && (refLow ?? limit.value) === limit.value,
+      };
 }
 
 function draftRowOf(row: z.infer<typeof rowSchema>): DraftRow {
@@ -80,7 +101,10 @@ export function draftInputOf({ sampleDate, fasting, patient, rows, earlier }: Ca
   return {
     sampleDate,
     rows: rows.map(draftRowOf),
-    earlier: (earlier ?? []).map((report) => ({ sampleDate: report.date, rows: report.rows.map(draftRowOf) })),
+    earlier: (earlier ?? []).map((report) => ({
+      sampleDate: report.date,
+      rows: report.rows.map(draftRowOf),
+    })),
     patient: {
       sex: SEXES[patient.sex?.trim().charAt(0).toLowerCase() ?? ''] ?? null,
       ageYears: patient.age ?? null,

@@ -41,5 +41,7 @@ export function movesTrend(typed: string, trendKey: string): boolean {
 
 export function ingredientsByClass(): Map<MedicineClass, string[]> {
   const ingredients = knownIngredients();
-  return new Map(CLASS_IDS.map((id) => [id, ingredients.filter((name) => factsOf(id).ingredients.test(name))]));
+  return new Map(
+    CLASS_IDS.map((id) => [id, ingredients.filter((name) => factsOf(id).ingredients.test(name))]),
+  );
 }

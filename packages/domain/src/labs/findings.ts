@@ -18,6 +18,8 @@ export const findingSchema = z.object({
   title: z.string(),
   /** The places in the report of the rows that it explains. No row is under two findings. */
   rows: z.array(z.int()),
+  /** Whether it is stable, better or worse. It is shown only for as long as `restsOn` holds. */
+  change: z.string().optional(),
   /** What usually happens next. */
   outlook: z.string(),
   /** For the doctor. */
@@ -56,6 +58,8 @@ export type CalculatedValue = z.infer<typeof calculatedValueSchema>;
 /** What a report means as a whole, beside its summary. */
 export const interpretationSchema = z.object({
   urgency: urgencySchema,
+  /** The sample was old when it was uploaded. */
+  isHistory: z.boolean().optional(),
   /** Whom to contact and when. No other text gives a timing. */
   advice: z.string(),
   /** The signs that mean an emergency for this report, whatever its urgency. */

@@ -11,7 +11,13 @@ import { dangerOf } from './dangers';
 
 const SIDES = Object.entries(BANDS).flatMap(([key, bands]) =>
   bands.flatMap((band) =>
-    ['low', 'high'].map((side) => ({ key, side, isGeneral: !band.for, limits: limitsOf(band[side]), entry: CATALOGUE.find(({ id }) => id === key) })),
+    ['low', 'high'].map((side) => ({
+      key,
+      side,
+      isGeneral: !band.for,
+      limits: limitsOf(band[side]),
+      entry: CATALOGUE.find(({ id }) => id === key),
+    })),
   ),
 );
 const CRITICAL = SIDES.flatMap(({ limits, ...rest }) =>
@@ -27,7 +33,8 @@ describe('the bands', () => {
   });
 
   it('have their critical limits inside what is plausible', () => {
-    const isOutside = ({ entry, value }) => entry && (value <= entry.plausible[0] || value >= entry.plausible[1]);
+    const isOutside = ({ entry, value }) =>
+      entry && (value <= entry.plausible[0] || value >= entry.plausible[1]);
     expect(faulty(CRITICAL, isOutside)).toEqual([]);
   });
 
@@ -36,7 +43,9 @@ describe('the bands', () => {
   });
 
   it('give each critical value a first step and warning signs', () => {
-    const anyRise = Object.keys(BANDS).flatMap((key) => (BANDS[key][0].anyRise ? [{ key, side: 'high' }] : []));
+    const anyRise = Object.keys(BANDS).flatMap((key) =>
+      BANDS[key][0].anyRise ? [{ key, side: 'high' }] : [],
+    );
     const lacksAdvice = ({ key, side }) => !dangerOf({ key, outcome: side, critical: true });
     expect(faulty([...CRITICAL, ...anyRise], lacksAdvice)).toEqual([]);
   });
@@ -71,16 +80,25 @@ describe('a critical value', () => {
 
   it('is softened by no target, stable history or generous printed range', () => {
     // A high creatinine counts only where it is new or rising, and cortisol is meant to be low at night.
-    const limits = CRITICAL.filter(({ key, entry, isGeneral }) => entry && isGeneral && !['creatinine', 'cortisol'].includes(key));
-    const property = fc.property(fc.constantFrom(...limits), fc.boolean(), ({ entry, value, urgency }, isInRange) => {
-      const row = { ...numberRow(entry.name, value, entry.unit, isInRange ? [value / 2, value * 2] : undefined), code: entry.code };
-      const targets = [{ trendKey: entry.id, low: value / 2, high: value * 2, unit: entry.unit }];
-      const earlier = ['2026-06-15', '2027-01-15'].map((sampleDate) => ({ sampleDate, rows: [row] }));
-      const { critical, interpretation, summary } = draftOf([row], { targets }, earlier);
-      expect(critical).toEqual([true]);
-      expect(byUrgency(interpretation.urgency, urgency)).toBeLessThanOrEqual(0);
-      expect(summary).not.toMatch(/stable|on target/);
-    });
+    const limits = CRITICAL.filter(
+      ({ key, entry, isGeneral }) => entry && isGeneral && !['creatinine', 'cortisol'].includes(key),
+    );
+    const property = fc.property(
+      fc.constantFrom(...limits),
+      fc.boolean(),
+      ({ entry, value, urgency }, isInRange) => {
+        const row = {
+          ...numberRow(entry.name, value, entry.unit, isInRange ? [value / 2, value * 2] : undefined),
+          code: entry.code,
+        };
+        const targets = [{ trendKey: entry.id, low: value / 2, high: value * 2, unit: entry.unit }];
+        const earlier = ['2026-06-15', '2027-01-15'].map((sampleDate) => ({ sampleDate, rows: [row] }));
+        const { critical, interpretation, summary } = draftOf([row], { targets }, earlier);
+        expect(critical).toEqual([true]);
+        expect(byUrgency(interpretation.urgency, urgency)).toBeLessThanOrEqual(0);
+        expect(summary).not.toMatch(/stable|on target/);
+      },
+    );
     fc.assert(property, { seed: 2, numRuns: 400 });
   });
 

@@ -1,4 +1,16 @@
-import { agedFrom, agedUnder, all, any, has, newborn, normal, not, pregnant, takes, type Bands } from '../rules';
+import {
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  has,
+  newborn,
+  normal,
+  not,
+  pregnant,
+  takes,
+  type Bands,
+} from '../rules';
 
 const LOW_SUGAR = { routine: 3.4, days: 3.1, today: [2.8, 'homerton'], emergency: 2.2 } as const;
 const HIGH_SUGAR = { today: [20, 'homerton'], emergency: [30, 'jbds'] } as const;
@@ -10,11 +22,21 @@ const HBA1C_IN_DIABETES = { days: [75, 'adaTargets'] } as const;
 export const HORMONE_BANDS: Bands = {
   glucose: [
     { usual: [3.9, 7.7], ...SUGAR, leeway: 0.03 },
-    { for: all(agedUnder(16), not(has('diabetes'))), high: { today: [11.1, 'niceChildDiabetes'], emergency: [15, 'swlp'] } },
-    { for: takes('insulin', 'sulfonylurea'), ...SUGAR_IN_DIABETES, low: { days: [3.85, 'adaTargets'], today: [3, 'adaTargets'], emergency: 2.2 } },
+    {
+      for: all(agedUnder(16), not(has('diabetes'))),
+      high: { today: [11.1, 'niceChildDiabetes'], emergency: [15, 'swlp'] },
+    },
+    {
+      for: takes('insulin', 'sulfonylurea'),
+      ...SUGAR_IN_DIABETES,
+      low: { days: [3.85, 'adaTargets'], today: [3, 'adaTargets'], emergency: 2.2 },
+    },
     { for: has('diabetes'), ...SUGAR_IN_DIABETES },
   ],
-  glucoseAfterMeal: [{ usual: [3.9, 7.7], ...SUGAR }, { for: has('diabetes'), ...SUGAR_IN_DIABETES }],
+  glucoseAfterMeal: [
+    { usual: [3.9, 7.7], ...SUGAR },
+    { for: has('diabetes'), ...SUGAR_IN_DIABETES },
+  ],
   glucoseOneHour: [{ low: LOW_SUGAR, high: HIGH_SUGAR }],
   glucoseTwoHours: [{ usual: [3.5, 7.7], ...SUGAR }],
   hba1c: [
@@ -23,7 +45,10 @@ export const HORMONE_BANDS: Bands = {
     { for: all(has('diabetes'), agedFrom(75)), target: [null, 64, 'adaTargets'], high: HBA1C_IN_DIABETES },
     { for: has('diabetes'), target: [null, 53, 'adaTargets'], high: HBA1C_IN_DIABETES },
   ],
-  hydroxybutyrate: [{ usual: [0, 0.6], high: { days: 1.5, today: 3 } }, { for: has('diabetes'), high: { days: 0.7, today: [1.5, 'jbds'], emergency: [3, 'jbds'] } }],
+  hydroxybutyrate: [
+    { usual: [0, 0.6], high: { days: 1.5, today: 3 } },
+    { for: has('diabetes'), high: { days: 0.7, today: [1.5, 'jbds'], emergency: [3, 'jbds'] } },
+  ],
   cholesterol: [{ usual: [0, 5.2], high: { days: 13 }, leeway: 0.05 }],
   ldl: [
     { usual: [0, 3.4], high: { days: 10 }, leeway: 0.08 },
@@ -32,7 +57,10 @@ export const HORMONE_BANDS: Bands = {
   ],
   hdl: [{ usual: [1, null], leeway: 0.05 }],
   triglycerides: [{ usual: [0, 2], high: { days: [5.65, 'accLipids'], today: [12, 'melbourne'] } }],
-  tsh: [{ usual: [0.4, 4.5], low: { routine: 0.3, days: 0.05 }, high: { days: [10, 'niceThyroid'] } }, { for: newborn, usual: [0.7, 10] }],
+  tsh: [
+    { usual: [0.4, 4.5], low: { routine: 0.3, days: 0.05 }, high: { days: [10, 'niceThyroid'] } },
+    { for: newborn, usual: [0.7, 10] },
+  ],
   freeT4: [{ usual: [10, 23], low: { days: 8, today: 3 }, high: { days: 30, today: 70 } }],
   freeT3: [{ usual: [3, 7], high: { days: 10 } }],
   cortisol: [

@@ -5,4 +5,10 @@ import { MEDICINE_BANDS } from './medicines';
 import { ORGAN_BANDS } from './organs';
 import { SALT_BANDS } from './salts';
 
-export const BANDS: Bands = { ...BLOOD_BANDS, ...SALT_BANDS, ...ORGAN_BANDS, ...HORMONE_BANDS, ...MEDICINE_BANDS };
+export const BANDS: Bands = {
+  ...BLOOD_BANDS,
+  ...SALT_BANDS,
+  ...ORGAN_BANDS,
+  ...HORMONE_BANDS,
+  ...MEDICINE_BANDS,
+};

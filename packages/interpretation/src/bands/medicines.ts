@@ -1,18 +1,36 @@
 import { agedFrom, agedUnder, any, child, has, pregnant, type Bands } from '../rules';
 
-const PHENYTOIN = { usual: [40, 80], low: { days: 30 }, high: { days: [80, 'homerton'], today: [99, 'swlp'], emergency: 160 } } as const;
+const PHENYTOIN = {
+  usual: [40, 80],
+  low: { days: 30 },
+  high: { days: [80, 'homerton'], today: [99, 'swlp'], emergency: 160 },
+} as const;
 
 /** Levels of medicines and poisons. */
 export const MEDICINE_BANDS: Bands = {
   lithium: [
-    { usual: [0.4, 1], low: { days: 0.39 }, high: { days: 1.05, today: [1.5, 'swlp'], emergency: [2, 'bnf'] }, leeway: 0 },
+    {
+      usual: [0.4, 1],
+      low: { days: 0.39 },
+      high: { days: 1.05, today: [1.5, 'swlp'], emergency: [2, 'bnf'] },
+      leeway: 0,
+    },
     { for: agedFrom(65), high: { days: 1, today: 1.3, emergency: [2, 'bnf'] } },
   ],
   digoxin: [{ usual: [0.6, 2.6], high: { days: 2, today: [3, 'homerton'], emergency: 5 }, leeway: 0 }],
   phenytoin: [PHENYTOIN],
   adjustedPhenytoin: [PHENYTOIN],
-  carbamazepine: [{ usual: [17, 51], low: { days: 13 }, high: { days: 53, today: [70, 'homerton'], emergency: [106, 'heft'] }, leeway: 0 }],
-  valproate: [{ usual: [345, 695], low: { days: 280 }, high: { days: 760, today: 1040, emergency: 1400 }, leeway: 0 }],
+  carbamazepine: [
+    {
+      usual: [17, 51],
+      low: { days: 13 },
+      high: { days: 53, today: [70, 'homerton'], emergency: [106, 'heft'] },
+      leeway: 0,
+    },
+  ],
+  valproate: [
+    { usual: [345, 695], low: { days: 280 }, high: { days: 760, today: 1040, emergency: 1400 }, leeway: 0 },
+  ],
   phenobarbital: [{ usual: [10, 40], high: { days: 42, today: 55, emergency: [70, 'heft'] }, leeway: 0 }],
   lamotrigine: [{ usual: [3, 15], high: { days: 16, today: 20 }, leeway: 0 }],
   levetiracetam: [{ usual: [12, 46], high: { days: 60 } }],
@@ -25,11 +43,20 @@ export const MEDICINE_BANDS: Bands = {
   gentamicin: [{ usual: [0, 2] }],
   paracetamol: [{ usual: [0, 30], high: { days: 10, today: 31, emergency: [100, 'bnf'] } }],
   salicylate: [{ usual: [0, 299], high: { today: [300, 'swlp'], emergency: 450 } }],
-  ethanol: [{ usual: [0, 10], high: { today: 300, emergency: [400, 'rcpath'] } }, { for: agedUnder(16), high: { today: 20, emergency: 100 } }],
-  carboxyhaemoglobin: [{ usual: [0, 3], high: { today: 5, emergency: 15 } }, { for: has('smoking'), high: { today: 10, emergency: 15 } }],
+  ethanol: [
+    { usual: [0, 10], high: { today: 300, emergency: [400, 'rcpath'] } },
+    { for: agedUnder(16), high: { today: 20, emergency: 100 } },
+  ],
+  carboxyhaemoglobin: [
+    { usual: [0, 3], high: { today: 5, emergency: 15 } },
+    { for: has('smoking'), high: { today: 10, emergency: 15 } },
+  ],
   methaemoglobin: [{ usual: [0, 2], high: { days: 5, today: 10, emergency: 20 } }],
   lead: [
     { usual: [0, 0.17], high: { days: 0.96, today: 2.4, emergency: 4.8 }, leeway: 0 },
-    { for: any(child, pregnant), high: { days: [0.24, 'cdc'], today: [2.17, 'cdc'], emergency: [3.38, 'cdc'] } },
+    {
+      for: any(child, pregnant),
+      high: { days: [0.24, 'cdc'], today: [2.17, 'cdc'], emergency: [3.38, 'cdc'] },
+    },
   ],
 };

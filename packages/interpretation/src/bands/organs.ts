@@ -1,9 +1,23 @@
-import { agedUnder, child, female, has, KNOWN_HIGH_CREATININE, newborn, pregnant, takes, type Bands } from '../rules';
+import {
+  agedUnder,
+  child,
+  female,
+  has,
+  KNOWN_HIGH_CREATININE,
+  newborn,
+  pregnant,
+  takes,
+  type Bands,
+} from '../rules';
 
 /** Kidneys, liver, pancreas, heart, muscle, prostate and bowel. */
 export const ORGAN_BANDS: Bands = {
   creatinine: [
-    { usual: [45, 110], high: { days: 150, today: [200, 'homerton'], emergency: [354, 'kdigoAki'] }, leeway: 0.06 },
+    {
+      usual: [45, 110],
+      high: { days: 150, today: [200, 'homerton'], emergency: [354, 'kdigoAki'] },
+      leeway: 0.06,
+    },
     { for: KNOWN_HIGH_CREATININE, high: {} },
     { for: newborn, usual: [20, 90], high: { today: 130 } },
     { for: agedUnder(12), usual: [15, 65], high: { days: 70, today: 100, emergency: [200, 'swlp'] } },
@@ -17,7 +31,10 @@ export const ORGAN_BANDS: Bands = {
     { for: agedUnder(16), high: { routine: 7.5, today: [10, 'swlp'] } },
   ],
   cystatinC: [{ high: { days: 2 } }],
-  uricAcid: [{ usual: [120, 420], high: { days: 780 }, leeway: 0.06 }, { for: takes('urateLowering'), target: [null, 360, 'niceGout'] }],
+  uricAcid: [
+    { usual: [120, 420], high: { days: 780 }, leeway: 0.06 },
+    { for: takes('urateLowering'), target: [null, 360, 'niceGout'] },
+  ],
   albuminCreatinineRatio: [{ usual: [0, 3], high: { routine: [3, 'kdigoCkd'], days: [70, 'kdigoCkd'] } }],
   proteinCreatinineRatio: [{ usual: [0, 15], high: { days: [100, 'kdigoCkd'] } }],
   urineProteinDaily: [{ usual: [0, 0.15], high: { days: 1 } }],
@@ -27,13 +44,32 @@ export const ORGAN_BANDS: Bands = {
   leukocyteEsterase: [{ high: { routine: 1 } }],
   urineDensity: [{ high: { routine: 1.04 } }],
   urinePh: [{ high: { routine: 9 } }],
-  alt: [{ usual: [0, 45], high: { days: [135, 'bsgLiver'], today: [525, 'homerton'], emergency: 3000 }, leeway: 0.15 }],
-  ast: [{ usual: [0, 40], high: { days: [135, 'bsgLiver'], today: [600, 'homerton'], emergency: 3000 }, leeway: 0.15 }],
-  alp: [{ usual: [30, 130], high: { days: 300 }, leeway: 0.15 }, { for: child, usual: [60, 500], high: { days: 800 } }],
+  alt: [
+    {
+      usual: [0, 45],
+      high: { days: [135, 'bsgLiver'], today: [525, 'homerton'], emergency: 3000 },
+      leeway: 0.15,
+    },
+  ],
+  ast: [
+    {
+      usual: [0, 40],
+      high: { days: [135, 'bsgLiver'], today: [600, 'homerton'], emergency: 3000 },
+      leeway: 0.15,
+    },
+  ],
+  alp: [
+    { usual: [30, 130], high: { days: 300 }, leeway: 0.15 },
+    { for: child, usual: [60, 500], high: { days: 800 } },
+  ],
   ggt: [{ usual: [0, 60], high: { days: 400 }, leeway: 0.2 }],
   bilirubin: [
     { usual: [0, 21], high: { days: 50, today: 100 }, leeway: 0.2 },
-    { for: newborn, usual: [0, 200], high: { days: 200, today: [250, 'niceJaundice'], emergency: [350, 'niceJaundice'] } },
+    {
+      for: newborn,
+      usual: [0, 200],
+      high: { days: 200, today: [250, 'niceJaundice'], emergency: [350, 'niceJaundice'] },
+    },
   ],
   directBilirubin: [{ usual: [0, 7], high: { routine: 9, days: 25 } }],
   ldh: [{ usual: [100, 280], high: { days: 700 }, leeway: 0.2 }],
@@ -43,7 +79,10 @@ export const ORGAN_BANDS: Bands = {
   ammonia: [{ usual: [0, 50], high: { days: 60, today: [100, 'rcpath'], emergency: 150 } }],
   lipase: [{ usual: [0, 60], high: { today: 1000 }, leeway: 0.25 }],
   amylase: [{ usual: [0, 110], high: { today: [600, 'heft'] }, leeway: 0.25 }],
-  ck: [{ usual: [0, 250], high: { days: 1000, today: [5000, 'swlp'], emergency: 20000 }, leeway: 0.4 }, { for: has('hard exercise'), high: { days: 3000, today: [5000, 'swlp'], emergency: 20000 } }],
+  ck: [
+    { usual: [0, 250], high: { days: 1000, today: [5000, 'swlp'], emergency: 20000 }, leeway: 0.4 },
+    { for: has('hard exercise'), high: { days: 3000, today: [5000, 'swlp'], emergency: 20000 } },
+  ],
   troponinI: [{ usual: [0, 40], anyRise: 'emergency' }],
   hsTroponinI: [{ usual: [0, 26], anyRise: 'emergency' }],
   troponinT: [{ usual: [0, 14], anyRise: 'emergency' }],

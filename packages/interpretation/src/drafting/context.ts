@@ -7,7 +7,7 @@ import type { EarlierResult } from '../report/history';
 import type { Report } from '../report/report';
 import type { Result } from '../report/result';
 import { improved } from '../rules';
-import { amountText, earlierText, medicinesText, namesText } from './phrases';
+import { amountText, medicinesText, namesText } from './phrases';
 
 // Sentences that any finding can gain from the patient's history and plan.
 
@@ -45,20 +45,29 @@ export function changeOf(result: Result, report: Report): { text: string; from: 
   const { history } = report;
   const side = sideOf(result);
   const movement = (side ?? result.target) && history.movementOf(result);
-  if (!movement || movement.pace === 'unknown' || (history.last(result)?.daysAgo ?? 0) > COMPARED_WITHIN_DAYS) return null;
+  if (!movement || movement.pace === 'unknown' || (history.last(result)?.daysAgo ?? 0) > COMPARED_WITHIN_DAYS)
+    return null;
   const { pace, direction, from } = movement;
   const subject = `Your level of ${namesText([result])} has`;
   if (pace === 'stable') {
-    return result.critical ? null : { from, text: `${subject} been stable since ${formatDate(from.sampleDate)}.` };
+    return result.critical
+      ? null
+      : { from, text: `${subject} been stable since ${formatDate(from.sampleDate)}.` };
   }
   const isBetter = !result.critical && IMPROVED.match({ ...report, results: [result] });
   const verb = isBetter ? 'improved' : direction === 'rising' ? 'risen' : 'fallen';
-  return { from, text: `${subject} ${verb}${pace === 'drifting' ? ' steadily' : ''}, from ${earlierText(from)}.` };
+  return {
+    from,
+    text: `${subject} ${verb}${pace === 'drifting' ? ' steadily' : ''} since ${formatDate(from.sampleDate)}.`,
+  };
 }
 
 export function criticalText(result: Result): string {
   const { row, outcome, method } = result;
-  const verdict = row.value === null ? 'positive' : `critically ${outcome === 'low' ? 'low' : 'high'}, at ${amountText(row)}`;
+  const verdict =
+    row.value === null
+      ? 'positive'
+      : `critically ${outcome === 'low' ? 'low' : 'high'}, at ${amountText(row)}`;
   return `Your ${method ? 'calculated level of' : 'result for'} ${namesText([result])} is ${verdict}.`;
 }
 

@@ -15,11 +15,18 @@ function remarkOn({ entry, outcome, row, words }: Result, { person }: Report): s
   if (outcome === 'normal' || outcome === 'negative') return forSex(words.caveat ?? '', person);
   if (outcome !== 'unjudged' || isTrait(words)) return '';
   const lacksNumber = row.value === null && !entry.inWords && entry.specimen === 'blood';
-  return lacksNumber ? 'Ask your doctor whether the test should be repeated.' : 'Ask your doctor what it means for you.';
+  return lacksNumber
+    ? 'Ask your doctor whether the test should be repeated.'
+    : 'Ask your doctor what it means for you.';
 }
 
 /** A pattern speaks for the rows that it takes, so that no general cause can contradict it. */
-function meaningText(result: Result, finding: DraftFinding | undefined, report: Report, isPast: boolean): string[] {
+function meaningText(
+  result: Result,
+  finding: DraftFinding | undefined,
+  report: Report,
+  isPast: boolean,
+): string[] {
   const [main] = finding?.anchors ?? [];
   if (finding && main && finding.rowLead !== null) {
     if (main.place === result.place) return [finding.rowLead];
@@ -32,9 +39,19 @@ function meaningText(result: Result, finding: DraftFinding | undefined, report: 
 }
 
 /** One row's explanation: what it measures, where it stands and what that means. It gives no timing. */
-export function explain(result: Result, finding: DraftFinding | undefined, report: Report, isPast: boolean): string {
+export function explain(
+  result: Result,
+  finding: DraftFinding | undefined,
+  report: Report,
+  isPast: boolean,
+): string {
   if (result.outcome === 'unread') return `${result.words.about} ${UNREAD}`;
-  const danger = dangerOf(result) ?? finding?.results.filter(({ place }) => place === result.place).map(dangerOf).find(Boolean);
+  const danger =
+    dangerOf(result) ??
+    finding?.results
+      .filter(({ place }) => place === result.place)
+      .map(dangerOf)
+      .find(Boolean);
   const text = inParagraphs([
     [result.words.about, standingText(result)],
     [...meaningText(result, finding, report, isPast), danger?.risk],

@@ -16,6 +16,7 @@ export interface DraftFinding {
   readonly lead: string;
   /** What its main row says in place of the test's general causes. Null where those stand. */
   readonly rowLead: string | null;
+  readonly change?: string;
   readonly next: string;
   readonly ask: readonly string[];
   readonly warnings: readonly string[];

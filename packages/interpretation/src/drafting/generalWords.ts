@@ -35,7 +35,9 @@ export function generalWords(result: Result, report: Report): GeneralWords {
   return {
     reasons: inParagraphs([
       [
-        fits(reasons) ? forSex(reasons, report.person) : `The usual level and the common reasons differ ${stage}.`,
+        fits(reasons)
+          ? forSex(reasons, report.person)
+          : `The usual level and the common reasons differ ${stage}.`,
         medicines.length > 0 && `Of your medicines, ${medicinesText(medicines)} can ${verb} it.`,
       ],
     ]),

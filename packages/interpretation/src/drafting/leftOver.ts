@@ -13,7 +13,9 @@ const BARE = { rowLead: null, next: '', ask: [], warnings: [], suspects: [], ear
 
 function verdictOf({ outcome, target }: Result): string {
   if (target) return outcome === 'low' ? 'below target' : 'above target';
-  return ['low', 'high', 'negative', 'positive', 'borderline'].includes(outcome) ? outcome : 'not as expected';
+  return ['low', 'high', 'negative', 'positive', 'borderline'].includes(outcome)
+    ? outcome
+    : 'not as expected';
 }
 
 /** A result that matters is a finding even where no pattern fits it. */
@@ -21,7 +23,9 @@ function alone(result: Result, report: Report): DraftFinding {
   const { reasons, next, warnings } = generalWords(result, report);
   const [name, side, change] = [namesText([result]), sideOf(result), changeOf(result, report)];
   // The everyday reasons for a critical value would read as leave to wait.
-  const meaning = result.critical ? dangersText([result], []) : `Your result for ${name} is ${verdictOf(result)}. ${reasons}`;
+  const meaning = result.critical
+    ? dangersText([result], [])
+    : `Your result for ${name} is ${verdictOf(result)}. ${reasons}`;
   return {
     ...BARE,
     id: `${result.key}-${result.outcome}`,
@@ -29,7 +33,8 @@ function alone(result: Result, report: Report): DraftFinding {
     urgency: result.urgency,
     anchors: [result],
     results: [result],
-    lead: inParagraphs([[meaning.trim(), missedDosesText(result, report), change?.text]]),
+    lead: inParagraphs([[meaning.trim(), missedDosesText(result, report)]]),
+    change: change?.text,
     ...(!result.critical && { next, warnings }),
     ask: ['What is the likely cause, and what happens next?'],
     suspects: medicinesMoving(result, report, 'further').filter(wasTaken),
@@ -51,8 +56,9 @@ function others(results: readonly Result[], report: Report): DraftFinding {
     anchors: results,
     results,
     lead: inParagraphs([
-      [listed('Above range:', 'high'), listed('Below range:', 'low'), listed('To follow up:', null), ...changes.map(({ text }) => text)],
+      [listed('Above range:', 'high'), listed('Below range:', 'low'), listed('To follow up:', null)],
     ]),
+    change: changes.map(({ text }) => text).join(' ') || undefined,
     warnings: results.flatMap((result) => generalWords(result, report).warnings),
     earlier: changes.map(({ from }) => from),
   };
@@ -81,10 +87,15 @@ export function leftOverFindings(report: Report, found: readonly DraftFinding[])
     const finding = alone(result, report);
     const twin = single.get(finding.id);
     const results = [...(twin?.results ?? []), result];
-    single.set(finding.id, { ...(twin && isAtLeast(twin.urgency, finding.urgency) ? twin : finding), anchors: results, results });
+    single.set(finding.id, {
+      ...(twin && isAtLeast(twin.urgency, finding.urgency) ? twin : finding),
+      anchors: results,
+      results,
+    });
   }
   const harmless = left.filter(
-    (result) => result.urgency === 'none' && (result.row.flag ? result.row.flag !== 'normal' : sideOf(result)),
+    (result) =>
+      result.urgency === 'none' && (result.row.flag ? result.row.flag !== 'normal' : sideOf(result)),
   );
   return [
     ...single.values(),

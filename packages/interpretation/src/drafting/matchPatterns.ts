@@ -30,17 +30,26 @@ function candidatesIn(report: Report): Candidate[] {
       const match = note.when.match(report);
       return match ? [{ ...note, match }] : [];
     });
-    const urgency = mostUrgent([pattern, ...notes].map((each) => each.urgency ?? pattern.settlesAs ?? 'none'));
+    const urgency = mostUrgent(
+      [pattern, ...notes].map((each) => each.urgency ?? pattern.settlesAs ?? 'none'),
+    );
     return [{ pattern, match: { ...merged([on, when]), results: on.results }, notes, urgency }];
   });
 }
 
-function findingOf({ pattern, match, notes, urgency }: Candidate, results: readonly Result[], report: Report): DraftFinding {
+function findingOf(
+  { pattern, match, notes, urgency }: Candidate,
+  results: readonly Result[],
+  report: Report,
+): DraftFinding {
   const { id, title, next, ask, warning, retestWeeks, maternity, settlesAs } = pattern;
   const anchors = match.results;
   const lead = filled(pattern.lead, match, report);
   const noted = notes.map((note) => filled(note.text, note.match, report));
-  const suspects = takes(...(pattern.suspects ?? [])).match(report)?.medicines.filter(wasTaken) ?? [];
+  const suspects =
+    takes(...(pattern.suspects ?? []))
+      .match(report)
+      ?.medicines.filter(wasTaken) ?? [];
   const told = [lead, ...noted].join(' ').toLowerCase();
   const unnamed = suspects.filter(({ label }) => !told.includes(label.toLowerCase()));
   const quotesEarlier = [{ text: pattern.lead, match }, ...notes].some(
@@ -48,7 +57,15 @@ function findingOf({ pattern, match, notes, urgency }: Candidate, results: reado
   );
   const [change] = quotesEarlier ? [] : anchors.flatMap((anchor) => changeOf(anchor, report) ?? []);
   return {
-    id, title, next, ask, retestWeeks, maternity, anchors, results, suspects,
+    id,
+    title,
+    next,
+    ask,
+    retestWeeks,
+    maternity,
+    anchors,
+    results,
+    suspects,
     urgency: settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]),
     lead: inParagraphs([
       [
@@ -58,14 +75,20 @@ function findingOf({ pattern, match, notes, urgency }: Candidate, results: reado
         unnamed.length > 0 && `Of your medicines, ${medicinesText(unnamed)} can cause this or add to it.`,
         pattern.suspects && report.person.hasUnknownMedicine && UNKNOWN_MEDICINE,
         anchors[0] && missedDosesText(anchors[0], report),
-        change?.text,
-        dangersText(results.filter((result) => !anchors.some(({ place }) => place === result.place)), []),
+        dangersText(
+          results.filter((result) => !anchors.some(({ place }) => place === result.place)),
+          [],
+        ),
       ],
     ]),
     // A row quotes no earlier value: the app sets it beside the one that is there now.
     rowLead: filled(pattern.lead, { ...match, earlier: [] }, report),
+    change: change?.text,
     warnings: warning ? [warning] : [],
-    earlier: [...merged([match, ...notes.map((note) => note.match)]).earlier, ...(change ? [change.from] : [])],
+    earlier: [
+      ...merged([match, ...notes.map((note) => note.match)]).earlier,
+      ...(change ? [change.from] : []),
+    ],
   };
 }
 
@@ -77,7 +100,9 @@ export function matchPatterns(report: Report, dismissed: readonly string[]): Dra
     .sort((a, b) => Number(isSameDay(b.urgency)) - Number(isSameDay(a.urgency)))
     .flatMap((candidate) => {
       const { explains = [], settlesAs } = candidate.pattern;
-      const anchors = candidate.match.results.filter((result) => !taken.has(result) && !(settlesAs && result.critical));
+      const anchors = candidate.match.results.filter(
+        (result) => !taken.has(result) && !(settlesAs && result.critical),
+      );
       if (anchors.length === 0) return [];
       const explained = explains
         .flatMap((criterion) => criterion.match(report)?.results ?? [])

@@ -24,7 +24,9 @@ function askBeforeDose(sameDay: readonly DraftFinding[]): string[] {
   const taken = sameDay.flatMap(({ suspects }) => suspects).filter(({ hasEnded }) => !hasEnded);
   const toxic = sameDay
     .flatMap(({ results }) => results)
-    .filter(({ outcome, entry, key }) => outcome === 'high' && (entry?.isMedicine || key === 'adjustedPhenytoin'))
+    .filter(
+      ({ outcome, entry, key }) => outcome === 'high' && (entry?.isMedicine || key === 'adjustedPhenytoin'),
+    )
     .map(({ entry }) => ({ label: entry?.name.toLowerCase() ?? 'phenytoin' }))
     .filter(({ label }) => !taken.some(({ ingredient }) => ingredient === label));
   const medicines = [...toxic, ...taken];
@@ -37,7 +39,9 @@ function firstSteps(findings: readonly DraftFinding[], { pregnancy }: Person): N
   const texts = new Set([
     ...askBeforeDose(sameDay),
     ...sameDay.flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? [])),
-    ...(saysPregnant ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`] : []),
+    ...(saysPregnant
+      ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`]
+      : []),
     'Have this report with you when you call or go in.',
   ]);
   return [...texts].map((text, index) => ({ id: `first-${index + 1}`, text }));
@@ -68,7 +72,11 @@ function retests(findings: readonly DraftFinding[], printed: readonly Result[]):
 }
 
 /** Beside a same-day call, a visit or a later retest would read as leave to wait. */
-export function nextStepsOf(findings: readonly DraftFinding[], urgency: Urgency, { person, results }: Report): NextStep[] {
+export function nextStepsOf(
+  findings: readonly DraftFinding[],
+  urgency: Urgency,
+  { person, results }: Report,
+): NextStep[] {
   if (isSameDay(urgency)) return firstSteps(findings, person);
   return [...visit(urgency), ...retests(findings, results)];
 }
@@ -77,7 +85,10 @@ export function nextStepsOf(findings: readonly DraftFinding[], urgency: Urgency,
 export function warningSignsOf(findings: readonly DraftFinding[], urgency: Urgency): string[] {
   const signs = findings
     .filter((finding) => !isSameDay(urgency) || isSameDay(finding.urgency))
-    .flatMap(({ results, warnings }) => [...results.flatMap((result) => dangerOf(result)?.warning ?? []), ...warnings]);
+    .flatMap(({ results, warnings }) => [
+      ...results.flatMap((result) => dangerOf(result)?.warning ?? []),
+      ...warnings,
+    ]);
   // In an emergency, care is needed anyway, and the signs only say how to get there.
   return [...new Set(signs)]
     .filter((sign) => !isSameDay(urgency) || !sign.includes('same day'))

@@ -20,7 +20,9 @@ const COMPARATOR_WORDS: Readonly<Record<Comparator, string>> = {
 };
 
 function withUnit(figure: string, unit: string): string {
-  return `${figure} ${unit.replace(/^[x×]? ?(?=10)/i, '× ').replace(/^(?:ratio|inr)$/i, '')}`.replace(' %', '%').trim();
+  return `${figure} ${unit.replace(/^[x×]? ?(?=10)/i, '× ').replace(/^(?:ratio|inr)$/i, '')}`
+    .replace(' %', '%')
+    .trim();
 }
 
 export function amountText({ value, comparator, unit, printedDecimals }: DraftRow): string {
@@ -48,9 +50,13 @@ export function capitalised(text: string): string {
 /** As names stand inside a sentence. A test that the catalogue lacks is only counted. */
 export function namesText(results: readonly Result[]): string {
   const known = [...new Set(results.flatMap(({ key, name }) => (key ? [name] : [])))];
-  const named = known.slice(0, MAX_NAMED).map((name) => name.replace(ORDINARY_WORD, (word) => word.toLowerCase()));
+  const named = known
+    .slice(0, MAX_NAMED)
+    .map((name) => name.replace(ORDINARY_WORD, (word) => word.toLowerCase()));
   const others = known.length - named.length + results.filter(({ key }) => !key).length;
-  const rest = [others, named.length > 0 && 'other', others === 1 ? 'test' : 'tests'].filter(Boolean).join(' ');
+  const rest = [others, named.length > 0 && 'other', others === 1 ? 'test' : 'tests']
+    .filter(Boolean)
+    .join(' ');
   return formatList(others > 0 ? [...named, rest] : named);
 }
 
@@ -58,7 +64,11 @@ export function medicinesText(medicines: readonly Pick<Medicine, 'label'>[]): st
   return formatList([...new Set(medicines.map(({ label }) => label))]);
 }
 
-function quoted(field: string, { results, earlier: [earlier], medicines }: Match, report: Report): string | undefined {
+function quoted(
+  field: string,
+  { results, earlier: [earlier], medicines }: Match,
+  report: Report,
+): string | undefined {
   const [first] = results;
   switch (field) {
     case 'name':
@@ -106,11 +116,16 @@ const PAST_TENSES: Readonly<Record<string, string>> = { is: 'was', are: 'were', 
 /** Sentences about the patient start with "Your". The general truths around them stay in the present. */
 export function inThePast(text: string): string {
   return text.replace(/(?<=^|\n|\. )Your .*?(?:\.(?=\s|$))/g, (sentence) =>
-    sentence.replace(/(?<!\b(?:which|as|that|it) )\b(?:is|are|has|have)\b/g, (verb) => PAST_TENSES[verb] ?? verb),
+    sentence.replace(
+      /(?<!\b(?:which|as|that|it) )\b(?:is|are|has|have)\b/g,
+      (verb) => PAST_TENSES[verb] ?? verb,
+    ),
   );
 }
 
-export function inParagraphs(paragraphs: readonly (readonly (string | false | null | undefined)[])[]): string {
+export function inParagraphs(
+  paragraphs: readonly (readonly (string | false | null | undefined)[])[],
+): string {
   return paragraphs
     .map((sentences) => sentences.filter(Boolean).join(' '))
     .filter(Boolean)

@@ -21,11 +21,16 @@ function quotedText({ text }: DraftRow): string | null {
   return words !== '' && words.length <= MAX_QUOTED_CHARS ? `“${words}”` : null;
 }
 
-function rangeText({ refLow, refHigh, refLowStrict, refHighStrict, printedDecimals }: DraftRow, flag: Flag): string {
+function rangeText(
+  { refLow, refHigh, refLowStrict, refHighStrict, printedDecimals }: DraftRow,
+  flag: Flag,
+): string {
   const low = refLow === null ? null : numberLabel(refLow, printedDecimals?.refLow);
   const high = refHigh === null ? null : numberLabel(refHigh, printedDecimals?.refHigh);
-  if (low !== null && high !== null) return `range of ${refLowStrict ? 'over ' : ''}${low} to ${refHighStrict ? 'under ' : ''}${high}`;
-  if (low === null ? refHighStrict : refLowStrict) return `range of ${low === null ? `less than ${high}` : `more than ${low}`}`;
+  if (low !== null && high !== null)
+    return `range of ${refLowStrict ? 'over ' : ''}${low} to ${refHighStrict ? 'under ' : ''}${high}`;
+  if (low === null ? refHighStrict : refLowStrict)
+    return `range of ${low === null ? `less than ${high}` : `more than ${low}`}`;
   if (flag !== 'normal') return `limit of ${low ?? high}`;
   return low === null ? `range, which ends at ${high}` : `range, which starts at ${low}`;
 }
@@ -39,7 +44,8 @@ function placeText({ row: { value, refLow, refHigh }, trivial }: Result, flag: F
 }
 
 function whyUnjudged({ value, refLow, refHigh, refText }: DraftRow): string {
-  if (refLow !== null || refHigh !== null) return 'That is not exact enough to compare with this report’s range.';
+  if (refLow !== null || refHigh !== null)
+    return 'That is not exact enough to compare with this report’s range.';
   if (value === null) return '';
   return `The report ${refText ? 'has no single range that clearly applies' : 'prints no range for it'}, so it can’t be judged here.`;
 }

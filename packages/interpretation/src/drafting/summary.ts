@@ -24,13 +24,17 @@ export function isUnjudged({ outcome, words }: Result): boolean {
 function tallyText(results: readonly Result[], findings: readonly DraftFinding[]): string | null {
   const found = new Set(findings.flatMap((finding) => (finding.urgency === 'none' ? [] : finding.results)));
   const expected = results.filter(
-    (result) => !found.has(result) && (result.row.flag ?? (result.outcome === 'negative' && 'normal')) === 'normal',
+    (result) =>
+      !found.has(result) && (result.row.flag ?? (result.outcome === 'negative' && 'normal')) === 'normal',
   );
   const [count, all] = [expected.length, results.length];
-  if (count === 0 || (count === all && found.size > 0) || isAtLeast(findings[0]?.urgency ?? 'none', 'days')) return null;
+  if (count === 0 || (count === all && found.size > 0) || isAtLeast(findings[0]?.urgency ?? 'none', 'days'))
+    return null;
   const verdict = expected.every(({ row }) => row.value !== null) ? 'in range' : 'as expected';
   if (count < all) return `Your report has ${count} of ${all} results ${verdict}.`;
-  return all === 1 ? `Your result is ${verdict}.` : `Your ${all} results are ${all === 2 ? 'both' : 'all'} ${verdict}.`;
+  return all === 1
+    ? `Your result is ${verdict}.`
+    : `Your ${all} results are ${all === 2 ? 'both' : 'all'} ${verdict}.`;
 }
 
 /** What the report means, the most pressing first. How soon to act is not said here, but in the advice. */
@@ -42,7 +46,9 @@ export function summarise(printed: readonly Result[], findings: readonly DraftFi
     ...leadingFindings(findings).map(({ lead }) => [lead]),
     [
       tallyText(results, findings),
-      byUsual > 0 && findings.length === 0 && `The report prints no range for ${formatCount(byUsual, 'result')}, so usual limits were used.`,
+      byUsual > 0 &&
+        findings.length === 0 &&
+        `The report prints no range for ${formatCount(byUsual, 'result')}, so usual limits were used.`,
       unjudged > 0 && `${formatCount(unjudged, 'result')} could not be compared with a range.`,
     ],
   ]);

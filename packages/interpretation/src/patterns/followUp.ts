@@ -1,4 +1,23 @@
-import { all, atLeast, backInRange, drifting, given, has, high, improved, low, maternal, normal, not, onTarget, results, takes, under, type Criterion, type Pattern } from '../rules';
+import {
+  all,
+  atLeast,
+  backInRange,
+  drifting,
+  given,
+  has,
+  high,
+  improved,
+  low,
+  maternal,
+  normal,
+  not,
+  onTarget,
+  results,
+  takes,
+  under,
+  type Criterion,
+  type Pattern,
+} from '../rules';
 import { MARROW_MEDICINES } from './shared';
 
 const FAILED = /ha?emoly[sz]|clotted|clump|insufficient|unsuitable|rejected|\bqns\b/i;
@@ -20,15 +39,67 @@ function drift(key: Test, direction: 'rising' | 'falling', from: Criterion, mean
 }
 
 export const FOLLOW_UP: readonly Pattern[] = [
-  drift('hba1c', 'rising', atLeast('hba1c', 37), 'Blood sugar that creeps up is easiest to turn round early.'),
+  drift(
+    'hba1c',
+    'rising',
+    atLeast('hba1c', 37),
+    'Blood sugar that creeps up is easiest to turn round early.',
+  ),
   drift('tsh', 'rising', atLeast('tsh', 3.5), 'That can be an early sign that the thyroid is slowing.'),
   drift('alt', 'rising', atLeast('alt', 35), 'Weight, alcohol or a medicine can be straining the liver.'),
-  drift('calcium', 'rising', atLeast('calcium', 2.55), 'That can be an early sign of an overactive parathyroid gland.'),
-  drift('ferritin', 'falling', all(under('ferritin', 40), not(has('haemochromatosis'))), 'Iron is being used up faster than it is replaced.'),
-  drift('platelets', 'falling', all(under('platelets', 180), not(maternal)), 'A medicine, the liver or the bone marrow can be the reason.'),
-  drift('whiteCells', 'falling', all(under('whiteCells', 4.5), takes(...MARROW_MEDICINES)), '{Medicine} can slow the bone marrow.'),
-  { id: 'sample-failed', title: 'A test that could not be done', on: results([], 'gives a fault of the sample in place of a number', ({ row }) => row.value === null && FAILED.test(row.text ?? '')), urgency: 'routine',
-    lead: 'The lab could not measure {names} in this sample, so the test should be repeated. That says nothing about your health.', next: 'A fresh sample is taken.', ask: ['How soon does it need to be repeated?'] },
-  { id: 'on-target', title: 'On target', on: onTarget(), settlesAs: 'none', lead: 'Your result for {names} is on target.', next: 'Your usual checks go on as planned.', ask: [] },
-  { id: 'back-in-range', title: 'Back in range', on: backInRange, settlesAs: 'none', lead: 'Your result for {names} has improved, back into the normal range.', next: 'Your usual checks go on as planned.', ask: [] },
+  drift(
+    'calcium',
+    'rising',
+    atLeast('calcium', 2.55),
+    'That can be an early sign of an overactive parathyroid gland.',
+  ),
+  drift(
+    'ferritin',
+    'falling',
+    all(under('ferritin', 40), not(has('haemochromatosis'))),
+    'Iron is being used up faster than it is replaced.',
+  ),
+  drift(
+    'platelets',
+    'falling',
+    all(under('platelets', 180), not(maternal)),
+    'A medicine, the liver or the bone marrow can be the reason.',
+  ),
+  drift(
+    'whiteCells',
+    'falling',
+    all(under('whiteCells', 4.5), takes(...MARROW_MEDICINES)),
+    '{Medicine} can slow the bone marrow.',
+  ),
+  {
+    id: 'sample-failed',
+    title: 'A test that could not be done',
+    on: results(
+      [],
+      'gives a fault of the sample in place of a number',
+      ({ row }) => row.value === null && FAILED.test(row.text ?? ''),
+    ),
+    urgency: 'routine',
+    lead: 'The lab could not measure {names} in this sample, so the test should be repeated. That says nothing about your health.',
+    next: 'A fresh sample is taken.',
+    ask: ['How soon does it need to be repeated?'],
+  },
+  {
+    id: 'on-target',
+    title: 'On target',
+    on: onTarget(),
+    settlesAs: 'none',
+    lead: 'Your result for {names} is on target.',
+    next: 'Your usual checks go on as planned.',
+    ask: [],
+  },
+  {
+    id: 'back-in-range',
+    title: 'Back in range',
+    on: backInRange,
+    settlesAs: 'none',
+    lead: 'Your result for {names} has improved, back into the normal range.',
+    next: 'Your usual checks go on as planned.',
+    ask: [],
+  },
 ];

@@ -15,11 +15,14 @@ describe('the patterns', () => {
   });
 
   it('leave the timing to the report’s urgency', () => {
-    expect(idsWhere((pattern) => timingsIn(`${textOf(pattern)} ${pattern.warning ?? ''}`).length > 0)).toEqual([]);
+    expect(
+      idsWhere((pattern) => timingsIn(`${textOf(pattern)} ${pattern.warning ?? ''}`).length > 0),
+    ).toEqual([]);
   });
 
   it('never tell anyone to start, stop or change a medicine, and make no diagnosis', () => {
-    const overreach = /(?:^|\. )(?:Start|Stop|Skip|Hold|Take(?! your temp)|Increase|Reduce|Lower|Raise|Double|Halve|You (?:have|suffer))\b|you (?:should|must)|diagnos/;
+    const overreach =
+      /(?:^|\. )(?:Start|Stop|Skip|Hold|Take(?! your temp)|Increase|Reduce|Lower|Raise|Double|Halve|You (?:have|suffer))\b|you (?:should|must)|diagnos/;
     expect(idsWhere((pattern) => overreach.test(textOf(pattern)))).toEqual([]);
     expect(DANGERS.filter(({ risk, step }) => overreach.test(`${risk} ${step}`))).toEqual([]);
   });
@@ -35,7 +38,9 @@ describe('the patterns', () => {
   it('are all printed for sign-off, each with its source', () => {
     const sections = describeRules().split('\n### ');
     const isPrinted = ({ id, on, lead, source = 'practice' }) =>
-      sections.some((section) => [`[${id}]`, on.text, lead, SOURCES[source].name].every((part) => section.includes(part)));
+      sections.some((section) =>
+        [`[${id}]`, on.text, lead, SOURCES[source].name].every((part) => section.includes(part)),
+      );
     expect(idsWhere((pattern) => !isPrinted(pattern))).toEqual([]);
   });
 });

@@ -1,4 +1,24 @@
-import { aboveRange, agedFrom, all, any, atLeast, belowRange, given, hadEaten, has, high, homeFever, low, male, missing, normal, not, results, saidFasted, under } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  given,
+  hadEaten,
+  has,
+  high,
+  homeFever,
+  low,
+  male,
+  missing,
+  normal,
+  not,
+  results,
+  saidFasted,
+  under,
+} from '../rules';
 
 // Groups of tests and criteria that several subjects use.
 
@@ -10,13 +30,37 @@ export const KIDNEY = ['creatinine', 'egfr', 'urea', 'bunCreatinineRatio', 'cyst
 export const BILIRUBINS = ['bilirubin', 'directBilirubin', 'indirectBilirubin'] as const;
 export const LIVER = ['alt', 'ast', 'alp', 'ggt', ...BILIRUBINS] as const;
 export const CLOTTING = ['inr', 'prothrombinTime', 'prothrombinActivity', 'aptt'] as const;
-export const SUGAR = ['glucose', 'glucoseAfterMeal', 'glucoseOneHour', 'glucoseTwoHours', 'hba1c', 'averageGlucose', 'urineGlucoseStrip', 'urineGlucose'] as const;
-export const CHOLESTEROL = ['cholesterol', 'ldl', 'nonHdl', 'apoB', 'cholesterolRatio', 'ldlHdlRatio', 'ldlParticles'] as const;
+export const SUGAR = [
+  'glucose',
+  'glucoseAfterMeal',
+  'glucoseOneHour',
+  'glucoseTwoHours',
+  'hba1c',
+  'averageGlucose',
+  'urineGlucoseStrip',
+  'urineGlucose',
+] as const;
+export const CHOLESTEROL = [
+  'cholesterol',
+  'ldl',
+  'nonHdl',
+  'apoB',
+  'cholesterolRatio',
+  'ldlHdlRatio',
+  'ldlParticles',
+] as const;
 export const THYROID_HORMONES = ['freeT4', 'freeT3', 'totalT4', 'totalT3', 'freeT4Index'] as const;
 export const THYROID_ANTIBODIES = ['tpoAntibodies', 'thyroglobulinAntibodies'] as const;
 export const CALCIUMS = ['calcium', 'adjustedCalcium', 'ionisedCalcium'] as const;
 export const ACID_BALANCE = ['bicarbonate', 'anionGap', 'bloodPh', 'pco2', 'baseExcess', 'chloride'] as const;
-export const URINE_PROTEIN = ['albuminCreatinineRatio', 'proteinCreatinineRatio', 'urineProteinDaily', 'urineProteinStrip', 'urineProtein', 'urineAlbumin'] as const;
+export const URINE_PROTEIN = [
+  'albuminCreatinineRatio',
+  'proteinCreatinineRatio',
+  'urineProteinDaily',
+  'urineProteinStrip',
+  'urineProtein',
+  'urineAlbumin',
+] as const;
 export const URINE_BLOOD = ['urineBlood', 'urineRedCells', 'urineRedCellCount'] as const;
 export const URINE_PUS = ['leukocyteEsterase', 'urineWhiteCells', 'urineWhiteCellCount'] as const;
 export const PROLACTIN = ['prolactin', 'prolactinMass'] as const;
@@ -25,22 +69,69 @@ export const D_DIMER = ['dDimerFeu', 'dDimerDdu'] as const;
 export const DIURETICS = ['thiazide', 'loopDiuretic'] as const;
 export const ANTICOAGULANTS = ['warfarin', 'directAnticoagulant', 'heparin'] as const;
 export const BLEEDING_MEDICINES = [...ANTICOAGULANTS, 'antiplatelet', 'nsaid'] as const;
-export const KIDNEY_MEDICINES = ['reninBlocker', 'nsaid', ...DIURETICS, 'potassiumSparing', 'trimethoprim', 'kidneyStraining', 'transplant', 'sglt2Inhibitor', 'lithium'] as const;
-export const MARROW_MEDICINES = ['chemotherapy', 'methotrexate', 'immuneSuppressant', 'hydroxycarbamide', 'otherMarrow', 'antithyroid', 'clozapine', 'carbamazepine', 'trimethoprim'] as const;
-export const LIVER_MEDICINES = ['liverStraining', 'methotrexate', 'immuneSuppressant', 'valproate', 'carbamazepine', 'phenytoin', 'amiodarone', 'antithyroid', 'retinoid', 'checkpointInhibitor'] as const;
+export const KIDNEY_MEDICINES = [
+  'reninBlocker',
+  'nsaid',
+  ...DIURETICS,
+  'potassiumSparing',
+  'trimethoprim',
+  'kidneyStraining',
+  'transplant',
+  'sglt2Inhibitor',
+  'lithium',
+] as const;
+export const MARROW_MEDICINES = [
+  'chemotherapy',
+  'methotrexate',
+  'immuneSuppressant',
+  'hydroxycarbamide',
+  'otherMarrow',
+  'antithyroid',
+  'clozapine',
+  'carbamazepine',
+  'trimethoprim',
+] as const;
+export const LIVER_MEDICINES = [
+  'liverStraining',
+  'methotrexate',
+  'immuneSuppressant',
+  'valproate',
+  'carbamazepine',
+  'phenytoin',
+  'amiodarone',
+  'antithyroid',
+  'retinoid',
+  'checkpointInhibitor',
+] as const;
 
 export const inflamed = high('crp', 'esr');
 export const feverish = any(has('fever'), homeFever);
 export const notAnaemic = not(low('haemoglobin'));
 export const lowIronStores = any(belowRange('ferritin'), under('ferritin', 15));
-export const ironShortage = any(belowRange('ferritin', 'iron', 'transferrinSaturation', 'reticulocyteHb', 'mcv', 'mch', 'mchc'), aboveRange('tibc', 'uibc', 'transferrin', 'transferrinReceptor', 'rdw', 'rdwSd'));
+export const ironShortage = any(
+  belowRange('ferritin', 'iron', 'transferrinSaturation', 'reticulocyteHb', 'mcv', 'mch', 'mchc'),
+  aboveRange('tibc', 'uibc', 'transferrin', 'transferrinReceptor', 'rdw', 'rdwSd'),
+);
 export const withoutPeriods = all(agedFrom(18), any(male, agedFrom(52), has('the menopause behind them')));
 export const slowKidneys = any(under('egfr', 60), high('creatinine'), has('kidney disease'));
 export const ketones = any(atLeast('hydroxybutyrate', 1.5), atLeast('urineKetones', 2));
 export const acidBlood = any(under('bicarbonate', 18), under('bloodPh', 7.3));
-export const fasted = any(saidFasted, all(not(hadEaten), results(['glucose'], 'is named as fasting', ({ entry }) => entry?.variant === 'fasting')));
+export const fasted = any(
+  saidFasted,
+  all(
+    not(hadEaten),
+    results(['glucose'], 'is named as fasting', ({ entry }) => entry?.variant === 'fasting'),
+  ),
+);
 
 /** Total calcium counts only where nothing better is known. */
 const ONLY_TOTAL_CALCIUM = missing('adjustedCalcium', 'ionisedCalcium');
-export const highCalcium = any(high('adjustedCalcium', 'ionisedCalcium'), given(high('calcium'), ONLY_TOTAL_CALCIUM));
-export const lowCalcium = any(low('ionisedCalcium'), given(low('adjustedCalcium'), not(normal('ionisedCalcium'))), given(low('calcium'), ONLY_TOTAL_CALCIUM));
+export const highCalcium = any(
+  high('adjustedCalcium', 'ionisedCalcium'),
+  given(high('calcium'), ONLY_TOTAL_CALCIUM),
+);
+export const lowCalcium = any(
+  low('ionisedCalcium'),
+  given(low('adjustedCalcium'), not(normal('ionisedCalcium'))),
+  given(low('calcium'), ONLY_TOTAL_CALCIUM),
+);

@@ -2,8 +2,10 @@ import { foldText } from '@steadwell/domain/text';
 
 /** Each condition or symptom that a rule asks about, with the ways in which patients write it. */
 const CONDITIONS = {
-  diabetes: /(?<!pre|pre[ -]|gestational |borderline )diabet(?!es insip)|\b(?:t[12] ?dm?|n?iddm|dm ?[12]?|lada)\b/,
-  'type 1 diabetes': /type (?:1|i|one) diabet|diabetes[a-z ]* \(?type (?:1|i|one)\b|\b(?:t1 ?dm?|iddm|lada)\b/,
+  diabetes:
+    /(?<!pre|pre[ -]|gestational |borderline )diabet(?!es insip)|\b(?:t[12] ?dm?|n?iddm|dm ?[12]?|lada)\b/,
+  'type 1 diabetes':
+    /type (?:1|i|one) diabet|diabetes[a-z ]* \(?type (?:1|i|one)\b|\b(?:t1 ?dm?|iddm|lada)\b/,
   prediabetes: /(?:pre[ -]?|borderline )diabet|insulin resist|impaired (?:fasting )?glucose/,
   'gestational diabetes': /gestational diabet|\bgdm\b/,
   'extra weight': /obes|overweight|metabolic syndrome|\bbmi (?:of )?[3-5]\d/,
@@ -12,11 +14,13 @@ const CONDITIONS = {
     /heart (?:attack|disease)|myocardial|coronary|angina|\bstents?\b|(?<!gastric )bypass|stroke|peripheral (?:arter|vasc)|\b(?:mi|n?stemi|cad|chd|ihd|cabg|tia|ascvd|cvd)\b/,
   'heart failure': /(?:heart|cardiac) failure|cardiomyopathy|weak heart|\b(?:c?hf|ccf|hf[rp]ef)\b/,
   'an irregular heartbeat': /fibrillation|flutter|arrh?ythmia|irregular heart|long qt|\ba[ -]?f(?:ib)?\b/,
-  'a mechanical heart valve': /(?:mechanical|metal(?:lic)?|artificial|prosthetic)[a-z ]* (?:valve|[am]vr)|valve[a-z (]*mechanical/,
+  'a mechanical heart valve':
+    /(?:mechanical|metal(?:lic)?|artificial|prosthetic)[a-z ]* (?:valve|[am]vr)|valve[a-z (]*mechanical/,
   'an aortic valve': /aortic|\bavr\b/,
   'kidney disease':
     /(?:kidney|renal) (?:disease|failure|impair|insuff|problem|damage)|nephr(?:opathy|itis|otic)|polycystic kidney|dialysis|\bckd|\bes[rk][df]\b/,
-  'advanced kidney disease': /(?:ckd|kidney|renal)[a-z ()]*[45]\b|stage [45][a-z ]* (?:ckd|kidney|renal)|end[ -]stage (?:kidney|renal)|\bes[rk][df]\b/,
+  'advanced kidney disease':
+    /(?:ckd|kidney|renal)[a-z ()]*[45]\b|stage [45][a-z ]* (?:ckd|kidney|renal)|end[ -]stage (?:kidney|renal)|\bes[rk][df]\b/,
   dialysis: /(?<!pre[ -]?)dialysis/,
   'a transplant': /transplant/,
   'kidney stones': /(?:kidney|renal) (?:stone|calcul)/,
@@ -43,10 +47,12 @@ const CONDITIONS = {
   'no spleen': /splenectomy|asplenia|spleen (?:was )?removed/,
   'inflammatory bowel disease': /crohn|colitis|inflammatory bowel|\b(?:ibd|uc)\b/,
   'coeliac disease': /co?eliac/,
-  'poor absorption': /co?eliac|crohn|bariatric|gastric (?:bypass|sleeve)|gastrectomy|weight[ -]loss surgery|pernicious/,
+  'poor absorption':
+    /co?eliac|crohn|bariatric|gastric (?:bypass|sleeve)|gastrectomy|weight[ -]loss surgery|pernicious/,
   'a plant-based diet': /vegan|vegetarian|plant[ -]based/,
   'an eating disorder': /anorexia|bulimia|eating disorder|malnutri|refeeding/,
-  'an inflammatory condition': /rheumat|lupus|psoria|spondyl|vasculitis|arteritis|polymyalgia|crohn|colitis|sjogren|\b(?:ra|sle|pmr|ibd)\b/,
+  'an inflammatory condition':
+    /rheumat|lupus|psoria|spondyl|vasculitis|arteritis|polymyalgia|crohn|colitis|sjogren|\b(?:ra|sle|pmr|ibd)\b/,
   polymyalgia: /polymyalgia|\bpmr\b/,
   lupus: /lupus|\bsle\b/,
   allergies: /asthma|eczema|hay ?fever|allergic rhinitis|atop|allergies/,
@@ -57,7 +63,8 @@ const CONDITIONS = {
   'heavy periods': /heavy (?:period|menstr)|menorrhagia|fibroid/,
   'the menopause behind them': /post[ -]?menopaus|hysterectomy/,
   breastfeeding: /breast[ -]?feeding|lactating/,
-  'hard exercise': /marathon|\bgym\b|weight ?(?:lift|train)|lifts? weights|body ?build|crossfit|athlet|triathl|runner|work ?out|(?:hard|heavy|intense|strength) (?:exercise|training)/,
+  'hard exercise':
+    /marathon|\bgym\b|weight ?(?:lift|train)|lifts? weights|body ?build|crossfit|athlet|triathl|runner|work ?out|(?:hard|heavy|intense|strength) (?:exercise|training)/,
   fever: /(?<!hay |hay|glandular )fever|febrile|high temperature|rigors|sore throat/,
   'chest pain or breathlessness': /chest (?:pain|tight)|breathless|short(?:ness)? of breath/,
   'a headache or changed sight': /headache|jaw pain|scalp|(?:blurred|double|loss of) (?:vision|sight)/,
@@ -67,7 +74,8 @@ const CONDITIONS = {
 
 export type Condition = keyof typeof CONDITIONS | 'heart disease in the family';
 
-const DENIED = /\b(?:no|not|never|without|denies|ruled out|(?:screening|test(?:ed|ing)?|check) for|risk of|worried about)\b.*/;
+const DENIED =
+  /\b(?:no|not|never|without|denies|ruled out|(?:screening|test(?:ed|ing)?|check) for|risk of|worried about)\b.*/;
 const RELATIVE = /\b(?:family|fhx?|mother|father|mum|mom|dad|sister|brother|parent|aunt|uncle|grand\w+)s?\b/;
 const FAMILY_HEART = /heart|cholesterol|coronary|stroke|\bmi\b/;
 /** A comma before a stage or a type goes on with the same condition. */
@@ -83,7 +91,9 @@ export function clausesOf(typed: readonly string[]): string[] {
 
 export function conditionsIn(clauses: readonly string[]): Set<Condition> {
   const own = clauses.filter((clause) => !RELATIVE.test(clause)).join('\n');
-  const found = Object.entries(CONDITIONS).flatMap(([name, form]) => (form.test(own) ? [name as Condition] : []));
+  const found = Object.entries(CONDITIONS).flatMap(([name, form]) =>
+    form.test(own) ? [name as Condition] : [],
+  );
   const runsInFamily = clauses.some((clause) => RELATIVE.test(clause) && FAMILY_HEART.test(clause));
   return new Set(runsInFamily ? [...found, 'heart disease in the family'] : found);
 }

@@ -32,7 +32,10 @@ export interface Person extends Pick<PatientContext, 'sex' | 'ageYears' | 'fasti
   readonly homeReadings: readonly HomeReading[];
 }
 
-function medicinesOn(date: string, { name, startDate, endDate, adherencePercent }: SharedMedicine): Medicine[] {
+function medicinesOn(
+  date: string,
+  { name, startDate, endDate, adherencePercent }: SharedMedicine,
+): Medicine[] {
   if ((startDate ?? date) > date || daysBetween(endDate ?? date, date) > AFTER_EFFECT_DAYS) return [];
   const [brand = ''] = /^\p{Lu}[\p{L}-]+/u.exec(name.trim()) ?? [];
   return classesOf(name).map(({ ingredient, medicineClass }) => {
@@ -53,7 +56,8 @@ function medicinesOn(date: string, { name, startDate, endDate, adherencePercent 
 /** Many patients list a medicine and leave out what it is for. */
 function treatsDiabetes({ medicineClass }: Medicine, conditions: ReadonlySet<Condition>): boolean {
   if (conditions.has('gestational diabetes')) return false;
-  if (medicineClass === 'metformin') return !conditions.has('prediabetes') && !conditions.has('polycystic ovaries');
+  if (medicineClass === 'metformin')
+    return !conditions.has('prediabetes') && !conditions.has('polycystic ovaries');
   return ['insulin', 'sulfonylurea', 'otherDiabetes'].includes(medicineClass);
 }
 
@@ -63,7 +67,9 @@ export function personOn(sampleDate: string, patient: PatientContext): Person {
   const conditions = conditionsIn(clauses);
   const medicines = shared.flatMap((medicine) => medicinesOn(sampleDate, medicine));
   if (medicines.some((medicine) => treatsDiabetes(medicine, conditions))) conditions.add('diabetes');
-  const hasUnknownMedicine = shared.some(({ name }) => ingredientsOf(name).length === 0 && !/vitamin/i.test(name));
+  const hasUnknownMedicine = shared.some(
+    ({ name }) => ingredientsOf(name).length === 0 && !/vitamin/i.test(name),
+  );
   return {
     sex,
     ageYears,

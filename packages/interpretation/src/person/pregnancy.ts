@@ -13,7 +13,8 @@ export interface Pregnancy {
 }
 
 const POSTNATAL: Pregnancy = { stage: 'postnatal', weeks: null };
-const BIRTH = /post[ -]?(?:partum|natal)|gave birth|given birth|had (?:a|my) baby|(?:after|since) (?:the |giving )?(?:birth|delivery)|delivered|ca?esarean|c-section/;
+const BIRTH =
+  /post[ -]?(?:partum|natal)|gave birth|given birth|had (?:a|my) baby|(?:after|since) (?:the |giving )?(?:birth|delivery)|delivered|ca?esarean|c-section/;
 const PREGNANT = /\bpregnant\b|weeks?['’]? (?:of )?(?:gestation|pregnancy)|^pregnancy\b/;
 const NOT_YET = /trying|planning|hop(?:e|ing)|\b(?:get|be|was|when|test)\b/;
 const SPAN = /(\d+)(?:\+\d)? ?(d|w|month|year)/;
@@ -32,15 +33,21 @@ function byDates(sampleDate: string, dueDate: string, endedOn: string | null | u
 }
 
 /** As on the sample date. Dates decide where there are any, and then what the patient ticked or typed. */
-export function pregnancyOf(patient: PatientContext, sampleDate: string, clauses: readonly string[]): Pregnancy | null {
+export function pregnancyOf(
+  patient: PatientContext,
+  sampleDate: string,
+  clauses: readonly string[],
+): Pregnancy | null {
   if (patient.dueDate) return byDates(sampleDate, patient.dueDate, patient.pregnancyEndedOn);
 
   const said = clauses.find((clause) => PREGNANT.test(clause) && !NOT_YET.test(clause));
   if (patient.pregnant ?? (said !== undefined && patient.sex !== 'male')) {
-    const days = daysIn(said ?? '') ?? daysIn(clauses.find((clause) => /^\d+(?:\+\d)? ?weeks$/.test(clause)) ?? '');
+    const days =
+      daysIn(said ?? '') ?? daysIn(clauses.find((clause) => /^\d+(?:\+\d)? ?weeks$/.test(clause)) ?? '');
     return { stage: 'pregnant', weeks: days === null ? null : days / 7 };
   }
   const isRecent = (clause: string): boolean =>
-    (daysIn(clause) ?? (/^post[ -]?\w+$|just|recent|last week|(?:day|week)s? /.test(clause) ? 0 : Infinity)) <= POSTNATAL_DAYS;
+    (daysIn(clause) ??
+      (/^post[ -]?\w+$|just|recent|last week|(?:day|week)s? /.test(clause) ? 0 : Infinity)) <= POSTNATAL_DAYS;
   return clauses.some((clause) => BIRTH.test(clause) && isRecent(clause)) ? POSTNATAL : null;
 }

@@ -3,7 +3,9 @@ import { foldText } from '@steadwell/domain/text';
 import type { PersonalTarget } from '../input';
 
 const FIGURE = String.raw`\d+(?:[.,]\d+)?`;
-const LIMITS = new RegExp(String.raw`\b(?:target|goal|aim)\D{0,25}(${FIGURE})%?(?: ?(?:-|–|to|and) ?(${FIGURE}))?`);
+const LIMITS = new RegExp(
+  String.raw`\b(?:target|goal|aim)\D{0,25}(${FIGURE})%?(?: ?(?:-|–|to|and) ?(${FIGURE}))?`,
+);
 /** An INR target is a point, with this much room on each side. */
 const INR_ROOM = 0.5;
 
@@ -26,8 +28,14 @@ export function typedTarget(typed: string): PersonalTarget[] {
   if (!test || first === undefined) return [];
 
   const [, trendKey, unitOf] = test;
-  const [from = 0, to] = [first, second].flatMap((figure) => (figure ? [Number(figure.replace(',', '.'))] : []));
+  const [from = 0, to] = [first, second].flatMap((figure) =>
+    figure ? [Number(figure.replace(',', '.'))] : [],
+  );
   const target = { trendKey, unit: unitOf(from) };
   if (to !== undefined) return [{ ...target, low: from, high: to }];
-  return [trendKey === 'inr' ? { ...target, low: from - INR_ROOM, high: from + INR_ROOM } : { ...target, high: from }];
+  return [
+    trendKey === 'inr'
+      ? { ...target, low: from - INR_ROOM, high: from + INR_ROOM }
+      : { ...target, high: from },
+  ];
 }

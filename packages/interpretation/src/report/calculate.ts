@@ -35,10 +35,16 @@ function apply(formula: Formula, report: Report): Result[] {
   const unit = measure && scaleOf(measure, main.row.unit) ? main.row.unit : (measure?.unit ?? '');
   const name = formula.name ?? entry?.name ?? key;
   const row = {
-    ...UNPRINTED, code: entry?.code ?? null, printedName: name, value: inUnit(measure, value, unit), unit,
+    ...UNPRINTED,
+    code: entry?.code ?? null,
+    printedName: name,
+    value: inUnit(measure, value, unit),
+    unit,
     superseded: main.row.superseded,
   };
-  return [{ ...resultOf(row, main.place), key, name, value: Number(value.toPrecision(SHOWN_DIGITS)), method }];
+  return [
+    { ...resultOf(row, main.place), key, name, value: Number(value.toPrecision(SHOWN_DIGITS)), method },
+  ];
 }
 
 export function calculate(report: Report): Result[] {

@@ -1,4 +1,21 @@
-import { aboveRange, agedFrom, all, any, atLeast, belowRange, type Criterion, female, has, high, male, maternal, not, outside, timesLimit, under } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  type Criterion,
+  female,
+  has,
+  high,
+  male,
+  maternal,
+  not,
+  outside,
+  timesLimit,
+  under,
+} from '../rules';
 import type { Person } from '../person/person';
 import type { SourceId } from '../rules/sources';
 import type { TestKey } from './result';
@@ -58,7 +75,8 @@ export const FORMULAS: readonly Formula[] = [
     from: ['creatinine'],
     when: all(agedFrom(18), any(female, male), not(maternal, has('dialysis'))),
     compute: ckdEpi,
-    method: 'Kidney filtering, from your creatinine, age and sex. It is only a guide while creatinine is changing.',
+    method:
+      'Kidney filtering, from your creatinine, age and sex. It is only a guide while creatinine is changing.',
     source: 'ckdEpi',
   },
   {
@@ -127,7 +145,11 @@ export const FORMULAS: readonly Formula[] = [
     name: 'FIB-4 score',
     from: ['ast', 'alt', 'platelets'],
     // It misleads in the young, in pregnancy and during a sudden injury of liver or muscle.
-    when: all(any(RAISED_ENZYMES, has('fatty liver', 'liver disease')), agedFrom(35), not(maternal, high('ck'), timesLimit(5, 'alt', 'ast'))),
+    when: all(
+      any(RAISED_ENZYMES, has('fatty liver', 'liver disease')),
+      agedFrom(35),
+      not(maternal, high('ck'), timesLimit(5, 'alt', 'ast')),
+    ),
     compute: ([ast, alt, platelets], { ageYears }) => ((ageYears ?? 0) * ast) / (platelets * Math.sqrt(alt)),
     method: 'From age, AST, ALT and platelets. Under 1.3, or 2 from age 65, makes liver scarring unlikely.',
     source: 'fib4',

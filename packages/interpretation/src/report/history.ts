@@ -1,4 +1,10 @@
-import { analyteOf, type CatalogueEntry, entryByCode, scaleOf, standardValue } from '@steadwell/catalogue/biomarkers';
+import {
+  analyteOf,
+  type CatalogueEntry,
+  entryByCode,
+  scaleOf,
+  standardValue,
+} from '@steadwell/catalogue/biomarkers';
 import type { Analyte } from '@steadwell/domain/labs';
 import { daysBetween } from '@steadwell/domain/plan';
 import { type Movement, movementOf } from '@steadwell/domain/trends';
@@ -52,7 +58,8 @@ function rowsByTest({ earlier, sampleDate: before }: DraftInput): Map<string | n
 /** Of a test that one report has twice, such as fasting and random glucose, the row that is most like the current one. */
 function comparable(rows: readonly DatedRow[], current: Result): EarlierResult[] {
   const byDate = new Map<string, DatedRow>();
-  for (const each of rows) if (byDate.get(each.sampleDate)?.entry !== current.entry) byDate.set(each.sampleDate, each);
+  for (const each of rows)
+    if (byDate.get(each.sampleDate)?.entry !== current.entry) byDate.set(each.sampleDate, each);
   return [...byDate.values()]
     .map(({ sampleDate, daysAgo, row, entry }) => {
       const value = standardValue(entry, row.value ?? NaN, row.unit)?.value ?? NaN;
@@ -94,12 +101,18 @@ export function historyOf(input: DraftInput): History {
     of,
     last: once((current) => {
       const rows = byTest.get(current.key) ?? [];
-      return comparable(rows.filter(({ daysAgo }) => daysAgo === rows[0]?.daysAgo), current)[0];
+      return comparable(
+        rows.filter(({ daysAgo }) => daysAgo === rows[0]?.daysAgo),
+        current,
+      )[0];
     }),
     movementOf: once((current) => {
       const { entry, row, value } = current;
       if (!entry || value === null) return null;
-      return movementTo({ sampleDate: input.sampleDate, daysAgo: 0, row, entry, value, current }, of(current));
+      return movementTo(
+        { sampleDate: input.sampleDate, daysAgo: 0, row, entry, value, current },
+        of(current),
+      );
     }),
   };
 }

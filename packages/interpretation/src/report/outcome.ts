@@ -9,12 +9,24 @@ export type Outcome =
 
 /** In order, since "not detected" holds "detected". */
 const WORDED_OUTCOMES: readonly (readonly [RegExp, Outcome])[] = [
-  [/equivoc|borderline|indetermin|inconclusi|grenzwert|douteux|dudoso|dubbio|mixed (growth|flora)/, 'borderline'],
+  [
+    /equivoc|borderline|indetermin|inconclusi|grenzwert|douteux|dudoso|dubbio|mixed (growth|flora)/,
+    'borderline',
+  ],
   [/^(neg\b|negati|nil\b|none\b|absen|ausen|assen|sterile|undetect|target not|< ?1:)/, 'negative'],
   [/^((pale |light )?(yellow|straw)|clear)$/, 'negative'],
-  [/^(not?|non|nao|nicht)[ -]?(rea[ckgt]|immun|nachweis|rilev|detect)|^not? [a-z. ]*(detect|seen|present|growth|isolated|found)/, 'negative'],
-  [/^(weak(ly)? |strong(ly)? )?(pos\b|positi|rea[ckgt]|detect|presen|immun|nachweis|trace|spur|\(?\d?\+)/, 'positive'],
-  [/^(small|moderate|large|many|numerous)\b|\bpositive\b|cocc|bacill|\b(coli|rods|cfu|aureus)\b|ella\b|bacter\b|monas\b|proteus|candida|plasmodium|falciparum|vivax/, 'positive'],
+  [
+    /^(not?|non|nao|nicht)[ -]?(rea[ckgt]|immun|nachweis|rilev|detect)|^not? [a-z. ]*(detect|seen|present|growth|isolated|found)/,
+    'negative',
+  ],
+  [
+    /^(weak(ly)? |strong(ly)? )?(pos\b|positi|rea[ckgt]|detect|presen|immun|nachweis|trace|spur|\(?\d?\+)/,
+    'positive',
+  ],
+  [
+    /^(small|moderate|large|many|numerous)\b|\bpositive\b|cocc|bacill|\b(coli|rods|cfu|aureus)\b|ella\b|bacter\b|monas\b|proteus|candida|plasmodium|falciparum|vivax/,
+    'positive',
+  ],
 ];
 
 const STRIP_GRADES: readonly (readonly [RegExp, number])[] = [
@@ -26,7 +38,9 @@ const STRIP_GRADES: readonly (readonly [RegExp, number])[] = [
 /** A positive result in words as a number: a strip's pluses, or a titre's dilution. */
 export function gradeOf({ text }: DraftRow): number {
   const words = foldText(text ?? '');
-  return Number(/\b1 ?[:/] ?(\d+)/.exec(words)?.[1] ?? STRIP_GRADES.find(([form]) => form.test(words))?.[1] ?? 1);
+  return Number(
+    /\b1 ?[:/] ?(\d+)/.exec(words)?.[1] ?? STRIP_GRADES.find(([form]) => form.test(words))?.[1] ?? 1,
+  );
 }
 
 function outcomeOfWords({ text, flag }: DraftRow, { positive, negative }: Words): Outcome {

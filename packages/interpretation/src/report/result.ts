@@ -97,9 +97,12 @@ export function meaningOf({ outcome, words, row }: Result): Meaning | undefined 
   if (!raised) return undefined;
   if (outcome === 'low') return words.low;
   if (outcome === 'high' || outcome === 'positive') return raised;
-  if (outcome === 'borderline') return (['none', 'routine'].includes(raised.urgency) ? routine : soon)(...BORDERLINE);
+  if (outcome === 'borderline')
+    return (['none', 'routine'].includes(raised.urgency) ? routine : soon)(...BORDERLINE);
   if (outcome === 'negative' && words.negative) return words.negative;
-  return outcome === 'abnormal' || (outcome === 'negative' && row.flag === 'abnormal') ? UNEXPECTED : undefined;
+  return outcome === 'abnormal' || (outcome === 'negative' && row.flag === 'abnormal')
+    ? UNEXPECTED
+    : undefined;
 }
 
 /** Whether all that a value could be is at a limit or beyond it. */

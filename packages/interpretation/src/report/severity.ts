@@ -28,7 +28,8 @@ function flagAgainst({ value, row }: Result, { low, high }: Limits): Flag | null
 }
 
 function withUsualRange(result: Result, { usual }: Band): Result {
-  if (!usual || result.outcome !== 'unjudged' || (result.row.refLow ?? result.row.refHigh) !== null) return result;
+  if (!usual || result.outcome !== 'unjudged' || (result.row.refLow ?? result.row.refHigh) !== null)
+    return result;
   const [low, high] = usual;
   const flag = flagAgainst(result, { low, high });
   const outcome = outcomeAgainst({ flag, refLow: low, refHigh: high }, result.words);
@@ -60,7 +61,11 @@ function againstTarget(result: Result, band: Band, report: Report): Result | nul
   const own = ownTarget(result, report);
   const target = own ?? (band.target ? { low: band.target[0], high: band.target[1] } : null);
   const outcome = target && flagAgainst(result, target);
-  if (!target || !outcome || SIDES.some((side) => result.outcome === side && outcome === 'normal' && target[side] === null))
+  if (
+    !target ||
+    !outcome ||
+    SIDES.some((side) => result.outcome === side && outcome === 'normal' && target[side] === null)
+  )
     return null;
   const side = SIDES.find((each) => each === outcome);
   const urgency = side ? mostUrgent(['routine', urgencyReached(result, band, side) ?? 'none']) : 'none';
@@ -71,7 +76,9 @@ function isNear({ value, range, row, entry }: Result, side: Side, { leeway }: Ba
   const limit = range[side];
   if (!entry || value === null || !limit || row.comparator) return false;
   const width = Math.min((range.high ?? Infinity) - (range.low ?? 0), Math.abs(limit));
-  return Math.abs(value - limit) <= (leeway === undefined ? width * NEAR_SHARE : limit * leeway) && leeway !== 0;
+  return (
+    Math.abs(value - limit) <= (leeway === undefined ? width * NEAR_SHARE : limit * leeway) && leeway !== 0
+  );
 }
 
 /** The laboratory may know of something that makes its range right for this patient, and our limits wrong. */

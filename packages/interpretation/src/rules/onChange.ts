@@ -37,7 +37,9 @@ function moved(verb: 'rose' | 'fell'): (key: TestKey, step: Step) => Criterion {
         const least = 'by' in step ? step.by : (value * step.percent) / 100;
         const isBaseline = daysAgo <= (index === 0 ? step.days : Math.min(step.days, BASELINE_DAYS));
         const isExact = !row.comparator?.startsWith(sign > 0 ? '>' : '<');
-        return isBaseline && isExact && least > 0 && ((result.value ?? value) - value) * sign >= least * 0.999;
+        return (
+          isBaseline && isExact && least > 0 && ((result.value ?? value) - value) * sign >= least * 0.999
+        );
       });
     });
   };

@@ -9,7 +9,9 @@ function who(text: string, holds: (person: Person) => boolean): Criterion {
 }
 
 export function has(...conditions: Condition[]): Criterion {
-  return who(`has ${conditions.join(' or ')}`, (person) => conditions.some((each) => person.conditions.has(each)));
+  return who(`has ${conditions.join(' or ')}`, (person) =>
+    conditions.some((each) => person.conditions.has(each)),
+  );
 }
 
 export function takes(...classes: readonly MedicineClass[]): Criterion {
@@ -40,11 +42,17 @@ export const male = who('male', ({ sex }) => sex === 'male');
 export const child = agedUnder(18);
 export const newborn = { ...agedUnder(28 / 365), text: 'under four weeks old' };
 export const pregnant = who('pregnant', ({ pregnancy }) => pregnancy?.stage === 'pregnant');
-export const maternal = who('pregnant or within six weeks of the birth', ({ pregnancy }) => pregnancy !== null);
+export const maternal = who(
+  'pregnant or within six weeks of the birth',
+  ({ pregnancy }) => pregnancy !== null,
+);
 export const saidFasted = who('fasted', ({ fasting }) => fasting === true);
 export const hadEaten = who('not fasted', ({ fasting }) => fasting === false);
 export const listsMedicines = who('shared a list of medicines', (person) => person.listsMedicines);
-export const unknownMedicine = who('takes a medicine that we don’t recognise', (person) => person.hasUnknownMedicine);
+export const unknownMedicine = who(
+  'takes a medicine that we don’t recognise',
+  (person) => person.hasUnknownMedicine,
+);
 
 function pressures({ homeReadings }: Person): { value: number; value2?: number | null }[] {
   return homeReadings.filter(({ metric }) => metric === 'blood_pressure');

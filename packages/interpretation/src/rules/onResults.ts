@@ -50,8 +50,14 @@ export const negative = where('negative', ({ outcome }) => outcome === 'negative
 export const measured = where('in the report', ({ outcome }) => outcome !== 'unread');
 export const critical = where('critical', (result) => result.critical);
 export const onTarget = where('on target', ({ target, outcome }) => target !== null && outcome === 'normal');
-export const aboveTarget = where('above target', ({ target, outcome }) => target !== null && outcome === 'high');
-export const belowTarget = where('below target', ({ target, outcome }) => target !== null && outcome === 'low');
+export const aboveTarget = where(
+  'above target',
+  ({ target, outcome }) => target !== null && outcome === 'high',
+);
+export const belowTarget = where(
+  'below target',
+  ({ target, outcome }) => target !== null && outcome === 'low',
+);
 
 export function missing(...keys: TestKey[]): Criterion {
   return criterion(`no ${testName(...keys)} in the report`, (report) =>
@@ -59,8 +65,13 @@ export function missing(...keys: TestKey[]): Criterion {
   );
 }
 
-function comparison(sign: string, side: 'low' | 'high', test: typeof reaches): (key: TestKey, limit: number) => Criterion {
-  return (key, limit) => results([key], `${sign} ${inStandardUnit(key, limit)}`, (result) => test(result, side, limit));
+function comparison(
+  sign: string,
+  side: 'low' | 'high',
+  test: typeof reaches,
+): (key: TestKey, limit: number) => Criterion {
+  return (key, limit) =>
+    results([key], `${sign} ${inStandardUnit(key, limit)}`, (result) => test(result, side, limit));
 }
 
 export const atLeast = comparison('≥', 'high', reaches);
@@ -89,5 +100,7 @@ export function ratioOver(above: TestKey, below: TestKey, ratio: number): Criter
 
 /** What the laboratory wrote in a row's name, result or reference. */
 export function says(form: RegExp, ...keys: TestKey[]): Criterion {
-  return results(keys, `says ${String(form)}`, ({ row }) => form.test(`${row.printedName} ${row.text ?? ''} ${row.refText ?? ''}`));
+  return results(keys, `says ${String(form)}`, ({ row }) =>
+    form.test(`${row.printedName} ${row.text ?? ''} ${row.refText ?? ''}`),
+  );
 }

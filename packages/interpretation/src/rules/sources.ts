@@ -15,9 +15,18 @@ export const SOURCES = {
   kdigoAki: { name: 'KDIGO 2012, acute kidney injury', checkedAt: 'BMJ Best Practice’s summary' },
   adaDiagnosis: { name: 'ADA Standards of Care, diagnosis', checkedAt: 'diabetesjournals.org' },
   nicePreEclampsia: { name: 'NICE NG133, hypertension in pregnancy', checkedAt: 'GPnotebook’s summary' },
-  gestationalDiabetes: { name: 'NICE NG3 and IADPSG, diabetes in pregnancy', checkedAt: 'tables by SIGN and in BMJ Open' },
-  niceHeartFailure: { name: 'NICE NG106, chronic heart failure', checkedAt: 'the BMJ’s summary and NHS referral pages' },
-  dmards: { name: 'BSR and NHS SPS, monitoring of immune medicines', checkedAt: 'sps.nhs.uk and NHS protocols' },
+  gestationalDiabetes: {
+    name: 'NICE NG3 and IADPSG, diabetes in pregnancy',
+    checkedAt: 'tables by SIGN and in BMJ Open',
+  },
+  niceHeartFailure: {
+    name: 'NICE NG106, chronic heart failure',
+    checkedAt: 'the BMJ’s summary and NHS referral pages',
+  },
+  dmards: {
+    name: 'BSR and NHS SPS, monitoring of immune medicines',
+    checkedAt: 'sps.nhs.uk and NHS protocols',
+  },
   ckdEpi: { name: 'CKD-EPI creatinine equation, 2021', checkedAt: 'kidney.org' },
   fib4: { name: 'FIB-4 index, with a higher cut-off from 65', checkedAt: 'gihep.com' },
   rcpath: { name: 'RCPath G158, communication of critical results' },

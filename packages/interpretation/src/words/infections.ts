@@ -99,7 +99,8 @@ export const INFECTIONS_WORDS = {
   monospot: {
     about: 'This is a quick test for glandular fever, also called mono.',
     negative: harmless('No sign of it was found. The test can miss it in the first week of illness.'),
-    positive: routine('It points to glandular fever, which mostly clears with rest.',
+    positive: routine(
+      'It points to glandular fever, which mostly clears with rest.',
       'Ask before you go back to contact sports.',
     ),
   },

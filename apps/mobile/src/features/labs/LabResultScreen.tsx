@@ -9,7 +9,7 @@ import { useSyncStatus } from '@/state/sync';
 import { useUploadOutcome, useUploads } from '@/state/uploads';
 
 import { QueuedUpload } from './QueuedUpload';
-import { ReadyReport } from './ReadyReport';
+import { ReadyReport } from './result/ReadyReport';
 import { BatchLink, ResultNotices } from './ResultNotices';
 import { ResultThread } from './thread/ResultThread';
 import { UnfinishedResult } from './waiting/UnfinishedResult';

@@ -18,7 +18,9 @@ const model = createServer(async (request, response) => {
   requests.push({ url: request.url, ...body });
   const content = answer(body.messages.at(-1).content);
   if (content !== undefined)
-    response.end(JSON.stringify({ choices: [{ finish_reason: finishReason, message: { role: 'assistant', content } }] }));
+    response.end(
+      JSON.stringify({ choices: [{ finish_reason: finishReason, message: { role: 'assistant', content } }] }),
+    );
 });
 await once(model.listen(0, '127.0.0.1'), 'listening');
 const origin = `http://127.0.0.1:${model.address().port}`;

@@ -21,9 +21,13 @@ const INSTRUCTION =
   'Add nothing: no diagnosis and no dosing advice. Answer with the note alone.';
 
 const replySchema = z.object({
-  choices: z.array(z.object({
-// Any other reason means that the reply was cut off or filtered.
-finish_reason: z.literal('stop').nullish(), message: z.object({ content: z.string().trim().min(1).max(4000) }) })),
+  choices: z.array(
+    z.object({
+      // Any other reason means that the reply was cut off or filtered.
+      finish_reason: z.literal('stop').nullish(),
+      message: z.object({ content: z.string().trim().min(1).max(4000) }),
+    }),
+  ),
 });
 
 const logger = new Logger('Rewording');

@@ -146,7 +146,9 @@ describe('a review', () => {
 
     expect(review.patient).toEqual({ ...details, sex: 'female', ageYears: 55, pregnant: null });
     expect(review.biomarkers[0].earlier).toMatchObject([{ value: 6.2, sampleDate: '2026-03-02' }]);
-    expect(review.findings[0].restsOn).toMatchObject([{ trendKey: 'glucose', value: expect.closeTo(6.2, 1) }]);
+    expect(review.findings[0].restsOn).toMatchObject([
+      { trendKey: 'glucose', value: expect.closeTo(6.2, 1) },
+    ]);
     expect(JSON.stringify(review)).not.toContain(ann.email);
     expect((await reviewer.post(`${june.path}/approve`)).status).toBe(200);
   });

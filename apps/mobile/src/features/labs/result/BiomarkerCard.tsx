@@ -1,22 +1,24 @@
 import { type Biomarker, rangeCaption, unitLabel, valueLabel } from '@steadwell/domain/labs';
 import { foldText } from '@steadwell/domain/text';
-import { trendKeyOf } from '@steadwell/domain/trends';
+import { timingLabel, trendKeyOf } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Icon, MIN_TARGET, Row, space, Text, themedStyles, Touchable } from '@/components';
 
-import { FlagBadge } from './FlagBadge';
-import { Paragraphs } from './Paragraphs';
-import { RangeBar } from './RangeBar';
+import { FlagBadge } from '../FlagBadge';
+import { Paragraphs } from '../Paragraphs';
+import { RangeBar } from '../RangeBar';
+import { ReviewerNote } from './ReviewerNote';
 
 interface BiomarkerCardProps {
   readonly row: Biomarker;
   /** What changed since last time, as a sentence. */
   readonly change: string | null;
+  readonly reviewerName?: string;
 }
 
-export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement {
+export function BiomarkerCard({ row, change, reviewerName }: BiomarkerCardProps): ReactElement {
   const styles = useStyles();
   const comparison = change ?? 'No earlier result to compare with.';
   return (
@@ -29,6 +31,7 @@ export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement
           {foldText(row.printedName) !== foldText(row.name) && (
             <Text variant="caption">On your report: {row.printedName}</Text>
           )}
+          {row.timing !== undefined && <Text variant="caption">{timingLabel(row.timing)}</Text>}
         </Column>
         <FlagBadge row={row} />
       </Row>
@@ -47,6 +50,7 @@ export function BiomarkerCard({ row, change }: BiomarkerCardProps): ReactElement
       </Row>
       <RangeBar row={row} />
       <Paragraphs text={row.explanation} />
+      <ReviewerNote note={row.note} reviewerName={reviewerName} />
       <Touchable
         role="link"
         aria-label={`${row.name}: ${comparison} Trend`}
