@@ -9,6 +9,10 @@ import { aFile, press, READING_TIME, rowNamed } from './pages/labs';
 import { expect, test } from './support/test';
 
 const DESK = { viewport: { width: 1440, height: 900 } };
+const TWO_PAGES = CHECK_UP.map((row, index) => ({
+  ...row,
+  panel: index < 7 ? 'Haematology' : 'Biochemistry',
+}));
 const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
 
 async function sendReport(stack: Stack, rows: readonly PrintedRow[]) {
@@ -24,7 +28,6 @@ async function untilShown(page: Page, id: string) {
   await page.getByAltText('A page of the original').waitFor();
 }
 
-/** The chord first leads through the rows that have not been on screen. */
 async function approveByKeys(page: Page) {
   const approval = page.getByRole('button', { name: /^Approve/ });
   await page.keyboard.press('End');
@@ -49,10 +52,11 @@ test('a specialist clears ten reports by keyboard alone, and corrects three valu
   stack,
 }) => {
   const reports = [];
-  for (let count = 0; count < 10; count++) reports.push(await sendReport(stack, CHECK_UP));
+  for (let count = 0; count < 10; count++) reports.push(await sendReport(stack, TWO_PAGES));
   const { page, open } = await openPhone({ ...DESK, email: stack.newReviewerEmail() });
   await open('/review');
-  await page.getByRole('button', { name: referenceOf(reports[0].id) }).press('Enter');
+  await page.getByRole('button', { name: referenceOf(reports[0].id) }).waitFor();
+  await page.keyboard.press('Enter');
 
   await untilShown(page, reports[0].id);
   const rows = page.getByRole('rowgroup').getByRole('row');

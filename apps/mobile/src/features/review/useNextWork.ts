@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { goBack } from '@/core/navigation';
 
 import { leadingRows } from './desk/rowOrder';
-import { hrefOf, useQueue, useQueueSummary } from './queue/useQueue';
+import { hrefOf, isFree, useQueue, useQueueSummary } from './queue/useQueue';
 import { pageQuery, reviewQuery } from './useReview';
 
 export interface NextWork {
@@ -30,8 +30,7 @@ export function useNextWork(currentId: string): NextWork {
   useQueueSummary();
   const { data: entries = [] } = useQueue('in_review');
   const next = entries.find(
-    ({ id, openedBy, awaitsAnswer }) =>
-      id !== currentId && !passedIds.includes(id) && openedBy === null && !awaitsAnswer,
+    (entry) => isFree(entry) && entry.id !== currentId && !passedIds.includes(entry.id),
   );
   useLoadedAhead(
     next,

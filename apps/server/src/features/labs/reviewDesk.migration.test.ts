@@ -13,7 +13,9 @@ import { restore } from '../backup/restore';
 
 /** Written by the first release, with a result in each state that holds a reviewer's work. */
 const BACKUP = fileURLToPath(new URL('../../../test/fixtures/version-1-labs.backup', import.meta.url));
-const [AMENDING, WAITING, SENT_BACK] = [1, 2, 3].map((last) => `/lab-results/00000000-0000-4000-8000-00000000000${last}`);
+const [AMENDING, WAITING, SENT_BACK] = [1, 2, 3].map(
+  (last) => `/lab-results/00000000-0000-4000-8000-00000000000${last}`,
+);
 
 let storage, ann, reviewer;
 afterAll(() => storage.remove());
@@ -29,7 +31,9 @@ beforeAll(async () => {
 
 describe('lab results that the first release stored', () => {
   it('can no longer be read in the database, and keep their places in the queue', async () => {
-    expect(JSON.stringify(await everyRow(server.db))).not.toMatch(/Potassium|Tired lately|Ramipril|breakfast|is missing|row 1/);
+    expect(JSON.stringify(await everyRow(server.db))).not.toMatch(
+      /Potassium|Tired lately|Ramipril|breakfast|is missing|row 1/,
+    );
     expect((await reviewer.get('/lab-results')).body).toMatchObject([
       { work: 'review', urgency: 'emergency', critical: true, rowCount: 1 },
       { work: 'amendment' },
@@ -43,12 +47,18 @@ describe('lab results that the first release stored', () => {
       biomarkers: [{ value: 7.3, critical: true }],
     });
     const { uri, width } = (await reviewer.get(`${WAITING}/pages/1`)).body;
-    expect(await sharp(Buffer.from(uri.split(',')[1], 'base64')).metadata()).toMatchObject({ format: 'jpeg', width });
+    expect(await sharp(Buffer.from(uri.split(',')[1], 'base64')).metadata()).toMatchObject({
+      format: 'jpeg',
+      width,
+    });
   });
 
   it('keep the approved version, its log and an amendment under way, which can be finished', async () => {
     const released = async () => labResultSchema.parse((await ann.get(AMENDING)).body);
-    expect(await released()).toMatchObject({ summary: 'Taken after breakfast.', biomarkers: [{ value: 7.1 }] });
+    expect(await released()).toMatchObject({
+      summary: 'Taken after breakfast.',
+      biomarkers: [{ value: 7.1 }],
+    });
     expect((await reviewer.get(`${AMENDING}/log`)).body[0].detail).toContain('row 1: value');
 
     await reviewer.get(AMENDING);
@@ -62,7 +72,10 @@ describe('lab results that the first release stored', () => {
   });
 
   it('keep the reason for which one was sent back', async () => {
-    expect((await ann.get(SENT_BACK)).body).toMatchObject({ sentBack: true, error: expect.stringContaining('Page 2 is missing.') });
+    expect((await ann.get(SENT_BACK)).body).toMatchObject({
+      sentBack: true,
+      error: expect.stringContaining('Page 2 is missing.'),
+    });
     expect((await reviewer.get(SENT_BACK)).body.sendBacks).toMatchObject([{ reason: 'Page 2 is missing.' }]);
   });
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { type Control, useFormState } from 'react-hook-form';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
 
-import { Disclosure } from '@/components';
+import { Disclosure, Text } from '@/components';
 import { ChipsField, GoalField, SwitchField, TextField } from '@/components/form';
 import { useHealthProfile } from '@/state/profile';
 
@@ -21,6 +21,7 @@ interface UploadExtrasProps {
 
 export function UploadExtras({ control, offersSharing }: UploadExtrasProps): ReactElement {
   const { errors } = useFormState({ control });
+  const hasSeveralFiles = useWatch({ control, name: 'files' }).length > 1;
   const { sex } = useHealthProfile();
   return (
     <Disclosure
@@ -28,6 +29,9 @@ export function UploadExtras({ control, offersSharing }: UploadExtrasProps): Rea
       summary={`Optional: fasting, ${offersSharing ? 'sharing, ' : ''}a comment, a goal`}
       forceOpen={Boolean(errors.comment)}
     >
+      {hasSeveralFiles && (
+        <Text variant="caption">Your answers count for every report among these files.</Text>
+      )}
       <ChipsField
         control={control}
         name="fasting"

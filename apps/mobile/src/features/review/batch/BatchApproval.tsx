@@ -1,11 +1,12 @@
 import type { BatchReview } from '@steadwell/domain/labs';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, confirm, showFailure, showToast } from '@/components';
 import { formatCount } from '@/core/format';
 import { goBack } from '@/core/navigation';
+import { useKeys } from '@/features/labs/useKeys';
 import { reviewApi } from '@/services/api/reviewApi';
 
 import { isOutOfDate, QUEUE_KEY } from '../useReview';
@@ -55,35 +56,37 @@ export function BatchApproval({
       approval.mutate();
   }
 
-  const doubts = reports.flatMap((report) => report.doubts.map(({ rowId }) => ({ id: report.id, rowId })));
-  if (doubts.length > 0) {
-    const { id, rowId } = doubts.find((doubt) => doubt.rowId !== undefined) ?? {};
-    return (
-      <Button
-        variant="tinted"
-        icon="eye-outline"
-        label={`${doubts.length} to check ${rowId ? 'before you approve' : 'above the grid'}`}
-        disabled={!rowId}
-        onPress={() => id && rowId && onCheck(id, rowId)}
-        style={styles.button}
-      />
-    );
+  function nextStep(): Pick<
+    ComponentProps<typeof Button>,
+    'label' | 'icon' | 'variant' | 'disabled' | 'onPress'
+  > {
+    const doubts = reports.flatMap((report) => report.doubts.map(({ rowId }) => ({ id: report.id, rowId })));
+    if (doubts.length > 0) {
+      const { id, rowId } = doubts.find((doubt) => doubt.rowId !== undefined) ?? {};
+      const label = `${doubts.length} to check ${rowId ? 'before you approve' : 'above the grid'}`;
+      return {
+        label,
+        variant: 'tinted',
+        icon: 'eye-outline',
+        disabled: !rowId,
+        onPress: () => id && rowId && onCheck(id, rowId),
+      };
+    }
+    return unseenCount > 0
+      ? {
+          label: `${formatCount(unseenCount, 'report')} not seen yet`,
+          variant: 'tinted',
+          icon: 'arrow-forward',
+          onPress: onShowMore,
+        }
+      : { label: 'Approve all', icon: 'checkmark', onPress: approve };
   }
-  if (unseenCount > 0) {
-    const label = `${formatCount(unseenCount, 'report')} not seen yet`;
-    return (
-      <Button
-        variant="tinted"
-        icon="arrow-forward"
-        label={label}
-        onPress={onShowMore}
-        style={styles.button}
-      />
-    );
-  }
-  return (
-    <Button icon="checkmark" label="Approve all" busy={isSaving} onPress={approve} style={styles.button} />
+
+  const step = nextStep();
+  useKeys(({ key, within, isRepeat }) =>
+    key === 'Mod+Enter' && within !== 'dialog' && !isRepeat && !isSaving ? step.onPress : undefined,
   );
+  return <Button {...step} busy={isSaving} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({ button: { alignSelf: 'flex-end', width: '100%', maxWidth: 400 } });

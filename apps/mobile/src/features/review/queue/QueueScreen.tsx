@@ -1,5 +1,6 @@
 import type { QueueList, QueueSummary } from '@steadwell/domain/labs';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -16,9 +17,10 @@ import {
 } from '@/components';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
+import { useKeys } from '@/features/labs/useKeys';
 
 import { QueueRow } from './QueueRow';
-import { useQueue, useQueueSummary } from './useQueue';
+import { hrefOf, isFree, useQueue, useQueueSummary } from './useQueue';
 
 const MORE = 'more';
 
@@ -60,6 +62,10 @@ export function QueueScreen(): ReactElement {
   const queue = useQueue(list, list === 'ready' ? typed : '');
   const { data: entries = [], error } = queue;
   const refresh = useMutation({ mutationFn: () => Promise.all([refetchSummary(), queue.refetch()]) });
+  const first = entries.find(isFree);
+  useKeys(({ key, within }) =>
+    first && key === 'Enter' && within === 'page' ? () => router.push(hrefOf(first)) : undefined,
+  );
   const trouble = queue.data && (error ?? summaryError);
   const whileMissing = error ? (
     <ErrorState message={describeError(error)} onRetry={() => refresh.mutate()} />

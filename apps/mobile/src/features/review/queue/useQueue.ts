@@ -1,4 +1,4 @@
-import type { QueueEntry, QueueList, QueueSummary } from '@steadwell/domain/labs';
+import { isSameDay, type QueueEntry, type QueueList, type QueueSummary } from '@steadwell/domain/labs';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -51,4 +51,9 @@ export function useQueue(list: QueueList, reference = ''): UseInfiniteQueryResul
 
 export function hrefOf({ id, batchId }: Pick<QueueEntry, 'id' | 'batchId'>): Href {
   return batchId === null ? `/review/${id}` : `/review/batch/${batchId}`;
+}
+
+/** No colleague has it open, and it either needs no answer from the patient or can't wait for one. */
+export function isFree({ openedBy, awaitsAnswer, urgency }: QueueEntry): boolean {
+  return openedBy === null && (!awaitsAnswer || isSameDay(urgency));
 }
