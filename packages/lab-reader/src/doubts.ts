@@ -19,7 +19,15 @@ export const DOUBTS = {
   oddRange: 'The reference range looks misread.',
   ambiguousNumber: 'The report does not show whether its points and commas mark decimals or thousands.',
   weakPrint: 'Part of this line was hard to read in the picture.',
-  poorPage: 'Much of this page was hard to read, so this line may be wrong too.',
+  poorPage: 'This picture is too blurred or too small to trust, even where it seems clear.',
+  inferredUnit: 'The unit was hard to read, and was chosen among those that this test can have.',
+  redCellsDisagree:
+    'Haemoglobin, haematocrit, red cells, MCV, MCH and MCHC do not fit one another. Check each of them.',
+  whiteCellsDisagree: 'The kinds of white cells do not add up. Check each of them, and the total.',
+  lipidsDisagree: 'The cholesterol fractions and ratios do not fit one another. Check each of them.',
+  bilirubinDisagrees: 'Direct and indirect bilirubin do not add up to the total. Check all three.',
+  proteinsDisagree:
+    'Total protein, albumin, globulin and their ratio do not fit one another. Check each of them.',
   correctedName: 'A letter of the name had to be corrected to match a known test.',
   lostPoint: 'The value may have lost its decimal point.',
   implausible: 'The value is outside what is plausible for this test.',

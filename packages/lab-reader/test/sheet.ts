@@ -13,6 +13,18 @@ export interface Run {
   size?: number;
   bold?: boolean;
   align?: 'left' | 'center' | 'right';
+  colour?: Colour;
+}
+
+type Colour = [red: number, green: number, blue: number];
+
+/** A filled rectangle under the print: shading, a rule, a stroke of highlighter. */
+export interface Band {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  colour: Colour;
 }
 
 /** A page to print, which becomes either a real PDF page or, much faster, the words that it would give. */
@@ -20,7 +32,11 @@ export interface Sheet {
   runs: Run[];
   /** The heights of horizontal rules. */
   rules?: number[];
+  bands?: Band[];
   monospace?: boolean;
+  serif?: boolean;
+  /** The part of the sheet that is kept, from one height down to another. */
+  cut?: [top: number, foot: number];
 }
 
 const DEFAULT_SIZE = 9;
@@ -30,16 +46,18 @@ type FontName = Parameters<typeof StandardFontEmbedder.for>[0];
 
 function fontOf(sheet: Sheet, run: Run) {
   if (sheet.monospace) return StandardFonts.Courier;
+  if (sheet.serif) return run.bold ? StandardFonts.TimesRomanBold : StandardFonts.TimesRoman;
   return run.bold ? StandardFonts.HelveticaBold : StandardFonts.Helvetica;
 }
 
 /** Sums single letters, because pdf-lib measures with kerning and draws without it. */
-function widthOf(sheet: Sheet, run: Run, text: string) {
+export function widthOf(sheet: Sheet, run: Run, text: string) {
   const font = StandardFontEmbedder.for(fontOf(sheet, run) as string as FontName);
   return [...text].reduce((sum, letter) => sum + font.widthOfTextAtSize(letter, run.size ?? DEFAULT_SIZE), 0);
 }
 
-const leftOf = (sheet: Sheet, run: Run) => run.x - SHIFT[run.align ?? 'left'] * widthOf(sheet, run, run.text);
+export const leftOf = (sheet: Sheet, run: Run) =>
+  run.x - SHIFT[run.align ?? 'left'] * widthOf(sheet, run, run.text);
 
 function wordsOf(sheet: Sheet, run: Run): PlacedWord[] {
   const size = run.size ?? DEFAULT_SIZE;
@@ -54,6 +72,14 @@ function wordsOf(sheet: Sheet, run: Run): PlacedWord[] {
   }));
 }
 
+/** A small table with little paper around it, since blank paper takes OCR as long as print does. */
+export function slipOf(rows: readonly (readonly string[])[]): Sheet {
+  const runs = rows.flatMap((cells, row) =>
+    cells.map((text, column) => ({ text, x: [50, 250, 350, 460][column]!, y: 150 + row * 15, size: 10 })),
+  );
+  return { runs, cut: [100, 190 + rows.length * 15] };
+}
+
 export function pagesOf(sheets: readonly Sheet[]): Page[] {
   return sheets.map((sheet, index) => ({
     number: index + 1,
@@ -66,10 +92,14 @@ export function pagesOf(sheets: readonly Sheet[]): Page[] {
 
 export async function pdfOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  const names = [StandardFonts.Helvetica, StandardFonts.HelveticaBold, StandardFonts.Courier];
-  const fonts = new Map(names.map((name) => [name, pdf.embedStandardFont(name)]));
+  const names = new Set(sheets.flatMap((sheet) => sheet.runs.map((run) => fontOf(sheet, run))));
+  const fonts = new Map([...names].map((name) => [name, pdf.embedStandardFont(name)]));
   for (const sheet of sheets) {
     const page = pdf.addPage([SHEET_WIDTH, SHEET_HEIGHT]);
+    if (sheet.cut) page.setCropBox(0, SHEET_HEIGHT - sheet.cut[1], SHEET_WIDTH, sheet.cut[1] - sheet.cut[0]);
+    for (const { y, colour, ...band } of sheet.bands ?? []) {
+      page.drawRectangle({ ...band, y: SHEET_HEIGHT - y - band.height, color: rgb(...colour) });
+    }
     for (const y of sheet.rules ?? []) {
       page.drawLine({
         start: { x: 40, y: SHEET_HEIGHT - y },
@@ -84,6 +114,7 @@ export async function pdfOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
         y: SHEET_HEIGHT - run.y,
         size: run.size ?? DEFAULT_SIZE,
         font: fonts.get(fontOf(sheet, run)),
+        color: run.colour && rgb(...run.colour),
       });
     }
   }

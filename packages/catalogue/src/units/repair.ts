@@ -23,19 +23,6 @@ const MISREADINGS: readonly (readonly [RegExp, string])[] = [
   [/^[,:;'|_]+|[,:;'|_-]+$/g, ''],
 ];
 
-/** Marks that OCR drops or blurs. Too bold to restore unless the biomarker's own units bear them out. */
-const LOSSES: readonly (readonly [RegExp, string])[] = [
-  [/^(?=g\/|mol|I?U\/m)|(?<=10\D?[36³⁶]\/)(?=[lL]$)/g, 'µ'],
-  [/^(?=mol)/g, 'm'],
-  [/(?<=\/[dmuµμn]?)$/g, 'L'],
-  [/(?<=^[KM])\/?(?=[lL]$)/g, '/µ'],
-  [/(?<=^10)[ .]?(?=\d)/g, '^'],
-  [/(?<=mo)(?=\/)/g, 'l'],
-  [/(?<=\/mm)[?'"°]?$/g, '3'],
-  [/(?<=73 ?m)[?'"°]$/g, '2'],
-  ...['3', '6', '9', '12'].map((power): [RegExp, string] => [/(?<=10)[\^~'"°?*%®]*(?=\/)/g, `^${power}`]),
-];
-
 /** The ways in which reports commonly print units, for OCR to choose among. */
 export function commonUnitSpellings(): string[] {
   const symbolsOf = (parts: ReadonlyMap<string, UnitPart>, others: string): string[] => [
@@ -53,47 +40,43 @@ export function commonUnitSpellings(): string[] {
   return [...symbolsOf(WHOLE_UNITS, others), ...quotients].filter(isUnit);
 }
 
-function oneStepFrom(text: string, rules: typeof MISREADINGS): string[] {
-  return rules.flatMap(([misread, printed]) =>
+function oneStepFrom(text: string): string[] {
+  return MISREADINGS.flatMap(([misread, printed]) =>
     [...text.matchAll(misread)].map(
       (found) => text.slice(0, found.index) + printed + text.slice(found.index + found[0].length),
     ),
   );
 }
 
-/** The accepted text that needs the fewest corrections, or null if there is none, or two that differ in meaning. */
-function nearest(text: string, rules: typeof MISREADINGS, accepts: (unit: string) => boolean): string | null {
+/** The unit that needs the fewest corrections, or null if there is none, or two that differ in meaning. */
+function nearestUnit(text: string): string | null {
   let candidates = [text];
   for (let step = 0; step < MAX_MISREADINGS && candidates.length > 0; step += 1) {
-    const next = new Set(candidates.flatMap((candidate) => oneStepFrom(candidate, rules)));
+    const next = new Set(candidates.flatMap(oneStepFrom));
     candidates = [...next].slice(0, MAX_CANDIDATES);
-    const accepted = candidates.filter(accepts);
+    const accepted = candidates.filter(isUnit);
     const [first] = accepted;
     if (first === undefined) continue;
     const meanings = new Set(accepted.map((unit) => measuresOf(unit).join()));
-    return meanings.size === 1 ? first.replace(/^X(?= ?10)/, 'x') : null;
+    return meanings.size === 1 ? first : null;
   }
   return null;
 }
 
-/**
- * The unit that was most likely printed where OCR read `text`, or null if it is no unit.
- * A real unit that no known misreading turns into an allowed one comes back unchanged.
- */
-export function repairUnit(text: string, allowed: readonly string[] = []): string | null {
+/** The unit that looks like what OCR read, or null if there is none. A real unit keeps its meaning. */
+export function repairUnit(text: string): string | null {
   const read = text
     .trim()
     .replace(/^milh[o6]es/, 'milhões')
-    .replace(/^(?=[uµμ]L$)/, '/');
+    .replace(/^(?=[uµμ][lL]$)/, '/');
   if (read.length > MAX_UNIT_CHARS || !/[\p{L}%‰]/u.test(read)) return null;
 
-  const measures = new Set(allowed.flatMap(measuresOf));
-  const fits = (unit: string): boolean => measuresOf(unit).some((measure) => measures.has(measure));
-  if (fits(read)) return read;
-  const fitting = measures.size > 0 ? nearest(read, [...MISREADINGS, ...LOSSES], fits) : null;
-  if (fitting !== null) return fitting;
-
-  const unit = isUnit(read) ? read : nearest(read, MISREADINGS, isUnit);
-  // No laboratory reports picograms a litre, so this one needs no biomarker to go by.
-  return unit?.replace(/^[Pp](?=g\/[lL]$)|^P(?=g\/d[lL]$)/, 'µ') ?? null;
+  const unit = isUnit(read) ? read : nearestUnit(read);
+  return (
+    unit
+      ?.replace(/^[X×](?= ?10)/, 'x')
+      .replace(/(?<=^x?10)(?=\d\d?\/)(?!00)/, '^')
+      // No laboratory reports picograms a litre.
+      .replace(/^[Pp](?=g\/[lL]$)|^P(?=g\/d[lL]$)/, 'µ') ?? null
+  );
 }

@@ -69,15 +69,16 @@ describe('a row from a picture is marked', () => {
     expect(readReport(pages).rows.map(({ checkReasons }) => checkReasons)).toEqual([[], [DOUBTS.weakPrint]]);
   });
 
-  it('where much of its page is hard to read', () => {
-    const pages = typed(`${SOUND_ROWS}ALT  21  U/L  0-41\nAST  22  U/L  0-40`, 'ocr').map((page) => ({
-      ...page,
-      words: page.words.map((word) => ({
+  it('where its picture is too blurred to trust, but not for its neighbours alone', () => {
+    const [page] = typed(`${SOUND_ROWS}ALT  21  U/L  0-41\nAST  22  U/L  0-40`, 'ocr').map((each) => ({
+      ...each,
+      words: each.words.map((word) => ({
         ...word,
         confidence: /^(101|21|22)$/.test(word.text) ? 0.6 : 0.95,
       })),
     }));
-    expect(readReport(pages).rows[0]?.checkReasons).toEqual([DOUBTS.poorPage]);
+    expect(readReport([{ ...page, problem: 'blurred' }]).rows[0]?.checkReasons).toEqual([DOUBTS.poorPage]);
+    expect(readReport([page]).rows[0]?.checkReasons).toEqual([]);
   });
 
   it("where a card's value is missing, and not given the end of its bar", () => {

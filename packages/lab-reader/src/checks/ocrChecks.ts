@@ -1,5 +1,6 @@
 import { isPlausible } from '@steadwell/catalogue/biomarkers';
-import type { Page } from '../pages/page';
+import { wordsUnder } from '../layout/lines';
+import { SURE_CONFIDENCE } from '../pages/page';
 import type { Result } from '../results/interpret';
 import { isLabelled } from '../rows/lineKinds';
 import type { Token } from '../tokens/token';
@@ -7,19 +8,17 @@ import { isUnit } from '@steadwell/catalogue/units';
 import { decimalsOf } from '../values/numbers';
 import type { Check } from './checks';
 
-const POOR_PAGE_SHARE = 0.4;
-const WEAK_CONFIDENCE = 0.87;
 /** Names and units are checked against the catalogue, and one wrong letter in them does less harm. */
 const WEAK_WORD_CONFIDENCE = 0.55;
 
-function isWeak({ printed, range, match }: Result): boolean {
+function isWeak({ printed, range, match }: Result, areDigitsConfirmed: boolean): boolean {
   const isBelow = (limit: number, tokens: readonly (Token | null | undefined)[]): boolean =>
     tokens.some((token) => token && token.confidence < limit);
   return (
-    isBelow(WEAK_CONFIDENCE, [printed.value, range?.limits]) ||
+    isBelow(SURE_CONFIDENCE, [areDigitsConfirmed ? null : printed.value, range?.limits]) ||
     isBelow(WEAK_WORD_CONFIDENCE, printed.words) ||
     (!match &&
-      (isBelow(WEAK_WORD_CONFIDENCE, printed.name.tokens) || isBelow(WEAK_CONFIDENCE, [printed.unit])))
+      (isBelow(WEAK_WORD_CONFIDENCE, printed.name.tokens) || isBelow(SURE_CONFIDENCE, [printed.unit])))
   );
 }
 
@@ -53,8 +52,15 @@ function isOffLine(result: Result, rows: readonly Result[]): boolean {
   const { value, name, parsed, ranges } = result.printed;
   if (!value) return false;
   // Any line above may have been taken for the name, and only a known test's unit bears the choice out.
-  if (!name.tokens.some((token) => parsed.name.includes(token))) return !result.match && !isLabelled(parsed);
   const middleOf = ({ top, bottom }: Token): number => (top + bottom) / 2;
+  if (!name.tokens.some((token) => parsed.name.includes(token))) {
+    const wrapsAround = name.tokens.some(
+      (token) => Math.abs(middleOf(token) - middleOf(value)) < parsed.line.em,
+    );
+    return (
+      !result.match && !isLabelled(parsed) && !(wrapsAround && name.tokens.some(({ top }) => top < value.top))
+    );
+  }
   const index = rows.indexOf(result);
   const rivals = [rows[index - 1], rows[index + 1]]
     .filter((row) => row?.printed.name !== name && row?.printed.parsed.line.page === parsed.line.page)
@@ -72,21 +78,10 @@ function mayBeEndOfBar({ printed, value, refLow, refHigh }: Result): boolean {
   return value !== null && printed.parsed.line.tokens.length === 1 && (value === refLow || value === refHigh);
 }
 
-const pageOf = ({ printed }: Result): Page => printed.parsed.line.page;
-
-function isDamaged(result: Result): boolean {
-  const { value, text, match, printed } = result;
-  const hasMisfit = value !== null && result.unit !== '' && match?.unitFits === false;
-  return (value === null && text === null) || printed.name.printed === '' || hasMisfit || isWeak(result);
-}
-
-/** Where many rows are visibly damaged, OCR is also wrong in places where it is sure. */
-function poorPagesOf(results: readonly Result[]): Set<Page> {
-  const isPoor = (page: Page): boolean => {
-    const rows = results.filter((result) => pageOf(result) === page);
-    return rows.filter(isDamaged).length >= Math.max(3, POOR_PAGE_SHARE * rows.length);
-  };
-  return new Set([...new Set(results.map(pageOf))].filter(isPoor));
+function isInferred(tokens: readonly (Token | null)[], { printed }: Result): boolean {
+  return tokens.some(
+    (token) => token && wordsUnder(token, printed.parsed.line.page).some((word) => word.isInferred),
+  );
 }
 
 const isOutOfRange = ({ flag }: Result): boolean => flag === 'low' || flag === 'high';
@@ -97,16 +92,17 @@ const hasReference = ({ printed }: Result): boolean =>
   printed.referenceWords.some(({ key }) => /[a-z]{4}/.test(key));
 
 /** The checks for what OCR gets wrong. Some compare a row with the habits of the report's other rows. */
-export function ocrChecks(results: readonly Result[]): Check[] {
+export function ocrChecks(results: readonly Result[], confirmed: ReadonlySet<Result>): Check[] {
   const numeric = results.filter(({ value }) => value !== null);
   const isHabit = (rows: readonly Result[], has: (result: Result) => boolean): boolean =>
     rows.length > 0 && rows.filter(has).length >= rows.length / 2;
   const printsFlags = isHabit(numeric.filter(isOutOfRange), isFlagged);
   const printsRanges = isHabit(numeric, hasReference);
-  const poorPages = poorPagesOf(results);
   return [
-    ['weakPrint', isWeak],
-    ['poorPage', (result) => poorPages.has(pageOf(result)) && !isDamaged(result)],
+    ['weakPrint', (result) => isWeak(result, confirmed.has(result))],
+    ['poorPage', ({ printed }) => /blurred|too_small/.test(printed.parsed.line.page.problem ?? '')],
+    ['inferredUnit', (result) => isInferred([result.printed.unit], result)],
+    ['correctedName', (result) => isInferred(result.printed.name.tokens, result)],
     ['severalValues', mayBeEndOfBar],
     ['offLine', (result) => isOffLine(result, numeric)],
     ['lostPoint', mayHaveLostPoint],

@@ -61,7 +61,11 @@ function isValueBesideName(tokens: readonly Token[], index: number): boolean {
 
 function opensDataCell(tokens: readonly Token[], index: number): boolean {
   const cell = restOfCell(tokens, index);
-  if (isNumeric(cell[0])) return true;
+  if (
+    isNumeric(cell[0]) ||
+    (cell[0]?.kind === 'mark' && cell[1]?.kind === 'range' && cell[2]?.kind === 'mark')
+  )
+    return true;
   return cell.every(({ kind }) => kind !== 'word') || opensWithResultWord(cell, 0);
 }
 

@@ -126,6 +126,14 @@ export function linesOf(page: Page, words: readonly PlacedWord[]): Line[] {
     .sort((a, b) => a.y - b.y);
 }
 
+/** The words that a token was made from. */
+export function wordsUnder({ left, right, top, bottom }: Token, page: Page): PlacedWord[] {
+  return page.words.filter(
+    ({ x, y, width, height }) =>
+      x < right && x + width > left && y + height / 2 > top && y + height / 2 < bottom,
+  );
+}
+
 /** How far one line lies below another, in ems. Endless across pages, and from one panel's foot to the next's head. */
 export function emsBelow(upper: Line, lower: Line): number {
   const drop = lower.y - upper.y;

@@ -3,7 +3,7 @@ import type { PlacedWord } from '../pages/page';
 const SPLIT_NUMBER_GAP_EMS = 0.8;
 
 /** A number, bound or range in which some digits came out as the letters that look like them. */
-const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,=-]*[)\]]?$/;
+const NUMBER_WITH_LETTERS = /^[([<>=]*[\dOolI][\dOolI.,=+-]*[)\]]?$/;
 
 const LOST_SPACE = /(?<=[A-Za-z]{3})(?=\d+[.,]\d)|(?<=^[HL*])(?=(?:[mnu]mol|[mn]g|I?U)\/)/;
 
@@ -12,26 +12,30 @@ const BEFORE_THREE_DIGITS = /(?<![\d.,])(\d{1,3})([.,])(?=\d{3}(?![.,]?\d))/g;
 /** Names of that shape: O2, I131. */
 const NAME = /^\(?(?:O2|I\d{3})\)?$/;
 
+/** A text that should be a number, with the letters that look like digits read as those. */
+export function asDigits(text: string): string {
+  if (!NUMBER_WITH_LETTERS.test(text)) return text;
+  return text
+    .replace(/[Oo]/g, '0')
+    .replace(/[lI]/g, '1')
+    .replace(/(?<=\d)[=+](?=\d)/, '-');
+}
+
 function withDigits(word: PlacedWord, index: number, line: readonly PlacedWord[]): PlacedWord {
   const { text } = word;
   if (index > 0 && /^[oO]$/.test(text) && /^[%/-]/.test(line[index + 1]?.text ?? ''))
     return { ...word, text: '0' };
-  if (!/\d/.test(text) || !NUMBER_WITH_LETTERS.test(text) || NAME.test(text)) return word;
-  return {
-    ...word,
-    text: text
-      .replace(/[Oo]/g, '0')
-      .replace(/[lI]/g, '1')
-      .replace(/(?<=\d)=(?=\d)/, '-'),
-  };
+  return /\d/.test(text) && !NAME.test(text) ? { ...word, text: asDigits(text) } : word;
 }
 
-/** "0 .86" and "0. 86", which the wide points of monospace type give. */
+/** "0 .86" and "0. 86", which the wide points of monospace type give, and "10 /L", which a lost power does. */
 function isSplitNumber(before: PlacedWord, word: PlacedWord): boolean {
   const gap = word.x - before.x - before.width;
   return (
     gap < SPLIT_NUMBER_GAP_EMS * word.height &&
-    /(?:^|[-(<>=[])\d+(?:[.,] \d| [.,](?:\d|$))/.test(`${before.text} ${word.text.slice(0, 2)}`)
+    /(?:^|[-(<>=[])\d+(?:[.,] \d| [.,](?:\d|$))|^[x×]?10\S{0,3} \/[lLµuμm]/.test(
+      `${before.text} ${word.text.slice(0, 2)}`,
+    )
   );
 }
 

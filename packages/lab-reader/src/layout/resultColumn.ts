@@ -1,4 +1,4 @@
-import { distance, keyOfTokens, type Span, spanOf, type Token } from '../tokens/token';
+import { keyOfTokens, overlaps, type Span, spanOf, type Token } from '../tokens/token';
 import { type Calendar, DATE_ORDERS, parseDate, sortableDate } from '../values/dates';
 import { CURRENT_WORD, EARLIER_WORD, HEADING_FILLER, headingRoleOf, LAST_WORD } from '../vocabulary/headings';
 import type { Column } from './header';
@@ -9,11 +9,11 @@ import type { Line } from './lines';
 
 const SCORES = { current: 3, plain: 2, unknownWord: 1, last: 0, earlier: -2 };
 const CLEAR_LEAD = 2;
+const LONGEST_HEADING_TOKENS = 4;
 
 type Candidate = Column & { readonly score: number };
 
 const mayHoldResults = ({ role }: Column): boolean => role === 'result' || role === 'earlier';
-const overlaps = (a: Span, b: Span): boolean => distance(a, b) < 0;
 
 function isUnknown({ kind, key }: Token): boolean {
   return kind === 'word' && /\p{L}{2}/u.test(key) && headingRoleOf(key) === null && !HEADING_FILLER.test(key);
@@ -94,7 +94,9 @@ export function chooseResultColumn(
 ): Decision {
   const cells = header.flatMap((line) => line.cells);
   const unnamed = cells.filter(
-    (cell) => ![...named, ...dates].some((known) => overlaps(known, spanOf(cell))),
+    (cell) =>
+      cell.length <= LONGEST_HEADING_TOKENS &&
+      ![...named, ...dates].some((known) => overlaps(known, spanOf(cell))),
   );
   const isVersion = (cell: readonly Token[]): boolean =>
     [CURRENT_WORD, EARLIER_WORD].some((pattern) => pattern.test(keyOfTokens(cell)));

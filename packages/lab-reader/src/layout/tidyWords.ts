@@ -22,7 +22,7 @@ function plainCharacters(text: string): string {
     .replace(/[\uff01-\uff5e\ufb00-\ufb06]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
     .replace(/[’´`]/g, "'")
-    .replace(/\u03bc/g, 'µ')
+    .replace(/(?<!\p{sc=Greek})\u03bc(?!\p{sc=Greek})/gu, 'µ')
     .replace(/[≦⩽]/g, '≤')
     .replace(/[≧⩾]/g, '≥')
     .replace(/(?<=\d)·(?=\d)/g, '.');

@@ -6,7 +6,7 @@ import { cut, type Grey, levelAt } from './grey';
 import { inkMap, negative } from './inkMap';
 import { findPatches } from './patches';
 import { INK_SHARE, measureLine, type PrintedLine, strengthIn } from './printedLine';
-import { eraseBadges, findStrays, inOneRow, isSwollen } from './strays';
+import { eraseBadges, findStrays, type InkedPage, inOneRow, isSwollen } from './strays';
 
 export interface FoundLine extends PrintedLine {
   /** False where the detector saw no text, and on dark ground, whose grain it often takes for text. */
@@ -62,13 +62,13 @@ function joinGroup(ink: Grey, group: readonly (PrintedLine | Box)[]): PrintedLin
 }
 
 /** Turns the detector's rough boxes on a straightened page into measured lines, and adds what it missed. */
-export function findLines(straight: Grey, boxes: readonly Box[]): FoundLine[] {
+export function findLines(straight: Grey, boxes: readonly Box[]): { lines: FoundLine[]; inked?: InkedPage } {
   const light = new Set(boxes.filter((box) => isLightOnDark(straight, box)));
   const darkMode = sum(light, (box) => box.width) > sum(boxes, (box) => box.width) / 2;
   const page = darkMode ? negative(straight) : straight;
   const usual = boxes.filter((box) => light.has(box) === darkMode);
   const em = median(usual, (box) => box.height);
-  if (em === undefined) return [];
+  if (em === undefined) return { lines: [] };
 
   const ink = inkMap(page, em);
   const strength = median(usual, (box) => strengthIn(ink, box)) ?? 255;
@@ -90,5 +90,5 @@ export function findLines(straight: Grey, boxes: readonly Box[]): FoundLine[] {
       ? [{ ...line, likely: group.some((piece) => 'ink' in piece || isWithin(swollen, piece)) }]
       : [];
   });
-  return [...joined, ...reversed.map((line) => ({ ...line, likely: false }))];
+  return { lines: [...joined, ...reversed.map((line) => ({ ...line, likely: false }))], inked };
 }

@@ -8,10 +8,14 @@ import type { Grey } from './grey';
 import type { Step } from './letterChances';
 import { findModelFiles, type ModelFiles } from './modelFiles';
 
+/** The recogniser takes strips of this height, and gives a verdict for each step along them. */
+export const STRIP_PIXELS = 48;
+export const STEP_PIXELS = 8;
+
 export interface Networks {
   /** For each pixel, from 0 to 255, how surely it lies on the spine of a line. Sides are multiples of 32. */
   detect(tile: Grey): Promise<Grey>;
-  /** Reads one line of dark print, 48 pixels high, in equal steps from the left. */
+  /** Reads one line of print, in equal steps from the left. */
   recognise(strip: Grey): Promise<Step[]>;
 }
 

@@ -5,13 +5,30 @@ import type { Letter } from './decodeLetters';
 import { isSmudge, isTexture } from './dropSmudges';
 import type { FoundLine } from './findLines';
 import { union } from './frame';
+import type { Grey } from './grey';
 import type { Networks } from './networks';
 import type { PrintedLine } from './printedLine';
-import { type Look, readStrip } from './readStrip';
-import { type Care, SECOND_LOOK, settle } from './secondLook';
-import { isDash, withDashes } from './shapes';
-import { splitWords } from './splitWords';
+import { readStrip } from './readStrip';
+import {
+  hasUnreadInk,
+  isDash,
+  withDashes,
+  withFirstLetterChecked,
+  withoutFalseStop,
+  withPowers,
+} from './shapes';
+import { type ReadWord, splitWords, textOf } from './splitWords';
+import { readCell, type View } from './viewCell';
 
+export interface FirstLook {
+  readonly picture: Grey;
+  readonly networks: Networks;
+  /** Cleaning would wipe out the thin strokes of coarse print, which is read as it is. */
+  readonly isCoarse: boolean;
+}
+
+const PLAIN_VIEW: View = { emPixels: 33, emWidthPixels: 35, paddedPixels: 96 };
+const UNREAD_INK_CONFIDENCE = 0.5;
 /** The recogniser was trained on short lines, and loses its way in long ones. */
 const MAX_PHRASE_EMS = 20;
 const SHORT_CELL_EMS = 3;
@@ -28,10 +45,12 @@ function phrasesOf(glyphs: readonly Box[], em: number): Box[] {
   return [...phrasesOf(glyphs.slice(0, cut), em), ...phrasesOf(glyphs.slice(cut), em)];
 }
 
-async function readLetters(line: PrintedLine, look: Look, networks: Networks): Promise<Letter[]> {
+async function readLetters(line: PrintedLine, { picture, networks, isCoarse }: FirstLook): Promise<Letter[]> {
   if (line.glyphs.every((glyph) => isDash(glyph, line))) return [];
   const phrases = phrasesOf(line.glyphs, line.height).map(async (phrase) => {
-    const [first, ...rest] = await readStrip(line, phrase, look, networks);
+    const [first, ...rest] = await (isCoarse
+      ? readCell(picture, { ...phrase, y: line.y, height: line.height }, PLAIN_VIEW, networks)
+      : readStrip(line, phrase, networks));
     return first ? [{ ...first, spaceBefore: 1 }, ...rest] : [];
   });
   return (await Promise.all(phrases)).flat();
@@ -47,14 +66,22 @@ function attachMarks(words: readonly PlacedWord[]): PlacedWord[] {
   return joined;
 }
 
-export async function readLine(line: FoundLine, care: Care, networks: Networks): Promise<PlacedWord[]> {
-  const first = await readLetters(line, care.look, networks);
-  const retry = isTexture(first, line.likely) && line.width < SHORT_CELL_EMS * line.height;
-  const letters = withDashes(retry ? await readLetters(line, SECOND_LOOK, networks) : first, line);
+function placed(word: ReadWord, line: PrintedLine): PlacedWord {
+  const checked = withPowers(withFirstLetterChecked(withoutFalseStop(word, line), line), line);
+  const text = textOf(checked);
+  // One digit or sign of a number may have been read as a letter.
+  const isNumber = /\d/.test(text) && text.replace(/\P{L}/gu, '').length <= 1;
+  const ceiling = isNumber && hasUnreadInk(word, line) ? UNREAD_INK_CONFIDENCE : 1;
+  const confidence = Math.min(ceiling, ...checked.letters.map((letter) => letter.confidence));
+  const { x, width } = union(word.glyphs);
+  return { text, confidence, x, y: line.y, width, height: line.height };
+}
+
+export async function readLine(line: FoundLine, look: FirstLook): Promise<PlacedWord[]> {
+  const first = await readLetters(line, look);
+  const retry = !look.isCoarse && isTexture(first, line.likely) && line.width < SHORT_CELL_EMS * line.height;
+  const letters = withDashes(retry ? await readLetters(line, { ...look, isCoarse: true }) : first, line);
   if (isTexture(letters, line.likely)) return [];
-  const words = splitWords(letters, line).map(async (word) => {
-    const { x, width } = union(word.glyphs);
-    return { ...(await settle(word, line, care, networks)), x, y: line.y, width, height: line.height };
-  });
-  return attachMarks((await Promise.all(words)).filter((word) => !isSmudge(word, line.likely)));
+  const words = splitWords(letters, line).map((word) => placed(word, line));
+  return attachMarks(words.filter((word) => !isSmudge(word, line.likely)));
 }

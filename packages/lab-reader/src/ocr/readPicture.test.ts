@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { glucoseHeic, photoOf, pngOf, scanOf, scrambledOf } from '../../test/pictures';
 import { linesOf } from '../../test/pictures/linesOf';
-import { pdfOf } from '../../test/sheet';
+import { pdfOf, slipOf } from '../../test/sheet';
 import { type PageOptions, type PagePicture, readPages } from '../pages';
 
 const CELLS = [
@@ -16,13 +16,9 @@ const CELLS = [
   ['Eosinophils', '1', '%', '1-6'],
 ];
 const LINES = CELLS.map((cells) => cells.join(' '));
-const COLUMNS = [50, 250, 350, 460];
 
-const runs = CELLS.flatMap((cells, row) =>
-  cells.map((text, column) => ({ text, x: COLUMNS[column]!, y: 150 + row * 15, size: 10 })),
-);
-const pdf = await pdfOf([{ runs }]);
-const png = await pngOf(pdf);
+const pdf = await pdfOf([slipOf(CELLS)]);
+const png = await pngOf(pdf, 0.5);
 
 const read = async (bytes: Uint8Array, options?: PageOptions) =>
   (await readPages(bytes, { threads: 2, ...options }))[0]!;
@@ -33,12 +29,12 @@ describe('a photo', () => {
     ['upside down', { seed: 3, degrees: 176 }],
     ['of a curled sheet', { seed: 4, curl: 0.02 }],
   ])('%s gives level rows, with every sign and lone digit', async (_, shot) => {
-    expect(linesOf(await read(await photoOf(pdf, shot)))).toEqual(LINES);
+    expect(linesOf(await read(await photoOf(pdf, { ...shot, megapixels: 0.9 })))).toEqual(LINES);
   });
 
   it('has plumb columns, and a picture with ink where its words are', async () => {
     const pictures: PagePicture[] = [];
-    const page = await read(await photoOf(pdf, { seed: 5, degrees: -9 }), {
+    const page = await read(await photoOf(pdf, { seed: 5, degrees: -9, megapixels: 0.9 }), {
       onPicture: (one) => pictures.push(one),
     });
     const [top, foot] = ['Investigation', 'Eosinophils'].map((text) =>
@@ -92,7 +88,7 @@ describe('a screenshot', () => {
   });
 
   it('is read to the foot of a long scroll in dark mode', async () => {
-    const tall = await sharp(png).extend({ top: 5000, background: 'white' }).toBuffer();
+    const tall = await sharp(png).extend({ top: 4000, background: 'white' }).toBuffer();
     expect(linesOf(await read(await sharp(tall).linear(-0.8, 230).toBuffer()))).toEqual(LINES);
   });
 });
@@ -104,7 +100,7 @@ describe('a PDF', () => {
 
   it('with a typed header over a scanned body gives both, and the header exactly', async () => {
     const mixed = await PDFDocument.load(await scanOf(pdf));
-    mixed.getPage(0).drawText('Größe São João', { x: 50, y: 760, size: 10 });
+    mixed.getPage(0).drawText('Größe São João', { x: 50, y: 160, size: 10 });
     expect(linesOf(await read(await mixed.save()))).toEqual(['Größe São João', ...LINES]);
   });
 

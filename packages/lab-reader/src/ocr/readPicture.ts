@@ -1,13 +1,14 @@
 import type { Box, Page, PageOptions, PagePicture, PlacedWord } from '../pages/page';
 import { edit, encodeJpeg, type Raster, scaleFor, toRaster } from '../pages/raster';
+import { lookAgain } from '../secondLook/lookAgain';
+import { problemOf } from '../secondLook/pageProblem';
+import { calmGrain } from './calmGrain';
 import { withoutRepeats } from './dropSmudges';
 import { findLines } from './findLines';
 import { type Frame, frameOf, grow, isWithin, turning } from './frame';
 import { networksFor } from './networks';
 import { readLine } from './readLine';
-import { FIRST_LOOK } from './readStrip';
 import { resample } from './resample';
-import type { Care } from './secondLook';
 import { type Layout, straighten } from './straighten';
 
 export interface PictureOfPage {
@@ -23,11 +24,6 @@ const MAX_WORKING_MEGAPIXELS = 12;
 const SHOWN_EM_PIXELS = 24;
 /** Under this, a decimal point is a single pale pixel. */
 const COARSE_EM_PIXELS = 15;
-
-function careFor({ em }: Layout, thorough: boolean): Care {
-  const recheck = thorough || em < COARSE_EM_PIXELS;
-  return { look: thorough ? { ...FIRST_LOOK, stretch: 1.15 } : FIRST_LOOK, recheck };
-}
 
 function frameAt(layout: Layout, emPixels: number): Frame {
   const scale = Math.min(emPixels / layout.em, scaleFor(layout.view, MAX_WORKING_MEGAPIXELS));
@@ -69,31 +65,28 @@ async function show({ number, raster }: PictureOfPage, layout: Layout): Promise<
 export async function readPicture(picture: PictureOfPage, options: PageOptions): Promise<Page> {
   const { thorough = false, onPicture } = options;
   const networks = networksFor(options);
-  const grey = await toRaster(edit(picture.raster).greyscale());
+  const grey = await calmGrain(await toRaster(edit(picture.raster).greyscale()));
   const megapixels = DETECTION_MEGAPIXELS[thorough ? 'thorough' : 'quick'];
   const layout = (await straighten(grey, megapixels, networks)) ?? withoutText(grey);
 
   const frame = frameAt(layout, WORKING_EM_PIXELS);
   const boxes = layout.lines.map((box) => inFrame(box, layout.view, frame.scale));
-  const lines = findLines(await resample(grey, frame), boxes);
-  // The longest go first, so that the threads finish together.
-  const reading = lines
-    .toSorted((a, b) => b.width - a.width)
-    .map((line) => readLine(line, careFor(layout, thorough), networks));
+  const straight = await resample(grey, frame);
+  const { lines, inked } = findLines(straight, boxes);
+  const look = { picture: straight, networks, isCoarse: layout.em < COARSE_EM_PIXELS };
   const [read] = await Promise.all([
-    Promise.all(reading),
+    // The longest go first, so that the threads finish together.
+    Promise.all(lines.toSorted((a, b) => b.width - a.width).map((line) => readLine(line, look))),
     onPicture && show(picture, layout).then(onPicture),
   ]);
 
   const known = placeKnown(picture.known, frame);
   const covered = known.map((word) => grow(word, 0.3 * word.height, 0));
   const seen = withoutRepeats(read.flat()).filter((word) => !isWithin(covered, word));
-  return {
-    number: picture.number,
-    width: frame.width,
-    height: frame.height,
-    source: 'ocr',
-    words: [...known, ...seen],
-    problem: known.length + seen.length === 0 ? 'unreadable' : null,
-  };
+  const { width, height } = frame;
+  const first: Page = { number: picture.number, width, height, source: 'ocr', words: [...known, ...seen] };
+  const page = inked
+    ? await lookAgain(first, { ...look, inked, known, rereadsAll: thorough || look.isCoarse })
+    : first;
+  return { ...page, problem: problemOf(page, layout.em) };
 }

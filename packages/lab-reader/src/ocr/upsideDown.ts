@@ -6,7 +6,7 @@ import { turning } from './frame';
 import { findLines } from './findLines';
 import { blank, type Grey, rowOf } from './grey';
 import type { Networks } from './networks';
-import { FIRST_LOOK, readStrip } from './readStrip';
+import { readStrip } from './readStrip';
 import { sampleAlong } from './resample';
 import { EMS_PER_THICKNESS, type Spine } from './spines';
 
@@ -34,12 +34,12 @@ function sampleOf(picture: Raster, spine: Spine, angle: number): Grey {
 
 async function legibility(sample: Grey, networks: Networks): Promise<number> {
   const box = { x: EM_PIXELS, y: EM_PIXELS, width: sample.width - 2 * EM_PIXELS, height: EM_PIXELS };
-  const readings = await Promise.all(
-    findLines(sample, [box]).map((line) => readStrip(line, line.ink, FIRST_LOOK, networks)),
+  const lines = await Promise.all(
+    findLines(sample, [box]).lines.map((line) => readStrip(line, line.ink, networks)),
   );
   // These read as well one way up as the other.
   const telling = (letter: Letter): boolean => /[^01689HINOSXZlnosuxzdpbq\W]/.test(letter.text);
-  return sum(readings.flat().filter(telling), (letter) => letter.confidence ** 4);
+  return sum(lines.flat().filter(telling), (letter) => letter.confidence ** 4);
 }
 
 /** Reads a few words both ways up, and more of them until one way is clearly the better. */

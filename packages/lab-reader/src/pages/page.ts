@@ -11,6 +11,10 @@ export interface PlacedWord extends Box {
   readonly text: string;
   /** From 0 to 1, for the word's least certain character. A text layer gives 1. */
   readonly confidence: number;
+  /** The other numbers that it could be, once OCR has looked at it again. */
+  readonly rivals?: readonly string[];
+  /** The catalogue decided what it says, where its letters alone left a choice. */
+  readonly isInferred?: boolean;
 }
 
 /** From this confidence up, a number that OCR read needs no check. */

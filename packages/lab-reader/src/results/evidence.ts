@@ -103,7 +103,8 @@ function isFirmText(result: Result): boolean {
     /^\d+ ?(?:-|a|to) ?\d+$/.test(key) ||
     TITRE_OR_DURATION.test(key)
   ) {
-    return match !== null || hasReference || isLabelled(parsed) || isInResultColumn(result);
+    const isKnown = match !== null || (parsed.kind === 'biomarker' && isSetOff(result));
+    return isKnown || hasReference || isLabelled(parsed) || isInResultColumn(result);
   }
   if (match) return hasReference || isLabelled(parsed) || match.entry.inWords === true;
   return parsed.fields.ranges.some(
@@ -138,6 +139,8 @@ function continuesTable(result: Result, neighbour: Result): boolean {
   const { parsed, name } = result.printed;
   if (result.comparator !== null || !isInResultColumn(result) || /^$|:/.test(keyOfTokens(name.tokens)))
     return false;
+  // A postcode or a registration number.
+  if (result.unit === '' && !result.match && /^\d{4,}$/.test(result.printed.value?.key ?? '')) return false;
   if (parsed.name.length === 0 || parsed.line.data.filter(({ kind }) => kind === 'number').length > 2)
     return false;
   const [own, other] = [parsed.line, neighbour.printed.parsed.line];

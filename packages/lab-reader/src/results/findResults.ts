@@ -10,7 +10,9 @@ import { joinWrappedCells } from '../layout/wrappedCells';
 import type { Page } from '../pages/page';
 import { type ParsedLine, parseLines } from '../rows/parsedLines';
 import { gatherResults } from '../rows/printedResults';
+import { keyOfTokens } from '../tokens/token';
 import { decimalMarkOf } from '../values/numbers';
+import { NOT_FROM_A_PATIENT } from '../vocabulary/notTests';
 import { figuresIn, interpret, type Result } from './interpret';
 import { sampleDatesOf } from './sampleDates';
 import { sift } from './sift';
@@ -21,6 +23,18 @@ export interface Findings {
   readonly patient: PrintedPatient;
   readonly parsedLines: readonly ParsedLine[];
   readonly results: readonly Result[];
+}
+
+/** Water is tested for calcium, iron and pH too. A comment on a patient's lead level may mention it once. */
+function isOfNoPatient(
+  { sex, birthYear, ageYears }: PrintedPatient,
+  parsedLines: readonly ParsedLine[],
+): boolean {
+  if ((sex ?? birthYear ?? ageYears) !== null) return false;
+  const signs = parsedLines
+    .filter(({ kind }) => kind !== 'prose')
+    .flatMap(({ line }) => keyOfTokens(line.tokens).match(NOT_FROM_A_PATIENT) ?? []);
+  return new Set(signs).size > 1;
 }
 
 /** From placed words to results that are not yet checked. */
@@ -42,5 +56,9 @@ export function findResults(pages: readonly Page[], known?: KnownPatient): Findi
     const sampleDate = dates[index] ?? null;
     return interpret(result, { decimalMark, sampleDate, subject: subjectOf(patient, sampleDate, known) });
   });
-  return { calendar, patient, parsedLines, results: sift(candidates) };
+  // In a script that OCR can't read, only a Latin abbreviation can name a test.
+  const named = candidates.filter(
+    (each) => each.printed.parsed.line.page.problem !== 'unknown_script' || each.match?.certainty === 'exact',
+  );
+  return { calendar, patient, parsedLines, results: isOfNoPatient(patient, parsedLines) ? [] : sift(named) };
 }

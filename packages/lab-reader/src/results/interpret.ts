@@ -1,11 +1,6 @@
 import { type Flag, flagOf, type RangedValue } from '@steadwell/domain/labs';
 
-import {
-  type BiomarkerMatch,
-  isPlausible,
-  matchBiomarker,
-  unitsForName,
-} from '@steadwell/catalogue/biomarkers';
+import { type BiomarkerMatch, isPlausible, matchBiomarker } from '@steadwell/catalogue/biomarkers';
 import type { Doubt } from '../doubts';
 import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResult';
@@ -45,7 +40,7 @@ export function figuresIn({ value, ranges }: PrintedResult): readonly string[] {
 function unitOf({ unit, name, parsed }: PrintedResult): string {
   const printed = unit?.text ?? name.unit ?? '';
   if (parsed.line.page.source === 'text' || printed === '') return printed;
-  return repairUnit(printed, unitsForName(name.lookup)) ?? printed;
+  return repairUnit(printed) ?? printed;
 }
 
 /** Digits with a stray sign among them are a number that OCR spoilt, not a result in words. */
@@ -70,7 +65,11 @@ function markFor(
   const mark = own ?? usual ?? '.';
   const [fitsUsual, fitsOther] = [mark, otherMark(mark)].map((each) => fits(parseFigure(value, each)));
   if (fitsUsual === fitsOther) return { mark, isSure: (own ?? usual) !== null };
-  return fitsUsual ? { mark, isSure: true } : { mark: otherMark(mark), isSure: (own ?? usual) === null };
+  // OCR takes commas for points, so a picture's own marks say little.
+  const isFromPicture = printed.parsed.line.page.source === 'ocr';
+  return fitsUsual
+    ? { mark, isSure: true }
+    : { mark: otherMark(mark), isSure: (own ?? usual) === null || isFromPicture };
 }
 
 function followsDash({ value, parsed: { line } }: PrintedResult): boolean {
@@ -135,6 +134,7 @@ export function interpret(printed: PrintedResult, { decimalMark, sampleDate, sub
 
   const doubts = [...printed.doubts];
   if (doubt) doubts.push(doubt);
+  if (sign > 0 && (match?.entry.plausible?.[0] ?? 0) < 0 && followsDash(printed)) doubts.push('signOrFlag');
   if (!isSure) doubts.push('ambiguousNumber');
   return { ...measured, printed, text, unit, range, decimalMark: mark, sampleDate, flag, match, doubts };
 }

@@ -61,6 +61,13 @@ function flagsIn(
   });
 }
 
+/** Any capital that opens the value's cell is the laboratory's mark, such as P for panic. */
+function flagBeforeValue(beforeData: readonly Token[], value: Token | undefined): Token[] {
+  const letter = beforeData.at(-1);
+  const isMark = letter?.gap === 'cell' && value?.gap === 'space' && /^[A-HJ-NP-Z]$/.test(letter.text);
+  return isMark ? [{ ...letter, kind: 'flag', key: '*' }] : [];
+}
+
 /** A further range that only comes after many words belongs to a remark. */
 function isInRemark(data: readonly Token[], range: Token, previous: Token | undefined): boolean {
   if (!previous) return false;
@@ -99,7 +106,7 @@ function outranksWords({ role, unit }: Figure, guide: Guide, first: Token | unde
 }
 
 function openingOf({ label, data }: Line, beforeData: readonly Token[], guide: Guide): Opening {
-  if (!/[a-z]/.test(keyOfTokens(label))) return 'other';
+  if (!/\p{L}/u.test(keyOfTokens(label))) return 'other';
   if (beforeData.length === label.length) return 'qualifier';
   if (beforeData.length === 0) return 'name';
   // A tier may share its line with the method or the rest of a name.
@@ -131,7 +138,7 @@ export function fieldsOf(line: Line, afterName: readonly Token[], guide: Guide, 
   );
   const flags = line.lead
     .filter(({ kind, key }) => kind === 'flag' && !BULLET.test(key))
-    .concat(flagsIn(data, ranges, figures));
+    .concat(flagBeforeValue(beforeData, values[0]?.token), flagsIn(data, ranges, figures));
 
   const contested = others.filter(
     ({ token }) =>

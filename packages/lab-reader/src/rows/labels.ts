@@ -15,6 +15,7 @@ import {
 import { headingRoleOf } from '../vocabulary/headings';
 import {
   ASSAY_FACT,
+  CONTACT,
   LINKING_WORD,
   METHOD,
   METHOD_LABEL,
@@ -106,6 +107,13 @@ function isDescription({ cells, tokens, data }: Line): boolean {
   return SENTENCE_WORD.test(keyOfTokens(tokens)) || (data.length === 0 && SENTENCE_END.test(textOf(tokens)));
 }
 
+/** An address, a telephone number or a licence, whose numbers can pass for a value and a range. */
+export function isContactLine({ tokens }: Line): boolean {
+  return (
+    tokens.every(({ kind, key }) => kind !== 'unit' || !/[/%]/.test(key)) && CONTACT.test(keyOfTokens(tokens))
+  );
+}
+
 export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: Line | undefined): LabelKind {
   const key = keyOfTokens(name);
   if (!/\p{L}/u.test(key) || isLoneFinding(line)) return 'none';
@@ -114,10 +122,14 @@ export function kindOf(name: readonly Token[], line: Line, guide: Guide, below: 
   if (name.filter(({ kind }) => kind === 'word').length > LONGEST_NAME_WORDS || REMARK.test(key))
     return 'prose';
   if (/^\([^()]*$/.test(key) && line.data.length > 0 && isQualifier(key)) return 'qualifier';
+  // Of a name in another script, OCR leaves only its bracket.
+  if (line.page.problem === 'unknown_script' && isBiomarkerName(textOf(name))) return 'biomarker';
   if (/^\([^()]*\)?$/.test(key) || METHOD_LABEL.test(key)) return 'aside';
   if (isBiomarkerName(textOf(name))) return 'biomarker';
   if (line.data.length === 2 && line.data[1]?.kind === 'unit' && headingRoleOf(key) === 'unit') return 'none';
   if (isQualifier(key)) return 'qualifier';
   if (isDescription(line) || VITAL_SIGN.test(key)) return 'prose';
-  return PAPERWORK.test(key) || (line.data.length > 0 && ASSAY_FACT.test(key)) ? 'paperwork' : 'name';
+  return PAPERWORK.test(key) || isContactLine(line) || (line.data.length > 0 && ASSAY_FACT.test(key))
+    ? 'paperwork'
+    : 'name';
 }

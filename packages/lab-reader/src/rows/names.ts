@@ -10,6 +10,8 @@ import type { ParsedLine } from './parsedLines';
 import { nameText } from './wrappedNames';
 
 const HEADING_REACH_LINES = 6;
+const OTHER_SCRIPT = /[^\P{L}\p{sc=Latin}]{2}|\p{sc=Han}/u;
+const URINE_IN_OTHER_SCRIPTS = /尿(?![素酸])|моч[аеи](?!\p{L})|ούρων|بول|소변/iu;
 
 export interface Name {
   readonly printed: string;
@@ -33,6 +35,13 @@ function unitIn(name: string, isOcr: boolean): { unit: string | null; rest: stri
 /** A test's code may follow its name: "(XE2q0)" and "(44I4.)" in Britain, "(ICD-9: L43)" in Poland. */
 function withoutCode(name: string): string {
   return name.replace(/ \((?:X[\dA-Za-z]{4}|4[\dA-Za-z.]{4}|(?:ICD|LOINC|CPT)[^()]*)\)$/i, '');
+}
+
+/** A name in another script is known by its bracket: "血红蛋白(HGB)". Outside one, "T4" could follow the word for free. */
+function inLatinScript(name: string): string {
+  const bracket = OTHER_SCRIPT.test(name) ? /[([【]([ -'*-Z^-~]+)[)\]】]/.exec(name)?.[1] : undefined;
+  if (bracket === undefined || isBiomarkerName(name)) return name;
+  return URINE_IN_OTHER_SCRIPTS.test(name) ? `${bracket}, urine` : bracket;
 }
 
 function withoutClockTime(name: string): string {
@@ -69,7 +78,7 @@ export function nameOf(
   return {
     printed,
     unit,
-    lookup: underHeading(withoutClockTime(rest), anchor, parsedLines),
+    lookup: underHeading(withoutClockTime(inLatinScript(rest)), anchor, parsedLines),
     tokens: parts.flatMap(({ name }) => name),
   };
 }

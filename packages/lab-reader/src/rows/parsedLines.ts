@@ -9,7 +9,7 @@ import { METHOD_LABEL } from '../vocabulary/notTests';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { findingOf } from '../vocabulary/resultWords';
 import { type Fields, fieldsOf } from './fields';
-import { kindOf, type LabelKind, nameIn } from './labels';
+import { isContactLine, kindOf, type LabelKind, nameIn } from './labels';
 import { partByColumns, withRemarkInLabel } from './partByColumns';
 
 const NEXT_ROW_EMS = 3;
@@ -32,6 +32,7 @@ export interface ParsedLine {
 }
 
 function afterName(line: Line, name: readonly Token[], kind: LabelKind): readonly Token[] {
+  if (kind === 'paperwork' && isContactLine(line)) return [];
   if (kind === 'paperwork' && !line.data.some((token) => isLimit(token) || token.kind === 'rangeLabel'))
     return [];
   if (name.length === line.label.length && (kind === 'biomarker' || kind === 'name')) return line.data;

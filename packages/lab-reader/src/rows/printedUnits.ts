@@ -44,7 +44,7 @@ export function withHiddenUnits({ label, data, page }: Line, guide: Guide): read
       (start === 0 && guide.isUnder('unit', spanOf(words))) ||
       (isNumeric(cell[start - 1]) && isBeforeRange(cell, start)) ||
       (isValueAndWord(cell) && !isBiomarkerName(textOf(label))) ||
-      /^(?!n\/a$)[a-z\d]{1,8}\/[a-z][a-z\d]{0,6}$/.test(keyOfTokens(words)) ||
+      /^(?!n\/a$)[\p{L}\d]{1,8}\/\p{L}[\p{L}\d]{0,6}$/u.test(keyOfTokens(words)) ||
       (page.source === 'ocr' && repairUnit(textOf(words)) !== null);
     return isUnit ? [...cell.slice(0, start), ...asUnit(words), ...cell.slice(end)] : cell;
   });

@@ -14,11 +14,15 @@ interface NamedResult {
   readonly result: ParsedLine;
 }
 
-function standardOf({ fields: { values, units } }: ParsedLine, name: string): number | undefined {
+function standardOf(
+  { fields: { values, units } }: ParsedLine,
+  name: string,
+): { id: string; value: number } | null {
   const unit = units[0]?.text ?? '';
   const [value] = possibleValues(values[0]?.token.figures[0] ?? '').sort((a, b) => a - b);
   const match = matchBiomarker({ name, unit });
-  return match && value !== undefined ? standardValue(match.entry, value, unit)?.value : undefined;
+  const standard = match && value !== undefined ? standardValue(match.entry, value, unit) : null;
+  return match && standard && { id: match.entry.trendWith ?? match.entry.id, value: standard.value };
 }
 
 /** Whether a line gives the result above it again, in another unit. */
@@ -37,6 +41,6 @@ export function restates(parsed: ParsedLine, previous: NamedResult, between: rea
     );
   }
   // With unknown words in between, only the numbers can show that both lines give the same result.
-  const [first = NaN, second = NaN] = [result, parsed].map((each) => standardOf(each, textOf(title.name)));
-  return Math.abs(first / second - 1) < ROUNDING_SHARE;
+  const [first, second] = [result, parsed].map((each) => standardOf(each, textOf(title.name)));
+  return !!first && first.id === second?.id && Math.abs(first.value / second.value - 1) < ROUNDING_SHARE;
 }

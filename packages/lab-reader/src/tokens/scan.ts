@@ -1,3 +1,4 @@
+import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { memoizeByText } from '@steadwell/domain/text';
 
 import { DATE } from '../values/dates';
@@ -20,6 +21,7 @@ const AFTER_NUMBER = /$|[\s()[\]{}:;,=<>≤≥*!#↑↓▲▼]|[.+-]{1,3}(?![^\s
 const DIGIT_AHEAD = /\D{0,26}\d/y;
 /** The commonest token that no cache has seen: a plain value that ends its text. */
 const LAST_NUMBER = /(?!0\d)\d{1,6}(?:[.,]\d{1,3})?$/y;
+const LONGEST_NAME_WORDS = 3;
 const GAPS: Readonly<Record<string, Token['gap']>> = {
   '': 'cell',
   '\t': 'cell',
@@ -86,6 +88,21 @@ function scanAt(text: string, key: string, at: number, mayBeUnit: boolean): Lexe
   );
 }
 
+/** In "CA 125 - 18 U/mL", the 125 ends the name and opens no range. */
+function endOfName(
+  text: string,
+  at: number,
+  { kind, figures }: Lexeme,
+  before: readonly Scanned[],
+): Lexeme | null {
+  const end = at + (figures?.[0]?.length ?? 0);
+  if (kind !== 'range' || text.charAt(at - 1) !== ' ' || !text.startsWith(' - ', end)) return null;
+  const isName = before
+    .slice(-LONGEST_NAME_WORDS)
+    .some(({ start }) => isBiomarkerName(text.slice(start, end)) && /^[^\t:]+$/.test(text.slice(start, end)));
+  return isName && before.at(-1)?.figures.length === 0 ? { kind: 'word', end } : null;
+}
+
 /** Portals print the unit after both limits: "12.0 g/dL - 16.0 g/dL". */
 function withRangeJoined(tokens: readonly Scanned[]): readonly Scanned[] {
   const [low, lowUnit, to, high, unit] = tokens;
@@ -107,7 +124,8 @@ function scanAll(text: string, startsAfterNumber: boolean): Scanned[] {
   for (let start = 0; start < text.length; start++) {
     if (flatText.charAt(start) === ' ') continue;
     const mayBeUnit = mayStartUnit(key, start, found, followsNumber);
-    const { kind, end, figures = [], comparator = null } = scanAt(text, key, start, mayBeUnit);
+    const lexeme = scanAt(text, key, start, mayBeUnit);
+    const { kind, end, figures = [], comparator = null } = endOfName(text, start, lexeme, found) ?? lexeme;
     const gap = GAPS[text.charAt(start - 1)] ?? 'none';
     found.push({
       kind,

@@ -9,14 +9,14 @@ const UNIT_WORD = / ?(?:\(\d{1,2}\)|\[i?u\](?=\/)|(?<=\/)\(l\W?s\)|,(?=\d)|[^\s(
 
 /** Anything over a volume or a mass: a unit that is rare, or that OCR has spoilt. */
 const UNIT_SHAPED =
-  /(?:(?:[x×] ?|\*)?(?:10|e) ?[\^~*e°'"]? ?\d{0,2} ?|[a-zµμ][a-z\dµμ^.]{0,8}(?: (?=\/ ))?)?\/ ?(?:[dmuµμnp]?[l1i]|mm\^?[3³?'"°]?|min\/\S{1,8}|24 ?h|k?g|m?mo[l1i])(?![a-z\d/])/y;
+  /(?:(?:[x×] ?|\*)?(?:10|e) ?[\^~*e°'"%?®]{0,2} ?\d{0,2} ?|[a-zµμ][a-z\dµμ^.]{0,8}(?: (?=\/ ))?)?\/ ?(?:[dmuµμnp]?[l1i]|mm\^?[3³?'"°]?|min\/\S{1,8}|24 ?h|k?g|m?mo[l1i])(?![a-z\d/])/y;
 
 /** The longest unit that starts at a place in a line. */
 export function scanUnit(text: string, key: string, at: number): Lexeme | null {
   const startsWithDigit = /\d/.test(key.charAt(at));
   if (
     startsWithDigit &&
-    !/^10(?: ?[\^*~e]|[³⁶⁹¹°'"])|^1(?:000|0 ?(?:[369]|12))?\/\D/.test(key.slice(at, at + 7))
+    !/^10(?: ?[\^*~e]|[³⁶⁹¹°'"]|\d?[%?®^]\d?\/)|^1(?:000|0 ?(?:[369]|12))?\/\D/.test(key.slice(at, at + 7))
   ) {
     return null;
   }

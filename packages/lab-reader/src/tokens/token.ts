@@ -96,6 +96,10 @@ export function distance(a: Span, b: Span): number {
   return Math.max(a.left, b.left) - Math.min(a.right, b.right);
 }
 
+export function overlaps(a: Span, b: Span): boolean {
+  return distance(a, b) < 0;
+}
+
 /** Runs a sticky pattern at one place in a text. */
 export function matchAt(pattern: RegExp, text: string, at: number): RegExpExecArray | null {
   pattern.lastIndex = at;

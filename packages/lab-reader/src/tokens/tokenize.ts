@@ -1,4 +1,5 @@
 import type { PlacedWord } from '../pages/page';
+import { withBloodGroupJoined } from './bloodGroups';
 import { scan, type Scanned } from './scan';
 import type { Token } from './token';
 
@@ -22,7 +23,8 @@ function separator(before: PlacedWord, word: PlacedWord): string {
   // OCR measures from ink to ink, which makes a monospace font's spaces wider than they are.
   const letters = Math.max(before.text.length + word.text.length, 5);
   const letterEms = word.confidence < 1 ? (before.width + word.width) / letters / word.height : 0;
-  return gapEms(before, word) > Math.max(CELL_GAP_EMS, 1.6 * letterEms) ? '\t' : ' ';
+  const spaceLetters = /[:,;]$/.test(before.text) ? 2.2 : 1.6;
+  return gapEms(before, word) > Math.max(CELL_GAP_EMS, spaceLetters * letterEms) ? '\t' : ' ';
 }
 
 function stretchesOf(words: readonly PlacedWord[]): Stretch[] {
@@ -85,5 +87,5 @@ export function tokenize(line: readonly PlacedWord[]): Token[] {
       followsNumber ||= scanned.kind === 'number';
     }
   }
-  return tokens;
+  return withBloodGroupJoined(tokens);
 }

@@ -11,6 +11,22 @@ export const PAPERWORK = startingWith(`
   received, report[a-z]*, printed, signed, status, dose, dosis, qty, quantity, refills?
 `);
 
+export const CONTACT = containing(`
+  tel, phone, fax, mob, street, road, avenue, boulevard, lane, sector, plot, floor, p\\.?o\\.? box, pin code, [a-z]*stras+e, rue,
+  cedex, calle, avenida, rua, viale, licen[cs]e, (?:reg[a-z]*|lab[a-z]*)\\.? (?:no|number|id|code)
+`);
+
+/** Signs that the sample was water or soil. */
+export const NOT_FROM_A_PATIENT = containing(
+  `
+  (?:water|soil) (?:analysis|quality|sample|test(?:ing)?), (?:drinking|potable|ground|waste|tap|(?:bore\\W?)?well|pool) water,
+  (?:trink|ab)wasser[a-z]*, (?:eau|agua|acqua) pota[bv][a-z]+, hardness, (?:gesamt)?harte, durete, durez+a,
+  (?:dissolved|suspended) solids, al[ck]alini[dt][a-z]+, (?:residual|free) chlorine, cloro (?:residual|libre), ntu,
+  (?:total|fa?ecal) coliforms?, oxygen demand, dissolved oxygen, electrical conductivity
+`,
+  'g',
+);
+
 /** Measured on the patient and not in a sample, though some reports list them with a unit and a range. */
 export const VITAL_SIGN = startingWith(`
   (?:body )?(?:weight|height|temperature), body surface, pain (?:score|severity), .*pulse oximetry, (?:calculated )?bmi, imc, body mass, waist, poids, taille, gewicht, gros+e(?! [a-z]), peso(?! e?spec), talla, altura, altezza,

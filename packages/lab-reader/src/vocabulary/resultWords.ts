@@ -1,17 +1,17 @@
 import { memoizeByText } from '@steadwell/domain/text';
 
-import { exactly, startingWith } from './phrases';
+import { anyOf, containing, exactly, startingWith } from './phrases';
 
 const NOTHING_FOUND = startingWith(`
   neg(?:ati[vf][eoa]?s?|atief)?, no[nt]?\\W*(?:detected|detectable|detecte|detectad[oa]|rilevato|seen|present|isolated),
   (?:no[nt]?|nao|nicht)\\W*(?:rea[ckt]?ti[vf][eoa]?|reagente|detectad[oa]|nachweisbar|nachgewiesen),
-  none(?: seen| detected)?, nil, no growth, absente?s?, absence, ausentes?, ausencia, assent[ei], no se observan?,
+  none(?: seen| detected)?, nil, no growth, undetect(?:ed|able), indetec?ta[bv][el]+, target not detected, -ve, absente?s?, absence, ausentes?, ausencia, assent[ei], no se observan?,
   no contiene, keine, ujemny, nieobecn[ye], yok
 `);
 
 const SOMETHING_FOUND = startingWith(`
   po[sz](?:iti[vf][eoa]?s?|itief)?, detected, detectad[oa], rea[ckt]?ti[vf][eoa]?, reagente, present[ei]?s?, presence,
-  nachweisbar, nachgewiesen, dodatni, [1-4] \\+
+  nachweisbar, nachgewiesen, dodatni, \\+ve, [1-4] \\+
 `);
 
 const DESCRIPTION = startingWith(`
@@ -22,6 +22,22 @@ const DESCRIPTION = startingWith(`
   (?:hell)?gelb, klar, trub, jaune, limpid[eoa], claire?, trouble, amarill[oa], amarel[oa], ambar, turbi[oa],
   turv[oa], transparente, clar[oa], giallo, paglierino, torbido
 `);
+
+const COLOUR = anyOf(`
+  red(?:dish)?, orange, (?:brown|green|yellow|black|pink|gr[ae]y)(?:ish)?, whit(?:e|ish), golden, clay, milky, bloody,
+  (?:dunkel|hell)?(?:gelb|rot|braun), rouge, brun, marron, rojo, rojizo, naranja, cafe, pardo, vermelho, castanho, marrom,
+  rosso, marrone
+`);
+/** These count only as the whole of a text, since "Red cells" begins alike. */
+const LOOKS = exactly(`
+  (?:pale |light |dark |deep )?${COLOUR}(?:\\W?${COLOUR})?, (?:semi\\W*|well\\W*)?(?:solid|formed|liquid), soft, loose, watery
+`);
+
+export const BLOOD_GROUP_TEST = containing(`
+  blood (?:group(?:ing)?|typ(?:e|ing)), abo, blutgruppe, group(?:e|age) sanguin, grupp?o sangui[a-z]+, tipagem, kan grubu
+`);
+export const BLOOD_GROUP =
+  /^group (?:ab|[abo0])[12]?[ ,/(]*(?:rh(?:esus)? ?(?:\(?d\)?)?)?[ :(]*(?:[+-](?:ve)?|(?:po[sz]|neg)[a-z.]*)?\)?$/;
 
 /** Cells are counted under the microscope as "2-4" a field. */
 export const CELL_COUNT = /^\d\d? ?(?:-|a|to) ?\d\d?$/;
@@ -47,5 +63,6 @@ export const findingOf = memoizeByText((key: string): 'absent' | 'present' | nul
 
 /** Whether a text begins like a result in words. */
 export const isResultWord = memoizeByText(
-  (key: string): boolean => findingOf(key) !== null || DESCRIPTION.test(key),
+  (key: string): boolean =>
+    findingOf(key) !== null || [DESCRIPTION, LOOKS, BLOOD_GROUP].some((words) => words.test(key)),
 );

@@ -17,6 +17,8 @@ const TESTS: [string, string, number | null, number | null, number][] = [
     1,
   ],
   ['Glucose, fasting|Glukose nüchtern|Glycémie à jeun|Glucosa|Glicose em jejum|Glicemia', 'mg/dL', 70, 99, 0],
+  ['Eosinophils|Eosinophile|Eosinophiles|Eosinófilos|Eosinófilos|Eosinofili', '%', 1, 6, 0],
+  ['Monocytes|Monozyten|Monocytes|Monocitos|Monócitos|Monociti', 'x10^9/L', 0.2, 0.8, 1],
   ['HbA1c', '%', 4, 5.6, 1],
   ['Creatinine|Kreatinin|Créatinine|Creatinina|Creatinina|Creatinina', 'mg/dL', 0.6, 1.2, 2],
   ['eGFR|eGFR (CKD-EPI)|DFG estimé|Filtrado glomerular|TFG estimada|eGFR', 'mL/min', 60, null, 0],
@@ -89,6 +91,12 @@ export function samplesOf(random: Random, language: Language, count: number): Sa
   ].map(random.pick);
   const [lowFlag = '', highFlag = ''] = random.chance(0.8) ? random.pick(language.flags) : [];
   const [open = '', close = ''] = random.pick(['', '', '()', '[]']);
+  const [hematocrit, volume] = [random.between(34, 48), random.between(76, 104)];
+  const related: Record<string, number> = {
+    Hematocrit: hematocrit,
+    'Mean Corpuscular Volume': volume,
+    'Red Blood Cell Count': (10 * hematocrit) / volume,
+  };
 
   return random
     .shuffle(TESTS)
@@ -106,7 +114,9 @@ export function samplesOf(random: Random, language: Language, count: number): Sa
 
       const side = refLow === null ? '<' : '>';
       const comparator = (refLow === null || refHigh === null) && random.chance(0.25) ? side : null;
-      const value = comparator ? round(side === '<' ? bottom : top) : draw();
+      const value = comparator
+        ? round(side === '<' ? bottom : top)
+        : round(related[names.split('|')[0]!] ?? draw());
       const name = names.split('|')[LANGUAGES.indexOf(language)] ?? names;
       const oneSided = refLow === null ? atMost + print(top) : atLeast + print(bottom);
       const range = refLow === null || refHigh === null ? oneSided : print(refLow) + between + print(refHigh);

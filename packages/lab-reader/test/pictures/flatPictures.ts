@@ -21,7 +21,7 @@ export async function scanOf(pdf: Uint8Array): Promise<Uint8Array> {
     const jpeg = await edit(await renderPage(pdf, index + 1, 0, SCAN_MEGAPIXELS))
       .jpeg()
       .toBuffer();
-    const { width, height } = original.getSize();
+    const { width, height } = original.getCropBox();
     scan.addPage([width, height]).drawImage(await scan.embedJpg(new Uint8Array(jpeg)), { width, height });
   }
   return scan.save();

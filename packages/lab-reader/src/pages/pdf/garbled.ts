@@ -50,7 +50,9 @@ function commonPairShare(words: readonly string[] | null): number {
 /** Letters swapped among themselves score about 0.3, and swapped with digits and signs too, about 0.1. */
 function hasUnlikelySpelling(text: string): boolean {
   const lower = text.toLowerCase();
-  const lettered = lower.split(/[\s/]/).filter((word) => word.length >= 5 && count(word, /[a-z]/g) >= 3);
+  const lettered = lower
+    .split(/[\s/]|[^\P{L}\p{sc=Latin}]/u)
+    .filter((word) => word.length >= 5 && count(word, /[a-z]/g) >= 3);
   return commonPairShare(lower.match(/[a-z]{5,}/g)) < 0.55 || commonPairShare(lettered) < 0.25;
 }
 

@@ -14,7 +14,7 @@ import { generateReport } from '../../../test/layouts';
 import { scanOf, scrambledOf } from '../../../test/pictures';
 import { linesOf } from '../../../test/pictures/linesOf';
 import { reportPdf } from '../../../test/reportPdf';
-import { pdfOf } from '../../../test/sheet';
+import { pdfOf, slipOf } from '../../../test/sheet';
 import { OcrNeededError } from '../errors';
 import { readPages, renderTextPages } from '../readPages';
 
@@ -152,6 +152,13 @@ describe('OCR is spared', () => {
   it('for a report printed over stationery', async () => {
     const page = await pageOf((sheet) => drawPicture(sheet, 0, 800).then(() => drawRows(sheet)));
     expect(linesOf(page)).toHaveLength(12);
+  });
+
+  it('for Chinese names that run into their abbreviations', async () => {
+    const names = 'abcd(HGB) efghi(WBC) jklmn(RBC) opqrs(PLT) tuvwx(HCT)'.split(' ');
+    const pdf = await pdfOf([slipOf(names.map((name) => [name, '121', '130-175']))]);
+    const [page] = await readText(await scrambledOf(pdf, (code) => (code > 96 ? 0x4e00 + code : code)));
+    expect(linesOf(page)[0]).toMatch(/^\p{sc=Han}{4}\(HGB\) 121 130-175$/u);
   });
 
   it('for a blank page', async () => {

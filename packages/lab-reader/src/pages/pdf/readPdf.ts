@@ -1,5 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 
+import { levelAt } from '../../ocr/grey';
 import { MAX_MEGAPIXELS, OcrNeededError, UnreadableFileError } from '../errors';
 import type { Page, PageOptions, PlacedWord } from '../page';
 import { hasGarbledFont } from './garbled';
@@ -10,6 +11,8 @@ import { readTextLayer, type TextLayer } from './textLayer';
 
 /** About 225 and 340 dots per inch on A4. */
 const SCAN_MEGAPIXELS = { quick: 5, thorough: 11 };
+
+const BLANK = { inkShare: 0.002, level: 200 };
 
 interface Job {
   readonly bytes: Uint8Array;
@@ -46,7 +49,10 @@ async function readByOcr(
     width: width * scale,
     height: height * scale,
   }));
-  return readPicture({ number, raster, known }, options);
+  const page = await readPicture({ number, raster, known }, options);
+  // A scanner takes in the blank backs of sheets too.
+  const isBlank = page.words.length === 0 && levelAt(raster.data, BLANK.inkShare) > BLANK.level;
+  return isBlank ? { ...page, problem: null } : page;
 }
 
 async function readPage(job: Job, page: PDFPageProxy, followsTextPage: boolean): Promise<Page> {
