@@ -9,6 +9,7 @@ import {
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { alertSchema, type Alert } from '@steadwell/domain/reminders';
+import { DAY_MS } from '@steadwell/domain/time';
 import escapeHtml from 'escape-html';
 
 export const REMINDER_CHANNEL: AndroidChannel = {
@@ -64,6 +65,8 @@ export function androidNotification(alert: Alert, quietly: boolean): Notificatio
       ...unfolding(body),
       timestamp: Date.parse(alert.fireAt),
       showTimestamp: true,
+      // Android drops an app's new notifications while 50 are on display, and the app may not run to clear them.
+      ...(alert.actions.length > 0 && { timeoutAfter: DAY_MS }),
       pressAction: { id: 'default', launchActivity: 'default' },
       actions: alert.buttons.map(({ id, label }) => ({
         title: label,

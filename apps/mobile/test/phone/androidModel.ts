@@ -11,6 +11,8 @@ import { PhoneModel, type Posted } from './phoneModel';
 
 /** "Maximum limit of concurrent alarms 500 reached": invertase/notifee #340. */
 const MAX_ALARMS = 500;
+/** Further ones are dropped: `MAX_PACKAGE_NOTIFICATIONS` in AOSP's NotificationManagerService.java. */
+const MAX_DISPLAYED = 50;
 
 interface Alarm {
   readonly atMs: number;
@@ -30,6 +32,7 @@ export class AndroidModel extends PhoneModel {
   /** Notifee's database, which is what it lists, and the system's alarms, which are what rings. */
   private readonly stored = new Map<string, { notification: Posted; trigger: TimestampTrigger }>();
   private readonly alarms = new Map<string, Alarm>();
+  private readonly timeoutsAtMs = new Map<string, number>();
   private lastInexactMs = -Infinity;
 
   getNotificationSettings = async () => ({
@@ -58,6 +61,9 @@ export class AndroidModel extends PhoneModel {
   }
 
   async displayNotification(notification: Posted) {
+    for (const [id, atMs] of this.timeoutsAtMs) if (atMs <= Date.now()) this.displayed.delete(id);
+    if (!this.displayed.has(notification.id) && this.displayed.size >= MAX_DISPLAYED) return;
+    this.timeoutsAtMs.set(notification.id, Date.now() + (notification.android?.timeoutAfter ?? Infinity));
     const channel = this.channels.get(notification.android?.channelId ?? '');
     if (channel) this.post(notification, Boolean(channel.sound && (!this.doNotDisturb || channel.bypassDnd)));
   }
