@@ -1,6 +1,5 @@
-import { MINUTE_MS } from '@steadwell/domain/time';
-
 import { type Action, type Clock, pendingActions, type Plan, supplyOf } from '../plan';
+import { MINUTE_MS } from '../time';
 import { type Alert, type AlertOptions, inFiringOrder } from './alert';
 import { asLastRung, standsFor } from './dailyRepeats';
 import { wantedAlerts } from './wantedAlerts';

@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@steadwell/domain/time';
-
 import {
   type Action,
   actionsBetween,
@@ -12,6 +10,7 @@ import {
   timeIn,
 } from '../plan';
 import type { CalendarDate, PlanItem, WallTime } from '../records';
+import { MINUTE_MS } from '../time';
 import { type Alert, FOLLOW_UP_MINUTES, mentionOf } from './alert';
 
 // A system that can't wake the app to refill its queue can still repeat an alert for ever. Such a repeat has

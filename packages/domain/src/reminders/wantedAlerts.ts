@@ -1,5 +1,3 @@
-import { DAY_MS, MINUTE_MS } from '@steadwell/domain/time';
-
 import {
   type Action,
   addDays,
@@ -16,6 +14,7 @@ import {
   timeIn,
 } from '../plan';
 import { groupBy } from '../plan/groupBy';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { type Alert, type AlertOptions, FOLLOW_UP_MINUTES, inFiringOrder } from './alert';
 import { repeatableIn } from './dailyRepeats';
 import { actionAlert, lastAlert, refillAlert } from './wording';

@@ -2,7 +2,7 @@ import type { Alert } from '@steadwell/domain/reminders';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState, ListGroup, ListRow, Text, type IconName } from '@/components';
+import { EmptyState, ListGroup, ListRow, type IconName } from '@/components';
 import { formatMoment } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { useReminders } from '@/state/reminders';
