@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { PROFILE_ID } from '@steadwell/domain/records';
 import { DAY_MS } from '@steadwell/domain/time';
 import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
-import { vi } from 'vitest';
 
 import { bodyOf, type TestClient } from './client';
 
@@ -37,14 +37,13 @@ export async function queueEntryOf(reviewer: TestClient, id: string, list = 'in_
   );
 }
 
-export function untilRead(patient: TestClient, id: string) {
-  return vi.waitUntil(
-    async () => {
-      const result = bodyOf(await patient.get(`/lab-results/${id}`));
-      return !['pending', 'processing'].includes(result.status) && result;
-    },
-    { timeout: 170_000, interval: 100 },
-  );
+export async function untilRead(patient: TestClient, id: string) {
+  const signal = AbortSignal.timeout(170_000);
+  for (;;) {
+    const result = bodyOf(await patient.get(`/lab-results/${id}`));
+    if (!['pending', 'processing'].includes(result.status)) return result;
+    await sleep(100, undefined, { signal });
+  }
 }
 
 export async function submitFiles(patient: TestClient, files: readonly Uint8Array[], fields: object = {}) {
