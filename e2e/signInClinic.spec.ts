@@ -88,6 +88,19 @@ test('sign-in names the clinic, and lets in someone whose address a stranger has
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 });
 
+test('a device whose token had ended still clears itself once it is signed out', async ({ patient }) => {
+  const { page } = patient;
+  await page.route('**/me', (route) => route.fulfill({ status: 401 }), { times: 1 });
+  await patient.open('/');
+  await expect(page.getByText('Please sign in again')).toBeVisible();
+  const other = await patient.api();
+  const [, lost] = await other.request<{ id: string }[]>('GET', '/me/devices');
+  await other.request('DELETE', `/me/devices/${lost?.id}`);
+
+  await patient.open('/');
+  await expect(page.getByText(/This device was signed out from another one/)).toBeVisible();
+});
+
 test('a patient signs out a lost device, downloads everything, and can’t take back a deletion', async ({
   patient,
 }) => {

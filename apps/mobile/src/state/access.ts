@@ -1,8 +1,10 @@
 import type { AuthenticatorState, Clinic, Device } from '@steadwell/domain/api';
+import { MINUTE_MS } from '@steadwell/domain/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { isRefusal } from '@/core/errors';
 import * as accessApi from '@/services/api/accessApi';
+import * as accountApi from '@/services/api/accountApi';
 
 import { queryClient } from './queryClient';
 import { refreshProfile } from './session';
@@ -13,6 +15,16 @@ const DEVICES = ['devices'];
 
 export function useClinic(): Clinic | undefined {
   return useQuery({ queryKey: ['clinic'], queryFn: accessApi.fetchClinic }).data;
+}
+
+/** A device whose token has expired no longer syncs. This is how it still learns that it must clear itself. */
+export function useRevocationCheck(hasExpired: boolean): void {
+  useQuery({
+    queryKey: ['revocation'],
+    queryFn: accountApi.fetchProfile,
+    enabled: hasExpired,
+    refetchInterval: MINUTE_MS,
+  });
 }
 
 export function useDevices(): UseQueryResult<Device[]> {

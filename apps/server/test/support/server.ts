@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
 
 import type { Abstract, Type } from '@nestjs/common';
 import { SchedulerRegistry } from '@nestjs/schedule';
@@ -12,6 +15,11 @@ import { start, type Running } from '../../src/start';
 import { TestClient } from './client';
 import { REVIEWER, SECOND_REVIEWER } from './records';
 import { newStorage } from './storage';
+
+/** While one copy is alive, V8 shares its compiled code with every later database thread, which nearly halves a start. */
+export const COMPILED_POSTGRES = new WebAssembly.Module(
+  readFileSync(join(createRequire(import.meta.url).resolve('@electric-sql/pglite'), '../pglite.wasm')),
+);
 
 class MovableClock extends Clock {
   private aheadMs = 0;

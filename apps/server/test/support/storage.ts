@@ -7,7 +7,7 @@ import pg from 'pg';
 
 import { copyEmptyDatabase } from '../../../../dev/emptyDatabase';
 
-const SECRET_KEY = '5e'.repeat(32);
+export const SECRET_KEY = '5e'.repeat(32);
 
 export async function queryOnce(databaseUrl: string, sql: string) {
   const client = new pg.Client(databaseUrl);

@@ -17,7 +17,11 @@ export function isLetterCode(code: string): boolean {
   return code.length === LETTER_CODE_LENGTH && /^[A-Z]+$/.test(code);
 }
 
-export const clinicSchema = z.object({ name: z.string().nullable(), privacyUrl: z.string().nullable() });
+export const clinicSchema = z.object({
+  name: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
+  signUp: z.enum(['open', 'invited']),
+});
 export type Clinic = z.infer<typeof clinicSchema>;
 
 export const codeRequestSchema = z.object({ email: emailSchema });

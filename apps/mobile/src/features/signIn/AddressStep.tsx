@@ -7,6 +7,7 @@ import { Column, Text } from '@/components';
 import { SubmitButton, TextField } from '@/components/form';
 import { isRefusal } from '@/core/errors';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useClinic } from '@/state/access';
 import { requestCode } from '@/state/session';
 
 interface AddressStepProps {
@@ -15,6 +16,7 @@ interface AddressStepProps {
 }
 
 export function AddressStep({ initialEmail, onSent }: AddressStepProps): ReactElement {
+  const isByInvitation = useClinic()?.signUp === 'invited';
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
   const submission = useSubmit(form, async ({ email }) => {
     try {
@@ -43,7 +45,10 @@ export function AddressStep({ initialEmail, onSent }: AddressStepProps): ReactEl
       />
       <SubmitButton label="Send code" submission={submission} />
       <Text variant="caption" align="center">
-        There is no password. If you are new, your first code creates your account.
+        There is no password. If you are new,{' '}
+        {isByInvitation
+          ? 'use the address that your clinic invited.'
+          : 'your first code creates your account.'}
       </Text>
     </Column>
   );

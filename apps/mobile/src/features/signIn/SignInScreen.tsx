@@ -7,6 +7,7 @@ import { Banner, space, Text, themedStyles } from '@/components';
 import { Logo } from '@/components/Logo';
 import { ClearedBanner } from '@/features/sync';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useRevocationCheck } from '@/state/access';
 import { useSession } from '@/state/session';
 
 import { AddressStep } from './AddressStep';
@@ -16,6 +17,7 @@ import { CodeStep } from './CodeStep';
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const hasExpired = useSession((session) => session.expired);
+  useRevocationCheck(hasExpired);
   const knownEmail = useSession((session) => session.profile?.email);
   // On a small phone the logo would push the field and its button under the keyboard.
   const isTyping = useIsTyping();

@@ -30,7 +30,8 @@ export class MetaController {
   @ApiOperation({ summary: 'Who runs this server' })
   @ApiOkResponse({ standardSchema: clinicSchema })
   clinic(): Clinic {
-    return { name: this.settings.clinicName ?? null, privacyUrl: this.settings.privacyUrl ?? null };
+    const { clinicName = null, privacyUrl = null, signUp } = this.settings;
+    return { name: clinicName, privacyUrl, signUp };
   }
 
   @Get('openapi.json')

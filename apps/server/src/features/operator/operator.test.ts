@@ -1,9 +1,11 @@
+import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { HOUR_MS } from '@steadwell/domain/time';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import { SMTPServer } from 'smtp-server';
 import { describe, expect, it } from 'vitest';
 
 import { startMailCatcher } from '../../../../../dev/mailCatcher';
@@ -33,7 +35,7 @@ async function status(maxBackupAge?: number) {
 }
 
 it('anyone can see who runs the server', async () => {
-  expect((await server.stranger.get('/clinic')).body).toEqual(CLINIC);
+  expect((await server.stranger.get('/clinic')).body).toEqual({ ...CLINIC, signUp: 'invited' });
 });
 
 describe('accounts', () => {
@@ -123,6 +125,30 @@ describe('the status', () => {
     expect(whileDown).toMatchObject({ exitCode: 1, mail: { ok: false }, database: { ok: true } });
     expect(server.logs).toContainEqual(expect.stringContaining('nobody can sign in'));
     expect((await status()).exitCode).toBe(0);
+  });
+
+  it('tells a mail server that refuses all mail from one that refuses an address, until a mail gets through', async () => {
+    await server.mail.close();
+    const answers = ['No such user', 'Relay access denied'];
+    const refuser = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: (_to, _session, done) => done(new Error(answers.shift())),
+    });
+    await once(refuser.listen(server.mail.port, '127.0.0.1'), 'listening');
+    const tryToSignIn = async () => [
+      (await server.stranger.post('/auth/request-code', { email: 'hal@patients.example' })).status,
+      (await status()).mail.ok,
+    ];
+    const outcomes = [await tryToSignIn(), await tryToSignIn()];
+    await new Promise<void>((resolve) => refuser.close(resolve));
+    server.mail = await startMailCatcher({ port: server.mail.port });
+
+    expect([...outcomes, await tryToSignIn()]).toEqual([
+      [400, true],
+      [503, false],
+      [204, true],
+    ]);
   });
 
   it('fails once an urgent result has waited an hour, and when the store lacks the files', async () => {

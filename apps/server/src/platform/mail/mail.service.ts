@@ -18,7 +18,7 @@ const QUEUE = 'mail';
 const ATTEMPTS = 16;
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 
-const REFUSED = 'The mail server refused the last mail. Check MAIL_FROM and your quota.';
+const REFUSED = 'The mail server refused the last mail. Check SMTP_URL, MAIL_FROM and your quota.';
 /** By nodemailer's codes. */
 const CAUSES: Readonly<Record<string, string>> = {
   ETLS: 'The mail server offers no TLS. Set SMTP_URL to one that does.',
@@ -28,7 +28,14 @@ const CAUSES: Readonly<Record<string, string>> = {
 };
 const UNREACHABLE = "The mail server can't be reached, or its certificate isn't trusted. Check SMTP_URL.";
 
-const recipientErrorSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.int() });
+/** Many servers wait for the recipient before they refuse a sender, which is no fault of that address. */
+const SENDER_REFUSAL =
+  /relay\w* (access )?(denied|not permitted)|unable to relay|(sender address|client host) rejected/i;
+const recipientErrorSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.int(),
+  response: z.string().refine((response) => !SENDER_REFUSAL.test(response)),
+});
 const PERMANENT_FAILURES_FROM = 500;
 
 export interface Mail {
