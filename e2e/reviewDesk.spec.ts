@@ -6,6 +6,7 @@ import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
 import { CHECK_UP } from '../dev/checkUp';
 import type { Stack } from '../dev/stack';
 import { aFile, press, READING_TIME, rowNamed } from './pages/labs';
+import { chartOf, countDrawn } from './pages/trends';
 import { expect, test } from './support/test';
 
 const DESK = { viewport: { width: 1440, height: 900 } };
@@ -181,6 +182,5 @@ test('fifteen PDFs become a trend of fifteen points, with no date typed, four ta
   );
   await page.getByRole('button', { name: /^Glucose.*6\.4 mmol/ }).click();
 
-  await expect(page).toHaveURL(/biomarkers\/glucose/);
-  await expect(page.getByText(/\b15 results\b/).first()).toBeVisible();
+  await expect.poll(() => countDrawn(chartOf(page, 'Glucose'), /^points-/)).toBe(15);
 });
