@@ -1,4 +1,5 @@
 import type { Clock } from '@steadwell/domain/plan';
+import { PROFILE_ID } from '@steadwell/domain/records';
 
 import { ApiClient } from '../apiClient';
 import type { MailCatcher } from '../mailCatcher';
@@ -8,6 +9,15 @@ import { seedPlan } from './plan';
 
 export const DEMO_PATIENT = 'patient@steadwell.test';
 export const DEMO_REVIEWER = 'reviewer@steadwell.test';
+
+const PROFILE = {
+  id: PROFILE_ID,
+  sex: 'female',
+  birthDate: '1969-04-12',
+  heightCm: 168,
+  conditions: ['hypertension'],
+  sharesWithReviewer: true,
+};
 
 export interface DemoAccounts {
   readonly patient: ApiClient;
@@ -26,7 +36,7 @@ export async function signInDemoAccounts(url: string, mail: MailCatcher): Promis
 
 /** Two invented years in a patient's life, entered through the public API. */
 export async function seedDemo({ patient, reviewer }: DemoAccounts, clock: Clock): Promise<void> {
-  await patient.request('PATCH', '/me', { sex: 'female', birthDate: '1969-04-12', heightCm: 168 });
+  await patient.push('profile', [{ ...PROFILE, updatedAt: clock.now.toISOString() }]);
   await seedPlan(patient, clock);
   await seedCheckIn(patient, clock);
   await seedLabs(patient, reviewer, clock);
