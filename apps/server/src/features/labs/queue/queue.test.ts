@@ -4,7 +4,15 @@ import { reviewSchema } from '@steadwell/domain/labs';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
-import { CRITICAL_POTASSIUM, DOUBTFUL_CALCIUM, HIGH_GLUCOSE, NORMAL_SODIUM, pulledResults, queueEntryOf, submitRows } from '../../../../test/support/labs';
+import {
+  CRITICAL_POTASSIUM,
+  DOUBTFUL_CALCIUM,
+  HIGH_GLUCOSE,
+  NORMAL_SODIUM,
+  pulledResults,
+  queueEntryOf,
+  submitRows,
+} from '../../../../test/support/labs';
 
 const server = useTestServer();
 let ann, reviewer, colleague;

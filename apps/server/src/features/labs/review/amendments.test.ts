@@ -3,7 +3,14 @@ import { reportPdf } from '@steadwell/lab-reader/testing';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
-import { daysAgo, HIGH_GLUCOSE, pulledResults, queueEntryOf, submitFiles, submitRows } from '../../../../test/support/labs';
+import {
+  daysAgo,
+  HIGH_GLUCOSE,
+  pulledResults,
+  queueEntryOf,
+  submitFiles,
+  submitRows,
+} from '../../../../test/support/labs';
 
 const server = useTestServer();
 let ann, reviewer, colleague;
@@ -143,4 +150,3 @@ describe('the same file, uploaded again with the right date and a comment', () =
     expect((await reviewer.get(path)).body).toMatchObject({ work: 'amendment', sampleDate: '2026-02-03' });
   });
 });
-

@@ -4,7 +4,17 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { CHECK_UP } from '../../../../../../dev/checkUp';
 import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
-import { daysAgo, DOUBTFUL_CALCIUM, HIGH_GLUCOSE, NORMAL_SODIUM, pulledResults, queueEntryOf, submitFiles, submitRows, untilRead } from '../../../../test/support/labs';
+import {
+  daysAgo,
+  DOUBTFUL_CALCIUM,
+  HIGH_GLUCOSE,
+  NORMAL_SODIUM,
+  pulledResults,
+  queueEntryOf,
+  submitFiles,
+  submitRows,
+  untilRead,
+} from '../../../../test/support/labs';
 
 const server = useTestServer();
 let ann, reviewer, colleague;
@@ -232,4 +242,3 @@ describe('a review', () => {
     ]);
   });
 });
-
