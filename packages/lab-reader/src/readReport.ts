@@ -1,4 +1,5 @@
 import { standardValue } from '@steadwell/catalogue/biomarkers';
+import { latestOf, decimalsOf } from '@steadwell/domain/printed';
 
 import { doubtsAbout } from './checks/doubtsAbout';
 import { type Doubt, DOUBTS } from './doubts';
@@ -13,8 +14,6 @@ import type { KnownPatient } from './results/subject';
 import { timingsOf } from './results/timings';
 import type { PrintedResult } from './rows/printedResult';
 import { spanOf } from './tokens/token';
-import { latestOf } from './values/dates';
-import { decimalsOf } from './values/numbers';
 
 const UNNAMED = 'Unnamed result';
 

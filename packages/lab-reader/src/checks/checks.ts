@@ -1,9 +1,9 @@
 import { flagOf } from '@steadwell/domain/labs';
 
 import { isPlausible, matchBiomarker } from '@steadwell/catalogue/biomarkers';
+import { type Calendar, parseDate } from '@steadwell/domain/printed';
 import type { Result } from '../results/interpret';
 import { keyOfTokens, restOfCell } from '../tokens/token';
-import { type Calendar, parseDate } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
 import { isQualifier } from '../vocabulary/qualifiers';
 import { isResultWord, NO_RESULT_YET } from '../vocabulary/resultWords';

@@ -1,10 +1,10 @@
 import { scaleOf } from '@steadwell/catalogue/biomarkers';
+import { decimalsOf, parseFigure } from '@steadwell/domain/printed';
 
 import type { Doubt } from '../doubts';
 import { wordsUnder } from '../layout/lines';
 import type { Result } from '../results/interpret';
 import { scan } from '../tokens/scan';
-import { decimalsOf, parseFigure } from '../values/numbers';
 import { type Relation, RELATIONS } from './relations';
 
 /** A result as a term of a relation: its standard value, and how far rounding may have moved that. */

@@ -1,6 +1,7 @@
+import type { Calendar } from '@steadwell/domain/printed';
+
 import type { Doubt } from '../doubts';
 import type { Result } from '../results/interpret';
-import type { Calendar } from '../values/dates';
 import { generalChecks } from './checks';
 import { crossCheck } from './crossCheck';
 import { ocrChecks } from './ocrChecks';

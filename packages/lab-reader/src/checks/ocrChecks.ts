@@ -5,7 +5,7 @@ import type { Result } from '../results/interpret';
 import { isLabelled } from '../rows/lineKinds';
 import type { Token } from '../tokens/token';
 import { isUnit } from '@steadwell/catalogue/units';
-import { decimalsOf } from '../values/numbers';
+import { decimalsOf } from '@steadwell/domain/printed';
 import type { Check } from './checks';
 
 /** Names and units are checked against the catalogue, and one wrong letter in them does less harm. */

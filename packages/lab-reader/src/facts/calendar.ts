@@ -1,16 +1,9 @@
+import { type Calendar, DATE_ORDERS, type DateOrder, evidentOrder, latestOf, parseDate } from '@steadwell/domain/printed';
 import { DAY_MS } from '@steadwell/domain/time';
 
 import { casedText } from '../layout/letterCase';
 import type { Line } from '../layout/lines';
 import { isLimit, keyOfTokens } from '../tokens/token';
-import {
-  type Calendar,
-  DATE_ORDERS,
-  type DateOrder,
-  evidentOrder,
-  latestOf,
-  parseDate,
-} from '../values/dates';
 import { containing } from '../vocabulary/phrases';
 import { type PrintedDate, printedDates, SAMPLE_EVENTS } from './printedDates';
 

@@ -1,6 +1,6 @@
 import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
+import { type Calendar, parseDate } from '@steadwell/domain/printed';
 import { textOf } from '../tokens/token';
-import { type Calendar, parseDate } from '../values/dates';
 import { type Line, linesOf } from './lines';
 
 /** A flowsheet's units and ranges may stand between its names and its first date. */

@@ -1,5 +1,6 @@
+import { type DateOrder, parseDate } from '@steadwell/domain/printed';
+
 import { distance, isLimit, isNumeric, restOfCell, type Span, spanOf, type Token } from '../tokens/token';
-import { type DateOrder, parseDate } from '../values/dates';
 import type { ColumnRole } from '../vocabulary/headings';
 import { type Column, columnAt } from './header';
 import type { Line } from './lines';

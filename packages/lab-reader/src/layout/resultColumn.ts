@@ -1,5 +1,6 @@
+import { type Calendar, DATE_ORDERS, parseDate, sortableDate } from '@steadwell/domain/printed';
+
 import { keyOfTokens, overlaps, type Span, spanOf, type Token } from '../tokens/token';
-import { type Calendar, DATE_ORDERS, parseDate, sortableDate } from '../values/dates';
 import { CURRENT_WORD, EARLIER_WORD, HEADING_FILLER, headingRoleOf, LAST_WORD } from '../vocabulary/headings';
 import type { Column } from './header';
 import type { Line } from './lines';

@@ -1,6 +1,6 @@
 import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
+import type { Calendar, DateOrder } from '@steadwell/domain/printed';
 import { distance, isNumeric, type Span, spanOf, textOf } from '../tokens/token';
-import type { Calendar, DateOrder } from '../values/dates';
 import { columnDates, headsResults } from './datedColumns';
 import { type Column, makeHeader, mayBeHeader, namedColumns, stackColumns } from './header';
 import { emsApart, type Line } from './lines';

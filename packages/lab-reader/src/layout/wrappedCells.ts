@@ -1,6 +1,7 @@
+import { isRising } from '@steadwell/domain/printed';
+
 import { distance, isLimit, isNumeric, keyOfTokens, spanOf, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
-import { isRising } from '../values/numbers';
 import { findingOf } from '../vocabulary/resultWords';
 import { emsBelow, type Line, lineOf } from './lines';
 

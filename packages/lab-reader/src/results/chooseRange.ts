@@ -1,9 +1,10 @@
+import { decimalMarkOf, parseFigure } from '@steadwell/domain/printed';
+
 import type { Doubt } from '../doubts';
 import { unitKey } from '../rows/figures';
 import { isQualified, type PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResult';
 import { keyOfTokens, textOf } from '../tokens/token';
-import { decimalMarkOf, parseFigure } from '../values/numbers';
 import { ageSpanOf, lifeStageOf } from '../vocabulary/lifeStages';
 import { type Sex, sexOf, tierOf } from '../vocabulary/qualifiers';
 import { fitsLife, type Subject } from './subject';

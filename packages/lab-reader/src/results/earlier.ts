@@ -1,9 +1,8 @@
 import { isPlausible } from '@steadwell/catalogue/biomarkers';
+import { type DateOrder, parseDate, parseFigure } from '@steadwell/domain/printed';
 
 import { SURE_CONFIDENCE } from '../pages/page';
 import type { EarlierValue } from '../report';
-import { type DateOrder, parseDate } from '../values/dates';
-import { parseFigure } from '../values/numbers';
 import type { Result } from './interpret';
 
 /** The earlier results beside a result that have a date, which is printed next to each or heads its column. */

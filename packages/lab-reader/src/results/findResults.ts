@@ -1,3 +1,5 @@
+import { decimalMarkOf } from '@steadwell/domain/printed';
+
 import { calendarOf, type SampleCalendar } from '../facts/calendar';
 import { type PrintedPatient, printedPatientOf } from '../facts/patient';
 import { splitRunningText } from '../layout/clauses';
@@ -11,7 +13,6 @@ import type { Page } from '../pages/page';
 import { type ParsedLine, parseLines } from '../rows/parsedLines';
 import { gatherResults } from '../rows/printedResults';
 import { keyOfTokens } from '../tokens/token';
-import { decimalMarkOf } from '../values/numbers';
 import { NOT_FROM_A_PATIENT } from '../vocabulary/notTests';
 import { figuresIn, interpret, type Result } from './interpret';
 import { sampleDatesOf } from './sampleDates';

@@ -1,10 +1,11 @@
+import { DATE_ORDERS, type DateOrder, latestOf, parseDate } from '@steadwell/domain/printed';
+
 import type { SampleCalendar } from '../facts/calendar';
 import type { PrintedDate } from '../facts/printedDates';
 import type { Line } from '../layout/lines';
 import type { Page } from '../pages/page';
 import type { ReportPage } from '../report';
 import type { PrintedResult } from '../rows/printedResult';
-import { DATE_ORDERS, type DateOrder, latestOf, parseDate } from '../values/dates';
 
 function latestAmong(dates: readonly PrintedDate[], order: DateOrder | null): string | null {
   return latestOf(dates.map(({ token }) => parseDate(token.key, order)));

@@ -2,7 +2,7 @@ import type { Guide } from '../layout/guide';
 import { standsAlone } from '../layout/lineParts';
 import { isLabel, isLimit, isNumeric, keyOfTokens, type Token } from '../tokens/token';
 import { canonicalUnit } from '@steadwell/catalogue/units';
-import { isRising } from '../values/numbers';
+import { isRising } from '@steadwell/domain/printed';
 import type { ColumnRole } from '../vocabulary/headings';
 import { RESTATEMENT } from '../vocabulary/notTests';
 import { CELL_COUNT, isResultWord } from '../vocabulary/resultWords';

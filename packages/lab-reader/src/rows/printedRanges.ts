@@ -1,6 +1,7 @@
+import { isRising } from '@steadwell/domain/printed';
+
 import type { Guide } from '../layout/guide';
 import { cellsOf, isLabel, isLimit, isNumeric, keyOfTokens, restOfCell, type Token } from '../tokens/token';
-import { isRising } from '../values/numbers';
 import type { ColumnRole } from '../vocabulary/headings';
 import { isQualifier } from '../vocabulary/qualifiers';
 import type { Figure } from './figures';

@@ -1,7 +1,8 @@
+import { possibleValues } from '@steadwell/domain/printed';
+
 import type { Doubt } from '../doubts';
 import { emsApart } from '../layout/lines';
 import { isLimit, type Token } from '../tokens/token';
-import { possibleValues } from '../values/numbers';
 import { type Anchor, findAnchors } from './anchors';
 import { type Figure, unitKey } from './figures';
 import { gatherDetails } from './details';

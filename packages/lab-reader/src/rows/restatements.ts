@@ -1,7 +1,7 @@
 import { matchBiomarker, standardValue } from '@steadwell/catalogue/biomarkers';
+import { possibleValues } from '@steadwell/domain/printed';
 import { emsBelow } from '../layout/lines';
 import { textOf } from '../tokens/token';
-import { possibleValues } from '../values/numbers';
 import { unitKey } from './figures';
 import { isNamed } from './lineKinds';
 import type { ParsedLine } from './parsedLines';

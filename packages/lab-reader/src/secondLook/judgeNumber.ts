@@ -1,10 +1,10 @@
+import { decimalsOf, isRising } from '@steadwell/domain/printed';
 import { greatest, groups, sort, sum } from 'd3-array';
 
 import { asDigits } from '../layout/mendOcr';
 import { SURE_CONFIDENCE } from '../pages/page';
 import { scan, type Scanned } from '../tokens/scan';
 import { textOf } from '../tokens/token';
-import { decimalsOf, isRising } from '../values/numbers';
 import type { Cell } from './cells';
 import { byShape, type Fold, scorerOf } from './spellings';
 import { type Judge, proposals } from './verdict';

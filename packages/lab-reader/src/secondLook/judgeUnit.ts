@@ -7,11 +7,11 @@ import {
   unitsForName,
 } from '@steadwell/catalogue/biomarkers';
 import { commonUnitSpellings, measuresOf, repairUnit } from '@steadwell/catalogue/units';
+import { possibleValues } from '@steadwell/domain/printed';
 import { greatest, groups, max } from 'd3-array';
 
 import type { Result } from '../results/interpret';
 import { textOf } from '../tokens/token';
-import { possibleValues } from '../values/numbers';
 import { byShape, type Fold, scorerOf } from './spellings';
 import { type Judge, proposals } from './verdict';
 

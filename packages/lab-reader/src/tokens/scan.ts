@@ -1,7 +1,7 @@
 import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
+import { DATE } from '@steadwell/domain/printed';
 import { memoizeByText } from '@steadwell/domain/text';
 
-import { DATE } from '../values/dates';
 import { printedFlagOf } from '../vocabulary/flags';
 import { EARLIER_LABEL, RANGE_LABEL, RESULT_LABEL } from '../vocabulary/labels';
 import { keyOf } from '../vocabulary/phrases';

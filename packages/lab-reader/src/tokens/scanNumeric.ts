@@ -1,6 +1,6 @@
 import type { Comparator } from '@steadwell/domain/labs';
+import { isFigure, isRising } from '@steadwell/domain/printed';
 
-import { isFigure, isRising } from '../values/numbers';
 import { AT_LEAST, AT_MOST, LESS_THAN, MORE_THAN, TIME_SPAN } from '../vocabulary/labels';
 import { type Lexeme, matchAt } from './token';
 
