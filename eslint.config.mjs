@@ -24,7 +24,7 @@ const SERVER_LAYERS = [['cli'], ['features'], ['platform']];
 const NOT_ON_THE_SERVER = { regex: '^@steadwell/mobile', message: 'The server does not import the app.' };
 const NOT_ON_THE_PHONE = {
   regex: '^@steadwell/(lab-reader|interpretation|server)',
-  message: 'The phone imports only the catalogue and the domain.',
+  message: 'The phone imports only the importer, the catalogue and the domain.',
 };
 const NOT_IN_A_RELEASE = {
   regex: '^(\\.\\./)+(adapters|bench|dev|e2e|scripts|test)(/|$)',
@@ -137,6 +137,10 @@ export default defineConfig(
   forbidImports(['packages/catalogue/src/**/*.ts'], {
     regex: '^(@steadwell/(?!domain/)|node:|react|expo)',
     message: 'The catalogue depends on no platform, and of the workspaces only on the domain.',
+  }),
+  forbidImports(['packages/importer/src/**/*.ts'], {
+    regex: '^(@steadwell/(?!domain/|catalogue/)|node:|react|expo)',
+    message: 'The importer depends on no platform, and imports only the catalogue and the domain.',
   }),
   forbidImports(['packages/{lab-reader,interpretation}/src/**/*.ts'], {
     regex: '^@steadwell/(?!domain/|catalogue/)',

@@ -1,6 +1,7 @@
 import type { LabResult } from '@steadwell/domain/labs';
-import type { Preferences } from '@steadwell/domain/records';
+import type { OwnValues, Preferences } from '@steadwell/domain/records';
 import {
+  ownValuesOf,
   samplePoints,
   type Trend,
   type TrendPoint,
@@ -15,19 +16,21 @@ interface Built {
   readonly trends: ReadonlyMap<string, Trend>;
 }
 
-/** Every screen shares one build for each state of the lab results. */
-const builds = new WeakMap<readonly LabResult[], Built>();
+/** Every screen shares one build for each state of the lab results and the patient's own values. */
+const builds = new WeakMap<readonly LabResult[], { own: readonly OwnValues[]; built: Built }>();
 
-function build(results: readonly LabResult[]): Built {
-  const points = samplePoints(results);
+function build(results: readonly LabResult[], own: readonly OwnValues[]): Built {
+  const known = builds.get(results);
+  if (known?.own === own) return known.built;
+  const points = samplePoints(results, ownValuesOf(own, results));
   const built = { points, trends: trendsOfPoints(points) };
-  builds.set(results, built);
+  builds.set(results, { own, built });
   return built;
 }
 
 export function useTrends(): Built & { loaded: boolean } {
-  const { records, loaded } = useRecords('lab-results');
-  return { ...(builds.get(records) ?? build(records)), loaded };
+  const [results, own] = [useRecords('lab-results'), useRecords('own-values')];
+  return { ...build(results.records, own.records), loaded: results.loaded && own.loaded };
 }
 
 /** The unit that a trend is shown in everywhere. Undefined means as its latest report printed it. */

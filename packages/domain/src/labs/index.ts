@@ -1,4 +1,4 @@
-export * from './analyte';
+export * from '../records/analyte';
 export * from './batch';
 export * from './doubt';
 export * from './findings';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema, idSchema, syncedFields, timestampSchema } from '../records';
-import { analyteSchema } from './analyte';
+import { analyteSchema } from '../records/analyte';
 import { interpretationSchema } from './findings';
 import { COMPARATORS, FLAGS, printedDetailFields } from './flag';
 import { LAB_STATUSES } from './status';

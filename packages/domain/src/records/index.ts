@@ -5,6 +5,7 @@ export * from './health';
 export * from './kinds';
 export * from './measurement';
 export * from './note';
+export * from './ownValues';
 export * from './plan';
 export * from './preferences';
 export * from './profile';

@@ -5,6 +5,7 @@ import { goalSchema } from './goal';
 import { questionnaireResponseSchema, recommendationSchema } from './health';
 import { measurementSchema } from './measurement';
 import { noteSchema } from './note';
+import { importSchema, ownValuesSchema } from './ownValues';
 import { planActionSchema, planItemSchema, planRevisionSchema } from './plan';
 import { preferencesSchema } from './preferences';
 import { healthProfileSchema } from './profile';
@@ -22,6 +23,8 @@ export const recordSchemas = {
   recommendations: recommendationSchema,
   profile: healthProfileSchema,
   preferences: preferencesSchema,
+  imports: importSchema,
+  'own-values': ownValuesSchema,
 } as const;
 
 export type RecordKind = keyof typeof recordSchemas;

@@ -102,6 +102,7 @@ export const measurementSchema = z
     takenAt: timestampSchema,
     /** The plan action that this reading completed. */
     actionId: idSchema.nullish(),
+    importId: idSchema.nullish(),
   })
   .superRefine(checkReading);
 export type Measurement = z.infer<typeof measurementSchema>;

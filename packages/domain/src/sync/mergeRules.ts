@@ -32,6 +32,7 @@ export const MERGE_RULES: { readonly [Kind in RecordKind]?: KindRules } = {
   measurements: { together: ['metric', 'value', 'value2', 'unit'] },
   notes: { fields: { body: 'lines' } },
   documents: { staysDeleted: true },
+  'own-values': { staysDeleted: true, fields: { values: {} } },
   profile: { fields: { conditions: 'members', otherConditions: 'lines', allergies: 'lines', targets: {} } },
   preferences: { fields: { trends: { '*': { laneItemIds: 'members' } }, '*': {} } },
 };

@@ -1,4 +1,5 @@
 import { type Biomarker, decimalsIn, isOutOfRange } from '../labs';
+import { groupBy } from '../plan/groupBy';
 import { foldText } from '../text';
 import { printedScaleOf, trendKeyOf, type TrendPoint } from './point';
 
@@ -109,7 +110,20 @@ export function withReport(day: readonly TrendPoint[], rows: readonly TrendPoint
   return [...day.filter((point) => !gone.has(point)), ...joined];
 }
 
-/** Whether an earlier column or a value of the patient's only repeats a point of its day. */
-export function isCopy(copy: TrendPoint, day: readonly TrendPoint[]): boolean {
-  return day.some((point) => mayBeOne(point, copy) && agree(point, copy));
+function placeOf({ sampleDate, biomarker }: TrendPoint): string {
+  return sampleDate + trendKeyOf(biomarker);
+}
+
+/**
+ * Tells whether an earlier column or a value of the patient's is new, or only repeats one of these points or one
+ * that was new before it.
+ */
+export function newcomerCheck(held: readonly TrendPoint[]): (point: TrendPoint) => boolean {
+  const places = groupBy(held, placeOf);
+  return (point) => {
+    const others = places.get(placeOf(point)) ?? [];
+    if (others.some((other) => mayBeOne(other, point) && agree(other, point))) return false;
+    places.set(placeOf(point), [...others, point]);
+    return true;
+  };
 }

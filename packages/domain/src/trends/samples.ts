@@ -1,6 +1,6 @@
 import { type Biomarker, type EarlierColumn, flagOf, type LabResult } from '../labs';
 import { type OwnValue, printedScaleOf, trendKeyOf, type TrendPoint } from './point';
-import { isCopy, withoutRestated, withReport } from './sameSample';
+import { newcomerCheck, withoutRestated, withReport } from './sameSample';
 import { timingKind, timingOf } from './timing';
 
 const STANDARD_DIGITS = 4;
@@ -69,7 +69,7 @@ function earlierColumnsOf({ id, biomarkers = [] }: LabResult): TrendPoint[] {
   );
 }
 
-function ownPoint({ sampleDate, fasting, biomarker }: OwnValue): TrendPoint {
+export function ownPoint({ sampleDate, fasting, biomarker }: OwnValue): TrendPoint {
   const timing = timingOf(biomarker);
   return {
     source: 'patient',
@@ -93,10 +93,12 @@ export function samplePoints(results: readonly LabResult[], own: readonly OwnVal
     const [day, rows] = [days.get(result.sampleDate), withoutRestated(rowsOf(result))];
     days.set(result.sampleDate, day ? withReport(day, rows) : rows);
   }
-  for (const copy of [...ready.flatMap(earlierColumnsOf), ...own.map(ownPoint)]) {
-    const day = days.get(copy.sampleDate) ?? [];
-    days.set(copy.sampleDate, day);
-    if (!isCopy(copy, day)) day.push(copy);
+  const others = [...ready.flatMap(earlierColumnsOf), ...own.map(ownPoint)];
+  const dates = [...new Set(others.map(({ sampleDate }) => sampleDate))];
+  for (const point of others.filter(newcomerCheck(dates.flatMap((date) => days.get(date) ?? [])))) {
+    const day = days.get(point.sampleDate) ?? [];
+    days.set(point.sampleDate, day);
+    day.push(point);
   }
   return [...days.keys()].sort().flatMap((date) => days.get(date) ?? []);
 }

@@ -1,4 +1,11 @@
-import { type Calendar, DATE_ORDERS, type DateOrder, evidentOrder, latestOf, parseDate } from '@steadwell/domain/printed';
+import {
+  type Calendar,
+  DATE_ORDERS,
+  type DateOrder,
+  evidentOrder,
+  latestOf,
+  parseDate,
+} from '@steadwell/domain/printed';
 import { DAY_MS } from '@steadwell/domain/time';
 
 import { casedText } from '../layout/letterCase';

@@ -6,7 +6,13 @@ import type { PrintedRange } from '../rows/printedRanges';
 import type { PrintedResult } from '../rows/printedResult';
 import { keyOfTokens, textOf, type Token } from '../tokens/token';
 import { repairUnit } from '@steadwell/catalogue/units';
-import { type DecimalMark, decimalMarkOf, isAmbiguous, otherMark, parseFigure } from '@steadwell/domain/printed';
+import {
+  type DecimalMark,
+  decimalMarkOf,
+  isAmbiguous,
+  otherMark,
+  parseFigure,
+} from '@steadwell/domain/printed';
 import { printedFlagOf } from '../vocabulary/flags';
 import { findingOf, isResultWord } from '../vocabulary/resultWords';
 import { chooseRange } from './chooseRange';

@@ -14,6 +14,8 @@ export const KIND_LABELS: Readonly<Record<RecordKind, string>> = {
   recommendations: 'Recommendation',
   profile: 'Health profile',
   preferences: 'Settings',
+  imports: 'Import',
+  'own-values': 'Lab value',
 };
 
 const wordingSchema = z.object({ title: z.string(), body: z.string(), text: z.string() }).partial();

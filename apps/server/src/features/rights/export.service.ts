@@ -65,7 +65,8 @@ export class ExportService {
     yield jsonEntry('account', { id, email, createdAt, devices: await this.sessions.devicesOf(id) });
     yield* this.recordEntries(id);
     const results = await this.labs.of(id);
-    yield* [jsonEntry('lab-results', results), ...tableEntries('lab-values', labValueRows(results))];
+    const values = labValueRows(results, await this.sync.list(id, 'own-values'));
+    yield* [jsonEntry('lab-results', results), ...tableEntries('lab-values', values)];
     const missingFiles = yield* this.fileEntries(id);
     yield { name: 'README.txt', input: exportReadme(email, this.clock.now(), missingFiles) };
   }
@@ -78,7 +79,8 @@ export class ExportService {
     const titles = new Map(titled.map(({ id, title }) => [id, title]));
     for (const kind of RECORD_KINDS) {
       const records = await this.sync.list(userId, kind);
-      const rows = records.map((record) => readableRow(record, titles));
+      // The patient's own lab values share a table with the reviewed ones.
+      const rows = kind === 'own-values' ? [] : records.map((record) => readableRow(record, titles));
       yield* [jsonEntry(kind, records), ...tableEntries(kind, rows)];
     }
   }

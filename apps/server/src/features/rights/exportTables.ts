@@ -1,5 +1,7 @@
-import type { LabResult } from '@steadwell/domain/labs';
+import type { Biomarker, LabResult } from '@steadwell/domain/labs';
+import type { OwnValues } from '@steadwell/domain/records';
 import type { Version } from '@steadwell/domain/sync';
+import { ownValuesOf, SOURCE_LABELS } from '@steadwell/domain/trends';
 
 const BOOKKEEPING = ['userId', 'fieldStamps'];
 const NAMED_REFERENCES: Readonly<Record<string, string>> = { goalId: 'goal', planItemId: 'planItem' };
@@ -18,22 +20,32 @@ export function readableRow(
   return { ...Object.fromEntries(cells), updatedAt, id };
 }
 
-export function labValueRows(results: readonly LabResult[]): object[] {
-  return results.flatMap(({ id: labResultId, sampleDate, biomarkers = [] }) =>
-    biomarkers.map(({ name, comparator, value, text, unit, refLow, refHigh, flag, explanation, code }) => ({
-      sampleDate,
-      name,
-      comparator,
-      value: value ?? text,
-      unit,
-      refLow,
-      refHigh,
-      flag,
-      explanation,
-      code,
-      labResultId,
+function labValueRow(sampleDate: string, row: Biomarker): object {
+  const { name, comparator, value, text, unit, refLow, refHigh, flag, explanation, code } = row;
+  return {
+    sampleDate,
+    name,
+    comparator,
+    value: value ?? text,
+    unit,
+    refLow,
+    refHigh,
+    flag,
+    explanation,
+    code,
+  };
+}
+
+export function labValueRows(results: readonly LabResult[], own: readonly OwnValues[]): object[] {
+  return [
+    ...results.flatMap(({ id: labResultId, sampleDate, biomarkers = [] }) =>
+      biomarkers.map((row) => ({ ...labValueRow(sampleDate, row), labResultId })),
+    ),
+    ...ownValuesOf(own, results).map(({ sampleDate, biomarker }) => ({
+      ...labValueRow(sampleDate, biomarker),
+      source: SOURCE_LABELS.patient,
     })),
-  );
+  ];
 }
 
 export function exportReadme(email: string, madeAt: Date, missingFiles: readonly string[]): string {

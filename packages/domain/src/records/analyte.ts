@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HEALTH_DOMAINS } from '../records';
+import { HEALTH_DOMAINS } from './health';
 
 /** `standard value = value in this unit × factor + offset`. */
 export const unitScaleSchema = z.object({
@@ -10,7 +10,7 @@ export const unitScaleSchema = z.object({
 });
 export type UnitScale = z.infer<typeof unitScaleSchema>;
 
-/** What the catalogue knows about one result. It travels with the result, since the phone has no catalogue. */
+/** What the catalogue knows about one result. It travels with the result, so that showing it needs no catalogue. */
 export const analyteSchema = z.object({
   /** Results with one key share a line, and a standard unit. */
   trendKey: z.string(),
