@@ -2,7 +2,7 @@ import { type PageOptions, readPages } from './pages';
 import { readReport } from './readReport';
 import type { Report } from './report';
 
-export { UnreadableFileError, type PageOptions } from './pages';
+export { PAGE_PROBLEMS, UnreadableFileError, type PageOptions } from './pages';
 export { readReport } from './readReport';
 export { type Report, type ReportPage, type ReportRow, UNREADABLE_REPORT } from './report';
 export type { KnownPatient } from './results/subject';

@@ -73,7 +73,9 @@ describe('a whole file', () => {
   });
 
   it('reads what a page shows where its text layer is nonsense', { timeout: 120_000 }, async () => {
-    const { rows } = await readLabReport(await scrambledOf(await reportPdf({ rows: [GLUCOSE] })));
+    const { rows } = await readLabReport(await scrambledOf(await reportPdf({ rows: [GLUCOSE] })), {
+      threads: 2,
+    });
     expect(rows).toMatchObject([{ printedName: 'Glucose', value: 7.1, unit: 'mmol/L', flag: 'high' }]);
   });
 });

@@ -1,7 +1,8 @@
 import type { Comparator, Flag } from '@steadwell/domain/labs';
 
 import type { PrintedPatient } from './facts/patient';
-import type { Box, PageProblem } from './pages/page';
+import type { PageProblem } from './pages/errors';
+import type { Box } from './pages/page';
 
 /** A dated result from an earlier sample, printed beside this one and in the same unit. */
 export interface EarlierValue {

@@ -1,4 +1,4 @@
 export { generateReport } from './layouts';
 export * from './pictures';
 export { reportPdf, type PrintedReport, type PrintedRow } from './reportPdf';
-export { pdfOf } from './sheet';
+export { pdfOf, slipOf } from './sheet';

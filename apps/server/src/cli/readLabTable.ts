@@ -1,4 +1,4 @@
-import type { Report, ReportRow } from '@steadwell/lab-reader';
+import { PAGE_PROBLEMS, type Report, type ReportRow } from '@steadwell/lab-reader';
 
 import { alignedLines } from '../platform/textTable';
 
@@ -18,8 +18,11 @@ function cellsOf(row: ReportRow): string[] {
 }
 
 /** A report as aligned plain text, with each reason for a check under its row. */
-export function tableOf(file: string, { sampleDate, rows }: Report): string {
-  if (rows.length === 0) return `${file}: no results found\n`;
+export function tableOf(file: string, { sampleDate, pages, rows }: Report): string {
+  const problems = pages.flatMap(({ number, problem }) =>
+    problem ? `  Page ${number}: ${PAGE_PROBLEMS[problem]}` : [],
+  );
+  if (rows.length === 0) return [`${file}: no results found`, ...problems, ''].join('\n');
   const [heading, ...lines] = alignedLines([HEADINGS, ...rows.map(cellsOf)]).map((line) => `  ${line}`);
 
   const markedCount = rows.filter(({ needsCheck }) => needsCheck).length;
@@ -35,6 +38,7 @@ export function tableOf(file: string, { sampleDate, rows }: Report): string {
       lines[index],
       ...row.checkReasons.map((reason) => `    Check: ${reason}`),
     ]),
+    ...problems,
     '',
   ].join('\n');
 }

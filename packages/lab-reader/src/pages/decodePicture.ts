@@ -34,19 +34,26 @@ function endsInsideBox(bytes: Uint8Array): boolean {
   return at > bytes.length;
 }
 
-async function decodeHeic(bytes: Uint8Array): Promise<Raster> {
+async function withHeic<Answer>(
+  bytes: Uint8Array,
+  use: (image: HeicImages[number]) => Promise<Answer>,
+): Promise<Answer> {
   if (endsInsideBox(bytes)) throw new UnreadableFileError('damaged');
   const { default: heic } = await import('heic-decode');
   const images = (await heic.all({ buffer: bytes })) as HeicImages;
   try {
     const [first] = images;
     if (!first) throw new UnreadableFileError('damaged');
-    checkSize(first);
-    const { data, width, height } = await first.decode();
-    return await shrink(edit({ data: new Uint8Array(data.buffer), width, height, channels: 4 }), first);
+    return await use(first);
   } finally {
     images.dispose();
   }
+}
+
+async function decodeHeic(image: HeicImages[number]): Promise<Raster> {
+  checkSize(image);
+  const { data, width, height } = await image.decode();
+  return shrink(edit({ data: new Uint8Array(data.buffer), width, height, channels: 4 }), image);
 }
 
 /** Light print on a transparent ground would vanish on white. */
@@ -69,10 +76,16 @@ async function decodeJpegOrPng(bytes: Uint8Array): Promise<Raster> {
   return shrink(hasAlpha ? image.flatten({ background: await groundFor(image) }) : image, size);
 }
 
+export async function sizeOfPicture(bytes: Uint8Array): Promise<Size> {
+  return mimeOf(bytes) === 'image/heic'
+    ? withHeic(bytes, async ({ width, height }) => ({ width, height }))
+    : sharp(bytes, { limitInputPixels: false }).metadata();
+}
+
 /** RGB pixels, turned as the camera was held. The size is checked before any pixel is decoded. */
 export async function decodePicture(bytes: Uint8Array): Promise<Raster> {
   try {
-    return await (mimeOf(bytes) === 'image/heic' ? decodeHeic(bytes) : decodeJpegOrPng(bytes));
+    return await (mimeOf(bytes) === 'image/heic' ? withHeic(bytes, decodeHeic) : decodeJpegOrPng(bytes));
   } catch (error) {
     throw error instanceof UnreadableFileError ? error : new UnreadableFileError('damaged', error);
   }

@@ -10,6 +10,17 @@ const SENTENCES = {
   unsupported: 'Unsupported file. Upload a PDF, or a JPEG, PNG or HEIC picture.',
 } as const;
 
+/** Why a page should be sent again, in words for the person who sent it. */
+export const PAGE_PROBLEMS = {
+  blurred: 'The picture is too blurred to read. Take it again in good light, and hold the phone still.',
+  too_small:
+    'The print in the picture is too small to read. Take it again from closer, or send a larger copy.',
+  unknown_script:
+    'The picture is in a script that we can’t read. If the laboratory has a PDF of the report, send that.',
+  unreadable: 'The file could not be opened.',
+} as const;
+export type PageProblem = keyof typeof PAGE_PROBLEMS;
+
 type UnreadableReason = keyof typeof SENTENCES;
 
 /** The file itself is at fault. The message is written for the person who sent it. */

@@ -1,3 +1,3 @@
-export { OcrNeededError, UnreadableFileError } from './errors';
-export type { Box, PageOptions, PagePicture } from './page';
-export { heicToJpeg, readPages, renderTextPages } from './readPages';
+export { OcrNeededError, PAGE_PROBLEMS, UnreadableFileError } from './errors';
+export type { Box, Page, PageOptions, PagePicture } from './page';
+export { countPages, heicToJpeg, isOversized, readPages, renderTextPages } from './readPages';

@@ -1,3 +1,5 @@
+import type { PageProblem } from './errors';
+
 /** A rectangle on an upright page, in the page's own units, from its top left corner. */
 export interface Box {
   readonly x: number;
@@ -19,9 +21,6 @@ export interface PlacedWord extends Box {
 
 /** From this confidence up, a number that OCR read needs no check. */
 export const SURE_CONFIDENCE = 0.87;
-
-/** `unreadable` is a picture from which nothing was read, for no reason that shows. */
-export type PageProblem = 'blurred' | 'too_small' | 'unknown_script' | 'unreadable';
 
 /** A page turned upright and straightened, so that the words of a printed line share a height. */
 export interface Page {
@@ -51,6 +50,8 @@ export interface PageOptions {
   /** A folder with other PaddleOCR models: `*det*.onnx`, `*rec*.onnx` and their dictionary, `*.txt`. */
   readonly modelDir?: string;
   readonly threads?: number;
+  /** Reads just this page of a PDF, so that a long file can give way to others. */
+  readonly onlyPage?: number;
   /** Called before each page is read. */
   readonly onPage?: (number: number, pageCount: number) => void;
   /** Receives the picture of each page that OCR read. */

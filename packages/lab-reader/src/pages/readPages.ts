@@ -1,4 +1,4 @@
-import { OcrNeededError } from './errors';
+import { MAX_MEGAPIXELS, OcrNeededError } from './errors';
 import { mimeOf } from './mimeOf';
 import type { Page, PageOptions, PagePicture } from './page';
 
@@ -20,6 +20,22 @@ export async function readPages(bytes: Uint8Array, options: PageOptions = {}): P
   if (mimeOf(bytes) !== 'application/pdf') return [await readPhoto(bytes, options)];
   const { readPdf } = await import('./pdf/readPdf');
   return readPdf(bytes, options);
+}
+
+export async function countPages(pdf: Uint8Array): Promise<number> {
+  const { openPdf } = await import('./pdf/openPdf');
+  const document = await openPdf(pdf, 'text');
+  await document.destroy();
+  return document.numPages;
+}
+
+/** Whether a picture's header states more pixels than are ever read. Any other fault is left for the reading to find. */
+export async function isOversized(picture: Uint8Array): Promise<boolean> {
+  const { sizeOfPicture } = await import('./decodePicture');
+  return sizeOfPicture(picture).then(
+    ({ width, height }) => width * height > MAX_MEGAPIXELS * 1e6,
+    () => false,
+  );
 }
 
 /** Pictures of the pages of a PDF that were read from its text layer, in the frame of their words. */

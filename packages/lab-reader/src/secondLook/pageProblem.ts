@@ -1,7 +1,8 @@
 import { isBiomarkerName } from '@steadwell/catalogue/biomarkers';
 import { mean } from 'd3-array';
 
-import type { Page, PageProblem } from '../pages/page';
+import type { PageProblem } from '../pages/errors';
+import type { Page } from '../pages/page';
 import { findResults, type Findings } from '../results/findResults';
 import { isNumeric, textOf, type Token } from '../tokens/token';
 
@@ -45,7 +46,6 @@ function isInAnotherScript({ results, parsedLines }: Findings): boolean {
 /** Why a picture should be taken again, judged by its results where it has any. `emPixels` is the size of its print. */
 export function problemOf(page: Page, emPixels: number): PageProblem | null {
   if (emPixels < EM_PIXELS.illegible) return 'too_small';
-  if (page.words.length === 0) return 'unreadable';
   const findings = findResults([page]);
   if (isInAnotherScript(findings)) return 'unknown_script';
 

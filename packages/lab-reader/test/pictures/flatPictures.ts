@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
 
 import { renderPage } from '../../src/pages/pdf/renderPage';
 import { edit } from '../../src/pages/raster';
@@ -15,16 +16,27 @@ export async function pngOf(pdf: Uint8Array, megapixels = SCAN_MEGAPIXELS): Prom
 }
 
 /** The same pages as pictures, with no text layer. */
-export async function scanOf(pdf: Uint8Array): Promise<Uint8Array> {
+export async function scanOf(pdf: Uint8Array, megapixels = SCAN_MEGAPIXELS): Promise<Uint8Array> {
   const scan = await PDFDocument.create({ updateMetadata: false });
   for (const [index, original] of (await PDFDocument.load(pdf)).getPages().entries()) {
-    const jpeg = await edit(await renderPage(pdf, index + 1, 0, SCAN_MEGAPIXELS))
+    const jpeg = await edit(await renderPage(pdf, index + 1, 0, megapixels))
       .jpeg()
       .toBuffer();
     const { width, height } = original.getCropBox();
     scan.addPage([width, height]).drawImage(await scan.embedJpg(new Uint8Array(jpeg)), { width, height });
   }
   return scan.save();
+}
+
+/** Just over 100 megapixels. Only its header says so, which shows that nothing more is decoded. */
+export async function oversizedJpeg(): Promise<Uint8Array> {
+  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+  bytes.writeUInt16BE(10_001, frame + 5);
+  bytes.writeUInt16BE(10_000, frame + 7);
+  return bytes;
 }
 
 /** A photo of a made-up report: Glucose 7.1 mmol/L, range 3.9-5.5. A file, since sharp can't write HEIC. */

@@ -17,8 +17,8 @@ import { reword } from './draft/reword';
 import { datingOf, firstDraft } from './intake/firstDraft';
 import { datesOf, splitReports, type UploadedPage } from './intake/splitReports';
 import { PagesService } from './pages.service';
-import { CAUSES } from './reading/readingFailure';
-import type { FileReading } from './reading/tasks';
+import { CAUSES } from './reading/readFailure';
+import type { ReadFile } from './reading/tasks';
 import { DocumentTitlesService } from './store/documentTitles.service';
 import { LabResultsRepository } from './store/labResults.repository';
 import { BEING_READ, LabStore } from './store/labStore.service';
@@ -134,7 +134,7 @@ export class IntakeService {
     return result !== null;
   }
 
-  async finish(job: LabJob, files: readonly FileReading[], stopping: AbortSignal): Promise<void> {
+  async finish(job: LabJob, files: readonly ReadFile[], stopping: AbortSignal): Promise<void> {
     const upload = await this.results.findOne({ id: job.id, userId: job.userId });
     if (!upload) return;
     // It is already tomorrow somewhere.
@@ -176,7 +176,7 @@ export class IntakeService {
   private async sendToReview(
     upload: StoredResult,
     parts: readonly Part[],
-    files: readonly FileReading[],
+    files: readonly ReadFile[],
   ): Promise<void> {
     const { userId, details } = upload;
     const pictures = new Map(upload.fileKeys.map((key, index) => [key, files[index]?.pictures ?? []]));

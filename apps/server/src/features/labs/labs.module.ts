@@ -11,8 +11,9 @@ import { QueueController } from './queue/queue.controller';
 import { QueueRepository } from './queue/queue.repository';
 import { QueueService } from './queue/queue.service';
 import { RemindersService } from './queue/reminders.service';
-import { ReadingModule } from './reading/reading.module';
-import { ReadingService } from './reading/reading.service';
+import { FileReader } from './reading/fileReader.service';
+import { ReaderModule } from './reading/reader.module';
+import { ReaderQueue } from './reading/readerQueue.service';
 import { LabExportService } from './results/labExport.service';
 import { LabResultsController } from './results/labResults.controller';
 import { LabResultsService } from './results/labResults.service';
@@ -32,7 +33,7 @@ import { NameMatchesRepository } from './store/nameMatches.repository';
 import { ReviewLogRepository } from './store/reviewLog.repository';
 
 @Module({
-  imports: [ReadingModule, TypeOrmModule.forFeature(LAB_ENTITIES)],
+  imports: [ReaderModule, TypeOrmModule.forFeature(LAB_ENTITIES)],
   controllers: [
     BatchReviewController,
     LabResultsController,
@@ -45,6 +46,7 @@ import { ReviewLogRepository } from './store/reviewLog.repository';
     BatchReviewService,
     ChartService,
     DocumentTitlesService,
+    FileReader,
     IntakeService,
     LabExportService,
     LabMailService,
@@ -55,7 +57,7 @@ import { ReviewLogRepository } from './store/reviewLog.repository';
     PagesService,
     QueueRepository,
     QueueService,
-    ReadingService,
+    ReaderQueue,
     RedraftingService,
     RemindersService,
     ReviewAccessService,

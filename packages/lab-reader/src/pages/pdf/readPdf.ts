@@ -1,6 +1,5 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 
-import { levelAt } from '../../ocr/grey';
 import { MAX_MEGAPIXELS, OcrNeededError, UnreadableFileError } from '../errors';
 import type { Page, PageOptions, PlacedWord } from '../page';
 import { hasGarbledFont } from './garbled';
@@ -11,8 +10,6 @@ import { readTextLayer, type TextLayer } from './textLayer';
 
 /** About 225 and 340 dots per inch on A4. */
 const SCAN_MEGAPIXELS = { quick: 5, thorough: 11 };
-
-const BLANK = { inkShare: 0.002, level: 200 };
 
 interface Job {
   readonly bytes: Uint8Array;
@@ -49,10 +46,7 @@ async function readByOcr(
     width: width * scale,
     height: height * scale,
   }));
-  const page = await readPicture({ number, raster, known }, options);
-  // A scanner takes in the blank backs of sheets too.
-  const isBlank = page.words.length === 0 && levelAt(raster.data, BLANK.inkShare) > BLANK.level;
-  return isBlank ? { ...page, problem: null } : page;
+  return readPicture({ number, raster, known }, options);
 }
 
 async function readPage(job: Job, page: PDFPageProxy, followsTextPage: boolean): Promise<Page> {
@@ -71,7 +65,7 @@ export async function readPdf(bytes: Uint8Array, options: PageOptions): Promise<
   try {
     const job = { bytes, sizes: pictureSizes(bytes), options };
     const pages: Page[] = [];
-    for (let number = 1; number <= document.numPages; number++) {
+    for (let number = options.onlyPage ?? 1; number <= (options.onlyPage ?? document.numPages); number++) {
       options.onPage?.(number, document.numPages);
       const page = await document.getPage(number).catch(rejectPdf);
       pages.push(await readPage(job, page, pages.at(-1)?.source === 'text'));

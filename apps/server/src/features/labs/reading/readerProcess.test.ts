@@ -5,7 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { HIGH_GLUCOSE } from '../../../../test/support/labs';
 import { ReaderProcess } from './readerProcess';
-import { CAUSES } from './readingFailure';
+import { CAUSES } from './readFailure';
 
 const bytes = await reportPdf({ rows: [HIGH_GLUCOSE] });
 
@@ -24,16 +24,16 @@ function aReader(limits, onStart) {
     unsubscribe('child_process', notice);
     reader.onModuleDestroy();
   });
-  return { children, read: () => reader.run('read', { bytes, textOnly: true }) };
+  return { children, read: () => reader.run('readText', { bytes }) };
 }
 
 describe('a reader process', () => {
   it('is started again when it is killed, and then stays warm', async () => {
     const { read, children } = aReader({}, (child, count) => count === 1 && child.kill('SIGKILL'));
 
-    const readings = await Promise.all([read(), read()]);
+    const files = await Promise.all([read(), read()]);
 
-    expect(readings).toMatchObject(Array(2).fill({ pageCount: 1, report: { rows: [{ value: 7.1 }] } }));
+    expect(files).toMatchObject(Array(2).fill({ pageCount: 1, report: { rows: [{ value: 7.1 }] } }));
     expect(children).toHaveLength(2);
   });
 

@@ -4,7 +4,7 @@ import { getPriority, setPriority } from 'node:os';
 
 import { Logger, type OnModuleDestroy } from '@nestjs/common';
 
-import { CAUSES, ReadingFailure } from './readingFailure';
+import { CAUSES, ReadFailure } from './readFailure';
 import type { TaskInput, TaskMessage, TaskName, TaskOutput, TaskRequest } from './tasks';
 import type { WatchdogOrders } from './watchdog.entry';
 
@@ -54,7 +54,7 @@ export class ReaderProcess implements OnModuleDestroy {
     restartsLeft: number,
   ): Promise<TaskOutput<Name>> {
     if (this.closed) throw new Error('The server is stopping.');
-    if (restartsLeft < 0) throw new ReadingFailure(CAUSES.interrupted);
+    if (restartsLeft < 0) throw new ReadFailure(CAUSES.interrupted);
     clearTimeout(this.idleTimer);
     try {
       this.child ??= this.start();
@@ -105,18 +105,18 @@ export class ReaderProcess implements OnModuleDestroy {
     let pageTimer: NodeJS.Timeout;
 
     return new Promise<TaskOutput<Name>>((resolve, reject) => {
-      pageTimer = setTimeout(() => reject(new ReadingFailure(CAUSES.tooSlow)), this.limits.pageTimeMs);
-      alarm?.on('data', () => reject(new ReadingFailure(CAUSES.tooHeavy)));
+      pageTimer = setTimeout(() => reject(new ReadFailure(CAUSES.tooSlow)), this.limits.pageTimeMs);
+      alarm?.on('data', () => reject(new ReadFailure(CAUSES.tooHeavy)));
       child.on('close', () => reject(new ProcessEnded()));
       child.on('message', (message: TaskMessage<Name>) => {
         switch (message.kind) {
           case 'nextPage':
             return pageTimer.refresh();
           case 'unreadable':
-            return reject(new ReadingFailure(message.cause));
+            return reject(new ReadFailure(message.cause));
           case 'fault':
             this.logger.error(message.description);
-            return reject(new ReadingFailure(CAUSES.interrupted));
+            return reject(new ReadFailure(CAUSES.interrupted));
           case 'done':
             // What a heavy file leaves behind must not count against the next one.
             if (message.memoryBytes > this.limits.memoryCapBytes / 2) this.stop();

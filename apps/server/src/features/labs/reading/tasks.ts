@@ -1,8 +1,11 @@
-import { readReport, type Report } from '@steadwell/lab-reader';
+import { type KnownPatient, readReport, type Report } from '@steadwell/lab-reader';
 import {
   type Box,
+  countPages,
   heicToJpeg,
+  isOversized,
   OcrNeededError,
+  type Page,
   type PageOptions,
   type PagePicture,
   readPages,
@@ -11,17 +14,29 @@ import {
 
 import type { Jpeg } from './crops';
 
-export interface FileReading {
+export interface ReadFile {
   readonly report: Report;
   readonly pageCount: number;
   /** The pages that OCR straightened. The others can be drawn from the file at any time. */
   readonly pictures: readonly PagePicture[];
 }
 
+interface FileToRead {
+  readonly bytes: Uint8Array;
+  readonly patient: KnownPatient;
+}
+
 /** What a reader process can do, as input and output. Both cross a process boundary. */
 export interface Tasks {
-  /** Null where `textOnly` was asked for and the file needs OCR. */
-  read: [{ bytes: Uint8Array } & Pick<PageOptions, 'thorough' | 'textOnly' | 'modelDir'>, FileReading | null];
+  /** Null where the file needs OCR. */
+  readText: [FileToRead, ReadFile | null];
+  /** Reads the page after `pages`. With the last one comes the report of them all. */
+  readNextPage: [
+    FileToRead & Pick<PageOptions, 'thorough' | 'modelDir'> & { pages: readonly Page[] },
+    { pages: Page[]; pictures: PagePicture[]; report: Report | null },
+  ];
+  countPages: [{ bytes: Uint8Array }, number];
+  isOversized: [{ bytes: Uint8Array }, boolean];
   drawPage: [{ bytes: Uint8Array; number: number }, Jpeg];
   crop: [{ jpeg: Uint8Array; boxes: readonly Box[] }, Jpeg[]];
   heicToJpeg: [{ bytes: Uint8Array }, Uint8Array];
@@ -44,20 +59,28 @@ export type TaskMessage<Name extends TaskName> =
 const TASKS: {
   [Name in TaskName]: (input: TaskInput<Name>, onPage: () => void) => Promise<TaskOutput<Name>>;
 } = {
-  async read({ bytes, ...options }, onPage) {
-    const pictures: PagePicture[] = [];
+  async readText({ bytes, patient }, onPage) {
     try {
-      const pages = await readPages(bytes, {
-        ...options,
-        onPage,
-        onPicture: (picture) => pictures.push(picture),
-      });
-      return { report: readReport(pages), pageCount: pages.length, pictures };
+      const pages = await readPages(bytes, { textOnly: true, onPage });
+      return { report: readReport(pages, patient), pageCount: pages.length, pictures: [] };
     } catch (error) {
       if (error instanceof OcrNeededError) return null;
       throw error;
     }
   },
+  async readNextPage({ bytes, patient, pages: before, ...options }) {
+    const pictures: PagePicture[] = [];
+    let isLast = true;
+    const pages = await readPages(bytes, {
+      ...options,
+      onlyPage: before.length + 1,
+      onPage: (number, pageCount) => (isLast = number === pageCount),
+      onPicture: (picture) => pictures.push(picture),
+    });
+    return { pages, pictures, report: isLast ? readReport([...before, ...pages], patient) : null };
+  },
+  countPages: ({ bytes }) => countPages(bytes),
+  isOversized: ({ bytes }) => isOversized(bytes),
   async drawPage({ bytes, number }) {
     for await (const picture of renderTextPages(bytes, [number])) return picture;
     throw new RangeError('The file has no such page.');

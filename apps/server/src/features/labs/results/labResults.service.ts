@@ -9,7 +9,7 @@ import { ChartService } from '../chart/chart.service';
 import { RedraftingService } from '../chart/redrafting.service';
 import { withSampleDate } from '../draft/applyChange';
 import { redraft } from '../draft/redraft';
-import { ReadingService } from '../reading/reading.service';
+import { ReaderQueue } from '../reading/readerQueue.service';
 import { LabResultsRepository } from '../store/labResults.repository';
 import { LabStore } from '../store/labStore.service';
 import { patientView } from '../store/patientView';
@@ -26,7 +26,7 @@ export class LabResultsService {
     private readonly store: LabStore,
     private readonly charts: ChartService,
     private readonly redrafting: RedraftingService,
-    private readonly reading: ReadingService,
+    private readonly reader: ReaderQueue,
     private readonly sync: SyncService,
     private readonly clock: Clock,
   ) {}
@@ -92,7 +92,7 @@ export class LabResultsService {
 
   async read(result: StoredResult): Promise<void> {
     await this.store.saveAndPublish(result);
-    await this.reading.enqueue(result);
+    await this.reader.enqueue(result);
   }
 
   async readAgain(result: StoredResult, isRetry: boolean): Promise<void> {

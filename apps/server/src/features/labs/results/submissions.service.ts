@@ -17,6 +17,7 @@ import { ChartService } from '../chart/chart.service';
 import { RedraftingService } from '../chart/redrafting.service';
 import { applyChange } from '../draft/applyChange';
 import { UNREVIEWED } from '../draft/draft';
+import { FileReader } from '../reading/fileReader.service';
 import { LabResultsRepository } from '../store/labResults.repository';
 import { BEING_READ, LabStore } from '../store/labStore.service';
 import { patientView } from '../store/patientView';
@@ -50,21 +51,23 @@ export class SubmissionsService {
     private readonly store: LabStore,
     private readonly own: LabResultsService,
     private readonly sources: SourcesService,
+    private readonly reader: FileReader,
     private readonly charts: ChartService,
     private readonly redrafting: RedraftingService,
     private readonly sync: SyncService,
     private readonly clock: Clock,
   ) {}
 
-  submitFiles(
+  async submitFiles(
     userId: string,
     { replaces, documentId, extraDocumentIds, ...sent }: LabRequest,
   ): Promise<LabReceipt> {
+    const documentIds = documentIdsOf({ documentId, extraDocumentIds });
+    await this.reader.refuseOversized(userId, (await this.sources.find(userId, documentIds))?.fileKeys ?? []);
     return this.once(userId, sent, async (details) => {
       const replaced = replaces
         ? await this.results.findOne({ userId, id: replaces, status: Not('ready') })
         : null;
-      const documentIds = documentIdsOf({ documentId, extraDocumentIds });
       const sources = await this.sources.find(
         userId,
         replaced ? withRetaken(replaced, documentIds) : documentIds,

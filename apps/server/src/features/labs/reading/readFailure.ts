@@ -13,4 +13,4 @@ export const CAUSES = {
 } as const;
 
 /** Trying the same thing again would end the same way. The message is a sentence for the person who sent the file. */
-export class ReadingFailure extends UnprocessableEntityException {}
+export class ReadFailure extends UnprocessableEntityException {}

@@ -5,4 +5,4 @@ import { OcrProcess, PictureProcess, TextProcess } from './readerProcesses';
 const PROCESSES = [TextProcess, OcrProcess, PictureProcess];
 
 @Module({ providers: PROCESSES, exports: PROCESSES })
-export class ReadingModule {}
+export class ReaderModule {}
