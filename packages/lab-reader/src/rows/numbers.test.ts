@@ -1,8 +1,8 @@
+import { parseFigure } from '@steadwell/domain/printed';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { rowsOf } from '../../test/typed';
-import { parseFigure } from './numbers';
 
 describe('numbers', () => {
   it('come back from the way any locale prints them', () => {
