@@ -13,14 +13,26 @@ const ROWS = [
   { name: 'TSH', value: '6.0', unit: 'mIU/L', range: '0.4-4.0' },
 ];
 
-test('a shared profile and plan change what a report means, and its next step joins the plan', async ({ patient, stack }) => {
+test('a shared profile and plan change what a report means, and its next step joins the plan', async ({
+  patient,
+  stack,
+}) => {
   const { page } = patient;
   const api = await patient.api();
   const since = { startDate: addDays(YESTERDAY, -30), updatedAt: new Date().toISOString() };
   const goal = { ...since, id: crypto.randomUUID(), title: 'Heart', kind: 'medication', status: 'active' };
   const schedule = { scheduleKind: 'daily', times: ['18:00'], reminderOn: false, reminderMinutesBefore: 0 };
   await api.push('goals', [goal]);
-  await api.push('plan-items', [{ ...since, ...schedule, id: crypto.randomUUID(), goalId: goal.id, type: 'medication', title: 'Coumadin' }]);
+  await api.push('plan-items', [
+    {
+      ...since,
+      ...schedule,
+      id: crypto.randomUUID(),
+      goalId: goal.id,
+      type: 'medication',
+      title: 'Coumadin',
+    },
+  ]);
 
   await patient.open('/labs/upload');
   await page.getByRole('button', { name: /^Add your age/ }).click();
@@ -39,7 +51,9 @@ test('a shared profile and plan change what a report means, and its next step jo
   await reviewer.request('POST', `${path}/approve`);
 
   await expect(rowNamed(page, 'How soon to act')).toContainText('routine visit', READING_TIME);
-  await expect(rowNamed(page, 'Summary')).toContainText(/TSH is raised.*INR of 2.6 is on target.*HbA1c of 6.8% is on target/s);
+  await expect(rowNamed(page, 'Summary')).toContainText(
+    /TSH is raised.*INR of 2.6 is on target.*HbA1c of 6.8% is on target/s,
+  );
   await press(page, 'Add to plan: Retest TSH');
   await page.getByRole('button', { name: /^Planned for .*: Retest TSH/ }).waitFor();
   await page.mouse.wheel(0, 10_000);

@@ -31,6 +31,16 @@ program
   });
 
 program
+  .command('explain')
+  .description('print the drafts for invented cases, or the rules that drafts follow')
+  .argument('[file]', 'a JSON array of cases')
+  .option('--json', 'one line of JSON for each case', false)
+  .option('--rules', 'print every rule with its source, for sign-off', false)
+  .action(async (file: string | undefined, options: { json: boolean; rules: boolean }) =>
+    (await import('./cli/explain')).explainCommand(file, options),
+  );
+
+program
   .command('backup')
   .description('write all data to one encrypted file, also while the server runs')
   .argument('<file>', 'where to write the backup')

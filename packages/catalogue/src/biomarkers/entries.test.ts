@@ -50,7 +50,8 @@ describe('the catalogue', () => {
         allowedUnits(entry).flatMap((unit) => {
           const match = matchBiomarker({ name, unit, section: entry.specimen, inWords: entry.inWords });
           // Italian laboratories print "Azotemia" for urea and for urea nitrogen.
-          const isLeftOpen = (entry.keptApart === 'dDimer' || name === 'Azotemia') && match?.doubt;
+          const isLeftOpen =
+            (entry.keptApart === 'dDimer' || ['Azotemia', 'Troponin'].includes(name)) && match?.doubt;
           const isSure = match?.entry === entry && match.doubt === null && match.certainty === 'exact';
           return isSure || isLeftOpen
             ? []

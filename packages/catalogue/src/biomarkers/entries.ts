@@ -5,7 +5,7 @@ export type BiomarkerId = (typeof PANELS)[number]['entries'][number]['id'];
 export type CatalogueEntry = PanelEntry<BiomarkerId>;
 
 function entriesOf({ title, entries, ...shared }: Panel<BiomarkerId>): CatalogueEntry[] {
-  return entries.map((entry) => ({ ...entry, ...shared, panel: title }));
+  return entries.map((entry) => ({ ...shared, ...entry, panel: title }));
 }
 
 export const CATALOGUE: readonly CatalogueEntry[] = PANELS.flatMap(entriesOf);

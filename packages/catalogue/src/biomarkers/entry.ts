@@ -35,24 +35,24 @@ export interface BiomarkerFacts<Id extends string = string> {
   readonly domain?: HealthDomain;
   /** The level of a medicine that the patient may still be taking. */
   readonly isMedicine?: boolean;
+  /** Not measured in urine or stool, so such a heading further up the page has no say. */
+  readonly bloodOnly?: boolean;
   /** Usually reported in words. */
   readonly inWords?: boolean;
   /** The name is common to many specimens, as "Colour" is, so the report must say which. */
   readonly needsSpecimen?: boolean;
 }
 
-export interface Panel<Id extends string = string> extends Pick<BiomarkerFacts, 'isMedicine'> {
+export interface Panel<Id extends string = string> extends Pick<BiomarkerFacts, 'isMedicine' | 'bloodOnly'> {
   readonly title: string;
   readonly specimen: Specimen;
-  /** Not measured in urine or stool, so such a heading further up the page has no say. */
-  readonly bloodOnly?: boolean;
   /** The same test is done on swabs, urine and blood. */
   readonly anySpecimen?: boolean;
   readonly entries: readonly BiomarkerFacts<Id>[];
 }
 
 export type PanelEntry<Id extends string> = BiomarkerFacts<Id> &
-  Pick<Panel, 'specimen' | 'bloodOnly' | 'anySpecimen'> & { readonly panel: string };
+  Pick<Panel, 'specimen' | 'anySpecimen'> & { readonly panel: string };
 
 /** Keeps the ids as a union, so that the compiler finds an entry that has no words. */
 export function definePanel<const Id extends string>(panel: Panel<Id>): Panel<Id> {

@@ -137,7 +137,7 @@ describe('matchBiomarker', () => {
   it('does not guess at tests that it lacks', () => {
     const names = `HDL/LDL Ratio, Triglycerides/HDL, SGOT/SGPT, Urea/Creatinine ratio, Oxidized LDL, LDL (small dense),
       Cortisone, Cortisol (free), Creatine, Homocystine, Proinsulin, Macroprolactin, Insulin antibodies, Vitamin K,
-      Vitamin B2, Vitamin D2, Vitamin B12 (active), Digitoxin, Estriol, Dihydrotestosterone, DHEA, IgG4, Sulfhemoglobin,
+      Vitamin B2, Vitamin D2, Vitamin B6 (active), Digitoxin, Estriol, Dihydrotestosterone, DHEA, IgG4, Sulfhemoglobin,
       Haemoglobin C, Glucose (3 hours), Apolipoprotein E, Acid phosphatase, IgE (peanut), Prothrombin time (control),
       Calcium oxalate, Mean platelet count, Patient name, Page 1 of 2, Sample, Total, Result, Age, Group, Type`;
     expect(names.split(/,\s+/).filter(isBiomarkerName)).toEqual([]);
@@ -247,6 +247,10 @@ describe('tests whose name needs its surroundings', () => {
     [{ name: 'pH', unit: '', section: 'Urinalysis' }, 'urinePh'],
     [{ name: 'pH', unit: '', section: 'Venous blood gas' }, 'bloodPh'],
     [{ name: 'pH', unit: '', refLow: 7.35 }, 'bloodPh'],
+    [{ name: 'Troponin', unit: 'ng/L' }, 'troponinI'],
+    [{ name: 'Methanol', unit: 'mg/dL' }, 'methanol'],
+    [{ name: 'Ketones', unit: 'mmol/L' }, 'hydroxybutyrate'],
+    [{ name: 'Ketones', unit: 'mmol/L', section: 'Urinalysis' }, 'urineKetones'],
     [{ name: 'Culture', unit: '', inWords: true }, undefined],
     [{ name: 'Blood culture', unit: '', inWords: true }, 'bloodCulture'],
     [{ name: 'Chlamydia trachomatis NAAT, urine', unit: '', inWords: true }, 'chlamydia'],

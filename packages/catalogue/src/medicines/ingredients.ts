@@ -15,7 +15,7 @@ const WITH_SALT =
 
 /** Evens out how languages spell one name: levothyroxine, Levothyroxin, levotiroxina. */
 function stemOf(word: string): string {
-  if (word.length < 5) return word;
+  if (word.length < 6) return word;
   return word
     .replace(/ph/g, 'f')
     .replace(/([tc])h/g, '$1')

@@ -20,7 +20,7 @@ export const OTHER_NAMES: Readonly<Record<string, readonly string[]>> = {
   'codeine/paracetamol': ['co-codamol'],
   'contraceptive pill': ['the pill', 'combined pill', 'birth control', 'oral contraceptive', 'ocp', 'cocp'],
   creatine: [],
-  diuretic: ['water tablet', 'water pill'],
+  diuretic: ['water tablet', 'water pill', 'water pills'],
   estradiol: ['oestradiol', 'estrogen', 'oestrogen', 'hrt', 'hormone replacement'],
   ethinylestradiol: ['ethinyl estradiol'],
   'folic acid': ['folate', 'vitamin b9'],

@@ -1,7 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-
 import { type Biomarker, decimalsIn, type UnitScale } from '../labs';
+import { daysBetween } from '../plan';
 import { foldText } from '../text';
 import { convert, isSameScale } from './convert';
 
@@ -89,10 +87,6 @@ export function variationsBetween(
   return Math.log(is / was) / Math.log(edge);
 }
 
-function daysBetween(from: DatedResult, to: DatedResult): number {
-  return differenceInCalendarDays(parseISO(to.sampleDate), parseISO(from.sampleDate));
-}
-
 function driftTo<Point extends DatedResult>(
   latest: Point,
   newestFirst: Iterable<Point>,
@@ -114,7 +108,7 @@ function driftTo<Point extends DatedResult>(
   const { from, total, largest, results } = start;
   const earlyHalf = total - (totals[Math.floor(results / 2)] ?? 0);
   if (results < DRIFT.results || total <= 1 || Math.max(largest, earlyHalf) > total * JUMP_SHARE) return null;
-  const days = daysBetween(from, latest);
+  const days = daysBetween(from.sampleDate, latest.sampleDate);
   return days >= DRIFT.days ? { pace: 'drifting', direction, from, days } : null;
 }
 
@@ -127,7 +121,7 @@ export function movementOf<Point extends DatedResult>(points: readonly Point[]):
   const step = {
     from,
     direction: directionOf(from.biomarker, latest.biomarker),
-    days: daysBetween(from, latest),
+    days: daysBetween(from.sampleDate, latest.sampleDate),
   };
   const size = step.direction === 'steady' ? 0 : variationsBetween(from.biomarker, latest.biomarker);
   if (size === null) return { ...step, pace: 'unknown' };

@@ -82,6 +82,7 @@ export const BLOOD_BANDS: Bands = {
   eosinophils: [{ usual: [0, 0.5], high: { routine: 0.7, days: [1.5, 'bsh'] } }],
   basophils: [{ high: { routine: 0.3 } }],
   blasts: [{ usual: [0, 0], anyRise: 'today' }],
+  blastCount: [{ usual: [0, 0], anyRise: 'today' }],
   platelets: [
     {
       usual: [150, 450],
@@ -92,13 +93,16 @@ export const BLOOD_BANDS: Bands = {
   ferritin: [
     { usual: [15, 300], low: { routine: 30 }, high: { days: [1000, 'bsh'], today: 10000 }, leeway: 0.15 },
   ],
-  iron: [{ high: { today: [70, 'heft'] }, leeway: 0.2 }],
+  iron: [{ high: { today: [70, 'heft'], emergency: 90 }, leeway: 0.2 }],
   transferrinSaturation: [{ usual: [16, 45] }],
-  vitaminB12: [{ usual: [148, null], low: { routine: 200, days: 110 }, high: { routine: 1000 } }],
+  vitaminB12: [{ usual: [148, null], low: { routine: 200, days: 110 }, high: { routine: 1000 }, leeway: 0 }],
   folate: [{ usual: [7, null], leeway: 0 }],
   vitaminD: [{ usual: [50, 250], low: { routine: 60 }, high: { routine: 250, days: 375 } }],
   crp: [{ usual: [0, 5], high: { routine: 10, days: 50, today: [300, 'swlp'] } }],
-  esr: [{ usual: [0, 30], high: { routine: 31, days: 70 } }],
+  esr: [
+    { usual: [0, 30], high: { routine: 31, days: 70 } },
+    { for: agedFrom(60), high: { routine: 42, days: 70 } },
+  ],
   procalcitonin: [{ usual: [0, 0.1], high: { days: 0.25, today: 0.5, emergency: 2 } }],
   inr: [
     {

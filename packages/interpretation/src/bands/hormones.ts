@@ -40,7 +40,7 @@ export const HORMONE_BANDS: Bands = {
   glucoseOneHour: [{ low: LOW_SUGAR, high: HIGH_SUGAR }],
   glucoseTwoHours: [{ usual: [3.5, 7.7], ...SUGAR }],
   hba1c: [
-    { usual: [20, 38], high: { routine: [39, 'adaDiagnosis'], days: 53 } },
+    { usual: [20, 38], high: { routine: [39, 'adaDiagnosis'], days: 53 }, leeway: 0 },
     { for: all(has('diabetes'), pregnant), target: [null, 48, 'adaTargets'], high: { days: 49 } },
     { for: all(has('diabetes'), agedFrom(75)), target: [null, 64, 'adaTargets'], high: HBA1C_IN_DIABETES },
     { for: has('diabetes'), target: [null, 53, 'adaTargets'], high: HBA1C_IN_DIABETES },
@@ -60,6 +60,7 @@ export const HORMONE_BANDS: Bands = {
   tsh: [
     { usual: [0.4, 4.5], low: { routine: 0.3, days: 0.05 }, high: { days: [10, 'niceThyroid'] } },
     { for: newborn, usual: [0.7, 10] },
+    { for: agedFrom(70), high: { routine: 5.5, days: [10, 'niceThyroid'] } },
   ],
   freeT4: [{ usual: [10, 23], low: { days: 8, today: 3 }, high: { days: 30, today: 70 } }],
   freeT3: [{ usual: [3, 7], high: { days: 10 } }],

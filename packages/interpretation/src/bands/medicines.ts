@@ -47,6 +47,8 @@ export const MEDICINE_BANDS: Bands = {
     { usual: [0, 10], high: { today: 300, emergency: [400, 'rcpath'] } },
     { for: agedUnder(16), high: { today: 20, emergency: 100 } },
   ],
+  methanol: [{ usual: [0, 5], anyRise: 'emergency' }],
+  ethyleneGlycol: [{ usual: [0, 5], anyRise: 'emergency' }],
   carboxyhaemoglobin: [
     { usual: [0, 3], high: { today: 5, emergency: 15 } },
     { for: has('smoking'), high: { today: 10, emergency: 15 } },

@@ -14,7 +14,7 @@ const NEWBORN_CALCIUM = {
 
 /** Oxygen is always low in blood from a vein. */
 const FROM_AN_ARTERY = any(
-  says(/arter|[ps]aO2/i),
+  says(/arter|[ps]aO2|SpO2/i),
   results(['po2'], 'has a range from 9 kPa or more', ({ range }) => (range.low ?? 0) >= 9),
   results(['oxygenSaturation'], 'has a range from 90% or more', ({ range }) => (range.low ?? 0) >= 90),
 );

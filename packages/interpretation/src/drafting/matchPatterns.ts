@@ -1,5 +1,6 @@
 import { isAtLeast, isSameDay, mostUrgent, type Urgency } from '@steadwell/domain/labs';
 
+import { dangerOf } from '../bands/dangers';
 import { PATTERNS } from '../patterns';
 import type { Report } from '../report/report';
 import type { Result } from '../report/result';
@@ -44,6 +45,7 @@ function findingOf(
 ): DraftFinding {
   const { id, title, next, ask, warning, retestWeeks, maternity, settlesAs } = pattern;
   const anchors = match.results;
+  const whole = settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]);
   const lead = filled(pattern.lead, match, report);
   const noted = notes.map((note) => filled(note.text, note.match, report));
   const suspects =
@@ -66,7 +68,7 @@ function findingOf(
     anchors,
     results,
     suspects,
-    urgency: settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]),
+    urgency: whole,
     lead: inParagraphs([
       [
         lead,
@@ -76,7 +78,7 @@ function findingOf(
         pattern.suspects && report.person.hasUnknownMedicine && UNKNOWN_MEDICINE,
         anchors[0] && missedDosesText(anchors[0], report),
         dangersText(
-          results.filter((result) => !anchors.some(({ place }) => place === result.place)),
+          results.filter((result) => !anchors.map(dangerOf).includes(dangerOf(result))),
           [],
         ),
       ],
@@ -84,7 +86,7 @@ function findingOf(
     // A row quotes no earlier value: the app sets it beside the one that is there now.
     rowLead: filled(pattern.lead, { ...match, earlier: [] }, report),
     change: change?.text,
-    warnings: warning ? [warning] : [],
+    warnings: warning && (settlesAs || isAtLeast(whole, 'days')) ? [warning] : [],
     earlier: [
       ...merged([match, ...notes.map((note) => note.match)]).earlier,
       ...(change ? [change.from] : []),

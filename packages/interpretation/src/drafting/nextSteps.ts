@@ -1,4 +1,4 @@
-import { isSameDay, type NextStep, type Urgency } from '@steadwell/domain/labs';
+import { isAtLeast, isSameDay, type NextStep, type Urgency } from '@steadwell/domain/labs';
 
 import { dangerOf } from '../bands/dangers';
 import type { Person } from '../person/person';
@@ -37,8 +37,8 @@ function firstSteps(findings: readonly DraftFinding[], { pregnancy }: Person): N
   const sameDay = findings.filter(({ urgency }) => isSameDay(urgency));
   const saysPregnant = pregnancy && sameDay.length > 0 && !sameDay[0]?.maternity;
   const texts = new Set([
-    ...askBeforeDose(sameDay),
     ...sameDay.flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? [])),
+    ...askBeforeDose(sameDay),
     ...(saysPregnant
       ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`]
       : []),
@@ -49,9 +49,10 @@ function firstSteps(findings: readonly DraftFinding[], { pregnancy }: Person): N
 
 function retests(findings: readonly DraftFinding[], printed: readonly Result[]): NextStep[] {
   const byWeeks = new Map<number, Result[]>();
-  for (const { retestWeeks, anchors } of findings) {
+  for (const { retestWeeks, anchors, urgency } of findings) {
     const tests = anchors.flatMap(({ place }) => printed[place] ?? []).slice(0, 2);
-    if (retestWeeks) byWeeks.set(retestWeeks, [...(byWeeks.get(retestWeeks) ?? []), ...tests]);
+    if (retestWeeks && !isAtLeast(urgency, 'days'))
+      byWeeks.set(retestWeeks, [...(byWeeks.get(retestWeeks) ?? []), ...tests]);
   }
   return [...byWeeks]
     .sort(([a], [b]) => a - b)

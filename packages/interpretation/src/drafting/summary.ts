@@ -31,7 +31,9 @@ function tallyText(results: readonly Result[], findings: readonly DraftFinding[]
   if (count === 0 || (count === all && found.size > 0) || isAtLeast(findings[0]?.urgency ?? 'none', 'days'))
     return null;
   const verdict = expected.every(({ row }) => row.value !== null) ? 'in range' : 'as expected';
-  if (count < all) return `Your report has ${count} of ${all} results ${verdict}.`;
+  if (count < all && findings.length === 0) return `Your report has ${count} of ${all} results ${verdict}.`;
+  if (count < all)
+    return count === 1 ? `One other result is ${verdict}.` : `${count} other results are ${verdict}.`;
   return all === 1
     ? `Your result is ${verdict}.`
     : `Your ${all} results are ${all === 2 ? 'both' : 'all'} ${verdict}.`;

@@ -1,10 +1,9 @@
 import {
   aboveRange,
-  agedUnder,
   all,
   any,
+  atLeast,
   belowRange,
-  fell,
   female,
   given,
   has,
@@ -19,17 +18,13 @@ import {
   not,
   note,
   outside,
-  positive,
-  stable,
   takes,
-  timesLimit,
-  twoOf,
   under,
   WARNINGS,
   type Pattern,
 } from '../rules';
+import { ANAEMIA, LOW_RED_CELLS } from './bloodLoss';
 import {
-  BILIRUBINS,
   BLEEDING_MEDICINES,
   CELL_SIZE,
   inflamed,
@@ -41,8 +36,7 @@ import {
   YOUNG_RED_CELLS,
 } from './shared';
 
-const ANAEMIA = low('haemoglobin');
-const LOW_RED_CELLS = belowRange(...RED_CELLS);
+const AIMED_FOR_ON_DIALYSIS = all(has('dialysis'), atLeast('haemoglobin', 100));
 const LOW_IRON = any(
   lowIronStores,
   under('ferritin', 30),
@@ -55,102 +49,6 @@ const GUT_CHECK = note(
 );
 
 export const ANAEMIAS: readonly Pattern[] = [
-  {
-    id: 'haemolysis',
-    title: 'Red cells are breaking down early',
-    on: ANAEMIA,
-    when: [
-      any(
-        positive('directCoombs'),
-        twoOf(
-          high('ldh'),
-          low('haptoglobin'),
-          high('bilirubin', 'indirectBilirubin'),
-          high(...YOUNG_RED_CELLS),
-        ),
-      ),
-      not(low('vitaminB12'), has('sickle cell disease'), timesLimit(3, 'alt'), positive('malaria')),
-    ],
-    explains: [
-      LOW_RED_CELLS,
-      outside(
-        ...YOUNG_RED_CELLS,
-        ...BILIRUBINS,
-        ...CELL_SIZE,
-        'ldh',
-        'haptoglobin',
-        'directCoombs',
-        'urobilinogen',
-        'g6pd',
-      ),
-    ],
-    urgency: 'days',
-    lead: 'Your haemoglobin is low, with signs that red cells are breaking down early. This pattern is seen in haemolytic anaemia.',
-    notes: [
-      note(positive('directCoombs'), 'Your Coombs test is positive, which points to the immune system.'),
-      note(low('g6pd'), 'Your G6PD is low, so a food, a medicine or an infection may have set it off.'),
-      note(
-        any(
-          all(under('haemoglobin', 90), not(stable('haemoglobin'))),
-          fell('haemoglobin', { by: 20, days: 60 }),
-        ),
-        'The level can fall fast.',
-        'today',
-      ),
-    ],
-    next: 'A blood film is looked at, and a blood specialist is asked.',
-    ask: ['What is breaking the cells down?'],
-    warning: WARNINGS.anaemia,
-    source: 'bsh',
-  },
-  {
-    id: 'sudden-haemoglobin-fall',
-    title: 'A fast fall in haemoglobin',
-    on: any(
-      fell('haemoglobin', { by: 20, days: 35 }),
-      given(fell('haemoglobin', { by: 25, days: 200 }), ANAEMIA, takes(...BLEEDING_MEDICINES)),
-    ),
-    when: [not(maternal, improved('haemoglobin'), agedUnder(1), takes('chemotherapy'))],
-    explains: [LOW_RED_CELLS, ironShortage, aboveRange('urea', 'bunCreatinineRatio', ...YOUNG_RED_CELLS)],
-    urgency: 'days',
-    lead: 'Your haemoglobin has fallen to {value}, from {was}. A fall this fast is seen with bleeding, which can be hidden in the stomach or bowel.',
-    notes: [
-      note(
-        any(under('haemoglobin', 100), all(ANAEMIA, takes(...BLEEDING_MEDICINES))),
-        'It has already led to anaemia.',
-        'today',
-      ),
-      note(
-        all(high('urea'), not(high('creatinine'))),
-        'Your urea is raised, as it is when blood is digested.',
-        'today',
-      ),
-      note(lowIronStores, 'Your iron stores are low too.'),
-    ],
-    suspects: BLEEDING_MEDICINES,
-    next: 'You are examined, the count is repeated and the source is looked for.',
-    ask: ['Could I be losing blood?'],
-    warning: WARNINGS.anaemia,
-  },
-  {
-    id: 'sickle-baseline',
-    title: 'Anaemia with sickle cell disease',
-    on: ANAEMIA,
-    when: [has('sickle cell disease')],
-    explains: [
-      LOW_RED_CELLS,
-      outside(...YOUNG_RED_CELLS, ...BILIRUBINS, ...CELL_SIZE, 'ldh', 'haptoglobin', 'haemoglobinS'),
-    ],
-    settlesAs: 'routine',
-    lead: 'Your haemoglobin is low, as is expected with sickle cell disease. What matters is how it compares with your own usual level.',
-    notes: [
-      note(low(...YOUNG_RED_CELLS), 'Your marrow is making few new cells, so it could fall fast.', 'today'),
-    ],
-    next: 'Your sickle cell team follows it over time.',
-    ask: ['What is my usual level?'],
-    warning: WARNINGS.anaemia,
-    source: 'bsh',
-  },
   {
     id: 'coeliac',
     title: 'A reaction to gluten',
@@ -210,7 +108,7 @@ export const ANAEMIAS: readonly Pattern[] = [
   {
     id: 'vitamin-anaemia',
     title: 'Anaemia with a low B vitamin',
-    on: low('vitaminB12', 'folate', 'redCellFolate'),
+    on: low('vitaminB12', 'activeB12', 'folate', 'redCellFolate'),
     when: [ANAEMIA],
     explains: [
       LOW_RED_CELLS,
@@ -221,7 +119,7 @@ export const ANAEMIAS: readonly Pattern[] = [
     lead: 'Your haemoglobin and your {names} are low. This pattern is seen in anaemia from a deficiency of these vitamins, in which red cells grow large.',
     notes: [
       note(
-        low('vitaminB12'),
+        low('vitaminB12', 'activeB12'),
         'A lack of B12 can also harm the nerves, so mention any tingling, numbness or poor balance. A common cause is that the gut can’t absorb it, as in pernicious anaemia.',
       ),
     ],
@@ -264,7 +162,10 @@ export const ANAEMIAS: readonly Pattern[] = [
     id: 'kidney-anaemia',
     title: 'Anaemia with slow kidneys',
     on: ANAEMIA,
-    when: [any(under('egfr', 45), has('dialysis', 'advanced kidney disease')), not(low('mcv'), high('mcv'))],
+    when: [
+      any(under('egfr', 45), has('dialysis', 'advanced kidney disease')),
+      not(low('mcv'), high('mcv'), AIMED_FOR_ON_DIALYSIS),
+    ],
     explains: [LOW_RED_CELLS, belowRange('iron', 'transferrinSaturation')],
     lead: 'Your haemoglobin is low. Anaemia is common when the kidneys are slow, because they make less of the hormone that calls for red cells.',
     next: 'Iron, B12 and folate are checked first. Iron or that hormone may then be offered.',
@@ -304,6 +205,7 @@ export const ANAEMIAS: readonly Pattern[] = [
     id: 'anaemia',
     title: 'Low haemoglobin',
     on: ANAEMIA,
+    when: [not(AIMED_FOR_ON_DIALYSIS)],
     explains: [LOW_RED_CELLS, outside(...CELL_SIZE)],
     lead: 'Your haemoglobin is low, which is called anaemia. It can leave you tired or short of breath.',
     notes: [

@@ -19,7 +19,7 @@ import {
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { CALCIUMS, highCalcium, lowCalcium } from './shared';
+import { CALCIUMS, CORRECTED_CALCIUM, highCalcium, lowCalcium } from './shared';
 
 const HIGH_CALCIUM_ROWS = [aboveRange(...CALCIUMS), measured('pth')];
 const CALCIUM_RAISING = ['thiazide', 'lithium', 'calcium', 'vitaminD'] as const;
@@ -67,6 +67,7 @@ export const BONE: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your calcium is high (hypercalcaemia), and the cause needs to be found without delay.',
     notes: [
+      CORRECTED_CALCIUM,
       note(
         measured('pth'),
         'Your parathyroid hormone is low, so those glands are not the cause. Doctors then look for too much vitamin D, sarcoidosis and some cancers.',
@@ -90,12 +91,7 @@ export const BONE: readonly Pattern[] = [
     on: highCalcium,
     explains: HIGH_CALCIUM_ROWS,
     lead: 'Your calcium is high (hypercalcaemia). It can cause thirst, constipation and low mood. Most often, a parathyroid gland in the neck is the cause.',
-    notes: [
-      note(
-        all(normal('calcium'), high('adjustedCalcium')),
-        'A low albumin hides this in the printed result. Corrected for albumin, it is {adjustedCalcium}.',
-      ),
-    ],
+    notes: [CORRECTED_CALCIUM],
     suspects: CALCIUM_RAISING,
     next: 'It is checked again, with tests of PTH and vitamin D.',
     ask: ['Could a medicine or supplement be the cause?'],

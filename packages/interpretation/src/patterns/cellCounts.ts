@@ -133,10 +133,10 @@ export const CELL_COUNTS: readonly Pattern[] = [
     notes: [
       note(
         any(lasting(80, 'platelets'), atLeast('platelets', 700)),
-        'A count that stays high can come from the bone marrow (essential thrombocythaemia), or from an illness that has not yet shown itself.',
+        'A count that stays high can come from the bone marrow (essential thrombocythaemia), or from an illness that has not yet shown itself. It can make clots more likely.',
       ),
     ],
-    next: 'The count is repeated with ferritin and CRP. If it stays high, more tests follow.',
+    next: 'The count is repeated with ferritin and CRP. If it stays high, a blood specialist is asked.',
     ask: ['What if it stays high?'],
     retestWeeks: 6,
     source: 'bsh',
@@ -199,7 +199,11 @@ export const CELL_COUNTS: readonly Pattern[] = [
     id: 'red-cell-indices',
     title: 'Small shifts in red cell measures',
     on: outside('mch', 'mchc', 'rdw', 'rdwSd', 'redCells', 'haematocrit'),
-    when: [normal('haemoglobin'), normal('mcv'), not(atLeast('rdw', 17), atLeast('mchc', 370))],
+    when: [
+      normal('haemoglobin'),
+      normal('mcv'),
+      not(all(atLeast('rdw', 17), not(improved('haemoglobin'))), atLeast('mchc', 370)),
+    ],
     settlesAs: 'none',
     lead: 'Your haemoglobin and red cell size are in range. Beside those, a small shift in the other red cell measures rarely means anything.',
     next: 'They are checked again with your next blood count.',

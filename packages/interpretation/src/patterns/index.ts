@@ -1,16 +1,20 @@
 import type { Pattern } from '../rules';
 import { ACIDS } from './acidBalance';
 import { ANAEMIAS } from './anaemia';
+import { BLOOD_LOSS } from './bloodLoss';
 import { BONE } from './bone';
 import { CELL_COUNTS } from './cellCounts';
 import { CHILDHOOD } from './childhood';
 import { CLOTTING_PATTERNS } from './clotting';
+import { DIABETES } from './diabetes';
 import { FOLLOW_UP } from './followUp';
 import { HEART_AND_MUSCLE } from './heartAndMuscle';
+import { HIGH_COUNTS } from './highCounts';
 import { HORMONES } from './hormones';
 import { INFECTIONS } from './infections';
 import { INFLAMMATION } from './inflammation';
 import { KIDNEYS } from './kidneys';
+import { KIDNEYS_OVER_TIME } from './kidneysOverTime';
 import { LIPIDS } from './lipids';
 import { LIVER_PATTERNS } from './liver';
 import { LIVER_INJURY } from './liverInjury';
@@ -18,34 +22,44 @@ import { MARROW } from './marrow';
 import { MEDICINE_LEVELS } from './medicineLevels';
 import { MEDICINE_SAFETY } from './medicineSafety';
 import { NUTRIENTS } from './nutrients';
+import { POTASSIUM } from './potassium';
 import { PREGNANCY_CARE } from './pregnancyCare';
+import { PREGNANCY_CHANGES } from './pregnancyChanges';
 import { PREGNANCY_DANGERS } from './pregnancyDangers';
-import { SALTS } from './salts';
-import { BLOOD_SUGAR } from './sugar';
+import { SODIUM } from './sodium';
+import { SUGAR_SCREENING } from './sugarScreening';
 import { THYROID } from './thyroid';
+import { THYROID_TREATMENT } from './thyroidTreatment';
 import { MILD_KIDNEY_AND_URINE } from './urine';
 
 /** In the order in which they take rows: what explains other results stands before them. */
 export const SUBJECTS: Readonly<Record<string, readonly Pattern[]>> = {
   'Pregnancy: dangers': PREGNANCY_DANGERS,
   'Pregnancy: usual care': PREGNANCY_CARE,
+  'Pregnancy: expected changes': PREGNANCY_CHANGES,
   Childhood: CHILDHOOD,
   'Medicine levels': MEDICINE_LEVELS,
   'Medicine safety': MEDICINE_SAFETY,
   Clotting: CLOTTING_PATTERNS,
   'Bone marrow': MARROW,
+  'High blood counts': HIGH_COUNTS,
   'Acid balance': ACIDS,
   'Heart, muscle and pancreas': HEART_AND_MUSCLE,
   Infections: INFECTIONS,
   'Liver injury': LIVER_INJURY,
+  'Bleeding and haemolysis': BLOOD_LOSS,
   Anaemia: ANAEMIAS,
+  'Thyroid treatment': THYROID_TREATMENT,
   Thyroid: THYROID,
   Kidneys: KIDNEYS,
-  Salts: SALTS,
+  'Kidneys over time': KIDNEYS_OVER_TIME,
+  'Sodium and refeeding': SODIUM,
+  'Potassium and magnesium': POTASSIUM,
   'Mild kidney findings and urine': MILD_KIDNEY_AND_URINE,
   'Iron and vitamins': NUTRIENTS,
   Bone: BONE,
-  'Blood sugar': BLOOD_SUGAR,
+  Diabetes: DIABETES,
+  'Blood sugar without known diabetes': SUGAR_SCREENING,
   Liver: LIVER_PATTERNS,
   Lipids: LIPIDS,
   'Hormones and prostate': HORMONES,

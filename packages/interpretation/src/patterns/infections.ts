@@ -144,6 +144,18 @@ export const INFECTIONS: readonly Pattern[] = [
     source: 'cdc',
   },
   {
+    id: 'tuberculosis-weak-defences',
+    title: 'A positive TB test during immune treatment',
+    on: positive('tuberculosis'),
+    when: [takes('biologic', 'immuneSuppressant', 'transplant', 'steroid', 'methotrexate')],
+    urgency: 'days',
+    lead: 'Your TB test is positive. Most often this is latent TB, which sleeps. But {medicine} can let it wake, so the team that prescribes it needs to know.',
+    next: 'A chest X-ray is done, and TB is often treated first.',
+    ask: ['Is my next dose safe to take?'],
+    warning: 'Get care the same day if you have a fever or cough up blood.',
+    source: 'cdc',
+  },
+  {
     id: 'syphilis',
     title: 'Signs of syphilis',
     on: positive('rpr', 'vdrl'),
@@ -159,7 +171,7 @@ export const INFECTIONS: readonly Pattern[] = [
     id: 'glandular-fever',
     title: 'Signs of glandular fever',
     on: any(
-      positive('monospot'),
+      positive('monospot', 'ebvIgm'),
       given(
         high('reactiveLymphocytes', 'reactiveLymphocytesPercent', 'lymphocytes'),
         high('alt', 'ast'),

@@ -8,6 +8,7 @@ import {
   atLeast,
   belowRange,
   between,
+  fell,
   given,
   has,
   high,
@@ -17,6 +18,7 @@ import {
   not,
   note,
   positive,
+  rose,
   takes,
   under,
   WARNINGS,
@@ -43,8 +45,25 @@ const WEAK_DEFENCES = any(
   agedUnder(0.25),
   maternal,
 );
+const SETTLING = given(
+  fell('crp', { percent: 50, days: 30 }),
+  aboveRange('crp'),
+  not(feverish, high('procalcitonin'), rose('crp', { percent: 20, days: 30 })),
+);
 
 export const INFLAMMATION: readonly Pattern[] = [
+  {
+    id: 'inflammation-settling',
+    title: 'Inflammation is settling',
+    on: SETTLING,
+    explains: INFECTION_ROWS,
+    settlesAs: 'routine',
+    lead: 'Your CRP has fallen to {value}, from {was}. That fits an illness that is getting better.',
+    notes: [note(atLeast('crp', 100), 'It is still very high.', 'days')],
+    next: 'It is followed until you are well.',
+    ask: ['Does it need another check?'],
+    warning: 'Get care the same day if you have a fever or feel very unwell.',
+  },
   {
     id: 'serious-infection',
     title: 'Signs of a serious infection',
@@ -56,6 +75,7 @@ export const INFLAMMATION: readonly Pattern[] = [
         any(atLeast('whiteCells', 15), all(WEAK_DEFENCES, any(feverish, high('whiteCells')))),
       ),
     ),
+    when: [not(SETTLING)],
     explains: INFECTION_ROWS,
     urgency: 'today',
     lead: 'Your results are those of strong inflammation. This is most often seen with an infection by bacteria, which can turn into sepsis.',

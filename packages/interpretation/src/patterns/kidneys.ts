@@ -1,25 +1,21 @@
 import {
   aboveRange,
   ACUTE_KIDNEY_INJURY,
+  agedUnder,
   all,
   any,
   atLeast,
   atMost,
   belowRange,
-  between,
   child,
   CREATININE_RISING,
   critical,
-  drifting,
-  fell,
   given,
   has,
   high,
   highHomePressure,
   improved,
   KNOWN_HIGH_CREATININE,
-  lasting,
-  maternal,
   normal,
   not,
   note,
@@ -29,29 +25,43 @@ import {
   stable,
   takes,
   testedWithin,
+  timesLimit,
   under,
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { CHOLESTEROL, KIDNEY, KIDNEY_MEDICINES, URINE_BLOOD, URINE_PROTEIN } from './shared';
+import {
+  CHOLESTEROL,
+  feverish,
+  KIDNEY,
+  KIDNEY_MEDICINES,
+  RED_CELLS,
+  URINE_BLOOD,
+  URINE_PROTEIN,
+} from './shared';
 
-const KIDNEY_ROWS = outside(...KIDNEY);
-const FOLLOWS_KIDNEYS = [KIDNEY_ROWS, aboveRange('phosphate', 'uricAcid')];
-const LEAK = high('albuminCreatinineRatio', 'proteinCreatinineRatio');
-const LONG_KNOWN = any(has('kidney disease'), lasting(90, 'egfr', 'creatinine'));
-const LEAK_NOTE = note(LEAK, 'Your urine has extra protein (albumin) in it too, which adds to the risk.');
-const PRESSURE_NOTE = note(
+export const KIDNEY_ROWS = outside(...KIDNEY);
+export const FOLLOWS_KIDNEYS = [KIDNEY_ROWS, aboveRange('phosphate', 'uricAcid')];
+const ACUTELY_ILL = any(
+  has('sickness or diarrhoea'),
+  feverish,
+  atLeast('crp', 50),
+  atLeast('urea', 20),
+  atLeast('potassium', 5.5),
+  atLeast('glucose', 20),
+  agedUnder(45),
+);
+const FLUID_NOTE = note(
+  has('sickness or diarrhoea'),
+  'Dehydration from sickness or diarrhoea is a common cause.',
+);
+export const PRESSURE_NOTE = note(
   highHomePressure,
   'Your blood pressure at home has been high, which strains the kidneys.',
 );
-const METFORMIN_NOTE = note(
+export const METFORMIN_NOTE = note(
   all(takes('metformin'), under('egfr', 30)),
   'With an eGFR under 30, your medicine {medicine} can build up and needs a review.',
-  'days',
-);
-const SPECIALIST_NOTE = note(
-  all(under('egfr', 30), not(stable('egfr', 'creatinine'), has('advanced kidney disease'))),
-  'At this stage, a kidney specialist is usually involved.',
   'days',
 );
 
@@ -66,7 +76,7 @@ export const KIDNEYS: readonly Pattern[] = [
     lead: 'Your creatinine has risen to {value}, from {was}. A sharp rise means a sudden fall in kidney function, as is seen in acute kidney injury.',
     notes: [
       note(normal('creatinine'), 'That holds even though the result is inside the printed range.'),
-      note(has('sickness or diarrhoea'), 'Losing fluid through sickness or diarrhoea is a common cause.'),
+      FLUID_NOTE,
       note(
         any(rose('creatinine', { percent: 200, days: 365 }), atLeast('potassium', 6)),
         'This degree of injury is treated in hospital.',
@@ -138,10 +148,16 @@ export const KIDNEYS: readonly Pattern[] = [
   {
     id: 'dialysis',
     title: 'Expected on dialysis',
-    on: KIDNEY_ROWS,
+    on: any(
+      KIDNEY_ROWS,
+      given(belowRange(...RED_CELLS), atLeast('haemoglobin', 100)),
+      given(aboveRange('potassium'), atMost('potassium', 5.5)),
+      given(aboveRange('phosphate'), atMost('phosphate', 1.8)),
+      given(aboveRange('pth'), not(timesLimit(9, 'pth'))),
+    ),
     when: [has('dialysis')],
     settlesAs: 'none',
-    lead: 'Your kidney results are far from the printed ranges, as is expected on dialysis.',
+    lead: 'Your results are outside the printed ranges. That is expected on dialysis.',
     next: 'Your dialysis team goes by its own targets.',
     ask: [],
   },
@@ -159,7 +175,11 @@ export const KIDNEYS: readonly Pattern[] = [
   {
     id: 'new-severe-kidney',
     title: 'Very slow kidney filtering',
-    on: any(under('egfr', 30), critical('creatinine')),
+    on: any(
+      under('egfr', 30),
+      critical('creatinine'),
+      given(high('creatinine'), any(atLeast('creatinine', 150), under('egfr', 45)), ACUTELY_ILL),
+    ),
     when: [
       not(
         KNOWN_HIGH_CREATININE,
@@ -169,100 +189,12 @@ export const KIDNEYS: readonly Pattern[] = [
     ],
     explains: FOLLOWS_KIDNEYS,
     urgency: 'today',
-    lead: 'Your kidneys are filtering very slowly, and no earlier result shows that this is your usual level. It is treated as acute kidney injury until that is known.',
-    notes: [METFORMIN_NOTE],
+    lead: 'Your kidneys are filtering very slowly. No earlier result shows that this is your usual level. It is treated as acute kidney injury until that is known.',
+    notes: [METFORMIN_NOTE, FLUID_NOTE],
     suspects: [...KIDNEY_MEDICINES, 'metformin'],
     next: 'The test is repeated, with a urine test, a review of your medicines and often a scan.',
     ask: ['Is this new?'],
     warning: WARNINGS.kidney,
-    source: 'kdigoCkd',
-  },
-  {
-    id: 'creatinine-after-medicine',
-    title: 'A small, expected rise in creatinine',
-    on: rose('creatinine', { percent: 10, days: 90 }),
-    when: [
-      takes('reninBlocker', 'sglt2Inhibitor'),
-      KIDNEY_ROWS,
-      not(
-        rose('creatinine', { percent: 30, days: 90 }),
-        has('a transplant'),
-        under('egfr', 30),
-        takes('nsaid'),
-      ),
-    ],
-    explains: [KIDNEY_ROWS],
-    settlesAs: 'routine',
-    lead: 'Your creatinine has risen a little, from {was}. A rise of under 30% is expected when {medicine} is new or has been raised, and it mostly levels off.',
-    next: 'The test is repeated to see that it has.',
-    ask: ['When should it be checked again?'],
-    retestWeeks: 2,
-    source: 'kdigoCkd',
-  },
-  {
-    id: 'kidneys-worse',
-    title: 'Kidney function has dropped',
-    on: any(
-      rose('creatinine', { percent: 30, days: 200 }),
-      given(fell('egfr', { percent: 25, days: 400 }), under('egfr', 60)),
-      given(rose('creatinine', { percent: 20, days: 200 }), has('a transplant')),
-    ),
-    when: [not(child, maternal)],
-    explains: [...FOLLOWS_KIDNEYS, aboveRange(...URINE_PROTEIN)],
-    urgency: 'days',
-    lead: 'Your {name} has moved to {value}, from {was}. Your kidney function has fallen by more than it varies from day to day.',
-    notes: [
-      note(has('a transplant'), 'After a transplant, your team needs to rule out rejection.', 'today'),
-      LEAK_NOTE,
-      SPECIALIST_NOTE,
-      METFORMIN_NOTE,
-    ],
-    suspects: KIDNEY_MEDICINES,
-    next: 'The test is repeated, with a urine test and a review of your medicines. A kidney specialist is asked if the fall lasts.',
-    ask: ['Could a medicine be the cause?'],
-    warning: WARNINGS.kidney,
-    retestWeeks: 2,
-    source: 'kdigoCkd',
-  },
-  {
-    id: 'kidney-decline',
-    title: 'A steady fall in kidney function',
-    on: any(drifting('falling', 'egfr'), drifting('rising', 'creatinine')),
-    when: [not(child, maternal, atLeast('egfr', 90))],
-    explains: [KIDNEY_ROWS, aboveRange(...URINE_PROTEIN)],
-    urgency: 'routine',
-    lead: 'Your {name} has moved step by step to {value}, from {was}. That is a steady fall in kidney function, which no single result shows. It is worth finding the reason while there is time to slow it.',
-    notes: [LEAK_NOTE, PRESSURE_NOTE, SPECIALIST_NOTE, METFORMIN_NOTE],
-    suspects: ['nsaid', 'lithium', 'kidneyStraining', 'transplant'],
-    next: 'Urine albumin (ACR), blood pressure and blood sugar are checked, and your medicines are reviewed. A fast decline leads to a kidney specialist.',
-    ask: ['Why is it falling?', 'What would slow it?'],
-    retestWeeks: 12,
-    source: 'kdigoCkd',
-  },
-  {
-    id: 'chronic-kidney-disease',
-    title: 'Long-term slow kidney filtering',
-    on: given(any(under('egfr', 60), KIDNEY_ROWS), any(under('egfr', 60), high('creatinine'))),
-    when: [LONG_KNOWN, not(atLeast('egfr', 60))],
-    explains: [aboveRange(...URINE_PROTEIN, 'uricAcid')],
-    settlesAs: 'routine',
-    lead: 'Your kidneys have been filtering slowly for some time, as is seen in chronic kidney disease (CKD).',
-    notes: [
-      note(between('egfr', 30, 60), 'Your eGFR is in stage 3 of 5.'),
-      note(between('egfr', 15, 30), 'Your eGFR is in stage 4 of 5.'),
-      note(under('egfr', 15), 'Your eGFR is in stage 5, the most advanced.', 'days'),
-      SPECIALIST_NOTE,
-      METFORMIN_NOTE,
-      LEAK_NOTE,
-      PRESSURE_NOTE,
-      note(takes('nsaid'), '{Medicine} can strain the kidneys further.'),
-      note(
-        all(takes('metformin'), under('egfr', 45)),
-        'The dose of {medicine} is usually reviewed at this level.',
-      ),
-    ],
-    next: 'Kidney tests, urine albumin and blood pressure are checked at regular times.',
-    ask: ['Do my medicines suit my kidneys?', 'What blood pressure should I aim for?'],
     source: 'kdigoCkd',
   },
 ];

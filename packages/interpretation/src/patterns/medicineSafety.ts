@@ -13,15 +13,26 @@ import {
   missing,
   not,
   note,
+  outside,
   over,
   positive,
   takes,
   timesLimit,
+  twoOf,
   under,
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { feverish, MARROW_MEDICINES, RED_CELLS, THYROID_HORMONES, WHITE_CELLS } from './shared';
+import {
+  CALCIUMS,
+  feverish,
+  KIDNEY,
+  lowCalcium,
+  MARROW_MEDICINES,
+  RED_CELLS,
+  THYROID_HORMONES,
+  WHITE_CELLS,
+} from './shared';
 
 const DMARDS = ['methotrexate', 'immuneSuppressant'] as const;
 
@@ -122,6 +133,23 @@ export const MEDICINE_SAFETY: readonly Pattern[] = [
     warning: WARNINGS.jaundice,
     retestWeeks: 2,
     source: 'dmards',
+  },
+  {
+    id: 'tumour-lysis',
+    title: 'Signs that cancer cells are breaking down fast',
+    on: twoOf(atLeast('uricAcid', 476), high('potassium'), high('phosphate'), lowCalcium),
+    when: [
+      any(has('chemotherapy'), takes('chemotherapy'), atLeast('whiteCells', 50)),
+      high('uricAcid', 'phosphate'),
+      not(has('dialysis')),
+    ],
+    explains: [outside(...KIDNEY, ...CALCIUMS, 'ldh')],
+    urgency: 'emergency',
+    lead: 'Your blood salts have shifted as they do when cancer cells break down fast (tumour lysis syndrome). That can harm the kidneys and the heart.',
+    next: 'It is treated in hospital, with fluids by drip.',
+    ask: ['Has my cancer team been told?'],
+    warning: WARNINGS.heartbeat,
+    source: 'bsh',
   },
   {
     id: 'heparin-platelets',

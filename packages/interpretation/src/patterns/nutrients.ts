@@ -102,7 +102,7 @@ export const NUTRIENTS: readonly Pattern[] = [
   {
     id: 'low-b12',
     title: 'Low vitamin B12',
-    on: any(low('vitaminB12'), given(high('methylmalonicAcid'), not(slowKidneys))),
+    on: any(low('vitaminB12', 'activeB12'), given(high('methylmalonicAcid'), not(slowKidneys))),
     explains: [aboveRange(...CELL_SIZE, 'homocysteine', 'methylmalonicAcid')],
     lead: 'Your results are those seen in vitamin B12 deficiency. It is easy to treat, but can harm the nerves if left, so mention any tingling or numbness.',
     notes: [

@@ -15,6 +15,7 @@ import {
   missing,
   normal,
   not,
+  note,
   results,
   saidFasted,
   under,
@@ -134,4 +135,8 @@ export const lowCalcium = any(
   low('ionisedCalcium'),
   given(low('adjustedCalcium'), not(normal('ionisedCalcium'))),
   given(low('calcium'), ONLY_TOTAL_CALCIUM),
+);
+export const CORRECTED_CALCIUM = note(
+  all(belowRange('albumin'), high('adjustedCalcium')),
+  'A low albumin hides part of it. Corrected for that, it is {adjustedCalcium}.',
 );

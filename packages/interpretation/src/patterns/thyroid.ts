@@ -5,7 +5,6 @@ import {
   any,
   atLeast,
   belowRange,
-  belowTarget,
   has,
   high,
   low,
@@ -13,7 +12,6 @@ import {
   normal,
   not,
   note,
-  outside,
   positive,
   pregnant,
   takes,
@@ -22,11 +20,9 @@ import {
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { CHOLESTEROL, PROLACTIN, THYROID_ANTIBODIES, THYROID_HORMONES } from './shared';
+import { ANTIBODIES, HORMONE_ROWS } from './thyroidTreatment';
+import { CHOLESTEROL, PROLACTIN, THYROID_HORMONES } from './shared';
 
-const TREATED = any(takes('levothyroxine'), has('an underactive thyroid'));
-const HORMONE_ROWS = outside(...THYROID_HORMONES);
-const ANTIBODIES = positive(...THYROID_ANTIBODIES);
 const HASHIMOTO = note(
   ANTIBODIES,
   'Your thyroid antibodies are raised, which points to the immune system as the cause (Hashimoto’s).',
@@ -34,97 +30,6 @@ const HASHIMOTO = note(
 const THYROID_MEDICINES = ['lithium', 'amiodarone', 'checkpointInhibitor'] as const;
 
 export const THYROID: readonly Pattern[] = [
-  {
-    id: 'tsh-kept-low',
-    title: 'A TSH that is kept low on purpose',
-    on: belowRange('tsh'),
-    when: [
-      any(has('thyroid cancer'), all(has('a pituitary condition'), takes('levothyroxine'))),
-      not(timesLimit(1.25, 'freeT4'), low('freeT4'), belowTarget('tsh')),
-    ],
-    explains: [HORMONE_ROWS],
-    settlesAs: 'none',
-    lead: 'Your TSH is low, as is expected with your treatment.',
-    notes: [
-      note(
-        has('thyroid cancer'),
-        'After thyroid cancer, it is often suppressed on purpose. Your specialist sets the target.',
-      ),
-      note(has('a pituitary condition'), 'With a pituitary condition, free T4 is the result to go by.'),
-    ],
-    next: 'Your usual checks go on as planned.',
-    ask: ['What is my own target?'],
-    source: 'ata',
-  },
-  {
-    id: 'thyroid-undertreated',
-    title: 'Thyroid treatment is falling short',
-    on: high('tsh'),
-    when: [TREATED],
-    explains: [HORMONE_ROWS, ANTIBODIES],
-    lead: 'Your TSH is high, which means that your body is getting too little thyroid hormone. On levothyroxine, the dose may be too low, or tablets may be missed or poorly absorbed.',
-    notes: [
-      note(
-        takes('iron', 'calcium', 'acidBlocker', 'magnesium'),
-        '{Medicine} can keep it from being absorbed.',
-      ),
-    ],
-    next: 'How and when you take it is reviewed, and TSH is repeated six to eight weeks after any change.',
-    ask: ['Is my dose right?', 'When in the day should I take it?'],
-    retestWeeks: 8,
-    source: 'niceThyroid',
-  },
-  {
-    id: 'thyroid-overtreated',
-    title: 'Thyroid treatment may be too strong',
-    on: low('tsh'),
-    when: [takes('levothyroxine'), not(low('freeT4'))],
-    explains: [HORMONE_ROWS],
-    settlesAs: 'routine',
-    lead: 'Your TSH is low, which suggests that your dose of {medicine} is more than you need. Over time, too much can upset the heartbeat and thin the bones.',
-    notes: [
-      note(
-        any(high('freeT4', 'freeT3'), has('an irregular heartbeat')),
-        'Your results are far enough out to strain the heart.',
-        'days',
-      ),
-    ],
-    next: 'The dose is reviewed, and TSH is repeated six to eight weeks after any change.',
-    ask: ['Is my dose right?'],
-    warning: WARNINGS.thyroid,
-    retestWeeks: 8,
-    source: 'niceThyroid',
-  },
-  {
-    id: 'thyroid-well-treated',
-    title: 'Thyroid treatment on target',
-    on: normal('tsh'),
-    when: [takes('levothyroxine'), not(has('thyroid cancer', 'a pituitary condition'))],
-    explains: [aboveRange('freeT4'), ANTIBODIES],
-    settlesAs: 'none',
-    lead: 'Your TSH is on target, which suggests that your dose of {medicine} suits you.',
-    notes: [note(aboveRange('freeT4'), 'Free T4 often runs a little high for some hours after a tablet.')],
-    next: 'TSH is checked about once a year.',
-    ask: [],
-    source: 'niceThyroid',
-  },
-  {
-    id: 'antithyroid-treatment',
-    title: 'Thyroid results during treatment',
-    on: outside('tsh', ...THYROID_HORMONES),
-    when: [takes('antithyroid')],
-    settlesAs: 'routine',
-    lead: 'Your thyroid results are not yet in range on {medicine}. TSH can lag for months, so free T4 is the better guide.',
-    notes: [
-      note(high('freeT4', 'freeT3'), 'Your thyroid is still overactive.', 'days'),
-      note(any(low('freeT4'), high('tsh')), 'Your thyroid has slowed too far.', 'days'),
-    ],
-    next: 'Your specialist reviews the dose, and the tests are repeated.',
-    ask: ['Is my dose right?'],
-    warning: WARNINGS.fever,
-    retestWeeks: 6,
-    source: 'niceThyroid',
-  },
   {
     id: 'hypothyroidism',
     title: 'Signs of an underactive thyroid',
@@ -152,7 +57,7 @@ export const THYROID: readonly Pattern[] = [
     on: high('tsh'),
     when: [not(high('freeT4'))],
     explains: [ANTIBODIES],
-    lead: 'Your TSH is raised, as is seen with a mildly underactive thyroid.',
+    lead: 'Your TSH is raised, as is seen with an underactive thyroid.',
     notes: [
       note(
         normal('freeT4'),
@@ -208,6 +113,19 @@ export const THYROID: readonly Pattern[] = [
     ],
     next: 'It is repeated with the other pituitary hormones. Cortisol is checked before any thyroid treatment.',
     ask: ['Should my pituitary be checked?'],
+    source: 'niceThyroid',
+  },
+  {
+    id: 'thyroid-in-illness',
+    title: 'Thyroid results during an illness',
+    on: belowRange('freeT3', 'totalT3'),
+    when: [not(high('tsh', 'freeT4'), under('tsh', 0.05))],
+    explains: [belowRange('tsh')],
+    settlesAs: 'routine',
+    lead: 'Your T3 is low. The body turns it down during illness or strict dieting, and TSH can dip too. The thyroid itself is mostly healthy.',
+    next: 'The tests are repeated once you have been well for some weeks.',
+    ask: ['When should they be repeated?'],
+    retestWeeks: 8,
     source: 'niceThyroid',
   },
   {

@@ -13,6 +13,7 @@ import {
   has,
   high,
   highHomePressure,
+  lasting,
   low,
   missing,
   normal,
@@ -90,13 +91,7 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
     when: [normal('creatinine')],
     explains: [aboveRange('albumin', 'urineDensity')],
     lead: 'Your urea is raised while your creatinine is in range. Mild dehydration or a lot of protein in food is the usual reason.',
-    notes: [
-      note(
-        all(low('haemoglobin'), atLeast('urea', 12)),
-        'With a low haemoglobin, it can also come from bleeding in the stomach.',
-        'today',
-      ),
-    ],
+
     suspects: DIURETICS,
     next: 'It mostly settles once you have had enough to drink.',
     ask: ['Does it need a repeat test?'],
@@ -139,8 +134,12 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
     title: 'Protein in the urine',
     on: high('albuminCreatinineRatio', 'proteinCreatinineRatio', 'urineProteinDaily'),
     explains: [aboveRange(...URINE_PROTEIN)],
-    lead: 'Your kidneys are letting some protein (albumin) into the urine. Exercise or a fever can do this for a day or two. When it lasts, it is an early sign of kidney damage, which treatment can slow.',
+    lead: 'Your kidneys are letting some protein (albumin) into the urine. When that lasts, it is a sign of kidney damage, which treatment can slow.',
     notes: [
+      note(
+        all(under('albuminCreatinineRatio', 30), not(lasting(60, 'albuminCreatinineRatio'))),
+        'The leak is small and early. Exercise or a fever can also cause it for a day or two.',
+      ),
       note(has('diabetes'), 'Diabetes is a common cause.'),
       note(any(has('high blood pressure'), highHomePressure), 'High blood pressure can add to it.'),
     ],

@@ -30,7 +30,8 @@ const CONDITIONS = {
   'fatty liver': /fatty liver|steato|\b(?:nafld|masld|nash|mash)\b/,
   'Gilbert’s syndrome': /gilbert/,
   'hepatitis B': /\bhep(?:atitis)? ?b\b|\bhbv\b/,
-  'heavy drinking': /alcohol|heavy drink|drinks? (?:a lot|heavily|daily|too much)/,
+  'heavy drinking':
+    /alcoholi|alcohol[ -](?:use|misuse|abuse|depend|excess|problem|related)|(?:excess|much|of) alcohol|heavy (?:drink|alcohol)|\b[3-9]\d units|drinks? (?:a lot|heavily|daily|too much)/,
   'an underactive thyroid': /hypothyr|under[ -]?active thyroid|(?:low|slow) thyroid|hashimoto|thyroidectomy/,
   'thyroid cancer': /thyroid (?:cancer|carcinoma)/,
   'a pituitary condition': /pituitar|central hypothyr|prolactinoma/,
@@ -75,7 +76,7 @@ const CONDITIONS = {
 export type Condition = keyof typeof CONDITIONS | 'heart disease in the family';
 
 const DENIED =
-  /\b(?:no|not|never|without|denies|ruled out|(?:screening|test(?:ed|ing)?|check) for|risk of|worried about)\b.*/;
+  /\b(?:no|not|never|without|denies|ruled out|(?:screening|test(?:ed|ing)?|check) for|risk of|worried|if|whether|might|maybe|possible|suspect(?:ed)?|rule out)\b.*/;
 const RELATIVE = /\b(?:family|fhx?|mother|father|mum|mom|dad|sister|brother|parent|aunt|uncle|grand\w+)s?\b/;
 const FAMILY_HEART = /heart|cholesterol|coronary|stroke|\bmi\b/;
 /** A comma before a stage or a type goes on with the same condition. */

@@ -37,9 +37,11 @@ function medicinesOn(
   { name, startDate, endDate, adherencePercent }: SharedMedicine,
 ): Medicine[] {
   if ((startDate ?? date) > date || daysBetween(endDate ?? date, date) > AFTER_EFFECT_DAYS) return [];
-  const [brand = ''] = /^\p{Lu}[\p{L}-]+/u.exec(name.trim()) ?? [];
+  const [brand = ''] = /^\p{Lu}[\p{L}\d-]+/u.exec(name.trim()) ?? [];
   return classesOf(name).map(({ ingredient, medicineClass }) => {
-    const isBrand = !ingredient.startsWith(brand.toLowerCase()) && ingredientsOf(brand).includes(ingredient);
+    const isBrand =
+      !ingredient.startsWith(brand.toLowerCase().replace(/\d.*/, '')) &&
+      ingredientsOf(brand).includes(ingredient);
     return {
       medicineClass,
       ingredient,

@@ -94,6 +94,8 @@ function againstRange(result: Result, band: Band): Result {
 
   const limits = band[side];
   const reached = urgencyReached(result, band, side);
+  if (reached === 'routine' && result.judgedBy === 'report' && isNear(result, side, band))
+    return { ...result, trivial: true };
   if (reached) return { ...result, urgency: reached };
   const urgency = limits ? 'routine' : usually;
   const isSlight = limits?.routine === undefined ? isNear(result, side, band) : !isFar(result, side);

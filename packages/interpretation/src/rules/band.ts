@@ -20,7 +20,7 @@ export interface Band {
   readonly usual?: readonly [low: number | null, high: number | null];
   readonly low?: SideLimits;
   readonly high?: SideLimits;
-  /** A value within this share of the range's limit is trivial. The default is a tenth of the range's width. */
+  /** A value within this share of the range's limit is trivial, and with 0 none is. The default is a tenth of the range's width. */
   readonly leeway?: number;
   /** Methods differ too much for one limit, so any result above the laboratory's own is critical. */
   readonly anyRise?: 'emergency' | 'today';

@@ -44,7 +44,9 @@ export interface Pattern {
   readonly next: string;
   /** Questions for the doctor. */
   readonly ask: readonly string[];
+  /** It would only alarm beside a mild finding, unless that is mild because the pattern settled it. */
   readonly warning?: string;
+  /** Offered only where the finding is mild. Otherwise the doctor sets the date. */
   readonly retestWeeks?: number;
   /** The maternity unit is the one to call. */
   readonly maternity?: true;

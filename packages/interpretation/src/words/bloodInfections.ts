@@ -1,4 +1,4 @@
-import { harmless, now, soon, type PanelWords } from '../meaning';
+import { harmless, now, routine, soon, type PanelWords } from '../meaning';
 
 export const BLOOD_INFECTIONS_WORDS = {
   hivLoad: {
@@ -55,6 +55,14 @@ export const BLOOD_INFECTIONS_WORDS = {
     positive: soon(
       'It can reflect a new infection, an old one or a false alarm. Antibiotics treat it well.',
       'A second test is used to confirm it.',
+    ),
+  },
+  ebvIgm: {
+    about: 'This early antibody looks for a recent infection with the virus behind glandular fever.',
+    negative: harmless('No sign of a recent infection was found.'),
+    positive: routine(
+      'It points to recent glandular fever, which mostly clears with rest.',
+      'Ask before you go back to contact sports.',
     ),
   },
 } satisfies PanelWords;

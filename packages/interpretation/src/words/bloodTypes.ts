@@ -72,4 +72,12 @@ export const BLOOD_TYPES_WORDS = {
       'The lab usually goes on to find which antibody it is.',
     ),
   },
+  sickleScreen: {
+    about: 'This looks for the form of haemoglobin that the sickle cell gene makes.',
+    negative: harmless('It was not found.'),
+    positive: routine(
+      'It is found in healthy carriers as well as in sickle cell disease.',
+      'A second test tells them apart. Ask what it means for your family.',
+    ),
+  },
 } satisfies PanelWords;

@@ -112,4 +112,9 @@ export const OTHER_WHITE_CELLS_WORDS = {
     negative: harmless('Finding none is the usual result.'),
     positive: today('Red cells can be torn by tiny clots in small blood vessels, or by a heart valve.'),
   },
+  blastCount: {
+    about: 'This counts the youngest blood cells, which belong in the marrow.',
+    low: harmless('None are expected in the blood.'),
+    high: today('They can appear with a marrow condition that needs quick care.'),
+  },
 } satisfies PanelWords;

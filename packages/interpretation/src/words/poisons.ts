@@ -1,4 +1,4 @@
-import { harmless, routine, soon, today, type PanelWords } from '../meaning';
+import { harmless, now, routine, soon, today, type PanelWords } from '../meaning';
 
 export const POISONS_WORDS = {
   paracetamol: {
@@ -38,5 +38,15 @@ export const POISONS_WORDS = {
       'Some medicines and chemicals raise it. Rarely, it runs in families.',
       'Get care at once if your lips look blue or you are short of breath.',
     ),
+  },
+  methanol: {
+    about: 'Methanol is a poisonous alcohol, found in some fuels and home-made spirits.',
+    low: harmless('Little or none was found.'),
+    high: now('The body turns it into an acid that can harm the eyes and brain.'),
+  },
+  ethyleneGlycol: {
+    about: 'Ethylene glycol is a poisonous liquid, found in antifreeze.',
+    low: harmless('Little or none was found.'),
+    high: now('The body turns it into an acid that can harm the kidneys and brain.'),
   },
 } satisfies PanelWords;

@@ -118,4 +118,12 @@ export const VITAMINS_WORDS = {
     ),
     high: harmless('This mostly reflects a recent supplement. Your body passes the extra in urine.'),
   },
+  activeB12: {
+    about: 'This is the part of your vitamin B12 that your cells can use.',
+    low: routine(
+      'A diet with few animal foods, or a gut that absorbs it poorly, can lower it.',
+      'Mention any tingling, numbness or memory trouble.',
+    ),
+    high: harmless('Supplements are the usual reason, and that is harmless.'),
+  },
 } satisfies PanelWords;

@@ -1,4 +1,4 @@
-import { type Biomarker, flagTone } from '@steadwell/domain/labs';
+import { type Biomarker, flagTone, numberLabel } from '@steadwell/domain/labs';
 import type { ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 
@@ -34,10 +34,10 @@ export function RangeBar({ row }: { readonly row: Biomarker }): ReactElement | n
       </View>
       <View style={styles.limits}>
         <Text variant="caption" tabular align="center" style={styles.lowLimit}>
-          {row.refLow}
+          {row.refLow !== null && numberLabel(row.refLow, row.printedDecimals?.refLow)}
         </Text>
         <Text variant="caption" tabular align="center" style={styles.highLimit}>
-          {row.refHigh}
+          {row.refHigh !== null && numberLabel(row.refHigh, row.printedDecimals?.refHigh)}
         </Text>
       </View>
     </View>

@@ -43,7 +43,7 @@ export const METHOD_WORDS = `
 /** Words that never tell one test from another: specimen, method and grammar. */
 export const FILLER_WORDS = `
   serum blood whole venous edta fluoride citrated heparin blut vollblut sang sanguin sangre sangue total
-  arterial capillary gas abg vbg swab vaginal cervical endocervical urethral throat naat naa trough predose
+  arterial capillary gas abg vbg swab vaginal cervical endocervical urethral throat naat naa trough predose titre titer
   specimen level levels lvl test assay result value count counts number estimation determination measurement measured screen
   screening quantitative quant qualitative qual qn ql abs absolute absolus absolues assoluti percent percentage
   rel relative auto automated manual diff differential dosage dosagem dosaggio taux numeration recuento contagem

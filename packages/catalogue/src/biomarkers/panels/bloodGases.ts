@@ -39,7 +39,7 @@ export const BLOOD_GASES = definePanel({
       code: '2713-6',
       loincName: 'Oxygen saturation Calculated from oxygen partial pressure in Blood',
       name: 'Oxygen saturation',
-      aliases: ['O2 saturation', 'O2 sat', 'sO2', 'SaO2'],
+      aliases: ['SpO2', 'O2 saturation', 'O2 sat', 'sO2', 'SaO2'],
       unit: '%',
       plausible: [5, 100],
     },

@@ -116,5 +116,14 @@ export const BLOOD_INFECTIONS = definePanel({
       unit: '',
       inWords: true,
     },
+    {
+      id: 'ebvIgm',
+      code: '30340-4',
+      loincName: 'Epstein Barr virus capsid IgM Ab [Presence] in Serum',
+      name: 'Epstein-Barr virus IgM',
+      aliases: ['EBV IgM', 'EBV VCA IgM', 'EBV capsid IgM', 'EBV VCA IgM antibodies'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -116,5 +116,14 @@ export const BLOOD_TYPES = definePanel({
       unit: '',
       inWords: true,
     },
+    {
+      id: 'sickleScreen',
+      code: '6864-3',
+      loincName: 'Hemoglobin S [Presence] in Blood by Solubility test',
+      name: 'Sickle cell screen',
+      aliases: ['Sickle screen', 'Sickle solubility', 'Sickling test'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -167,5 +167,15 @@ export const OTHER_WHITE_CELLS = definePanel({
       unit: '',
       inWords: true,
     },
+    {
+      id: 'blastCount',
+      code: '30376-8',
+      loincName: 'Blasts [#/volume] in Blood',
+      name: 'Blast count',
+      aliases: ['Blasts', 'Blast cells'],
+      unit: '10^9/L',
+      otherUnits: { '/µL': 0.001 },
+      plausible: [0, 1000],
+    },
   ],
 });

@@ -72,6 +72,7 @@ export const STOOL = definePanel({
       loincName: 'Clostridioides difficile toxin A+B [Presence] in Stool',
       name: 'C. difficile toxin',
       aliases: [
+        'C diff PCR',
         'C difficile',
         'Clostridium difficile',
         'Clostridioides difficile',

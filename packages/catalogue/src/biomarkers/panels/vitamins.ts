@@ -153,5 +153,14 @@ export const VITAMINS = definePanel({
       otherUnits: { 'mg/dL': 56.78, 'mg/L': 5.678 },
       plausible: [0, 500],
     },
+    {
+      id: 'activeB12',
+      code: '72160-5',
+      loincName: 'Holo-transcobalamin II [Moles/volume] in Serum',
+      name: 'Active vitamin B12',
+      aliases: ['Active B12', 'Holotranscobalamin', 'HoloTC'],
+      unit: 'pmol/L',
+      plausible: [1, 2000],
+    },
   ],
 });

@@ -4,12 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Disclosure, ListGroup, ListRow, Text } from '@/components';
 
-export function CalculatedValues({
-  values = [],
-}: {
-  readonly values?: readonly CalculatedValue[];
-}): ReactElement | null {
-  if (values.length === 0) return null;
+export function CalculatedValues({ values }: { readonly values: readonly CalculatedValue[] }): ReactElement {
   return (
     <Disclosure title="Calculated from your results" summary={formatList(values.map(({ name }) => name))}>
       <ListGroup>

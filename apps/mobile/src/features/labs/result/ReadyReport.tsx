@@ -2,7 +2,7 @@ import { DISCLAIMER, isSameDay, type LabResult, referenceOf } from '@steadwell/d
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Card, Column, Divider, Icon, ListScreen, Row, SectionLabel, Text } from '@/components';
+import { Banner, Card, Icon, ListScreen, Row, SectionLabel, Text } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
 import { ShareResultButton } from '@/features/reports';
@@ -24,9 +24,9 @@ interface ResultProps {
   readonly result: LabResult;
 }
 
-function Meaning({ result }: ResultProps): ReactElement {
-  const { summary = '', note, reviewerName, biomarkers = [] } = result;
-  const reviewDate = formatDate(toCalendarDate(result.reviewedAt ?? result.updatedAt));
+function Meaning({
+  result: { summary = '', note, reviewerName, biomarkers = [], urgency },
+}: ResultProps): ReactElement {
   return (
     <Card role="group" aria-label="Summary">
       <Text variant="overline" role="heading">
@@ -35,18 +35,20 @@ function Meaning({ result }: ResultProps): ReactElement {
       <Paragraphs text={summary} />
       <ReviewerNote note={note} reviewerName={reviewerName} />
       {/* "8 normal" would talk an urgent result down. */}
-      {!isSameDay(result.urgency) && <FlagCountBadges rows={biomarkers} />}
-      <Divider />
+      {!isSameDay(urgency) && <FlagCountBadges rows={biomarkers} />}
+    </Card>
+  );
+}
+
+function Origin({ result }: ResultProps): ReactElement {
+  const reviewDate = formatDate(toCalendarDate(result.reviewedAt ?? result.updatedAt));
+  return (
+    <Card>
       <Row align="flex-start">
         <Icon name="shield-checkmark-outline" size={18} />
-        <Column style={styles.besideIcon}>
-          <Text variant="caption" weight="bold">
-            {DISCLAIMER}
-          </Text>
-          <Text variant="caption" selectable>
-            {`Reviewed by ${reviewerName ?? 'a specialist'} on ${reviewDate}\nReference ${referenceOf(result.id)}`}
-          </Text>
-        </Column>
+        <Text variant="caption" selectable style={styles.besideIcon}>
+          {`Reviewed by ${result.reviewerName ?? 'a specialist'} on ${reviewDate}\nReference ${referenceOf(result.id)}`}
+        </Text>
       </Row>
       <OriginalFiles result={result} />
     </Card>
@@ -66,6 +68,7 @@ export function ReadyReport({ result, notices, conversation }: ReadyReportProps)
     loaded && result.findings?.some((finding) => !finding.change && !stillHolds(finding, trends));
 
   function renderItem(item: ReportItem): ReactElement {
+    if (item.kind === 'calculated') return <CalculatedValues values={item.values} />;
     if (item.kind === 'section') return <SectionLabel title={item.key} />;
     if (item.kind === 'finding')
       return <FindingHeader finding={item.finding} holds={stillHolds(item.finding, trends)} />;
@@ -101,6 +104,7 @@ export function ReadyReport({ result, notices, conversation }: ReadyReportProps)
           )}
           <Meaning result={result} />
           <NextSteps result={result} />
+          <Origin result={result} />
           {conversation}
         </>
       }
@@ -109,9 +113,16 @@ export function ReadyReport({ result, notices, conversation }: ReadyReportProps)
       keyExtractor={({ kind, key }) => `${kind}/${key}`}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
-      footer={<CalculatedValues values={result.calculated} />}
+      footer={
+        <Row justify="center" gap="xs">
+          <Icon name="information-circle-outline" size={16} />
+          <Text variant="caption" weight="semibold" style={styles.besideIcon}>
+            {DISCLAIMER}
+          </Text>
+        </Row>
+      }
     />
   );
 }
 
-const styles = StyleSheet.create({ besideIcon: { flexShrink: 1, gap: 0 } });
+const styles = StyleSheet.create({ besideIcon: { flexShrink: 1 } });

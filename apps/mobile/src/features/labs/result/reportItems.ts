@@ -1,5 +1,6 @@
 import {
   type Biomarker,
+  type CalculatedValue,
   type Finding,
   isOutOfRange,
   type LabResult,
@@ -14,6 +15,7 @@ const ROUNDING = 0.02;
 export type ReportItem =
   | { readonly kind: 'section'; readonly key: string }
   | { readonly kind: 'finding'; readonly key: string; readonly finding: Finding }
+  | { readonly kind: 'calculated'; readonly key: string; readonly values: readonly CalculatedValue[] }
   | { readonly kind: 'row'; readonly key: string; readonly row: Biomarker };
 
 function rowItems(rows: readonly Biomarker[]): ReportItem[] {
@@ -27,10 +29,7 @@ function section(title: string, rows: readonly Biomarker[]): ReportItem[] {
 }
 
 /** Each finding with its rows, then whatever else is out of range, and then the rest by panel, as printed. */
-export function reportItems({
-  biomarkers = [],
-  findings = [],
-}: Pick<LabResult, 'biomarkers' | 'findings'>): ReportItem[] {
+export function reportItems({ biomarkers = [], findings = [], calculated = [] }: LabResult): ReportItem[] {
   const explained = new Set(findings.flatMap(({ rows }) => rows));
   const rest = biomarkers.filter((_row, place) => !explained.has(place));
   const inRange = rest.filter((row) => !isOutOfRange(row));
@@ -40,6 +39,7 @@ export function reportItems({
       ...rowItems(finding.rows.flatMap((place) => biomarkers[place] ?? [])),
     ]),
     ...section('Out of range', rest.filter(isOutOfRange)),
+    ...(calculated.length > 0 ? [{ kind: 'calculated', key: '', values: calculated } as const] : []),
     ...panelsOf(inRange).flatMap((panel) =>
       section(
         panel,

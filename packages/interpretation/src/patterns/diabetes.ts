@@ -2,19 +2,14 @@ import {
   aboveRange,
   aboveTarget,
   agedFrom,
-  agedUnder,
   all,
   any,
   atLeast,
   given,
-  hadEaten,
   has,
-  high,
   low,
   lowHomeGlucose,
   measured,
-  missing,
-  normal,
   not,
   note,
   onTarget,
@@ -22,7 +17,6 @@ import {
   over,
   positive,
   pregnant,
-  saidFasted,
   takes,
   under,
   WARNINGS,
@@ -30,28 +24,18 @@ import {
 } from '../rules';
 import { fasted, ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
 
-const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');
-const DIABETIC = has('diabetes');
+export const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');
+export const DIABETIC = has('diabetes');
 const HYPO_MEDICINES = ['insulin', 'sulfonylurea'] as const;
-const DIABETIC_GLUCOSE = any(
-  given(atLeast('glucose', 7), fasted),
-  atLeast('glucose', 11.1),
-  atLeast('glucoseTwoHours', 11.1),
-  atLeast('glucoseAfterMeal', 11.1),
-);
-const UNSURE_HBA1C = note(
+export const UNSURE_HBA1C = note(
   all(
     measured('hba1c'),
     any(low('haemoglobin'), lowIronStores, has('sickle cell disease', 'thalassaemia', 'dialysis')),
   ),
   'A lack of iron or a red cell condition can make HbA1c read falsely high or low, so a glucose test is more reliable.',
 );
-const FASTED_NOTE = note(
-  all(saidFasted, aboveRange('glucose'), missing('hba1c')),
-  'You said that you had fasted, so a meal is unlikely to be the reason.',
-);
 
-export const BLOOD_SUGAR: readonly Pattern[] = [
+export const DIABETES: readonly Pattern[] = [
   {
     id: 'hyperosmolar',
     title: 'Extremely high blood sugar',
@@ -187,108 +171,5 @@ export const BLOOD_SUGAR: readonly Pattern[] = [
     ask: ['What is my plan for sick days?'],
     warning: WARNINGS.highSugar,
     source: 'jbds',
-  },
-  {
-    id: 'diabetes-range',
-    title: 'Blood sugar in the diabetes range',
-    on: any(atLeast('hba1c', 48), DIABETIC_GLUCOSE),
-    when: [not(DIABETIC)],
-    explains: [SUGAR_ROWS, outside('gadAntibodies', 'cPeptide')],
-    urgency: 'routine',
-    lead: 'Your blood sugar is in the range seen in diabetes.',
-    notes: [
-      FASTED_NOTE,
-      note(
-        all(atLeast('hba1c', 48), DIABETIC_GLUCOSE),
-        'Glucose and HbA1c agree, so this is unlikely to be a one-off.',
-        'days',
-      ),
-      note(
-        not(all(atLeast('hba1c', 48), DIABETIC_GLUCOSE), atLeast('hba1c', 75), atLeast('glucose', 16.7)),
-        'It takes a second test to confirm it.',
-      ),
-      note(
-        atLeast('hba1c', 75),
-        'Your level has been very high for months, and treatment should not be put off. Mention any thirst or weight loss.',
-      ),
-      note(
-        any(atLeast('glucose', 16.7), atLeast('hba1c', 119)),
-        'At this level, ketones need to be checked.',
-        'today',
-      ),
-      note(
-        any(
-          positive('gadAntibodies'),
-          low('cPeptide'),
-          all(agedUnder(30), atLeast('glucose', 11.1)),
-          takes('checkpointInhibitor'),
-        ),
-        'It could be type 1 diabetes, which needs insulin and can get worse fast.',
-        'today',
-      ),
-      UNSURE_HBA1C,
-    ],
-    suspects: ['steroid', 'antipsychotic'],
-    next: 'Your kidneys, eyes, feet and cholesterol are checked, and you agree on a plan. Food, activity and treatment all help.',
-    ask: ['Which type would this be?', 'What should I change first?'],
-    warning: WARNINGS.highSugar,
-    source: 'adaDiagnosis',
-  },
-  {
-    id: 'prediabetes',
-    title: 'Blood sugar a little high',
-    on: any(
-      given(atLeast('hba1c', 39), aboveRange('hba1c')),
-      atLeast('hba1c', 42),
-      given(atLeast('glucose', 5.55), fasted, any(high('glucose'), atLeast('glucose', 6.1))),
-      atLeast('glucoseTwoHours', 7.8),
-    ),
-    when: [not(DIABETIC, pregnant)],
-    explains: [SUGAR_ROWS],
-    urgency: 'routine',
-    lead: 'Your blood sugar is a little high, in the range called prediabetes. It often goes back to normal with more activity, changes to food and some weight loss.',
-    notes: [
-      FASTED_NOTE,
-      note(normal('hba1c'), 'Your HbA1c is in range, so this may be a one-off.'),
-      UNSURE_HBA1C,
-    ],
-    suspects: ['steroid', 'antipsychotic'],
-    next: 'It is checked again after six to twelve months.',
-    ask: ['Which changes would help me most?'],
-    retestWeeks: 26,
-    source: 'adaDiagnosis',
-  },
-  {
-    id: 'glucose-raised',
-    title: 'Raised blood sugar',
-    on: high('glucose'),
-    when: [not(hadEaten, DIABETIC)],
-    lead: 'Your blood sugar is above the range. It rises after food, and with stress or illness. If it stays high, it can be a sign of prediabetes or diabetes.',
-    notes: [
-      note(normal('hba1c'), 'Your HbA1c, which shows the past few months, is in range.'),
-      note(missing('hba1c'), 'A fasting test or an HbA1c test gives a clearer picture.'),
-    ],
-    suspects: ['steroid', 'antipsychotic'],
-    next: 'A repeat test shows whether this was a one-off.',
-    ask: ['Do I need a test for diabetes?'],
-    source: 'adaDiagnosis',
-  },
-  {
-    id: 'glucose-after-food',
-    title: 'Blood sugar after food',
-    on: aboveRange('glucose'),
-    when: [hadEaten, under('glucose', 11.1)],
-    settlesAs: 'none',
-    lead: 'Your glucose is above the printed range, but you had not fasted, and the range is one for fasting. Sugar is meant to rise after a meal.',
-    notes: [
-      note(
-        all(atLeast('glucose', 7.8), not(normal('hba1c'))),
-        'It rose a little more than usual, so a fasting test is worthwhile.',
-        'routine',
-      ),
-    ],
-    next: 'A test before breakfast gives a fairer reading.',
-    ask: [],
-    source: 'adaDiagnosis',
   },
 ];

@@ -1,0 +1,127 @@
+import { WARNINGS } from '../../rules';
+import { COMPANY, type Danger, ECG, high, low, PACKETS } from './danger';
+
+export const ORGAN_DANGERS: readonly Danger[] = [
+  high(
+    ['triglycerides'],
+    'At this level, an attack of pancreatitis could come at any time.',
+    'Avoid alcohol and fatty food until you have been seen.',
+    WARNINGS.belly,
+  ),
+  high(
+    ['creatinine', 'urea'],
+    'When waste builds up this far, fluid and salts can reach unsafe levels too.',
+    PACKETS,
+    WARNINGS.kidney,
+  ),
+  high(['alt', 'ast'], 'A level this high means that many cells are being damaged.', PACKETS, WARNINGS.liver),
+  high(
+    ['bilirubin'],
+    'This level causes jaundice, and its cause needs to be found quickly.',
+    'Note the colour of the skin, eyes, urine and stools.',
+    WARNINGS.unwell,
+  ),
+  high(['ammonia'], 'Ammonia this high can affect the brain.', COMPANY, WARNINGS.brain),
+  high(
+    ['lipase', 'amylase'],
+    'An inflamed pancreas can make you very ill within hours.',
+    'Avoid alcohol, and don’t drive yourself.',
+    WARNINGS.belly,
+  ),
+  high(
+    ['ck'],
+    'This much muscle breakdown can harm the kidneys.',
+    'Rest and drink water, unless you have been told to limit fluids.',
+    WARNINGS.muscle,
+  ),
+  high(
+    ['troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'],
+    'Heart muscle may be hurt, as in a heart attack. Only an ECG and a repeat test can tell.',
+    'Rest, and don’t drive yourself.',
+    WARNINGS.heart,
+  ),
+  high(
+    ['ntProBnp', 'bnp'],
+    'A level this high means that the heart is under great strain.',
+    'Weigh yourself, and note any swelling of your legs.',
+    WARNINGS.heart,
+  ),
+  low(['freeT4'], 'So little thyroid hormone can slow the heart and the brain.', COMPANY, WARNINGS.unwell),
+  high(
+    ['freeT4'],
+    'This much thyroid hormone can strain the heart.',
+    'Check your pulse and temperature, and avoid hard exercise.',
+    WARNINGS.thyroid,
+  ),
+  low(
+    ['cortisol'],
+    'With so little cortisol, any illness can lead to collapse (an adrenal crisis).',
+    COMPANY,
+    WARNINGS.adrenal,
+  ),
+  high(
+    ['digoxin', 'theophylline'],
+    'This level can be toxic, and can upset the heart’s rhythm.',
+    ECG,
+    'Call emergency services if you are being sick, see oddly, feel faint or have a very slow or uneven pulse.',
+  ),
+  high(
+    [
+      'lithium',
+      'phenytoin',
+      'adjustedPhenytoin',
+      'carbamazepine',
+      'valproate',
+      'phenobarbital',
+      'lamotrigine',
+      'clozapine',
+      'tacrolimus',
+      'sirolimus',
+    ],
+    'This level can be toxic.',
+    PACKETS,
+    WARNINGS.toxic,
+  ),
+  low(
+    ['tacrolimus'],
+    'With so little, a transplanted organ can be rejected.',
+    'Tell your transplant team about any missed capsules or new medicines.',
+    WARNINGS.kidney,
+  ),
+  high(
+    ['paracetamol'],
+    'This level can be toxic to the liver, even while you feel well. The antidote works best when it is given early.',
+    PACKETS,
+    WARNINGS.liver,
+  ),
+  high(
+    ['salicylate', 'ethanol'],
+    'This level can be toxic, and can affect breathing.',
+    COMPANY,
+    WARNINGS.brain,
+  ),
+  high(
+    ['carboxyhaemoglobin'],
+    'This level is seen in carbon monoxide poisoning.',
+    'Get everyone out into fresh air, and stay out until the source is found.',
+    WARNINGS.breathing,
+  ),
+  high(
+    ['methanol', 'ethyleneGlycol'],
+    'This is a poison. The antidote works best when it is given early.',
+    COMPANY,
+    WARNINGS.brain,
+  ),
+  high(
+    ['methaemoglobin'],
+    'At this level, the blood can’t carry enough oxygen.',
+    PACKETS,
+    WARNINGS.breathing,
+  ),
+  high(
+    ['lead'],
+    'This level is seen in lead poisoning, which can harm the brain.',
+    'Keep away from the likely source, such as old paint.',
+    WARNINGS.brain,
+  ),
+];

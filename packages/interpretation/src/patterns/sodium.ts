@@ -1,0 +1,145 @@
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  atMost,
+  belowRange,
+  critical,
+  fell,
+  given,
+  has,
+  high,
+  low,
+  not,
+  note,
+  outside,
+  takes,
+  under,
+  WARNINGS,
+  type Pattern,
+} from '../rules';
+import { DIURETICS } from './shared';
+
+export const POTASSIUM_RAISING = [
+  'reninBlocker',
+  'potassiumSparing',
+  'potassium',
+  'trimethoprim',
+  'nsaid',
+  'transplant',
+  'heparin',
+] as const;
+const SODIUM_LOWERING = [
+  ...DIURETICS,
+  'antidepressant',
+  'carbamazepine',
+  'acidBlocker',
+  'potassiumSparing',
+] as const;
+
+export const SODIUM: readonly Pattern[] = [
+  {
+    id: 'adrenal-failure',
+    title: 'Signs of too little cortisol',
+    on: low('sodium'),
+    when: [
+      any(
+        low('cortisol'),
+        has('adrenal insufficiency'),
+        all(
+          aboveRange('potassium'),
+          not(
+            takes(...POTASSIUM_RAISING),
+            under('egfr', 45),
+            atLeast('glucose', 14),
+            atLeast('cortisol', 400),
+          ),
+        ),
+      ),
+    ],
+    explains: [outside('potassium', 'cortisol', 'acth', 'chloride', 'urea'), belowRange('glucose')],
+    urgency: 'today',
+    lead: 'Your sodium is low. With your other results, this pattern is seen in adrenal insufficiency, such as Addison’s disease, in which the body makes too little cortisol.',
+    notes: [
+      note(aboveRange('potassium'), 'Your potassium is high, which fits.'),
+      note(critical('cortisol'), 'Your cortisol is very low.', 'emergency'),
+    ],
+    next: 'Your blood pressure and cortisol are checked. Treatment works quickly.',
+    ask: ['Do I need a test of my adrenal glands?'],
+    warning: WARNINGS.adrenal,
+    source: 'niceAdrenal',
+  },
+  {
+    id: 'refeeding',
+    title: 'Several minerals are low',
+    on: low('phosphate'),
+    when: [
+      low('potassium', 'magnesium'),
+      any(has('an eating disorder', 'heavy drinking'), atMost('phosphate', 0.5)),
+    ],
+    explains: [belowRange('potassium', 'magnesium')],
+    urgency: 'today',
+    lead: 'Your phosphate and other minerals are low together. This is seen when eating begins again after too little food (refeeding syndrome), and it can upset the heart.',
+    next: 'A heart tracing (ECG) is done, and the minerals are replaced.',
+    ask: ['How fast is it safe to eat more?'],
+    warning: WARNINGS.heartbeat,
+  },
+  {
+    id: 'sodium-with-sugar',
+    title: 'Sodium lowered by high sugar',
+    on: belowRange('sodium'),
+    when: [atLeast('correctedSodium', 134)],
+    settlesAs: 'none',
+    lead: 'Your sodium is low only because high sugar draws water into the blood. Corrected for that, it is {correctedSodium}.',
+    next: 'It recovers as the sugar comes down.',
+    ask: [],
+  },
+  {
+    id: 'low-sodium',
+    title: 'Low sodium',
+    on: any(low('sodium'), given(fell('sodium', { by: 8, days: 14 }), belowRange('sodium'))),
+    explains: [belowRange('chloride', 'osmolality'), outside('urineSodium', 'urineOsmolality')],
+    lead: 'Your sodium is low (hyponatraemia). It can cause headache, sickness, confusion and falls.',
+    notes: [
+      note(
+        all(fell('sodium', { by: 8, days: 30 }), under('sodium', 130)),
+        'Your level has fallen fast, from {was}.',
+        'today',
+      ),
+      note(
+        all(atLeast('urineOsmolality', 100), atLeast('urineSodium', 30), not(takes(...DIURETICS))),
+        'Your urine tests are those seen when the body holds on to water (SIADH).',
+      ),
+      note(has('heart failure', 'cirrhosis'), 'Extra fluid from a heart or liver condition can dilute it.'),
+      note(has('sickness or diarrhoea'), 'Sickness and diarrhoea can lower it.'),
+    ],
+    suspects: SODIUM_LOWERING,
+    next: 'Your medicines and fluids are reviewed, and the test is repeated, often with a urine test.',
+    ask: ['Could a medicine be the cause?', 'How much should I drink?'],
+    warning: WARNINGS.brain,
+    retestWeeks: 2,
+    source: 'endocrine',
+  },
+  {
+    id: 'high-sodium',
+    title: 'High sodium',
+    on: high('sodium'),
+    explains: [
+      aboveRange('chloride', 'osmolality', 'urea', 'bunCreatinineRatio'),
+      outside('urineOsmolality'),
+    ],
+    lead: 'Your sodium is high, which mostly means that the body is short of water (dehydration).',
+    notes: [
+      note(
+        any(takes('lithium'), under('urineOsmolality', 300)),
+        'It is also seen when the kidneys can’t hold on to water (diabetes insipidus).',
+        'days',
+      ),
+    ],
+    suspects: ['lithium', 'loopDiuretic'],
+    next: 'Your fluids and medicines are reviewed, and the test is repeated.',
+    ask: ['How much should I drink?'],
+    warning: WARNINGS.brain,
+  },
+];
