@@ -115,7 +115,7 @@ test('changed times and amounts say what they do, and double or drop no dose', a
 test('a new rhythm asks for its first dose, and a taper that is switched off leaves a dose', async ({
   openPhone,
 }) => {
-  const phone = await openPhone({ time: at('10:00', 2) });
+  const phone = await openPhone({ time: at('15:00', 2) });
   const { page } = phone;
   const taper = [
     { dose: '40 mg', days: 2 },

@@ -61,7 +61,9 @@ export function entriesOn(course: Course, day: number): Entry[] {
   const entries: Entry[] = [];
   for (const dose of doses) {
     const record = recordAmong(records, dose);
-    if (isAnswer(record) || !answerElsewhere(course, dose, day)) entries.push({ day, dose, record });
+    // An answer can name an old dose and have the time of a new one. It is still one action.
+    const isListed = isAnswer(record) ? entries.some((entry) => entry.record === record) : answerElsewhere(course, dose, day);
+    if (!isListed) entries.push({ day, dose, record });
   }
   for (const record of records) {
     if (isAnswer(record) && !doses.some((dose) => isAbout(record, dose))) {

@@ -37,7 +37,7 @@ function stockOf(course: Course): Stock | null {
     if (!supply) return stock;
     const { count, countedAt, added } = supply;
     if (count === null) return null;
-    const counted = { count, countedMs: Date.parse(countedAt), refills: [] };
+    const counted = { count, countedMs: Math.min(Date.parse(countedAt), Date.parse(effectiveAt)), refills: [] };
     if (typeof added !== 'number') return counted;
     const latest = stock && stock.countedMs >= counted.countedMs ? stock : counted;
     const recordedMs = Math.min(Date.parse(effectiveAt), Date.parse(updatedAt));

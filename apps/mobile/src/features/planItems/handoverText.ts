@@ -22,12 +22,13 @@ export function momentText(at: Instant, today: CalendarDate): string {
 }
 
 /** "Today 20:00 as before, then tomorrow 08:00, 12 hours later" */
-export function handoverText({ staying, previousMs, dueMs }: Handover, today: CalendarDate): string {
+export function handoverText({ staying, previousMs, dueMs, isClose }: Handover, today: CalendarDate): string {
   const opening = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
   const first = momentText(new Date(dueMs), today);
   if (previousMs === null) return `First dose ${first}`;
   const gap = gapText(dueMs - previousMs);
-  if (staying === 0) return `${opening(first)}, ${gap} after the dose before`;
+  const warning = isClose ? ' (much sooner than usual)' : '';
+  if (staying === 0) return `${opening(first)}, ${gap} after the dose before${warning}`;
   const last = momentText(new Date(previousMs), today);
-  return `${staying === 1 ? `${opening(last)} as before` : `As before until ${last}`}, then ${first}, ${gap} later`;
+  return `${staying === 1 ? `${opening(last)} as before` : `As before until ${last}`}, then ${first}, ${gap} later${warning}`;
 }

@@ -8,10 +8,11 @@ import {
   placeOfZone,
   type Plan,
   recentJourney,
+  timeIn,
 } from '@steadwell/domain/plan';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { Badge, Banner, Card, Column, Row, Text } from '@/components';
+import { Badge, Banner, Button, Card, Column, Row, Text } from '@/components';
 import { attempt } from '@/components/overlay/attempt';
 import { formatList, formatNumber } from '@/core/format';
 import { ASK_ABOUT_GAPS, HandoverChoice, handoverText } from '@/features/planItems';
@@ -31,16 +32,19 @@ function journeyText({ shiftHours, keptOnHomeClock, moves }: Journey): string {
   return `Your clock went ${shiftHours > 0 ? 'forward' : 'back'} ${hours}. Your plan follows it${except}.${waiting}`;
 }
 
-function MoveRow({
-  move: { course, taken, others, needsAnswer },
-}: {
+/** With more medicines than this, the choices are folded away, so that the day's doses stay near the top. */
+const MOST_UNFOLDED = 2;
+
+interface MoveRowProps {
   readonly move: JourneyMove;
-}): ReactElement {
+  readonly startsFolded: boolean;
+}
+
+function MoveRow({ move: { course, taken, others, needsAnswer }, startsFolded }: MoveRowProps): ReactElement {
   const today = useToday();
+  const [isFolded, setIsFolded] = useState(startsFolded && !needsAnswer);
   const { title } = course.item;
-  const handovers = [...(taken ? [taken] : []), ...others].sort(
-    (a, b) => a.dueMs - b.dueMs || b.staying - a.staying,
-  );
+  const handovers = taken ? [taken, ...others].sort((a, b) => a.dueMs - b.dueMs || b.staying - a.staying) : others;
   const answer = (handover: Handover): Promise<boolean> =>
     attempt(savePlanRecords({ revisions: [journeyAnswer(course, handover, writeContext())] }));
   return (
@@ -55,10 +59,17 @@ function MoveRow({
           />
         )}
       </Row>
-      {taken && others.length === 0 ? (
-        <Text variant="label" weight="regular">
-          {handoverText(taken, today)}
-        </Text>
+      {taken && (others.length === 0 || isFolded) ? (
+        <Row>
+          <Column grow>
+            <Text variant="label" weight="regular">
+              {handoverText(taken, today)}
+            </Text>
+          </Column>
+          {others.length > 0 && (
+            <Button compact variant="plain" label="Change" aria-label={`Change the next dose of ${title}`} onPress={() => setIsFolded(false)} />
+          )}
+        </Row>
       ) : (
         <HandoverChoice
           label={`Next dose of ${title}`}
@@ -77,11 +88,11 @@ export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | 
   const dismissed = useDismissals();
   const journey = useMemo(() => recentJourney(plan, clock), [plan, clock]);
   const [elsewhere] = coursesElsewhere(plan, clock);
-  if (elsewhere) {
-    const key = `${elsewhere.zone} ${clock.zone}`;
+  const key = `${elsewhere?.zone} ${clock.zone}`;
+  if (elsewhere && !dismissed.includes(key)) {
     const move = (): Promise<boolean> =>
       attempt(savePlanRecords({ revisions: declaredJourney(plan, writeContext()) }));
-    return dismissed.includes(key) ? null : (
+    return (
       <Banner
         icon="globe-outline"
         title={`Your plan is on ${placeOfZone(elsewhere.zone)} time`}
@@ -91,8 +102,9 @@ export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | 
       />
     );
   }
-  const isWaiting = journey?.moves.some(({ taken }) => !taken);
-  if (!journey || (dismissed.includes(journey.at) && !isWaiting)) return null;
+  if (!journey || timeIn(clock.now, journey.zone) !== timeIn(clock.now, clock.zone)) return null;
+  const isWaiting = journey.moves.some(({ taken }) => !taken);
+  if (dismissed.includes(journey.at) && !isWaiting) return null;
   return (
     <>
       <Banner
@@ -105,7 +117,7 @@ export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | 
       {journey.moves.length > 0 && (
         <Card>
           {journey.moves.map((move) => (
-            <MoveRow key={move.course.item.id} move={move} />
+            <MoveRow key={move.course.item.id} move={move} startsFolded={journey.moves.length > MOST_UNFOLDED} />
           ))}
           <Text variant="caption">{ASK_ABOUT_GAPS}</Text>
         </Card>

@@ -15,6 +15,8 @@ export type Handover = {
   /** When the dose before that one is due, or was taken if that was later. */
   previousMs: number | null;
   dueMs: number;
+  /** The gap before it is shorter than the rules would ever make it. */
+  isClose: boolean;
 };
 
 /** The way that was taken, or null where the rules found none, and the others that the person may choose. */

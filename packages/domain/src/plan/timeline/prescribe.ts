@@ -62,6 +62,7 @@ function handoverOf(old: Runs, first: Dose, keepsOld: boolean, moment: Moment): 
     staying: firstFew(dosesAfter(ended, moment.comingAfterMs), 2).length,
     previousMs: Number.isFinite(previousMs) ? previousMs : null,
     dueMs,
+    isClose: dueMs - previousMs < leastGapMs(previous, first),
   };
 }
 

@@ -17,6 +17,8 @@ export type Timing = {
   /** Whose clock the times are read on. */
   zone: string;
   shift: number;
+  /** The person chose this shift, so a later move starts from it. */
+  isChosen?: boolean;
 };
 
 /** A medicine taken as needed has one unplanned dose a day, open until midnight, which carries its terms. */
