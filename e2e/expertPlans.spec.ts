@@ -1,5 +1,6 @@
 import { field, saveAndClose, shown } from './pages/plan';
 import { answer, openTab, press, row } from './pages/shell';
+import { signIn } from './support/phone';
 import { expect, test } from './support/test';
 
 test('acceptance check 10: adopting a template with 4 items makes a goal whose 4 items can be edited', async ({
@@ -26,11 +27,16 @@ test('acceptance check 10: adopting a template with 4 items makes a goal whose 4
   await expect(shown(page, /Every day at 23:15/)).toBeVisible();
 });
 
-test('without a connection the plans say so, and load on a retry', async ({ patient: { page } }) => {
+test('plans that were never fetched say that there is no connection, and load on a retry', async ({
+  page,
+  stack,
+}) => {
+  await page.route('**/templates*', (route) => route.abort());
+  await signIn(page, stack, stack.newEmail());
   await openTab(page, 'Goals');
-  await page.route('**/templates*', (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Browse expert plans' }).click();
   await expect(shown(page, /No connection/)).toBeVisible();
+  await page.unroute('**/templates*');
   await page.getByRole('button', { name: /Try again|Retry/ }).click();
   await expect(row(page, 'Steady weight loss')).toBeVisible();
 });

@@ -23,7 +23,16 @@ const type = (label: string, text: string) => (page: Page) =>
 export const PATIENT_STOPS: readonly Stop[] = [
   {
     route: '/',
-    steps: [LONG_MEDICINE, 'Close', 'Choose an earlier day', 'Close', 'Log a measurement', 'Save'],
+    steps: [
+      LONG_MEDICINE,
+      'Close',
+      'Choose an earlier day',
+      'Close',
+      'Add$',
+      'Close',
+      'Log a measurement',
+      'Save',
+    ],
   },
   { route: '/goals' },
   { route: '/goal/[id]', id: 'goal', steps: ['Delete goal'] },
@@ -32,7 +41,12 @@ export const PATIENT_STOPS: readonly Stop[] = [
   {
     route: '/item/edit',
     id: 'item',
-    steps: ['More options', flip('Change the dose in steps'), flip('Count my supply')],
+    steps: [
+      'More options',
+      flip('A different dose on some weekdays'),
+      flip('Change the dose in steps'),
+      flip('Count my supply'),
+    ],
   },
   { route: '/medicines' },
   { route: '/visits' },

@@ -1,5 +1,4 @@
-import { DAY_MS } from '@steadwell/domain/time';
-
+import { DAY_MS } from '../time';
 import { type CalendarDate, PLAN_ITEM_TYPES } from '../records';
 import { type Action, actionsBetween, inOrderDue } from './actions';
 import { addDays, type Clock, type DateRange, dayNumber } from './calendar';

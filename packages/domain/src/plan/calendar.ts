@@ -1,5 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
-
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import type { CalendarDate, WallTime } from '../records/fields';
 import { cached } from './cached';
 

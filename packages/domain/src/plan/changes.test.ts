@@ -167,6 +167,12 @@ describe('a new amount', () => {
     expect(phone.doses('2027-06-15', '2027-06-16')).toEqual(['06-15 09:00 5 mg', '06-16 09:00 10 mg']);
   });
 
+  it('brings back no old dose when a finished course is to be taken up again later', () => {
+    const phone = running({ startDate: '2027-06-01', endDate: '2027-06-06' }).at('2027-06-09 10:00');
+    phone.edit({ details: '10 mg', startDate: '2027-06-14', endDate: '2027-06-15' });
+    expect(phone.doses('2027-06-07', '2027-06-30')).toEqual(['06-14 08:00 10 mg', '06-15 08:00 10 mg']);
+  });
+
   it('reaches the open dose, so that the page, Today and the alert agree', () => {
     const phone = running().at('2027-06-07 08:10').edit({ details: '10 mg' });
     expect(currentDose(phone.course, phone.context)).toBe('10 mg');
@@ -236,6 +242,15 @@ describe('a new rhythm', () => {
       .pull(tablet);
     expect(phone.doses('2027-06-08')).toEqual(['06-08 08:00 10 mg', '06-08 20:00 10 mg']);
     expect(phone.course.setAside.map(({ id }) => id)).toEqual([tablet.revisions[1]?.id]);
+  });
+
+  it('can be "as needed" for a while, journeys included', () => {
+    const phone = running().at('2027-06-07 19:00').edit({ asNeeded: true, times: [], details: '1 mg' });
+    expect(currentDose(phone.course, phone.context)).toBe('1 mg');
+    phone.at('2027-06-08 10:00').travel('Asia/Tokyo').edit({ details: '2 mg' });
+    expect(currentDose(phone.course, phone.context)).toBe('2 mg');
+    phone.at('2027-06-10 10:00').edit({ asNeeded: false, times: ['09:00'] });
+    expect(phone.doses('2027-06-08', '2027-06-11')).toEqual(['06-11 09:00 2 mg']);
   });
 
   it('counts a new cycle from today, and a changed one from the start of the current one', () => {

@@ -62,7 +62,9 @@ export function entriesOn(course: Course, day: number): Entry[] {
   for (const dose of doses) {
     const record = recordAmong(records, dose);
     // An answer can name an old dose and have the time of a new one. It is still one action.
-    const isListed = isAnswer(record) ? entries.some((entry) => entry.record === record) : answerElsewhere(course, dose, day);
+    const isListed = isAnswer(record)
+      ? entries.some((entry) => entry.record === record)
+      : answerElsewhere(course, dose, day);
     if (!isListed) entries.push({ day, dose, record });
   }
   for (const record of records) {

@@ -1,5 +1,4 @@
-import { DAY_MS } from '@steadwell/domain/time';
-
+import { DAY_MS } from '../time';
 import type { CalendarDate, PlanAction, PlanRevision, Timestamp } from '../records';
 import { type Clock, dateOfDay } from './calendar';
 import type { Course, Plan } from './course';
@@ -37,7 +36,11 @@ function stockOf(course: Course): Stock | null {
     if (!supply) return stock;
     const { count, countedAt, added } = supply;
     if (count === null) return null;
-    const counted = { count, countedMs: Math.min(Date.parse(countedAt), Date.parse(effectiveAt)), refills: [] };
+    const counted = {
+      count,
+      countedMs: Math.min(Date.parse(countedAt), Date.parse(effectiveAt)),
+      refills: [],
+    };
     if (typeof added !== 'number') return counted;
     const latest = stock && stock.countedMs >= counted.countedMs ? stock : counted;
     const recordedMs = Math.min(Date.parse(effectiveAt), Date.parse(updatedAt));

@@ -1,5 +1,4 @@
-import { DAY_MS } from '@steadwell/domain/time';
-
+import { DAY_MS } from '../time';
 import type { CalendarDate, PlanItem } from '../records';
 import { addDays, type Clock, type DateRange, dayNumber, daysBetween } from './calendar';
 import { type Course, firstDayOf, type Plan } from './course';

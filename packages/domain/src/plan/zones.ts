@@ -1,5 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@steadwell/domain/time';
-
+import { DAY_MS, MINUTE_MS } from '../time';
 import type { CalendarDate, WallTime } from '../records';
 import { cached } from './cached';
 import { dateOfDay, dayNumber, msSinceMidnight, wallTimeOf } from './calendar';

@@ -44,7 +44,9 @@ function MoveRow({ move: { course, taken, others, needsAnswer }, startsFolded }:
   const today = useToday();
   const [isFolded, setIsFolded] = useState(startsFolded && !needsAnswer);
   const { title } = course.item;
-  const handovers = taken ? [taken, ...others].sort((a, b) => a.dueMs - b.dueMs || b.staying - a.staying) : others;
+  const handovers = taken
+    ? [taken, ...others].sort((a, b) => a.dueMs - b.dueMs || b.staying - a.staying)
+    : others;
   const answer = (handover: Handover): Promise<boolean> =>
     attempt(savePlanRecords({ revisions: [journeyAnswer(course, handover, writeContext())] }));
   return (
@@ -67,7 +69,13 @@ function MoveRow({ move: { course, taken, others, needsAnswer }, startsFolded }:
             </Text>
           </Column>
           {others.length > 0 && (
-            <Button compact variant="plain" label="Change" aria-label={`Change the next dose of ${title}`} onPress={() => setIsFolded(false)} />
+            <Button
+              compact
+              variant="plain"
+              label="Change"
+              aria-label={`Change the next dose of ${title}`}
+              onPress={() => setIsFolded(false)}
+            />
           )}
         </Row>
       ) : (
@@ -117,7 +125,11 @@ export function TravelNotice({ plan }: { readonly plan: Plan }): ReactElement | 
       {journey.moves.length > 0 && (
         <Card>
           {journey.moves.map((move) => (
-            <MoveRow key={move.course.item.id} move={move} startsFolded={journey.moves.length > MOST_UNFOLDED} />
+            <MoveRow
+              key={move.course.item.id}
+              move={move}
+              startsFolded={journey.moves.length > MOST_UNFOLDED}
+            />
           ))}
           <Text variant="caption">{ASK_ABOUT_GAPS}</Text>
         </Card>

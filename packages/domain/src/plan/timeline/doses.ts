@@ -53,10 +53,6 @@ function lastPlanned(run: Run): number {
   return isIdle ? -Infinity : Math.min(run.last, endOf(run).number - 1);
 }
 
-export function isPlanned(dose: Dose): boolean {
-  return dose.number <= lastPlanned(dose.run) && isOn(dose);
-}
-
 export function dosesOn(runs: Runs, day: number): Dose[] {
   const doses: Dose[] = [];
   for (const run of runs) {

@@ -3,7 +3,18 @@ import { modulo } from '../calendar';
 import { offsetMs } from '../zones';
 import { amountAt } from './dosing';
 import type { Handover, Handovers, Moment } from './handover';
-import { advanceMs, following, isAllowed, isSafe, keepsAmount, mayBeChosen, type Move, type Mover, moversOf, movesOf } from './moveOptions';
+import {
+  advanceMs,
+  following,
+  isAllowed,
+  isSafe,
+  keepsAmount,
+  mayBeChosen,
+  type Move,
+  type Mover,
+  moversOf,
+  movesOf,
+} from './moveOptions';
 import { changeLatest, endOf, latestRun, type Runs } from './runs';
 import { dayOf, firstFrom, instantOf, slotOf, type Timing, usualGapMs } from './timing';
 
@@ -60,7 +71,8 @@ function handoverOf(move: Move, endNumber: number, moment: Moment): Handover | n
 function neighboursOf(taken: Move, choices: readonly Move[]): Move[] {
   const isSooner = ({ dueMs, mover }: Move): boolean => dueMs < mover.expectedMs;
   // Beside a slight move, the other side is a whole dose away.
-  const isSlight = Math.abs(taken.dueMs - taken.mover.expectedMs) < usualGapMs(taken.timing, taken.mover.number) / 8;
+  const isSlight =
+    Math.abs(taken.dueMs - taken.mover.expectedMs) < usualGapMs(taken.timing, taken.mover.number) / 8;
   if (isSlight || taken.dueMs === taken.mover.dueMs) return [];
   return choices.filter((move) => isSooner(move) !== isSooner(taken)).slice(0, 1);
 }
@@ -89,13 +101,20 @@ export function moveDoses(runs: Runs, target: Timing, moment: Moment): MoveResul
       isSafe(move, moment) &&
       keepsAmount(move, stranded.number),
   );
-  const taken = chosen ?? (stranded ? waiting : proposed);
+  // With no dose left there is nothing to ask about.
+  const isOver = movers.every(({ number }) => number >= endOf(latest).number);
+  const taken =
+    chosen ?? (stranded ? waiting : proposed) ?? choices.find((move) => isOver && isSafe(move, moment));
 
   const told = (move: Move): Handover | null => handoverOf(move, endOf(latest).number, moment);
   const safestFirst = (): Move[] =>
     [...choices].sort((a, b) => Number(isSafe(b, moment)) - Number(isSafe(a, moment))).slice(0, 3);
   return {
-    runs: taken ? changeLatest(runs, () => taken.mover.number, { timing: { ...taken.timing, isChosen: taken === chosen } }) : null,
+    runs: taken
+      ? changeLatest(runs, () => taken.mover.number, {
+          timing: { ...taken.timing, isChosen: taken === chosen },
+        })
+      : null,
     needsAnswer: !chosen && (!taken || taken === waiting),
     handovers: () => ({
       taken: taken ? told(taken) : null,

@@ -1,6 +1,16 @@
 import { DAY_MS, HOUR_MS } from '../../time';
 import { isSame } from '../schedule';
-import { dayOfDose, type Dose, dosesAfter, dosesUntil, dueMsOf, firstFew, isMissedBy, isOn, unbroken } from './doses';
+import {
+  dayOfDose,
+  type Dose,
+  dosesAfter,
+  dosesUntil,
+  dueMsOf,
+  firstFew,
+  isMissedBy,
+  isOn,
+  unbroken,
+} from './doses';
 import { amountAt } from './dosing';
 import type { Moment } from './handover';
 import { latestRun, type Runs } from './runs';
@@ -126,6 +136,6 @@ function isPutOff({ mover, timing, dueMs }: Move): boolean {
   return dueMs - mover.dueMs > WIDEST_ZONE_GAP_MS && isSame(daysOf(timing), daysOf(mover.run.timing));
 }
 
-export const isSafe = (move: Move, moment: Moment): boolean => isAllowed(move, moment, 1 / 2) && !isPutOff(move);
+export const isSafe = (move: Move, moment: Moment): boolean =>
+  isAllowed(move, moment, 1 / 2) && !isPutOff(move);
 export const mayBeChosen = (move: Move, moment: Moment): boolean => isAllowed(move, moment, 1 / 4);
-

@@ -97,13 +97,20 @@ function withDosage(runs: Runs, change: PacedChange): Runs {
   });
 }
 
-function withEnd(runs: Runs, { schedule, moment }: PacedChange): Runs {
+/** A course that is to be taken up again on a later start date keeps its old end until then. */
+function withEnd(runs: Runs, { schedule, moment, today }: PacedChange): Runs {
   const end = endByDate(latestRun(runs).timing, schedule);
-  return changeLatest(runs, (run) => firstDueAfter(run, moment.atMs - MISSED_AFTER_MS), { end });
+  const startDay = dayNumber(schedule.startDate);
+  const from = (run: Run): number =>
+    startDay > today ? firstFrom(run.timing, startDay) : firstDueAfter(run, moment.atMs - MISSED_AFTER_MS);
+  return changeLatest(runs, from, { end });
 }
 
 function withTimes(runs: Runs, { schedule, zone, moment }: PacedChange): PacedResult {
-  const { runs: moved, ...rest } = moveDoses(runs, timingOf(schedule, zone), moment);
+  const timing = timingOf(schedule, zone);
+  if (schedule.asNeeded)
+    return { runs: changeLatest(runs, (run) => firstDueAfter(run, moment.atMs), { timing }) };
+  const { runs: moved, ...rest } = moveDoses(runs, timing, moment);
   if (!moved) return { ...rest, runs, isHeld: true };
   const followZone = (old: Runs): Runs =>
     moveDoses(old, timingOf(latestRun(old).timing.schedule, zone), { ...moment, choice: null }).runs ?? old;

@@ -36,7 +36,13 @@ function EarlierDosesSheet({
       visible
       title="Earlier doses"
       onClose={onClose}
-      footer={<Button label={chosen.length > 0 ? `Record ${counted} as taken` : 'Record as taken'} disabled={chosen.length === 0} onPress={record} />}
+      footer={
+        <Button
+          label={chosen.length > 0 ? `Record ${counted} as taken` : 'Record as taken'}
+          disabled={chosen.length === 0}
+          onPress={record}
+        />
+      }
     >
       <Text color="textSecondary">
         Choose those that you took before you added {course.item.title}. The others never count as missed.
