@@ -41,6 +41,16 @@ program
   );
 
 program
+  .command('read-values')
+  .description('print the values that the app would import')
+  .argument('<files...>', 'CSV, XLSX or FHIR R4')
+  .option('--json', 'one line of JSON for each file', false)
+  .option('--answer <id=choice>', 'answer a question; repeatable', (one, all: string[] = []) => [...all, one])
+  .action(async (files: string[], options: { json: boolean; answer?: string[] }) => {
+    process.exitCode = await (await import('./cli/readValues')).readValuesCommand(files, options);
+  });
+
+program
   .command('backup')
   .description('write all data to one encrypted file, also while the server runs')
   .argument('<file>', 'where to write the backup')

@@ -3,16 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { readLabReport, type Report, UNREADABLE_REPORT, UnreadableFileError } from '@steadwell/lab-reader';
 
 import { codeOf, describeFailure } from '../platform/failures';
+import { FILE_FAULTS } from './fileFaults';
 import { tableOf } from './readLabTable';
 
 /** Taken before pdf.js loads, because its polyfill for this is many times slower. */
 const { stringify } = JSON;
-
-const FILE_FAULTS: Readonly<Record<string, string>> = {
-  ENOENT: 'There is no such file.',
-  EISDIR: 'This is a folder, not a file.',
-  EACCES: 'You may not read this file.',
-};
 
 interface FileReport extends Report {
   readonly file: string;

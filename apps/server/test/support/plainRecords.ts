@@ -39,6 +39,14 @@ export function plainRecords(
       domainScores: { sleep: 40 },
       submittedAt: STAMP,
     }),
+    imports: record({ title: 'results.csv', importedAt: STAMP }),
+    'own-values': record(
+      {
+        test: { code: null, name: 'Omega-3 index', printedName: 'Omega-3 index', unit: '%', analyte: null },
+        values: { '000': { sampleDate: startDate, value: 6.4 } },
+      },
+      'importId',
+    ),
     recommendations: record({ domain: 'sleep', text: 'Rest', source: 'questionnaire', createdAt: STAMP }),
   };
 }

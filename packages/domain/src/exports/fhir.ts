@@ -14,11 +14,11 @@ import type { HealthProfile } from '../records';
 import { printedScaleOf, readyInOrder, type TrendPoint, valueIn } from '../trends';
 import { ucumOf } from './ucum';
 
-const LOINC = 'http://loinc.org';
+export const LOINC = 'http://loinc.org';
 const UCUM = 'http://unitsofmeasure.org';
 const HL7 = 'http://terminology.hl7.org/CodeSystem';
 /** HL7's extension for the same quantity in another unit. */
-const TRANSLATION = 'http://hl7.org/fhir/StructureDefinition/iso21090-PQ-translation';
+export const TRANSLATION = 'http://hl7.org/fhir/StructureDefinition/iso21090-PQ-translation';
 
 const INTERPRETATIONS: Readonly<Record<Flag, readonly [usual: string, critical: string]>> = {
   low: ['L', 'LL'],

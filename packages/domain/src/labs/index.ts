@@ -12,4 +12,5 @@ export * from './reviewChange';
 export * from './sharedContext';
 export * from './status';
 export * from './thread';
+export * from './typedResult';
 export * from './urgency';

@@ -1,4 +1,5 @@
 import {
+  CONVERSION_SLACK,
   type BiomarkerId,
   type CatalogueEntry,
   entryByCode,
@@ -47,9 +48,6 @@ export interface Result {
   readonly critical: boolean;
   readonly urgency: Urgency;
 }
-
-/** 126 mg/dL of glucose is the limit of 7.0 mmol/L, though it converts to 6.994. */
-const CONVERSION_SLACK = 0.004;
 
 const DEPENDS_ON_PURPOSE = 'How much that matters depends on why the test was done.';
 const UNKNOWN_TEST: Words = {

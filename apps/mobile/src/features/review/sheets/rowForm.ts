@@ -5,13 +5,14 @@ import {
   type RowChange,
   rowFieldsSchema,
   valueLabel,
+  typedResult,
 } from '@steadwell/domain/labs';
 import { calendarDateSchema } from '@steadwell/domain/records';
 import { isSameValue } from '@steadwell/domain/sync';
 import { optionalTypedNumber, withDecimalMark } from '@steadwell/domain/text';
 import { z } from 'zod';
 
-import { resultFields, typedResult } from './typedResult';
+import { resultFields } from './resultFields';
 
 const { printedName, code, unit, flag, text, refText, explanation, note } = rowFieldsSchema.shape;
 export const blankAsNull = z.string().transform((typed) => typed.trim() || null);

@@ -1,10 +1,10 @@
-import { numberLabel, type ReviewRow, type RowChange, valueLabel } from '@steadwell/domain/labs';
+import { numberLabel, type ReviewRow, type RowChange, valueLabel, typedResult } from '@steadwell/domain/labs';
 import { typedNumber } from '@steadwell/domain/text';
 import type { z } from 'zod';
 
 import { AppError } from '@/core/errors';
 
-import { resultFields, typedResult } from '../sheets/typedResult';
+import { resultFields } from '../sheets/resultFields';
 
 /** The columns that are edited in place. */
 export const CELLS = ['result', 'unit', 'range'] as const;
