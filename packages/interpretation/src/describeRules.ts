@@ -22,7 +22,7 @@ one marked "checked" was read in an excerpt. A source supports a rule's figures;
 - A report has the urgency of its most pressing finding.
 - A value at a "today" or "emergency" limit is critical. No pattern, target or stable history softens it.
 - "Low" and "high" leave out a trivial flag; "below range" and "above range" take it in.
-- Patterns take their rows in the order below, same-day ones first. One whose rows are all taken is passed over.
+- Patterns take their rows in the order below, emergencies and same-day ones first. One whose rows are all taken is passed over.
 - A sample from more than ${HISTORY_AFTER_DAYS} days before its upload is history, and sets no timing.`;
 
 function cited(id: SourceId = 'practice'): string {
@@ -50,6 +50,7 @@ function bandLines(key: TestKey, band: Band): string[] {
     band.anyRise && `Any rise: ${band.anyRise}. ${cited()}`,
     ...limits('low', '≤'),
     ...limits('high', '≥'),
+    band.mayBeUsual && 'Routine in place of days, where it has been out of range for 90 days and is stable',
     band.leeway !== undefined && `Trivial within ${Math.round(band.leeway * 100)}% of the range's limit`,
   ]);
 }

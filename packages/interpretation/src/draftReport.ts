@@ -16,7 +16,8 @@ import { nextStepsOf, warningSignsOf } from './drafting/nextSteps';
 import { amountText, inParagraphs, inThePast } from './drafting/phrases';
 import { isUnjudged, leadingFindings, summarise } from './drafting/summary';
 import type { DraftInput } from './input';
-import { type Report, reportOf } from './report/report';
+import type { Report } from './report/report';
+import { reportOf } from './report/reportOf';
 import type { Result } from './report/result';
 import { adviceFor, historyAdvice, NOTHING_JUDGED_ADVICE } from './timing';
 

@@ -34,6 +34,7 @@ export const BLOOD_BANDS: Bands = {
   haemoglobin: [
     {
       usual: [120, 170],
+      mayBeUsual: true,
       low: { days: 99, today: [80, 'barnsley'], emergency: [69, 'melbourne'] },
       high: { days: 185, today: [200, 'barnsley'] },
     },
@@ -59,6 +60,7 @@ export const BLOOD_BANDS: Bands = {
   whiteCells: [
     {
       usual: [4, 11],
+      mayBeUsual: true,
       low: { routine: 3.3, days: 2.4, today: [1, 'starling'] },
       high: { routine: 12, days: 15, today: [25, 'starling'], emergency: 100 },
     },
@@ -86,6 +88,7 @@ export const BLOOD_BANDS: Bands = {
   platelets: [
     {
       usual: [150, 450],
+      mayBeUsual: true,
       low: { routine: 134, days: 99, today: [50, 'barnsley'], emergency: [20, 'starling'] },
       high: { routine: 460, days: 600, today: [1000, 'barnsley'] },
     },
@@ -100,7 +103,7 @@ export const BLOOD_BANDS: Bands = {
   vitaminD: [{ usual: [50, 250], low: { routine: 60 }, high: { routine: 250, days: 375 } }],
   crp: [{ usual: [0, 5], high: { routine: 10, days: 50, today: [300, 'swlp'] } }],
   esr: [
-    { usual: [0, 30], high: { routine: 31, days: 70 } },
+    { usual: [0, 30], mayBeUsual: true, high: { routine: 31, days: 70 } },
     { for: agedFrom(60), high: { routine: 42, days: 70 } },
   ],
   procalcitonin: [{ usual: [0, 0.1], high: { days: 0.25, today: 0.5, emergency: 2 } }],

@@ -62,12 +62,12 @@ export const ORGAN_BANDS: Bands = {
     },
   ],
   alp: [
-    { usual: [30, 130], low: { routine: 28 }, high: { days: 450 }, leeway: 0.15 },
+    { usual: [30, 130], mayBeUsual: true, low: { routine: 28 }, high: { days: 450 }, leeway: 0.15 },
     { for: child, usual: [60, 500], high: { days: 800 } },
   ],
-  ggt: [{ usual: [0, 60], high: { days: 400 }, leeway: 0.2 }],
+  ggt: [{ usual: [0, 60], mayBeUsual: true, high: { days: 400 }, leeway: 0.2 }],
   bilirubin: [
-    { usual: [0, 21], high: { days: 50, today: 100 }, leeway: 0.2 },
+    { usual: [0, 21], mayBeUsual: true, high: { days: 50, today: 100 }, leeway: 0.2 },
     {
       for: newborn,
       usual: [0, 200],
@@ -76,7 +76,7 @@ export const ORGAN_BANDS: Bands = {
   ],
   directBilirubin: [{ usual: [0, 7], high: { routine: 9, days: 25 } }],
   ldh: [{ usual: [100, 280], high: { days: 700 }, leeway: 0.2 }],
-  albumin: [{ usual: [35, 52], low: { routine: 33, days: 27 } }],
+  albumin: [{ usual: [35, 52], mayBeUsual: true, low: { routine: 33, days: 27 } }],
   globulin: [{ usual: [18, 39], low: { routine: 16 }, high: { routine: 41 } }],
   totalProtein: [{ usual: [60, 83], low: { routine: 57 }, high: { routine: 87 } }],
   albuminGlobulinRatio: [{ low: { routine: 0.9 } }],

@@ -24,6 +24,7 @@ export const SALT_BANDS: Bands = {
   sodium: [
     {
       usual: [135, 145],
+      mayBeUsual: true,
       low: { routine: 132, days: 129, today: [125, 'homerton'], emergency: [120, 'swlp'] },
       high: { routine: 148, today: [150, 'homerton'], emergency: [160, 'swlp'] },
     },

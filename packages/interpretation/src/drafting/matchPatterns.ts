@@ -1,4 +1,4 @@
-import { isAtLeast, isSameDay, mostUrgent, type Urgency } from '@steadwell/domain/labs';
+import { byUrgency, isAtLeast, isSameDay, mostUrgent, type Urgency } from '@steadwell/domain/labs';
 
 import { dangerOf } from '../bands/dangers';
 import { PATTERNS } from '../patterns';
@@ -7,7 +7,7 @@ import type { Result } from '../report/result';
 import { type Pattern, takes } from '../rules';
 import { all, type Match, merged } from '../rules/criterion';
 import type { Note } from '../rules/pattern';
-import { changeOf, dangersText, missedDosesText, wasTaken } from './context';
+import { changeOf, dangersText, medicinesMoving, missedDosesText, wasTaken } from './context';
 import type { DraftFinding } from './finding';
 import { filled, inParagraphs, medicinesText } from './phrases';
 
@@ -48,12 +48,12 @@ function findingOf(
   const whole = settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]);
   const lead = filled(pattern.lead, match, report);
   const noted = notes.map((note) => filled(note.text, note.match, report));
-  const suspects =
-    takes(...(pattern.suspects ?? []))
-      .match(report)
-      ?.medicines.filter(wasTaken) ?? [];
+  const suspects = [
+    ...(takes(...(pattern.suspects ?? [])).match(report)?.medicines ?? []),
+    ...results.flatMap((result) => (result.critical ? medicinesMoving(result, report, 'further') : [])),
+  ].filter(wasTaken);
   const told = [lead, ...noted].join(' ').toLowerCase();
-  const unnamed = suspects.filter(({ label }) => !told.includes(label.toLowerCase()));
+  const unnamed = suspects.filter(({ ingredient }) => !told.includes(ingredient));
   const quotesEarlier = [{ text: pattern.lead, match }, ...notes].some(
     (each) => each.text.includes('{was}') && each.match.earlier.length > 0,
   );
@@ -94,25 +94,32 @@ function findingOf(
   };
 }
 
+function sameDayFirst(a: Candidate, b: Candidate): number {
+  return isSameDay(a.urgency) || isSameDay(b.urgency) ? byUrgency(a.urgency, b.urgency) : 0;
+}
+
 /** The patterns that a report shows, each with the rows that no pattern before it took. */
 export function matchPatterns(report: Report, dismissed: readonly string[]): DraftFinding[] {
+  const candidates = candidatesIn(report).filter(({ pattern }) => !dismissed.includes(pattern.id));
+  // A pattern that settles its own rows must not quietly settle these with them.
+  const pressing = new Set([
+    ...report.results.filter(({ urgency }) => isAtLeast(urgency, 'days')),
+    ...candidates.flatMap(({ urgency, match }) => (isAtLeast(urgency, 'days') ? match.results : [])),
+  ]);
   const taken = new Set<Result>();
-  return candidatesIn(report)
-    .filter(({ pattern }) => !dismissed.includes(pattern.id))
-    .sort((a, b) => Number(isSameDay(b.urgency)) - Number(isSameDay(a.urgency)))
-    .flatMap((candidate) => {
-      const { explains = [], settlesAs } = candidate.pattern;
-      const anchors = candidate.match.results.filter(
-        (result) => !taken.has(result) && !(settlesAs && result.critical),
-      );
-      if (anchors.length === 0) return [];
-      const explained = explains
-        .flatMap((criterion) => criterion.match(report)?.results ?? [])
-        .filter((result) => !taken.has(result) && !(settlesAs && isAtLeast(result.urgency, 'days')))
-        // A finding that is history must not take a result that still stands.
-        .filter(({ row }) => row.superseded || anchors.some((anchor) => !anchor.row.superseded));
-      const results = [...new Set([...anchors, ...explained])];
-      for (const result of results) taken.add(result);
-      return [findingOf({ ...candidate, match: { ...candidate.match, results: anchors } }, results, report)];
-    });
+  return candidates.sort(sameDayFirst).flatMap((candidate) => {
+    const { explains = [], settlesAs } = candidate.pattern;
+    const anchors = candidate.match.results.filter(
+      (result) => !taken.has(result) && !(settlesAs && result.critical),
+    );
+    if (anchors.length === 0) return [];
+    const explained = explains
+      .flatMap((criterion) => criterion.match(report)?.results ?? [])
+      .filter((result) => !taken.has(result) && !(settlesAs && pressing.has(result)))
+      // A finding is history as a whole or not at all.
+      .filter(({ row }) => anchors.some((anchor) => !anchor.row.superseded === !row.superseded));
+    const results = [...new Set([...anchors, ...explained])];
+    for (const result of results) taken.add(result);
+    return [findingOf({ ...candidate, match: { ...candidate.match, results: anchors } }, results, report)];
+  });
 }

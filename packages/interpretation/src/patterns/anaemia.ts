@@ -4,6 +4,7 @@ import {
   any,
   atLeast,
   belowRange,
+  between,
   female,
   given,
   has,
@@ -18,12 +19,12 @@ import {
   not,
   note,
   outside,
+  positive,
   takes,
   under,
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { ANAEMIA, LOW_RED_CELLS } from './bloodLoss';
 import {
   BLEEDING_MEDICINES,
   CELL_SIZE,
@@ -35,6 +36,7 @@ import {
   withoutPeriods,
   YOUNG_RED_CELLS,
 } from './shared';
+import { ANAEMIA, LOW_RED_CELLS } from './bloodLoss';
 
 const AIMED_FOR_ON_DIALYSIS = all(has('dialysis'), atLeast('haemoglobin', 100));
 const LOW_IRON = any(
@@ -90,7 +92,10 @@ export const ANAEMIAS: readonly Pattern[] = [
     lead: 'Your haemoglobin and your iron are both low. This pattern is seen in iron deficiency anaemia, which can leave you tired or short of breath.',
     notes: [
       GUT_CHECK,
-      note(all(female, not(withoutPeriods)), 'Heavy periods are the most common reason.'),
+      note(
+        all(female, not(withoutPeriods, has('poor absorption'))),
+        'Heavy periods are the most common reason.',
+      ),
       note(
         has('poor absorption', 'a plant-based diet'),
         'Your diet or your gut may be giving you too little iron.',
@@ -155,6 +160,18 @@ export const ANAEMIAS: readonly Pattern[] = [
       ),
     ],
     next: 'A haemoglobin test (electrophoresis) shows most kinds. A partner can be tested before a pregnancy.',
+    ask: ['What does this mean for my family?'],
+    source: 'bsh',
+  },
+  {
+    id: 'sickle-trait',
+    title: 'A carrier of the sickle gene',
+    on: between('haemoglobinS', 20, 46),
+    when: [atLeast('haemoglobinA', 50), not(has('sickle cell disease'))],
+    explains: [belowRange('haemoglobinA'), positive('sickleScreen')],
+    settlesAs: 'routine',
+    lead: 'Your results are those of sickle cell trait. Carriers are healthy, but can pass the gene on.',
+    next: 'A partner can be tested before a pregnancy. Mention it before an operation.',
     ask: ['What does this mean for my family?'],
     source: 'bsh',
   },

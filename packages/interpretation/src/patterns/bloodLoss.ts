@@ -54,7 +54,12 @@ export const BLOOD_LOSS: readonly Pattern[] = [
           high(...YOUNG_RED_CELLS),
         ),
       ),
-      not(low('vitaminB12'), has('sickle cell disease'), timesLimit(3, 'alt'), positive('malaria')),
+      not(
+        all(low('vitaminB12'), not(positive('directCoombs'), high(...YOUNG_RED_CELLS))),
+        has('sickle cell disease'),
+        timesLimit(3, 'alt'),
+        positive('malaria'),
+      ),
     ],
     explains: [
       LOW_RED_CELLS,

@@ -28,7 +28,15 @@ import {
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { BLEEDING_MEDICINES, CELL_SIZE, feverish, MARROW_MEDICINES, notAnaemic, WHITE_CELLS } from './shared';
+import {
+  BLEEDING_MEDICINES,
+  CELL_SIZE,
+  feverish,
+  inflamed,
+  MARROW_MEDICINES,
+  notAnaemic,
+  WHITE_CELLS,
+} from './shared';
 
 const SHARES = [
   'neutrophils',
@@ -56,6 +64,19 @@ export const CELL_COUNTS: readonly Pattern[] = [
     next: 'It needs no treatment.',
     ask: [],
     source: 'bsh',
+  },
+  {
+    id: 'no-spleen',
+    title: 'Counts without a spleen',
+    on: aboveRange('platelets', 'whiteCells', 'lymphocytes', 'monocytes'),
+    when: [
+      has('no spleen'),
+      not(inflamed, feverish, high('neutrophils'), atLeast('platelets', 700), atLeast('whiteCells', 15)),
+    ],
+    settlesAs: 'none',
+    lead: 'Your counts are a little high. That is expected without a spleen, which would store some of these cells.',
+    next: 'They often stay so for life.',
+    ask: [],
   },
   {
     id: 'neutropenia',
@@ -135,6 +156,7 @@ export const CELL_COUNTS: readonly Pattern[] = [
         any(lasting(80, 'platelets'), atLeast('platelets', 700)),
         'A count that stays high can come from the bone marrow (essential thrombocythaemia), or from an illness that has not yet shown itself. It can make clots more likely.',
       ),
+      note(atLeast('platelets', 700), 'A count this high needs a closer look.', 'days'),
     ],
     next: 'The count is repeated with ferritin and CRP. If it stays high, a blood specialist is asked.',
     ask: ['What if it stays high?'],

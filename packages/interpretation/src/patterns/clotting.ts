@@ -32,6 +32,16 @@ import { ANTICOAGULANTS, CLOTTING, D_DIMER } from './shared';
 
 const ON_WARFARIN = any(takes('warfarin'), onTarget('inr'), aboveTarget('inr'), belowTarget('inr'));
 const WITH_INR = [outside(...CLOTTING)];
+const FITS_AGE = given(
+  results(
+    ['dDimerFeu'],
+    'above range, but under age ÷ 100 mg/L',
+    ({ outcome, value }, { person }) =>
+      outcome === 'high' && (value ?? Infinity) < (person.ageYears ?? 0) / 100,
+  ),
+  agedFrom(51),
+  not(has('chest pain or breathlessness', 'cancer'), timesLimit(2, 'dDimerFeu')),
+);
 
 export const CLOTTING_PATTERNS: readonly Pattern[] = [
   {
@@ -167,13 +177,7 @@ export const CLOTTING_PATTERNS: readonly Pattern[] = [
   {
     id: 'd-dimer-for-age',
     title: 'A D-dimer that fits your age',
-    on: results(
-      ['dDimerFeu'],
-      'above range, but under age ÷ 100 mg/L',
-      ({ outcome, value }, { person }) =>
-        outcome === 'high' && (value ?? Infinity) < (person.ageYears ?? 0) / 100,
-    ),
-    when: [agedFrom(51), not(has('chest pain or breathlessness', 'cancer'), timesLimit(2, 'dDimerFeu'))],
+    on: FITS_AGE,
     settlesAs: 'routine',
     lead: 'Your D-dimer is above the printed limit, but under the limit adjusted for your age. Where a clot seemed unlikely to begin with, that is reassuring.',
     next: 'The doctor who asked for it weighs it against your symptoms.',
@@ -185,6 +189,7 @@ export const CLOTTING_PATTERNS: readonly Pattern[] = [
     id: 'd-dimer-raised',
     title: 'A raised D-dimer',
     on: aboveRange(...D_DIMER),
+    when: [not(FITS_AGE)],
     urgency: 'today',
     lead: 'Your D-dimer is raised, so a blood clot in a leg or lung can’t be ruled out. Age, infection, injury and pregnancy also raise it.',
     next: 'You are examined, and a scan is usually done.',

@@ -1,5 +1,6 @@
 import {
   all,
+  any,
   atLeast,
   backInRange,
   drifting,
@@ -13,13 +14,25 @@ import {
   not,
   onTarget,
   results,
+  rose,
   takes,
+  testedWithin,
   under,
   type Criterion,
   type Pattern,
 } from '../rules';
 import { MARROW_MEDICINES } from './shared';
 
+/** Each with the level under which a rise is only noise. */
+const MARKERS = [
+  ['cea', 3],
+  ['ca125', 20],
+  ['ca199', 25],
+  ['ca153', 20],
+  ['afp', 6],
+  ['thyroglobulin', 0.5],
+  ['calcitonin', 5],
+] as const;
 const FAILED = /ha?emoly[sz]|clotted|clump|insufficient|unsuitable|rejected|\bqns\b/i;
 
 type Test = Parameters<typeof normal>[number];
@@ -72,12 +85,25 @@ export const FOLLOW_UP: readonly Pattern[] = [
     '{Medicine} can slow the bone marrow.',
   ),
   {
+    id: 'tumour-marker-rising',
+    title: 'A rising marker after cancer',
+    on: any(
+      ...MARKERS.map(([key, floor]) => given(rose(key, { percent: 80, days: 550 }), atLeast(key, floor))),
+      given(atLeast('thyroglobulin', 1), has('thyroid cancer'), not(testedWithin(550, 'thyroglobulin'))),
+    ),
+    when: [has('cancer')],
+    urgency: 'days',
+    lead: 'Your {name} is {value}. It has risen from {was}. After cancer, the trend counts for more than the printed range. It can be an early sign that the cancer has come back, though there are other causes.',
+    next: 'Your cancer team repeats it, and may arrange a scan.',
+    ask: ['Do I need a scan?'],
+  },
+  {
     id: 'sample-failed',
     title: 'A test that could not be done',
     on: results(
       [],
       'gives a fault of the sample in place of a number',
-      ({ row }) => row.value === null && FAILED.test(row.text ?? ''),
+      ({ row, entry }) => entry !== null && row.value === null && FAILED.test(row.text ?? ''),
     ),
     urgency: 'routine',
     lead: 'The lab could not measure {names} in this sample, so the test should be repeated. That says nothing about your health.',

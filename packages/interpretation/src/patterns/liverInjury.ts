@@ -4,7 +4,6 @@ import {
   all,
   any,
   atLeast,
-  atMost,
   belowRange,
   given,
   has,
@@ -82,7 +81,10 @@ export const LIVER_INJURY: readonly Pattern[] = [
       given(timesLimit(3, 'alt', 'ast'), any(JAUNDICE, VIRUS, takes(...LIVER_MEDICINES))),
     ),
     when: [
-      not(atLeast('ck', 1000), atMost('liverRatio', 2), all(ratioOver('ast', 'alt', 2), under('ast', 400))),
+      not(
+        all(atLeast('ck', 1000), ratioOver('ast', 'alt', 1)),
+        all(ratioOver('ast', 'alt', 2), under('ast', 400)),
+      ),
     ],
     explains: [LIVER_ROWS, aboveRange('ferritin', 'antiHavIgm', 'antiHbcIgm')],
     urgency: 'days',

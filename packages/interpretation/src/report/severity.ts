@@ -2,6 +2,7 @@ import { standardValue } from '@steadwell/catalogue/biomarkers';
 import { type Flag, flagOf, isSameDay, mostUrgent, type Urgency } from '@steadwell/domain/labs';
 
 import { BANDS } from '../bands';
+import { all, lasting, stable } from '../rules';
 import { type Band, limitsOf } from '../rules/band';
 import { outcomeAgainst } from './outcome';
 import type { Report } from './report';
@@ -12,6 +13,7 @@ type Side = (typeof SIDES)[number];
 
 /** A value this close to a limit, as a share of the range's width, is only just outside. */
 const NEAR_SHARE = 0.1;
+const LONG_STANDING = all(lasting(90), stable());
 const FAR = { below: 0.65, above: 2.5 };
 
 function bandFor({ key }: Result, report: Report): Band {
@@ -87,7 +89,7 @@ function isFar({ value, range }: Result, side: Side): boolean {
   return limit > 0 && value !== null && (value / limit <= FAR.below || value / limit >= FAR.above);
 }
 
-function againstRange(result: Result, band: Band): Result {
+function againstRange(result: Result, band: Band, report: Report): Result {
   const usually = meaningOf(result)?.urgency ?? 'none';
   const side = result.outcome === 'positive' ? 'high' : SIDES.find((each) => each === result.outcome);
   if (!side || usually === 'none' || result.value === null) return { ...result, urgency: usually };
@@ -96,6 +98,8 @@ function againstRange(result: Result, band: Band): Result {
   const reached = urgencyReached(result, band, side);
   if (reached === 'routine' && result.judgedBy === 'report' && isNear(result, side, band))
     return { ...result, trivial: true };
+  if (reached === 'days' && band.mayBeUsual && LONG_STANDING.match({ ...report, results: [result] }))
+    return { ...result, urgency: 'routine' };
   if (reached) return { ...result, urgency: reached };
   const urgency = limits ? 'routine' : usually;
   const isSlight = limits?.routine === undefined ? isNear(result, side, band) : !isFar(result, side);
@@ -107,5 +111,7 @@ function againstRange(result: Result, band: Band): Result {
 export function withSeverity(printed: Result, report: Report): Result {
   const band = bandFor(printed, report);
   const result = withUsualRange(printed, band);
-  return asCritical(result, band) ?? againstTarget(result, band, report) ?? againstRange(result, band);
+  return (
+    asCritical(result, band) ?? againstTarget(result, band, report) ?? againstRange(result, band, report)
+  );
 }

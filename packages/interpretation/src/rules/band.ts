@@ -22,6 +22,8 @@ export interface Band {
   readonly high?: SideLimits;
   /** A value within this share of the range's limit is trivial, and with 0 none is. The default is a tenth of the range's width. */
   readonly leeway?: number;
+  /** Some people live with it out of range, so `days` becomes `routine` where it has lasted and is stable. */
+  readonly mayBeUsual?: true;
   /** Methods differ too much for one limit, so any result above the laboratory's own is critical. */
   readonly anyRise?: 'emergency' | 'today';
   /** What treatment aims for, unless the patient has a target of their own. */

@@ -16,7 +16,7 @@ export function note(when: Criterion, text: string, urgency?: Urgency): Note {
 }
 
 /**
- * Something that a report can show. Patterns take their rows in turn, same-day ones first and then in their order, and
+ * Something that a report can show. Patterns take their rows in turn, emergencies and same-day ones first, and
  * one whose `on` rows are all taken is passed over. So a specific pattern stands before a general one.
  *
  * Sentences can quote what matched: `{name}`, `{value}` and `{target}` of the first `on` row, `{names}` of them all,

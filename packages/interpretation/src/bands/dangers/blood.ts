@@ -84,12 +84,7 @@ export const BLOOD_DANGERS: readonly Danger[] = [
     WARNINGS.brain,
   ),
   low(['sodium'], 'Sodium this low can make the brain swell.', COMPANY, WARNINGS.brain),
-  high(
-    ['sodium'],
-    'Sodium this high mostly means severe dehydration, which can affect the brain.',
-    COMPANY,
-    WARNINGS.brain,
-  ),
+  high(['sodium'], 'A level this high can affect the brain.', COMPANY, WARNINGS.brain),
   low(
     ['potassium', 'magnesium'],
     'A level this low can upset the heart’s rhythm without warning.',
