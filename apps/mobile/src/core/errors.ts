@@ -17,7 +17,7 @@ export class StorageError extends Error {
 }
 
 export function throwAsStorageError(cause: unknown): never {
-  throw new StorageError('The device refused a write.', { cause });
+  throw new StorageError(DEVICE_FULL, { cause });
 }
 
 /** Whether the server refused with one of these codes. A proxy's answer has none, so its status stands in. */
@@ -35,8 +35,7 @@ export function isUnreachable(error: unknown): boolean {
 
 /** A sentence for the user. The text of an unexpected error never gets through. */
 export function describeError(error: unknown): string {
-  if (error instanceof AppError) return error.message;
-  if (error instanceof StorageError) return DEVICE_FULL;
+  if (error instanceof AppError || error instanceof StorageError) return error.message;
   if (!isAxiosError(error)) return UNEXPECTED;
   if (!error.response) return NO_CONNECTION;
   const refusal = apiErrorSchema.safeParse(error.response.data).data;

@@ -157,7 +157,9 @@ export class RecordStore {
   private baseOf(kind: string, id: string): Version | null {
     const mirrored = this.mirror(kind).get(id) ?? null;
     const queued = this.outbox.get(kind, id);
-    return queued?.base === undefined || isSameContent(queued.version, mirrored) ? mirrored : queued.base;
+    if (queued?.base === undefined) return mirrored;
+    const isNewer = (mirrored?.updatedAt ?? '') > (queued.base?.updatedAt ?? '');
+    return isNewer && isSameContent(queued.version, mirrored) ? mirrored : queued.base;
   }
 
   /** Loads whatever could hold the server’s versions of these records. */

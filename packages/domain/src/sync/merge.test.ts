@@ -193,9 +193,20 @@ describe('Taken', () => {
     });
   });
 
+  it('that two devices gave is not taken back by one that knew only of its own', () => {
+    const first = answer('done', 1);
+    const [both] = mergeEdit('plan-actions', null, answer('done', 2), first).versions;
+    expect(mergeEdit('plan-actions', first, answer('pending', 3), both!)).toEqual({
+      versions: [],
+      clash: 'taken',
+    });
+  });
+
   it('keeps its time against a second tick, and is taken back by someone who saw it', () => {
     const tick = answer('done', 1);
-    expect(mergeEdit('plan-actions', null, answer('done', 2), tick)).toEqual({ versions: [] });
+    expect(mergeEdit('plan-actions', null, answer('done', 2), tick).versions).toMatchObject([
+      { doneAt: at(1) },
+    ]);
     expect(mergeEdit('plan-actions', tick, answer('pending', 2), { ...tick }).versions).toMatchObject([
       { status: 'pending' },
     ]);

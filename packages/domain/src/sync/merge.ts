@@ -37,7 +37,11 @@ function isTaken(action: Version | null): boolean {
 
 /** Neither answer knew of the other. Two corrections of a dose that both knew as taken are the one exception. */
 function settleAnswers(base: Version | null, mine: Version, theirs: Version): Outcome {
-  if (isTaken(mine) && isTaken(theirs)) return { winner: isTaken(base) ? laterOf(mine, theirs) : theirs };
+  if (isTaken(mine) && isTaken(theirs)) {
+    if (isTaken(base) && laterOf(mine, theirs) === mine) return { winner: mine };
+    // The second tick leaves a mark, or an undo that knew only of the first would take both back.
+    return { winner: Object.assign({}, theirs, { tickedAgainAt: mine.updatedAt }) };
+  }
   if (isTaken(theirs)) return { winner: theirs, clash: 'taken' };
   return { winner: isTaken(mine) ? mine : laterOf(mine, theirs) };
 }
