@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
+import type { LabResult } from '@steadwell/domain/labs';
+import { addDays } from '@steadwell/domain/plan';
 import { reportPdf } from '@steadwell/lab-reader/testing';
 
 import { addMedication, createGoal, field, openToday, saveAndClose, shown, waitUntil } from './pages/plan';
@@ -37,6 +39,7 @@ test('acceptance check 11: low sleep points give a sleep score below 50 and a re
   await expect(score(page, 'Sleep: 29 out of 100')).toBeVisible();
   await expect(score(page, 'Activity: 100 out of 100')).toBeVisible();
   await expect(shown(page, SLEEP_ADVICE)).toBeVisible();
+  await expect(shown(page, /From the questionnaire of .* alone/)).toBeVisible();
 
   await takeQuestionnaire(page, /too much|unwind/);
   await expect(shown(page, /ten quiet minutes/)).toBeVisible();
@@ -89,7 +92,8 @@ test('flags for a lab value and for blood pressure lead to their source, and cle
 }) => {
   const { page } = patient;
   const [api, reviewer] = [await patient.api(), await stack.signIn(stack.newReviewerEmail())];
-  async function record(date: string, glucose: number, diastolic: number) {
+  async function record(daysAgo: number, glucose: number, diastolic: number) {
+    const date = addDays(new Date().toISOString().slice(0, 10), -daysAgo);
     const pdf = await reportPdf({
       sampleDate: date,
       rows: [{ name: 'Glucose', value: glucose, unit: 'mmol/L', range: '3.9-5.5' }],
@@ -109,10 +113,11 @@ test('flags for a lab value and for blood pressure lead to their source, and cle
       },
     ]);
     await patient.open('/dashboard');
+    return api.request<LabResult>('GET', `/lab-results/${id}`);
   }
 
-  await record('2026-03-02', 7.1, 90);
-  await expect(shown(page, /when to test again: Glucose/)).toBeVisible();
+  const { advice } = await record(40, 7.1, 90);
+  await expect(shown(page, advice!)).toBeVisible();
   await expect(shown(page, /One high reading says little/)).toBeVisible();
   await row(page, 'High blood pressure').click();
   await expect(page).toHaveURL(/\/measurements/);
@@ -120,7 +125,7 @@ test('flags for a lab value and for blood pressure lead to their source, and cle
   await row(page, 'Glucose is high').click();
   await expect(page).toHaveURL(/\/biomarkers\/glucose/);
 
-  await record('2026-06-02', 5.1, 80);
+  await record(10, 5.1, 80);
   await expect(shown(page, 'Nothing is flagged')).toBeVisible();
 });
 

@@ -132,7 +132,7 @@ describe('samples of one day', () => {
     expect(
       currentConcerns({
         trends,
-        series: [],
+        results: [], series: [],
         missed: [],
         circumstances: { pregnant: false },
         now: new Date(),

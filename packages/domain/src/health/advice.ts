@@ -1,5 +1,6 @@
 import { METRIC_LABELS } from '../measurements';
 import { HEALTH_DOMAINS, type QuestionnaireResponse, type Recommendation } from '../records';
+import { formatDate } from '../text';
 import type { Concern } from './concerns';
 import { DOMAIN_LABELS, latestResponseFor } from './scores';
 
@@ -8,9 +9,10 @@ export interface Advice extends Pick<Recommendation, 'id' | 'source' | 'text'> {
   readonly urgent: boolean;
 }
 
+/** For values that no report has advised on: the patient's own, and those of a report without an urgency. */
 function biomarkerAdvice(concerns: readonly Concern[], urgent: boolean): Advice[] {
   const names = concerns
-    .flatMap((one) => (one.kind === 'biomarker' && one.urgent === urgent ? one.trend.name : []))
+    .flatMap((one) => (one.kind === 'biomarker' && !one.hasAdvice && one.urgent === urgent ? one.trend.name : []))
     .join(', ');
   if (names === '') return [];
   const text = urgent
@@ -21,8 +23,15 @@ function biomarkerAdvice(concerns: readonly Concern[], urgent: boolean): Advice[
   ];
 }
 
+function reportAdvice(concern: Concern): Advice[] {
+  if (concern.kind !== 'report') return [];
+  const { key, result, title, advice, isFresh, urgent } = concern;
+  const text = isFresh ? advice : `Your report of ${formatDate(result.sampleDate)} said: “${advice}”`;
+  return [{ id: key, source: 'biomarker', topic: title, text, urgent }];
+}
+
 function readingAdvice(concern: Concern): Advice[] {
-  if (!('advice' in concern) || !concern.advice) return [];
+  if (concern.kind === 'report' || !('advice' in concern) || !concern.advice) return [];
   const topic = concern.kind === 'reading' ? concern.series.label : METRIC_LABELS.blood_pressure;
   return [{ id: concern.key, source: 'measurement', topic, text: concern.advice, urgent: concern.urgent }];
 }
@@ -45,6 +54,7 @@ export function currentAdvice(
   return [
     ...biomarkerAdvice(concerns, true),
     ...concerns.flatMap(readingAdvice),
+    ...concerns.flatMap(reportAdvice),
     ...biomarkerAdvice(concerns, false),
     ...stored.flatMap((one) => storedAdvice(one, responses)).sort((a, b) => (a.topic < b.topic ? -1 : 1)),
   ].sort((a, b) => Number(b.urgent) - Number(a.urgent));

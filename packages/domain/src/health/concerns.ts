@@ -1,4 +1,4 @@
-import { isOutOfRange } from '../labs';
+import { isOutOfRange, isSameDay, type LabResult } from '../labs';
 import {
   averagePressure,
   type Circumstances,
@@ -12,6 +12,7 @@ import {
 import type { HealthDomain, PlanItem, Reading } from '../records';
 import { DAY_MS } from '../time';
 import type { Trend } from '../trends';
+import { type StandingReport, standingReports } from './reports';
 
 /** A missed dose stays flagged for this long. */
 export const RECENT_DAYS = 7;
@@ -28,7 +29,8 @@ export interface MissedMedication {
 }
 
 export type Concern = { readonly key: string; readonly urgent: boolean } & (
-  | { readonly kind: 'biomarker'; readonly trend: Trend }
+  | ({ readonly kind: 'report' } & StandingReport)
+  | { readonly kind: 'biomarker'; readonly trend: Trend; readonly hasAdvice: boolean }
   | ({ readonly kind: 'reading'; readonly series: Series } & Warning)
   | {
       readonly kind: 'averagePressure';
@@ -41,6 +43,7 @@ export type Concern = { readonly key: string; readonly urgent: boolean } & (
 
 export interface HealthFacts {
   readonly trends: readonly Trend[];
+  readonly results: readonly LabResult[];
   readonly series: readonly Series[];
   readonly circumstances: Circumstances;
   readonly now: Date;
@@ -77,28 +80,35 @@ function passingConcerns(series: Series, { circumstances, now }: HealthFacts): C
   return warning && isFresh ? [readingConcern(series, warning)] : [];
 }
 
+function labConcerns({ trends, results, now }: HealthFacts): Concern[] {
+  const urgencies = new Map(results.map(({ id, urgency }) => [id, urgency]));
+  const reports = standingReports(results, trends, now).map(
+    (report): Concern => ({ ...report, kind: 'report', key: report.result.id, urgent: report.isFresh && isSameDay(report.urgency) }),
+  );
+  const values = trends.flatMap((trend): Concern[] => {
+    const { biomarker, labResultId } = trend.latest;
+    const urgency = urgencies.get(labResultId ?? '');
+    const urgent = biomarker.critical && (!urgency || isSameDay(urgency));
+    return isOutOfRange(biomarker) ? [{ kind: 'biomarker', key: trend.key, urgent, trend, hasAdvice: Boolean(urgency) }] : [];
+  });
+  return [...reports, ...values];
+}
+
 /** The score that must not stand unremarked beside a concern. */
 export function domainOf(concern: Concern): HealthDomain | undefined {
   if (concern.kind === 'biomarker') return concern.trend.latest.biomarker.analyte?.domain;
-  if (concern.kind === 'medication') return undefined;
+  if (concern.kind === 'medication' || concern.kind === 'report') return undefined;
   return HOME_DOMAINS[concern.kind === 'reading' ? concern.series.key : 'blood_pressure'];
 }
 
 /** What is wrong now, the urgent first. Nothing is stored, so a concern clears as soon as it stops being true. */
 export function currentConcerns(facts: HealthFacts): Concern[] {
-  const { trends, series, missed } = facts;
+  const { series, missed } = facts;
   return [
     ...series.flatMap((each) =>
       (each.key === 'blood_pressure' ? pressureConcerns : passingConcerns)(each, facts),
     ),
     ...missed.map((one): Concern => ({ kind: 'medication', key: one.item.id, urgent: false, ...one })),
-    ...trends
-      .filter(({ latest }) => isOutOfRange(latest.biomarker))
-      .map((trend): Concern => ({
-        kind: 'biomarker',
-        key: trend.key,
-        urgent: trend.latest.biomarker.critical,
-        trend,
-      })),
+    ...labConcerns(facts),
   ].sort((a, b) => Number(b.urgent) - Number(a.urgent));
 }

@@ -1,4 +1,5 @@
 export * from './advice';
 export * from './concerns';
+export * from './reports';
 export * from './scores';
 export * from './submit';

@@ -1,13 +1,15 @@
 import { type Concern, RECENT_DAYS } from '@steadwell/domain/health';
 import { flagLabel } from '@steadwell/domain/labs';
 import { readingText } from '@steadwell/domain/measurements';
-import type { Preferences } from '@steadwell/domain/records';
+import type { HealthProfile, Preferences } from '@steadwell/domain/records';
 import {
   changeAt,
+  nearnessOf,
   resultText,
   scaleOfTrend,
   showPoint,
   SOURCE_LABELS,
+  targetIn,
   whenTaken,
 } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
@@ -16,7 +18,11 @@ import type { ReactElement } from 'react';
 import { type IconName, ListRow } from '@/components';
 import { dotted, formatCount, formatDate, formatDateTime } from '@/core/format';
 import { usePreferences } from '@/state/preferences';
+import { useHealthProfile } from '@/state/profile';
 import { chosenUnit } from '@/state/trends';
+
+/** "Triglycerides" and "Eosinophils %", but not "Phosphorus". */
+const PLURAL_NAME = /^[^,(]*[^\sisu,]s($|,| [(%]| in )/;
 
 interface ConcernView {
   readonly icon: IconName;
@@ -25,19 +31,28 @@ interface ConcernView {
   readonly source: string;
 }
 
-function viewOf(concern: Concern, preferences: Preferences): ConcernView {
+function viewOf(concern: Concern, preferences: Preferences, { targets }: HealthProfile): ConcernView {
   switch (concern.kind) {
+    case 'report':
+      return {
+        icon: 'document-text-outline',
+        title: concern.title,
+        subtitle: `In your report of ${formatDate(concern.result.sampleDate)}`,
+        source: `/labs/${concern.result.id}`,
+      };
     case 'biomarker': {
       const { key, name, latest } = concern.trend;
       const scale = scaleOfTrend(concern.trend, chosenUnit(concern.trend, preferences));
+      const [shown, target] = [showPoint(latest, scale), targetIn(targets?.[key], concern.trend, scale)];
       return {
         icon: 'flask-outline',
-        title: `${name} is ${flagLabel(latest.biomarker).toLowerCase()}`,
+        title: `${name} ${PLURAL_NAME.test(name) ? 'are' : 'is'} ${flagLabel(latest.biomarker).toLowerCase()}`,
         subtitle: dotted(
-          `${resultText(showPoint(latest, scale))} on ${formatDate(latest.sampleDate)}`,
+          `${resultText(shown)} on ${formatDate(latest.sampleDate)}`,
           latest.timing && whenTaken(latest),
           latest.source === 'patient' && SOURCE_LABELS.patient,
           changeAt(concern.trend, undefined, scale.unit)?.headline,
+          target && nearnessOf(shown, target),
         ),
         source: `/biomarkers/${key}`,
       };
@@ -69,6 +84,6 @@ function viewOf(concern: Concern, preferences: Preferences): ConcernView {
 }
 
 export function ConcernRow({ concern }: { readonly concern: Concern }): ReactElement {
-  const { source, ...row } = viewOf(concern, usePreferences());
+  const { source, ...row } = viewOf(concern, usePreferences(), useHealthProfile());
   return <ListRow {...row} tone={concern.urgent ? 'error' : 'caution'} onPress={() => router.push(source)} />;
 }

@@ -1,34 +1,22 @@
 import {
-  isAtLeast,
   isOutOfRange,
-  isSameDay,
   type LabResult,
   panelsLabel,
   panelsOf,
 } from '@steadwell/domain/labs';
-import { daysBetween } from '@steadwell/domain/plan';
 import { readyInOrder, resultText, scaleOfTrend, showPoint } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow, SectionLabel, Text } from '@/components';
-import { toCalendarDate } from '@/core/calendar';
+import { ListGroup, ListRow, SectionLabel } from '@/components';
 import { dotted, formatCount, formatDate } from '@/core/format';
 import { BiomarkerRow, NEWS_LOOKS, useChosenTrends, useNews } from '@/features/trends';
-import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/state/records';
 
 const MOST_NEWS = 3;
 
-/** A report can be urgent with every value in range, so its advice stands here for this long. */
-const ADVICE_DAYS = 7;
-
 function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
-  const { id, sampleDate, urgency = 'none', advice, reviewedAt, biomarkers = [] } = result;
-  const today = useToday();
-  const isPressing =
-    isAtLeast(urgency, 'days') && daysBetween(toCalendarDate(reviewedAt ?? 0), today) <= ADVICE_DAYS;
-  const tone = isSameDay(urgency) ? 'error' : 'caution';
+  const { id, sampleDate, biomarkers = [] } = result;
   const flagged = biomarkers.filter(isOutOfRange).length;
   const counts =
     flagged > 0
@@ -39,15 +27,8 @@ function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
       icon="flask-outline"
       title={panelsLabel(panelsOf(biomarkers))}
       subtitle={dotted(formatDate(sampleDate), counts)}
-      tone={isPressing ? tone : undefined}
       onPress={() => router.push(`/labs/${id}`)}
-    >
-      {isPressing && (
-        <Text variant="caption" weight="bold" color={tone}>
-          {advice}
-        </Text>
-      )}
-    </ListRow>
+    />
   );
 }
 

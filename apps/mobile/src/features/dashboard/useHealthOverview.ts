@@ -29,6 +29,7 @@ export function useHealthOverview(): HealthOverview | null {
   const clock = usePlanClock();
   const plan = useWhileFocused(usePlan(lastDays(RECENT_DAYS, clock)));
   const labs = useTrends();
+  const results = useRecords('lab-results').records;
   const measurements = useRecords('measurements');
   const responses = useRecords('questionnaire-responses');
   const recommendations = useRecords('recommendations');
@@ -43,6 +44,7 @@ export function useHealthOverview(): HealthOverview | null {
 
   const concerns = currentConcerns({
     trends: [...labs.trends.values()],
+    results,
     series,
     circumstances,
     now: clock.now,

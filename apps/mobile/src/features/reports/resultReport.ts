@@ -53,7 +53,7 @@ export function resultReport(
     amendedAt && `Amended on ${formatDate(toCalendarDate(amendedAt))}`,
   );
   const body = html`<h2>What the patient was told</h2>
-    ${[summary, advice, note].flatMap((text) => text?.split(/\n+/) ?? []).map((text) => html`<p>${text}</p>`)}
+    ${[summary, advice, ...(result.warningSigns ?? []), note].flatMap((text) => text?.split(/\n+/) ?? []).map((text) => html`<p>${text}</p>`)}
     <p><small>${review}</small></p>
     <h2>Results</h2>
     ${printedTable(
