@@ -116,6 +116,12 @@ describe('what changed', () => {
     ).toEqual([['glucose', 'egfr', 'ldl'], ['glucose']]);
   });
 
+  it('puts a value that is leaving its range before one that is returning to it', () => {
+    const both = trendsOf([readyResult('2026-01-01', [ldl(6), glucose(7)]), readyResult('2026-03-01', [ldl(3.5), glucose(11)])]);
+    expect(whatChanged(both, '2026-02-01').map(({ trend }) => trend.key)).toEqual(['glucose', 'ldl']);
+    expect(labsForVisit(both, '2026-02-01').map(({ key }) => key)).toEqual(['glucose', 'ldl']);
+  });
+
   it('puts a planned retest on its own trend, and calls it due until it is done or a result has come', () => {
     const planned = retest('Retest LDL cholesterol');
     expect(retests(planned)).toEqual({ ldl: { date: '2026-06-01', itemId: planned.item.id, isDue: false } });

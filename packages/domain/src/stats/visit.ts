@@ -17,6 +17,7 @@ import { formatDate } from '../text';
 import {
   comparableBefore,
   readyInOrder,
+  isMovingAway,
   missesTarget,
   type Trend,
   type TrendPoint,
@@ -100,8 +101,8 @@ export function labsForVisit(
   const weightOf = (trend: Trend): number => {
     const { biomarker, sampleDate } = trend.latest;
     const isOut = isOutOfRange(biomarker) || missesTarget(trend, targets?.[trend.key]);
-    const out = isOut ? 1 + 2 * Number(sampleDate >= since) : 0;
-    return 8 * Number(biomarker.critical) + out + 2 * Number(news.has(trend) || hasMovedSince(trend, since));
+    const out = isOut ? 1 + 2 * Number(sampleDate >= since) + 3 * Number(isMovingAway(trend)) : 0;
+    return 9 * Number(biomarker.critical) + out + 2 * Number(news.has(trend) || hasMovedSince(trend, since));
   };
   return trends
     .map((trend) => ({ trend, weight: weightOf(trend) }))

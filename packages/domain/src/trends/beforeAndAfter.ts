@@ -1,6 +1,6 @@
 import { addDays, adherence, type Clock, type Course, dosePeriods, tally } from '../plan';
 import { groupBy } from '../plan/groupBy';
-import type { CalendarDate } from '../records';
+import type { CalendarDate, Regimen } from '../records';
 import { formatDate } from '../text';
 import type { TrendPoint } from './point';
 import { chiefOfDay, comparableBefore, type Trend } from './trend';
@@ -15,11 +15,11 @@ export interface DoseChange {
 
 /** When a medicine was started, taken up again or given another dose, oldest first. */
 export function doseChanges(course: Course, clock: Clock): DoseChange[] {
-  return dosePeriods(course, clock).flatMap(({ from: date, dose, schedule }, index, all): DoseChange[] => {
+  return dosePeriods(course, clock).flatMap(({ from: date, dose, schedule, regimen }, index, all): DoseChange[] => {
     const before = all[index - 1];
     if (!before) return [{ date, kind: 'started', dose }];
     if (before.to && date > addDays(before.to, 1)) return [{ date, kind: 'resumed', dose }];
-    if (howOften(schedule) !== howOften(before.schedule)) {
+    if (howOften(regimen) !== howOften(before.regimen)) {
       return [
         {
           date,
@@ -33,8 +33,8 @@ export function doseChanges(course: Course, clock: Clock): DoseChange[] {
 }
 
 /** A dose that only moves to another hour is no change, but a second one a day is. */
-function howOften(schedule: string): string {
-  return schedule.replace(/\d+:\d\d( [ap]m)?/g, '');
+function howOften({ times, weekdays, intervalDays, intervalMonths, cycle, asNeeded }: Regimen): string {
+  return [times.length, weekdays?.length, intervalDays, intervalMonths, cycle?.daysOn, cycle?.daysOff, asNeeded].map((part) => part || 0).join();
 }
 
 /** "started 20 mg on 1 Feb 2027" */

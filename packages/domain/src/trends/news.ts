@@ -20,6 +20,12 @@ export interface News {
 
 type Headline = Omit<News, 'trend'>;
 
+/** Out of range, and going further from it. */
+export function isMovingAway(trend: Trend): boolean {
+  const { flag } = trend.latest.biomarker;
+  return (flag === 'high' || flag === 'low') && movementTo(trend)?.direction === (flag === 'high' ? 'rising' : 'falling');
+}
+
 function changeOf(trend: Trend): Headline | null {
   const is = trend.latest.biomarker;
   const was = comparableBefore(trend, trend.latest).at(-1)?.biomarker;
@@ -52,5 +58,7 @@ export function whatChanged(
       const change = trend.latest.sampleDate >= since && changeOf(trend);
       return change ? [{ trend, ...change }] : [];
     })
-    .sort((a, b) => NEWS_KINDS.indexOf(a.kind) - NEWS_KINDS.indexOf(b.kind));
+    .map((news) => ({ news, place: 2 * NEWS_KINDS.indexOf(news.kind) - Number(isMovingAway(news.trend)) }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ news }) => news);
 }

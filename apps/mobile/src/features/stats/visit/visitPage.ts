@@ -33,7 +33,7 @@ const RESERVED = { sideMargins: 80, endMargins: 86, frame: 84, leftOut: 2 * TYPE
 /** iOS prints a page slightly larger than a browser does. */
 const SAFE_SHARE = 0.96;
 /** With less than this left beside the medicines, the page runs on to another. */
-const LEAST_ROOM = 60;
+const LEAST_ROOM = 110;
 const MOST_NAMED = 6;
 const RESULTS_IN_DETAIL = 6;
 
@@ -117,9 +117,9 @@ export function visitPage(
     RESERVED.frame + RESERVED.leftOut,
   );
   const pages = Math.ceil((fixed + LEAST_ROOM) / height);
-  const [labCount = 0, questionCount = 0, homeCount = 0] = shareOut(
+  const [questionCount = 0, labCount = 0, homeCount = 0] = shareOut(
     pages * height - fixed,
-    [labRows, questionRows, homeRows].map(heightsOf),
+    [questionRows, labRows, homeRows].map(heightsOf),
   );
   const unasked = questions.length - questionCount;
   const unshown = [
