@@ -117,7 +117,10 @@ describe('what changed', () => {
   });
 
   it('puts a value that is leaving its range before one that is returning to it', () => {
-    const both = trendsOf([readyResult('2026-01-01', [ldl(6), glucose(7)]), readyResult('2026-03-01', [ldl(3.5), glucose(11)])]);
+    const both = trendsOf([
+      readyResult('2026-01-01', [ldl(6), glucose(7)]),
+      readyResult('2026-03-01', [ldl(3.5), glucose(11)]),
+    ]);
     expect(whatChanged(both, '2026-02-01').map(({ trend }) => trend.key)).toEqual(['glucose', 'ldl']);
     expect(labsForVisit(both, '2026-02-01').map(({ key }) => key)).toEqual(['glucose', 'ldl']);
   });

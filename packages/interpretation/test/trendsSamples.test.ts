@@ -132,7 +132,8 @@ describe('samples of one day', () => {
     expect(
       currentConcerns({
         trends,
-        results: [], series: [],
+        results: [],
+        series: [],
         missed: [],
         circumstances: { pregnant: false },
         now: new Date(),

@@ -12,7 +12,9 @@ export interface Advice extends Pick<Recommendation, 'id' | 'source' | 'text'> {
 /** For values that no report has advised on: the patient's own, and those of a report without an urgency. */
 function biomarkerAdvice(concerns: readonly Concern[], urgent: boolean): Advice[] {
   const names = concerns
-    .flatMap((one) => (one.kind === 'biomarker' && !one.hasAdvice && one.urgent === urgent ? one.trend.name : []))
+    .flatMap((one) =>
+      one.kind === 'biomarker' && !one.hasAdvice && one.urgent === urgent ? one.trend.name : [],
+    )
     .join(', ');
   if (names === '') return [];
   const text = urgent

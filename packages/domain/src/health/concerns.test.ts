@@ -103,13 +103,23 @@ test('a low glucose is flagged for a day', () => {
 
 function reviewed(result, urgency: string) {
   const findings = [{ title: 'A sudden rise', rows: [0] }];
-  return { ...result, urgency, findings, advice: 'Call your doctor today.', reviewedAt: `${result.sampleDate}T18:00:00.000Z` };
+  return {
+    ...result,
+    urgency,
+    findings,
+    advice: 'Call your doctor today.',
+    reviewedAt: `${result.sampleDate}T18:00:00.000Z`,
+  };
 }
 
 test('a report’s own advice stands though its values are in range, as history after a week, until the test is repeated', () => {
   const results = [reviewed(potassium('2027-02-27', 'normal'), 'today')];
-  expect(adviceOf({ results })).toMatchObject([{ topic: 'A sudden rise', text: 'Call your doctor today.', urgent: true }]);
-  expect(adviceOf({ results, now: new Date('2027-04-01') })).toMatchObject([{ text: expect.stringMatching(/^Your report of 27 Feb 2027 said/), urgent: false }]);
+  expect(adviceOf({ results })).toMatchObject([
+    { topic: 'A sudden rise', text: 'Call your doctor today.', urgent: true },
+  ]);
+  expect(adviceOf({ results, now: new Date('2027-04-01') })).toMatchObject([
+    { text: expect.stringMatching(/^Your report of 27 Feb 2027 said/), urgent: false },
+  ]);
   expect(adviceOf({ results: [...results, potassium('2027-02-28', 'normal')] })).toEqual([]);
 });
 

@@ -82,14 +82,19 @@ function passingConcerns(series: Series, { circumstances, now }: HealthFacts): C
 
 function labConcerns({ trends, results, now }: HealthFacts): Concern[] {
   const urgencies = new Map(results.map(({ id, urgency }) => [id, urgency]));
-  const reports = standingReports(results, trends, now).map(
-    (report): Concern => ({ ...report, kind: 'report', key: report.result.id, urgent: report.isFresh && isSameDay(report.urgency) }),
-  );
+  const reports = standingReports(results, trends, now).map((report): Concern => ({
+    ...report,
+    kind: 'report',
+    key: report.result.id,
+    urgent: report.isFresh && isSameDay(report.urgency),
+  }));
   const values = trends.flatMap((trend): Concern[] => {
     const { biomarker, labResultId } = trend.latest;
     const urgency = urgencies.get(labResultId ?? '');
     const urgent = biomarker.critical && (!urgency || isSameDay(urgency));
-    return isOutOfRange(biomarker) ? [{ kind: 'biomarker', key: trend.key, urgent, trend, hasAdvice: Boolean(urgency) }] : [];
+    return isOutOfRange(biomarker)
+      ? [{ kind: 'biomarker', key: trend.key, urgent, trend, hasAdvice: Boolean(urgency) }]
+      : [];
   });
   return [...reports, ...values];
 }

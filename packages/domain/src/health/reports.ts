@@ -15,7 +15,11 @@ export interface StandingReport {
 }
 
 /** The reports that ask for something and whose chief tests have not been repeated since, newest first. */
-export function standingReports(results: readonly LabResult[], trends: readonly Trend[], now: Date): StandingReport[] {
+export function standingReports(
+  results: readonly LabResult[],
+  trends: readonly Trend[],
+  now: Date,
+): StandingReport[] {
   const latestReports = new Map(trends.map(({ key, latest }) => [key, latest.labResultId]));
   return readyInOrder(results)
     .reverse()
@@ -23,8 +27,11 @@ export function standingReports(results: readonly LabResult[], trends: readonly 
       const { id, urgency = 'none', advice, findings = [], biomarkers = [], reviewedAt, amendedAt } = result;
       if (urgency === 'none' || !advice) return [];
       const [chief] = findings;
-      const rows = biomarkers.filter((row, index) => (chief ? chief.rows.includes(index) : isOutOfRange(row)));
-      if (!(rows.length > 0 ? rows : biomarkers).some((row) => latestReports.get(trendKeyOf(row)) === id)) return [];
+      const rows = biomarkers.filter((row, index) =>
+        chief ? chief.rows.includes(index) : isOutOfRange(row),
+      );
+      if (!(rows.length > 0 ? rows : biomarkers).some((row) => latestReports.get(trendKeyOf(row)) === id))
+        return [];
       const isFresh = now.getTime() - Date.parse(amendedAt ?? reviewedAt ?? '') < FRESH_DAYS * DAY_MS;
       return [{ result, title: chief?.title ?? 'Lab result', urgency, advice, isFresh }];
     });

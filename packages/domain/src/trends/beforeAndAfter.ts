@@ -15,26 +15,38 @@ export interface DoseChange {
 
 /** When a medicine was started, taken up again or given another dose, oldest first. */
 export function doseChanges(course: Course, clock: Clock): DoseChange[] {
-  return dosePeriods(course, clock).flatMap(({ from: date, dose, schedule, regimen }, index, all): DoseChange[] => {
-    const before = all[index - 1];
-    if (!before) return [{ date, kind: 'started', dose }];
-    if (before.to && date > addDays(before.to, 1)) return [{ date, kind: 'resumed', dose }];
-    if (howOften(regimen) !== howOften(before.regimen)) {
-      return [
-        {
-          date,
-          kind: 'changed',
-          dose: [dose, schedule.charAt(0).toLowerCase() + schedule.slice(1)].filter(Boolean).join(' '),
-        },
-      ];
-    }
-    return dose === before.dose ? [] : [{ date, kind: 'changed', dose, was: before.dose }];
-  });
+  return dosePeriods(course, clock).flatMap(
+    ({ from: date, dose, schedule, regimen }, index, all): DoseChange[] => {
+      const before = all[index - 1];
+      if (!before) return [{ date, kind: 'started', dose }];
+      if (before.to && date > addDays(before.to, 1)) return [{ date, kind: 'resumed', dose }];
+      if (howOften(regimen) !== howOften(before.regimen)) {
+        return [
+          {
+            date,
+            kind: 'changed',
+            dose: [dose, schedule.charAt(0).toLowerCase() + schedule.slice(1)].filter(Boolean).join(' '),
+          },
+        ];
+      }
+      return dose === before.dose ? [] : [{ date, kind: 'changed', dose, was: before.dose }];
+    },
+  );
 }
 
 /** A dose that only moves to another hour is no change, but a second one a day is. */
 function howOften({ times, weekdays, intervalDays, intervalMonths, cycle, asNeeded }: Regimen): string {
-  return [times.length, weekdays?.length, intervalDays, intervalMonths, cycle?.daysOn, cycle?.daysOff, asNeeded].map((part) => part || 0).join();
+  return [
+    times.length,
+    weekdays?.length,
+    intervalDays,
+    intervalMonths,
+    cycle?.daysOn,
+    cycle?.daysOff,
+    asNeeded,
+  ]
+    .map((part) => part || 0)
+    .join();
 }
 
 /** "started 20 mg on 1 Feb 2027" */

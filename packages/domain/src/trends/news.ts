@@ -23,7 +23,10 @@ type Headline = Omit<News, 'trend'>;
 /** Out of range, and going further from it. */
 export function isMovingAway(trend: Trend): boolean {
   const { flag } = trend.latest.biomarker;
-  return (flag === 'high' || flag === 'low') && movementTo(trend)?.direction === (flag === 'high' ? 'rising' : 'falling');
+  return (
+    (flag === 'high' || flag === 'low') &&
+    movementTo(trend)?.direction === (flag === 'high' ? 'rising' : 'falling')
+  );
 }
 
 function changeOf(trend: Trend): Headline | null {

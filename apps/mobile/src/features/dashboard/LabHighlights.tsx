@@ -1,9 +1,4 @@
-import {
-  isOutOfRange,
-  type LabResult,
-  panelsLabel,
-  panelsOf,
-} from '@steadwell/domain/labs';
+import { isOutOfRange, type LabResult, panelsLabel, panelsOf } from '@steadwell/domain/labs';
 import { readyInOrder, resultText, scaleOfTrend, showPoint } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
