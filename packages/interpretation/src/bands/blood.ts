@@ -65,7 +65,7 @@ export const BLOOD_BANDS: Bands = {
       high: { routine: 12, days: 15, today: [25, 'starling'], emergency: 100 },
     },
     { for: has('chronic lymphocytic leukaemia'), high: { days: 50, today: 150 } },
-    { for: MOSTLY_LYMPHOCYTES, high: { routine: 12, days: 25, today: [55, 'rcpath'], emergency: 200 } },
+    { for: MOSTLY_LYMPHOCYTES, high: { routine: 12, days: 25, today: 55, emergency: 200 } },
     { for: newborn, usual: [6, 26], high: { days: 27, today: 35, emergency: 100 } },
     { for: agedUnder(6), usual: [5, 16] },
   ],

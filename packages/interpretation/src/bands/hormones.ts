@@ -16,7 +16,7 @@ const LOW_SUGAR = { routine: 3.4, days: 3.1, today: [2.8, 'homerton'], emergency
 const HIGH_SUGAR = { today: [20, 'homerton'], emergency: [30, 'jbds'] } as const;
 const SUGAR = { low: LOW_SUGAR, high: { days: [11.1, 'adaDiagnosis'], ...HIGH_SUGAR } } as const;
 const SUGAR_IN_DIABETES = { high: { days: 16.7, ...HIGH_SUGAR } } as const;
-const HBA1C_IN_DIABETES = { days: [75, 'adaTargets'] } as const;
+const HBA1C_IN_DIABETES = { days: 75 } as const;
 
 /** Blood sugar, blood fats, thyroid and other hormones. */
 export const HORMONE_BANDS: Bands = {
@@ -65,12 +65,12 @@ export const HORMONE_BANDS: Bands = {
   freeT4: [{ usual: [10, 23], low: { days: 8, today: 3 }, high: { days: 30, today: 70 } }],
   freeT3: [{ usual: [3, 7], high: { days: 10 } }],
   cortisol: [
-    { low: { days: [200, 'niceAdrenal'], today: [100, 'melbourne'] }, leeway: 0.15 },
+    { low: { days: 200, today: [100, 'melbourne'] }, leeway: 0.15 },
     // It is meant to be low at night, and during a steroid test or steroid treatment.
     { for: any(normal('cortisol'), takes('steroid')), low: {} },
   ],
-  prolactin: [{ usual: [0, 500], high: { days: [3000, 'endocrine'] }, leeway: 0.15 }],
-  prolactinMass: [{ usual: [0, 24], high: { days: [140, 'endocrine'] }, leeway: 0.15 }],
+  prolactin: [{ usual: [0, 500], high: { days: 3000 }, leeway: 0.15 }],
+  prolactinMass: [{ usual: [0, 24], high: { days: 140 }, leeway: 0.15 }],
   pth: [{ usual: [1.6, 6.9] }],
   hcg: [{ usual: [0, 5] }],
 };

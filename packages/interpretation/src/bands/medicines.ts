@@ -58,7 +58,7 @@ export const MEDICINE_BANDS: Bands = {
     { usual: [0, 0.17], high: { days: 0.96, today: 2.4, emergency: 4.8 }, leeway: 0 },
     {
       for: any(child, pregnant),
-      high: { days: [0.24, 'cdc'], today: [2.17, 'cdc'], emergency: [3.38, 'cdc'] },
+      high: { days: 0.24, today: [2.17, 'cdc'], emergency: [3.38, 'cdc'] },
     },
   ],
 };

@@ -50,14 +50,14 @@ export const ORGAN_BANDS: Bands = {
   alt: [
     {
       usual: [0, 45],
-      high: { days: [135, 'bsgLiver'], today: [525, 'homerton'], emergency: 3000 },
+      high: { days: 135, today: [525, 'homerton'], emergency: 3000 },
       leeway: 0.15,
     },
   ],
   ast: [
     {
       usual: [0, 40],
-      high: { days: [135, 'bsgLiver'], today: [600, 'homerton'], emergency: 3000 },
+      high: { days: 135, today: [600, 'homerton'], emergency: 3000 },
       leeway: 0.15,
     },
   ],
@@ -95,7 +95,7 @@ export const ORGAN_BANDS: Bands = {
   hsTroponinT: [{ usual: [0, 14], anyRise: 'emergency' }],
   ntProBnp: [{ usual: [0, 400], high: { days: [400, 'niceHeartFailure'], today: 10000 }, leeway: 0.3 }],
   bnp: [{ usual: [0, 100], high: { days: 100, today: 2000 } }],
-  psa: [{ usual: [0, 4], high: { days: [6.5, 'niceCancer'] }, leeway: 0 }],
+  psa: [{ usual: [0, 4], high: { days: 6.5 }, leeway: 0 }],
   fitAmount: [{ usual: [0, 9.9], high: { days: [10, 'niceCancer'] } }],
   calprotectin: [{ usual: [0, 50], high: { days: 250 } }],
 };
