@@ -18,8 +18,6 @@ export const standingFields = {
   needsAuthenticator: z.boolean().optional(),
 };
 
-export { type Sex, SEXES } from '../records';
-
 export const profileChangeSchema = z.object(bodyFields);
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { SEXES } from '../api';
-import { calendarDateSchema, idSchema, timestampSchema } from '../records';
+import { calendarDateSchema, idSchema, SEXES, timestampSchema } from '../records';
 import { doubtSchema } from './doubt';
 import { findingSchema, interpretationSchema } from './findings';
 import { biomarkerSchema } from './labResult';

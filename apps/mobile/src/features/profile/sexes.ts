@@ -1,3 +1,3 @@
-import type { Sex } from '@steadwell/domain/api';
+import type { Sex } from '@steadwell/domain/records';
 
 export const SEX_LABELS: Record<Sex, string> = { female: 'Female', male: 'Male', other: 'Other' };

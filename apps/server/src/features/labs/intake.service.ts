@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
-import type { Sex } from '@steadwell/domain/api';
 import { documentIdsOf, type LabResult } from '@steadwell/domain/labs';
 import { addDays } from '@steadwell/domain/plan';
-import type { CalendarDate } from '@steadwell/domain/records';
+import type { CalendarDate, Sex } from '@steadwell/domain/records';
 
 import { Settings } from '../../platform/settings/settings';
 import { ProfileService } from '../profile/profile.service';

@@ -1,6 +1,5 @@
-import type { Sex } from '@steadwell/domain/api';
 import { flagOf, type SampleDetails, type SharedContext } from '@steadwell/domain/labs';
-import type { CalendarDate } from '@steadwell/domain/records';
+import type { CalendarDate, Sex } from '@steadwell/domain/records';
 import { trendKeyOf } from '@steadwell/domain/trends';
 import type { PatientContext } from '@steadwell/interpretation';
 import { addYears } from 'date-fns/addYears';
