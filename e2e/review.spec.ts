@@ -132,7 +132,7 @@ test('a file that was sent back gives way to another, and then patient and revie
   await reviewer.open(`/review/${id}`);
   await press(reviewer.page, 'Send back');
   await reviewer.page.getByLabel('Reason').fill('Page 1:');
-  for (const _ of [1, 2, 3]) await reviewer.page.getByRole('checkbox', { name: 'Blurred' }).click();
+  for (let taps = 0; taps < 3; taps++) await reviewer.page.getByRole('checkbox', { name: 'Blurred' }).click();
   await press(reviewer.page, 'Send back');
   await expect(reviewer.page.getByRole('heading', { name: 'Review queue' })).toBeVisible();
 

@@ -104,6 +104,26 @@ test('a specialist clears ten reports by keyboard alone, and corrects three valu
   expect([released[4].comparator, released[8].printedDecimals.value]).toEqual(['<', 1]);
 });
 
+test('an approval that is refused after the next report is on screen leads back to its own', async ({
+  openPhone,
+  stack,
+}) => {
+  const rows = CHECK_UP.slice(0, 3);
+  const [first, second] = [await sendReport(stack, rows), await sendReport(stack, rows)];
+  const { page, open } = await openPhone({ ...DESK, email: stack.newReviewerEmail() });
+  await Promise.all([page.waitForResponse(`**/${second.id}/pages/1`), open(`/review/${first.id}`)]);
+  await untilShown(page, first.id);
+  const colleague = await stack.signIn(stack.newReviewerEmail());
+  await colleague.request('PATCH', `/lab-results/${first.id}`, { note: 'The sample was a day old.' });
+
+  await approveByKeys(page);
+  await expect(page.getByRole('alertdialog')).toContainText(`#${referenceOf(first.id)} may not be approved`);
+  await press(page, 'Go back to it');
+
+  await expect(page.getByText('The sample was a day old.')).toBeVisible();
+  expect((await first.patient.waitForLab(first.id)).status).toBe('in_review');
+});
+
 test('a failed save says so, and an urgent result is followed until the patient has opened it', async ({
   openPhone,
   stack,

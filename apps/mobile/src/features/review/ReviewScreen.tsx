@@ -18,12 +18,13 @@ import { type NextWork, useNextWork } from './useNextWork';
 import { reviewQuery } from './useReview';
 import { WideDesk } from './wide/WideDesk';
 
-const BACK_TO_QUEUE: NextWork = { hasNext: false, goOn: () => goBack('/review') };
+const BACK_TO_QUEUE: NextWork = { hasNext: false, isAtHand: false, goOn: () => goBack('/review') };
 
 /** A result that is being read, or was sent back. Its patient can still write. */
-function WithoutDraft({ goOn }: NextWork): ReactElement {
+function WithoutDraft(next: NextWork): ReactElement {
+  const { goOn } = next;
   const { error, work } = useDesk().review;
-  const decision = useDecision('Approve', goOn);
+  const decision = useDecision(next);
   return (
     <Screen
       title="Report"

@@ -38,10 +38,9 @@ export function useReviewSteps(shown: Review): ReviewSteps {
     scope: { id: shown.id },
     gcTime: 0,
     mutationFn: async (step: ReviewStep) => {
-      client.setQueryData(
-        queryKey,
-        await reviewApi.take(client.getQueryData<Review>(queryKey) ?? shown, step),
-      );
+      const reply = await reviewApi.take(client.getQueryData<Review>(queryKey) ?? shown, step);
+      // With no screen to show it, a copy would stay in memory and go out of date.
+      client.setQueryData<Review>(queryKey, (held) => held && reply);
       if (step.action !== 'edit') void client.invalidateQueries({ queryKey: [QUEUE_KEY] });
       // One report's edit redrafts the others of its batch.
       await client.invalidateQueries({ queryKey: [BATCH_KEY] });

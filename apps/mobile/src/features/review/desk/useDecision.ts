@@ -1,13 +1,18 @@
-import type { Review } from '@steadwell/domain/labs';
+import { referenceOf, type Review } from '@steadwell/domain/labs';
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { confirm, showFailure, showToast } from '@/components';
+import { describeError } from '@/core/errors';
 import { formatCount } from '@/core/format';
 import { haptic } from '@/core/haptics';
 import type { ReviewStep } from '@/services/api/reviewApi';
 
+import type { NextWork } from '../useNextWork';
 import { useDesk } from './deskContext';
 import { dateMismatch } from './Notices';
+
+const GLANCE_MS = 600;
 
 export interface Choice {
   readonly label: string;
@@ -37,17 +42,48 @@ function hindranceOf({ doubts, work }: Review, unseenCount: number): string | nu
   return unseenCount > 0 ? `${formatCount(unseenCount, 'result')} not seen yet` : null;
 }
 
-/** The ways to be done with a report. `onDone` follows each that takes it off the reviewer's hands. */
-export function useDecision(approveLabel: string, onDone: () => void): Decision {
+/** The reviewer has moved on, so a toast could be missed. */
+async function tellOfRefusal(id: string, error: unknown): Promise<void> {
+  const title = `#${referenceOf(id)} may not be approved`;
+  if (
+    await confirm({
+      title,
+      message: describeError(error),
+      confirmLabel: 'Go back to it',
+      cancelLabel: 'Leave it in the queue',
+    })
+  )
+    router.navigate(`/review/${id}`);
+}
+
+/** A chord or a click that comes twice must not approve the report that has just taken the place of the first. */
+function useHasJustAppeared(): boolean {
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isNew;
+}
+
+/** The ways to be done with a report, each of which leads to the `next` work. */
+export function useDecision(next: NextWork): Decision {
   const { review, take, change, openSheet, unseenCount, saveState } = useDesk();
+  const hasJustAppeared = useHasJustAppeared();
   const hindrance = hindranceOf(review, unseenCount);
 
-  function finish(step: ReviewStep, news: string): void {
-    take(step).then(() => {
-      haptic('success');
-      onDone();
-      showToast(news);
-    }, showFailure);
+  async function finish(step: ReviewStep, news: string): Promise<void> {
+    const goesAhead = step.action === 'approve' && next.isAtHand;
+    const taking = take(step);
+    if (goesAhead) next.goOn();
+    try {
+      await taking;
+    } catch (error) {
+      return goesAhead ? tellOfRefusal(review.id, error) : showFailure(error);
+    }
+    haptic('success');
+    if (!goesAhead) next.goOn();
+    showToast(news);
   }
 
   async function approve(isDeliberate = false): Promise<void> {
@@ -58,7 +94,7 @@ export function useDecision(approveLabel: string, onDone: () => void): Decision 
       isPlain ||
       (await confirm({ title, message: warning + approvalMessage(review), confirmLabel: 'Approve' }))
     )
-      finish({ action: 'approve' }, 'Approved and sent to the patient');
+      void finish({ action: 'approve' }, 'Approved and sent to the patient');
   }
 
   async function discard(): Promise<void> {
@@ -66,14 +102,14 @@ export function useDecision(approveLabel: string, onDone: () => void): Decision 
     if (
       await confirm({ title: 'Discard this amendment?', message, confirmLabel: 'Discard', destructive: true })
     )
-      finish({ action: 'discard-amendment' }, 'Amendment discarded');
+      void finish({ action: 'discard-amendment' }, 'Amendment discarded');
   }
 
   const close = (news: string): void =>
-    finish({ action: 'close', body: { messagesSeen: review.thread.length } }, news);
+    void finish({ action: 'close', body: { messagesSeen: review.thread.length } }, news);
   const approval: Choice = {
-    label: approveLabel,
-    disabled: hindrance !== null || saveState === 'saving',
+    label: next.hasNext ? 'Approve and next' : 'Approve',
+    disabled: hindrance !== null || saveState === 'saving' || hasJustAppeared,
     run: (isDeliberate) => void approve(isDeliberate),
   };
 
@@ -97,7 +133,7 @@ export function useDecision(approveLabel: string, onDone: () => void): Decision 
         hindrance: null,
         main: {
           label: 'It still holds',
-          run: () => finish({ action: 'discard-amendment' }, 'Left as it was'),
+          run: () => void finish({ action: 'discard-amendment' }, 'Left as it was'),
         },
       };
     case 'question':

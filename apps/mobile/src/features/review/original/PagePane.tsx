@@ -6,7 +6,6 @@ import { ScrollView, View } from 'react-native';
 
 import { Column, corners, ErrorState, IconButton, Row, Text, themedStyles } from '@/components';
 import { describeError } from '@/core/errors';
-import { reviewApi } from '@/services/api/reviewApi';
 
 import { pageQuery } from '../useReview';
 

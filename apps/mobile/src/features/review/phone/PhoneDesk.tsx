@@ -21,11 +21,11 @@ import { type ReviewItem, reviewItems } from './reviewItems';
 import { ReviewList } from './ReviewList';
 
 /** One column, in which each row sits under the line that it was read from. */
-export function PhoneDesk({ goOn }: NextWork): ReactElement {
+export function PhoneDesk(next: NextWork): ReactElement {
   const desk = useDesk();
   const { review, rows, unseenCount, openSheet, showPlace } = desk;
   const list = useRef<FlashListRef<ReviewItem>>(null);
-  const decision = useDecision('Approve', goOn);
+  const decision = useDecision(next);
   const crops = useCrops(review);
   const items = reviewItems(desk);
 

@@ -48,11 +48,12 @@ function Overview(): ReactElement {
 }
 
 /** The original, a dense table and the patient side by side. The original follows the row in focus. */
-export function WideDesk({ hasNext, goOn }: NextWork): ReactElement {
+export function WideDesk(next: NextWork): ReactElement {
+  const { hasNext, goOn } = next;
   const desk = useDesk();
   const { review, rows, unseenCount, openSheet, showPlace } = desk;
   const cursor = useCursor();
-  const decision = useDecision(hasNext ? 'Approve and next' : 'Approve', goOn);
+  const decision = useDecision(next);
   const hasThreeColumns = useWindowDimensions().width >= THREE_COLUMN_WIDTH;
   const [pane, setPane] = useState<Pane>(review.thread.length > 0 ? 'overview' : 'original');
   const place = desk.place ?? cursor.row?.source ?? { page: cursor.doubt?.page ?? 1 };

@@ -100,7 +100,8 @@ describe('an approved urgent result', () => {
       shared: { phone: '555-0142' },
     });
     await ann.get(path);
-    for (const _ of [1, 2]) expect(await mailsAfter(30 * MINUTE_MS, ann.email)).toHaveLength(1);
+    for (let round = 0; round < 2; round++)
+      expect(await mailsAfter(30 * MINUTE_MS, ann.email)).toHaveLength(1);
     const mail = await server.mail.nextMail(ann.email, /Please open/);
     expect(mail.subject + mail.text).not.toMatch(/potassium|urgent|emergency|\d/i);
 
