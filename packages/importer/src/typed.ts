@@ -3,6 +3,8 @@ import { flagOf } from '@steadwell/domain/labs';
 import type { CalendarDate, OwnEntry, OwnTest } from '@steadwell/domain/records';
 import { isRecentSample } from '@steadwell/domain/trends';
 
+const FOUND = /^(?:pos|reactive|detected)/i;
+
 /** A test as its record holds it. Without an entry, or in a unit that is not the entry's, it stands on its own. */
 export function ownTestOf(
   entry: CatalogueEntry | null,
@@ -18,7 +20,7 @@ export function ownTestOf(
 
 /** What only the catalogue can tell of a value, so that showing it later needs no catalogue. */
 export function catalogueFacts(
-  { sampleDate, value, comparator, refLow, refHigh, refHighStrict, flag }: OwnEntry,
+  { sampleDate, value, comparator, refLow, refHigh, refHighStrict, text = '', flag }: OwnEntry,
   entry: CatalogueEntry | null,
   unit: string,
   today: CalendarDate,
@@ -32,6 +34,6 @@ export function catalogueFacts(
     refLow: refLow ?? null,
     refHigh: refHigh ?? null,
   };
-  const judged = flagOf({ ...ranged, refHighStrict }) ?? flag;
+  const judged = flagOf({ ...ranged, refHighStrict }) ?? flag ?? (FOUND.test(text) ? 'abnormal' : undefined);
   return { standard, critical: criticalSide(entry, { standard, comparator, flag: judged }) };
 }

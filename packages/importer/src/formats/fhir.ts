@@ -1,3 +1,5 @@
+import { cached } from '@steadwell/domain/plan';
+
 import { ImportError, MAX_IMPORT_VALUES, TOO_MANY_VALUES } from '../limits';
 import { forEachPaced } from '../pace';
 import type { RawValue, Skipped, Source } from '../source';
@@ -10,6 +12,7 @@ import {
   patientSchema,
   type Report,
   reportSchema,
+  specimenSchema,
 } from './fhirResources';
 
 const WITHDRAWN = ['entered-in-error', 'cancelled'];
@@ -32,13 +35,17 @@ interface Held {
 interface Contents {
   /** With the references by which a report may name each. Null for one that is not valid. */
   readonly observations: { readonly observation: Observation | null; readonly names: string[] }[];
-  readonly reports: Map<string | undefined, Report>;
+  /** The panels and reports that list an Observation. */
+  readonly parents: Map<string | undefined, (Observation | Report)[]>;
+  /** When each was collected. */
+  readonly specimens: Map<string | undefined, string | undefined>;
   readonly patients: Map<string | undefined, string>;
 }
 
 async function contentsOf(root: unknown): Promise<Contents> {
-  const contents: Contents = { observations: [], reports: new Map(), patients: new Map() };
+  const contents: Contents = { observations: [], parents: new Map(), specimens: new Map(), patients: new Map() };
   const queue: Held[] = [{ resource: root }];
+  const parentsOf = (reference?: string): (Observation | Report)[] => cached(contents.parents, reference, () => []);
   await forEachPaced(queue, ({ resource, fullUrl }) => {
     const holder = holderSchema.safeParse(resource).data;
     if (!holder) return;
@@ -49,10 +56,15 @@ async function contentsOf(root: unknown): Promise<Contents> {
     const names = [`${resourceType}/${id}`, `#${id}`, fullUrl ?? `urn:uuid:${id}`];
 
     if (resourceType === 'Observation') {
-      contents.observations.push({ observation: observationSchema.safeParse(resource).data ?? null, names });
+      const observation = observationSchema.safeParse(resource).data ?? null;
+      contents.observations.push({ observation, names });
+      observation?.hasMember.forEach(({ reference }) => parentsOf(reference).push(observation));
     } else if (resourceType === 'DiagnosticReport') {
       const report = reportSchema.safeParse(resource).data;
-      report?.result.forEach(({ reference }) => contents.reports.set(reference, report));
+      report?.result.forEach(({ reference }) => parentsOf(reference).push(report));
+    } else if (resourceType === 'Specimen') {
+      const collected = specimenSchema.safeParse(resource).data?.collection.collectedDateTime;
+      for (const name of names) contents.specimens.set(name, collected);
     } else if (resourceType === 'Patient') {
       const { text, given = [], family } = patientSchema.safeParse(resource).data?.name[0] ?? {};
       const label = `${text ?? [...given, family].join(' ')} (${id ?? fullUrl})`.trim();
@@ -102,8 +114,7 @@ function parsed(text: string): unknown {
 }
 
 export async function readFhir(text: string, source: Source): Promise<void> {
-  const { observations, reports, patients } = await contentsOf(parsed(text));
-  if (observations.length === 0) throw new ImportError('This file holds no FHIR Observations.');
+  const { observations, parents, specimens, patients } = await contentsOf(parsed(text));
   const finals = new Set<string>();
   await forEachPaced(observations, ({ observation }) => {
     if (observation && /final|amended|corrected/.test(observation.status ?? ''))
@@ -114,13 +125,16 @@ export async function readFhir(text: string, source: Source): Promise<void> {
     const place = `Observation ${index + 1}`;
     const skip = (reason: string): void => source.add({ place, name: wordsOf(observation?.code), reason });
     if (!observation) return skip('It is not valid FHIR R4.');
-    const { status = '', subject, issued } = observation;
+    const { status = '', subject, specimen } = observation;
     if (WITHDRAWN.includes(status)) return skip('It was cancelled or entered in error.');
     if (status === 'preliminary' && finals.has(sampleKey(observation)))
       return skip('The file also has its final result.');
-    const report = names.map((name) => reports.get(name)).find(Boolean);
-    const date = collectedAt(observation) ?? collectedAt(report) ?? issued ?? report?.issued ?? '';
+    const events = [observation, ...names.flatMap((name) => parents.get(name)?.slice(0, 2) ?? [])];
+    const dates = [...events.map(collectedAt), specimens.get(specimen?.reference), ...events.map(({ issued }) => issued)];
+    const date = dates.find(Boolean) ?? '';
     const person = patients.get(subject?.reference) ?? subject?.reference ?? subject?.display;
     for (const found of valuesOf(observation, { place, date, person })) source.add(found);
   });
+  if (source.values.length + source.skipped.length === 0)
+ throw new ImportError('This file holds no FHIR Observations with results.');
 }

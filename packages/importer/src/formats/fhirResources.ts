@@ -57,13 +57,15 @@ export const observationSchema = findingSchema.extend({
   specimen: referenceSchema.optional(),
   category: listOf(conceptSchema),
   component: listOf(findingSchema),
-  hasMember: listOf(z.unknown()),
+  hasMember: listOf(referenceSchema),
   note: listOf(z.object({ text })),
 });
 export type Observation = z.infer<typeof observationSchema>;
 
 export const reportSchema = z.object({ ...eventFields, result: listOf(referenceSchema) });
 export type Report = z.infer<typeof reportSchema>;
+
+export const specimenSchema = z.object({ collection: z.object({ collectedDateTime: z.string() }) });
 
 export const patientSchema = z.object({
   name: listOf(z.object({ text, family: text, given: listOf(z.string()) })),

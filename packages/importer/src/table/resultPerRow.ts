@@ -1,7 +1,7 @@
 import { looksLikeDate } from '../cells/date';
-import type { Cell } from '../source';
+import type { Cell, RawValue } from '../source';
 import { columnsOf, roleOf } from './headings';
-import { cellAt, detailsIn, type Layout, type Row, testIn, textAt } from './row';
+import { cellAt, type Layout, type Row, testIn, textAt, valueIn } from './row';
 
 /** "Collected: 2 Mar 2026", in one cell or two. A date with no such label may be anything, a birthday too. */
 function labelledDate(rows: readonly Row[]): Cell {
@@ -44,17 +44,14 @@ export const resultPerRow: Layout = (rows, at) => {
       }
       const [value, value2] = [cellAt(row, columns.value), cellAt(row, columns.value2)];
       if (value === '' && (name === '' || row.filter((cell) => cell !== '').length < 2)) return [];
-      const details = detailsIn(row, columns, around);
-      return [
-        {
-          ...details,
-          ...(isOurs ? { name, unit, kind: 'lab', code: details.code || null } : testIn(name, unit)),
-          ...(isOurReadings && { kind: 'home', pulse: textAt(row, headings.indexOf('pulse')) }),
+      const found = {
           // Where other rows repeat their date, this one has really lost it.
           date: rowsDatedAlike > 0 ? written : date,
           value: value2 === '' ? value : `${value}/${value2}`,
-        },
-      ];
+          ...(isOurs ? { name, unit, kind: 'lab', code: textAt(row, columns.code) || null } : testIn(name, unit)),
+          ...(isOurReadings && { kind: 'home', pulse: textAt(row, headings.indexOf('pulse')) }),
+      } satisfies Partial<RawValue>;
+      return [valueIn(row, columns, around, found)];
     },
   };
 };

@@ -1,6 +1,7 @@
 import { OWN_TEXT_LIMITS } from '@steadwell/domain/records';
 
 import { nameAndUnit } from '../cells/name';
+import { isBlank } from '../cells/result';
 import type { Cell, RawValue } from '../source';
 import type { Columns } from './headings';
 
@@ -25,11 +26,14 @@ export type Layout = (rows: readonly Row[], at: number) => RowReader | null;
 /** What exports put around a text to keep a spreadsheet from running or changing it. */
 const GUARDED = /^'(?=\s*[-=+@\d])(.*)$|^="(.*)"$|^"(.*)"$/;
 
+const PLAIN = /^[\w.,/-]{0,40}$/;
+
 export function tidyCell(cell: Cell): Cell {
-  if (typeof cell === 'number' || cell === '') return cell;
+  if (typeof cell === 'number' || PLAIN.test(cell)) return cell;
   return cell
     .slice(0, OWN_TEXT_LIMITS.refText)
-    .replace(/[\u200b-\u200f]/g, '')
+    .replace(/[\u200b\u200e\u200f]/g, '')
+    .replace(/[\uff01-\uff5e]+/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/−/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
@@ -45,16 +49,13 @@ export function textAt(row: Row, column: number | undefined): string {
 }
 
 export function testIn(heading: string, unit: string): { name: string; unit: string } {
-  return unit === '' ? nameAndUnit(heading) : { name: heading, unit };
+  const parted = nameAndUnit(heading);
+  return isBlank(unit) || unit === parted.unit ? parted : { name: heading, unit };
 }
 
-/** What the columns beside a value say about it, in any layout. */
-export function detailsIn(
-  row: Row,
-  columns: Columns,
-  { place, section }: Surroundings,
-): Omit<RawValue, 'name' | 'date' | 'value'> {
-  return {
+/** A value with what the columns beside it say about it, in any layout. */
+export function valueIn(row: Row, columns: Columns, { place, section }: Surroundings, found: Omit<RawValue, 'place'>): RawValue {
+  const details = {
     place,
     time: textAt(row, columns.time),
     code: textAt(row, columns.code),
@@ -69,4 +70,5 @@ export function detailsIn(
     person: textAt(row, columns.person),
     note: textAt(row, columns.note),
   };
+  return Object.assign(details, found);
 }

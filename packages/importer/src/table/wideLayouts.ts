@@ -5,7 +5,7 @@ import { nameAndUnit } from '../cells/name';
 import { isBlank } from '../cells/result';
 import type { Cell } from '../source';
 import { type Columns, columnsOf, type Role, roleOf } from './headings';
-import { cellAt, detailsIn, type Layout, type Row, testIn, textAt } from './row';
+import { cellAt, type Layout, type Row, testIn, textAt, valueIn } from './row';
 
 /** These may stand once for the table, or again after each column of values. */
 const OF_ONE_VALUE: readonly (Role | undefined)[] = ['unit', 'range', 'low', 'high', 'flag', 'comparator'];
@@ -44,7 +44,7 @@ export const datesAcross: Layout = (rows, at) => {
   const nameColumn =
     shared.name ??
     [isBiomarkerName, (text: string): boolean => /^\D/.test(text)]
-      .map((isName) => headings.findIndex((_, column) => below.some((row) => isName(textAt(row, column)))))
+      .map((isName) => headings.findIndex((heading, column) => !roleOf(heading) && below.some((row) => isName(textAt(row, column)))))
       .find((column) => column >= 0);
   if (nameColumn === undefined) return null;
   for (const role of OF_ONE_VALUE) {
@@ -63,7 +63,7 @@ export const datesAcross: Layout = (rows, at) => {
         const [date, value] = [cellAt(headings, column), cellAt(row, column)];
         if (isBlank(value) || !(/^[<>]?\d/.test(String(value)) || writtenDate(date))) return [];
         const test = testIn(textAt(row, nameColumn), textAt(row, columns.unit));
-        return { ...detailsIn(row, columns, around), ...test, date, value };
+        return valueIn(row, columns, around, { date, value, ...test });
       }),
   };
 };
@@ -99,16 +99,15 @@ export const datesDown: Layout = (rows, at) => {
         if (isBlank(value) || (column < dateColumn && headings[column] === '')) return [];
         const said = (what: Role & keyof typeof columns): Cell =>
           columns[what] === undefined ? cellAt(about[what] ?? [], column) : cellAt(row, columns[what]);
-        return {
-          ...detailsIn(row, columns, { ...around, section: '' }),
-          ...testIn(textAt(headings, column), String(said('unit'))),
+        return valueIn(row, columns, { place: around.place, section: '' }, {
           range: String(said('range')),
           low: said('low'),
           high: said('high'),
           date: day,
           value,
           mayBeRemark: true,
-        };
+          ...testIn(textAt(headings, column), String(said('unit'))),
+        });
       });
     },
   };

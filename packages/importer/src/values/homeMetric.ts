@@ -15,7 +15,7 @@ export const HOME_CODES: Readonly<Record<HomeMetric, readonly string[]>> = {
   glucose: ['14743-9', '41653-7', '32016-8', '14770-2', '41604-0'],
   pulse: ['8867-4'],
   temperature: ['8310-5', '8331-1'],
-  oxygen_saturation: ['59408-5'],
+  oxygen_saturation: ['59408-5', '2708-6'],
   wellbeing: [],
 };
 

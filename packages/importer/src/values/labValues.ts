@@ -5,6 +5,7 @@ import type { OwnEntry, OwnTest } from '@steadwell/domain/records';
 import { formatCount, formatDate } from '@steadwell/domain/text';
 
 import { forEachPaced } from '../pace';
+import { quoted } from '../source';
 import { catalogueFacts, ownTestOf } from '../typed';
 import type { Context, DatedValue } from './datedValue';
 import { entryOf } from './labValue';
@@ -13,6 +14,9 @@ import { type Ask, LEAVE_OUT } from './questions';
 
 /** More than any series of samples. Finding the copies among a day's values takes the square of their number. */
 const MAX_IN_A_DAY = 50;
+
+/** Words that can stand for any test's number. */
+const FINDING = /^(?:neg|pos|trace|(?:non.?)?reactive|(?:not |un)?detect)/i;
 
 export interface ImportedValue {
   readonly index: number;
@@ -50,10 +54,7 @@ export async function labValuesOf(
   const match = matchTest(group, ask);
   if (!match) return [];
   const { entry: known, unit } = match;
-  if (inWords && !known && first.mayBeRemark) {
-    for (const value of values) skip(value, 'It holds words, and names no test that we know.');
-    return [];
-  }
+  const takesAnyWords = first.kind === 'lab' || (known ? known.inWords : !first.mayBeRemark);
   const test = ownTestOf(known, first.name, unit, inWords);
   const today = dateIn(clock.now, clock.zone);
 
@@ -69,6 +70,8 @@ export async function labValuesOf(
 
   const imported: ImportedValue[] = [];
   await forEachPaced(values, (value) => {
+    if (inWords && !takesAnyWords && !FINDING.test(String(value.raw.value)))
+      return skip(value, `${quoted(value.raw.value)} is not a number.`);
     const day = days.get(value.date) ?? [];
     if (day.length > MAX_IN_A_DAY)
       return skip(value, `This test has more than ${MAX_IN_A_DAY} results on that day.`);
