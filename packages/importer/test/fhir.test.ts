@@ -29,11 +29,30 @@ describe('a FHIR bundle', () => {
   });
 
   it.each([
-    ['report', { resourceType: 'DiagnosticReport', effectiveDateTime: '2023-05-06', result: [{ reference: 'Observation/a' }] }],
-    ['panel', glucose({ valueQuantity: undefined, effectiveDateTime: '2023-05-06', hasMember: [{ reference: 'Observation/a' }] })],
+    [
+      'report',
+      {
+        resourceType: 'DiagnosticReport',
+        effectiveDateTime: '2023-05-06',
+        result: [{ reference: 'Observation/a' }],
+      },
+    ],
+    [
+      'panel',
+      glucose({
+        valueQuantity: undefined,
+        effectiveDateTime: '2023-05-06',
+        hasMember: [{ reference: 'Observation/a' }],
+      }),
+    ],
     ['specimen', { resourceType: 'Specimen', id: 's', collection: { collectedDateTime: '2023-05-06' } }],
   ])('takes a missing date from the %s, rather than the day of issue', async (_, dated) => {
-    const undated = glucose({ id: 'a', effectiveDateTime: undefined, issued: '2023-05-09', specimen: { reference: 'Specimen/s' } });
+    const undated = glucose({
+      id: 'a',
+      effectiveDateTime: undefined,
+      issued: '2023-05-09',
+      specimen: { reference: 'Specimen/s' },
+    });
     expect(await linesOf(bundle(undated, dated))).toEqual([expect.stringMatching(/^2023-05-06/)]);
   });
 

@@ -85,7 +85,10 @@ describe('a table', () => {
     ['a row of units', 'Date,Sodium,TSH\n,mmol/L,mIU/L\n2024-01-15,140,2'],
     ['its units twice', 'Date,Sodium (mmol/L),TSH (mIU/L)\n,mmol/L,-\n2024-01-15,140,2'],
     ['full-width signs', 'Date,Sodium（mmol/L）,ＴＳＨ (mIU/L)\n2024-01-15,１４０,2'],
-    ['words where a number belongs', 'Date,Sodium (mmol/L),TSH (mIU/L),Potassium (mmol/L),Mood\n2024-01-15,140,2,inf,fine'],
+    [
+      'words where a number belongs',
+      'Date,Sodium (mmol/L),TSH (mIU/L),Potassium (mmol/L),Mood\n2024-01-15,140,2,inf,fine',
+    ],
     ['a unit after each test', 'Date,Sodium,Sodium unit,TSH,Unit\n2024-01-15,140,mmol/L,2,mIU/L'],
     ['dates that lost their format', results('45306;Sodium;140;mmol/L', '20240115;TSH;2;mIU/L')],
     ['marks for tests not done', 'Test,15.01.2024,16.01.2024\nSodium [mmol/L],140,-\nTSH mIU/L,2,n/a'],

@@ -18,6 +18,8 @@ export { asNeededRecord, type Decision, decisionRecord, undoRecord } from './dec
 export * from './dosePeriods';
 export * from './editing';
 export type { ActionStatus } from './entries';
+export { groupBy } from './groupBy';
+export { sharedId } from './ids';
 export * from './journey';
 export * from './overview';
 export * from './preview';

@@ -46,7 +46,7 @@ export function ownValueOf(test: OwnTest, entry: OwnEntry, id: string = ''): Own
     explanation: '',
   };
   biomarker.flag = entry.critical ?? flagOf(biomarker) ?? entry.flag ?? null;
-  return { sampleDate: entry.sampleDate, fasting: entry.fasting, biomarker };
+  return { sampleDate: entry.sampleDate, fasting: entry.fasting, sentAs: entry.sentAs, biomarker };
 }
 
 /** The stored values, without those whose review has taken their place, even if it corrected them. */

@@ -20,10 +20,12 @@ export interface TrendPoint {
   readonly biomarker: Biomarker;
 }
 
-/** A value that the patient typed or imported, as a row with the id of its record. Nobody has reviewed it. */
+/** A value that the patient typed or imported, as a row with an id of its own. Nobody has reviewed it. */
 export interface OwnValue {
   readonly sampleDate: CalendarDate;
   readonly fasting?: boolean | null;
+  /** The lab result as which it was sent for review. */
+  readonly sentAs?: string;
   readonly biomarker: Biomarker;
 }
 

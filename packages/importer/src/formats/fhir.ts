@@ -43,9 +43,15 @@ interface Contents {
 }
 
 async function contentsOf(root: unknown): Promise<Contents> {
-  const contents: Contents = { observations: [], parents: new Map(), specimens: new Map(), patients: new Map() };
+  const contents: Contents = {
+    observations: [],
+    parents: new Map(),
+    specimens: new Map(),
+    patients: new Map(),
+  };
   const queue: Held[] = [{ resource: root }];
-  const parentsOf = (reference?: string): (Observation | Report)[] => cached(contents.parents, reference, () => []);
+  const parentsOf = (reference?: string): (Observation | Report)[] =>
+    cached(contents.parents, reference, () => []);
   await forEachPaced(queue, ({ resource, fullUrl }) => {
     const holder = holderSchema.safeParse(resource).data;
     if (!holder) return;
@@ -130,11 +136,15 @@ export async function readFhir(text: string, source: Source): Promise<void> {
     if (status === 'preliminary' && finals.has(sampleKey(observation)))
       return skip('The file also has its final result.');
     const events = [observation, ...names.flatMap((name) => parents.get(name)?.slice(0, 2) ?? [])];
-    const dates = [...events.map(collectedAt), specimens.get(specimen?.reference), ...events.map(({ issued }) => issued)];
+    const dates = [
+      ...events.map(collectedAt),
+      specimens.get(specimen?.reference),
+      ...events.map(({ issued }) => issued),
+    ];
     const date = dates.find(Boolean) ?? '';
     const person = patients.get(subject?.reference) ?? subject?.reference ?? subject?.display;
     for (const found of valuesOf(observation, { place, date, person })) source.add(found);
   });
   if (source.values.length + source.skipped.length === 0)
- throw new ImportError('This file holds no FHIR Observations with results.');
+    throw new ImportError('This file holds no FHIR Observations with results.');
 }

@@ -45,11 +45,13 @@ export const resultPerRow: Layout = (rows, at) => {
       const [value, value2] = [cellAt(row, columns.value), cellAt(row, columns.value2)];
       if (value === '' && (name === '' || row.filter((cell) => cell !== '').length < 2)) return [];
       const found = {
-          // Where other rows repeat their date, this one has really lost it.
-          date: rowsDatedAlike > 0 ? written : date,
-          value: value2 === '' ? value : `${value}/${value2}`,
-          ...(isOurs ? { name, unit, kind: 'lab', code: textAt(row, columns.code) || null } : testIn(name, unit)),
-          ...(isOurReadings && { kind: 'home', pulse: textAt(row, headings.indexOf('pulse')) }),
+        // Where other rows repeat their date, this one has really lost it.
+        date: rowsDatedAlike > 0 ? written : date,
+        value: value2 === '' ? value : `${value}/${value2}`,
+        ...(isOurs
+          ? { name, unit, kind: 'lab', code: textAt(row, columns.code) || null }
+          : testIn(name, unit)),
+        ...(isOurReadings && { kind: 'home', pulse: textAt(row, headings.indexOf('pulse')) }),
       } satisfies Partial<RawValue>;
       return [valueIn(row, columns, around, found)];
     },

@@ -54,7 +54,12 @@ export function testIn(heading: string, unit: string): { name: string; unit: str
 }
 
 /** A value with what the columns beside it say about it, in any layout. */
-export function valueIn(row: Row, columns: Columns, { place, section }: Surroundings, found: Omit<RawValue, 'place'>): RawValue {
+export function valueIn(
+  row: Row,
+  columns: Columns,
+  { place, section }: Surroundings,
+  found: Omit<RawValue, 'place'>,
+): RawValue {
   const details = {
     place,
     time: textAt(row, columns.time),

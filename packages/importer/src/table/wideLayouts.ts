@@ -44,7 +44,11 @@ export const datesAcross: Layout = (rows, at) => {
   const nameColumn =
     shared.name ??
     [isBiomarkerName, (text: string): boolean => /^\D/.test(text)]
-      .map((isName) => headings.findIndex((heading, column) => !roleOf(heading) && below.some((row) => isName(textAt(row, column)))))
+      .map((isName) =>
+        headings.findIndex(
+          (heading, column) => !roleOf(heading) && below.some((row) => isName(textAt(row, column))),
+        ),
+      )
       .find((column) => column >= 0);
   if (nameColumn === undefined) return null;
   for (const role of OF_ONE_VALUE) {
@@ -99,15 +103,20 @@ export const datesDown: Layout = (rows, at) => {
         if (isBlank(value) || (column < dateColumn && headings[column] === '')) return [];
         const said = (what: Role & keyof typeof columns): Cell =>
           columns[what] === undefined ? cellAt(about[what] ?? [], column) : cellAt(row, columns[what]);
-        return valueIn(row, columns, { place: around.place, section: '' }, {
-          range: String(said('range')),
-          low: said('low'),
-          high: said('high'),
-          date: day,
-          value,
-          mayBeRemark: true,
-          ...testIn(textAt(headings, column), String(said('unit'))),
-        });
+        return valueIn(
+          row,
+          columns,
+          { place: around.place, section: '' },
+          {
+            range: String(said('range')),
+            low: said('low'),
+            high: said('high'),
+            date: day,
+            value,
+            mayBeRemark: true,
+            ...testIn(textAt(headings, column), String(said('unit'))),
+          },
+        );
       });
     },
   };

@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ListRow, ListScreen, SectionLabel, SkeletonList } from '@/components';
+import { Button, EmptyState, ListGroup, ListRow, ListScreen, SectionLabel, SkeletonList } from '@/components';
+import { OtherWaysIn } from '@/features/ownValues';
+import { useRecords } from '@/state/records';
 import { runSync } from '@/state/sync';
 
 import { LabEntryRow } from './LabEntryRow';
@@ -13,7 +15,8 @@ const UPLOAD = { label: 'Upload a report', onPress: (): void => router.push('/la
 export function LabsScreen(): ReactElement {
   const { entries, isLoading } = useLabEntries();
   const refresh = useMutation({ mutationFn: () => runSync() });
-  const hasTrends = entries.some((entry) => 'result' in entry && entry.result.status === 'ready');
+  const hasOwn = useRecords('own-values').records.length + useRecords('imports').records.length > 0;
+  const hasTrends = hasOwn || entries.some((entry) => 'result' in entry && entry.result.status === 'ready');
   return (
     <ListScreen
       title="Lab results"
@@ -23,13 +26,22 @@ export function LabsScreen(): ReactElement {
       header={
         hasTrends && (
           <>
-            <ListRow
-              card
-              icon="analytics-outline"
-              title="All my biomarkers"
-              subtitle="See how each value changes over time"
-              onPress={() => router.push('/biomarkers')}
-            />
+            <ListGroup>
+              <ListRow
+                icon="analytics-outline"
+                title="All my biomarkers"
+                subtitle="See how each value changes over time"
+                onPress={() => router.push('/biomarkers')}
+              />
+              {hasOwn && (
+                <ListRow
+                  icon="create-outline"
+                  title="Entered by you"
+                  subtitle="Edit them, or send them for review"
+                  onPress={() => router.push('/values')}
+                />
+              )}
+            </ListGroup>
             <SectionLabel title="Reports, by sample date" />
           </>
         )
@@ -46,10 +58,19 @@ export function LabsScreen(): ReactElement {
             title="No lab results yet"
             message="Upload a PDF or a photo of a lab report. You get every value explained in plain words, checked by a specialist."
             action={UPLOAD}
-          />
+          >
+            <OtherWaysIn />
+          </EmptyState>
         )
       }
-      footer={entries.length > 0 && <Button {...UPLOAD} icon="add" />}
+      footer={
+        entries.length > 0 && (
+          <>
+            <Button {...UPLOAD} icon="add" />
+            <OtherWaysIn />
+          </>
+        )
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState, SkeletonList } from '@/components';
+import { OtherWaysIn } from '@/features/ownValues';
 
 export function NoBiomarkers({ loaded }: { readonly loaded: boolean }): ReactElement {
   if (!loaded) return <SkeletonList />;
@@ -11,6 +12,8 @@ export function NoBiomarkers({ loaded }: { readonly loaded: boolean }): ReactEle
       title="No biomarkers yet"
       message="Once a lab result is ready, each of its values starts a trend here."
       action={{ label: 'Upload a lab result', onPress: () => router.push('/labs/upload') }}
-    />
+    >
+      <OtherWaysIn />
+    </EmptyState>
   );
 }

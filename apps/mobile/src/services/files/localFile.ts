@@ -20,6 +20,10 @@ export async function inspectFile(uri: string): Promise<{ sizeBytes: number; hea
   }
 }
 
+export function readBytes(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
 export async function formWith({ uri, name, mime }: LocalFile): Promise<FormData> {
   const form = new FormData();
   form.append('file', { uri, name, type: mime });

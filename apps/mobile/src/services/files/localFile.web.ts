@@ -11,6 +11,10 @@ export async function inspectFile(uri: string): Promise<{ sizeBytes: number; hea
   return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, FILE_HEAD_BYTES).arrayBuffer()) };
 }
 
+export async function readBytes(uri: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await blobAt(uri)).arrayBuffer());
+}
+
 export async function formWith({ uri, name, mime }: LocalFile): Promise<FormData> {
   const form = new FormData();
   form.append('file', new File([await blobAt(uri)], name, { type: mime }));

@@ -30,7 +30,7 @@ function photosOf({ assets }: ImagePicker.ImagePickerResult): Choice[] {
 }
 
 /** Offers every file, since providers label many a PDF or HEIC as something else. */
-async function chooseFiles(multiple: boolean): Promise<Choice[]> {
+export async function chooseFiles(multiple: boolean): Promise<Choice[]> {
   const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true, base64: false });
   return assets ?? [];
 }

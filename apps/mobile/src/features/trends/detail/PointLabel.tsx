@@ -17,6 +17,7 @@ import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { DirectionIcon } from '../DirectionIcon';
 import type { TrendView } from '../trendView';
+import { sourceOf } from './sourceOf';
 
 /** A line must not break between a number and its unit or month. */
 const SPACE_AFTER_NUMBER = /\b(\d{1,3}) /g;
@@ -39,19 +40,17 @@ export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElem
           {label}
           <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
         </Text>
-        {labResultId !== null && (
-          <Touchable
-            role="link"
-            aria-label={`Report of ${date}`}
-            onPress={() => router.push(`/labs/${labResultId}`)}
-            style={styles.link}
-          >
-            <Text variant="label" weight="bold" color="action">
-              Report
-            </Text>
-            <Icon name="chevron-forward" size={16} color="action" />
-          </Touchable>
-        )}
+        <Touchable
+          role="link"
+          aria-label={labResultId === null ? `Edit the result of ${date}` : `Report of ${date}`}
+          onPress={() => router.push(sourceOf(point))}
+          style={styles.link}
+        >
+          <Text variant="label" weight="bold" color="action">
+            {labResultId === null ? 'Edit' : 'Report'}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="action" />
+        </Touchable>
       </Row>
       <Text variant="caption">
         {dotted(

@@ -8,6 +8,7 @@ import { formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
 
 import type { TrendView } from '../trendView';
+import { sourceOf } from './sourceOf';
 
 function Note({
   text,
@@ -65,7 +66,7 @@ export function ResultsTable({ view }: { readonly view: TrendView }): ReactEleme
       label={`${view.trend.name} results`}
       columns={COLUMNS}
       items={view.points}
-      onPress={({ labResultId }) => labResultId && router.push(`/labs/${labResultId}`)}
+      onPress={(point) => router.push(sourceOf(point))}
     />
   );
 }

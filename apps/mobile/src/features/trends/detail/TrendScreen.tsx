@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { Segments } from '@/components/Segments';
 import { dotted, formatCount } from '@/core/format';
+import { CriticalNotice } from '@/features/ownValues';
 import { saveTrendChoice } from '@/state/trendChoices';
 
 import { type Period, TREND_PERIODS } from '../periods';
@@ -84,6 +85,7 @@ function TrendDetail({
       backTo="/biomarkers"
       actions={actions}
     >
+      {trend.latest.source === 'patient' && <CriticalNotice values={[trend.latest]} />}
       {hasChart && <Segments label="Period" options={TREND_PERIODS} value={period} onChange={setPeriod} />}
       <TrendCard view={view} period={period} />
       {hasChart && <LaneChoice view={view} />}
@@ -91,7 +93,14 @@ function TrendDetail({
       {hasChart && <UnitChoice view={view} />}
       <KeptApart trend={trend} />
       {hasChart && <NextSteps view={view} />}
-      <SectionLabel title="All results" />
+      <SectionLabel
+        title="All results"
+        action={{
+          label: 'Type a result',
+          icon: 'add',
+          onPress: () => router.push(`/values/edit?trendKey=${trend.key}`),
+        }}
+      />
       <ResultsTable view={view} />
       {!hasChart && <NextSteps view={view} />}
       <Text variant="caption" align="center">

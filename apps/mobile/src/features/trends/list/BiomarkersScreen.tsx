@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { Chip, EmptyState, IconButton, ListScreen, Row, SearchField, SectionLabel } from '@/components';
 import { dotted, formatCount } from '@/core/format';
 import { searchItems } from '@/core/search';
+import { OtherWaysIn } from '@/features/ownValues';
 
 import { useNews } from '../news';
 import { NoBiomarkers } from '../NoBiomarkers';
@@ -66,6 +67,7 @@ export function BiomarkersScreen(): ReactElement {
           )
         }
         empty={hasAny ? NO_MATCH : <NoBiomarkers loaded={loaded} />}
+        footer={hasAny && <OtherWaysIn />}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? `section ${row}` : row.key)}
         getItemType={(row) => typeof row}

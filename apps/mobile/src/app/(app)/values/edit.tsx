@@ -1,0 +1,1 @@
+export { ValueEditorScreen as default } from '@/features/ownValues/editor/ValueEditorScreen';

@@ -1,0 +1,1 @@
+export { OwnValuesScreen as default } from '@/features/ownValues/list/OwnValuesScreen';

@@ -1,0 +1,1 @@
+export const IMPORT_FRAME = { title: 'Import values', backTo: '/labs' } as const;

@@ -1,0 +1,2 @@
+export { CriticalNotice } from './CriticalNotice';
+export { OtherWaysIn } from './OtherWaysIn';
