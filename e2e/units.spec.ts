@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  actionCheckbox,
-  addMedication,
-  createGoal,
-  field,
-  openToday,
-  saveAndClose,
-  shown,
-} from './pages/plan';
+import { actionCheckbox, addMedication, createGoal, openToday, saveAndClose, shown } from './pages/plan';
 import { openTab, press, row } from './pages/shell';
 import { chartOf, newLabPatient, printedPage } from './pages/trends';
 import { expect, test } from './support/test';

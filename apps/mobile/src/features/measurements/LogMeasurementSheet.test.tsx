@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { loadRecords } from '@/state/records';
+import { loadRecords, saveChanges } from '@/state/records';
 
 import { closeApp, signInForTest } from '../../../test/account';
 import { LogMeasurementSheet } from './LogMeasurementSheet';
@@ -59,6 +59,27 @@ describe('the measurement sheet', () => {
     await saveReading({ [label]: typed });
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(await loadRecords('measurements')).toEqual([]);
+  });
+
+  it('changes a reading that was stored in another unit together with its unit', async () => {
+    const save = {
+      id: crypto.randomUUID(),
+      metric: 'Blood sugar',
+      value: 99,
+      unit: 'mg/dl',
+      takenAt: '2026-05-04T08:00:00.000Z',
+    };
+    await act(() => saveChanges([{ kind: 'measurements', save }]));
+    const [editing] = await loadRecords('measurements');
+    screen.unmount();
+    render(<LogMeasurementSheet editing={editing} onClose={onClose} />);
+    await screen.findByDisplayValue('5.5');
+
+    await saveReading({ Glucose: '6,1' });
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(await loadRecords('measurements')).toMatchObject([
+      { ...save, metric: 'glucose', value: 6.1, unit: 'mmol/L' },
+    ]);
   });
 
   it('asks for the unit of the first glucose only, and says what to do about a low one', async () => {

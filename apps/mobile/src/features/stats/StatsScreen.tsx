@@ -1,16 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import {
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionLabel,
-  showFailure,
-  SkeletonList,
-} from '@/components';
+import { Button, EmptyState, ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
 import { useSharePdf } from '@/features/reports';
 import { useHomeContext } from '@/features/trends';
 import { useToday } from '@/hooks/useClock';

@@ -46,7 +46,7 @@ function sideOf({ comparator }: Biomarker): ChartPoint['beyond'] {
 }
 
 /** Results in words have no place on a chart, and are left out. */
-export function chartPoints(points: readonly ShownPoint[]): ChartPoint[] {
+function chartPoints(points: readonly ShownPoint[]): ChartPoint[] {
   const hasTimedDay = points.some(
     ({ sampleDate, timing }, index) =>
       points[index + 1]?.sampleDate === sampleDate && points[index + 1]?.timing !== timing,
