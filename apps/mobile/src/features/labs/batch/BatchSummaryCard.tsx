@@ -23,9 +23,9 @@ export function BatchSummaryCard({ reports, onOpen }: BatchSummaryCardProps): Re
       <Text variant="overline" role="heading">
         Summary
       </Text>
-      {mostUrgent?.advice !== undefined && mostUrgent.urgency !== 'none' && (
+      {mostUrgent?.advice !== undefined && (
         <Banner
-          tone={isSameDay(mostUrgent.urgency) ? 'error' : 'caution'}
+          tone={isSameDay(mostUrgent.urgency) ? 'error' : 'info'}
           message={mostUrgent.advice}
           action={
             onOpen && {

@@ -14,7 +14,7 @@ export interface NewestValue {
 }
 
 export interface BatchSummary {
-  /** Its urgency is the batch's. Drafting has already seen to it that an outdated value sets none. */
+  /** Its urgency and advice are the batch's. Drafting has seen to it that an outdated value sets neither. */
   readonly mostUrgent: BatchReport | undefined;
   readonly text: string;
   /** The newest value of each test, those out of range first. */
@@ -70,9 +70,13 @@ export function summariseBatch(reports: readonly BatchReport[]): BatchSummary {
     standing.length > 0 && `What stands out: ${[...new Set(standing.map(({ title }) => title))].join('; ')}.`,
     mended.length > 0 && `Back in range: ${formatList(mended.map(({ name }) => name))}.`,
   ];
+  const timed = newestFirst
+    .filter(({ urgency = 'none' }) => urgency !== 'none')
+    .sort((a, b) => byUrgency(a.urgency ?? 'none', b.urgency ?? 'none'));
   return {
     newest,
     text: sentences.filter(Boolean).join(' '),
-    mostUrgent: newestFirst.sort((a, b) => byUrgency(a.urgency ?? 'none', b.urgency ?? 'none'))[0],
+    // Where nothing sets a timing, an old abnormal value that was never repeated still has something to say.
+    mostUrgent: timed[0] ?? newest.find(({ row }) => isOutOfRange(row))?.report,
   };
 }

@@ -1,12 +1,13 @@
-import { ALREADY_UPLOADED } from '@steadwell/domain/labs';
+import { ALREADY_UPLOADED, type UnreadPage } from '@steadwell/domain/labs';
 import type { CalendarDate, MedicalDocument } from '@steadwell/domain/records';
 import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ListRow, Row, Screen, showToast } from '@/components';
+import { Banner, Chip, ListRow, Row, Screen, showToast } from '@/components';
 import { DateInput, SubmitButton } from '@/components/form';
+import { formatList } from '@/core/format';
 import { newId } from '@/core/ids';
 import { goBack } from '@/core/navigation';
 import { useToday } from '@/hooks/useClock';
@@ -46,6 +47,18 @@ async function sendFiles(values: UploadValues, today: CalendarDate): Promise<Hre
   return batchId ? `/labs/batch/${batchId}` : `/labs/${ids[0]}`;
 }
 
+/** Says what the new files stand in for, where that is only some pages of a report. */
+function Retaking({ pages }: { readonly pages: readonly UnreadPage[] }): ReactElement {
+  const named = `${pages.length > 1 ? 'pages' : 'page'} ${formatList(pages.map(({ page }) => `${page}`))}`;
+  return (
+    <Banner
+      icon="document-outline"
+      title={`Add ${named} again`}
+      message="The rest of your report stays as it is."
+    />
+  );
+}
+
 function wasAskedToShare(): boolean {
   return typeof healthProfile().sharesWithReviewer === 'boolean';
 }
@@ -53,6 +66,8 @@ function wasAskedToShare(): boolean {
 function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactElement {
   const today = useToday();
   const handed = useHandedFiles();
+  const { unreadPages = [] } = useRecord('lab-results', replaces).record ?? {};
+  const isRetake = unreadPages.length > 0;
   const [isFirst] = useState(() => !wasAskedToShare());
   const { form, submission, leave } = useEditor({
     name: `lab-upload/${document?.id ?? replaces ?? 'new'}`,
@@ -70,7 +85,7 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
     hasOtherEdits: handed.length > 0,
     save: async (values) => {
       // A switch that was offered and left off is an answer too.
-      if (!wasAskedToShare()) await editProfile({ sharesWithReviewer: false });
+      if (!isRetake && !wasAskedToShare()) await editProfile({ sharesWithReviewer: false });
       const href = await (document ? sendDocument(values, document) : sendFiles(values, today));
       leave(() => (replaces ? goBack(`/labs/${replaces}`) : router.replace(href)));
     },
@@ -81,6 +96,7 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
 
   return (
     <Screen {...FRAME} footer={<SubmitButton submission={submission} label={document ? 'Send' : 'Upload'} />}>
+      {isRetake && <Retaking pages={unreadPages} />}
       {document ? (
         <ListRow card icon="document-text-outline" title={document.title} subtitle="From your Records" />
       ) : (
@@ -90,29 +106,33 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
           error={files.fieldState.error?.message}
         />
       )}
-      <Row wrap align="flex-end">
-        <View style={styles.date}>
-          <DateInput
-            label="Sample date"
-            value={date.value}
-            onChange={date.onChange}
-            max={today}
-            error={dateState.error?.message}
-          />
-        </View>
-        <View style={styles.asPrinted}>
-          <Chip
-            role="checkbox"
-            label="As printed"
-            icon={date.value === null ? 'checkmark' : undefined}
-            selected={date.value === null}
-            onPress={() => date.onChange(null)}
-          />
-        </View>
-      </Row>
-      <UploadExtras control={control} offersSharing={!isFirst} />
-      <ProfileOffer isFirst={isFirst} />
-      <WhoSeesWhat />
+      {!isRetake && (
+        <>
+          <Row wrap align="flex-end">
+            <View style={styles.date}>
+              <DateInput
+                label="Sample date"
+                value={date.value}
+                onChange={date.onChange}
+                max={today}
+                error={dateState.error?.message}
+              />
+            </View>
+            <View style={styles.asPrinted}>
+              <Chip
+                role="checkbox"
+                label="As printed"
+                icon={date.value === null ? 'checkmark' : undefined}
+                selected={date.value === null}
+                onPress={() => date.onChange(null)}
+              />
+            </View>
+          </Row>
+          <UploadExtras control={control} offersSharing={!isFirst} />
+          <ProfileOffer isFirst={isFirst} />
+          <WhoSeesWhat />
+        </>
+      )}
     </Screen>
   );
 }

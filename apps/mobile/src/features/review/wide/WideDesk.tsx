@@ -55,8 +55,14 @@ export function WideDesk(next: NextWork): ReactElement {
   const cursor = useCursor();
   const decision = useDecision(next);
   const hasThreeColumns = useWindowDimensions().width >= THREE_COLUMN_WIDTH;
-  const [pane, setPane] = useState<Pane>(review.thread.length > 0 ? 'overview' : 'original');
+  const [chosenPane, setPane] = useState<Pane>(review.thread.length > 0 ? 'overview' : 'original');
+  const pane = desk.place ? 'original' : chosenPane;
   const place = desk.place ?? cursor.row?.source ?? { page: cursor.doubt?.page ?? 1 };
+
+  function choosePane(chosen: Pane): void {
+    showPlace(null);
+    setPane(chosen);
+  }
 
   function showHindrance(): void {
     const doubtful = reportDoubts(review)[0] ?? rows.find((row) => doubtsAbout(review, row).length > 0);
@@ -84,16 +90,14 @@ export function WideDesk(next: NextWork): ReactElement {
       <Row gap="md" align="stretch" style={styles.panes}>
         <Column gap="sm" style={styles.original}>
           {!hasThreeColumns && (
-            <ChipGroup<Pane> label="Beside the table" options={PANES} value={pane} onChange={setPane} />
+            <ChipGroup<Pane> label="Beside the table" options={PANES} value={pane} onChange={choosePane} />
           )}
           {hasThreeColumns || pane === 'original' ? (
-            <>
-              {review.pageCount > 0 && <PagePane review={review} place={place} onTurn={showPlace} />}
-              {cursor.row && <RowPanel row={cursor.row} />}
-            </>
+            review.pageCount > 0 && <PagePane review={review} place={place} onTurn={showPlace} />
           ) : (
             <Overview />
           )}
+          {cursor.row && <RowPanel row={cursor.row} />}
         </Column>
         <Column gap="xs" style={styles.table}>
           <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
