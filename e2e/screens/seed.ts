@@ -88,6 +88,13 @@ export async function seedScreens(accounts: DemoAccounts, clock: Clock) {
   await patient.push('measurements', [
     { ...inGoal(), takenAt: stamp, metric: LONG_METRIC, value: 412.5, unit: 'millimetres' },
   ]);
+  const importId = randomUUID();
+  await patient.push('imports', [
+    { id: importId, updatedAt: stamp, importedAt: stamp, title: 'All my results since 2015.xlsx' },
+  ]);
+  const test = { code: null, name: 'Omega-3 index', printedName: 'Omega-3 index', unit: '%', analyte: null };
+  const values = { '000': { sampleDate: '2020-01-15', value: 6.4 } };
+  await patient.push('own-values', [{ id: randomUUID(), updatedAt: stamp, importId, test, values }]);
   const document = await patient.addDocument(await reportPdf({ rows: AWKWARD_ROWS }), {
     ...inGoal(),
     title: 'Discharge letter from the department of orthopaedics and reconstructive surgery',

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { chooseFile } from '../pages/values';
 import { LONG_MEDICINE, type SeededIds } from './seed';
 
 /** A pattern for the start of a button's name, or anything else that a person does. */
@@ -62,6 +63,24 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/labs/[id]', id: 'waitingLab', steps: ['Ask about this result'] },
   { route: '/labs/batch/[id]', id: 'labBatch' },
   { route: '/labs/[id]', id: 'failedLab' },
+  { route: '/values', steps: ['15 Jan 2020', 'Send for review'] },
+  {
+    route: '/values/edit',
+    steps: [
+      (page) => page.getByLabel('Search for the test').fill('glucose'),
+      'Glucose',
+      'More details',
+      'Save',
+    ],
+  },
+  {
+    route: '/values/import',
+    steps: [
+      (page) =>
+        chooseFile(page, 'Results.csv', 'Date,TSH (mIU/L),Weight\n2020-01-15,2,80\n2020-02-15,pending,79'),
+      pick('kg'),
+    ],
+  },
   { route: '/biomarkers', steps: ['Share'] },
   { route: '/biomarkers/[key]', key: 'hba1c', steps: ['Start a goal'] },
   { route: '/biomarkers/[key]', key: 'sodium', steps: ['Set a target'] },

@@ -87,6 +87,20 @@ describe.each([
   });
 });
 
+it('reads the account archive’s table of measurements, and finds nothing new in it', async () => {
+  const measurements = [
+    { metric: 'blood_pressure', value: 128, value2: 82, unit: 'mmHg', pulse: 64, note: 'Left arm' },
+    { metric: 'glucose', value: 7.2, unit: 'mmol/L', meal: 'after_meal' },
+    { metric: 'Waist', value: 91.5, unit: 'cm' },
+  ].map((reading) => ({ ...reading, takenAt: '2026-02-10T06:45:00.000Z' }));
+  const file = await read(
+    Papa.unparse(measurements, { columns: [...new Set(measurements.flatMap(Object.keys))] }),
+  );
+  expect(file.readings.map(({ reading, takenAt }) => ({ ...reading, takenAt }))).toEqual(measurements);
+  const { metrics } = await previewOf(file, { points: [], measurements }, CLOCK.zone);
+  expect(metrics.map(({ duplicates }) => duplicates)).toEqual([1, 1, 1]);
+});
+
 describe('an imported value', () => {
   it('counts once beside its sample in another unit, and twice for another sample of the day', async () => {
     const records = await imported(

@@ -9,7 +9,7 @@ import {
   unitOfSystem,
 } from '@steadwell/domain/trends';
 
-import { useRecords } from './records';
+import { loadRecords, useRecords } from './records';
 
 interface Built {
   readonly points: readonly TrendPoint[];
@@ -31,6 +31,10 @@ function build(results: readonly LabResult[], own: readonly OwnValues[]): Built 
 export function useTrends(): Built & { loaded: boolean } {
   const [results, own] = [useRecords('lab-results'), useRecords('own-values')];
   return { ...build(results.records, own.records), loaded: results.loaded && own.loaded };
+}
+
+export async function loadTrends(): Promise<Built> {
+  return build(await loadRecords('lab-results'), await loadRecords('own-values'));
 }
 
 /** The unit that a trend is shown in everywhere. Undefined means as its latest report printed it. */

@@ -55,7 +55,7 @@ export function LabsScreen(): ReactElement {
         ) : (
           <EmptyState
             icon="flask-outline"
-            title="No lab results yet"
+            title={hasOwn ? 'No reports yet' : 'No lab results yet'}
             message="Upload a PDF or a photo of a lab report. You get every value explained in plain words, checked by a specialist."
             action={UPLOAD}
           >

@@ -73,9 +73,7 @@ export function ImportScreen(): ReactElement {
           subtitle="A JSON file of Observations"
         />
       </ListGroup>
-      <Text variant="caption">
-        Up to 20 MB. The file is read on this device, and only its values are kept.
-      </Text>
+      <Text variant="caption">Up to 20 MB. The file itself stays on this device.</Text>
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import type { TrendPoint } from '@steadwell/domain/trends';
 import {
   type Answers,
   type FileValues,
@@ -11,7 +10,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { deviceZone } from '@/core/calendar';
 import { loadRecords, serverNow } from '@/state/records';
-import { useTrends } from '@/state/trends';
+import { loadTrends } from '@/state/trends';
 
 export interface ChosenFile {
   readonly id: string;
@@ -21,24 +20,18 @@ export interface ChosenFile {
 
 export type FilePreview = Preview & Pick<FileValues, 'questions' | 'skipped'>;
 
-async function preview(
-  source: Source,
-  answers: Answers,
-  points: readonly TrendPoint[],
-): Promise<FilePreview> {
+async function preview(source: Source, answers: Answers): Promise<FilePreview> {
   const zone = deviceZone();
   const read = await readValues(source, { clock: { now: serverNow(), zone }, answers });
-  const held = { points, measurements: await loadRecords('measurements') };
+  const held = { points: (await loadTrends()).points, measurements: await loadRecords('measurements') };
   return { ...(await previewOf(read, held, zone)), questions: read.questions, skipped: read.skipped };
 }
 
 /** After an answer, the last preview stays on show until the next is ready. */
 export function usePreview({ id, source }: ChosenFile, answers: Answers): UseQueryResult<FilePreview> {
-  const { points, loaded } = useTrends();
   return useQuery({
     queryKey: ['import-preview', id, answers],
-    queryFn: () => preview(source, answers, points),
-    enabled: loaded,
+    queryFn: () => preview(source, answers),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     staleTime: Infinity,
