@@ -1,8 +1,8 @@
-import type { PlanAction } from '../records';
+import type { DoseKey, PlanAction } from '../records';
 import type { Course } from './course';
 import { dayOfDose, type Dose, dosesAfter, dosesOn, dueMsOf, hasKey, isMissedBy } from './timeline/doses';
 import { SLOTS_PER_PRESCRIPTION } from './timeline/runs';
-import { MISSED_AFTER_MS } from './timeline/timing';
+import { instantOf, MISSED_AFTER_MS } from './timeline/timing';
 
 export type ActionStatus = PlanAction['status'];
 
@@ -17,20 +17,47 @@ export type Entry = DoseEntry | { day: number; dose: undefined; record: PlanActi
 
 const WEIGHT: Readonly<Record<ActionStatus, number>> = { done: 3, skipped: 2, missed: 1, pending: 0 };
 
-/** Another program, or a phone that had missed a new prescription, names a dose only by its time. */
+function firstSlotIdOf({ id }: DoseKey): number {
+  return id - (id % SLOTS_PER_PRESCRIPTION);
+}
+
+/**
+ * Another program names a dose only by its time. So does a phone that had missed a new prescription: there it is
+ * the time as prescribed, so that no move carries a dose onto another's answer.
+ */
 function isAbout({ asNeeded, slot, dueAt }: PlanAction, dose: Dose): boolean {
   if (asNeeded) return false;
-  const isOwn = slot && slot.id - (slot.id % SLOTS_PER_PRESCRIPTION) === dose.run.prescription.firstSlotId;
-  return isOwn ? hasKey(dose, slot) : Date.parse(dueAt) === dueMsOf(dose);
+  if (!slot) return Date.parse(dueAt) === dueMsOf(dose);
+  const { firstSlotId, timing } = dose.run.prescription;
+  return firstSlotIdOf(slot) === firstSlotId
+    ? hasKey(dose, slot)
+    : Date.parse(dueAt) === instantOf(timing, dose.number);
 }
 
 /** So a dose can have two records. "Done" is never outvoted. */
+function outweighs(record: PlanAction, other: PlanAction): boolean {
+  return (WEIGHT[record.status] - WEIGHT[other.status] || Number(record.id < other.id)) > 0;
+}
+
 function recordAmong(records: readonly PlanAction[], dose: Dose): PlanAction | undefined {
   let found: PlanAction | undefined;
   for (const record of records) {
-    if (isAbout(record, dose) && (!found || WEIGHT[record.status] > WEIGHT[found.status])) found = record;
+    if (isAbout(record, dose) && (!found || outweighs(record, found))) found = record;
   }
   return found;
+}
+
+/** Two phones with different prescriptions have answered for one moment, and the other answer counts. */
+function isEchoed(record: PlanAction, records: readonly PlanAction[]): boolean {
+  const { slot, dueAt } = record;
+  return records.some(
+    (other) =>
+      slot &&
+      other.slot &&
+      other.dueAt === dueAt &&
+      firstSlotIdOf(other.slot) !== firstSlotIdOf(slot) &&
+      outweighs(other, record),
+  );
 }
 
 export function isAnswer(
@@ -68,7 +95,7 @@ export function entriesOn(course: Course, day: number): Entry[] {
     if (!isListed) entries.push({ day, dose, record });
   }
   for (const record of records) {
-    if (isAnswer(record) && !doses.some((dose) => isAbout(record, dose))) {
+    if (isAnswer(record) && !doses.some((dose) => isAbout(record, dose)) && !isEchoed(record, records)) {
       entries.push({ day, dose: undefined, record });
     }
   }

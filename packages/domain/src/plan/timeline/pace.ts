@@ -60,7 +60,13 @@ function withPrescription(runs: Runs, change: PacedChange): PacedResult {
   const startsLater = dayNumber(schedule.startDate) > today;
   // No dose is due while it rests, so resuming must bring back none of the old ones.
   const from = restingSince === null ? moment : { ...moment, comingAfterMs: moment.openAfterMs };
-  const result = prescribe(runs, { ...fresh, restingSince }, from, startsLater);
+  // Steps are laid out once the first dose is known.
+  const result = prescribe(
+    runs,
+    { ...fresh, restingSince, dosing: { ...fresh.dosing, steps: [] } },
+    from,
+    startsLater,
+  );
   const { timing, first } = latestRun(result.runs);
   const dosed = changeLatest(result.runs, () => first, {
     dosing: dosingAfter(change, dosing, timing, first),
@@ -118,9 +124,12 @@ function withTimes(runs: Runs, { schedule, zone, moment }: PacedChange): PacedRe
 }
 
 /** Applies a change so that no dose is doubled or dropped. */
-export function pace(runs: Runs, change: PacedChange): PacedResult {
-  const { edit, schedule, isJourney } = change;
-  if (edit.rhythm) return withPrescription(runs, change);
+export function pace(runs: Runs, given: PacedChange): PacedResult {
+  const { edit, schedule, isJourney } = given;
+  if (edit.rhythm) return withPrescription(runs, given);
+  // Nothing waits for the prescription's own start date, which a journey west can put ahead again.
+  const { startDate } = latestRun(runs).prescription.timing.schedule;
+  const change = { ...given, today: Math.max(given.today, dayNumber(startDate)) };
   const shiftsInterval = Boolean(edit.startDate) && schedule.scheduleKind === 'interval';
   const result = isJourney || movesTimes(edit) || shiftsInterval ? withTimes(runs, change) : { runs };
   const redatesDosage = Boolean(edit.startDate) && (wasWaiting(change) || Boolean(schedule.taper));

@@ -84,9 +84,13 @@ export function prescribe(runs: Runs, fresh: Run, moment: Moment, keepsByDefault
     .filter((dose) => share(dose) >= 1 / 2)
     .slice(0, 3);
   const named = firsts.find((dose) => choice && dueMsOf(dose) === Date.parse(choice.dueAt));
-  const planned = named ?? firsts.find((dose) => share(dose) >= 1) ?? firsts.at(-1);
+  const planned = named ?? firsts.find((dose) => share(dose) >= 1);
   const openMs = comingAfterMs - (fresh.timing.schedule.asNeeded ? MISSED_AFTER_MS : 0);
-  const first = planned ?? { run: fresh, number: firstDueAfter(fresh, openMs) };
+  // Where its last doses would all come too soon, it begins after them.
+  const farEnough = firstFew(dosesAfter(unbroken([fresh], openMs), openMs), 5).find(
+    (dose) => share(dose) >= 1,
+  );
+  const first = planned ?? farEnough ?? { run: fresh, number: firstDueAfter(fresh, openMs) };
   const keepsOld = choice?.keepsOld ?? keepsByDefault;
 
   function handovers(): Handovers {
