@@ -1,5 +1,5 @@
 import { standardValue } from '@steadwell/catalogue/biomarkers';
-import { latestOf, decimalsOf } from '@steadwell/domain/printed';
+import { type DateOrder, latestOf, decimalsOf } from '@steadwell/domain/printed';
 
 import { doubtsAbout } from './checks/doubtsAbout';
 import { type Doubt, DOUBTS } from './doubts';
@@ -44,13 +44,18 @@ function printedDecimals({
   const limits = range?.limits.figures ?? [];
   const count = (figure = ''): number => decimalsOf(figure, decimalMark);
   return {
-    ...(printed.value && { value: count(printed.value.figures[0]) }),
-    ...(refLow !== null && { refLow: count(limits[0]) }),
-    ...(refHigh !== null && { refHigh: count(limits.at(-1)) }),
+    value: printed.value ? count(printed.value.figures[0]) : undefined,
+    refLow: refLow === null ? undefined : count(limits[0]),
+    refHigh: refHigh === null ? undefined : count(limits.at(-1)),
   };
 }
 
-function rowOf(result: Result, doubts: readonly Doubt[]): Omit<ReportRow, 'timing' | 'earlier'> {
+function rowOf(
+  result: Result,
+  doubts: readonly Doubt[],
+  timing: string | null,
+  order: DateOrder | null,
+): ReportRow {
   const { printed, value, comparator, text, unit, refLow, refHigh, flag, match, sampleDate } = result;
   const checkReasons = [...doubts.map((doubt) => DOUBTS[doubt]), ...(match?.doubt ? [match.doubt] : [])];
   return {
@@ -61,14 +66,16 @@ function rowOf(result: Result, doubts: readonly Doubt[]): Omit<ReportRow, 'timin
     unit,
     refLow,
     refHigh,
-    ...(result.refLowStrict && { refLowStrict: true }),
-    ...(result.refHighStrict && { refHighStrict: true }),
+    refLowStrict: result.refLowStrict,
+    refHighStrict: result.refHighStrict,
     printedDecimals: printedDecimals(result),
     refText: referenceText(printed),
     flag,
     code: match?.entry.code ?? null,
     standard: match && value !== null ? standardValue(match.entry, value, unit) : null,
     sampleDate,
+    timing,
+    earlier: earlierValuesOf(result, order),
     needsCheck: checkReasons.length > 0,
     checkReasons,
     page: printed.parsed.line.page.number,
@@ -93,10 +100,8 @@ export function readReport(pages: readonly Page[], known?: KnownPatient): Report
       results.length > 0 ? (calendar.sampleDate ?? latestOf(outcomes.map((page) => page.sampleDate))) : null,
     patient,
     pages: outcomes,
-    rows: results.map((result, index) => ({
-      ...rowOf(result, doubts[index] ?? []),
-      timing: timings[index] ?? null,
-      earlier: earlierValuesOf(result, calendar.order),
-    })),
+    rows: results.map((result, index) =>
+      rowOf(result, doubts[index] ?? [], timings[index] ?? null, calendar.order),
+    ),
   };
 }

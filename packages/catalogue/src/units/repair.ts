@@ -31,7 +31,7 @@ export function commonUnitSpellings(): string[] {
   ];
   const amounts = symbolsOf(
     AMOUNTS,
-    'gm, mcg, UI, mUI, µUI, K, M, cells, thou, mill, million, lakhs, x10^3, x10^6, x10^9, x10^12, x10E3, x10E6',
+    'gm, mcg, UI, mUI, µUI, K, M, cells, thou, mil, mill, million, milhões, lakhs, x10^3, x10^6, x10^9, x10^12, x10E3, x10E6',
   );
   const quotients = symbolsOf(DIVISORS, 'mm3, cumm, cmm').flatMap((below) =>
     amounts.map((above) => `${above}/${below}`),

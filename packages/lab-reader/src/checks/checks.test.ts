@@ -52,6 +52,7 @@ describe('a row from a picture is marked', () => {
   it.each([
     ['lostPoint', 'CRP           23       mg/L       0.0-5.0'],
     ['oddRange', 'Potassium     4.2      mmol/L     3.5-51'],
+    ['oddRange', 'Neutrophils   3.5      K/uL       18-78'],
     ['unreadRange', 'CRP           2.3      mg/L'],
     ['unreadRange', 'HDL           42       mg/dL      VO'],
     ['unknownUnit', 'Zorbulin      2.3      xq/L       1.0-5.0'],

@@ -58,10 +58,13 @@ function holds({ relation: { whole, compute }, terms }: Equation, slack: number)
 
 /** A test printed twice with different values, as for two samples, takes part in nothing. */
 function equationsAmong(terms: readonly Term[]): Equation[] {
+  // By hand, since loading d3-array takes longer than a text PDF takes to read.
+  const byTest = new Map<string | undefined, Term[]>();
+  for (const term of terms)
+    byTest.set(term.result.match?.entry.id, [...(byTest.get(term.result.match?.entry.id) ?? []), term]);
   const find = (ids: string | readonly string[]): Term | undefined => {
-    const [first, ...others] = terms.filter(({ result }) =>
-      [ids].flat().includes(result.match?.entry.id ?? ''),
-    );
+    const [first, ...others] =
+      typeof ids === 'string' ? (byTest.get(ids) ?? []) : ids.flatMap((id) => byTest.get(id) ?? []);
     return others.some(({ result }) => result.unit === first?.result.unit) ? undefined : first;
   };
   return RELATIONS.flatMap((relation) => {

@@ -39,8 +39,17 @@ function hasLopsidedRange(result: Result): boolean {
   const { refLow, refHigh, range } = result;
   const [low = 0, high = 0] = limitDecimals(result);
   const hasBareZero = range?.limits.figures.some((figure) => /^0\d/.test(figure)) ?? false;
-  if (hasBareZero && low !== high) return true;
+  if (hasBareZero && (low !== high || !Number.isInteger(result.value ?? 0))) return true;
   return refLow !== null && refHigh !== null && refLow > 0 && low > 0 && high === 0 && refHigh > 8 * refLow;
+}
+
+/** 3.5 against "18-78": both limits may have lost their points. */
+function fitsTenthOfRange(result: Result): boolean {
+  const { value, refLow, refHigh } = result;
+  if (value === null || Number.isInteger(value) || !refLow || !refHigh || value >= refLow / 2) return false;
+  return (
+    limitDecimals(result).every((decimals) => decimals === 0) && value >= refLow / 10 && value <= refHigh / 10
+  );
 }
 
 function hasImplausibleRange({ match, unit, refLow, refHigh }: Result): boolean {
@@ -91,6 +100,11 @@ const hasReference = ({ printed }: Result): boolean =>
   // "Not established" is a reference, but a letter or two is a misread one.
   printed.referenceWords.some(({ key }) => /[a-z]{4}/.test(key));
 
+function isRangeBlank({ printed }: Result): boolean {
+  const { page, y, em } = printed.parsed.line;
+  return page.linesWithoutRange?.some((height) => Math.abs(height - y) < em / 2) ?? false;
+}
+
 /** The checks for what OCR gets wrong. Some compare a row with the habits of the report's other rows. */
 export function ocrChecks(results: readonly Result[], confirmed: ReadonlySet<Result>): Check[] {
   const numeric = results.filter(({ value }) => value !== null);
@@ -106,9 +120,15 @@ export function ocrChecks(results: readonly Result[], confirmed: ReadonlySet<Res
     ['severalValues', mayBeEndOfBar],
     ['offLine', (result) => isOffLine(result, numeric)],
     ['lostPoint', mayHaveLostPoint],
-    ['oddRange', (result) => hasLopsidedRange(result) || hasImplausibleRange(result)],
+    [
+      'oddRange',
+      (result) => hasLopsidedRange(result) || fitsTenthOfRange(result) || hasImplausibleRange(result),
+    ],
     ['flagMissing', (result) => printsFlags && isOutOfRange(result) && !isFlagged(result)],
-    ['unreadRange', (result) => printsRanges && result.value !== null && !hasReference(result)],
+    [
+      'unreadRange',
+      (result) => printsRanges && result.value !== null && !hasReference(result) && !isRangeBlank(result),
+    ],
     ['unknownUnit', ({ unit, match }) => unit !== '' && !match && !isUnit(unit)],
   ];
 }

@@ -1,5 +1,6 @@
 import type { Page, PlacedWord } from '../pages/page';
 
+export const SPECK_CONFIDENCE = 0.25;
 const WATERMARK_TIMES_USUAL_HEIGHT = 2.4;
 
 /** Nearly every word, and nothing to tidy in it. */
@@ -48,7 +49,7 @@ function isWatermark({ height, text }: PlacedWord, usualHeight: number): boolean
 
 /** What OCR makes of a smudge, an arrowhead or a shaded bar. */
 function isSpeck({ height, text, confidence }: PlacedWord, usualHeight: number): boolean {
-  return confidence < 0.25
+  return confidence < SPECK_CONFIDENCE
     ? !/\/|^[<>]?[\d.,]+$|[a-z]{4}/.test(text)
     : text.length <= 2 && confidence < 0.8 && height < 0.6 * usualHeight;
 }

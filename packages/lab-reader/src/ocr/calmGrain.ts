@@ -3,7 +3,7 @@ import { median, range } from 'd3-array';
 import { type Raster, scaleSize } from '../pages/raster';
 import { resize } from './resample';
 
-const SAMPLES = 20_000;
+const SAMPLES = 4000;
 /** As a share of the paper's brightness. A camera's own noise stays well under this. */
 const CALM_GRAIN = 0.035;
 const RIPPLE_GRAINS = 1.8;

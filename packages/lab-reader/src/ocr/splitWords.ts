@@ -24,11 +24,17 @@ function bearingEms({ text }: Letter): number {
   return /[.,:;()[\]|!'-]/.test(text) ? 0.07 : 0;
 }
 
-function isSpace(before: Letter, after: Letter, gapEms: number, gapBeforeEms: number): boolean {
+function isSpace(
+  before: Letter,
+  after: Letter,
+  gapEms: number,
+  gapBeforeEms: number,
+  followsWord: boolean,
+): boolean {
   const clear = gapEms - bearingEms(before) - bearingEms(after);
   // A full stop too faint to count as ink leaves a wide gap, and a typewriter's has room on both sides.
   if (/[.,:]/.test(after.text)) return clear > 0.45;
-  if (/^[.,:]\d$/.test(before.text + after.text)) {
+  if (!followsWord && /^[.,:]\d$/.test(before.text + after.text)) {
     return clear - gapBeforeEms > (after.spaceBefore > 0.05 ? 0.06 : 0.4);
   }
   // A dash spaced on one side only would pass for a minus sign.
@@ -59,7 +65,14 @@ export function splitWords(letters: readonly Letter[], line: PrintedLine): ReadW
   const gaps = gapsBetween(letters, line);
   const cuts = pairs(letters).flatMap(([before, after], i) => {
     const gap = gaps[i];
-    return gap && isSpace(before, after, gap.ems, gaps[i - 1]?.ems || MIN_GAP_EMS / 2)
+    return gap &&
+      isSpace(
+        before,
+        after,
+        gap.ems,
+        gaps[i - 1]?.ems || MIN_GAP_EMS / 2,
+        /[a-km-np-z]/.test(letters[i - 1]?.text ?? ''),
+      )
       ? [{ index: i + 1, x: gap.x }]
       : [];
   });

@@ -30,6 +30,8 @@ export interface Page {
   readonly height: number;
   readonly source: 'text' | 'ocr';
   readonly words: readonly PlacedWord[];
+  /** The heights of the rows beside which OCR saw only paper where others have their range. */
+  readonly linesWithoutRange?: readonly number[];
   /** What OCR found wrong with the picture. */
   readonly problem?: PageProblem | null;
 }

@@ -87,6 +87,15 @@ describe('no result is made of', () => {
     ).toEqual(['Sodium = 140 mmol/L [135..145]', 'Potassium = 4.1 mmol/L [3.5..5.1]']);
   });
 
+  it('the code of the laboratory after each row, on a page without its header', () => {
+    const rows = ['Sodium', 'Chloride', 'Glucose', 'Urea'].map(
+      (name) => `${name.padEnd(10)}101        98-107 mg/dL    01`,
+    );
+    expect(read([...rows, 'Nitrite   NEGATIVE   NEGATIVE        01'].join('\n')).at(-1)).toBe(
+      'Nitrite = NEGATIVE',
+    );
+  });
+
   it('an analysis of water, though a comment may mention it', () => {
     const table = 'Parameter    Result   Unit    Limit\nLead         5        ug/L    <10';
     expect(read(`DRINKING WATER\n${table}\nHardness     220      mg/L    <300`)).toEqual([]);

@@ -6,6 +6,7 @@ import { splitRunningText } from '../layout/clauses';
 import { trimFlowsheets } from '../layout/flowsheets';
 import { linesOf } from '../layout/lines';
 import { unfoldPanels } from '../layout/panels';
+import { withoutSiteCodes } from '../layout/siteCodes';
 import { tablesOf } from '../layout/tables';
 import { tidyWords } from '../layout/tidyWords';
 import { joinWrappedCells } from '../layout/wrappedCells';
@@ -38,6 +39,12 @@ function isOfNoPatient(
   return new Set(signs).size > 1;
 }
 
+/** In a script that OCR can't read, only a Latin abbreviation can name a test. Two letters may be chance. */
+function isLegiblyNamed({ printed, match }: Result): boolean {
+  if (printed.parsed.line.page.problem !== 'unknown_script') return true;
+  return match?.certainty === 'exact' && match.unitFits && /[A-Za-z]{3}|\(\w+\)/.test(printed.name.printed);
+}
+
 /** From placed words to results that are not yet checked. */
 export function findResults(pages: readonly Page[], known?: KnownPatient): Findings {
   const linesByPage = pages.map((page) => linesOf(page, tidyWords(page)));
@@ -45,7 +52,7 @@ export function findResults(pages: readonly Page[], known?: KnownPatient): Findi
   const patient = printedPatientOf(linesByPage[0] ?? []);
 
   const lines = linesByPage.flatMap((pageLines) =>
-    joinWrappedCells(splitRunningText(unfoldPanels(trimFlowsheets(pageLines, calendar)))),
+    joinWrappedCells(splitRunningText(withoutSiteCodes(unfoldPanels(trimFlowsheets(pageLines, calendar))))),
   );
   const parsedLines = parseLines(tablesOf(lines, calendar));
   const printed = gatherResults(parsedLines);
@@ -57,9 +64,10 @@ export function findResults(pages: readonly Page[], known?: KnownPatient): Findi
     const sampleDate = dates[index] ?? null;
     return interpret(result, { decimalMark, sampleDate, subject: subjectOf(patient, sampleDate, known) });
   });
-  // In a script that OCR can't read, only a Latin abbreviation can name a test.
-  const named = candidates.filter(
-    (each) => each.printed.parsed.line.page.problem !== 'unknown_script' || each.match?.certainty === 'exact',
-  );
-  return { calendar, patient, parsedLines, results: isOfNoPatient(patient, parsedLines) ? [] : sift(named) };
+  return {
+    calendar,
+    patient,
+    parsedLines,
+    results: isOfNoPatient(patient, parsedLines) ? [] : sift(candidates.filter(isLegiblyNamed)),
+  };
 }

@@ -130,17 +130,27 @@ export function interpret(printed: PrintedResult, { decimalMark, sampleDate, sub
   );
 
   const [figure] = printed.value?.figures ?? [];
-  const limits = limitsOf(range?.limits, mark);
+  const { refLow, refHigh, refLowStrict, refHighStrict } = limitsOf(range?.limits, mark);
   // A dash with a space after it is a flag for low, unless the test can be negative.
-  const sign = (limits.refLow ?? 0) < 0 && followsDash(printed) ? -1 : 1;
+  const sign = (refLow ?? 0) < 0 && followsDash(printed) ? -1 : 1;
   const value = figure === undefined ? null : sign * parseFigure(figure, mark);
   const comparator = printed.value?.comparator ?? null;
-  const measured = { value, comparator, ...limits };
+  const measured = { value, comparator, refLow, refHigh, refLowStrict, refHighStrict };
   const flag = text === null ? flagOf(measured) : flagOfText(printed, measured);
 
   const doubts = [...printed.doubts];
   if (doubt) doubts.push(doubt);
   if (sign > 0 && (match?.entry.plausible?.[0] ?? 0) < 0 && followsDash(printed)) doubts.push('signOrFlag');
   if (!isSure) doubts.push('ambiguousNumber');
-  return { ...measured, printed, text, unit, range, decimalMark: mark, sampleDate, flag, match, doubts };
+  return Object.assign(measured, {
+    printed,
+    text,
+    unit,
+    range,
+    decimalMark: mark,
+    sampleDate,
+    flag,
+    match,
+    doubts,
+  });
 }

@@ -36,15 +36,15 @@ const WIDEST_DASH_EMS = 2;
 const LONGEST_UNIT_TOKENS = 3;
 const CLEAR_CONFIDENCE = 0.8;
 
+/** "Glucose (mg/dL)", also where the bracket was misread. */
+function unitInName({ printed: { name }, match }: Result): Token | undefined {
+  const mayHaveUnit = name.unit !== null || (match?.unitFits === false && /\/.*[)\]]$/.test(name.printed));
+  return mayHaveUnit ? name.tokens.findLast(({ key }) => key.includes('/')) : undefined;
+}
+
 function tokenOf(field: Field, result: Result | undefined): Token | undefined {
   if (field === 'range') return result?.range?.limits;
-  const inName =
-    result &&
-    /\/.*[)\]]$|\/\S{1,4}$/.test(result.printed.name.printed) &&
-    (result.printed.name.unit ?? result.match?.unitFits === false)
-      ? result.printed.name.tokens
-      : [];
-  return result?.printed[field] ?? inName.findLast(({ key }) => field === 'unit' && key.includes('/'));
+  return result?.printed[field] ?? (result && field === 'unit' ? unitInName(result) : undefined);
 }
 
 function isOn({ y }: Line, token: Token | undefined): token is Token {
@@ -89,14 +89,30 @@ function afterNumbers({ printed: { value, parsed }, range }: Result): readonly T
     );
     const after = at < 0 ? [] : restOfCell(tokens, at).slice(1);
     const start = after.findIndex(({ kind }) => kind !== 'mark' && kind !== 'flag');
-    const rest = start < 0 ? [] : after.slice(start);
+    // Of "fL", only the L may have been read.
+    const rest = start < 0 && number === value ? [] : after.slice(Math.max(start, 0));
     const end = rest.findIndex((token) => isLimit(token) || /^[()[\],;]$/.test(token.key));
     return end < 0 ? rest : rest.slice(0, end);
   });
   const mayBeUnit = (tail: readonly Token[]): boolean =>
     tail.length <= LONGEST_UNIT_TOKENS &&
-    tail.some(({ kind, key }) => /word|unit/.test(kind) || /^10\d{0,2}$/.test(key));
+    tail.some(({ kind, key }) => /word|unit|flag/.test(kind) || /^10\d{0,2}$/.test(key));
   return tails.find(mayBeUnit) ?? [];
+}
+
+/** Outside any column, a unit that is missing or doesn't fit is looked for right after the numbers. */
+function looseCellOf(holds: Field, own: Token | undefined, result: Result): Cell[] {
+  const {
+    parsed: { line },
+    value,
+  } = result.printed;
+  const tail = holds === 'unit' && !result.match?.unitFits ? afterNumbers(result) : [];
+  const tokens = own && !tail.includes(own) ? [own] : tail;
+  const [first] = tokens;
+  if (first) return [{ holds, tokens, line, em: first.bottom - first.top, result }];
+  if (holds !== 'unit' || !value || result.match?.unitFits !== false) return [];
+  const column = { left: value.right + 0.2 * line.em, right: value.right + 1.5 * line.em };
+  return [{ holds, tokens, column, line, em: line.em, result }];
 }
 
 function fieldCellsOf({ parsed: { line, name }, result }: Row, results: readonly Result[]): Cell[] {
@@ -126,24 +142,8 @@ function fieldCellsOf({ parsed: { line, name }, result }: Row, results: readonly
       return [{ holds, tokens: sort([own, ...pieces], ({ left }) => left), column, line, em, result }];
     }
     const isTaken = [...name, ...placed].some((token) => isOn(line, token) && isIn(holds, token));
-    const tail = holds === 'unit' && result && !result.match?.unitFits ? afterNumbers(result) : [];
-    const tokens = own && !tail.includes(own) ? [own] : tail;
-    const [first] = tokens;
-    const value =
-      holds === 'unit' && !first && !column && result?.match?.unitFits === false && result.printed.value;
-    if (value)
-      return [
-        {
-          holds,
-          tokens,
-          column: { left: value.right + 0.2 * em, right: value.right + 1.5 * em },
-          line,
-          em,
-          result,
-        },
-      ];
     return [
-      ...(first ? [{ holds, tokens, line, em: first.bottom - first.top, result }] : []),
+      ...(result ? looseCellOf(holds, own, result) : []),
       ...(column && !isTaken ? [{ holds, tokens: strays, column, line, em, result }] : []),
     ];
   });

@@ -6,10 +6,11 @@ import { SURE_CONFIDENCE } from '../pages/page';
 import { scan, type Scanned } from '../tokens/scan';
 import { textOf } from '../tokens/token';
 import type { Cell } from './cells';
-import { byShape, type Fold, scorerOf } from './spellings';
+import type { Spot } from './locateCell';
+import { byShape, type Fold, scorerOf, type Views } from './spellings';
 import { type Judge, proposals } from './verdict';
 
-// The table says that a cell holds a number, and nothing about which: what a test's value usually is plays no part.
+// The table says that a cell holds a number. How sure it is depends on the network alone, never on what is usual.
 
 const KINDS: Partial<Record<Cell['holds'], RegExp>> = {
   value: /number|bound/,
@@ -19,7 +20,8 @@ const KINDS: Partial<Record<Cell['holds'], RegExp>> = {
 
 /** How much a text that is no number counts against one that is. */
 const OTHER_TEXT_WEIGHT = 0.2;
-const UNEVEN_RANGE_WEIGHT = 0.1;
+/** How much a number counts that looks as if it lost a point, against the same digits with one. */
+const LOST_POINT_WEIGHT = 0.02;
 /** How many times likelier a number is for having been read alike from the cleaned print. */
 const AGREEMENT_WEIGHT = 4;
 const DISPUTED_CONFIDENCE = 0.7;
@@ -45,48 +47,70 @@ function meaningOf(token: Scanned | null): string | null {
   return token && byFigure(`${token.comparator ?? ''}${token.figures.join('_') || token.key}`);
 }
 
-/** "7.5-115": the limits of a range are mostly printed with the same decimals. */
-function isUneven({ figures }: Scanned): boolean {
-  return new Set(figures.map((figure) => decimalsOf(figure, '.') > 0)).size > 1;
+/** "7.5-115", or 42 against a range of 3.5-5.1. */
+function mayLackPoint({ figures }: Scanned, { holds, result }: Cell): boolean {
+  const hasPoint = (figure: string): boolean => decimalsOf(figure, '.') > 0;
+  if (holds === 'range') return figures.some(hasPoint) && !figures.every(hasPoint);
+  const hasFinerRange = result?.range?.limits.figures.some(hasPoint) ?? false;
+  return hasFinerRange && !figures.some(hasPoint) && Number(figures[0]) > 2 * (result?.refHigh ?? Infinity);
 }
 
-export const judgeNumber: Judge = (views, { holds, tokens }, spot) => {
+interface Option {
+  readonly meaning: string | null;
+  readonly text: string;
+  readonly token: Scanned;
+  /** Of the chances of all that the cell could say. */
+  readonly share: number;
+}
+
+/** Every number that the cell could hold, the likeliest first. `first` is what the first look made of it. */
+function optionsFor(views: Views, { holds, tokens }: Cell, spot: Spot, first: string | null): Option[] {
   const score = scorerOf(views, byFigure);
-  const firstText = textOf(tokens);
-  const first = meaningOf(tokenIn(firstText, holds));
-  const texts = [...proposals(views, spot).map(asDigits), ...(first ? [firstText] : [])];
+  const texts = [...proposals(views, spot).map(asDigits), ...(first ? [textOf(tokens)] : [])];
   const candidates = groups(texts, byFigure).map(([, [text = '']]) => {
     const token = tokenIn(text, holds);
     const meaning = meaningOf(token);
-    const weight = meaning === null ? OTHER_TEXT_WEIGHT : meaning === first ? AGREEMENT_WEIGHT : 1;
+    const weight = meaning === null ? OTHER_TEXT_WEIGHT : AGREEMENT_WEIGHT ** Number(meaning === first);
     return { text, token, meaning, chance: weight * Math.exp(score(spot.before + text + spot.after)) };
   });
-  // A text with the same numbers, which only lacks a dash or has a stray letter, casts no doubt on them.
-  const numbers = new Set(candidates.flatMap(({ token, text }) => (token ? numbersIn(text) : [])));
-  const counted = candidates.filter(
-    ({ token, text }) => token ?? !(holds === 'range' && numbers.has(numbersIn(text))),
+  // A text with a range's numbers, which only lacks its dash or has a stray letter, casts no doubt on them.
+  const ranges = candidates.filter(
+    ({ token, meaning }) => token && holds === 'range' && (!token.comparator || meaning === first),
   );
+  const limits = new Set(ranges.map(({ text }) => numbersIn(text)));
+  const counted = candidates.filter(({ token, text }) => token ?? !limits.has(numbersIn(text)));
   const total = sum(counted, ({ chance }) => chance) + OTHER_TEXT_WEIGHT * Math.exp(score(''));
-  const meanings = groups(candidates, ({ meaning }) => meaning).flatMap(([meaning, alike]) => {
+  const options = groups(candidates, ({ meaning }) => meaning).flatMap(([meaning, alike]) => {
     const { text, token } = greatest(alike, ({ chance }) => chance) ?? {};
-    const share = sum(alike, ({ chance }) => chance) / total;
-    return text && token
-      ? { meaning, text, share, merit: share * (isUneven(token) ? UNEVEN_RANGE_WEIGHT : 1) }
-      : [];
+    return text && token ? { meaning, text, token, share: sum(alike, ({ chance }) => chance) / total } : [];
   });
+  return sort(options, ({ share }) => -share);
+}
 
-  const [best, ...others] = sort(meanings, ({ merit }) => -merit);
+export const judgeNumber: Judge = (views, cell, spot) => {
+  const { holds, tokens } = cell;
+  const firstText = textOf(tokens);
+  const first = meaningOf(tokenIn(firstText, holds));
+  const [best, ...others] = optionsFor(views, cell, spot, first);
   if (!best || !(best.share >= LEAST_CONFIDENCE[tokens.length > 0 ? 'read' : 'unread'])) return null;
-  const rivals = others
-    .filter(({ share, meaning }) => share > LEAST_RIVAL_SHARE || meaning === first)
-    .map(({ text }) => text);
-  const firstConfidence = Math.min(...tokens.map(({ confidence }) => confidence));
-  const isDisputed =
-    first !== null && best.meaning !== first && firstConfidence >= SURE_CONFIDENCE && !spot.hasUnreadInk;
   // The first look knows the spaces better, and the second knows points from commas.
-  const text =
-    firstText.replaceAll(' ', '') === best.text
-      ? firstText
-      : best.text.replace(/(?<=\d)\p{Ll}+(?=\d)/u, ' $& ');
-  return { text, confidence: Math.min(best.share, isDisputed ? DISPUTED_CONFIDENCE : 0.999), rivals };
+  const spaced = ({ text }: Option): string =>
+    firstText.replaceAll(' ', '') === text ? firstText : text.replace(/(?<=\d)\p{Ll}+(?=\d)/u, ' $& ');
+
+  const digitsOf = ({ text }: Option): string => text.replace(/\D/g, '');
+  const pointed = others.find(
+    (other) => digitsOf(other) === digitsOf(best) && !mayLackPoint(other.token, cell),
+  );
+  // Without rivals, nothing can clear the mark that its low confidence brings.
+  if (pointed && mayLackPoint(best.token, cell) && pointed.share > LOST_POINT_WEIGHT * best.share)
+    return { text: spaced(pointed), confidence: DISPUTED_CONFIDENCE / 2 };
+
+  const rivals = others.filter(({ share, meaning }) => share > LEAST_RIVAL_SHARE || meaning === first);
+  const wasSure = tokens.every(({ confidence }) => confidence >= SURE_CONFIDENCE) && !spot.hasUnreadInk;
+  const isDisputed = first !== null && best.meaning !== first && wasSure;
+  return {
+    text: spaced(best),
+    confidence: Math.min(best.share, isDisputed ? DISPUTED_CONFIDENCE : 0.999),
+    rivals: rivals.map(({ text }) => text),
+  };
 };

@@ -24,8 +24,8 @@ const CLEAR_LEAD = 3.5;
 /** How far a unit may lie behind the network's own best text: to be taken, and to count as read. */
 const MOST_BEHIND = { taken: 16, read: 9 };
 
-/** The network hardly knows raised digits, and takes any of them for one of these. */
-const RAISED_DIGIT = { signs: ['%', '°', '"', "'", '?', '®', '^2'], handicap: 1.5 };
+/** The network hardly knows raised digits, and takes any of them for one of these, or drops it. */
+const RAISED_DIGIT = { signs: ['%', '°', '"', "'", '?', '®', '^2'], handicap: 1.5, handicapIfLost: 5 };
 
 const POWER = /\^\d+|(?<=m)[23]$/;
 
@@ -63,8 +63,10 @@ export const judgeUnit: Judge = (views, { tokens, result }, spot) => {
   const scoreOf = scorerOf(views, byUnitShape);
   const plainly = (text: string): number => scoreOf(spot.before + text + spot.after);
   const letters = (text: string): number => {
-    const blurred = POWER.test(text) ? RAISED_DIGIT.signs.map((sign) => text.replace(POWER, sign)) : [];
-    return Math.max(plainly(text), ...blurred.map((each) => plainly(each) - RAISED_DIGIT.handicap));
+    if (!POWER.test(text)) return plainly(text);
+    const { signs, handicap, handicapIfLost } = RAISED_DIGIT;
+    const blurred = signs.map((sign) => plainly(text.replace(POWER, sign)) - handicap);
+    return Math.max(plainly(text), plainly(text.replace(POWER, '')) - handicapIfLost, ...blurred);
   };
   const fitting =
     result && unitsForName(result.printed.name.lookup).filter((unit) => matchWith(unit, result)?.unitFits);
@@ -97,5 +99,10 @@ export const judgeUnit: Judge = (views, { tokens, result }, spot) => {
     (other) => other.merit > best.merit - CLEAR_LEAD || (own.size > 1 && isSpelt(other)),
   );
   const isInferred = isContested || (own.size > 1 && behind > MOST_BEHIND.read);
-  return { text: best.text, confidence: isInferred ? 0.5 : 0.99, isInferred };
+  // Only the first look knows the spaces in "% of total Hgb".
+  const text =
+    tokens.length === 1 && textOf(tokens).replace(/ (?=\p{L}{2})/gu, '') === best.text
+      ? textOf(tokens)
+      : best.text;
+  return { text, confidence: isInferred ? 0.5 : 0.99, isInferred };
 };

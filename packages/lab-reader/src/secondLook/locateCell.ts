@@ -5,7 +5,7 @@ import { centreOf, grow } from '../ocr/frame';
 import { cut } from '../ocr/grey';
 import type { InkedPage } from '../ocr/strays';
 import type { Box, PlacedWord } from '../pages/page';
-import { distance, type Span, spanOf, textOf } from '../tokens/token';
+import { distance, type Span, spanOf } from '../tokens/token';
 import type { Cell } from './cells';
 
 /** Where a cell's print lies in the picture. */
@@ -27,6 +27,11 @@ const FAINTEST_PRINT_SHARE = 0.3;
 const FAINTEST_STROKE_SHARE = 0.3;
 
 const spanOfBox = ({ x, width }: Box): Span => ({ left: x, right: x + width });
+
+/** Tokens are placed as if a word's letters were equally wide. */
+function lettersBefore(place: number, { x, width, text }: PlacedWord): number {
+  return Math.max(0, Math.round(((place - x) / width) * text.length));
+}
 
 /** The places along `rough` where there is print. */
 function inkedPlaces({ ink, strength }: InkedPage, rough: Box): number[] {
@@ -82,14 +87,12 @@ export function locateCell({ tokens, column, line, em }: Cell, inked: InkedPage)
 
   const span = spanOf([...(print ? [print] : []), ...words.map(spanOfBox)]);
   const own = spanOf(tokens);
-  const sharing = line.tokens.filter(
-    (token) => words.length > 0 && distance(token, core) < -1 && distance(token, own) >= -1,
-  );
+  const [first, last] = [words[0], words.at(-1)];
   return {
     box: { x: span.left, y, width: span.right - span.left, height: em },
     words,
-    before: textOf(sharing.filter((token) => token.left < own.left)),
-    after: textOf(sharing.filter((token) => token.left > own.left)),
+    before: first?.text.slice(0, lettersBefore(own.left, first)) ?? '',
+    after: last?.text.slice(lettersBefore(own.right, last)) ?? '',
     hasUnreadInk:
       words.length === 0 || Math.max(core.left - span.left, span.right - core.right) > UNREAD_EMS * em,
   };

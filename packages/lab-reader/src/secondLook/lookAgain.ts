@@ -1,6 +1,7 @@
 import { isUnit } from '@steadwell/catalogue/units';
 
 import { doubtsAbout } from '../checks/doubtsAbout';
+import { SPECK_CONFIDENCE } from '../layout/tidyWords';
 import { isWithin } from '../ocr/frame';
 import type { Grey } from '../ocr/grey';
 import type { Step } from '../ocr/letterChances';
@@ -85,6 +86,8 @@ function wordsOf(verdict: Verdict, { box, before, after }: Spot): PlacedWord[] {
   return [...whole.matchAll(/\S+/g)].map(({ 0: text, index }) => ({
     ...verdict,
     ...box,
+    // Any less, and it would be dropped as a speck.
+    confidence: Math.max(verdict.confidence, SPECK_CONFIDENCE),
     text,
     x: box.x + emsOf(whole.slice(0, index)) * scale,
     width: emsOf(text) * scale,
@@ -95,18 +98,19 @@ function wordsOf(verdict: Verdict, { box, before, after }: Spot): PlacedWord[] {
 export async function lookAgain(firstLook: Page, scene: Scene): Promise<Page> {
   let page = firstLook;
   const tried: (Spot & Pick<Cell, 'holds'>)[] = [];
+  const linesWithoutRange = new Set<number>();
   for (const round of ROUNDS) {
     const findings = findResults([page]);
     const doubts = doubtsAbout(findings.results, findings.calendar);
     const marked = new Set<Result | undefined>(findings.results.filter((_, index) => doubts[index]?.length));
-    const looks = cellsOfResults(findings).flatMap((cell) => {
-      const spot = round.includes(cell.holds) ? locateCell(cell, scene.inked) : null;
-      if (
-        !spot ||
-        spot.words.some((word) => scene.known.includes(word)) ||
-        seemsClear(cell, spot, scene.rereadsAll || marked.has(cell.result))
-      )
-        return [];
+    const cells = cellsOfResults(findings)
+      .filter(({ holds }) => round.includes(holds))
+      .map((cell) => ({ cell, spot: locateCell(cell, scene.inked) }));
+    for (const { cell, spot } of cells)
+      if (!spot && cell.holds === 'range') linesWithoutRange.add(cell.line.y);
+    const looks = cells.flatMap(({ cell, spot }) => {
+      if (!spot || spot.words.some((word) => scene.known.includes(word))) return [];
+      if (seemsClear(cell, spot, scene.rereadsAll || marked.has(cell.result))) return [];
       if (tried.some(({ holds, box }) => holds === cell.holds && isWithin([box], spot.box))) return [];
       tried.push({ ...spot, holds: cell.holds });
       return verdictOn(cell, spot, scene).then((verdict) => ({ spot, verdict }));
@@ -120,5 +124,5 @@ export async function lookAgain(firstLook: Page, scene: Scene): Promise<Page> {
     }
     page = { ...page, words: [...words] };
   }
-  return page;
+  return { ...page, linesWithoutRange: [...linesWithoutRange] };
 }

@@ -9,7 +9,8 @@ import { isNumeric, textOf, type Token } from '../tokens/token';
 /** In pixels of the picture: under the first a decimal point can't be seen, and under the second it often isn't. */
 const EM_PIXELS = { illegible: 7, small: 10 };
 const WEAK_CONFIDENCE = 0.8;
-const MOST_WEAK_SHARE = 0.45;
+/** Small print loses its points without OCR noticing, so fewer weak words condemn it. */
+const MOST_WEAK_SHARE = { too_small: 0.25, blurred: 0.45 };
 const CLEAR_NUMBERS_CONFIDENCE = 0.9;
 const MOST_GARBLED_SHARE = 0.6;
 const FEWEST_ROWS = 3;
@@ -53,6 +54,6 @@ export function problemOf(page: Page, emPixels: number): PageProblem | null {
   const weakShare = mean(ofResults.length > 0 ? ofResults : page.words, ({ confidence }) =>
     Number(confidence < WEAK_CONFIDENCE),
   );
-  if ((weakShare ?? 0) <= MOST_WEAK_SHARE) return null;
-  return emPixels < EM_PIXELS.small ? 'too_small' : 'blurred';
+  const problem = emPixels < EM_PIXELS.small ? 'too_small' : 'blurred';
+  return (weakShare ?? 0) > MOST_WEAK_SHARE[problem] ? problem : null;
 }

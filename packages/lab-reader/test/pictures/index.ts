@@ -1,4 +1,4 @@
 export { glucoseHeic, oversizedJpeg, pngOf, scanOf } from './flatPictures';
 export { photoOf } from './photoOf';
-export { FAULTS, poorPictureOf } from './poorPictures';
+export { FAULTS, pictureOf } from './poorPictures';
 export { scrambledOf } from './scrambledOf';

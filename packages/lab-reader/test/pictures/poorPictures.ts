@@ -45,13 +45,16 @@ const MAKERS = {
 /** What real photos, scans and screenshots suffer from. */
 export const FAULTS = Object.keys(MAKERS) as (keyof typeof MAKERS)[];
 
-/** A picture of a made-up report of one page, and what it says. */
-export async function poorPictureOf(seed: number, fault: (typeof FAULTS)[number]) {
+/** A picture of a made-up report of one page, and what it says. Without a fault, it is an ordinary photo. */
+export async function pictureOf(seed: number, fault?: (typeof FAULTS)[number]) {
   const random = seededRandom(seed);
   for (;;) {
     const { sheets, answers } = generateReport(Math.round(random.between(0, 1e9)));
     if (sheets.length > 1) continue;
     const sheet = withRaisedPowers({ ...sheets[0]!, serif: random.chance(0.3) });
-    return { bytes: await MAKERS[fault](sheet, random), answers };
+    return {
+      bytes: await (fault ? MAKERS[fault](sheet, random) : photo(sheet, random.between(16, 28), random)),
+      answers,
+    };
   }
 }
