@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@play
 
 import type { ApiClient } from '../../dev/apiClient';
 import type { Stack } from '../../dev/stack';
+import { loadBeforeGoingOffline } from './offline';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -54,6 +55,7 @@ export async function openPhone(
 ): Promise<Phone> {
   const context = await browser.newContext({ ...PHONE, baseURL: stack.url, ...options });
   watchForFaults(context, onFault);
+  loadBeforeGoingOffline(context);
   if (time) await context.clock.install({ time });
   const page = await context.newPage();
   await signIn(page, stack, email);

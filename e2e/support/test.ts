@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { type Stack, startStack } from '../../dev/stack';
+import { loadBeforeGoingOffline } from './offline';
 import { openPhone, type Phone, type PhoneOptions, watchForFaults } from './phone';
 
 export { expect };
@@ -33,6 +34,7 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
 
   context: async ({ context, faults }, provide) => {
     watchForFaults(context, (fault) => faults.push(fault));
+    loadBeforeGoingOffline(context);
     await provide(context);
   },
 

@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/features/profile/AboutScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AboutScreen');

@@ -1,1 +1,3 @@
-export { AuthenticatorScreen as default } from '@/features/authenticator/AuthenticatorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AuthenticatorScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/features/profile/DevicesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DevicesScreen');

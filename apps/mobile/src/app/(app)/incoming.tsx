@@ -1,1 +1,3 @@
-export { IncomingFilesScreen as default } from '@/features/incoming/IncomingFilesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('IncomingFilesScreen');

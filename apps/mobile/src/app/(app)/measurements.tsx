@@ -1,1 +1,3 @@
-export { MeasurementsScreen as default } from '@/features/measurements/MeasurementsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MeasurementsScreen');

@@ -1,1 +1,3 @@
-export { MedicinesScreen as default } from '@/features/planItems/MedicinesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MedicinesScreen');

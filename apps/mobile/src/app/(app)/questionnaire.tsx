@@ -1,1 +1,3 @@
-export { QuestionnaireScreen as default } from '@/features/questionnaire/QuestionnaireScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('QuestionnaireScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/features/reminders/RemindersScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('RemindersScreen');

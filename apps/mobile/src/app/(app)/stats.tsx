@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '@/features/stats/StatsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('StatsScreen');

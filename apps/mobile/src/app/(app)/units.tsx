@@ -1,1 +1,3 @@
-export { UnitsScreen as default } from '@/features/profile/UnitsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('UnitsScreen');

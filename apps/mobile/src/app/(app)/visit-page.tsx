@@ -1,1 +1,3 @@
-export { VisitPageScreen as default } from '@/features/stats/visit/VisitPageScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('VisitPageScreen');

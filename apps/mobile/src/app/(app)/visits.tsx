@@ -1,1 +1,3 @@
-export { VisitsScreen as default } from '@/features/planItems/VisitsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('VisitsScreen');

@@ -9,9 +9,13 @@ import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { LockCover } from '@/features/appLock/LockCover';
 import { useAppLockGuard } from '@/features/appLock/useAppLockGuard';
 import { useAppStart } from '@/hooks/useAppStart';
+// In a browser it reads the tab's token and watches the other tabs, from the start.
+import '@/services/api/tokenVault';
 import { queryClient } from '@/state/queryClient';
 import { useSession } from '@/state/session';
 
+import { useHasFirstScreen } from './deferred';
+import { PrefetchScreens } from './PrefetchScreens';
 import { useAppFonts } from './useAppFonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,7 +24,8 @@ export function RootLayout(): ReactElement | null {
   useAppStart();
   const status = useSession((session) => session.status);
   const isLockKnown = useAppLockGuard();
-  const isReady = useAppFonts() && isLockKnown && status !== 'starting';
+  const hasFirstScreen = useHasFirstScreen();
+  const isReady = useAppFonts() && hasFirstScreen && isLockKnown && status !== 'starting';
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -41,6 +46,7 @@ export function RootLayout(): ReactElement | null {
         </Stack>
         <DialogHost />
         <ToastHost />
+        <PrefetchScreens />
         {status === 'signedIn' && <LockCover />}
       </ThemeProvider>
     </QueryClientProvider>

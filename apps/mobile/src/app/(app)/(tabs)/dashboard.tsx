@@ -1,1 +1,3 @@
-export { DashboardScreen as default } from '@/features/dashboard/DashboardScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DashboardScreen');

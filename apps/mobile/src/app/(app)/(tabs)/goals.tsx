@@ -1,1 +1,3 @@
-export { GoalsScreen as default } from '@/features/goals/GoalsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('GoalsScreen');

@@ -1,1 +1,3 @@
-export { RecordsScreen as default } from '@/features/records/RecordsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('RecordsScreen');

@@ -1,1 +1,3 @@
-export { TrendScreen as default } from '@/features/trends/detail/TrendScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('TrendScreen');

@@ -1,1 +1,3 @@
-export { CompareScreen as default } from '@/features/trends/compare/CompareScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('CompareScreen');

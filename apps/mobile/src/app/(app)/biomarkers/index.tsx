@@ -1,1 +1,3 @@
-export { BiomarkersScreen as default } from '@/features/trends/list/BiomarkersScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('BiomarkersScreen');

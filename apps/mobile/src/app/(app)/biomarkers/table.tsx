@@ -1,1 +1,3 @@
-export { PanelTableScreen as default } from '@/features/trends/table/PanelTableScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('PanelTableScreen');

@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '@/features/records/DocumentScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DocumentScreen');

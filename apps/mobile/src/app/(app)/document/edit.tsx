@@ -1,1 +1,3 @@
-export { DocumentEditorScreen as default } from '@/features/records/DocumentEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DocumentEditorScreen');

@@ -1,1 +1,3 @@
-export { ExpertPlanScreen as default } from '@/features/expertPlans/ExpertPlanScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ExpertPlanScreen');

@@ -1,1 +1,3 @@
-export { ExpertPlansScreen as default } from '@/features/expertPlans/ExpertPlansScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ExpertPlansScreen');

@@ -1,1 +1,3 @@
-export { GoalDetailScreen as default } from '@/features/goals/GoalDetailScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('GoalDetailScreen');

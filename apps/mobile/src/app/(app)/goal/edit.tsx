@@ -1,1 +1,3 @@
-export { GoalEditorScreen as default } from '@/features/goals/GoalEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('GoalEditorScreen');

@@ -1,1 +1,3 @@
-export { ItemDetailScreen as default } from '@/features/planItems/detail/ItemDetailScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ItemDetailScreen');

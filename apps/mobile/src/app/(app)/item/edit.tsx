@@ -1,1 +1,3 @@
-export { ItemEditorScreen as default } from '@/features/planItems/editor/ItemEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ItemEditorScreen');

@@ -1,1 +1,3 @@
-export { LabResultScreen as default } from '@/features/labs/LabResultScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('LabResultScreen');

@@ -1,1 +1,3 @@
-export { LabsScreen as default } from '@/features/labs/LabsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('LabsScreen');

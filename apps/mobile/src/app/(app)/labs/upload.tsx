@@ -1,1 +1,3 @@
-export { UploadScreen as default } from '@/features/labs/upload/UploadScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('UploadScreen');

@@ -1,1 +1,3 @@
-export { NoteEditorScreen as default } from '@/features/notes/NoteEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('NoteEditorScreen');

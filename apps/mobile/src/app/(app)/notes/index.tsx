@@ -1,1 +1,3 @@
-export { NotesScreen as default } from '@/features/notes/NotesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('NotesScreen');

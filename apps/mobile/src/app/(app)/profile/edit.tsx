@@ -1,1 +1,3 @@
-export { DetailsEditorScreen as default } from '@/features/profile/DetailsEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DetailsEditorScreen');

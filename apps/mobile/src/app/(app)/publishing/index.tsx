@@ -1,1 +1,3 @@
-export { PublishingScreen as default } from '@/features/publishing/PublishingScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('PublishingScreen');

@@ -1,1 +1,3 @@
-export { TemplateEditorScreen as default } from '@/features/publishing/TemplateEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('TemplateEditorScreen');

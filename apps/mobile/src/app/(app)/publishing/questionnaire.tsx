@@ -1,1 +1,3 @@
-export { QuestionnaireEditorScreen as default } from '@/features/publishing/QuestionnaireEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('QuestionnaireEditorScreen');

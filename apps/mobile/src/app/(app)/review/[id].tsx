@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/features/review/ReviewScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ReviewScreen');

@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/features/review/queue/QueueScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('QueueScreen');

@@ -1,1 +1,3 @@
-export { ValueEditorScreen as default } from '@/features/ownValues/editor/ValueEditorScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ValueEditorScreen');

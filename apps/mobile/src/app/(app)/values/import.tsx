@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/ownValues/import/ImportScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ImportScreen');

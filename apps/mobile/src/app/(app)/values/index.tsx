@@ -1,1 +1,3 @@
-export { OwnValuesScreen as default } from '@/features/ownValues/list/OwnValuesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('OwnValuesScreen');

@@ -1,1 +1,3 @@
-export { BatchScreen as default } from '@/features/labs/batch/BatchScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('BatchScreen');

@@ -1,1 +1,3 @@
-export { BatchReviewScreen as default } from '@/features/review/batch/BatchReviewScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('BatchReviewScreen');
