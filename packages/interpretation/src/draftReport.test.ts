@@ -181,6 +181,11 @@ describe('the patient', () => {
     expect(storyOf([highGlucose])).not.toContain('You said');
   });
 
+  it('is taken to have fasted only for the first of two samples', () => {
+    const rows = [numberRow('Fasting glucose', 5, 'mmol/L', [3.9, 5.5]), numberRow('Glucose 14:30', 7.4, 'mmol/L', [3.9, 7.8])];
+    expect(urgencyOf(rows, { fasting: true })).toBe('none');
+  });
+
   it('reads no reasons that apply to the other sex', () => {
     const highProgesterone = numberRow('Progesterone', 35, 'nmol/L', [1, 9]);
     expect(firstText([highProgesterone], { sex: 'male' })).not.toContain('women');

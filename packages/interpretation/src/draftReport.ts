@@ -85,7 +85,8 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
       (place) => byRow.get(place) === finding,
     ),
     change: finding.change,
-    outlook: inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
+    // Where no pattern speaks for the rows, they say all this themselves.
+    outlook: finding.rowLead === null ? '' : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
     questions: [...finding.ask],
     restsOn: [...new Map(finding.earlier.map((each) => [each.row, each])).values()].map(
       ({ sampleDate, value, entry }) => ({ sampleDate, value, trendKey: trendKeyOf(entry) }),

@@ -1,7 +1,7 @@
 import type { Analyte } from '@steadwell/domain/labs';
 
 import { scaleOf, scalesOf } from './convert';
-import { CATALOGUE, type CatalogueEntry } from './entries';
+import { type CatalogueEntry, entryById } from './entries';
 import { KEPT_APART_REASONS } from './keptApart';
 
 export function trendKeyOf(entry: CatalogueEntry): string {
@@ -17,7 +17,7 @@ export function analyteOf(entry: CatalogueEntry, unit: string): Analyte | null {
   const scales = scalesOf(entry);
   return {
     trendKey,
-    trendName: (CATALOGUE.find(({ id }) => id === trendKey) ?? entry).name,
+    trendName: (entryById(trendKey) ?? entry).name,
     panel: entry.panel,
     loincName: entry.loincName,
     printedScale,

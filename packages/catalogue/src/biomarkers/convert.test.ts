@@ -1,4 +1,4 @@
-import { flagOf, type Comparator } from '@steadwell/domain/labs';
+import { flagOf } from '@steadwell/domain/labs';
 import fc from 'fast-check';
 import { assert, describe, expect, it } from 'vitest';
 

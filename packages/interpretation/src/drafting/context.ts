@@ -55,14 +55,15 @@ export function changeOf(result: Result, report: Report): { text: string; from: 
       : { from, text: `${subject} been stable since ${formatDate(from.sampleDate)}.` };
   }
   const isBetter = !result.critical && IMPROVED.match({ ...report, results: [result] });
-  const verb = isBetter ? 'improved' : direction === 'rising' ? 'risen' : 'fallen';
+  const moved = direction === 'rising' ? 'risen' : 'fallen';
+  const verb = isBetter ? 'improved' : moved;
   return {
     from,
     text: `${subject} ${verb}${pace === 'drifting' ? ' steadily' : ''} since ${formatDate(from.sampleDate)}.`,
   };
 }
 
-export function criticalText(result: Result): string {
+function criticalText(result: Result): string {
   const { row, outcome, method } = result;
   const verdict =
     row.value === null

@@ -20,7 +20,7 @@ function verdictOf({ outcome, target }: Result): string {
 
 /** A result that matters is a finding even where no pattern fits it. */
 function alone(result: Result, report: Report): DraftFinding {
-  const { reasons, next, warnings } = generalWords(result, report);
+  const { reasons, warnings } = generalWords(result, report);
   const [name, side, change] = [namesText([result]), sideOf(result), changeOf(result, report)];
   // The everyday reasons for a critical value would read as leave to wait.
   const meaning = result.critical
@@ -35,7 +35,7 @@ function alone(result: Result, report: Report): DraftFinding {
     results: [result],
     lead: inParagraphs([[meaning.trim(), missedDosesText(result, report)]]),
     change: change?.text,
-    ...(!result.critical && { next, warnings }),
+    warnings: result.critical ? [] : warnings,
     ask: ['What is the likely cause, and what happens next?'],
     suspects: medicinesMoving(result, report, 'further').filter(wasTaken),
     earlier: change ? [change.from] : [],

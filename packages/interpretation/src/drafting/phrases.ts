@@ -37,7 +37,7 @@ export function limitsText({ entry, row }: Result, { low, high }: Limits): strin
   return withUnit(from === null ? `up to ${to}` : `${from} to ${to}`, row.unit);
 }
 
-export function earlierText({ row, value, current, sampleDate }: EarlierResult): string {
+function earlierText({ row, value, current, sampleDate }: EarlierResult): string {
   const { unit } = current.row;
   const converted = { ...row, value: inUnit(current.entry, value, unit), unit, printedDecimals: undefined };
   return `${amountText(row.unit === unit ? row : converted)} on ${formatDate(sampleDate)}`;

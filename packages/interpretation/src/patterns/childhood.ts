@@ -1,44 +1,5 @@
-import {
-  aboveRange,
-  agedFrom,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  child,
-  female,
-  given,
-  has,
-  high,
-  KNOWN_HIGH_CREATININE,
-  low,
-  missing,
-  not,
-  note,
-  outside,
-  over,
-  positive,
-  twoOf,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
-import {
-  acidBlood,
-  fasted,
-  inflamed,
-  ironShortage,
-  ketones,
-  KIDNEY,
-  LIVER,
-  lowIronStores,
-  MARROW_MEDICINES,
-  RED_CELLS,
-  SUGAR,
-  THYROID_HORMONES,
-  WHITE_CELLS,
-} from './shared';
+import { aboveRange, agedFrom, agedUnder, all, any, atLeast, belowRange, child, fastingGlucoseFrom, female, given, has, high, KNOWN_HIGH_CREATININE, low, missing, not, note, outside, over, positive, twoOf, under, WARNINGS, type Pattern } from '../rules';
+import { acidBlood, inflamed, ironShortage, ketones, KIDNEY, LIVER, lowIronStores, MARROW_MEDICINES, RED_CELLS, SUGAR, THYROID_HORMONES, WHITE_CELLS } from './shared';
 
 export const CHILDHOOD: readonly Pattern[] = [
   {
@@ -46,7 +7,7 @@ export const CHILDHOOD: readonly Pattern[] = [
     title: 'High blood sugar in a young person',
     on: any(
       atLeast('glucose', 11.1),
-      given(atLeast('glucose', 7), fasted),
+      fastingGlucoseFrom(7),
       atLeast('hba1c', 48),
       given(atLeast('urineGlucoseStrip', 2), missing('glucose')),
     ),

@@ -1,28 +1,5 @@
-import {
-  aboveRange,
-  aboveTarget,
-  agedFrom,
-  all,
-  any,
-  atLeast,
-  given,
-  has,
-  low,
-  lowHomeGlucose,
-  measured,
-  not,
-  note,
-  onTarget,
-  outside,
-  over,
-  positive,
-  pregnant,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
-import { fasted, ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
+import { aboveRange, aboveTarget, agedFrom, all, any, atLeast, fastingGlucoseFrom, given, has, low, lowHomeGlucose, measured, not, note, onTarget, outside, over, positive, pregnant, takes, under, WARNINGS, type Pattern } from '../rules';
+import { ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
 
 export const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');
 export const DIABETIC = has('diabetes');
@@ -147,7 +124,7 @@ export const DIABETES: readonly Pattern[] = [
     lead: 'Your glucose is above the printed range, which is for people without diabetes. One reading says less than your HbA1c.',
     notes: [
       note(
-        any(over('glucose', 10), over('glucoseAfterMeal', 10), all(fasted, over('glucose', 7.2))),
+        any(over('glucose', 10), over('glucoseAfterMeal', 10), fastingGlucoseFrom(7.3)),
         'It is also above the usual goal in diabetes.',
         'routine',
       ),

@@ -1,25 +1,4 @@
-import {
-  aboveRange,
-  agedFrom,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  given,
-  hadEaten,
-  has,
-  high,
-  homeFever,
-  low,
-  male,
-  missing,
-  normal,
-  not,
-  note,
-  results,
-  saidFasted,
-  under,
-} from '../rules';
+import { aboveRange, agedFrom, all, any, atLeast, belowRange, given, has, high, homeFever, low, male, missing, normal, not, note, under } from '../rules';
 
 // Groups of tests and criteria that several subjects use.
 
@@ -117,13 +96,6 @@ export const withoutPeriods = all(agedFrom(18), any(male, agedFrom(52), has('the
 export const slowKidneys = any(under('egfr', 60), high('creatinine'), has('kidney disease'));
 export const ketones = any(atLeast('hydroxybutyrate', 1.5), atLeast('urineKetones', 2));
 export const acidBlood = any(under('bicarbonate', 18), under('bloodPh', 7.3));
-export const fasted = any(
-  saidFasted,
-  all(
-    not(hadEaten),
-    results(['glucose'], 'is named as fasting', ({ entry }) => entry?.variant === 'fasting'),
-  ),
-);
 
 /** Total calcium counts only where nothing better is known. */
 const ONLY_TOTAL_CALCIUM = missing('adjustedCalcium', 'ionisedCalcium');

@@ -1,31 +1,8 @@
-import {
-  aboveRange,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  given,
-  hadEaten,
-  high,
-  low,
-  missing,
-  normal,
-  not,
-  note,
-  outside,
-  positive,
-  pregnant,
-  saidFasted,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, agedUnder, all, any, atLeast, fastingGlucoseFrom, given, hadEaten, high, low, missing, normal, not, note, outside, positive, pregnant, saidFasted, takes, under, WARNINGS, type Pattern } from '../rules';
 import { DIABETIC, SUGAR_ROWS, UNSURE_HBA1C } from './diabetes';
-import { fasted } from './shared';
 
 const DIABETIC_GLUCOSE = any(
-  given(atLeast('glucose', 7), fasted),
+  fastingGlucoseFrom(7),
   atLeast('glucose', 11.1),
   atLeast('glucoseTwoHours', 11.1),
   atLeast('glucoseAfterMeal', 11.1),
@@ -88,7 +65,7 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     on: any(
       given(atLeast('hba1c', 39), aboveRange('hba1c')),
       atLeast('hba1c', 42),
-      given(atLeast('glucose', 5.55), fasted, any(high('glucose'), atLeast('glucose', 6.1))),
+      given(fastingGlucoseFrom(5.55), any(high('glucose'), atLeast('glucose', 6.1))),
       atLeast('glucoseTwoHours', 7.8),
     ),
     when: [not(DIABETIC, pregnant)],

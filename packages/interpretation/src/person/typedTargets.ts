@@ -9,6 +9,11 @@ const LIMITS = new RegExp(
 /** An INR target is a point, with this much room on each side. */
 const INR_ROOM = 0.5;
 
+function urateUnit(figure: number): string {
+  if (figure < 1) return 'mmol/L';
+  return figure < 20 ? 'mg/dL' : 'µmol/L';
+}
+
 /** The tests for which patients are given a target, each with the unit that a figure of that size must be in. */
 const TESTS: readonly (readonly [name: RegExp, trendKey: string, unitOf: (figure: number) => string])[] = [
   [/\binr\b|warfarin|coumadin/, 'inr', () => ''],
@@ -16,7 +21,7 @@ const TESTS: readonly (readonly [name: RegExp, trendKey: string, unitOf: (figure
   [/\btsh\b/, 'tsh', () => 'mIU/L'],
   [/tacrolimus/, 'tacrolimus', () => 'µg/L'],
   [/lithium/, 'lithium', () => 'mmol/L'],
-  [/urate|uric acid/, 'uricAcid', (figure) => (figure < 1 ? 'mmol/L' : figure < 20 ? 'mg/dL' : 'µmol/L')],
+  [/urate|uric acid/, 'uricAcid', urateUnit],
   [/(?:hb ?)?a1c/, 'hba1c', (figure) => (figure < 20 ? '%' : 'mmol/mol')],
 ];
 

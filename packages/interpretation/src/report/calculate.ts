@@ -1,4 +1,4 @@
-import { CATALOGUE, type CatalogueEntry, scaleOf } from '@steadwell/catalogue/biomarkers';
+import { type CatalogueEntry, entryById, scaleOf } from '@steadwell/catalogue/biomarkers';
 
 import { type Formula, FORMULAS } from './formulas';
 import type { Report } from './report';
@@ -6,7 +6,6 @@ import { type Result, resultOf } from './result';
 
 const SHOWN_DIGITS = 3;
 const UNPRINTED = { comparator: null, text: null, refLow: null, refHigh: null, refText: null, flag: null };
-const ENTRIES = new Map<string, CatalogueEntry>(CATALOGUE.map((entry) => [entry.id, entry]));
 
 /** A standard value in one of the entry's units, rounded for a sentence. */
 export function inUnit(entry: CatalogueEntry | null, value: number, unit: string): number {
@@ -30,7 +29,7 @@ function apply(formula: Formula, report: Report): Result[] {
   const value = formula.compute([first, second, third], report.person);
   if (!Number.isFinite(value) || value < 0 || (when && !when.match(report))) return [];
 
-  const entry = ENTRIES.get(key) ?? null;
+  const entry = entryById(key);
   const measure = formula.corrects ? main.entry : entry;
   const unit = measure && scaleOf(measure, main.row.unit) ? main.row.unit : (measure?.unit ?? '');
   const name = formula.name ?? entry?.name ?? key;

@@ -1,17 +1,16 @@
-import { CATALOGUE } from '@steadwell/catalogue/biomarkers';
+import { entryById } from '@steadwell/catalogue/biomarkers';
 
 import type { Report } from '../report/report';
 import { passes, reaches, type Result, type TestKey } from '../report/result';
 import { type Criterion, criterion, EMPTY_MATCH } from './criterion';
 
-const ENTRIES = new Map<string, { name: string; unit: string }>(CATALOGUE.map((entry) => [entry.id, entry]));
 
 export function testName(...keys: readonly TestKey[]): string {
-  return keys.map((key) => ENTRIES.get(key)?.name ?? key).join(' or ');
+  return keys.map((key) => entryById(key)?.name ?? key).join(' or ');
 }
 
 export function inStandardUnit(key: TestKey, value: number): string {
-  return `${value} ${ENTRIES.get(key)?.unit ?? ''}`.trim();
+  return `${value} ${entryById(key)?.unit ?? ''}`.trim();
 }
 
 /** Picks the results of these tests that fit, or of any test if none is named. */
@@ -103,4 +102,16 @@ export function says(form: RegExp, ...keys: TestKey[]): Criterion {
   return results(keys, `says ${String(form)}`, ({ row }) =>
     form.test(`${row.printedName} ${row.text ?? ''} ${row.refText ?? ''}`),
   );
+}
+
+/** A report can hold a fasting glucose and a later one, and "I fasted" then speaks of the first alone. */
+export function fastingGlucoseFrom(limit: number): Criterion {
+  return results(['glucose'], `≥ ${inStandardUnit('glucose', limit)}, fasting`, (result, { person, resultsOf }) => {
+    const named = resultsOf('glucose').filter(({ entry }) => entry?.variant === 'fasting');
+    const isFasting =
+      named.length > 0
+        ? named.includes(result) && person.fasting !== false
+        : person.fasting === true && !/non.?fast|random/i.test(result.row.printedName);
+    return isFasting && reaches(result, 'high', limit);
+  });
 }

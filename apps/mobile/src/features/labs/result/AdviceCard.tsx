@@ -26,7 +26,14 @@ const LOOKS: Readonly<Record<Urgency, Look>> = {
   routine: { title: 'Worth a talk, with no hurry', tone: 'info', icon: 'chatbubble-ellipses' },
   none: { title: 'No action needed', tone: 'good', icon: 'checkmark-circle' },
 };
+const PARTLY_RATED: Look = { title: 'Nothing urgent was found', tone: 'neutral', icon: 'information-circle' };
 const HISTORY: Look = { title: 'An older report', tone: 'neutral', icon: 'archive' };
+
+/** Green is kept for a report of which every row was rated. */
+function lookOf({ isHistory, biomarkers = [] }: LabResult, urgency: Urgency): Look {
+  if (isHistory) return HISTORY;
+  return urgency === 'none' && biomarkers.some(({ flag }) => flag === null) ? PARTLY_RATED : LOOKS[urgency];
+}
 
 /** A result that was released without an urgency still has its critical values. */
 function adviceOnCriticalValues(
@@ -50,7 +57,7 @@ export function AdviceCard({ result }: { readonly result: LabResult }): ReactEle
   useAnnouncement(isUrgent ? advice : undefined);
   if (advice === undefined) return null;
 
-  const { title, tone, icon } = result.isHistory ? HISTORY : LOOKS[urgency];
+  const { title, tone, icon } = lookOf(result, urgency);
   const givenOn = toCalendarDate(result.amendedAt ?? result.reviewedAt ?? result.updatedAt);
   const isOld =
     result.advice !== undefined && urgency !== 'none' && daysBetween(givenOn, today) > OLD_AFTER_DAYS;
