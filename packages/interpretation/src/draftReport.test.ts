@@ -182,7 +182,10 @@ describe('the patient', () => {
   });
 
   it('is taken to have fasted only for the first of two samples', () => {
-    const rows = [numberRow('Fasting glucose', 5, 'mmol/L', [3.9, 5.5]), numberRow('Glucose 14:30', 7.4, 'mmol/L', [3.9, 7.8])];
+    const rows = [
+      numberRow('Fasting glucose', 5, 'mmol/L', [3.9, 5.5]),
+      numberRow('Glucose 14:30', 7.4, 'mmol/L', [3.9, 7.8]),
+    ];
     expect(urgencyOf(rows, { fasting: true })).toBe('none');
   });
 

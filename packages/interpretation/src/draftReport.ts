@@ -86,7 +86,10 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
     ),
     change: finding.change,
     // Where no pattern speaks for the rows, they say all this themselves.
-    outlook: finding.rowLead === null ? '' : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
+    outlook:
+      finding.rowLead === null
+        ? ''
+        : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
     questions: [...finding.ask],
     restsOn: [...new Map(finding.earlier.map((each) => [each.row, each])).values()].map(
       ({ sampleDate, value, entry }) => ({ sampleDate, value, trendKey: trendKeyOf(entry) }),

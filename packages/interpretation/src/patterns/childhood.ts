@@ -1,5 +1,44 @@
-import { aboveRange, agedFrom, agedUnder, all, any, atLeast, belowRange, child, fastingGlucoseFrom, female, given, has, high, KNOWN_HIGH_CREATININE, low, missing, not, note, outside, over, positive, twoOf, under, WARNINGS, type Pattern } from '../rules';
-import { acidBlood, inflamed, ironShortage, ketones, KIDNEY, LIVER, lowIronStores, MARROW_MEDICINES, RED_CELLS, SUGAR, THYROID_HORMONES, WHITE_CELLS } from './shared';
+import {
+  aboveRange,
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  child,
+  fastingGlucoseFrom,
+  female,
+  given,
+  has,
+  high,
+  KNOWN_HIGH_CREATININE,
+  low,
+  missing,
+  not,
+  note,
+  outside,
+  over,
+  positive,
+  twoOf,
+  under,
+  WARNINGS,
+  type Pattern,
+} from '../rules';
+import {
+  acidBlood,
+  inflamed,
+  ironShortage,
+  ketones,
+  KIDNEY,
+  LIVER,
+  lowIronStores,
+  MARROW_MEDICINES,
+  RED_CELLS,
+  SUGAR,
+  THYROID_HORMONES,
+  WHITE_CELLS,
+} from './shared';
 
 export const CHILDHOOD: readonly Pattern[] = [
   {

@@ -1,4 +1,28 @@
-import { aboveRange, aboveTarget, agedFrom, all, any, atLeast, fastingGlucoseFrom, given, has, low, lowHomeGlucose, measured, not, note, onTarget, outside, over, positive, pregnant, takes, under, WARNINGS, type Pattern } from '../rules';
+import {
+  aboveRange,
+  aboveTarget,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  fastingGlucoseFrom,
+  given,
+  has,
+  low,
+  lowHomeGlucose,
+  measured,
+  not,
+  note,
+  onTarget,
+  outside,
+  over,
+  positive,
+  pregnant,
+  takes,
+  under,
+  WARNINGS,
+  type Pattern,
+} from '../rules';
 import { ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
 
 export const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');

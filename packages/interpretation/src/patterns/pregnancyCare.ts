@@ -1,12 +1,47 @@
-import { aboveRange, all, any, atLeast, beforeWeek, belowRange, fastingGlucoseFrom, given, has, high, low, maternal, measured, missing, negative, not, note, over, positive, pregnant, says, takes, timesLimit, under, type Pattern } from '../rules';
-import { CELL_SIZE, ironShortage, lowIronStores, RED_CELLS, SUGAR, THYROID_ANTIBODIES, THYROID_HORMONES } from './shared';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  beforeWeek,
+  belowRange,
+  fastingGlucoseFrom,
+  given,
+  has,
+  high,
+  low,
+  maternal,
+  measured,
+  missing,
+  negative,
+  not,
+  note,
+  over,
+  positive,
+  pregnant,
+  says,
+  takes,
+  timesLimit,
+  under,
+  type Pattern,
+} from '../rules';
+import {
+  CELL_SIZE,
+  ironShortage,
+  lowIronStores,
+  RED_CELLS,
+  SUGAR,
+  THYROID_ANTIBODIES,
+  THYROID_HORMONES,
+} from './shared';
 
 export const PREGNANCY_CARE: readonly Pattern[] = [
   {
     id: 'gestational-diabetes',
     title: 'High blood sugar in pregnancy',
     on: any(
-      fastingGlucoseFrom(5.1), given(atLeast('glucose', 5.1), measured('glucoseTwoHours')),
+      fastingGlucoseFrom(5.1),
+      given(atLeast('glucose', 5.1), measured('glucoseTwoHours')),
       atLeast('glucose', 9),
       atLeast('glucoseOneHour', 10),
       atLeast('glucoseTwoHours', 8.5),

@@ -1,4 +1,22 @@
-import { aboveRange, agedFrom, all, any, atLeast, belowRange, given, has, high, homeFever, low, male, missing, normal, not, note, under } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  given,
+  has,
+  high,
+  homeFever,
+  low,
+  male,
+  missing,
+  normal,
+  not,
+  note,
+  under,
+} from '../rules';
 
 // Groups of tests and criteria that several subjects use.
 

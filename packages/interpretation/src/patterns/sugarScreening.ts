@@ -1,4 +1,27 @@
-import { aboveRange, agedUnder, all, any, atLeast, fastingGlucoseFrom, given, hadEaten, high, low, missing, normal, not, note, outside, positive, pregnant, saidFasted, takes, under, WARNINGS, type Pattern } from '../rules';
+import {
+  aboveRange,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  fastingGlucoseFrom,
+  given,
+  hadEaten,
+  high,
+  low,
+  missing,
+  normal,
+  not,
+  note,
+  outside,
+  positive,
+  pregnant,
+  saidFasted,
+  takes,
+  under,
+  WARNINGS,
+  type Pattern,
+} from '../rules';
 import { DIABETIC, SUGAR_ROWS, UNSURE_HBA1C } from './diabetes';
 
 const DIABETIC_GLUCOSE = any(

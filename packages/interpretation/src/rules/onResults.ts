@@ -4,7 +4,6 @@ import type { Report } from '../report/report';
 import { passes, reaches, type Result, type TestKey } from '../report/result';
 import { type Criterion, criterion, EMPTY_MATCH } from './criterion';
 
-
 export function testName(...keys: readonly TestKey[]): string {
   return keys.map((key) => entryById(key)?.name ?? key).join(' or ');
 }
@@ -106,12 +105,16 @@ export function says(form: RegExp, ...keys: TestKey[]): Criterion {
 
 /** A report can hold a fasting glucose and a later one, and "I fasted" then speaks of the first alone. */
 export function fastingGlucoseFrom(limit: number): Criterion {
-  return results(['glucose'], `≥ ${inStandardUnit('glucose', limit)}, fasting`, (result, { person, resultsOf }) => {
-    const named = resultsOf('glucose').filter(({ entry }) => entry?.variant === 'fasting');
-    const isFasting =
-      named.length > 0
-        ? named.includes(result) && person.fasting !== false
-        : person.fasting === true && !/non.?fast|random/i.test(result.row.printedName);
-    return isFasting && reaches(result, 'high', limit);
-  });
+  return results(
+    ['glucose'],
+    `≥ ${inStandardUnit('glucose', limit)}, fasting`,
+    (result, { person, resultsOf }) => {
+      const named = resultsOf('glucose').filter(({ entry }) => entry?.variant === 'fasting');
+      const isFasting =
+        named.length > 0
+          ? named.includes(result) && person.fasting !== false
+          : person.fasting === true && !/non.?fast|random/i.test(result.row.printedName);
+      return isFasting && reaches(result, 'high', limit);
+    },
+  );
 }
