@@ -8,6 +8,7 @@ import { ROOT } from './paths';
 interface RunOptions {
   readonly cwd?: string;
   readonly env?: Readonly<Record<string, string>>;
+  readonly onOutput?: (text: string) => void;
 }
 
 interface Outcome {
@@ -15,7 +16,10 @@ interface Outcome {
   readonly output: string;
 }
 
-export async function outcomeOf(command: string, { cwd = ROOT, env }: RunOptions = {}): Promise<Outcome> {
+export async function outcomeOf(
+  command: string,
+  { cwd = ROOT, env, onOutput }: RunOptions = {},
+): Promise<Outcome> {
   const child = spawn(command, {
     cwd,
     env: { ...process.env, ...env },
@@ -24,7 +28,10 @@ export async function outcomeOf(command: string, { cwd = ROOT, env }: RunOptions
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (text: string) => (output += text));
+    stream.setEncoding('utf8').on('data', (text: string) => {
+      output += text;
+      onOutput?.(text);
+    });
   }
   const [status] = await once(child, 'close');
   return { succeeded: status === 0, output };

@@ -1,5 +1,5 @@
 // Runs the named steps; with no name the quick ones, and with `all` the release checks too.
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { SECOND_MS } from '@steadwell/domain/time';
@@ -23,9 +23,10 @@ const total = { passed: 0, failed: 0 };
 async function runStep({ name, command, installs = [] }: Step): Promise<void> {
   for (const install of installs) await install();
   const start = performance.now();
-  const { succeeded, output } = await outcomeOf(command);
+  const { succeeded, output } = await outcomeOf(command, {
+    onOutput: (text) => appendFileSync(join(RESULTS_DIR, `${name}.log`), text),
+  });
   const seconds = Math.round((performance.now() - start) / SECOND_MS);
-  writeFileSync(join(RESULTS_DIR, `${name}.log`), output);
 
   const { passed, failed } = totalsOf(name);
   total.passed += passed;
