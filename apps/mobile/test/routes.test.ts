@@ -14,7 +14,7 @@ const ROUTES = readdirSync(`${__dirname}/../src/app`, { recursive: true })
   .map((file) => `/${file}`.replaceAll('\\', '/'))
   .filter((file) => /\/[^/_+]+\.tsx$/.test(file))
   .map((file) => file.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/')
-  .filter((route) => route !== '/sign-in');
+  .filter((route) => route !== '/sign-in' && route !== '/authenticator');
 
 const logged = jest.spyOn(console, 'error');
 
@@ -68,6 +68,13 @@ describe('the guards', () => {
       expect((await launchApp(route.replace('[id]', idOf(1)))).getPathname()).toBe('/');
     },
   );
+
+  it.each([true, false])('ask a reviewer for the second step, enrolled: %s', async (enrolled) => {
+    await signInForTest({ role: 'patient', needsAuthenticator: true });
+    await expectScreenAt('/authenticator', { '/auth/authenticator': { enrolled } });
+
+    expect(screen.getByLabelText(enrolled ? 'Code' : 'Set-up token')).toBeTruthy();
+  });
 
   it('explain an address that leads nowhere', () => expectScreenAt('/no/such/page'));
 });

@@ -7,6 +7,8 @@ export function codeOf(error: unknown): string {
 }
 
 export function isDiskFull(error: unknown): boolean {
+  // PostgreSQL has no code of its own for a limit on a file's size.
+  if (codeOf(error) === 'XX000') return /File too large/.test(String(error));
   return ['ENOSPC', 'EDQUOT', 'EFBIG', '53100'].includes(codeOf(error));
 }
 
