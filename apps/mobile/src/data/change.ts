@@ -30,7 +30,7 @@ type ChangeOf<Kind extends RecordKind> = { readonly kind: Kind } & (
 
 export type Change =
   | { [Kind in RecordKind]: ChangeOf<Kind> }[RecordKind]
-  | { readonly kind: RecordKind; readonly remove: string };
+  | { readonly kind: RecordKind; readonly remove: string; readonly seen?: Version };
 
 /** The record as the person wants it. Throws, in words for the user, if it isn't valid. */
 export function wantedVersion(change: Change, now: Date): Version {

@@ -1,5 +1,5 @@
-import { RECORD_KINDS } from '@steadwell/domain/records';
-import { CLASHES } from '@steadwell/domain/sync';
+import { RECORD_KINDS, type RecordKind } from '@steadwell/domain/records';
+import { type Clash, CLASHES, type Version } from '@steadwell/domain/sync';
 import { z } from 'zod';
 
 import type { Shelf } from './shelf';
@@ -12,8 +12,13 @@ const noticeSchema = z
   .object({ kind: z.enum(RECORD_KINDS), clash: z.enum(CLASHES), version: z.unknown() })
   .transform((notice) => ({ ...notice, version: readVersion(notice.kind, notice.version) }));
 
-/** An edit of this device's, as it was made, that met another device's and did not come out whole and alone. */
+/** An edit of this device's that met another device's and did not come out whole and alone. */
 export type ClashNotice = z.infer<typeof noticeSchema>;
+
+/** A notice holds the version that did not come through whole, so that it can be named or brought back. */
+export function noticeOf(kind: RecordKind, clash: Clash, mine: Version, theirs: Version): ClashNotice {
+  return { kind, clash, version: clash === 'erased' ? theirs : mine };
+}
 
 /** Ticks and revisions are deleted only along with their item. */
 function isWorthTelling({ kind, clash }: ClashNotice): boolean {

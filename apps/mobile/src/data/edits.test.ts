@@ -40,6 +40,23 @@ test('a line added offline and one added elsewhere are both kept, and the notice
   expect((await tablet.restart()).records.clashes.notices).toMatchObject([{ clash: 'bothTexts' }]);
 });
 
+test.each(['offline', 'from an open editor'])(
+  'a note deleted %s keeps, in a notice, the line that another device had added',
+  async (how) => {
+    const [seen] = await phone.all('notes');
+    await tablet.save(noteChange(1, 'Cough\nFever'));
+    await server.syncInTurn(...(how === 'offline' ? [tablet] : [tablet, phone]));
+    server.timeMs += 1000;
+    await phone.save({ kind: 'notes', remove: idOf(1), seen });
+    await server.syncInTurn(phone, tablet);
+
+    expect(await tablet.notes()).toEqual([]);
+    expect((await phone.restart()).records.clashes.notices).toMatchObject([
+      { clash: 'erased', version: { body: 'Cough\nFever' } },
+    ]);
+  },
+);
+
 test('an editor that was open while another device changed the record undoes nothing', async () => {
   const seen = await scanOn(phone);
   await tablet.save({ kind: 'documents', edit: { category: 'imaging' }, seen });

@@ -5,7 +5,7 @@ import { isSameContent, type Version, withLostFields } from '@steadwell/domain/s
 import { createTaskQueue } from '../core/tasks';
 import { AppError } from '../core/errors';
 import { applyChange, wantedVersion, type Change } from './change';
-import { ClashLog, type ClashNotice } from './clashLog';
+import { ClashLog, type ClashNotice, noticeOf } from './clashLog';
 import { Mirror } from './mirror';
 import { Outbox, type QueuedChange } from './outbox';
 import { ALL_TIME, withMoveNoted, type Span } from './periods';
@@ -97,7 +97,7 @@ export class RecordStore {
         const { versions, clash } = applyChange(change, wanted, current);
         if (clash === 'deleted')
           throw new AppError('This was deleted on another device, so it can’t be changed.');
-        if (clash) notices.push({ kind, clash, version: wanted });
+        if (clash && current) notices.push(noticeOf(kind, clash, wanted, current));
         return versions.map((version) => queuedOver(this.baseOf(kind, version.id), kind, version));
       });
       // Wrapped, so that the next save can show while this one is being written.
@@ -132,7 +132,7 @@ export class RecordStore {
           if (!held) return [{ ...change }];
           const stored = this.outbox.madeFromSameBase(change).filter(wasStored).at(-1);
           const { versions, clash } = rebase(change, stored, held, now);
-          if (clash) notices.push({ kind, clash, version: change.version });
+          if (clash) notices.push(noticeOf(kind, clash, change.version, held));
           return versions.map((version) => queuedOver(mirror.get(version.id) ?? null, kind, version));
         });
       await this.clashes.add(notices);

@@ -177,6 +177,12 @@ describe('a deletion that meets an edit', () => {
     expect(outcome('notes', NOTE, deletion(3), edit)).toHaveProperty('deletedAt');
   });
 
+  it('tells whoever deleted a note of the edit that went with it', () => {
+    const edit = edited('notes', NOTE, 2, { body: 'Fever' });
+    expect(mergeEdit('notes', NOTE, deletion(3), edit).clash).toBe('erased');
+    expect(mergeEdit('notes', NOTE, deletion(3), { ...NOTE, updatedAt: at(2) }).clash).toBeUndefined();
+  });
+
   it('stands for a goal, whose editor is told, though the goal can be made anew', () => {
     const edit = edited('goals', GOAL, 2, { title: 'Rest' });
     expect(outcome('goals', GOAL, deletion(1), edit)).toHaveProperty('deletedAt');

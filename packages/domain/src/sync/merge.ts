@@ -8,9 +8,10 @@ import { compareVersions, isSameContent, isTombstone, restamped, type Version } 
 
 /**
  * What the author of an edit needs to be told: the record was `deleted` elsewhere; it was `changed` there, and
- * that version stands; the dose was `taken` there; or the note was edited there too, and holds `bothTexts`.
+ * that version stands; the dose was `taken` there; the note was edited there too, and holds `bothTexts`; or their
+ * deletion `erased` a change that they had not seen.
  */
-export const CLASHES = ['deleted', 'changed', 'taken', 'bothTexts'] as const;
+export const CLASHES = ['deleted', 'changed', 'taken', 'bothTexts', 'erased'] as const;
 export type Clash = (typeof CLASHES)[number];
 
 export interface Merged {
@@ -51,7 +52,9 @@ function settleDeletion(kind: RecordKind, base: Version | null, mine: Version, t
   const isFinal = MERGE_RULES[kind]?.staysDeleted && base !== null && !isTombstone(base);
   const deletion = isTombstone(mine) ? mine : theirs;
   const winner = isFinal ? deletion : laterOf(mine, theirs);
-  return winner === mine ? { winner } : { winner, clash: isTombstone(theirs) ? 'deleted' : 'changed' };
+  if (winner === theirs) return { winner, clash: isTombstone(theirs) ? 'deleted' : 'changed' };
+  const erases = winner === deletion && !isFinal && base !== null && !isSameContent(base, theirs);
+  return erases ? { winner, clash: 'erased' } : { winner };
 }
 
 function bodyOf(note: Version): unknown {

@@ -30,6 +30,7 @@ interface NoteFormProps {
 
 function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
   const [id] = useState(() => note?.id ?? newId());
+  const [opened] = useState(note);
   const { form, submission, leave } = useEditor({
     name: `note/${note?.id ?? 'new'}`,
     schema: noteFormSchema,
@@ -51,7 +52,7 @@ function NoteForm({ note, goalId }: NoteFormProps): ReactElement {
   async function remove(): Promise<void> {
     const question = { title: 'Delete this note?', message: 'It is removed from all your devices.' };
     if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
-    await saveChanges([{ kind: 'notes', remove: id }]);
+    await saveChanges([{ kind: 'notes', remove: id, seen: opened }]);
     showToast('Note deleted');
     close();
   }

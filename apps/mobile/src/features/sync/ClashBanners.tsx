@@ -1,4 +1,4 @@
-import { noteSchema, planActionSchema } from '@steadwell/domain/records';
+import { measurementSchema, noteSchema, planActionSchema } from '@steadwell/domain/records';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -23,6 +23,8 @@ function messageOf(notice: ClashNotice, itemTitle = 'A dose'): string {
       return `The note ${nameOf(notice)} was edited on two devices. Both texts were kept.`;
     case 'deleted':
       return `${nameOf(notice)} was deleted on another device, so your change to it was not kept.`;
+    case 'erased':
+      return `${nameOf(notice)} had been changed on another device when you deleted it here.`;
     case 'changed':
       return `${nameOf(notice)} was changed later on another device, and that version was kept.`;
     case 'taken':
@@ -31,16 +33,19 @@ function messageOf(notice: ClashNotice, itemTitle = 'A dose'): string {
 }
 
 function actionOf(notice: ClashNotice): ComponentProps<typeof Banner>['action'] {
-  const note = notice.kind === 'notes' ? noteSchema.safeParse(notice.version).data : undefined;
-  if (!note) return undefined;
-  const isDeleted = notice.clash === 'deleted';
+  const { kind, clash, version } = notice;
+  const isGone = clash === 'deleted' || clash === 'erased';
+  const note = kind === 'notes' ? noteSchema.safeParse(version).data : undefined;
+  const reading = kind === 'measurements' && isGone ? measurementSchema.safeParse(version).data : undefined;
+  if (!note && !reading) return undefined;
   const follow = async (): Promise<void> => {
-    if (isDeleted) await saveChanges([{ kind: 'notes', save: note }]);
-    router.push({ pathname: '/notes/edit', params: { id: note.id } });
+    if (reading) await saveChanges([{ kind: 'measurements', save: reading }]);
+    if (note && isGone) await saveChanges([{ kind: 'notes', save: note }]);
+    if (note) router.push({ pathname: '/notes/edit', params: { id: note.id } });
     await dismissClash(notice);
   };
   return {
-    label: isDeleted ? 'Bring my note back' : 'Open the note',
+    label: isGone ? `Bring my ${KIND_LABELS[kind].toLowerCase()} back` : 'Open the note',
     onPress: () => follow().catch(showFailure),
   };
 }
