@@ -56,6 +56,28 @@ describe('a FHIR bundle', () => {
     expect(await linesOf(bundle(undated, dated))).toEqual([expect.stringMatching(/^2023-05-06/)]);
   });
 
+  it('finds the date through panels within panels', async () => {
+    const panel = (id, member) =>
+      glucose({
+        id,
+        valueQuantity: undefined,
+        effectiveDateTime: undefined,
+        hasMember: [{ reference: `Observation/${member}` }],
+      });
+    const report = {
+      resourceType: 'DiagnosticReport',
+      issued: '2023-05-09',
+      result: [{ reference: 'Observation/c' }],
+    };
+    const file = bundle(
+      glucose({ id: 'a', effectiveDateTime: undefined }),
+      panel('b', 'a'),
+      panel('c', 'b'),
+      report,
+    );
+    expect(await linesOf(file)).toEqual([expect.stringMatching(/^2023-05-09/)]);
+  });
+
   it('leaves out what was withdrawn, replaced, empty or invalid', async () => {
     const others = [
       { status: 'entered-in-error' },

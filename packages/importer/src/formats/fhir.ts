@@ -15,6 +15,8 @@ import {
   specimenSchema,
 } from './fhirResources';
 
+/** Panels can list each other in a circle. */
+const MAX_NESTING = 8;
 const WITHDRAWN = ['entered-in-error', 'cancelled'];
 const NOT_FROM_A_LAB = [
   'vital-signs',
@@ -32,11 +34,17 @@ interface Held {
   readonly fullUrl?: string;
 }
 
+/** A panel or a report, with the references by which others may name it. */
+interface Parent {
+  readonly event: Observation | Report;
+  readonly names: readonly string[];
+}
+
 interface Contents {
   /** With the references by which a report may name each. Null for one that is not valid. */
   readonly observations: { readonly observation: Observation | null; readonly names: string[] }[];
-  /** The panels and reports that list an Observation. */
-  readonly parents: Map<string | undefined, (Observation | Report)[]>;
+  /** The panel or report that lists an Observation. */
+  readonly parents: Map<string | undefined, Parent>;
   /** When each was collected. */
   readonly specimens: Map<string | undefined, string | undefined>;
   readonly patients: Map<string | undefined, string>;
@@ -50,8 +58,6 @@ async function contentsOf(root: unknown): Promise<Contents> {
     patients: new Map(),
   };
   const queue: Held[] = [{ resource: root }];
-  const parentsOf = (reference?: string): (Observation | Report)[] =>
-    cached(contents.parents, reference, () => []);
   await forEachPaced(queue, ({ resource, fullUrl }) => {
     const holder = holderSchema.safeParse(resource).data;
     if (!holder) return;
@@ -64,10 +70,12 @@ async function contentsOf(root: unknown): Promise<Contents> {
     if (resourceType === 'Observation') {
       const observation = observationSchema.safeParse(resource).data ?? null;
       contents.observations.push({ observation, names });
-      observation?.hasMember.forEach(({ reference }) => parentsOf(reference).push(observation));
+      observation?.hasMember.forEach(({ reference }) =>
+        contents.parents.set(reference, { event: observation, names }),
+      );
     } else if (resourceType === 'DiagnosticReport') {
       const report = reportSchema.safeParse(resource).data;
-      report?.result.forEach(({ reference }) => parentsOf(reference).push(report));
+      report?.result.forEach(({ reference }) => contents.parents.set(reference, { event: report, names }));
     } else if (resourceType === 'Specimen') {
       const collected = specimenSchema.safeParse(resource).data?.collection.collectedDateTime;
       for (const name of names) contents.specimens.set(name, collected);
@@ -80,9 +88,19 @@ async function contentsOf(root: unknown): Promise<Contents> {
   return contents;
 }
 
-function collectedAt(event: Observation | Report | undefined): string | undefined {
-  const period = event?.effectivePeriod;
-  return event?.effectiveDateTime ?? event?.effectiveInstant ?? period?.start ?? period?.end;
+function collectedAt(event: Parent['event']): string | undefined {
+  const period = event.effectivePeriod;
+  return event.effectiveDateTime ?? event.effectiveInstant ?? period?.start ?? period?.end;
+}
+
+function lineageOf(first: Parent, parents: Contents['parents']): Parent['event'][] {
+  const events: Parent['event'][] = [];
+  let next: Parent | undefined = first;
+  while (next && events.length < MAX_NESTING) {
+    events.push(next.event);
+    next = next.names.map((name) => parents.get(name)).find(Boolean);
+  }
+  return events;
 }
 
 function sampleKey(observation: Observation): string {
@@ -135,7 +153,7 @@ export async function readFhir(text: string, source: Source): Promise<void> {
     if (WITHDRAWN.includes(status)) return skip('It was cancelled or entered in error.');
     if (status === 'preliminary' && finals.has(sampleKey(observation)))
       return skip('The file also has its final result.');
-    const events = [observation, ...names.flatMap((name) => parents.get(name)?.slice(0, 2) ?? [])];
+    const events = lineageOf({ event: observation, names }, parents);
     const dates = [
       ...events.map(collectedAt),
       specimens.get(specimen?.reference),
