@@ -219,12 +219,12 @@ describe('a pull', () => {
     const ann = await server.signIn();
     const view = { id: randomUUID(), updatedAt: STAMP };
     const sync = server.get(SyncService);
-    const rolledBack = server.db.transaction(async (manager) => {
-      await sync.publish(manager, ann.userId, 'lab-results', { ...view, id: randomUUID() });
+    const rolledBack = server.db.transaction(async () => {
+      await sync.publish(ann.userId, 'lab-results', { ...view, id: randomUUID() });
       throw new Error('Rolled back');
     });
     await expect(rolledBack).rejects.toThrow('Rolled back');
-    await server.db.transaction((manager) => sync.publish(manager, ann.userId, 'lab-results', view));
+    await server.db.transaction(() => sync.publish(ann.userId, 'lab-results', view));
 
     expect((await ann.pull()).changes).toMatchObject([{ record: 'lab-results', data: view }]);
   });
