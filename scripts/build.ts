@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { bundleOfflineWorker } from './bundleOfflineWorker';
 import { bundleServer } from './bundleServer';
+import { compressWebApp } from './compressWebApp';
 import { DIST_DIR, EXPO_ENV, MOBILE_DIR, SERVER_DIR, WEB_DIR } from './paths';
 import { run } from './shell';
 import { fingerprint } from './sources';
@@ -19,6 +20,7 @@ interface Part {
 async function exportWebApp(): Promise<void> {
   await run(`npx expo export --platform web --output-dir "${WEB_DIR}"`, { cwd: MOBILE_DIR, env: EXPO_ENV });
   await bundleOfflineWorker();
+  await compressWebApp();
 }
 
 const PARTS: readonly Part[] = [
@@ -33,7 +35,7 @@ const PARTS: readonly Part[] = [
     name: 'web',
     progress: 'Building the web app, which takes about a minute the first time…',
     outDir: WEB_DIR,
-    sources: ['apps/mobile/**', 'packages/{domain,catalogue}/src/**'],
+    sources: ['apps/mobile/**', 'packages/{domain,catalogue,importer}/src/**'],
     build: exportWebApp,
   },
 ];

@@ -1,17 +1,20 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { useTestServer } from '../../../test';
 
 const SCRIPT = `_expo/entry-${'a1'.repeat(16)}.js`;
+const CODE = 'start();'.repeat(1000);
 const webDir = mkdtempSync(join(tmpdir(), '.steadwell-web-'));
 mkdirSync(join(webDir, '_expo'));
 writeFileSync(join(webDir, 'index.html'), '<title>Steadwell</title>');
-writeFileSync(join(webDir, SCRIPT), 'start();'.repeat(1000));
+writeFileSync(join(webDir, SCRIPT), CODE);
+writeFileSync(join(webDir, `${SCRIPT}.gz`), gzipSync(CODE));
+writeFileSync(join(webDir, `${SCRIPT}.br`), brotliCompressSync(CODE));
 afterAll(() => rmSync(webDir, { recursive: true }));
 
 const server = useTestServer({}, webDir);
@@ -43,6 +46,16 @@ describe('the web app', () => {
       'content-encoding': 'gzip',
       'cache-control': expect.stringContaining('immutable'),
     });
+  });
+
+  it.each([
+    ['gzip, deflate, br, zstd', 'br'],
+    ['identity', null],
+  ])('sends the same script to a browser that accepts %s', async (accepted, encoding) => {
+    const reply = await fetch(`${server.url}/app/${SCRIPT}`, { headers: { 'accept-encoding': accepted } });
+    expect(reply.headers.get('content-encoding')).toBe(encoding);
+    expect(reply.headers.get('content-type')).toContain('javascript');
+    expect(await reply.text()).toBe(CODE);
   });
 
   it('answers a missing script with 404, not with the page', async () => {

@@ -1,7 +1,8 @@
-import { basename } from 'node:path';
+import type { ServerResponse } from 'node:http';
+import { basename, resolve } from 'node:path';
 
-import compression from 'compression';
-import express, { Router, type Request, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 
 import { webAppHeaders } from './headers';
 
@@ -9,7 +10,7 @@ const CONTENT_HASH = /[0-9a-f]{32}/;
 const KEEP_FOR_EVER = 'public, max-age=31536000, immutable';
 const ASK_EACH_TIME = 'no-cache';
 
-function setHeaders(response: Response, path: string): void {
+function setHeaders(response: ServerResponse, path: string): void {
   response.setHeader('Cache-Control', CONTENT_HASH.test(basename(path)) ? KEEP_FOR_EVER : ASK_EACH_TIME);
 }
 
@@ -29,9 +30,15 @@ export function webApp(webDir: string): Router {
     );
   }
 
+  const files = expressStaticGzip(resolve(webDir), {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { redirect: false, setHeaders },
+  });
+
   return Router()
     .get('/', webAppHeaders, (_request, response) => response.redirect('/app/'))
-    .use('/app', webAppHeaders, compression(), express.static(webDir, { redirect: false, setHeaders }))
+    .use('/app', webAppHeaders, files)
     .use(['/app/_expo', '/app/assets'], answerNotFound)
     .get(/^\/app(?:\/|$)/, sendPage);
 }
