@@ -13,7 +13,7 @@ jest.mock(
 // A name in place of a native view renders as a host element, whose props a test can read and call.
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('@expo/vector-icons/createIconSet', () => () => 'Ionicons');
 
 jest.mock('react-native-blob-util', () => ({
   ios: { excludeFromBackupKey: jest.fn(async () => undefined) },

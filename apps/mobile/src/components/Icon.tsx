@@ -1,11 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import glyphs from '../../assets/icons.json';
+import iconFont from '../../assets/icons.ttf';
 import { PillGlyph } from './PillGlyph';
 import { type ColorName, corners, textScaleLimit, type Tone, toneColor, useTheme } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap | 'pill';
+const Ionicons = createIconSet(glyphs, 'ionicons', iconFont);
+
+export const ICON_FONT = Ionicons.font;
+
+/** The app holds only the Ionicons that its source names. After naming another, run `npm run icons`. */
+export type IconName = keyof typeof glyphs | 'pill';
 
 interface IconProps {
   readonly name: IconName;

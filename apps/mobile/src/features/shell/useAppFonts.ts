@@ -2,13 +2,13 @@ import { Assistant_400Regular } from '@expo-google-fonts/assistant/400Regular';
 import { Assistant_600SemiBold } from '@expo-google-fonts/assistant/600SemiBold';
 import { Assistant_700Bold } from '@expo-google-fonts/assistant/700Bold';
 import { Assistant_800ExtraBold } from '@expo-google-fonts/assistant/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 import { fonts } from '@/components';
+import { ICON_FONT } from '@/components/Icon';
 
 const TYPEFACES = {
-  ...Ionicons.font,
+  ...ICON_FONT,
   [fonts.regular]: Assistant_400Regular,
   [fonts.semibold]: Assistant_600SemiBold,
   [fonts.bold]: Assistant_700Bold,
