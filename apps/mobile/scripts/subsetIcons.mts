@@ -25,5 +25,8 @@ const glyphs = Object.entries(allGlyphs).filter(
 );
 const characters = String.fromCodePoint(...glyphs.map(([, codePoint]) => codePoint));
 
-writeFileSync(join(APP_DIR, 'assets/icons.ttf'), await subsetFont(readIonicons('Fonts/Ionicons.ttf'), characters));
+writeFileSync(
+  join(APP_DIR, 'assets/icons.ttf'),
+  await subsetFont(readIonicons('Fonts/Ionicons.ttf'), characters),
+);
 writeFileSync(join(APP_DIR, 'assets/icons.json'), `${JSON.stringify(Object.fromEntries(glyphs), null, 2)}\n`);
