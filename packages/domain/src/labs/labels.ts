@@ -36,9 +36,16 @@ export function valueLabel({ value, comparator, text, printedDecimals }: Valued)
   return `${comparator ? COMPARATOR_SIGNS[comparator] : ''}${numberLabel(value, printedDecimals?.value)}`;
 }
 
-/** Without the sign, `6.1 10^9/L` is easily read as 6.110. */
+function raised(digits: string): string {
+  return digits.replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'.charAt(Number(digit)));
+}
+
+/** As a report prints it: `×10⁹/L`, `mL/min/1.73m²`. Without the sign, `6.1 10⁹/L` is easily read as 6.110. */
 export function unitLabel(unit: string): string {
-  return unit.replace(/^10(?!0)/, '×10');
+  return unit
+    .replace(/^10(?!0)/, '×10')
+    .replace(/\^(\d+)/g, (_, power: string) => raised(power))
+    .replace(/m[23]\b/g, raised);
 }
 
 export function resultLabel(row: Valued & Pick<Biomarker, 'unit'>): string {
