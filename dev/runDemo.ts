@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT } from '../scripts/paths';
-import { DEMO_PATIENT, DEMO_REVIEWER, seedDemo, signInDemoAccounts } from './demo/seed';
+import { DEMO_PATIENT, DEMO_REVIEWER, DEMO_REVIEWER_NAME, seedDemo, signInDemoAccounts } from './demo/seed';
 import { type CaughtMail, signInCodeIn, startMailCatcher } from './mailCatcher';
 import { freePort, type Settings } from './serverProcess';
 
@@ -53,7 +53,7 @@ export async function runDemo(serve: (settings: Settings) => Promise<Serving>): 
     DATA_DIR,
     SMTP_URL: mail.url,
     SECRET_KEY: ownSecretKey(),
-    REVIEWER_EMAILS: [DEMO_REVIEWER, REVIEWER_EMAILS].filter(Boolean).join(),
+    REVIEWER_EMAILS: [`${DEMO_REVIEWER_NAME} <${DEMO_REVIEWER}>`, REVIEWER_EMAILS].filter(Boolean).join(),
     REVIEWER_SECOND_FACTOR: 'off',
   }).catch((error: Error) => fail(error.message));
   const stopAsked = Promise.race(['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal)));

@@ -8,7 +8,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { LOAD_TYPESCRIPT, ROOT } from '../scripts/paths';
 import { ApiClient } from './apiClient';
-import { DEMO_PATIENT } from './demo/seed';
+import { DEMO_PATIENT, DEMO_REVIEWER_NAME } from './demo/seed';
 import { freePort } from './serverProcess';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'steadwell-start-'));
@@ -34,8 +34,11 @@ test('the demo patient signs in with the printed code, a busy port is named, and
 
   const terminal = { nextCode: (email) => running.printed(new RegExp(`code for ${email}: (\\d{6})`)) };
   const changes = await (await ApiClient.signIn(url, terminal, DEMO_PATIENT)).pullAll();
-  const statuses = changes.filter(({ record }) => record === 'lab-results').map(({ data }) => data.status);
-  expect(new Set(statuses)).toEqual(new Set(['ready', 'in_review']));
+  const results = changes.filter(({ record }) => record === 'lab-results').map(({ data }) => data);
+  expect(new Set(results.map(({ status }) => status))).toEqual(new Set(['ready', 'in_review']));
+  const discussed = results.find(({ thread }) => thread?.length);
+  expect(JSON.stringify(discussed.findings)).toMatch(/metformin/i);
+  expect(discussed.thread).toMatchObject([{ from: 'patient' }, { reviewerName: DEMO_REVIEWER_NAME }]);
 
   const second = start(port);
   await second.printed(/Port \d+ is in use/);

@@ -39,6 +39,7 @@ export function demoGoals(today: CalendarDate): DemoGoal[] {
       goal: { title: 'Keep blood pressure down', kind: 'monitoring', startDate: ago(340) },
       items: [
         item('medication', 'Ramipril', 340, { details: '5 mg' }),
+        item('medication', 'Amlodipine', 60, { details: '5 mg' }),
         item('measurement', 'Blood pressure', 90, { metric: 'blood_pressure', times: ['19:00'] }),
       ],
     },
@@ -67,12 +68,20 @@ export function demoGoals(today: CalendarDate): DemoGoal[] {
           times: [],
           reminderOn: false,
         }),
+        item('medication', 'Omeprazole', 405, { details: '20 mg' }),
       ],
       asNeededOn: [404, 401, 396, 388, 371, 340, 262, 150, 143, 41, 4].map(ago),
     },
     {
-      goal: { title: 'Top up vitamin D', kind: 'medication', startDate: ago(285), trendKey: 'vitaminD' },
-      items: [item('medication', 'Vitamin D', 285, { details: '1 capsule' })],
+      goal: { title: 'Steady my blood sugar', kind: 'treatment', startDate: ago(290), trendKey: 'hba1c' },
+      items: [item('medication', 'Metformin', 290, { details: '1000 mg', times: ['19:00'] })],
+    },
+    {
+      goal: { title: 'Keep my bones strong', kind: 'medication', startDate: ago(285), trendKey: 'vitaminD' },
+      items: [
+        item('medication', 'Vitamin D', 285, { details: '1 capsule' }),
+        item('medication', 'Alendronic acid', 200, { details: '70 mg', weekdays: [3], times: ['07:00'] }),
+      ],
     },
   ];
 }

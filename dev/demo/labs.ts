@@ -4,12 +4,24 @@ import { reportPdf } from '@steadwell/lab-reader/testing';
 import type { ApiClient } from '../apiClient';
 import { demoReport, REPORT_DAYS_AGO } from './reports';
 
-/** Each report is a real PDF that the server reads. The last one is left in the reviewer's queue. */
+const QUESTION = 'Should I stop metformin because of the low B12?';
+const ANSWER =
+  'No, keep taking it. Metformin and omeprazole can both lower B12, and B12 can be replaced. Ask your doctor whether you still need the omeprazole.';
+
+/**
+ * Each report is a real PDF that the server reads. The last is left in the reviewer's queue, and the one before it
+ * has a question with its answer.
+ */
 export async function seedLabs(patient: ApiClient, reviewer: ApiClient, { now, zone }: Clock): Promise<void> {
+  const ids: string[] = [];
   for (const [position, daysAgo] of REPORT_DAYS_AGO.entries()) {
     const sampleDate = addDays(dateIn(now, zone), -daysAgo);
     const id = await patient.submitLab(await reportPdf(demoReport(position, sampleDate)), sampleDate);
     await patient.waitForLab(id);
     if (position < REPORT_DAYS_AGO.length - 1) await reviewer.approveLab(id);
+    ids.push(id);
   }
+  const thread = `/lab-results/${ids.at(-2)}/messages`;
+  await patient.request('POST', thread, { text: QUESTION });
+  await reviewer.request('POST', thread, { text: ANSWER });
 }

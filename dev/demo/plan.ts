@@ -20,11 +20,6 @@ import type { CalendarDate, Measurement, PlanAction } from '@steadwell/domain/re
 import type { ApiClient } from '../apiClient';
 import { type DemoGoal, demoGoals } from './goals';
 
-const NOTES = [
-  'Ask at the yearly review: can the blood sugar test be once a year now?',
-  'Legs ached a little in the first week on the higher dose. It has passed.',
-];
-
 /** From 0 to 1, and the same for an action on every start. */
 function luckOf({ item, date }: Action): number {
   return (
@@ -117,8 +112,4 @@ async function seedGoal(patient: ApiClient, demo: DemoGoal, clock: Clock): Promi
 
 export async function seedPlan(patient: ApiClient, clock: Clock): Promise<void> {
   for (const demo of demoGoals(dateIn(clock.now, clock.zone))) await seedGoal(patient, demo, clock);
-  await patient.push(
-    'notes',
-    NOTES.map((body) => ({ id: randomUUID(), updatedAt: clock.now.toISOString(), body })),
-  );
 }

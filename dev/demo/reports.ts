@@ -77,6 +77,16 @@ const TESTS: readonly DemoTest[] = [
     values: [134, 136, 133, 135, 131, 132, 134, 133, 132],
   },
   {
+    si: ['Platelets', '10^9/L', '150-400', 0],
+    conventional: ['Platelet Count', '10^3/uL', '150-450', 0],
+    values: [262, 248, 271, 305, 256, 244, 259, 251, 255],
+  },
+  {
+    si: ['Vitamin B12', 'pmol/L', '145-569', 0],
+    conventional: ['Vitamin B12', 'pg/mL', '200-900', 0, 1.355],
+    values: [318, 305, 322, 301, 270, 221, 178, 134, 136],
+  },
+  {
     si: ['Vitamin D (25-OH)', 'nmol/L', '50-125', 0],
     conventional: ['Vitamin D, 25-Hydroxy', 'ng/mL', '20-60', 0, 0.4006],
     values: [44, 47, 55, 41, 32, 61, 78, 82, 84],

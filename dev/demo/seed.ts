@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Clock } from '@steadwell/domain/plan';
-import { PROFILE_ID } from '@steadwell/domain/records';
+import { PREFERENCES_ID, PROFILE_ID, VISIT_QUESTIONS_ID } from '@steadwell/domain/records';
 
 import { ApiClient } from '../apiClient';
 import type { MailCatcher } from '../mailCatcher';
@@ -9,15 +11,28 @@ import { seedPlan } from './plan';
 
 export const DEMO_PATIENT = 'patient@steadwell.test';
 export const DEMO_REVIEWER = 'reviewer@steadwell.test';
+export const DEMO_REVIEWER_NAME = 'Dr Sam Example';
 
 const PROFILE = {
   id: PROFILE_ID,
+  name: 'Maya Example',
   sex: 'female',
   birthDate: '1969-04-12',
   heightCm: 168,
   conditions: ['hypertension'],
+  allergies: 'Penicillin',
   sharesWithReviewer: true,
 };
+
+const PREFERENCES = { id: PREFERENCES_ID, trends: { ldl: { pinned: true }, hba1c: { pinned: true } } };
+
+const NOTES = [
+  { id: randomUUID(), body: 'Legs ached a little in the first week on the higher dose. It has passed.' },
+  {
+    id: VISIT_QUESTIONS_ID,
+    body: 'Do I still need omeprazole?\nCan the blood sugar test be once a year now?',
+  },
+];
 
 export interface DemoAccounts {
   readonly patient: ApiClient;
@@ -36,7 +51,10 @@ export async function signInDemoAccounts(url: string, mail: MailCatcher): Promis
 
 /** Two invented years in a patient's life, entered through the public API. */
 export async function seedDemo({ patient, reviewer }: DemoAccounts, clock: Clock): Promise<void> {
-  await patient.push('profile', [{ ...PROFILE, updatedAt: clock.now.toISOString() }]);
+  const stamped = (record: object): object => ({ ...record, updatedAt: clock.now.toISOString() });
+  await patient.push('profile', [stamped(PROFILE)]);
+  await patient.push('preferences', [stamped(PREFERENCES)]);
+  await patient.push('notes', NOTES.map(stamped));
   await seedPlan(patient, clock);
   await seedCheckIn(patient, clock);
   await seedLabs(patient, reviewer, clock);

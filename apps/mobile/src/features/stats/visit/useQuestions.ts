@@ -1,11 +1,9 @@
+import { VISIT_QUESTIONS_ID } from '@steadwell/domain/records';
 import { useMemo, useState } from 'react';
 
 import { showFailure } from '@/components';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { saveChanges, useRecord } from '@/state/records';
-
-/** The questions are the lines of one note, so that those added on two devices are merged. */
-const NOTE_ID = '00000000-0000-4000-8000-00000000f0a1';
 
 export interface Questions {
   readonly saved: readonly string[];
@@ -23,7 +21,7 @@ function tidy(lines: readonly string[]): string[] {
 }
 
 export function useQuestions(): Questions {
-  const { record: note } = useRecord('notes', NOTE_ID);
+  const { record: note } = useRecord('notes', VISIT_QUESTIONS_ID);
   const [typed, setTyped] = useState('');
   const saved = useMemo(() => tidy(note?.body.split('\n') ?? []), [note]);
   const all = tidy([...saved, typed]);
@@ -31,9 +29,9 @@ export function useQuestions(): Questions {
 
   function save(lines: readonly string[]): Promise<void> {
     const body = lines.join('\n');
-    if (!note) return saveChanges(body ? [{ kind: 'notes', save: { id: NOTE_ID, body } }] : []);
+    if (!note) return saveChanges(body ? [{ kind: 'notes', save: { id: VISIT_QUESTIONS_ID, body } }] : []);
     return saveChanges([
-      body ? { kind: 'notes', edit: { body }, seen: note } : { kind: 'notes', remove: NOTE_ID },
+      body ? { kind: 'notes', edit: { body }, seen: note } : { kind: 'notes', remove: VISIT_QUESTIONS_ID },
     ]);
   }
 
