@@ -5,37 +5,27 @@ import type { Page } from '@playwright/test';
 
 import { MOBILE_DIR } from '../scripts/paths';
 import { faultsOn } from './screens/audit';
-import { type SeededIds, seedScreens } from './screens/seed';
+import type { SeededIds } from './screens/seed';
 import {
   EMPTY_STOPS,
   pathOf,
-  PATIENT_STOPS,
+  PATIENT_TOURS,
   REVIEWER_STOPS,
   SIGNED_OUT_STOPS,
   type Stop,
   take,
 } from './screens/stops';
-import { PHONE } from './support/phone';
-import { expect, test } from './support/test';
+import { test } from './screens/test';
+import { expect } from './support/test';
 
-test.describe.configure({ timeout: 600_000 });
+const TIME_PER_CHECK_MS = 30_000;
 
-let email: string;
-let ids: SeededIds;
-
-test.beforeAll(async ({ stack }) => {
-  email = stack.newEmail();
-  const accounts = {
-    patient: await stack.signIn(email),
-    reviewer: await stack.signIn(stack.newReviewerEmail()),
-  };
-  ids = await seedScreens(accounts, { now: new Date(), zone: PHONE.timezoneId });
-});
-
-async function faultsAlong(page: Page, stops: readonly Stop[]) {
+async function faultsAlong(page: Page, stops: readonly Stop[], ids?: SeededIds) {
   const faults: string[] = [];
-  const check = async (place: string) =>
+  async function check(place: string) {
+    test.setTimeout(test.info().timeout + TIME_PER_CHECK_MS);
     faults.push(...(await faultsOn(page)).map((fault) => `${place}, ${fault}`));
+  }
 
   for (const stop of stops) {
     await test.step(stop.route, async () => {
@@ -58,7 +48,9 @@ test('every route has a stop', () => {
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
     .map((file) => file.slice(0, -'.tsx'.length).split(sep))
     .map((parts) => `/${parts.filter((part) => part !== 'index' && !part.startsWith('(')).join('/')}`);
-  const visited = [...PATIENT_STOPS, ...REVIEWER_STOPS, ...SIGNED_OUT_STOPS].map(({ route }) => route);
+  const visited = [...Object.values(PATIENT_TOURS).flat(), ...REVIEWER_STOPS, ...SIGNED_OUT_STOPS].map(
+    ({ route }) => route,
+  );
 
   expect(new Set(visited)).toEqual(new Set(routes));
 });
@@ -81,19 +73,18 @@ test('the checks notice faint, clipped, split and raw text, and a small button',
   expect(faults).toContain('"Low" is only 60 by 40');
 });
 
-test("a patient's screens are accessible and fit a narrow phone", async ({ openPhone }) => {
-  const { page } = await openPhone({ email });
-  await page.getByText('Everything is synced').waitFor();
-
-  expect(await faultsAlong(page, PATIENT_STOPS)).toEqual([]);
-});
+for (const [name, stops] of Object.entries(PATIENT_TOURS)) {
+  test(`${name} are accessible and fit a narrow phone`, async ({ seededPage, seeded }) => {
+    expect(await faultsAlong(seededPage, stops, seeded.ids)).toEqual([]);
+  });
+}
 
 test("a new account's empty screens are accessible and fit a narrow phone", async ({ patient }) => {
   expect(await faultsAlong(patient.page, EMPTY_STOPS)).toEqual([]);
 });
 
-test("a reviewer's screens are accessible and fit a narrow phone", async ({ reviewer }) => {
-  expect(await faultsAlong(reviewer.page, REVIEWER_STOPS)).toEqual([]);
+test("a reviewer's screens are accessible and fit a narrow phone", async ({ reviewer, seeded }) => {
+  expect(await faultsAlong(reviewer.page, REVIEWER_STOPS, seeded.ids)).toEqual([]);
 });
 
 test('signing in is accessible and fits a narrow phone', async ({ page }) => {

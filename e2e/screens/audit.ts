@@ -4,10 +4,17 @@ import axe from 'axe-core';
 import { PHONE } from '../support/phone';
 import { layoutFaults } from './layoutFaults';
 
+/** `region` is slow, and nothing that it finds is rated serious. */
+const ALL_RULES: axe.RunOptions = { rules: { region: { enabled: false } } };
+/** The other rules read the markup alone, which neither the theme nor the width changes. */
+const PAINT_RULES: axe.RunOptions = {
+  runOnly: ['color-contrast', 'link-in-text-block', 'scrollable-region-focusable'],
+};
+
 /** The narrow phone is tall, so that lists draw far more than their first rows. */
 const LOOKS = [
-  { colorScheme: 'dark', viewport: { width: 320, height: 2000 } },
-  { colorScheme: 'light', viewport: PHONE.viewport },
+  { colorScheme: 'dark', viewport: { width: 320, height: 2000 }, rules: ALL_RULES },
+  { colorScheme: 'light', viewport: PHONE.viewport, rules: PAINT_RULES },
 ] as const;
 
 const STILL = { wantedFrames: 4, limitMs: 60_000 };
@@ -33,11 +40,12 @@ async function untilStill(page: Page) {
   }, STILL);
 }
 
-async function accessFaults(page: Page) {
+async function accessFaults(page: Page, rules: axe.RunOptions) {
   // The content policy refuses a script tag.
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const options: axe.RunOptions = { ...rules, resultTypes: ['violations'], preload: false, selectors: false };
   const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ resultTypes: ['violations'], preload: false }).then(({ violations }) => ({ violations }))`,
+    `axe.run(${JSON.stringify(options)}).then(({ violations }) => ({ violations }))`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -47,11 +55,11 @@ async function accessFaults(page: Page) {
 /** All that is wrong with what the page shows now, in either theme and at either width. */
 export async function faultsOn(page: Page) {
   const faults = new Set<string>();
-  for (const { colorScheme, viewport } of LOOKS) {
+  for (const { colorScheme, viewport, rules } of LOOKS) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await page.setViewportSize(viewport);
     await untilStill(page);
-    for (const fault of [...(await page.evaluate(layoutFaults)), ...(await accessFaults(page))]) {
+    for (const fault of [...(await page.evaluate(layoutFaults)), ...(await accessFaults(page, rules))]) {
       faults.add(`${colorScheme}, ${viewport.width} wide: ${fault}`);
     }
   }

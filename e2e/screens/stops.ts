@@ -21,7 +21,7 @@ const flip = (name: string) => (page: Page) => page.getByRole('switch', { name }
 const type = (label: string, text: string) => (page: Page) =>
   page.getByRole('textbox', { name: label }).first().fill(text);
 
-export const PATIENT_STOPS: readonly Stop[] = [
+const PLAN_STOPS: readonly Stop[] = [
   {
     route: '/',
     steps: [
@@ -38,6 +38,9 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/goals' },
   { route: '/goal/[id]', id: 'goal', steps: ['Delete goal'] },
   { route: '/goal/edit', steps: ['Save', type('Title', 'Sleep better'), 'Close'] },
+];
+
+const ITEM_STOPS: readonly Stop[] = [
   { route: '/item/[id]', id: 'item', steps: ['Stop'] },
   {
     route: '/item/edit',
@@ -54,6 +57,9 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/measurements', steps: [pick('Blood pressure'), '\\d+/\\d+'] },
   { route: '/expert-plans' },
   { route: '/expert-plans/[id]', id: 'template' },
+];
+
+const RECORD_STOPS: readonly Stop[] = [
   { route: '/records' },
   { route: '/document/[id]', id: 'document', steps: ['Edit document'] },
   { route: '/document/edit' },
@@ -63,6 +69,11 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/labs/[id]', id: 'waitingLab', steps: ['Ask about this result'] },
   { route: '/labs/batch/[id]', id: 'labBatch' },
   { route: '/labs/[id]', id: 'failedLab' },
+];
+
+const OWN_ENTRY_STOPS: readonly Stop[] = [
+  { route: '/notes' },
+  { route: '/notes/edit', id: 'note' },
   { route: '/values', steps: ['15 Jan 2020', 'Send for review'] },
   {
     route: '/values/edit',
@@ -81,20 +92,24 @@ export const PATIENT_STOPS: readonly Stop[] = [
       pick('kg'),
     ],
   },
+];
+
+const TREND_STOPS: readonly Stop[] = [
   { route: '/biomarkers', steps: ['Share'] },
   { route: '/biomarkers/[key]', key: 'hba1c', steps: ['Start a goal'] },
   { route: '/biomarkers/[key]', key: 'sodium', steps: ['Set a target'] },
   { route: '/biomarkers/table' },
   { route: '/biomarkers/compare', steps: ['What to compare'] },
   { route: '/visit-page' },
-  { route: '/units' },
-  { route: '/notes' },
-  { route: '/notes/edit', id: 'note' },
   { route: '/dashboard' },
   { route: '/questionnaire' },
   { route: '/stats', steps: [pick('Custom'), 'Actions as a table'] },
+];
+
+const SETTING_STOPS: readonly Stop[] = [
   { route: '/profile', steps: ['Theme', 'Close', 'Download everything', 'Close', 'Delete account'] },
   { route: '/profile/edit' },
+  { route: '/units' },
   { route: '/reminders' },
   { route: '/incoming' },
   { route: '/about' },
@@ -103,6 +118,16 @@ export const PATIENT_STOPS: readonly Stop[] = [
   { route: '/authenticator' },
   { route: '/+not-found' },
 ];
+
+/** Each is one test, so that they spread over the workers. */
+export const PATIENT_TOURS = {
+  'Today and the goals': PLAN_STOPS,
+  'plan items and expert plans': ITEM_STOPS,
+  'documents and lab results': RECORD_STOPS,
+  'notes and own values': OWN_ENTRY_STOPS,
+  'trends and reports': TREND_STOPS,
+  'the settings': SETTING_STOPS,
+};
 
 export const REVIEWER_STOPS: readonly Stop[] = [
   { route: '/review' },
@@ -131,8 +156,8 @@ async function requestCode(page: Page) {
   await page.getByRole('textbox', { name: 'Code' }).waitFor();
 }
 
-export function pathOf({ route, id, key = '' }: Stop, ids: SeededIds) {
-  if (id === undefined) return route.replace('[key]', key);
+export function pathOf({ route, id, key = '' }: Stop, ids?: SeededIds) {
+  if (!id || !ids) return route.replace('[key]', key);
   return route.includes('[id]') ? route.replace('[id]', ids[id]) : `${route}?id=${ids[id]}`;
 }
 
