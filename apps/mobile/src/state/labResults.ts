@@ -19,9 +19,9 @@ const SLOW_POLL_MS = 15_000;
 /** One pull brings news of all results, so a long backlog is watched through a few of them. */
 const MAX_POLLED_RESULTS = 5;
 
-export function useLabResultOfDocument(documentId: string | undefined): LabResult | undefined {
+export function useLabResultsOfDocument(documentId: string): LabResult[] {
   const { records } = useRecords('lab-results');
-  return records.find((result) => documentId !== undefined && documentIdsOf(result).includes(documentId));
+  return records.filter((result) => documentIdsOf(result).includes(documentId));
 }
 
 /** The results that a server restored from an older backup no longer has. */

@@ -1,4 +1,4 @@
-export { deleteLabResult, useLabResultOfDocument } from '@/state/labResults';
+export { deleteLabResult, useLabResultsOfDocument } from '@/state/labResults';
 
 export { FlagBadge } from './FlagBadge';
 export { GoalLabResults } from './GoalLabResults';

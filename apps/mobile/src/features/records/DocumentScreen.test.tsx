@@ -1,10 +1,12 @@
 import { File } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { labsApi } from '@/services/api/labsApi';
 import { saveChanges } from '@/state/records';
 
-import { signInForTest } from '../../../test/account';
+import { receiveFromServer, signInForTest } from '../../../test/account';
 import { noConnection } from '../../../test/httpErrors';
+import { aReadyResult } from '../../../test/labResults';
 import { fileStorage } from '../../../test/memoryFileStorage';
 import { aPickedPdf, PDF_TEXT } from '../../../test/pickedFiles';
 import { idOf } from '../../../test/testDevice';
@@ -25,6 +27,25 @@ async function openDocument() {
 const pdfView = () => screen.UNSAFE_getByType('Pdf');
 
 beforeEach(() => signInForTest());
+
+it('deletes a document together with every result that was read from it', async () => {
+  const deleted = jest.spyOn(labsApi, 'delete').mockResolvedValue();
+  await addDocument();
+  await receiveFromServer('lab-results', [
+    aReadyResult({ id: idOf(2), documentId: idOf(1) }),
+    aReadyResult({ id: idOf(3), documentId: idOf(1) }),
+    aReadyResult({ id: idOf(4), documentId: idOf(5) }),
+  ]);
+  await openDocument();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete document' }));
+  await settle();
+  expect(screen.getByText(/^2 lab results were read from it/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Delete the results too' }));
+  await settle();
+
+  expect(deleted.mock.calls.flat().sort()).toEqual([idOf(2), idOf(3)]);
+});
 
 describe('the document viewer', () => {
   it('draws a PDF from a local copy without trusting every certificate, and again offline', async () => {

@@ -16,7 +16,7 @@ import {
   Text,
 } from '@/components';
 import { goBack } from '@/core/navigation';
-import { useLabResultOfDocument } from '@/features/labs';
+import { useLabResultsOfDocument } from '@/features/labs';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { shareDocument } from '@/state/documentFiles';
 import { useUploads } from '@/state/uploads';
@@ -27,12 +27,14 @@ import { QueuedDocument } from './QueuedDocument';
 import { FileViewer } from './viewer/FileViewer';
 
 function OpenDocument({ document }: { readonly document: MedicalDocument }): ReactElement {
-  const labResult = useLabResultOfDocument(document.id);
+  const labResults = useLabResultsOfDocument(document.id);
+  const [labResult] = labResults;
+  const batchId = labResults.length > 1 ? labResult?.batchId : undefined;
   const sharing = useMutation({ mutationFn: () => shareDocument(document), onError: showFailure });
   const edit = (): void => router.push({ pathname: '/document/edit', params: { id: document.id } });
 
   async function remove(): Promise<void> {
-    if (!(await askAndDeleteDocument(document.id, labResult?.id))) return;
+    if (!(await askAndDeleteDocument(document.id, labResults))) return;
     showToast('Document deleted');
     goBack('/records');
   }
@@ -47,10 +49,10 @@ function OpenDocument({ document }: { readonly document: MedicalDocument }): Rea
     <Row wrap>
       {labResult && (
         <Button
-          label="Lab result"
+          label={batchId ? 'Lab results' : 'Lab result'}
           icon="flask-outline"
           variant="tinted"
-          onPress={() => router.push(`/labs/${labResult.id}`)}
+          onPress={() => router.push(batchId ? `/labs/batch/${batchId}` : `/labs/${labResult.id}`)}
           style={styles.button}
         />
       )}
