@@ -27,11 +27,6 @@ export class LabResultsRepository {
     private readonly keys: AccountKeys,
   ) {}
 
-  /** Raw SQL, as TypeORM has no advisory locks. Row locks would deadlock, since one result's change reaches others. */
-  async lockPatient(userId: string): Promise<void> {
-    await this.rows.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`labs/${userId}`]);
-  }
-
   async patientOf(where: FindOptionsWhere<Workflow>): Promise<string | null> {
     return (await this.rows.findOne({ select: { id: true, userId: true }, where }))?.userId ?? null;
   }
@@ -86,7 +81,7 @@ export class LabResultsRepository {
   }
 
   async save(result: StoredResult): Promise<void> {
-    // Who has it open changes outside the patient's lock.
+    // Who has it open is written by itself, and may be newer than this copy.
     const { details, draft, released, openedBy: _by, openedAt: _at, ...workflow } = result;
     const { id } = workflow;
     const stored = this.asStored.get(result);

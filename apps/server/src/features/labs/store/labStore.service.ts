@@ -3,6 +3,7 @@ import { isAtLeast, isBeingRead, isSameDay, LAB_STATUSES } from '@steadwell/doma
 import { DataSource, In } from 'typeorm';
 
 import { Clock } from '../../../platform/clock';
+import { AccountsRepository } from '../../accounts/accounts.repository';
 import { SyncService } from '../../sync/sync.service';
 import { LabMailService } from '../mail/labMail.service';
 import { URGENT_REVIEW_MAIL } from '../mail/mails';
@@ -18,15 +19,17 @@ export const BEING_READ = In(LAB_STATUSES.filter(isBeingRead));
 export class LabStore {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly accounts: AccountsRepository,
     private readonly results: LabResultsRepository,
     private readonly sync: SyncService,
     private readonly mail: LabMailService,
     private readonly clock: Clock,
   ) {}
 
+  /** Pushes and erasure take the same lock, so no profile or document changes under `work`. */
   withPatient<Answer>(userId: string, work: () => Promise<Answer>): Promise<Answer> {
     return this.dataSource.transaction(async () => {
-      await this.results.lockPatient(userId);
+      await this.accounts.lock(userId, 'for_no_key_update');
       return work();
     });
   }
