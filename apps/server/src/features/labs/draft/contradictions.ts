@@ -2,7 +2,7 @@
 import {
   type Flag,
   flagLabel,
-  isOutOfRange,
+  isAtLeast, isOutOfRange,
   resultLabel,
   type Urgency,
   URGENCY_LABELS,
@@ -32,6 +32,8 @@ const NOT_A_RESULT = new RegExp(
   'gi',
 );
 const CONDITION = /\b(?:if|when|unless|until|once|whether)\b/i;
+const DENIAL = /\b(?:no need|need not|(?:not|n['’]t) (?:need|have to)|needn['’]t)\b(?!(?: to)? wait).*?(?=$|[,;]| (?:and|but|unless) )/i;
+const NO_HURRY = /(?:\bnot|n['’]t) (?:urgent|an emergency)\b|\bno (?:hurry|rush)\b|\bnothing to worry about\b/i;
 
 function escaped(text: string): string {
   return text.replace(/[^\w\s]/g, '\\$&');
@@ -88,11 +90,26 @@ function clashWithRow(sentence: string, row: Row, isItsOwn: boolean): string | n
     : null;
 }
 
-function clashWithUrgency(timings: readonly Urgency[], { interpretation }: Draft): string | null {
+/** "No need to go today" sets no timing. It rules that one out, and all that are sooner. */
+function playsDown(sentence: string, urgency: Urgency): boolean {
+  if (CONDITION.test(sentence) && !/\bunless\b/i.test(sentence)) return false;
+  const [calming] = NO_HURRY.exec(sentence) ?? [];
+  const denied = timingsIn(DENIAL.exec(sentence)?.[0] ?? '');
+  if (calming) denied.push(/emergency/i.test(calming) ? 'emergency' : 'today');
+  return denied.some((timing) => isAtLeast(urgency, timing));
+}
+
+function clashWithUrgency(sentence: string, { interpretation }: Draft, row?: Row): string | null {
   const urgency = interpretation?.urgency;
-  return urgency && timings.some((timing) => timing !== urgency)
-    ? `the urgency is “${URGENCY_LABELS[urgency]}”`
-    : null;
+  if (!urgency) return null;
+  // One result may well need no action, or no hurry, while its report does.
+  const mayNeedNothing = row !== undefined && !isOutOfRange(row.facts);
+  const clashes =
+    timingsIn(sentence.replace(DENIAL, '')).some(
+      (timing) => timing !== urgency && !(timing === 'none' && mayNeedNothing),
+    ) ||
+    ((row?.facts.critical ?? true) && playsDown(sentence, urgency));
+  return clashes ? `the urgency is “${URGENCY_LABELS[urgency]}”` : null;
 }
 
 function firstClash(
@@ -108,12 +125,10 @@ function firstClash(
 }
 
 export function contradictionInRow(row: Row, draft: Draft): string | null {
-  // One unflagged result may well need no action while its report does.
-  const mayNeedNothing = !isOutOfRange(row.facts);
-  return firstClash([row.explanation, row.note].flatMap(ownSentences), (sentence) => {
-    const timings = timingsIn(sentence).filter((timing) => timing !== 'none' || !mayNeedNothing);
-    return clashWithRow(sentence, row, true) ?? clashWithUrgency(timings, draft);
-  });
+  return firstClash(
+    [row.explanation, row.note].flatMap(ownSentences),
+    (sentence) => clashWithRow(sentence, row, true) ?? clashWithUrgency(sentence, draft, row),
+  );
 }
 
 export function contradictionInSummary(draft: Draft): string | null {
@@ -126,6 +141,6 @@ export function contradictionInSummary(draft: Draft): string | null {
     const found = clashes.find(({ name }) =>
       clashes.every((other) => other.name !== name || other.clash !== null),
     );
-    return found?.clash ?? clashWithUrgency(timingsIn(sentence), draft);
+    return found?.clash ?? clashWithUrgency(sentence, draft);
   });
 }

@@ -30,6 +30,9 @@ describe('a reviewer’s words under a potassium corrected from 4.2 to 7.2', () 
     'A little low.',
     'This needs no action.',
     'Bring it up at your next visit.',
+    'This is not an emergency.',
+    'There is nothing to worry about.',
+    'You don’t need to go to the emergency department unless you feel ill.',
   ])('can’t be released, or confirmed away, where they disagree: %s', (note) => {
     expect(kindsIn(confirmAll(noted(note)))).toEqual(['contradiction']);
   });
@@ -41,6 +44,7 @@ describe('a reviewer’s words under a potassium corrected from 4.2 to 7.2', () 
     'If it is normal on a repeat, the sample was damaged.',
     'It should be under 5.1.',
     'Please go to the emergency department now.',
+    'There is no need to panic, but go to the emergency department now.',
   ])('pass where they agree: %s', (note) => {
     expect(refusalOf(noted(note))).toBeNull();
   });
@@ -56,6 +60,10 @@ describe('a summary or a note on the report', () => {
   ])('is held against every row and the urgency: %s', (text) => {
     expect(kindsIn(change(aDraft(POTASSIUM, {}), { summary: text }))).toEqual(['contradiction']);
     expect(kindsIn(change(aDraft(POTASSIUM, {}), { note: text }))).toEqual(['contradiction']);
+  });
+
+  it('may rule out a timing that is sooner than the report’s', () => {
+    expect(kindsIn(change(aDraft({}), { note: 'There is no need to see a doctor today.' }))).toEqual([]);
   });
 
   it('may say different things of different rows', () => {
