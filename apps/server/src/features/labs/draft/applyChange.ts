@@ -12,7 +12,7 @@ import { NO_WORDS, outdated, reviewed } from './wording';
 const SETTLED_BY_ID: readonly Doubt['kind'][] = ['duplicate', 'page', 'patient', 'sent_back', 'old_date'];
 
 export function withSampleDate({ undated: _undated, ...draft }: Draft, sampleDate: CalendarDate): Draft {
-  return { ...draft, sampleDate };
+  return sampleDate === draft.sampleDate ? draft : { ...draft, sampleDate, supersededAtApproval: [] };
 }
 
 function withRows(draft: Draft, changes: readonly RowChange[]): Draft {

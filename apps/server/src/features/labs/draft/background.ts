@@ -82,12 +82,3 @@ export function earlierSamples(draft: Draft, { approved, batch }: Background): S
     .filter((sample) => sample.sampleDate < draft.sampleDate)
     .sort((a, b) => b.sampleDate.localeCompare(a.sampleDate));
 }
-
-/** The tests of which the batch holds a newer value. A guessed date never makes a value history. */
-export function supersededTests(draft: Draft, { batch }: Background): Set<string> {
-  const later = batch.filter(
-    (other) => !draft.undated && !other.undated && other.sampleDate > draft.sampleDate,
-  );
-  const measured = later.flatMap(factsOf).filter(({ value, flag }) => value !== null || flag !== null);
-  return new Set(measured.map(trendKeyOf));
-}

@@ -3,7 +3,7 @@ import { formatDate } from '@steadwell/domain/text';
 import { trendKeyOf } from '@steadwell/domain/trends';
 
 import { contradictionInRow, contradictionInSummary } from './contradictions';
-import { type Draft, type Facts, keptRows, oldDateDoubtId, type Row } from './draft';
+import { type Draft, type Facts, keptRows, oldDateDoubtId, patientDoubtId, type Row } from './draft';
 
 export const SUMMARY_DOUBT_ID = 'second_look';
 
@@ -61,7 +61,7 @@ function reportDoubts(draft: Draft): Candidate[] {
   const { checks, undated, sentBackFor, choice } = draft;
   const rows = keptRows(draft);
   return [
-    { id: `patient:${checks?.otherPatient}`, kind: 'patient', message: checks?.otherPatient },
+    { id: patientDoubtId(checks?.otherPatient), kind: 'patient', message: checks?.otherPatient },
     {
       id: 'sent_back',
       kind: 'sent_back',

@@ -78,6 +78,8 @@ export interface Draft {
   /** The ids of settled doubts. An id holds the facts in doubt, so that new facts bring the doubt back. */
   readonly settled: readonly string[];
   readonly rechecks: readonly string[];
+  /** The tests of which its batch held a newer value, so that no amendment makes them urgent again. */
+  readonly supersededAtApproval?: readonly string[];
 }
 
 export const UNREVIEWED = {
@@ -120,6 +122,10 @@ export function newRow(id: string, printed: PrintedFacts): Row {
     source: null,
     removed: false,
   };
+}
+
+export function patientDoubtId(difference: string | null | undefined): string {
+  return `patient:${difference}`;
 }
 
 export function oldDateDoubtId({ sampleDate }: Draft): string {

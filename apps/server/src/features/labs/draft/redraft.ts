@@ -2,9 +2,10 @@ import { isAtLeast, mostUrgent } from '@steadwell/domain/labs';
 import { trendKeyOf } from '@steadwell/domain/trends';
 import { draftReport } from '@steadwell/interpretation';
 
-import { type Background, earlierSamples, patientContext, supersededTests } from './background';
+import { type Background, earlierSamples, patientContext } from './background';
 import { type Draft, factsOf, keptRows, oldDateDoubtId, type Row } from './draft';
 import { otherPatient } from './otherPatient';
+import { supersededTests } from './superseded';
 import { redrafted } from './wording';
 
 /** Every text is drafted again, since one row's explanation can speak of another row. */

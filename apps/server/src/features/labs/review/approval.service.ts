@@ -11,6 +11,7 @@ import { refusalOf } from '../draft/doubts';
 import type { Draft } from '../draft/draft';
 import { redraft } from '../draft/redraft';
 import { amendmentsBetween, readsTheSame, unreadPagesOf } from '../draft/release';
+import { supersededTests } from '../draft/superseded';
 import { LabMailService } from '../mail/labMail.service';
 import { AMENDED_MAIL, READY_MAIL } from '../mail/mails';
 import { nextPatientReminder } from '../mail/patientReminders';
@@ -40,7 +41,7 @@ function currentDraft(result: StoredResult, chart: Chart, isAsShown: boolean): D
     ? !readsTheSame(draft, result.draft)
     : urgency && urgency !== draft.interpretation?.urgency;
   if (hasMoved) throw changedMeanwhile();
-  return draft;
+  return { ...draft, supersededAtApproval: [...supersededTests(draft, chart(result))] };
 }
 
 /** The only place where a draft reaches a patient. */
