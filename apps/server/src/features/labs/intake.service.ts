@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { Injectable } from '@nestjs/common';
 import { documentIdsOf, type LabResult } from '@steadwell/domain/labs';
-import { addDays } from '@steadwell/domain/plan';
 import type { CalendarDate, Sex } from '@steadwell/domain/records';
 
 import { Settings } from '../../platform/settings/settings';
@@ -11,10 +8,10 @@ import { ChartService } from './chart/chart.service';
 import { RedraftingService } from './chart/redrafting.service';
 import type { Draft } from './draft/draft';
 import { redraft } from './draft/redraft';
-import { unreadPagesOf } from './draft/release';
 import { reword } from './draft/reword';
-import { datingOf, firstDraft } from './intake/firstDraft';
-import { datesOf, splitReports, type UploadedPage } from './intake/splitReports';
+import { firstDraft } from './intake/firstDraft';
+import { assign, belongsTo, dated, offshootOf, type Part } from './intake/parts';
+import { datesOf, splitReports } from './intake/splitReports';
 import { PagesService } from './pages.service';
 import { CAUSES } from './reading/readFailure';
 import type { ReadFile } from './reading/tasks';
@@ -22,7 +19,8 @@ import { DocumentTitlesService } from './store/documentTitles.service';
 import { LabResultsRepository } from './store/labResults.repository';
 import { BEING_READ, LabStore } from './store/labStore.service';
 import { NameMatchesRepository } from './store/nameMatches.repository';
-import { dateOf, newResult, setStatus, type StoredResult } from './store/storedResult';
+import { latestDateAt } from './store/sampleDate';
+import { setStatus, type StoredResult } from './store/storedResult';
 
 const REWORDING_TIME_MS = 30_000;
 
@@ -39,49 +37,6 @@ export interface FilesToRead extends LabJob {
     readonly birthDate: CalendarDate | null;
     readonly pregnant: boolean | null;
     readonly dueDate: CalendarDate | null;
-  };
-}
-
-/** One of the reports that an upload turned out to hold. */
-interface Part {
-  readonly pages: readonly UploadedPage[];
-  readonly draft: Draft;
-}
-
-/** A typed date can speak for one report only. */
-function dated(
-  { details, submittedAt }: StoredResult,
-  pages: readonly UploadedPage[],
-  isAlone: boolean,
-): ReturnType<typeof datingOf> {
-  return datingOf(pages, isAlone ? details.request.sampleDate : null, dateOf(submittedAt));
-}
-
-/** A further report of the same upload, as a result of its own. */
-function offshootOf(
-  { userId, details, fileKeys, fingerprint, submittedAt }: StoredResult,
-  { pages }: Part,
-): StoredResult {
-  const request = { ...details.request, id: randomUUID(), comment: null, sampleDate: null };
-  const sources = { fileKeys, fingerprint: `${fingerprint}/${datesOf(pages).join()}` };
-  return { ...newResult(userId, request, sources, submittedAt), status: 'processing' };
-}
-
-/** Narrows a result to the files and pages of its own report, and puts it in review. */
-function assign(result: StoredResult, { pages, draft }: Part): void {
-  const { details, fileKeys, fingerprint } = result;
-  const isUsed = (_: string, index: number): boolean => pages.some(({ fileIndex }) => fileIndex === index);
-  const [documentId = null, ...extraDocumentIds] = documentIdsOf(details.request).filter(isUsed);
-  setStatus(result, 'in_review');
-  details.request = { ...details.request, documentId, extraDocumentIds };
-  details.pages = pages.map(({ fileIndex, number }) => ({ fileKey: fileKeys[fileIndex] ?? '', number }));
-  details.undated = draft.undated;
-  details.unreadPages = unreadPagesOf(draft);
-  result.fileKeys = fileKeys.filter(isUsed);
-  result.sampleDate = draft.sampleDate;
-  result.draft = {
-    ...draft,
-    sentBackFor: details.sendBacks.findLast((sent) => sent.fingerprint === fingerprint)?.reason,
   };
 }
 
@@ -136,8 +91,7 @@ export class IntakeService {
   async finish(job: LabJob, files: readonly ReadFile[], stopping: AbortSignal): Promise<void> {
     const upload = await this.results.findOne({ id: job.id, userId: job.userId });
     if (!upload) return;
-    // It is already tomorrow somewhere.
-    const reports = splitReports(files, addDays(dateOf(upload.submittedAt), 1));
+    const reports = splitReports(files, latestDateAt(upload.submittedAt), (page) => belongsTo(upload, page));
     if (reports.length === 0) return this.fail(job, CAUSES.noResults);
 
     const parts: Part[] = [];
@@ -181,7 +135,7 @@ export class IntakeService {
     const pictures = new Map(upload.fileKeys.map((key, index) => [key, files[index]?.pictures ?? []]));
     if (parts.length > 1) {
       upload.batchId ??= details.request.batchId ?? upload.id;
-      details.request = { ...details.request, batchId: upload.batchId };
+      details.request = { ...details.request, batchId: upload.batchId, sampleDate: null };
     }
 
     const results: StoredResult[] = [];
@@ -192,6 +146,8 @@ export class IntakeService {
         continue;
       // The patient may have sent the date while the files were being read.
       assign(result, { ...part, draft: { ...part.draft, ...dated(upload, part.pages, parts.length === 1) } });
+      const otherDates = parts.flatMap((other) => (other === part ? [] : datesOf(other.pages)));
+      result.details.otherDates = [...(details.otherDates ?? []), ...otherDates];
       results.push(result);
     }
 

@@ -55,10 +55,14 @@ export function datesOf(pages: readonly UploadedPage[]): CalendarDate[] {
  * Sorts pages into one report for each printed sample date. A page without a date continues the report before it,
  * and a cover belongs to what follows it. Each report has results, unless no page has any.
  */
-export function splitReports(files: readonly UploadedFile[], latestDate: CalendarDate): UploadedPage[][] {
+export function splitReports(
+  files: readonly UploadedFile[],
+  latestDate: CalendarDate,
+  isWanted: (page: UploadedPage) => boolean = () => true,
+): UploadedPage[][] {
   const reports: UploadedPage[][] = [];
   let current: UploadedPage[] | undefined;
-  for (const page of files.flatMap((file, index) => pagesOf(file, index, latestDate))) {
+  for (const page of files.flatMap((file, index) => pagesOf(file, index, latestDate)).filter(isWanted)) {
     const fits = (report: readonly UploadedPage[]): boolean => {
       const dates = datesOf(report);
       return dates.length === 0 || dates.some((date) => page.dates.includes(date));

@@ -13,6 +13,8 @@ import {
   queueEntryOf,
   submitRows,
 } from '../../../../test/support/labs';
+import { LabResultsRepository } from '../store/labResults.repository';
+import { newResult } from '../store/storedResult';
 
 const server = useTestServer();
 let ann, reviewer, colleague;
@@ -61,6 +63,24 @@ describe('the queue', () => {
     expect(page.body).toEqual(whole.slice(1, 3));
     expect(page.headers.get('x-total-count')).toBe(`${whole.length}`);
     expect((await reviewer.get('/lab-queue')).body.waiting).toBe(whole.length);
+  });
+
+  it('reaches every entry past the thousandth', async () => {
+    const before = (await reviewer.get('/lab-queue')).body.waiting;
+    await server.db.transaction(async () => {
+      for (const id of Array.from({ length: 1001 }, () => randomUUID())) {
+        const sources = { fileKeys: [], fingerprint: id };
+        const result = newResult(ann.userId, { id, documentId: null }, sources, server.clock.now());
+        await server.get(LabResultsRepository).save({ ...result, status: 'in_review', work: 'review' });
+      }
+    });
+
+    const [first, rest] = [await reviewer.get('/lab-results'), await reviewer.get('/lab-results?offset=1000')];
+
+    expect([first.body.length, first.headers.get('x-total-count')]).toEqual([1000, `${before + 1001}`]);
+    expect(new Set([...first.body, ...rest.body].map(({ id }) => id)).size).toBe(before + 1001);
+    expect((await reviewer.get('/lab-queue')).body.waiting).toBe(before + 1001);
+    await ann.delete('/me');
   });
 
   it('shows who has a report open, until they leave or fall silent', async () => {

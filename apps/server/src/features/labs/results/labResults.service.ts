@@ -13,6 +13,7 @@ import { ReaderQueue } from '../reading/readerQueue.service';
 import { LabResultsRepository } from '../store/labResults.repository';
 import { LabStore } from '../store/labStore.service';
 import { patientView } from '../store/patientView';
+import { refuseFutureDate } from '../store/sampleDate';
 import { noSuchResult, revise, setStatus, type StoredResult, wrongStatus } from '../store/storedResult';
 import { addMessage } from '../store/thread';
 
@@ -61,6 +62,7 @@ export class LabResultsService {
     return this.change(userId, id, async (result) => {
       if (result.status === 'ready')
         throw new ConflictException('This result has been approved. To change its date, ask the specialist.');
+      refuseFutureDate(sampleDate, this.clock.now());
       await this.takeDetails(result, { sampleDate });
     });
   }

@@ -21,6 +21,7 @@ import { FileReader } from '../reading/fileReader.service';
 import { LabResultsRepository } from '../store/labResults.repository';
 import { BEING_READ, LabStore } from '../store/labStore.service';
 import { patientView } from '../store/patientView';
+import { refuseFutureDate } from '../store/sampleDate';
 import { newResult, noSuchResult, type StoredResult } from '../store/storedResult';
 import { addMessage } from '../store/thread';
 import { LabResultsService } from './labResults.service';
@@ -117,6 +118,7 @@ export class SubmissionsService {
     create: (details: SampleDetails) => Promise<LabReceipt>,
   ): Promise<LabReceipt> {
     const { id, goalId, batchId } = sent;
+    refuseFutureDate(sent.sampleDate, this.clock.now());
     return this.store.withResult({ id, userId }, async (repeated) => {
       if (repeated) return { ...patientView(repeated), alreadyUploaded: false };
       if (await this.sync.isDeleted(userId, 'lab-results', id))

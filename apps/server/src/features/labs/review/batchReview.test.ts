@@ -49,12 +49,14 @@ const approve = ({ id, reports }) =>
     revisions: Object.fromEntries(reports.map((report) => [report.id, report.revision])),
   });
 
-function tablePdf(...lines) {
+function tablePage(...lines) {
   const runs = lines.flatMap((texts, line) =>
     texts.map((text, column) => ({ text, x: 40 + column * 90, y: 100 + line * 20 })),
   );
-  return pdfOf([{ runs }]);
+  return { runs };
 }
+
+const tablePdf = (...lines) => pdfOf([tablePage(...lines)]);
 
 describe('a batch', () => {
   it('is one entry, is approved whole once its doubts are settled, and brings one mail', async () => {
@@ -106,6 +108,18 @@ describe('a batch', () => {
     expect((await entry()).urgency).toBe('emergency');
   });
 
+  it('keeps a superseded value from turning urgent when its report is amended', async () => {
+    const { batchId, ids } = await sendBatch(
+      [daysAgo(5), CRITICAL_POTASSIUM],
+      [daysAgo(1), { ...CRITICAL_POTASSIUM, value: '4.4' }],
+    );
+    expect((await approve(await open(batchId))).status).toBe(204);
+
+    const { body } = await reviewer.patch(`/lab-results/${ids[0]}`, { note: 'The sample was damaged.' });
+
+    expect(body.amendments).toEqual(['The specialist’s note changed.']);
+  });
+
   it('lends no unapproved value to a report that is approved alone', async () => {
     const { batchId, ids } = await sendBatch(
       ['2025-10-01', { ...HIGH_GLUCOSE, value: '4.4' }],
@@ -144,6 +158,37 @@ describe('an upload', () => {
     await ann.delete(`/lab-results/${result.id}`);
     await asPrinted(files);
     expect((await pulledResults(ann)).filter(({ status }) => status)).toHaveLength(2);
+  });
+
+  it('that was split keeps its reports apart when a page is added to either', async () => {
+    const header = ['Test', 'Result', 'Unit', 'Range'];
+    const pdf = await pdfOf([
+      tablePage(['Collected: 2025-10-15'], header, ['Glucose', '7.1', 'mmol/L', '3.9-5.5']),
+      tablePage(['Collected: 2025-12-15'], header, ['Sodium', '140', 'mmol/L', '135-145']),
+    ]);
+    const { batchId } = (await asPrinted([pdf], { sampleDate: '2026-01-20' })).result;
+
+    for (const [index, { id }] of (await open(batchId)).reports.entries())
+      await asPrinted([await tablePdf(header, ['Potassium', `4.${index}`, 'mmol/L', '3.5-5.1'])], { replaces: id });
+
+    expect((await open(batchId)).reports).toMatchObject([
+      { sampleDate: '2025-12-15', biomarkers: [{ value: 140 }, { value: 4 }] },
+      { sampleDate: '2025-10-15', biomarkers: [{ value: 7.1 }, { value: 4.1 }] },
+    ]);
+  });
+
+  it('takes a sample date in the future from nobody', async () => {
+    const { path, request } = await submitRows(ann, [HIGH_GLUCOSE], { sampleDate: daysAgo(-1) });
+    const sampleDate = daysAgo(-3);
+    const values = [{ printedName: 'Ferritin', value: 8 }];
+
+    for (const { status, body } of [
+      await ann.post('/lab-results', { ...request, id: randomUUID(), sampleDate }),
+      await ann.post('/lab-results/typed', { id: randomUUID(), sampleDate, values }),
+      await ann.put(`${path}/sample-date`, { sampleDate }),
+      await reviewer.patch(path, { sampleDate }),
+    ])
+      expect([status, body.message]).toEqual([400, expect.stringContaining('is in the future')]);
   });
 
   it('without a printed date can’t be approved until the patient gives one', async () => {
@@ -276,6 +321,8 @@ describe('the patient’s profile and plan', () => {
     expect([review.summary, review.biomarkers]).not.toEqual([unshared.summary, unshared.biomarkers]);
 
     await shareProfile(ann, { conditions: ['diabetes'], sharesWithReviewer: false });
+    const { body: answer } = await reviewer.post(`${path}/messages`, { text: 'Were you fasting?' });
+    expect(answer).toMatchObject({ shared: null, summary: unshared.summary, biomarkers: unshared.biomarkers });
     expect((await reviewer.get(path)).body).toMatchObject({ shared: null, summary: unshared.summary });
   });
 

@@ -17,6 +17,7 @@ import { MESSAGE_MAIL, SENT_BACK_MAIL } from '../mail/mails';
 import { LabResultsRepository } from '../store/labResults.repository';
 import { LabStore } from '../store/labStore.service';
 import { ReviewLogRepository } from '../store/reviewLog.repository';
+import { refuseFutureDate } from '../store/sampleDate';
 import { revise, setStatus, type StoredResult, wrongStatus } from '../store/storedResult';
 import { addMessage } from '../store/thread';
 import { colleagueOn, isAmending } from '../store/work';
@@ -28,7 +29,10 @@ import { signatureOf } from './signature';
 /** For this long, a file that was sent back bears on whatever the patient sends next. */
 const SEND_BACK_MEMORY_MS = 14 * DAY_MS;
 
-/** What a reviewer can do with one result. Each step answers with the result as it then stands. */
+/**
+ * What a reviewer can do with one result. Each step answers with the result as it then stands, so one that
+ * changes nothing is logged as an opening.
+ */
 @Injectable()
 export class ReviewService {
   constructor(
@@ -57,6 +61,7 @@ export class ReviewService {
     const { sampleDate, revision, alone } = change;
     return this.step(reviewer, id, { sampleDate, keepShared: !sampleDate }, async (result, chart) => {
       const before = await this.seenDraft(reviewer, result, revision);
+      refuseFutureDate(sampleDate, this.clock.now());
       const wasInBatch = result.batchId !== null;
       if (alone) result.batchId = null;
       const draft = applyChange(before, change, chart(result));
@@ -73,6 +78,7 @@ export class ReviewService {
       const draft = await this.seenDraft(reviewer, result, revision);
       if (result.released && readsTheSame(draft, result.released)) {
         if (isAmending(result)) await this.keepReleased(reviewer, result);
+        else if (result.reviewedBy !== reviewer.id) await this.log.add(result, reviewer.email, 'opened');
         return;
       }
       // Approved by itself, it may not rest on reports that are still unchecked.
@@ -112,9 +118,11 @@ export class ReviewService {
   }
 
   write(reviewer: Account, id: string, message: NewMessage): Promise<Review> {
-    return this.step(reviewer, id, { keepShared: true }, async (result) => {
+    return this.step(reviewer, id, { keepShared: true }, async (result, chart) => {
+      await this.redrafting.catchUp(result, chart);
       const author = { from: 'reviewer', reviewerName: await signatureOf(reviewer, this.reviewers) } as const;
-      if (!addMessage(result, message, author, this.clock.now())) return;
+      if (!addMessage(result, message, author, this.clock.now()))
+        return this.log.add(result, reviewer.email, 'opened');
       await this.store.saveAndPublish(result);
       await this.mail.toPatient(result, MESSAGE_MAIL);
       await this.log.add(result, reviewer.email, 'wrote');
@@ -123,9 +131,10 @@ export class ReviewService {
 
   /** Takes a message that needs no answer, or an urgent result whose patient was reached, off the queue. */
   close(reviewer: Account, id: string, messagesSeen: number | undefined): Promise<Review> {
-    return this.step(reviewer, id, { keepShared: true }, async (result) => {
+    return this.step(reviewer, id, { keepShared: true }, async (result, chart) => {
+      await this.redrafting.catchUp(result, chart);
       const { details, work } = result;
-      if (work !== 'question' && work !== 'unopened') return;
+      if (work !== 'question' && work !== 'unopened') return this.log.add(result, reviewer.email, 'opened');
       if (details.thread.length > (messagesSeen ?? Infinity)) throw changedMeanwhile();
       if (work === 'question') details.hasQuestion = false;
       else details.wasReached = true;

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { reviewSchema } from '@steadwell/domain/labs';
 import { pdfOf, reportPdf } from '@steadwell/lab-reader/testing';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -223,6 +225,20 @@ describe('a review', () => {
 
     await matchAndApprove(next, null);
     expect((await opened(ironStore(95))).review.biomarkers[0].code).toBeNull();
+  });
+
+  it('logs a request that changes nothing as an opening, since it is answered with the result', async () => {
+    const { path } = await opened([HIGH_GLUCOSE]);
+    const message = { id: randomUUID(), text: 'Were you fasting?' };
+    await reviewer.post(`${path}/messages`, message);
+    const { revision } = (await reviewer.post(`${path}/approve`)).body;
+
+    await colleague.post(`${path}/approve`, { revision });
+    await colleague.post(`${path}/messages`, message);
+    await colleague.post(`${path}/close`);
+
+    const { body: log } = await reviewer.get(`${path}/log`);
+    expect(log.filter((entry) => entry.reviewer === SECOND_REVIEWER && entry.action === 'opened')).toHaveLength(3);
   });
 
   it('logs each opening, page, edit and approval without its content', async () => {

@@ -33,6 +33,8 @@ export interface Details extends Pick<
   request: Request;
   /** Page `n` of the result is the place at `n - 1`. */
   pages: PagePlace[];
+  /** The printed dates of the other reports in its files, which are results of their own. */
+  otherDates?: CalendarDate[];
   isRetry?: boolean;
   thread: Message[];
   /** The patient has asked something that no reviewer has answered. */
