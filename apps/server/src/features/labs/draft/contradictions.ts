@@ -32,7 +32,7 @@ const NOT_A_RESULT = new RegExp(
   'gi',
 );
 const CONDITION = /\b(?:if|when|unless|until|once|whether)\b/i;
-const DENIAL = /\b(?:no need|need not|(?:not|n['’]t) (?:need|have to)|needn['’]t)\b(?!(?: to)? wait).*?(?=$|[,;]| (?:and|but|unless) )/i;
+const DENIAL = /(?:\bno need|\bneed(?: not|n['’]t)|(?:\bnot|n['’]t) (?:need|have to))\b(?!(?: to)? wait).*?(?=$|[,;]| (?:and|but|unless) )/i;
 const NO_HURRY = /(?:\bnot|n['’]t) (?:urgent|an emergency)\b|\bno (?:hurry|rush)\b|\bnothing to worry about\b/i;
 
 function escaped(text: string): string {
