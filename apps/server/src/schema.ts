@@ -9,7 +9,7 @@ import { ContentMigration } from './features/content/content.migration';
 import { FileEntity } from './features/files/file.entity';
 import { StrayBlobEntity } from './features/files/strayBlob.entity';
 import { LAB_ENTITIES } from './features/labs/labEntities';
-import { Labs1799300000000 } from './features/labs/labs.migration';
+import { LabsMigration } from './features/labs/labs.migration';
 import { ReviewDeskMigration } from './features/labs/reviewDesk.migration';
 import { ReviewerEntity } from './features/reviewers/reviewer.entity';
 import { DeletedAccountEntity } from './features/rights/deletedAccount.entity';
@@ -40,7 +40,7 @@ const entities = [
 /** A released migration never changes: backups name the ones that they were made under. */
 const migrations = [
   CoreMigration,
-  Labs1799300000000,
+  LabsMigration,
   ContentMigration,
   AccessMigration,
   EncryptionMigration,

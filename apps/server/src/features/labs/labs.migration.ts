@@ -1,4 +1,6 @@
-import type { MigrationInterface, QueryRunner } from 'typeorm';
+import type { QueryRunner } from 'typeorm';
+
+import { ForwardMigration } from '../../platform/database/forwardMigration';
 
 // Drafts are `json`, since `jsonb` refuses some characters that a PDF's text can hold.
 const TABLES = `
@@ -54,14 +56,10 @@ const TABLES = `
   CREATE INDEX review_log_by_patient ON review_log (patient_id);
 `;
 
-export class Labs1799300000000 implements MigrationInterface {
+export class LabsMigration extends ForwardMigration {
   readonly name = 'Labs1799300000000';
 
   async up(runner: QueryRunner): Promise<void> {
     await runner.query(TABLES);
-  }
-
-  async down(runner: QueryRunner): Promise<void> {
-    await runner.query('DROP TABLE review_log, lab_pictures, lab_results');
   }
 }

@@ -12,16 +12,13 @@ import { AccountsRepository } from '../accounts/accounts.repository';
 import { SignUpService } from '../accounts/signUp.service';
 import type { UserEntity } from '../accounts/user.entity';
 import { ReviewLogEntity } from '../labs/store/reviewLog.entity';
+import { dateOf } from '../labs/store/storedResult';
 import { deletionLine } from '../rights/deletionLog';
 import { ErasureService } from '../rights/erasure.service';
 import { ExportService } from '../rights/export.service';
 import { typedAddress } from './arguments';
 
 const ACCESS_LOG_COLUMNS = ['at', 'reviewer', 'action', 'patient', 'patientId', 'resultId'];
-
-function dayOf(moment: Date): string {
-  return moment.toISOString().slice(0, 10);
-}
 
 /** `steadwell accounts`. `who` is an account's address or id. */
 @Injectable()
@@ -39,13 +36,13 @@ export class AccountCommands {
     const accounts = (await this.accounts.list()).map(({ id, email, createdAt, disabledAt }) => [
       email,
       disabledAt ? 'disabled' : 'active',
-      dayOf(disabledAt ?? createdAt),
+      dateOf(disabledAt ?? createdAt),
       id,
     ]);
     const invited = (await this.signUp.openInvitations()).map(({ email, invitedAt }) => [
       email,
       'invited',
-      dayOf(invitedAt),
+      dateOf(invitedAt),
       '',
     ]);
     return alignedLines([['Address', 'State', 'Since', 'Id'], ...accounts, ...invited]);

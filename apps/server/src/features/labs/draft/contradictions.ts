@@ -2,7 +2,8 @@
 import {
   type Flag,
   flagLabel,
-  isAtLeast, isOutOfRange,
+  isAtLeast,
+  isOutOfRange,
   resultLabel,
   type Urgency,
   URGENCY_LABELS,
@@ -32,8 +33,10 @@ const NOT_A_RESULT = new RegExp(
   'gi',
 );
 const CONDITION = /\b(?:if|when|unless|until|once|whether)\b/i;
-const DENIAL = /(?:\bno need|\bneed(?: not|n['’]t)|(?:\bnot|n['’]t) (?:need|have to))\b(?!(?: to)? wait).*?(?=$|[,;]| (?:and|but|unless) )/i;
-const NO_HURRY = /(?:\bnot|n['’]t) (?:urgent|an emergency)\b|\bno (?:hurry|rush)\b|\bnothing to worry about\b/i;
+const DENIAL =
+  /(?:\bno need|\bneed(?: not|n['’]t)|(?:\bnot|n['’]t) (?:need|have to))\b(?!(?: to)? wait).*?(?=$|[,;]| (?:and|but|unless) )/i;
+const NO_HURRY =
+  /(?:\bnot|n['’]t) (?:urgent|an emergency)\b|\bno (?:hurry|rush)\b|\bnothing to worry about\b/i;
 
 function escaped(text: string): string {
   return text.replace(/[^\w\s]/g, '\\$&');

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { Injectable } from '@nestjs/common';
 import {
@@ -42,10 +42,6 @@ export interface QueueStatus {
   readonly oldestUrgentSince: Date | null;
 }
 
-function digestOf(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
-
 function entryOf(lead: Listed, reports: readonly Listed[], openedBy: string | null): QueueEntry {
   const total = (field: 'rowCount' | 'outOfRangeCount' | 'doubtfulCount'): number =>
     reports.reduce((sum, report) => sum + report[field], 0);
@@ -60,7 +56,7 @@ function entryOf(lead: Listed, reports: readonly Listed[], openedBy: string | nu
     amending: work === 'amendment',
     batchId: reports.length > 1 ? lead.batchId : null,
     reportCount: reports.length,
-    patientRef: digestOf(lead.userId).slice(0, 12),
+    patientRef: hash('sha256', lead.userId).slice(0, 12),
     reviewedAt: lead.reviewedAt?.toISOString() ?? null,
     waitingSince: new Date(
       Math.min(...reports.map(({ waitingSince }) => waitingSince.getTime())),
@@ -114,7 +110,7 @@ export class QueueService {
       unopened: all.filter(({ work }) => work === 'unopened').length,
       approved,
       approvedUnedited: await this.queue.count({ ...recent, edited: false }),
-      version: digestOf([approved, ...states].join()).slice(0, 16),
+      version: hash('sha256', [approved, ...states].join()).slice(0, 16),
     };
   }
 

@@ -75,7 +75,10 @@ describe('the queue', () => {
       }
     });
 
-    const [first, rest] = [await reviewer.get('/lab-results'), await reviewer.get('/lab-results?offset=1000')];
+    const [first, rest] = [
+      await reviewer.get('/lab-results'),
+      await reviewer.get('/lab-results?offset=1000'),
+    ];
 
     expect([first.body.length, first.headers.get('x-total-count')]).toEqual([1000, `${before + 1001}`]);
     expect(new Set([...first.body, ...rest.body].map(({ id }) => id)).size).toBe(before + 1001);

@@ -169,7 +169,9 @@ describe('an upload', () => {
     const { batchId } = (await asPrinted([pdf], { sampleDate: '2026-01-20' })).result;
 
     for (const [index, { id }] of (await open(batchId)).reports.entries())
-      await asPrinted([await tablePdf(header, ['Potassium', `4.${index}`, 'mmol/L', '3.5-5.1'])], { replaces: id });
+      await asPrinted([await tablePdf(header, ['Potassium', `4.${index}`, 'mmol/L', '3.5-5.1'])], {
+        replaces: id,
+      });
 
     expect((await open(batchId)).reports).toMatchObject([
       { sampleDate: '2025-12-15', biomarkers: [{ value: 140 }, { value: 4 }] },
@@ -322,7 +324,11 @@ describe('the patient’s profile and plan', () => {
 
     await shareProfile(ann, { conditions: ['diabetes'], sharesWithReviewer: false });
     const { body: answer } = await reviewer.post(`${path}/messages`, { text: 'Were you fasting?' });
-    expect(answer).toMatchObject({ shared: null, summary: unshared.summary, biomarkers: unshared.biomarkers });
+    expect(answer).toMatchObject({
+      shared: null,
+      summary: unshared.summary,
+      biomarkers: unshared.biomarkers,
+    });
     expect((await reviewer.get(path)).body).toMatchObject({ shared: null, summary: unshared.summary });
   });
 

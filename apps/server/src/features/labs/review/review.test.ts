@@ -238,7 +238,9 @@ describe('a review', () => {
     await colleague.post(`${path}/close`);
 
     const { body: log } = await reviewer.get(`${path}/log`);
-    expect(log.filter((entry) => entry.reviewer === SECOND_REVIEWER && entry.action === 'opened')).toHaveLength(3);
+    expect(
+      log.filter((entry) => entry.reviewer === SECOND_REVIEWER && entry.action === 'opened'),
+    ).toHaveLength(3);
   });
 
   it('logs each opening, page, edit and approval without its content', async () => {
