@@ -10,18 +10,21 @@ const ANSWER =
 
 /**
  * Each report is a real PDF that the server reads. The last is left in the reviewer's queue, and the one before it
- * has a question with its answer.
+ * has a question with its answer. Resolves with the time of each approval, by result.
  */
-export async function seedLabs(patient: ApiClient, reviewer: ApiClient, { now, zone }: Clock): Promise<void> {
-  const ids: string[] = [];
+export async function seedLabs(patient: ApiClient, reviewer: ApiClient, { now, zone }: Clock): Promise<Record<string, string>> {
+  const approvals: Record<string, string> = {};
   for (const [position, daysAgo] of REPORT_DAYS_AGO.entries()) {
     const sampleDate = addDays(dateIn(now, zone), -daysAgo);
     const id = await patient.submitLab(await reportPdf(demoReport(position, sampleDate)), sampleDate);
     await patient.waitForLab(id);
-    if (position < REPORT_DAYS_AGO.length - 1) await reviewer.approveLab(id);
-    ids.push(id);
+    if (position === REPORT_DAYS_AGO.length - 1) break;
+    await reviewer.approveLab(id);
+    const { reviewedAt, updatedAt } = await patient.waitForLab(id);
+    approvals[id] = reviewedAt ?? updatedAt;
   }
-  const thread = `/lab-results/${ids.at(-2)}/messages`;
+  const thread = `/lab-results/${Object.keys(approvals).at(-1)}/messages`;
   await patient.request('POST', thread, { text: QUESTION });
   await reviewer.request('POST', thread, { text: ANSWER });
+  return approvals;
 }

@@ -44,12 +44,12 @@ const TESTS: readonly DemoTest[] = [
   {
     si: ['Fasting glucose', 'mmol/L', '3.9-5.5', 1],
     conventional: ['Glucose', 'mg/dL', '70-99', 0, 18.016],
-    values: [5.2, 5.4, 5.7, 6.2, 6.4, 6.1, 5.9, 5.7, 5.6],
+    values: [5.2, 5.4, 6.1, 7.1, 7.6, 6.6, 5.9, 5.4, 5.4],
   },
   {
     si: ['HbA1c', 'mmol/mol', '20-41', 0],
     conventional: ['Hemoglobin A1c', '%', '4.0-5.6', 1, 0.09148, 2.152],
-    values: [37, 38, 40, 43, 44, 42, 41, 39, 39],
+    values: [39, 41, 44, 49, 54, 49, 46, 44, 44],
   },
   {
     si: ['Creatinine', 'umol/L', '45-84', 0],

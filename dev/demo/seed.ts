@@ -19,7 +19,7 @@ const PROFILE = {
   sex: 'female',
   birthDate: '1969-04-12',
   heightCm: 168,
-  conditions: ['hypertension'],
+  conditions: ['diabetes', 'hypertension'],
   allergies: 'Penicillin',
   sharesWithReviewer: true,
 };
@@ -53,9 +53,9 @@ export async function signInDemoAccounts(url: string, mail: MailCatcher): Promis
 export async function seedDemo({ patient, reviewer }: DemoAccounts, clock: Clock): Promise<void> {
   const stamped = (record: object): object => ({ ...record, updatedAt: clock.now.toISOString() });
   await patient.push('profile', [stamped(PROFILE)]);
-  await patient.push('preferences', [stamped(PREFERENCES)]);
   await patient.push('notes', NOTES.map(stamped));
   await seedPlan(patient, clock);
   await seedCheckIn(patient, clock);
-  await seedLabs(patient, reviewer, clock);
+  const seenResults = await seedLabs(patient, reviewer, clock);
+  await patient.push('preferences', [stamped({ ...PREFERENCES, seenResults })]);
 }
