@@ -92,7 +92,7 @@ test('pins and units outlast a restart and a sign-out, and hold on the Dashboard
   const { page, open } = await openPhone({ email });
   await openTrend(page, 'Glucose');
   await page.getByRole('radio', { name: 'mg/dL' }).click();
-  await press(page, 'Pin to the top');
+  await press(page, 'Pin to the Dashboard');
   await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
 

@@ -12,7 +12,11 @@ const ANSWER =
  * Each report is a real PDF that the server reads. The last is left in the reviewer's queue, and the one before it
  * has a question with its answer. Resolves with the time of each approval, by result.
  */
-export async function seedLabs(patient: ApiClient, reviewer: ApiClient, { now, zone }: Clock): Promise<Record<string, string>> {
+export async function seedLabs(
+  patient: ApiClient,
+  reviewer: ApiClient,
+  { now, zone }: Clock,
+): Promise<Record<string, string>> {
   const approvals: Record<string, string> = {};
   for (const [position, daysAgo] of REPORT_DAYS_AGO.entries()) {
     const sampleDate = addDays(dateIn(now, zone), -daysAgo);

@@ -7,6 +7,8 @@ import { DOMAIN_LABELS, latestResponseFor } from './scores';
 export interface Advice extends Pick<Recommendation, 'id' | 'source' | 'text'> {
   readonly topic: string;
   readonly urgent: boolean;
+  /** The report that gave it. */
+  readonly labResultId?: string;
 }
 
 /** For values that no report has advised on: the patient's own, and those of a report without an urgency. */
@@ -29,7 +31,7 @@ function reportAdvice(concern: Concern): Advice[] {
   if (concern.kind !== 'report') return [];
   const { key, result, title, advice, isFresh, urgent } = concern;
   const text = isFresh ? advice : `Your report of ${formatDate(result.sampleDate)} said: “${advice}”`;
-  return [{ id: key, source: 'biomarker', topic: title, text, urgent }];
+  return [{ id: key, source: 'biomarker', topic: title, text, urgent, labResultId: result.id }];
 }
 
 function readingAdvice(concern: Concern): Advice[] {

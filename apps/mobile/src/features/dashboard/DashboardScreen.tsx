@@ -1,69 +1,12 @@
-import type { Concern } from '@steadwell/domain/health';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  Card,
-  Column,
-  Icon,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionLabel,
-  SkeletonList,
-  Text,
-} from '@/components';
+import { ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
 
-import { ConcernRow } from './ConcernRow';
+import { Flags } from './Flags';
 import { LatestResult, TrendHighlights } from './LabHighlights';
 import { ScoresCard } from './ScoresCard';
 import { type HealthOverview, useHealthOverview } from './useHealthOverview';
-
-/** Of each kind. The rest are folded away, unless they are urgent. */
-const FIRST_FLAGS = 3;
-
-function Flags({ concerns, advice }: HealthOverview): ReactElement {
-  const [showsAll, setShowsAll] = useState(false);
-  const placeOf = (concern: Concern): number =>
-    concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
-  const shown = concerns.filter((concern) => showsAll || concern.urgent || placeOf(concern) < FIRST_FLAGS);
-  return (
-    <>
-      <SectionLabel title="Current flags" />
-      <ListGroup>
-        {shown.map((concern) => (
-          <ConcernRow key={concern.key} concern={concern} />
-        ))}
-        {shown.length < concerns.length && (
-          <ListRow
-            title={`${concerns.length - shown.length} more`}
-            trailing={<Icon name="chevron-down" size={18} />}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-        {concerns.length === 0 && (
-          <ListRow
-            icon="checkmark-circle-outline"
-            tone="good"
-            title="Nothing is flagged"
-            subtitle="Lab values out of range, high or low readings and missed medicines show here."
-          />
-        )}
-      </ListGroup>
-      {advice.length > 0 && <SectionLabel title="Recommendations" />}
-      {advice.map(({ id, topic, text, urgent }) => (
-        <Card key={id} tone={urgent ? 'error' : undefined}>
-          <Column gap="xs">
-            <Text variant="label" role="heading" color={urgent ? 'error' : 'action'}>
-              {topic}
-            </Text>
-            <Text>{text}</Text>
-          </Column>
-        </Card>
-      ))}
-    </>
-  );
-}
 
 /** Lab results lead, unless something needs action now. */
 function Overview(overview: HealthOverview): ReactElement {
@@ -85,14 +28,8 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen kind="tab" title="Dashboard">
       {overview ? <Overview {...overview} /> : <SkeletonList />}
-      <SectionLabel title="Over time" />
+      <SectionLabel title="More" />
       <ListGroup>
-        <ListRow
-          icon="analytics-outline"
-          title="All my biomarkers"
-          subtitle="Each lab value and its trend"
-          onPress={() => router.push('/biomarkers')}
-        />
         <ListRow
           icon="pulse-outline"
           title="Measurements"
@@ -102,8 +39,14 @@ export function DashboardScreen(): ReactElement {
         <ListRow
           icon="stats-chart-outline"
           title="Stats & reports"
-          subtitle="Adherence, and a PDF for your doctor"
+          subtitle="How your plan is going"
           onPress={() => router.push('/stats')}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Prepare for a visit"
+          subtitle="One page for your doctor"
+          onPress={() => router.push('/visit-page')}
         />
       </ListGroup>
     </Screen>

@@ -10,6 +10,8 @@ import { useRecords } from '@/state/records';
 
 const MOST_NEWS = 3;
 
+const openBiomarkers = (): void => router.push('/biomarkers');
+
 function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
   const { id, sampleDate, biomarkers = [] } = result;
   const flagged = biomarkers.filter(isOutOfRange).length;
@@ -29,6 +31,7 @@ function ResultRow({ result }: { readonly result: LabResult }): ReactElement {
 
 export function LatestResult(): ReactElement {
   const { records } = useRecords('lab-results');
+  const { trends } = useChosenTrends();
   const latest = readyInOrder(records).at(-1);
   const waiting = records.filter(({ status }) => status !== 'ready' && status !== 'failed').length;
   const openAll = (): void => router.push('/labs');
@@ -44,7 +47,7 @@ export function LatestResult(): ReactElement {
           <ListRow
             icon="time-outline"
             tone="info"
-            title={`${formatCount(waiting, 'report is', 'reports are')} on the way`}
+            title={`${formatCount(waiting, 'report is', 'reports are')} not ready yet`}
             onPress={openAll}
           />
         )}
@@ -55,6 +58,9 @@ export function LatestResult(): ReactElement {
             subtitle="Have each value explained, and see its trend"
             onPress={() => router.push('/labs/upload')}
           />
+        )}
+        {trends.size > 0 && (
+          <ListRow icon="analytics-outline" title="All my biomarkers" onPress={openBiomarkers} />
         )}
       </ListGroup>
     </>
@@ -67,10 +73,8 @@ export function TrendHighlights(): ReactElement {
   const news = useNews();
   const unpinned = news.filter(({ trend }) => !pinnedKeys.includes(trend.key));
   const pinned = pinnedKeys.flatMap((key) => trends.get(key) ?? []);
-  const seeAll = {
-    label: unpinned.length > MOST_NEWS ? `All ${news.length}` : 'All trends',
-    onPress: (): void => router.push('/biomarkers'),
-  };
+  const seeAll =
+    unpinned.length > MOST_NEWS ? { label: `All ${news.length}`, onPress: openBiomarkers } : undefined;
   return (
     <>
       {unpinned.length > 0 && (
@@ -83,8 +87,8 @@ export function TrendHighlights(): ReactElement {
                 {...NEWS_LOOKS[kind]}
                 title={trend.name}
                 subtitle={dotted(
-                  label,
                   resultText(showPoint(trend.latest, scaleOfTrend(trend, unitOf(trend)))),
+                  label,
                 )}
                 onPress={() => router.push(`/biomarkers/${trend.key}`)}
               />

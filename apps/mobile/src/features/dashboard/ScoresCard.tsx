@@ -21,7 +21,7 @@ export function ScoresCard({ responses, concerns }: HealthOverview): ReactElemen
     : 'Answer a few questions to see your scores.';
   return (
     <Card>
-      <Row wrap gap="md" justify="center">
+      <Row wrap gap="md" align="flex-start" justify="center">
         {HEALTH_DOMAINS.map((domain) => (
           <Column key={domain} gap="xs" style={styles.score}>
             <HealthDial

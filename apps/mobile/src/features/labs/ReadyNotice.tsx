@@ -61,7 +61,7 @@ export function ReadyNotice(): ReactElement | null {
   return (
     <Banner
       icon="flask"
-      message={`${news.length} lab results ${areAllReady ? 'are ready' : 'have news'}.`}
+      message={`${news.length} lab results ${areAllReady ? 'are ready' : 'have updates'}.`}
       action={{
         label: 'Open lab results',
         onPress: () => router.push(batchId && otherBatches.length === 0 ? `/labs/batch/${batchId}` : '/labs'),

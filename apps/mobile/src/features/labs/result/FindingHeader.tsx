@@ -16,7 +16,7 @@ export function FindingHeader({
   finding: { title, change, outlook, questions },
   holds,
 }: FindingHeaderProps): ReactElement {
-  const text = [outlook, holds && change].filter(Boolean).join(' ');
+  const text = [holds && change, outlook].filter(Boolean).join(' ');
   return (
     <Column gap="xs" style={styles.header}>
       <Text variant="heading" role="heading">

@@ -24,9 +24,20 @@ interface ResultProps {
   readonly result: LabResult;
 }
 
-function Meaning({
-  result: { summary = '', note, reviewerName, biomarkers = [], urgency },
-}: ResultProps): ReactElement {
+function Signature({ result }: ResultProps): ReactElement {
+  const reviewDate = formatDate(toCalendarDate(result.reviewedAt ?? result.updatedAt));
+  return (
+    <Row align="flex-start">
+      <Icon name="shield-checkmark-outline" size={18} />
+      <Text variant="caption" selectable style={styles.besideIcon}>
+        {`Reviewed by ${result.reviewerName ?? 'a specialist'}\n${reviewDate} · Reference ${referenceOf(result.id)}`}
+      </Text>
+    </Row>
+  );
+}
+
+function Meaning({ result }: ResultProps): ReactElement {
+  const { summary = '', note, reviewerName, biomarkers = [], urgency } = result;
   return (
     <Card role="group" aria-label="Summary">
       <Text variant="overline" role="heading">
@@ -36,21 +47,7 @@ function Meaning({
       <ReviewerNote note={note} reviewerName={reviewerName} />
       {/* "8 normal" would talk an urgent result down. */}
       {!isSameDay(urgency) && <FlagCountBadges rows={biomarkers} />}
-    </Card>
-  );
-}
-
-function Origin({ result }: ResultProps): ReactElement {
-  const reviewDate = formatDate(toCalendarDate(result.reviewedAt ?? result.updatedAt));
-  return (
-    <Card>
-      <Row align="flex-start">
-        <Icon name="shield-checkmark-outline" size={18} />
-        <Text variant="caption" selectable style={styles.besideIcon}>
-          {`Reviewed by ${result.reviewerName ?? 'a specialist'} on ${reviewDate}\nReference ${referenceOf(result.id)}`}
-        </Text>
-      </Row>
-      <OriginalFiles result={result} />
+      <Signature result={result} />
     </Card>
   );
 }
@@ -104,8 +101,8 @@ export function ReadyReport({ result, notices, conversation }: ReadyReportProps)
           )}
           <Meaning result={result} />
           <NextSteps result={result} />
-          <Origin result={result} />
           {conversation}
+          <OriginalFiles result={result} />
         </>
       }
       data={items}

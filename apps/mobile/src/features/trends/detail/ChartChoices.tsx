@@ -1,3 +1,4 @@
+import { unitLabel } from '@steadwell/domain/labs';
 import type { Course } from '@steadwell/domain/plan';
 import { courseHistory, unitsOfTrend } from '@steadwell/domain/trends';
 import type { ReactElement } from 'react';
@@ -50,7 +51,7 @@ export function UnitChoice({ view: { trend, scale } }: { readonly view: TrendVie
       <SectionLabel title="Show in" />
       <ChipGroup
         label="Unit"
-        options={units.map((unit) => ({ value: unit, label: unit || 'No unit' }))}
+        options={units.map((unit) => ({ value: unit, label: unitLabel(unit) || 'No unit' }))}
         value={scale.unit}
         onChange={(unit) => saveTrendChoice(trend.key, { unit }).catch(showFailure)}
       />

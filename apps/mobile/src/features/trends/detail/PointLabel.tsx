@@ -54,7 +54,7 @@ export function PointLabel({ point }: { readonly point: ShownPoint }): ReactElem
       </Row>
       <Text variant="caption">
         {dotted(
-          range ? `Reference: ${range}` : 'Nothing to compare with',
+          range ? `${biomarker.value === null ? 'Reference:' : 'Range'} ${range}` : 'Nothing to compare with',
           printed && `Printed as ${printed}`,
         )}
       </Text>

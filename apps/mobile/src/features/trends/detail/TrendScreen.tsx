@@ -1,4 +1,4 @@
-import { DISCLAIMER, panelOf } from '@steadwell/domain/labs';
+import { DISCLAIMER, panelOf, unitLabel } from '@steadwell/domain/labs';
 import { siblingsOf, type Trend } from '@steadwell/domain/trends';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -38,7 +38,7 @@ function KeptApart({ trend }: { readonly trend: Trend }): ReactElement | null {
         {siblings.map(({ trend: { key, name, latest }, reason }) => (
           <ListRow
             key={key}
-            title={dotted(name, latest.biomarker.unit)}
+            title={dotted(name, unitLabel(latest.biomarker.unit))}
             subtitle={reason}
             onPress={() => router.push(`/biomarkers/${key}`)}
           />
@@ -65,7 +65,7 @@ function TrendDetail({
       <IconButton
         icon={isPinned ? 'bookmark' : 'bookmark-outline'}
         variant={isPinned ? 'tinted' : 'outlined'}
-        label={isPinned ? 'Unpin' : 'Pin to the top'}
+        label={isPinned ? 'Unpin' : 'Pin to the Dashboard'}
         onPress={() => saveTrendChoice(trend.key, { pinned: !isPinned }).catch(showFailure)}
       />
       {hasChart && (

@@ -1,3 +1,4 @@
+import { unitLabel } from '@steadwell/domain/labs';
 import {
   changeAt,
   changeTo,
@@ -59,7 +60,7 @@ export function printedTrend(view: TrendView, maxRows: number): Markup {
     chart.points.length > 0 &&
     html`<div class="wider">${pictureMarkup(drawLines(chart.spec, CANVAS, PLOT_HEIGHT))}</div>`;
   const table = printedTable(
-    ['Sample date', scale.unit || 'Result', 'Range', 'Flag'],
+    ['Sample date', unitLabel(scale.unit) || 'Result', 'Range', 'Flag'],
     points
       .slice(-maxRows)
       .reverse()
@@ -68,7 +69,7 @@ export function printedTrend(view: TrendView, maxRows: number): Markup {
   const rest =
     points.length > maxRows && html`<small>The latest ${maxRows} of ${points.length} results.</small>`;
   return html`<section>
-    <h2>${trend.name} <small>${scale.unit}</small></h2>
+    <h2>${trend.name} <small>${unitLabel(scale.unit)}</small></h2>
     ${change && html`<p>${change.sentence} ${planBetween(change, courses, bearing, clock)}</p>`}
     <div class="columns">
       ${picture}
