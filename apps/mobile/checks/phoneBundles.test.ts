@@ -61,7 +61,8 @@ describe.each(['ios', 'android'])('the %s bundle, built with no settings', (plat
   });
 
   it('holds only the app and its packages: no test double, tooling or web version', () => {
-    const released = /^\/(apps\/mobile\/(index\.ts|src\/|adapters\/|dev\/)|packages\/(domain|catalogue|importer)\/src\/)/;
+    const released =
+      /^\/(apps\/mobile\/(index\.ts|src\/|adapters\/|dev\/)|packages\/(domain|catalogue|importer)\/src\/)/;
     expect(ownPathsWhere(({ path }) => !released.test(path) || /\.(test|web)\./.test(path))).toEqual([]);
     expect(modules.filter((path) => /node_modules\/(pdfjs-dist|react-native-web)\//.test(path))).toEqual([]);
   });
