@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, Row, space, Text } from '@/components';
 import { dotted, formatCount, formatDate } from '@/core/format';
 
-import { sharedRemarks } from './sharedWords';
+import { type Remark, sharedRemarks } from './sharedWords';
 
 const SEX_WORDS = { female: 'Female', male: 'Male', other: 'Other sex' } as const;
 
@@ -19,6 +19,20 @@ function describeSample({ sampleDate, doubts, patient: { fasting } }: Review): s
   const taken = isUndated ? 'Sample date unknown' : `Sample taken ${formatDate(sampleDate)}`;
   if (fasting === null) return taken;
   return `${taken}, ${fasting ? 'fasting' : 'not fasting'}`;
+}
+
+function SharedRemark({ label, lines }: Remark): ReactElement {
+  return (
+    <Text variant="caption" color="text" weight="bold">
+      {`${label}:`}
+      {lines.map(({ text, detail }, place) => (
+        <Text key={place} variant="caption" color="text" weight={detail ? 'semibold' : 'regular'}>
+          {`${lines.length > 1 ? '\n' : ' '}${text}`}
+          {detail !== undefined && <Text variant="caption">{` · ${detail}`}</Text>}
+        </Text>
+      ))}
+    </Text>
+  );
 }
 
 interface PatientCardProps {
@@ -51,15 +65,8 @@ export function PatientCard({ review, onEditDate }: PatientCardProps): ReactElem
           />
         )}
       </Row>
-      {sharedRemarks(review).map(({ label, lines }) => (
-        <Text key={label} variant="caption" color="text">
-          <Text
-            variant="caption"
-            color="text"
-            weight="bold"
-          >{`${label}:${lines.length > 1 ? '\n' : ' '}`}</Text>
-          {lines.join('\n')}
-        </Text>
+      {sharedRemarks(review).map((remark) => (
+        <SharedRemark key={remark.label} {...remark} />
       ))}
       {shared === null && <Text variant="caption">The patient has not shared their profile and plan.</Text>}
     </Card>

@@ -4,6 +4,7 @@ import {
   type Review,
   type SharedContext,
   type SharedMedicine,
+  unitLabel,
 } from '@steadwell/domain/labs';
 import { metricLabel, readingText } from '@steadwell/domain/measurements';
 import { daysBetween } from '@steadwell/domain/plan';
@@ -15,21 +16,26 @@ const READINGS_SHOWN = 3;
 /** From before any conception until well after any birth. */
 const PREGNANCY_BEARS_DAYS = { before: 300, after: 120 };
 
-export interface Remark {
-  readonly label: string;
-  readonly lines: readonly string[];
+interface Line {
+  readonly text: string;
+  /** Set fainter, so that a long list can be skimmed by name. */
+  readonly detail?: string;
 }
 
-function medicineLine(medicine: SharedMedicine): string {
+export interface Remark {
+  readonly label: string;
+  readonly lines: readonly Line[];
+}
+
+function medicineLine(medicine: SharedMedicine): Line {
   const { name, dose, schedule, startDate, endDate, dosesTaken, adherencePercent } = medicine;
-  const counted =
-    dosesTaken > 0 ? `${formatCount(dosesTaken, 'dose')} in ${CONTEXT_DAYS} days` : 'no doses recorded';
-  return dotted(
-    `${name} ${dose ?? ''}`.trim(),
+  const counted = `${dosesTaken > 0 ? formatCount(dosesTaken, 'dose') : 'none recorded'} in ${CONTEXT_DAYS} days`;
+  const detail = dotted(
     schedule,
     endDate === null ? `since ${formatDate(startDate)}` : `stopped ${formatDate(endDate)}`,
     adherencePercent === null ? counted : `${formatPercent(adherencePercent)} taken`,
   );
+  return { text: `${name} ${dose ?? ''}`.trim(), detail };
 }
 
 export function targetLabel({
@@ -38,7 +44,7 @@ export function targetLabel({
   high2,
   unit,
 }: SharedContext['targets'][number]): string {
-  return `${rangeLabel({ refLow: low, refHigh: high, refText: null })}${high2 ? `/${high2}` : ''} ${unit}`.trim();
+  return `${rangeLabel({ refLow: low, refHigh: high, refText: null })}${high2 ? `/${high2}` : ''} ${unitLabel(unit)}`.trim();
 }
 
 function readingLines({ homeReadings }: SharedContext): string[] {
@@ -61,7 +67,7 @@ function pregnancyLines({ dueDate, pregnancyEndedOn }: SharedContext, sampleDate
 
 /** What the patient shared, as the reviewer reads it. Empty parts are left out. */
 export function sharedRemarks({ shared, patient, sampleDate }: Review): Remark[] {
-  const remarks = {
+  const remarks: Record<string, (Line | string | null | undefined)[]> = {
     Pregnancy: shared ? pregnancyLines(shared, sampleDate) : [],
     Conditions: [shared?.conditions.join(', ')],
     Allergies: [shared?.allergies],
@@ -70,6 +76,6 @@ export function sharedRemarks({ shared, patient, sampleDate }: Review): Remark[]
     'At home': shared ? readingLines(shared) : [],
   };
   return Object.entries(remarks)
-    .map(([label, lines]) => ({ label, lines: lines.flatMap((line) => line || []) }))
+    .map(([label, lines]) => ({ label, lines: lines.flatMap((line) => line || []).map((line) => (typeof line === 'string' ? { text: line } : line)) }))
     .filter(({ lines }) => lines.length > 0);
 }
