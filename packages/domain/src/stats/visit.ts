@@ -111,11 +111,11 @@ export function labsForVisit(
     .map(({ trend }) => trend);
 }
 
-/** What the reports since a date suggest asking, the newest report's first. */
+/** What the reports since a date suggest asking, the newest first. "Why is it low?" needs its finding's name. */
 export function suggestedQuestions(results: readonly LabResult[], since: CalendarDate): string[] {
   const recent = readyInOrder(results)
     .filter(({ sampleDate }) => sampleDate >= since)
     .reverse();
-  const questions = recent.flatMap(({ findings = [] }) => findings.flatMap((finding) => finding.questions));
-  return [...new Set(questions)].slice(0, MOST_SUGGESTED);
+  const suggested = recent.flatMap(({ findings = [] }) => findings.flatMap(({ title, questions }) => questions.map((question) => `${title}: ${question}`)));
+  return [...new Set(suggested)].slice(0, MOST_SUGGESTED);
 }
