@@ -38,12 +38,14 @@ await withApp(async ({ stack, openPhone }) => {
   await seedDemo({ patient, reviewer }, { now: new Date(), zone });
 
   const { page, open } = await openPhone({ email: patient.email, permissions: ['notifications'] });
-  await page.getByRole('button', { name: 'Dismiss' }).first().click();
+  await page.getByText('Everything is synced').waitFor({ timeout: 0 });
   for (const takeAll of await page.getByText('Take all').all()) await takeAll.click();
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
   const shots = [await framed(page, 'Ramipril')];
 
-  await open('/labs');
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  shots.push(await framed(page, 'What changed'));
+
   await page.getByRole('button', { name: 'out of range' }).first().click();
   shots.push(await framed(page, 'not a diagnosis'));
 

@@ -116,6 +116,8 @@ export function suggestedQuestions(results: readonly LabResult[], since: Calenda
   const recent = readyInOrder(results)
     .filter(({ sampleDate }) => sampleDate >= since)
     .reverse();
-  const suggested = recent.flatMap(({ findings = [] }) => findings.flatMap(({ title, questions }) => questions.map((question) => `${title}: ${question}`)));
+  const suggested = recent.flatMap(({ findings = [] }) =>
+    findings.flatMap(({ title, questions }) => questions.map((question) => `${title}: ${question}`)),
+  );
   return [...new Set(suggested)].slice(0, MOST_SUGGESTED);
 }

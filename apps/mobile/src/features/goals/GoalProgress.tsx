@@ -76,7 +76,7 @@ function PlanProgress({ goal, history: { plan, clock } }: GoalProps): ReactEleme
   return (
     <Figure
       percent={percent}
-      basis={percent === null ? 'Nothing to count yet' : `Done in its last ${PROGRESS_DAYS} days`}
+      basis={percent === null ? 'Nothing to count yet' : `Actions done, over ${PROGRESS_DAYS} days`}
     />
   );
 }

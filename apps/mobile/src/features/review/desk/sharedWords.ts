@@ -76,6 +76,11 @@ export function sharedRemarks({ shared, patient, sampleDate }: Review): Remark[]
     'At home': shared ? readingLines(shared) : [],
   };
   return Object.entries(remarks)
-    .map(([label, lines]) => ({ label, lines: lines.flatMap((line) => line || []).map((line) => (typeof line === 'string' ? { text: line } : line)) }))
+    .map(([label, lines]) => ({
+      label,
+      lines: lines
+        .flatMap((line) => line || [])
+        .map((line) => (typeof line === 'string' ? { text: line } : line)),
+    }))
     .filter(({ lines }) => lines.length > 0);
 }
