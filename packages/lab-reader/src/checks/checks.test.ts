@@ -93,6 +93,7 @@ describe('a row from a picture is marked', () => {
         `
         Creatinine    O .86    mg/d1      0.6O-1.20
         Sodium        14O      mmo1/L     135   145
+        Urea          5.,1     mmol/L     2,5-7,8
         WBC           6.1      X10~9/L    4.0 -11.0
         TSH           3.775    mIU/L      0,270-4.200`,
         'ocr',
@@ -100,6 +101,7 @@ describe('a row from a picture is marked', () => {
     ).toEqual([
       'Creatinine = 0.86 mg/dL [0.6..1.2]',
       'Sodium = 140 mmol/L [135..145]',
+      'Urea = 5.1 mmol/L [2.5..7.8]',
       'WBC = 6.1 x10^9/L [4..11]',
       'TSH = 3.775 mIU/L [0.27..4.2]',
     ]);

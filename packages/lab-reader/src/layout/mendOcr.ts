@@ -18,6 +18,7 @@ export function asDigits(text: string): string {
   return text
     .replace(/[Oo]/g, '0')
     .replace(/[lI]/g, '1')
+    .replace(/(?<=\d)(?:\.,|,\.)(?=\d)/g, ',')
     .replace(/(?<=\d)[=+](?=\d)/, '-');
 }
 
@@ -33,7 +34,7 @@ function isSplitNumber(before: PlacedWord, word: PlacedWord): boolean {
   const gap = word.x - before.x - before.width;
   return (
     gap < SPLIT_NUMBER_GAP_EMS * word.height &&
-    /(?:^|[-(<>=[])\d+(?:[.,] \d| [.,](?:\d|$))|^[x×]?10\S{0,3} \/[lLµuμm]/.test(
+    /(?:^|[-(<>=[])\d+(?:[.,] \d| [.,](?:\d|$))|^[x×]?10\S{0,3} [^\sa-zA-Z]?\/[lLµuμm]/.test(
       `${before.text} ${word.text.slice(0, 2)}`,
     )
   );

@@ -111,8 +111,17 @@ function looseCellOf(holds: Field, own: Token | undefined, result: Result): Cell
   const [first] = tokens;
   if (first) return [{ holds, tokens, line, em: first.bottom - first.top, result }];
   if (holds !== 'unit' || !value || result.match?.unitFits !== false) return [];
-  const column = { left: value.right + 0.2 * line.em, right: value.right + 1.5 * line.em };
-  return [{ holds, tokens, column, line, em: line.em, result }];
+  const { em } = line;
+  return [value, result.range?.limits]
+    .filter((number) => isOn(line, number))
+    .map(({ right }) => ({
+      holds,
+      tokens,
+      column: { left: right + 0.2 * em, right: right + 2 * em },
+      line,
+      em,
+      result,
+    }));
 }
 
 function fieldCellsOf({ parsed: { line, name }, result }: Row, results: readonly Result[]): Cell[] {
@@ -137,7 +146,9 @@ function fieldCellsOf({ parsed: { line, name }, result }: Row, results: readonly
     if (isOn(line, own) && isIn(holds, own)) {
       const pieces = strays.filter(
         ({ kind, confidence }) =>
-          kind !== 'flag' && kind !== 'mark' && (holds === 'unit' || confidence < CLEAR_CONFIDENCE),
+          kind !== 'flag' &&
+          kind !== 'mark' &&
+          (holds === 'unit' || (holds === 'value' && kind === 'number') || confidence < CLEAR_CONFIDENCE),
       );
       return [{ holds, tokens: sort([own, ...pieces], ({ left }) => left), column, line, em, result }];
     }

@@ -1,4 +1,5 @@
 import { decimalsOf, isRising } from '@steadwell/domain/printed';
+import { isUnit } from '@steadwell/catalogue/units';
 import { greatest, groups, sort, sum } from 'd3-array';
 
 import { asDigits } from '../layout/mendOcr';
@@ -30,9 +31,11 @@ const LEAST_RIVAL_SHARE = 0.005;
 
 const byFigure: Fold = (text) => byShape(text).replaceAll(',', '.').replaceAll('~', '-');
 
+/** A cell that the first look missed altogether comes with its brackets, flag and unit. */
 function tokenIn(text: string, holds: Cell['holds']): Scanned | null {
   const [token, ...rest] = scan(text, false).filter(
-    ({ kind, key }) => kind !== 'mark' && !/^[hl*]$/.test(key),
+    ({ kind, key }) =>
+      kind !== 'mark' && !/^[hl*]$/.test(key) && !(kind === 'unit' && isUnit(key) && /..\/|\/../.test(key)),
   );
   if (!token || rest.length > 0 || !KINDS[holds]?.test(token.kind)) return null;
   const [low = '', high = low] = token.figures;

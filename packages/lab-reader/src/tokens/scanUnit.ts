@@ -16,7 +16,7 @@ export function scanUnit(text: string, key: string, at: number): Lexeme | null {
   const startsWithDigit = /\d/.test(key.charAt(at));
   if (
     startsWithDigit &&
-    !/^10(?: ?[\^*~e]|[³⁶⁹¹°'"]|\d?[%?®^]\d?\/)|^1(?:000|0 ?(?:[369]|12))?\/\D/.test(key.slice(at, at + 7))
+    !/^10(?: ?[\^*~e]|[³⁶⁹¹°'"]|\d?[%?®^]\d?\/)|^1(?:000|0 ?(?:[12369]|12))?\/\D/.test(key.slice(at, at + 7))
   ) {
     return null;
   }
