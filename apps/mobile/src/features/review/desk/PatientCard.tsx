@@ -1,11 +1,14 @@
 import type { Review } from '@steadwell/domain/labs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, IconButton, Row, space, Text } from '@/components';
+import { Button, Card, Column, IconButton, Row, space, Text } from '@/components';
 import { dotted, formatCount, formatDate } from '@/core/format';
 
 import { type Remark, sharedRemarks } from './sharedWords';
+
+/** More medicines in full would push the results off a phone's first screen. */
+const MOST_IN_FULL = 3;
 
 const SEX_WORDS = { female: 'Female', male: 'Male', other: 'Other sex' } as const;
 
@@ -22,16 +25,29 @@ function describeSample({ sampleDate, doubts, patient: { fasting } }: Review): s
 }
 
 function SharedRemark({ label, lines }: Remark): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const isFolded = !showsAll && lines.filter(({ detail }) => detail).length > MOST_IN_FULL;
+  const separator = isFolded ? '; ' : '\n';
   return (
-    <Text variant="caption" color="text" weight="bold">
-      {`${label}:`}
-      {lines.map(({ text, detail }, place) => (
-        <Text key={place} variant="caption" color="text" weight={detail ? 'semibold' : 'regular'}>
-          {`${lines.length > 1 ? '\n' : ' '}${text}`}
-          {detail !== undefined && <Text variant="caption">{` · ${detail}`}</Text>}
-        </Text>
-      ))}
-    </Text>
+    <>
+      <Text variant="caption" color="text" weight="bold">
+        {`${label}:${isFolded || lines.length === 1 ? ' ' : '\n'}`}
+        {lines.map(({ text, detail }, place) => (
+          <Text key={place} variant="caption" color="text" weight={detail ? 'semibold' : 'regular'}>
+            {`${place > 0 ? separator : ''}${text}`}
+            {detail !== undefined && !isFolded && <Text variant="caption">{` · ${detail}`}</Text>}
+          </Text>
+        ))}
+      </Text>
+      {isFolded && (
+        <Button
+          compact
+          variant="tinted"
+          label="Schedules and doses taken"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
   );
 }
 

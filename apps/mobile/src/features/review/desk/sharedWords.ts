@@ -32,10 +32,11 @@ function medicineLine(medicine: SharedMedicine): Line {
   const counted = `${dosesTaken > 0 ? formatCount(dosesTaken, 'dose') : 'none recorded'} in ${CONTEXT_DAYS} days`;
   const detail = dotted(
     schedule,
-    endDate === null ? `since ${formatDate(startDate)}` : `stopped ${formatDate(endDate)}`,
+    endDate === null && `since ${formatDate(startDate)}`,
     adherencePercent === null ? counted : `${formatPercent(adherencePercent)} taken`,
   );
-  return { text: `${name} ${dose ?? ''}`.trim(), detail };
+  const stopped = endDate !== null && `(stopped ${formatDate(endDate)})`;
+  return { text: [name, dose, stopped].filter(Boolean).join(' '), detail };
 }
 
 export function targetLabel({
