@@ -6,11 +6,8 @@ import { type ActionStatus, entriesOn, type Entry, isAnswer, pendingEntries, sta
 import { sharedId } from './ids';
 import { amountOfDose, dosesAfter, dueMsOf, keyOf, placeAfter } from './timeline/doses';
 import { periodAt } from './timeline/timeline';
-import { MISSED_AFTER_MS, usualGapMs } from './timeline/timing';
+import { isRare, MISSED_AFTER_MS, usualGapMs } from './timeline/timing';
 import { dateIn, dayIn, timeIn } from './zones';
-
-/** A missed dose of a medicine taken this seldom may still be worth taking. */
-export const RARE_GAP_MS = 7 * DAY_MS;
 
 export type Action = {
   id: string;
@@ -71,7 +68,7 @@ function latenessOf(
   if (nowMs - dueMs > 2 * gapMs + DAY_MS) return 'overtaken';
   const [next] = dosesAfter(course.runs, dueMs);
   const nextMs = next ? dueMsOf(next) : dueMs + gapMs;
-  if (gapMs < RARE_GAP_MS || nowMs - dueMs < MISSED_AFTER_MS)
+  if (!isRare(dose.run.timing, dose.number) || nowMs - dueMs < MISSED_AFTER_MS)
     return next && nextMs <= nowMs ? 'overtaken' : null;
   return course.running && nowMs < dueMs + Math.min(gapMs, nextMs - dueMs) / 2 ? 'late' : 'overtaken';
 }

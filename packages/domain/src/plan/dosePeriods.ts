@@ -3,7 +3,7 @@ import { type Clock, dateOfDay, type DateRange, dayNumber } from './calendar';
 import type { Course } from './course';
 import { scheduleOfRun } from './terms';
 import { dosesOn } from './timeline/doses';
-import type { End } from './timeline/dosing';
+import { type End, lastDayUntil } from './timeline/dosing';
 import type { Run } from './timeline/runs';
 import { dayOf } from './timeline/timing';
 import { describeAmounts, describeSchedule } from './wording';
@@ -44,10 +44,7 @@ function stretchesOf(run: Run, fromDay: number, toDay: number): Stretch[] {
   if (steps.length === 0) steps.push({ dose: describeAmounts(regimen), end: run.end });
   let firstDay = fromDay;
   return steps.map(({ dose, end }) => {
-    const lastDay = Math.max(
-      Math.min(end.day, dayOf(run.timing, end.number) - 1),
-      dayOf(run.timing, end.number - 1),
-    );
+    const lastDay = lastDayUntil(end, run.timing);
     const stretch = { ...terms, dose, firstDay, lastDay: Math.min(lastDay, toDay) };
     firstDay = Math.max(fromDay, lastDay + 1);
     return stretch;

@@ -12,16 +12,17 @@ import {
 } from '../records';
 import { HOUR_MS } from '../time';
 import type { Action } from './actions';
-import { type Clock, dateOfDay, dayNumber, modulo, weekdayOf } from './calendar';
+import { addDays, type Clock, dateOfDay, dayNumber, daysBetween, modulo, weekdayOf } from './calendar';
 import { type Course, historyOf, isMedicine } from './course';
 import { entryOf, isAnswer } from './entries';
 import { isAppointment } from './overview';
 import { pacingOf, restRevision, revise, type WriteContext } from './revise';
 import { hashOfSchedule, isOneOff, isSame, tidySchedule, withSlots } from './schedule';
-import { dayOfDose, dosesUntil, dueMsOf } from './timeline/doses';
+import { dayOfDose, dosesAfter, dosesUntil, dueMsOf } from './timeline/doses';
 import { editBetween, movesTimes } from './timeline/edits';
 import type { Change } from './timeline/implied';
 import { momentAfter } from './timeline/order';
+import { latestRun } from './timeline/runs';
 import { editDayOf, enteredMs } from './timeline/timeline';
 import { MISSED_AFTER_MS, usualGapMs } from './timeline/timing';
 import { dateIn, dayIn } from './zones';
@@ -84,11 +85,13 @@ function isJustEntered(course: Course, atMs: number): boolean {
   return atMs - enteredMs(course) < HOUR_MS && !hasAnswer;
 }
 
-/** When the visit that is being rescheduled was due, if its time has passed without an answer. */
-function passedVisitMs(course: Course, edit: ScheduleEdit, atMs: number): number | undefined {
-  const [turn] = dosesUntil(course.runs, atMs);
-  if (!turn || isMedicine(course) || isAnswer(entryOf(course, turn).record)) return undefined;
-  if (isOneOff(course.schedule)) return edit.startDate || movesTimes(edit) ? dueMsOf(turn) : undefined;
+/** From when a visit or a single dose that is being rescheduled is planned afresh, if it has no answer. */
+function rescheduledFromMs(course: Course, edit: ScheduleEdit, atMs: number): number | undefined {
+  const isOnce = isOneOff(course.schedule);
+  const [coming] = isOnce ? dosesAfter(course.runs, atMs) : [];
+  const [turn] = coming ? [coming] : dosesUntil(course.runs, atMs);
+  if (!turn || isAnswer(entryOf(course, turn).record)) return undefined;
+  if (isOnce) return edit.startDate || movesTimes(edit) ? dueMsOf(turn) : undefined;
   const isRecent = atMs - dueMsOf(turn) < usualGapMs(turn.run.timing, turn.number + 1) / 2;
   const isRedated = edit.startDate && edit.startDate !== course.schedule.startDate;
   const isRetimed = edit.times && dayOfDose(turn) === dayIn(atMs, course.zone);
@@ -99,8 +102,15 @@ function redoFromOf(course: Course, edit: ScheduleEdit, atMs: number): Timestamp
   // An amount with a later start date is a plan for the future, and no slip.
   const isPlannedAhead = edit.dosage && !edit.rhythm && (edit.startDate ?? '') > dateIn(atMs, course.zone);
   const isSlip = isJustEntered(course, atMs) && !isPlannedAhead;
-  const fromMs = isSlip ? enteredMs(course) - MISSED_AFTER_MS : passedVisitMs(course, edit, atMs);
+  const fromMs = isSlip ? enteredMs(course) - MISSED_AFTER_MS : rescheduledFromMs(course, edit, atMs);
   return fromMs === undefined ? undefined : new Date(fromMs).toISOString();
+}
+
+/** The first day of the cycle under way, or else today. */
+function cycleStartOf(course: Course, today: CalendarDate): CalendarDate {
+  const { cycle } = course.schedule;
+  const daysIn = daysBetween(editBaseOf(course).prescribedFrom, today);
+  return cycle ? addDays(today, -modulo(daysIn, cycle.daysOn + cycle.daysOff)) : today;
 }
 
 function scheduleChange(
@@ -112,16 +122,15 @@ function scheduleChange(
   const { base = editBaseOf(course), seenDraft = course.item, choice } = options;
   const atMs = Date.parse(momentAfter(course.revisions, context));
   const before = withSlots(seenDraft, base.schedule);
-  const edit = editBetween(before, withSlots(draft, before), {
-    ...base,
-    today: editDayOf(course, atMs).today,
-  });
+  const { today } = editDayOf(course, atMs);
+  const onUntil = before.cycle ? addDays(cycleStartOf(course, today), before.cycle.daysOn - 1) : undefined;
+  const edit = editBetween(before, withSlots(draft, before), { ...base, today, onUntil });
   if (!edit) return null;
   const pacing = pacingOf(course, context);
   const redoFrom = redoFromOf(course, edit, atMs);
   return {
     edit,
-    knew: base.revisionIds.slice(0, edit.rhythm ? MAX_NAMED_REVISIONS : 1),
+    knew: base.revisionIds.slice(0, MAX_NAMED_REVISIONS),
     ...(pacing && { pacing: choice ? { ...pacing, choice } : pacing }),
     ...(redoFrom && { redoFrom }),
   };
@@ -175,18 +184,16 @@ export function ownStartOf(course: Course, regimen: Regimen, { now, zone }: Cloc
   const [startDay, today] = [dayNumber(old.startDate), dayIn(now, zone)];
   const intervalOf = ({ intervalDays, intervalMonths }: Regimen): unknown => [intervalDays, intervalMonths];
   if (startDay >= today) return old.startDate;
-  if (next.cycle) {
-    if (isSame(next.cycle, old.cycle)) return old.startDate;
-    return dateOfDay(
-      today - (old.cycle ? modulo(today - startDay, old.cycle.daysOn + old.cycle.daysOff) : 0),
-    );
-  }
+  if (next.cycle) return isSame(next.cycle, old.cycle) ? old.startDate : cycleStartOf(course, dateOfDay(today));
   if (next.scheduleKind === 'interval') {
     if (old.taper || isSame(intervalOf(next), intervalOf(old))) return old.startDate;
     const [last] = dosesUntil([course.earlier, ...course.runs], now.getTime());
     return dateOfDay(last && !next.taper ? dayOfDose(last) : today);
   }
-  return next.taper && !old.taper ? dateOfDay(today) : old.startDate;
+  // Nobody changes the dose of a step that is over, except to enter new steps in place of the old.
+  const [step] = latestRun(course.runs).dosing.steps;
+  const hasNewSteps = !step || (step.end.day < today && step.amount.dose !== next.taper?.[0]?.dose);
+  return next.taper && hasNewSteps ? dateOfDay(today) : old.startDate;
 }
 
 /** The item with its rhythm counted from the day on which a late dose was taken. Null if that changes nothing. */

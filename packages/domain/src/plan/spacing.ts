@@ -1,12 +1,14 @@
 import type { CalendarDate, Timestamp } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import { type Action, inOrderDue, pendingActions, RARE_GAP_MS, toAction } from './actions';
+import { type Action, inOrderDue, pendingActions, toAction } from './actions';
 import { type Clock, dateOfDay } from './calendar';
 import { type Course, isMedicine, type Plan } from './course';
 import { takenAtMs, takenBetween } from './decisionLog';
 import { entryOf } from './entries';
+import { currentAmount } from './terms';
 import { dayOfDose, type Dose, dosesAfter, dosesUntil, dueMsOf } from './timeline/doses';
-import { MISSED_AFTER_MS, usualGapMs } from './timeline/timing';
+import { latestRun } from './timeline/runs';
+import { isRare, MISSED_AFTER_MS, usualGapMs } from './timeline/timing';
 import { dateIn, dayIn } from './zones';
 
 /** How far back the last dose taken is looked for. */
@@ -76,7 +78,7 @@ function recentRareDose(course: Course, { now }: Clock): Dose | undefined {
   const [dose] = dosesUntil(course.runs, now.getTime() - MISSED_AFTER_MS);
   if (!dose) return undefined;
   const gapMs = usualGapMs(dose.run.timing, dose.number + 1);
-  return gapMs >= RARE_GAP_MS && now.getTime() - dueMsOf(dose) < gapMs / 2 ? dose : undefined;
+  return isRare(dose.run.timing, dose.number) && now.getTime() - dueMsOf(dose) < gapMs / 2 ? dose : undefined;
 }
 
 /** The earliest date whose decisions `lateDoses` reads. */
@@ -85,12 +87,20 @@ export function lateDosesFrom(plan: Plan, clock: Clock): CalendarDate {
   return dateOfDay(Math.min(dayIn(clock.now, clock.zone), ...days));
 }
 
+/** A late dose is still to be taken, so it has the amount that holds now. */
+function lateAction(course: Course, dose: Dose, clock: Clock): Action {
+  const action = toAction(course, entryOf(course, dose), clock);
+  const isAmended = action.lateness === 'late' && dose.run.dosing !== latestRun(course.runs).dosing;
+  const isWaiting = course.schedule.startDate > dateIn(clock.now, clock.zone);
+  return isAmended && !isWaiting ? { ...action, ...currentAmount(course, clock) } : action;
+}
+
 /** Rare doses from earlier days that stay on Today: those still to settle, and those taken today. */
 export function lateDoses(plan: Plan, clock: Clock): Action[] {
   const today = dateIn(clock.now, clock.zone);
   const actions = plan.flatMap((course) => {
     const dose = recentRareDose(course, clock);
-    return dose ? [toAction(course, entryOf(course, dose), clock)] : [];
+    return dose ? [lateAction(course, dose, clock)] : [];
   });
   return inOrderDue(
     actions.filter(

@@ -2,6 +2,7 @@ import type { CalendarDate, RunningState, SlottedSchedule } from '../records';
 import type { Amount } from './amounts';
 import { type Clock, dateOfDay, dayNumber } from './calendar';
 import type { Course } from './course';
+import { isSame } from './schedule';
 import { amountOfDose, dayOfDose, type Dose, placeAfter } from './timeline/doses';
 import { applyEdit } from './timeline/edits';
 import { latestRun, type Run } from './timeline/runs';
@@ -43,7 +44,9 @@ export function currentSchedule(course: Course, clock: Clock): SlottedSchedule {
   const { run } = currentPlace(course, clock);
   const latest = latestRun(course.runs);
   if (!isWaiting || run.dosing === latest.dosing) return course.schedule;
-  return scheduleOfRun(run.prescription === latest.prescription ? { ...run, timing: latest.timing } : run);
+  if (run.prescription !== latest.prescription) return scheduleOfRun(run);
+  const wasTakenBack = !course.schedule.taper && isSame(run.dosing.dosage, latest.dosing.dosage);
+  return wasTakenBack ? course.schedule : scheduleOfRun({ ...run, timing: latest.timing });
 }
 
 /** The next dose's amount. A taper gives today's step, its first before it starts and its last once it is over. */

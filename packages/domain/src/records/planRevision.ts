@@ -96,7 +96,7 @@ export const planRevisionSchema = z.object({
   /** A whole schedule: that of a new item, or one that another program wrote. */
   schedule: slottedScheduleSchema.nullish(),
   edit: scheduleEditSchema.nullish(),
-  /** The prescription that the author edited and, with a new one, the edits of it that they had seen. */
+  /** The prescription that the author edited, and the edits of it that they saw in force. */
   knew: revisionIdsSchema.nullish(),
   pacing: pacingSchema.nullish(),
   /** What was due from this moment on is planned afresh: a slip in a new item, or a rescheduled visit. */

@@ -32,12 +32,15 @@ export function gapsOf({ times, weekdays, intervalDays }: ItemDraft) {
 /** A course that is resumed, or carried on past its end, starts with the doses still inside their six hours. */
 export function checkPast(before: Action[], after: Action[], nowMs: number, resumes: boolean) {
   const earlier = new Map(before.map((action) => [action.id, action]));
+  const isReplaced = (old: Action) => old.status === 'pending' && !after.some(({ id }) => id === old.id);
   for (const action of after) {
     const was = earlier.get(action.id);
     demand(was?.status !== 'pending' || action.status !== 'missed', 'no change makes a pending dose missed');
     demand(was?.status === 'done' || action.status !== 'done', 'no dose inherits a tick');
+    // A new prescription's first dose may take the place of the one that was open.
+    const { dueAt } = was ?? before.find((old) => old.dueAt === action.dueAt && isReplaced(old)) ?? {};
     demand(
-      resumes || dueMs(action) > nowMs || was?.dueAt === action.dueAt,
+      resumes || dueMs(action) > nowMs || dueAt === action.dueAt,
       'no change puts a dose in the past',
     );
   }

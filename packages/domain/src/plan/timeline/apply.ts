@@ -1,11 +1,12 @@
-import { isSoundSchedule, type PlanRevision, type ScheduleEdit, type SlottedSchedule } from '../../records';
+import type { PlanRevision, ScheduleEdit, SlottedSchedule } from '../../records';
 import { dayNumber } from '../calendar';
 import { withSlots } from '../schedule';
 import { dayIn, isKnownZone } from '../zones';
-import { applyEdit, dosageOf, editBetween, hasSameDoses, touchesPrescription } from './edits';
+import { applyEdit, editBetween } from './edits';
 import { momentOf } from './handover';
 import { pace } from './pace';
 import { restart } from './restart';
+import { combinable, noteEdit, withOwnStart } from './rivals';
 import { altered, changeFrom, firstDueAfter, latestRun, type Run, runOf, type Runs } from './runs';
 import { editDayOf, type Timeline } from './timeline';
 import { dayOf, firstFrom, MISSED_AFTER_MS } from './timing';
@@ -49,31 +50,6 @@ function reachOf(runs: Runs): number {
   const turns = week.map((number) => dayOf(timing, number + length) - dayOf(timing, number));
   // Another phone may have made the same move to the neighbouring turn, or across the date line.
   return 2 * Math.max(...distances) + Math.min(7, Math.max(...turns)) + 1;
-}
-
-/** The parts of an edit that can stand beside the changes that its author had not seen. */
-function combinable(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): ScheduleEdit {
-  const { knew } = revision;
-  const { schedule, prescribedBy } = timeline;
-  if (edit.onlyUnits && edit.dosage && !hasSameDoses(edit.dosage, dosageOf(schedule))) {
-    return combinable(timeline, revision, { ...edit, dosage: null });
-  }
-  const missedPrescription = knew && !knew.some((id) => id === prescribedBy[0]?.id);
-  const kept =
-    missedPrescription && touchesPrescription(edit) ? { end: edit.rhythm ? null : edit.end } : edit;
-  const edited = applyEdit(schedule, kept);
-  const keepsSlots =
-    Boolean(kept.rhythm) || String([...edited.slotIds].sort()) === String([...schedule.slotIds].sort());
-  return keepsSlots && isSoundSchedule(edited) ? kept : {};
-}
-
-/** A new prescription also sets aside the edits of the old one that its author had not seen. */
-function noteEdit(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): Timeline {
-  const { prescribedBy, setAside } = timeline;
-  if (!touchesPrescription(edit)) return timeline;
-  if (!edit.rhythm) return { ...timeline, prescribedBy: [...prescribedBy, revision] };
-  const unseen = prescribedBy.filter(({ id }) => revision.knew && !revision.knew.includes(id));
-  return { ...timeline, prescribedBy: [revision], setAside: [...setAside, ...unseen] };
 }
 
 function simply(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): Timeline {
@@ -157,7 +133,8 @@ export function applyRevision(before: Timeline, revision: PlanRevision, restMs: 
   const goalActive = revision.goalActive ?? before.goalActive;
   const running = goalActive && state === 'running';
   const whole = revision.schedule && withSlots(revision.schedule, before.schedule);
-  const wanted = whole ? editBetween(before.schedule, whole, editDayOf(before, atMs)) : revision.edit;
+  const day = editDayOf(before, atMs);
+  const wanted = whole ? editBetween(before.schedule, whole, day) : withOwnStart(before, revision, day.today);
   const edit = wanted ? combinable(before, revision, wanted) : {};
   const setAside = wanted && edit !== wanted ? [...before.setAside, revision] : before.setAside;
 

@@ -23,6 +23,11 @@ export function endAfter(timing: Timing, day: number): End {
   return { number: firstFrom(timing, day + 1), day };
 }
 
+/** The last day as it was laid out, or that of the last dose where a move has put it earlier or later. */
+export function lastDayUntil({ number, day }: End, timing: Timing): number {
+  return Math.max(Math.min(day, dayOf(timing, number) - 1), dayOf(timing, number - 1));
+}
+
 export function dosingOf(dosage: Dosage, timing: Timing, stepsStart: StepsStart): Dosing {
   let day = stepsStart.day - 1;
   const steps = (dosage.taper ?? []).map(({ dose, days, units }) => {

@@ -1,8 +1,13 @@
 import type { CalendarDate, Dosage, ScheduleEdit, SlottedSchedule } from '../../records';
 import { isOneOff, isSame, tidySchedule } from '../schedule';
 
-/** The day of an edit, and the start date that its prescription began with. */
-export type EditDay = { today: CalendarDate; prescribedFrom: CalendarDate };
+export type EditDay = {
+  today: CalendarDate;
+  /** The start date that the prescription began with. */
+  prescribedFrom: CalendarDate;
+  /** The last day on of the cycle under way. An amount dated before its break leaves the cycle as it is. */
+  onUntil?: CalendarDate;
+};
 
 type Parts = { [Part in Exclude<keyof ScheduleEdit, 'onlyUnits'>]: NonNullable<ScheduleEdit[Part]> };
 
@@ -37,11 +42,13 @@ function partsOf(schedule: SlottedSchedule): Parts {
 function startsAfresh(
   before: SlottedSchedule,
   edit: ScheduleEdit,
-  { today, prescribedFrom }: EditDay,
+  { today, prescribedFrom, onUntil = '' }: EditDay,
 ): boolean {
   if (!edit.startDate) return false;
-  if (prescribedFrom > today || before.cycle || isOneOff(before)) return true;
+  if (prescribedFrom > today || isOneOff(before)) return true;
   const datesAnAmount = Boolean(edit.dosage) || before.startDate > today;
+  const isInCycle = datesAnAmount && edit.startDate >= today && edit.startDate <= onUntil;
+  if (before.cycle && !isInCycle) return true;
   return edit.startDate > today && (before.scheduleKind === 'interval' || !datesAnAmount || movesTimes(edit));
 }
 

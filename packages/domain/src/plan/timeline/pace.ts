@@ -1,6 +1,7 @@
-import type { ScheduleEdit, SlottedSchedule } from '../../records';
+import type { Dosage, ScheduleEdit, SlottedSchedule } from '../../records';
 import { dayNumber } from '../calendar';
 import { sharedNumber } from '../ids';
+import { isSame, tidySchedule } from '../schedule';
 import { placeAfter } from './doses';
 import { type Dosing, dosingOf, stepsStartAt } from './dosing';
 import { dosageOf, movesTimes } from './edits';
@@ -8,6 +9,7 @@ import type { Handovers, Moment } from './handover';
 import { moveDoses } from './move';
 import { prescribe, refitOldDoses } from './prescribe';
 import {
+  altered,
   changeLatest,
   endByDate,
   firstDueAfter,
@@ -42,22 +44,47 @@ export type PacedResult = {
   keepsOld?: boolean;
 };
 
+/** Days that are added to steps which have run out begin with the next dose, so that none is lost. */
+function continuedSteps(dosage: Dosage, old: Dosing, timing: Timing, firstOpen: number): Dosing {
+  const daysOf = ({ taper }: Dosage): number => (taper ?? []).reduce((sum, { days }) => sum + days, 0);
+  const end = dosingOf(old.dosage, timing, old.stepsStart).steps.at(-1)?.end.number ?? Infinity;
+  if (end >= firstOpen || daysOf(dosage) <= daysOf(old.dosage)) return dosingOf(dosage, timing, old.stepsStart);
+  const { day, dosesOver } = stepsStartAt(timing, -Infinity, firstOpen);
+  return dosingOf(dosage, timing, { day: day - daysOf(old.dosage), dosesOver });
+}
+
 /** Steps that are under way keep their place, and a start date put in the past is taken as it is. */
 function dosingAfter(change: PacedChange, old: Dosing, timing: Timing, firstOpen: number): Dosing {
   const { before, schedule, today } = change;
   const startDay = dayNumber(schedule.startDate);
   const isRedated = schedule.startDate !== before.startDate;
-  if (before.taper && !isRedated) return dosingOf(dosageOf(schedule), timing, old.stepsStart);
+  if (before.taper && !isRedated) return continuedSteps(dosageOf(schedule), old, timing, firstOpen);
   const earliest = isRedated && startDay < today ? -Infinity : firstOpen;
   const fromDay = startDay === today || (startDay < today && !isRedated) ? -Infinity : startDay;
   return dosingOf(dosageOf(schedule), timing, stepsStartAt(timing, fromDay, earliest));
 }
 
+/** A cycle goes on counting from its own first day, though the start date may have dated an amount since. */
+function freshRun(runs: Runs, { id, before, schedule, zone, moment }: PacedChange): Run {
+  const keepsCycle = before.cycle && schedule.cycle && schedule.startDate === before.startDate;
+  const { startDate } = keepsCycle ? latestRun(runs).prescription.timing.schedule : schedule;
+  const run = runOf({ ...schedule, startDate }, zone, moment.atMs, (sharedNumber(id) + 1) * SLOTS_PER_PRESCRIPTION);
+  return altered(run, { first: firstFrom(run.timing, dayNumber(schedule.startDate)) });
+}
+
+/** Old doses lead up to a later start, unless that is all that changed: with them it would mean nothing. */
+function keepsOldByDefault(change: PacedChange): boolean {
+  const { before, schedule, today } = change;
+  const { startDate, endDate, cycle, scheduleKind } = schedule;
+  const setsRhythm = Boolean(cycle) || scheduleKind === 'interval';
+  const isOnlyPutOff = !setsRhythm && !wasWaiting(change) && isSame(tidySchedule({ ...before, startDate, endDate }), tidySchedule(schedule));
+  return dayNumber(startDate) > today && !isOnlyPutOff;
+}
+
 function withPrescription(runs: Runs, change: PacedChange): PacedResult {
-  const { id, schedule, zone, today, moment } = change;
+  const { moment } = change;
   const { restingSince, dosing } = latestRun(runs);
-  const fresh = runOf(schedule, zone, moment.atMs, (sharedNumber(id) + 1) * SLOTS_PER_PRESCRIPTION);
-  const startsLater = dayNumber(schedule.startDate) > today;
+  const fresh = freshRun(runs, change);
   // No dose is due while it rests, so resuming must bring back none of the old ones.
   const from = restingSince === null ? moment : { ...moment, comingAfterMs: moment.openAfterMs };
   // Steps are laid out once the first dose is known.
@@ -65,7 +92,7 @@ function withPrescription(runs: Runs, change: PacedChange): PacedResult {
     runs,
     { ...fresh, restingSince, dosing: { ...fresh.dosing, steps: [] } },
     from,
-    startsLater,
+    keepsOldByDefault(change),
   );
   const { timing, first } = latestRun(result.runs);
   const dosed = changeLatest(result.runs, () => first, {

@@ -66,11 +66,21 @@ function handoverOf(old: Runs, first: Dose, keepsOld: boolean, moment: Moment): 
   };
 }
 
+/** A dose that is still open is not yet settled where the new prescription has its own at that very moment. */
+function fromOpenDose(runs: Runs, fresh: Run, moment: Moment): Moment {
+  const [open] = dosesUntil(runs, moment.comingAfterMs);
+  if (!open || dueMsOf(open) <= moment.openAfterMs) return moment;
+  const comingAfterMs = dueMsOf(open) - 1;
+  const [twin] = dosesAfter([fresh], comingAfterMs);
+  return twin && dueMsOf(twin) === dueMsOf(open) ? { ...moment, comingAfterMs } : moment;
+}
+
 /**
  * Ends the old prescription and begins `fresh`, with the dose that the person named or else with the first
  * that is far enough from the last. One that had still to begin is dropped.
  */
-export function prescribe(runs: Runs, fresh: Run, moment: Moment, keepsByDefault: boolean): PrescribeResult {
+export function prescribe(runs: Runs, fresh: Run, given: Moment, keepsByDefault: boolean): PrescribeResult {
+  const moment = fromOpenDose(runs, fresh, given);
   const { comingAfterMs, choice } = moment;
   const old = (isStillToBegin(runs, moment) ? beforeLatest(runs, moment) : runs).filter(
     (run) => !run.isReplaced,

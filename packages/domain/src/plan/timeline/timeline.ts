@@ -1,9 +1,9 @@
 import type { PlanRevision, RunningState, SlottedSchedule } from '../../records';
 import { dateIn } from '../zones';
+import { lastDayUntil } from './dosing';
 import type { EditDay } from './edits';
 import type { Handovers } from './handover';
 import { endOf, latestRun, type Run, type Runs } from './runs';
-import { dayOf } from './timing';
 
 /** Where the person was from one change to the next, and whose clock the item's times were read on. */
 export type Period = { fromMs: number; zone: string; clockZone: string };
@@ -36,7 +36,7 @@ export type Timeline = {
   isPaced: boolean;
   /** How many days a dose may lie from where a device that had missed a move would put it. */
   reachDays: number;
-  /** The revision that began the prescription, and those that have edited it. */
+  /** The revision that began the prescription, and the edits of it that still hold. */
   prescribedBy: readonly PlanRevision[];
   /** Changes that could not be combined with one made elsewhere. */
   setAside: readonly PlanRevision[];
@@ -52,12 +52,11 @@ export function enteredMs({ periods }: Timeline): number {
   return periodAt(periods, -Infinity).fromMs;
 }
 
-/** Its end date, or the day of its last dose where a move has put that later. */
 export function lastDayOf({ runs }: Pick<Timeline, 'runs'>): number {
   const latest = latestRun(runs);
-  const { number, day } = endOf(latest);
-  const holder = runs.find((run) => run.prescription === latest.prescription && run.last >= number - 1);
-  return Math.max(day, dayOf((holder ?? latest).timing, number - 1));
+  const end = endOf(latest);
+  const holder = runs.find((run) => run.prescription === latest.prescription && run.last >= end.number - 1);
+  return lastDayUntil(end, (holder ?? latest).timing);
 }
 
 export function editDayOf({ runs }: Timeline, instantMs: number): EditDay {

@@ -59,6 +59,11 @@ export function usualGapMs(timing: Timing, number: number): number {
   return wallMsOf(timing, number) - wallMsOf(timing, number - 1);
 }
 
+/** With a week or more until the next dose's day, a missed dose may still be worth taking. */
+export function isRare(timing: Timing, number: number): boolean {
+  return dayOf(timing, number + 1) - dayOf(timing, number) >= 7;
+}
+
 /** The number of the first dose on or after a day. */
 export function firstFrom({ rhythm, slots, shift }: Timing, day: number): number {
   return Number.isFinite(day) ? rhythm.turnFrom(day) * slots.length - shift : day;

@@ -28,7 +28,7 @@ export function AmountFields({ form: { control, setValue }, values }: ItemFields
       );
       setValue(`doses.${row}.${weekday}`, before?.dose ?? values.details);
     }
-    if (!values.details) setValue('details', cells[0]?.dose ?? '');
+    setValue('details', cells[0]?.dose || values.details);
     setValue(by, isOn, { shouldDirty: true });
   }
 

@@ -1,6 +1,8 @@
 import {
+  type Clock,
   type Course,
   currentDose,
+  dateIn,
   describeAmounts,
   describeSchedule,
   describeTaper,
@@ -55,6 +57,17 @@ function nextText({ next }: Preview, draft: ItemDraft, today: CalendarDate): str
   return `Next: ${dotted(...moments)}`;
 }
 
+/** What the start date means here, where it is more than the first day. */
+function startText({ next, needsAnswer }: Preview, draft: ItemDraft, edited: Course | undefined, clock: Clock): string | null {
+  const { startDate, taper, cycle } = draft;
+  const [today, date] = [dateIn(clock.now, clock.zone), formatShortDate(startDate)];
+  if (taper && next[0] && startDate < today) return `The steps are under way: the next dose is ${next[0].dose}`;
+  if (!edited) return null;
+  if (needsAnswer) return cycle && startDate !== edited.item.startDate ? `Day 1 of the cycle is ${date}` : null;
+  const waits = startDate > today && next.some((action) => action.date < startDate);
+  return waits ? `${currentDose(edited, clock) ?? 'The dose'} as before, then the new dose from ${date}` : null;
+}
+
 /** Sits over the Save button, so that nobody saves a change without reading what it does. */
 export function SchedulePreview({
   values,
@@ -75,8 +88,7 @@ export function SchedulePreview({
   const offersChoice = taken && others.length > 0 && !needsAnswer && !isTyping;
   const isOver = next.length === 0 && !draft.asNeeded;
   const amounts = draft.taper ? describeTaper(draft.taper) : draft.amounts && describeAmounts(draft);
-  const waits =
-    edited && !needsAnswer && draft.startDate > today && next.some(({ date }) => date < draft.startDate);
+  const start = startText(preview, draft, edited, clock);
   const caption = handover ? handoverText(handover, today) : nextText(preview, draft, today);
   const lines = isTyping ? 1 : 3;
   return (
@@ -88,10 +100,9 @@ export function SchedulePreview({
             {describeSchedule(draft)}
             {amounts && `: ${amounts}`}
           </Text>
-          {waits && (
+          {start && (
             <Text variant="caption" color="text" numberOfLines={lines}>
-              {currentDose(edited, clock) ?? 'The dose'} as before, then the new dose from{' '}
-              {formatShortDate(draft.startDate)}
+              {start}
             </Text>
           )}
           {!offersChoice && caption && (

@@ -17,8 +17,8 @@ interface WhenFieldsProps extends ItemFieldsProps {
 /** A new cycle, interval or taper gets a start of its own, until the person sets the date themselves. */
 function useOwnStart({ form: { getValues, setValue }, values, edited }: WhenFieldsProps): void {
   const clock = usePlanClock();
-  const start =
-    edited && ownStartOf(edited, { ...routineOf(values), taper: usesTaper(values) ? [] : null }, clock);
+  const taper = usesTaper(values) ? values.taper.map(({ dose }) => ({ dose: dose.trim(), days: 1 })) : null;
+  const start = edited && ownStartOf(edited, { ...routineOf(values), taper }, clock);
   const own = start === edited?.schedule.startDate ? undefined : start;
   const opened = useRef(values.startDate);
   const offered = useRef(values.startDate);

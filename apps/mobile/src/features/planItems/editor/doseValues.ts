@@ -31,6 +31,7 @@ export interface DoseCell {
 }
 
 export const EMPTY_STEP = { dose: '', days: '' } as const;
+const MOST_SPLIT_TABLETS = 2;
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 
 export function numberText(number: number | null | undefined): string {
@@ -72,13 +73,15 @@ export function usesTaper(values: Values): boolean {
   return values.hasTaper && recurs(values);
 }
 
-export function canVaryByTime(values: Values): boolean {
-  return recurs(values) && !values.hasTaper && values.times.length > 1;
+// Amounts that differ stay switched on down to the last time or day, which must keep its own.
+
+export function canVaryByTime({ repeat, times, hasTaper, variesByTime }: Values): boolean {
+  return recurs({ repeat }) && !hasTaper && (variesByTime || times.length > 1);
 }
 
 export function canVaryByWeekday({ repeat, weekdays, hasTaper, variesByWeekday }: Values): boolean {
-  const hasDays = repeat === 'weekdays' ? weekdays.length > 1 : repeat === 'daily' || variesByWeekday;
-  return recurs({ repeat }) && !hasTaper && hasDays;
+  const hasDays = repeat === 'weekdays' ? weekdays.length > 1 : repeat === 'daily';
+  return recurs({ repeat }) && !hasTaper && (variesByWeekday || hasDays);
 }
 
 /** Empty while every dose is the same. */
@@ -100,13 +103,18 @@ export function distinctDoses(values: Values): string[] {
   return [...new Set(given.length > 0 ? given.map(({ dose }) => dose.trim()) : [values.details.trim()])];
 }
 
+/** Nobody takes 0.4 of a tablet: such a dose comes in another strength. A larger figure may be millilitres. */
+function canBeMeasuredOut(units: number): boolean {
+  return units > MOST_SPLIT_TABLETS || (units > 0 && Number.isInteger(units * 4));
+}
+
 /** As typed. Until then it follows the dose: its own words, or its strength beside one that is known. */
 export function unitsText(values: Values, dose: string): string {
   const typed = values.units.find((each) => each.dose === dose)?.typed;
   if (typed !== undefined) return typed;
   const inProportion = values.units
     .map((known) => (timesAsMuch(dose, known.dose) ?? NaN) * Number(known.typed.replace(',', '.')))
-    .find((units) => units > 0);
+    .find(canBeMeasuredOut);
   const ofSmallest = Math.max(1, ...distinctDoses(values).map((other) => timesAsMuch(dose, other) ?? 1));
   return numberText(unitsInWords(dose) ?? inProportion ?? ofSmallest);
 }

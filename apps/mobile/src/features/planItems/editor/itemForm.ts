@@ -46,7 +46,7 @@ function dosingOf(values: ItemValues, read: ReadPart): Partial<ItemDraft> {
     .filter(({ dose, row, weekday, time }) => read(cellSchema, dose, 'doses', row, weekday) && time !== '')
     .map(({ dose, time, weekday }) => ({ dose, time, weekday: weekday || null, units: unitsOf(dose) }));
   const details = amounts[0]?.dose ?? values.details;
-  return { details, unitsPerDose: unitsOf(details), amounts: amounts.length > 0 ? amounts : null };
+  return { details, unitsPerDose: unitsOf(details), amounts: amounts.length > 1 ? amounts : null };
 }
 
 function limitsOf({ repeat, minGapHours, maxPerDay }: ItemValues, read: ReadPart): Partial<ItemDraft> {

@@ -1,0 +1,134 @@
+import { describe, expect, it } from 'vitest';
+
+import { PlanFixture } from '../../test/planFixture';
+import type { ItemDraft } from '../records';
+import { currentSchedule, lastDateOf, lateDoses, ownStartOf } from '.';
+
+/** Entered on Tuesday 1 June. */
+const entered = (fields: Partial<ItemDraft> = {}) => new PlanFixture('2027-06-01 00:00', fields);
+const TWICE = ['08:00', '20:00'];
+const WEDNESDAYS: Partial<ItemDraft> = { scheduleKind: 'weekdays', weekdays: [3] };
+const STEPS = [
+  { dose: '40 mg', days: 2 },
+  { dose: '20 mg', days: 2 },
+];
+
+describe('a new rhythm', () => {
+  it('begins with the open dose, if it has one at that time', () => {
+    const atOnce = entered().at('2027-06-07 08:30').edit({ times: TWICE, details: '2 mg' });
+    const inTurn = entered().at('2027-06-07 08:30').edit({ times: TWICE }).edit({ details: '2 mg' });
+    for (const phone of [atOnce, inTurn]) {
+      expect(phone.doses('2027-06-06', '2027-06-07')).toEqual(['06-06 08:00 5 mg', '06-07 08:00 2 mg', '06-07 20:00 2 mg']);
+    }
+  });
+
+  it('does not ask again for an open dose that another phone has taken', () => {
+    const phone = entered().at('2027-06-07 08:30');
+    const other = phone.secondDevice().decide('2027-06-07');
+    phone.edit({ times: TWICE, details: '2 mg' }).pull(other);
+    expect(phone.lines('2027-06-07')).toEqual(['06-07 08:00 done', '06-07 20:00 pending']);
+  });
+
+  it('has no doses before a start that is only put off', () => {
+    const phone = entered().at('2027-06-02 07:00').edit({ startDate: '2027-06-05' });
+    expect(phone.lines('2027-06-02', '2027-06-05')).toEqual(['06-05 08:00 pending']);
+  });
+});
+
+describe('an amount with a start date', () => {
+  it.each(['2027-06-07', '2027-06-14'])('leaves a cycle its break from %s, and after a time is added', (startDate) => {
+    const phone = entered({ cycle: { daysOn: 21, daysOff: 7 } }).at('2027-06-07 07:00');
+    phone.edit({ details: '10 mg', startDate });
+    expect(phone.doses('2027-06-21', '2027-06-29')).toEqual(['06-21 08:00 10 mg', '06-29 08:00 10 mg']);
+
+    phone.at('2027-06-16 07:00').edit({ times: TWICE });
+    expect(phone.doses('2027-06-22', '2027-06-29')).toEqual(['06-29 08:00 10 mg', '06-29 20:00 10 mg']);
+  });
+
+  it('is no longer announced once it is taken back', () => {
+    const phone = entered().at('2027-06-07 07:00').edit({ details: '10 mg', startDate: '2027-06-14' });
+    const { course } = phone.edit({ details: '5 mg' });
+    expect(currentSchedule(course, phone.context)).toBe(course.schedule);
+  });
+});
+
+describe('an edit that had not seen another', () => {
+  function merged(fields: Partial<ItemDraft>, first: Partial<ItemDraft>, second: Partial<ItemDraft>) {
+    const phone = entered(fields).at('2027-06-07 06:00');
+    const other = phone.secondDevice().at('2027-06-07 07:00').edit(second);
+    return phone.edit(first).at('2027-06-07 07:30').pull(other);
+  }
+  const byTime = (...doses: string[]) => ({
+    times: TWICE,
+    amounts: doses.map((dose, index) => ({ time: TWICE[index], dose })),
+  });
+
+  it('gives its amount at once, though the other had a later start date', () => {
+    const phone = merged({}, { details: '10 mg', startDate: '2027-06-14' }, { details: '2 mg' });
+    expect(phone.doses('2027-06-07')).toEqual(['06-07 08:00 2 mg']);
+    expect(phone.course.setAside).toHaveLength(1);
+  });
+
+  it.each([
+    ['another of the amounts', byTime('250 mg', '500 mg'), byTime('1 g', '750 mg'), 1],
+    ['another of the times', { times: ['07:00', '20:00'] }, { times: ['08:00', '21:00'] }, 1],
+    ['the same amount', { details: '2 mg' }, { details: '2 mg' }, 0],
+    ['another part', { details: '2 mg' }, { times: ['08:00', '21:00'] }, 0],
+  ])('and sets %s, tells of what it overwrote', (_, first, second, notices) => {
+    const fields = 'amounts' in first ? byTime('1 g', '500 mg') : { times: TWICE };
+    expect(merged(fields, first, second).course.setAside).toHaveLength(notices);
+  });
+
+  it('names few revisions, however many there have been', () => {
+    const phone = entered().at('2027-06-07 06:00');
+    for (const dose of [1, 2, 3, 4]) phone.edit({ details: `${dose} mg` });
+    expect([phone.revisions.at(-1)?.knew?.length, phone.course.setAside]).toEqual([2, []]);
+  });
+});
+
+describe('steps', () => {
+  it('that are added after the last has run out have all their days', () => {
+    const phone = entered({ taper: STEPS }).at('2027-06-08 07:00');
+    phone.edit({ taper: [...STEPS, { dose: '5 mg', days: 2 }] });
+    expect(phone.doses('2027-06-04', '2027-06-12')).toEqual(['06-04 08:00 20 mg', '06-08 08:00 5 mg', '06-09 08:00 5 mg']);
+  });
+
+  it('count from today where a first step that is over gets another dose', () => {
+    const phone = entered({ taper: STEPS });
+    const startOn = (when: string, taper: typeof STEPS) =>
+      ownStartOf(phone.course, { ...phone.item, taper }, phone.at(when).context);
+    expect(startOn('2027-06-03 07:00', STEPS.slice(1))).toBe('2027-06-03');
+    expect(startOn('2027-06-02 07:00', STEPS.slice(1))).toBe('2027-06-01');
+    expect(startOn('2027-06-03 07:00', [...STEPS, ...STEPS])).toBe('2027-06-01');
+  });
+
+  it('end with their last dose where a move has brought it forward', () => {
+    const phone = entered({ taper: STEPS }).at('2027-06-02 08:00').decide('2027-06-02').edit({ times: ['21:00'] });
+    expect(phone.doses('2027-06-03', '2027-06-05')).toEqual(['06-03 21:00 20 mg']);
+    expect(lastDateOf(phone.course)).toBe('2027-06-03');
+  });
+});
+
+describe('a missed weekly dose', () => {
+  const lateOf = ({ plan, context }: PlanFixture) => lateDoses(plan, context).map(({ time, dose }) => `${time} ${dose}`);
+
+  it('is offered with the amount that holds now', () => {
+    const lowered = (fields: Partial<ItemDraft>) =>
+      entered(WEDNESDAYS).at('2027-06-10 07:00').edit({ details: '2 mg', ...fields });
+    expect(lateOf(lowered({}))).toEqual(['08:00 2 mg']);
+    expect(lateOf(lowered({ startDate: '2027-06-14' }))).toEqual(['08:00 5 mg']);
+  });
+
+  it('stays on Today where the week’s dose is split in two', () => {
+    expect(lateOf(entered({ ...WEDNESDAYS, times: TWICE }).at('2027-06-10 07:00'))).toEqual(['20:00 5 mg']);
+  });
+});
+
+describe('a single dose', () => {
+  it.each(['07:00', '09:00', '19:00'])('that is rescheduled at %s is asked for once', (time) => {
+    const on = (date: string) => ({ startDate: date, endDate: date });
+    const phone = entered(on('2027-06-05')).at(`2027-06-05 ${time}`).edit(on('2027-06-06'));
+    phone.at('2027-06-06 09:00').edit({ times: ['18:00'] });
+    expect(phone.lines('2027-06-01', '2027-06-09')).toEqual(['06-06 18:00 pending']);
+  });
+});
