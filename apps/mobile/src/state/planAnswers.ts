@@ -1,15 +1,18 @@
 import { isSameMetric, metricOfItem } from '@steadwell/domain/measurements';
-import { type Action, actionDueAt, decisionRecord } from '@steadwell/domain/plan';
+import { type Action, actionDueAt, decisionRecord, findAction } from '@steadwell/domain/plan';
 import type { Measurement, PlanAction } from '@steadwell/domain/records';
 
-import { loadPlanSince, writeContext } from './plan';
+import { currentPlan, loadPlanSince, writeContext } from './plan';
 import { type Change, loadRecords, saveChanges } from './records';
 import { currentAccount } from './sessionStore';
 
 /** An answer to an action as it was shown. The store lets a Taken stand that has arrived since. */
 export function answerChange(shown: Action, save: PlanAction): Change {
-  const isTaken = currentAccount().records.get('plan-actions', save.id)?.status === 'done';
-  return { kind: 'plan-actions', save, ...(isTaken && shown.status !== 'done' && { seen: null }) };
+  const isTakenSince =
+    shown.status !== 'done' &&
+    currentAccount().records.get('plan-actions', save.id)?.status === 'done' &&
+    findAction(currentPlan(), { ...save, date: shown.date }, writeContext())?.status !== 'pending';
+  return { kind: 'plan-actions', save, ...(isTakenSince && { seen: null }) };
 }
 
 async function measurementDue(metric: string, takenAt: Date): Promise<Action | undefined> {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { PlanFixture } from '../../test/planFixture';
 import type { ItemDraft } from '../records';
-import { currentSchedule, lastDateOf, lateDoses, ownStartOf } from '.';
+import { currentSchedule, lastDateOf, lateDoses, nextActions, ownStartOf } from '.';
 
 /** Entered on Tuesday 1 June. */
 const entered = (fields: Partial<ItemDraft> = {}) => new PlanFixture('2027-06-01 00:00', fields);
@@ -83,6 +83,16 @@ describe('an edit that had not seen another', () => {
     const phone = entered().at('2027-06-07 06:00');
     for (const dose of [1, 2, 3, 4]) phone.edit({ details: `${dose} mg` });
     expect([phone.revisions.at(-1)?.knew?.length, phone.course.setAside]).toEqual([2, []]);
+  });
+});
+
+describe('amounts by time', () => {
+  it('alternate from a dose that a journey left at its old time', () => {
+    const phone = entered({ times: TWICE }).at('2027-06-07 07:00');
+    phone.decide('2027-06-06').travel('America/Anchorage');
+    phone.edit({ amounts: [{ time: '08:00', dose: '1 g' }] });
+    const doses = nextActions(phone.course, phone.context, 4).map(({ time, dose }) => `${time} ${dose}`);
+    expect(doses).toEqual(['22:00 5 mg', '08:00 1 g', '20:00 5 mg', '08:00 1 g']);
   });
 });
 

@@ -44,12 +44,13 @@ export function decisionLog(
   { around, firstDay }: DecisionSource,
   itemId: string,
   dayAt: (instantMs: number) => number,
+  isVoid: (record: PlanAction) => boolean,
 ): DecisionLog {
   const daysOfBatch = new Map<Batch, Map<number, PlanAction[]>>();
   const dayOf = ({ slot, dueDate, dueAt }: PlanAction): number =>
     slot ? dayNumber(dueDate ?? slot.date) : dayAt(Date.parse(dueAt));
   const groupByDay = (batch: Batch): Map<number, PlanAction[]> =>
-    groupBy(cached(itemsOfBatch, batch, groupByItem).get(itemId) ?? NONE, dayOf);
+    groupBy((cached(itemsOfBatch, batch, groupByItem).get(itemId) ?? NONE).filter((record) => !isVoid(record)), dayOf);
 
   function on(day: number): Batch {
     let found = NONE;

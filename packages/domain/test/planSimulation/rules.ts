@@ -80,14 +80,11 @@ export function checkCount({ before, after, nowMs, schedules }: Move, edgeMs: nu
   const [old, moved] = [before, after].map((all) =>
     all.filter((each) => each.status === 'pending' && dueMs(each) > nowMs),
   );
-  // Amounts that were entered between a dose that stayed and the next that moved are not yet in their order.
-  const { amounts, times } = schedules.at(-1)!;
-  const isOutOfTurn = amounts && old!.some(({ dose }, index) => dose !== old![index % times.length]!.dose);
   const shared = Math.min(old!.length, moved!.length);
   for (let index = 0; index < shared; index += 1) {
     demand(old![index]!.id === moved![index]!.id, 'a move keeps every dose');
     demand(
-      byWeekday || isOutOfTurn || old![index]!.dose === moved![index]!.dose,
+      byWeekday || old![index]!.dose === moved![index]!.dose,
       'a move keeps every amount',
     );
   }

@@ -17,6 +17,8 @@ export type Dosing = {
   stepsStart: StepsStart;
   /** The timing that the steps were laid out on. */
   timing: Timing;
+  /** Where doses had stayed on older times when amounts by time were entered. */
+  stayedOn?: readonly Timing[];
 };
 
 export function endAfter(timing: Timing, day: number): End {
@@ -45,12 +47,18 @@ export function stepsStartAt(timing: Timing, day: number, earliest: number): Ste
   return { day: laterDay, dosesOver: earliest - firstFrom(timing, laterDay) };
 }
 
-export function amountAt({ dosage, usual, steps }: Dosing, timing: Timing, number: number): Amount {
+/** A dose that had stayed behind takes the slot that leads up to the new times, so no amount comes twice running. */
+export function slotIdFor(dosing: Dosing, timing: Timing, number: number): number {
+  return slotOf(dosing.stayedOn?.includes(timing) ? dosing.timing : timing, number).id;
+}
+
+export function amountAt(dosing: Dosing, timing: Timing, number: number): Amount {
+  const { dosage, usual, steps } = dosing;
   const step = steps.find(({ end }) => number < end.number) ?? steps.at(-1);
   if (step) return step.amount;
   const own = dosage.amounts?.find(
     ({ slotId, weekday }) =>
-      (typeof slotId !== 'number' || slotId === slotOf(timing, number).id) &&
+      (typeof slotId !== 'number' || slotId === slotIdFor(dosing, timing, number)) &&
       (!weekday || weekday === weekdayOf(dayOf(timing, number))),
   );
   return own ? amountOf(own.dose, own.units) : usual;

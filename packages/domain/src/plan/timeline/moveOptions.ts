@@ -11,7 +11,7 @@ import {
   isOn,
   unbroken,
 } from './doses';
-import { amountAt } from './dosing';
+import { amountAt, slotIdFor } from './dosing';
 import type { Moment } from './handover';
 import { latestRun, type Runs } from './runs';
 import { dayOf, firstAfter, firstFrom, instantOf, slotOf, type Timing, usualGapMs } from './timing';
@@ -92,7 +92,7 @@ function keepsPattern(move: Move, isJourney: boolean): boolean {
   const { mover, timing } = move;
   const old = mover.run.timing;
   const day = following(move, timing.slots.length);
-  if (slotOf(timing, mover.number).id !== slotOf(old, mover.number).id) {
+  if (slotOf(timing, mover.number).id !== slotIdFor(mover.run.dosing, old, mover.number)) {
     const shortestMs = Math.min(...day.map((number) => usualGapMs(timing, number)));
     const fits = (number: number): boolean =>
       keepsAmount(move, number) && advanceMs(move, number) <= shortestMs / 2;

@@ -112,13 +112,11 @@ function withDosage(runs: Runs, change: PacedChange): Runs {
   const own = runs.filter(({ prescription }) => prescription === latest.prescription);
   const next = placeAfter(own, moment.openAfterMs);
   const startDay = dayNumber(schedule.startDate);
-  const keepsSteps = change.before.taper && schedule.startDate === change.before.startDate;
-  const dosing = dosingAfter(
-    change,
-    latest.dosing,
-    keepsSteps ? latest.dosing.timing : latest.timing,
-    next.number,
-  );
+  const keepsSteps = change.before.taper && schedule.taper && schedule.startDate === change.before.startDate;
+  const dosing = {
+    ...dosingAfter(change, latest.dosing, keepsSteps ? latest.dosing.timing : latest.timing, next.number),
+    ...(schedule.amounts?.some(({ time }) => time) && { stayedOn: own.map(({ timing }) => timing) }),
+  };
   const sinceMs = schedule.taper ? moment.openAfterMs : moment.atMs - MISSED_AFTER_MS;
   const firstUnmissed = (run: Run): number => firstDueAfter(run, sinceMs);
   if (startDay <= today) return changeLatest(runs, firstUnmissed, { dosing });

@@ -34,6 +34,21 @@ describe('the plan item form', () => {
     );
   });
 
+  it.each<[string, Partial<ItemValues>]>([
+    ['time', { variesByTime: true, times: ['20:00'], doses: [['1000 mg'], ['500 mg']] }],
+    ['weekday', { variesByWeekday: true, repeat: 'weekdays', weekdays: [2], doses: [['', '1000 mg', '500 mg']] }],
+  ])('gives the last %s that is left its own amount', (_, values) => {
+    expect(parse({ details: '1000 mg', ...values }).data?.draft).toMatchObject({ details: '500 mg', amounts: null });
+  });
+
+  it.each([
+    ['2.5 mg', 0.5],
+    ['2 mg', null],
+  ])('guesses a share of a 5 mg tablet for %s only if it can be cut', (details, unitsPerDose) => {
+    const supply = { countsSupply: true, supplyCount: '30', units: [{ dose: '5 mg', typed: '1' }] };
+    expect(parse({ details, ...supply }).data?.draft).toMatchObject({ unitsPerDose });
+  });
+
   it('ignores what was typed under choices that no longer apply', () => {
     const { data } = parse({
       intervalDays: 'x',
