@@ -18,7 +18,11 @@ describe('a new rhythm', () => {
     const atOnce = entered().at('2027-06-07 08:30').edit({ times: TWICE, details: '2 mg' });
     const inTurn = entered().at('2027-06-07 08:30').edit({ times: TWICE }).edit({ details: '2 mg' });
     for (const phone of [atOnce, inTurn]) {
-      expect(phone.doses('2027-06-06', '2027-06-07')).toEqual(['06-06 08:00 5 mg', '06-07 08:00 2 mg', '06-07 20:00 2 mg']);
+      expect(phone.doses('2027-06-06', '2027-06-07')).toEqual([
+        '06-06 08:00 5 mg',
+        '06-07 08:00 2 mg',
+        '06-07 20:00 2 mg',
+      ]);
     }
   });
 
@@ -36,14 +40,17 @@ describe('a new rhythm', () => {
 });
 
 describe('an amount with a start date', () => {
-  it.each(['2027-06-07', '2027-06-14'])('leaves a cycle its break from %s, and after a time is added', (startDate) => {
-    const phone = entered({ cycle: { daysOn: 21, daysOff: 7 } }).at('2027-06-07 07:00');
-    phone.edit({ details: '10 mg', startDate });
-    expect(phone.doses('2027-06-21', '2027-06-29')).toEqual(['06-21 08:00 10 mg', '06-29 08:00 10 mg']);
+  it.each(['2027-06-07', '2027-06-14'])(
+    'leaves a cycle its break from %s, and after a time is added',
+    (startDate) => {
+      const phone = entered({ cycle: { daysOn: 21, daysOff: 7 } }).at('2027-06-07 07:00');
+      phone.edit({ details: '10 mg', startDate });
+      expect(phone.doses('2027-06-21', '2027-06-29')).toEqual(['06-21 08:00 10 mg', '06-29 08:00 10 mg']);
 
-    phone.at('2027-06-16 07:00').edit({ times: TWICE });
-    expect(phone.doses('2027-06-22', '2027-06-29')).toEqual(['06-29 08:00 10 mg', '06-29 20:00 10 mg']);
-  });
+      phone.at('2027-06-16 07:00').edit({ times: TWICE });
+      expect(phone.doses('2027-06-22', '2027-06-29')).toEqual(['06-29 08:00 10 mg', '06-29 20:00 10 mg']);
+    },
+  );
 
   it('is no longer announced once it is taken back', () => {
     const phone = entered().at('2027-06-07 07:00').edit({ details: '10 mg', startDate: '2027-06-14' });
@@ -100,7 +107,11 @@ describe('steps', () => {
   it('that are added after the last has run out have all their days', () => {
     const phone = entered({ taper: STEPS }).at('2027-06-08 07:00');
     phone.edit({ taper: [...STEPS, { dose: '5 mg', days: 2 }] });
-    expect(phone.doses('2027-06-04', '2027-06-12')).toEqual(['06-04 08:00 20 mg', '06-08 08:00 5 mg', '06-09 08:00 5 mg']);
+    expect(phone.doses('2027-06-04', '2027-06-12')).toEqual([
+      '06-04 08:00 20 mg',
+      '06-08 08:00 5 mg',
+      '06-09 08:00 5 mg',
+    ]);
   });
 
   it('count from today where a first step that is over gets another dose', () => {
@@ -113,18 +124,24 @@ describe('steps', () => {
   });
 
   it('end with their last dose where a move has brought it forward', () => {
-    const phone = entered({ taper: STEPS }).at('2027-06-02 08:00').decide('2027-06-02').edit({ times: ['21:00'] });
+    const phone = entered({ taper: STEPS })
+      .at('2027-06-02 08:00')
+      .decide('2027-06-02')
+      .edit({ times: ['21:00'] });
     expect(phone.doses('2027-06-03', '2027-06-05')).toEqual(['06-03 21:00 20 mg']);
     expect(lastDateOf(phone.course)).toBe('2027-06-03');
   });
 });
 
 describe('a missed weekly dose', () => {
-  const lateOf = ({ plan, context }: PlanFixture) => lateDoses(plan, context).map(({ time, dose }) => `${time} ${dose}`);
+  const lateOf = ({ plan, context }: PlanFixture) =>
+    lateDoses(plan, context).map(({ time, dose }) => `${time} ${dose}`);
 
   it('is offered with the amount that holds now', () => {
     const lowered = (fields: Partial<ItemDraft>) =>
-      entered(WEDNESDAYS).at('2027-06-10 07:00').edit({ details: '2 mg', ...fields });
+      entered(WEDNESDAYS)
+        .at('2027-06-10 07:00')
+        .edit({ details: '2 mg', ...fields });
     expect(lateOf(lowered({}))).toEqual(['08:00 2 mg']);
     expect(lateOf(lowered({ startDate: '2027-06-14' }))).toEqual(['08:00 5 mg']);
   });

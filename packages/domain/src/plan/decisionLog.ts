@@ -50,7 +50,10 @@ export function decisionLog(
   const dayOf = ({ slot, dueDate, dueAt }: PlanAction): number =>
     slot ? dayNumber(dueDate ?? slot.date) : dayAt(Date.parse(dueAt));
   const groupByDay = (batch: Batch): Map<number, PlanAction[]> =>
-    groupBy((cached(itemsOfBatch, batch, groupByItem).get(itemId) ?? NONE).filter((record) => !isVoid(record)), dayOf);
+    groupBy(
+      (cached(itemsOfBatch, batch, groupByItem).get(itemId) ?? NONE).filter((record) => !isVoid(record)),
+      dayOf,
+    );
 
   function on(day: number): Batch {
     let found = NONE;

@@ -184,7 +184,8 @@ export function ownStartOf(course: Course, regimen: Regimen, { now, zone }: Cloc
   const [startDay, today] = [dayNumber(old.startDate), dayIn(now, zone)];
   const intervalOf = ({ intervalDays, intervalMonths }: Regimen): unknown => [intervalDays, intervalMonths];
   if (startDay >= today) return old.startDate;
-  if (next.cycle) return isSame(next.cycle, old.cycle) ? old.startDate : cycleStartOf(course, dateOfDay(today));
+  if (next.cycle)
+    return isSame(next.cycle, old.cycle) ? old.startDate : cycleStartOf(course, dateOfDay(today));
   if (next.scheduleKind === 'interval') {
     if (old.taper || isSame(intervalOf(next), intervalOf(old))) return old.startDate;
     const [last] = dosesUntil([course.earlier, ...course.runs], now.getTime());

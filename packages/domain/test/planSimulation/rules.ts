@@ -39,10 +39,7 @@ export function checkPast(before: Action[], after: Action[], nowMs: number, resu
     demand(was?.status === 'done' || action.status !== 'done', 'no dose inherits a tick');
     // A new prescription's first dose may take the place of the one that was open.
     const { dueAt } = was ?? before.find((old) => old.dueAt === action.dueAt && isReplaced(old)) ?? {};
-    demand(
-      resumes || dueMs(action) > nowMs || dueAt === action.dueAt,
-      'no change puts a dose in the past',
-    );
+    demand(resumes || dueMs(action) > nowMs || dueAt === action.dueAt, 'no change puts a dose in the past');
   }
   const settled = (actions: Action[]) => factsOf(actions.filter(({ status }) => status !== 'pending'));
   demand(settled(before) === settled(after), 'no change alters a past day');
@@ -83,10 +80,7 @@ export function checkCount({ before, after, nowMs, schedules }: Move, edgeMs: nu
   const shared = Math.min(old!.length, moved!.length);
   for (let index = 0; index < shared; index += 1) {
     demand(old![index]!.id === moved![index]!.id, 'a move keeps every dose');
-    demand(
-      byWeekday || old![index]!.dose === moved![index]!.dose,
-      'a move keeps every amount',
-    );
+    demand(byWeekday || old![index]!.dose === moved![index]!.dose, 'a move keeps every amount');
   }
   const extra = old![shared] ?? moved![shared];
   demand(!extra || dueMs(extra) > edgeMs, 'a course keeps its number of doses');

@@ -48,7 +48,8 @@ export type PacedResult = {
 function continuedSteps(dosage: Dosage, old: Dosing, timing: Timing, firstOpen: number): Dosing {
   const daysOf = ({ taper }: Dosage): number => (taper ?? []).reduce((sum, { days }) => sum + days, 0);
   const end = dosingOf(old.dosage, timing, old.stepsStart).steps.at(-1)?.end.number ?? Infinity;
-  if (end >= firstOpen || daysOf(dosage) <= daysOf(old.dosage)) return dosingOf(dosage, timing, old.stepsStart);
+  if (end >= firstOpen || daysOf(dosage) <= daysOf(old.dosage))
+    return dosingOf(dosage, timing, old.stepsStart);
   const { day, dosesOver } = stepsStartAt(timing, -Infinity, firstOpen);
   return dosingOf(dosage, timing, { day: day - daysOf(old.dosage), dosesOver });
 }
@@ -66,9 +67,15 @@ function dosingAfter(change: PacedChange, old: Dosing, timing: Timing, firstOpen
 
 /** A cycle goes on counting from its own first day, though the start date may have dated an amount since. */
 function freshRun(runs: Runs, { id, before, schedule, zone, moment }: PacedChange): Run {
-  const keepsCycle = before.cycle && schedule.cycle && schedule.startDate === before.startDate;
+  const keepsCycle =
+    before.cycle && isSame(before.cycle, schedule.cycle) && schedule.startDate === before.startDate;
   const { startDate } = keepsCycle ? latestRun(runs).prescription.timing.schedule : schedule;
-  const run = runOf({ ...schedule, startDate }, zone, moment.atMs, (sharedNumber(id) + 1) * SLOTS_PER_PRESCRIPTION);
+  const run = runOf(
+    { ...schedule, startDate },
+    zone,
+    moment.atMs,
+    (sharedNumber(id) + 1) * SLOTS_PER_PRESCRIPTION,
+  );
   return altered(run, { first: firstFrom(run.timing, dayNumber(schedule.startDate)) });
 }
 
@@ -77,7 +84,10 @@ function keepsOldByDefault(change: PacedChange): boolean {
   const { before, schedule, today } = change;
   const { startDate, endDate, cycle, scheduleKind } = schedule;
   const setsRhythm = Boolean(cycle) || scheduleKind === 'interval';
-  const isOnlyPutOff = !setsRhythm && !wasWaiting(change) && isSame(tidySchedule({ ...before, startDate, endDate }), tidySchedule(schedule));
+  const isOnlyPutOff =
+    !setsRhythm &&
+    !wasWaiting(change) &&
+    isSame(tidySchedule({ ...before, startDate, endDate }), tidySchedule(schedule));
   return dayNumber(startDate) > today && !isOnlyPutOff;
 }
 

@@ -9,6 +9,7 @@ import { attempt } from '@/components/overlay/attempt';
 import { goBack } from '@/core/navigation';
 import { currentPlan, deleteItem, savePlanRecords, writeContext } from '@/state/plan';
 
+import { ingredientQuery } from '../ingredientQuery';
 import { STANDING_LABELS } from '../looks';
 
 interface ControlProps {
@@ -32,6 +33,13 @@ async function stop(course: Course): Promise<void> {
     confirmLabel: 'Stop',
   });
   if (isSure) await setState(course, 'stopped');
+}
+
+/** Another medicine may have taken its place since it was stopped. */
+async function startAgain(course: Course): Promise<void> {
+  const query = ingredientQuery(course.item, course.item.id);
+  if (!query || (await confirm({ ...query, confirmLabel: 'Start anyway' })))
+    await setState(course, 'running');
 }
 
 export async function confirmDeletion({ item, goal }: Course): Promise<void> {
@@ -72,13 +80,12 @@ export function StandingBanner({ course, standing }: ControlProps): ReactElement
 
 export function ItemControls({ course, standing }: ControlProps): ReactElement | null {
   if (standing === 'finished' || (standing === 'inactive' && course.goal)) return null;
-  const resume = (): Promise<void> => setState(course, 'running');
   if (standing === 'stopped' || standing === 'inactive')
-    return <Button variant="tinted" icon="play" label="Start again" onPress={resume} />;
+    return <Button variant="tinted" icon="play" label="Start again" onPress={() => startAgain(course)} />;
   return (
     <FieldPair minWidth={130}>
       {standing === 'paused' ? (
-        <Button icon="play" label="Resume" onPress={resume} />
+        <Button icon="play" label="Resume" onPress={() => setState(course, 'running')} />
       ) : (
         <Button variant="tinted" icon="pause" label="Pause" onPress={() => setState(course, 'paused')} />
       )}

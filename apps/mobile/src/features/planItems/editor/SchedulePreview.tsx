@@ -58,14 +58,23 @@ function nextText({ next }: Preview, draft: ItemDraft, today: CalendarDate): str
 }
 
 /** What the start date means here, where it is more than the first day. */
-function startText({ next, needsAnswer }: Preview, draft: ItemDraft, edited: Course | undefined, clock: Clock): string | null {
+function startText(
+  { next, needsAnswer }: Preview,
+  draft: ItemDraft,
+  edited: Course | undefined,
+  clock: Clock,
+): string | null {
   const { startDate, taper, cycle } = draft;
   const [today, date] = [dateIn(clock.now, clock.zone), formatShortDate(startDate)];
-  if (taper && next[0] && startDate < today) return `The steps are under way: the next dose is ${next[0].dose}`;
+  if (taper && next[0] && startDate < today)
+    return `The steps are under way: the next dose is ${next[0].dose}`;
   if (!edited) return null;
-  if (needsAnswer) return cycle && startDate !== edited.item.startDate ? `Day 1 of the cycle is ${date}` : null;
+  if (needsAnswer)
+    return cycle && startDate !== edited.item.startDate ? `Day 1 of the cycle is ${date}` : null;
   const waits = startDate > today && next.some((action) => action.date < startDate);
-  return waits ? `${currentDose(edited, clock) ?? 'The dose'} as before, then the new dose from ${date}` : null;
+  return waits
+    ? `${currentDose(edited, clock) ?? 'The dose'} as before, then the new dose from ${date}`
+    : null;
 }
 
 /** Sits over the Save button, so that nobody saves a change without reading what it does. */

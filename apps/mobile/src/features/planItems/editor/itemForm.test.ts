@@ -36,9 +36,15 @@ describe('the plan item form', () => {
 
   it.each<[string, Partial<ItemValues>]>([
     ['time', { variesByTime: true, times: ['20:00'], doses: [['1000 mg'], ['500 mg']] }],
-    ['weekday', { variesByWeekday: true, repeat: 'weekdays', weekdays: [2], doses: [['', '1000 mg', '500 mg']] }],
+    [
+      'weekday',
+      { variesByWeekday: true, repeat: 'weekdays', weekdays: [2], doses: [['', '1000 mg', '500 mg']] },
+    ],
   ])('gives the last %s that is left its own amount', (_, values) => {
-    expect(parse({ details: '1000 mg', ...values }).data?.draft).toMatchObject({ details: '500 mg', amounts: null });
+    expect(parse({ details: '1000 mg', ...values }).data?.draft).toMatchObject({
+      details: '500 mg',
+      amounts: null,
+    });
   });
 
   it.each([

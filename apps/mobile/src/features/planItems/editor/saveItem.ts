@@ -1,4 +1,3 @@
-import { sharedIngredients } from '@steadwell/catalogue/medicines';
 import { starterGoal } from '@steadwell/domain/goals';
 import {
   type Course,
@@ -7,25 +6,20 @@ import {
   daysBetween,
   editItem,
   type EditOptions,
-  isMedicine,
-  medicineLabel,
   nextActions,
   type Preview,
-  standingOf,
   supplyRevision,
 } from '@steadwell/domain/plan';
 import type { ItemDraft } from '@steadwell/domain/records';
-import { foldText } from '@steadwell/domain/text';
 
 import { confirm } from '@/components';
 import { AppError } from '@/core/errors';
-import { formatDate, formatList } from '@/core/format';
+import { formatDate } from '@/core/format';
 import { currentPlan, savePlanRecords, writeContext } from '@/state/plan';
 import { loadRecords } from '@/state/records';
 
+import { ingredientQuery, type Query } from '../ingredientQuery';
 import type { ItemInput } from './itemForm';
-
-type Query = { title: string; message: string } | null;
 
 /** A medicine that starts this far ahead more likely has a mistyped year. */
 const FAR_START_DAYS = 300;
@@ -48,29 +42,14 @@ function dateQuery(draft: ItemDraft, edited: Course | undefined, { next }: Previ
   };
 }
 
-function ingredientQuery({ type, title }: ItemDraft, edited: Course | undefined): Query {
-  if (type !== 'medication' || title === edited?.item.title) return null;
-  const clock = writeContext();
-  const twins = currentPlan()
-    .filter((course) => isMedicine(course) && course.item.id !== edited?.item.id)
-    .filter((course) => ['running', 'upcoming', 'paused'].includes(standingOf(course, clock)))
-    .map((course) => ({ course, shared: sharedIngredients(title, course.item.title) }))
-    .filter(({ course, shared }) => shared.length > 0 || foldText(course.item.title) === foldText(title));
-  if (twins.length === 0) return null;
-  const names = [...new Set(twins.flatMap(({ shared }) => shared))];
-  return {
-    title: `Your plan already has ${formatList(names) || title}`,
-    message: `${twins.map(({ course }) => medicineLabel(course, clock)).join('\n')}\n\nWith both you may take it twice. To change a dose or add a time, edit the one that you have.`,
-  };
-}
-
 /** Asks about whatever looks like a slip. False if the person wants to go on editing. */
 export async function isMeant(
   draft: ItemDraft,
   edited: Course | undefined,
   preview: Preview,
 ): Promise<boolean> {
-  for (const query of [dateQuery(draft, edited, preview), ingredientQuery(draft, edited)]) {
+  const twins = draft.title === edited?.item.title ? null : ingredientQuery(draft, edited?.item.id);
+  for (const query of [dateQuery(draft, edited, preview), twins]) {
     if (query && !(await confirm({ ...query, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' })))
       return false;
   }
