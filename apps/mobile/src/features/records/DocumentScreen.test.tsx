@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
 
 import { labsApi } from '@/services/api/labsApi';
 import { saveChanges } from '@/state/records';
@@ -29,6 +30,7 @@ const pdfView = () => screen.UNSAFE_getByType('Pdf');
 beforeEach(() => signInForTest());
 
 it('deletes a document together with every result that was read from it', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
   const deleted = jest.spyOn(labsApi, 'delete').mockResolvedValue();
   await addDocument();
   await receiveFromServer('lab-results', [
@@ -40,8 +42,9 @@ it('deletes a document together with every result that was read from it', async 
 
   fireEvent.press(screen.getByRole('button', { name: 'Delete document' }));
   await settle();
-  expect(screen.getByText(/^2 lab results were read from it/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Delete the results too' }));
+  const [, message, buttons] = alert.mock.lastCall!;
+  expect(message).toMatch(/^2 lab results were read from it/);
+  buttons?.find(({ text }) => text === 'Delete the results too')?.onPress?.();
   await settle();
 
   expect(deleted.mock.calls.flat().sort()).toEqual([idOf(2), idOf(3)]);

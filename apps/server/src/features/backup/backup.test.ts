@@ -112,24 +112,27 @@ it('puts no backup in the place of something that is not a file', async () => {
   );
 });
 
-it.each(readdirSync(FIXTURES).filter((name) => /^version-\d+\.backup$/.test(name)))('opens %s', async (name) => {
-  const target = await emptyStorage();
-  await restore(readStorageSettings(target), SCHEMA, join(FIXTURES, name));
-  await server.restart(target);
-  const patient = await server.signIn('ann@patients.example');
-  const records = (await patient.pull()).changes.map(({ data }) => data);
-  const letter = records.find(({ title }) => title === 'Discharge letter');
-  const result = records.find(({ status }) => status === 'ready');
+it.each(readdirSync(FIXTURES).filter((name) => /^version-\d+\.backup$/.test(name)))(
+  'opens %s',
+  async (name) => {
+    const target = await emptyStorage();
+    await restore(readStorageSettings(target), SCHEMA, join(FIXTURES, name));
+    await server.restart(target);
+    const patient = await server.signIn('ann@patients.example');
+    const records = (await patient.pull()).changes.map(({ data }) => data);
+    const letter = records.find(({ title }) => title === 'Discharge letter');
+    const result = records.find(({ status }) => status === 'ready');
 
-  expect((await patient.get('/me')).body).toMatchObject({
-    sex: 'female',
-    birthDate: '1980-02-29',
-    heightCm: 167.5,
-  });
-  expect(records).toContainEqual(expect.objectContaining({ body: AWKWARD_TEXT }));
-  expect((await patient.get(`/files/${letter.fileKey}`)).body).toEqual(LETTER);
-  expect((await patient.get(`/lab-results/${result.id}`)).body.biomarkers).toMatchObject([
-    { value: 7.1, flag: 'high' },
-  ]);
-  expect(await patient.push('notes', [aNote()])).toMatchObject([{ outcome: 'stored' }]);
-});
+    expect((await patient.get('/me')).body).toMatchObject({
+      sex: 'female',
+      birthDate: '1980-02-29',
+      heightCm: 167.5,
+    });
+    expect(records).toContainEqual(expect.objectContaining({ body: AWKWARD_TEXT }));
+    expect((await patient.get(`/files/${letter.fileKey}`)).body).toEqual(LETTER);
+    expect((await patient.get(`/lab-results/${result.id}`)).body.biomarkers).toMatchObject([
+      { value: 7.1, flag: 'high' },
+    ]);
+    expect(await patient.push('notes', [aNote()])).toMatchObject([{ outcome: 'stored' }]);
+  },
+);
