@@ -1,4 +1,5 @@
 import type { BiomarkerId } from '../biomarkers';
+import { SUPPLEMENTS } from './supplements';
 
 export interface ClassFacts {
   /** Whole ingredients, or the stems that their generic names share, so that unlisted ones are found too. */
@@ -67,7 +68,10 @@ export const CLASSES = {
     lowers: ['sodium', 'potassium', 'chloride', 'magnesium', 'egfr'],
   },
   potassium: { ingredients: /^potassium$/, raises: ['potassium'] },
-  potassiumLowering: { ingredients: /patiromer|zirconium|fludrocortisone|liquorice/, lowers: ['potassium'] },
+  potassiumLowering: {
+    ingredients: /patiromer|zirconium|fludrocortisone|liquorice|^laxative$/,
+    lowers: ['potassium'],
+  },
   nsaid: {
     ingredients:
       /profen$|fenac$|oxicam$|coxib$|naproxen|indometh?acin|ketorolac|etodolac|mefenamic|nabumetone|sulindac|oxaprozin|diflunisal|nimesulide|^nsaid$/,
@@ -109,13 +113,20 @@ export const CLASSES = {
   },
   acidBlocker: { ingredients: /(?<!pi)prazole$|vonoprazan/, lowers: ['magnesium', 'vitaminB12', 'sodium'] },
   antidepressant: {
-    ingredients: /italopram$|(?:flu|par|dul|vorti)oxetine$|sertraline|fluvoxamine|venlafaxine$|mirtazapine/,
+    ingredients:
+      /italopram$|(?:flu|par|dul|vorti)oxetine$|sertraline|fluvoxamine|venlafaxine$|mirtazapine|triptyline$/,
     lowers: ['sodium'],
   },
   prolactinRaising: {
     ingredients:
       /peridone$|sulpi?ride$|haloperidol|phenazine$|perazine$|chlorpromazine|metoclopramide|olanzapine/,
     raises: ['prolactin', 'prolactinMass'],
+  },
+  desmopressin: { ingredients: /desmopressin/, lowers: ['sodium', 'osmolality'] },
+  opioid: {
+    ingredients: /^morphine|morphone$|codone$|methadone|fentanyl|buprenorphine|tramadol/,
+    raises: ['prolactin', 'prolactinMass'],
+    lowers: ['testosterone', 'lh', 'cortisol'],
   },
   prolactinLowering: { ingredients: /cabergoline|bromocriptine/, lowers: ['prolactin', 'prolactinMass'] },
   antipsychotic: {
@@ -178,6 +189,10 @@ export const CLASSES = {
     ingredients: /metamizole|linezolid|ganciclovir$|dapsone|(?:ima|dasa|nilo|ruxoli)tinib/,
     lowers: MARROW,
   },
+  /** They can break red cells, most of all where G6PD is low. */
+  redCellStraining: {
+    ingredients: /nitrofurantoin|dapsone|primaquine|rasburicase|sulfamethoxazole|methyldopa|ribavirin/,
+  },
   checkpointInhibitor: {
     ingredients: /pembrolizumab|nivolumab|ipilimumab|atezolizumab|durvalumab/,
     raises: [...LIVER_CELLS, 'tsh', 'glucose'],
@@ -199,7 +214,10 @@ export const CLASSES = {
   interacting: {
     ingredients:
       /(?:clari|ery)thromycin|floxacin$|metronidazole|(?:flu|mi|vori)conazole|sulfamethoxazole|amiodarone/,
+    raises: ['theophylline', 'carbamazepine', 'clozapine'],
   },
+  /** They do so for statins and transplant medicines, but hardly for warfarin. */
+  enzymeBlocking: { ingredients: /diltiazem|verapamil|ritonavir|cobicistat|(?:itra|posa)conazole/ },
   liverStraining: {
     ingredients:
       /isoniazid|rifampicin|pyrazinamide|clavulanate|flucloxacillin|nitrofurantoin|terbinafine|(?:keto|itra|vori)conazole|minocycline|agomelatine|turmeric|green tea|ashwagandha|anabolic/,
@@ -231,32 +249,9 @@ export const CLASSES = {
     ingredients: /dronate$|dronic acid$|denosumab|cinacalcet/,
     lowers: ['calcium', 'adjustedCalcium', 'phosphate', 'alp'],
   },
-  calcium: {
-    ingredients: /^calcium$|calcitriol|calcidol$|paricalcitol|paratide$/,
-    raises: ['calcium', 'adjustedCalcium'],
-    lowers: ['pth'],
-  },
-  vitaminD: {
-    ingredients: /^vitamin d$/,
-    raises: ['vitaminD', 'calcium', 'adjustedCalcium'],
-    lowers: ['pth'],
-  },
-  iron: {
-    ingredients: /^iron$/,
-    raises: ['ferritin', 'iron', 'transferrinSaturation', 'haemoglobin', 'mcv'],
-  },
   erythropoietin: { ingredients: /poetin/, raises: RED_CELLS },
   growthFactor: { ingredients: /grastim$/, raises: WHITE_CELLS },
-  vitaminB12: {
-    ingredients: /^vitamin b12$/,
-    raises: ['vitaminB12'],
-    lowers: ['methylmalonicAcid', 'homocysteine'],
-  },
-  vitaminB6: { ingredients: /^vitamin b6$/, raises: ['vitaminB6'] },
-  folicAcid: { ingredients: /^folic acid$/, raises: ['folate', 'redCellFolate'], lowers: ['homocysteine'] },
-  magnesium: { ingredients: /^magnesium$/, raises: ['magnesium'] },
-  zinc: { ingredients: /^zinc$/, raises: ['zinc'], lowers: ['copper'], oftenLocal: true },
-  creatine: { ingredients: /^creatine$/, raises: ['creatinine'], lowers: ['egfr'] },
+  ...SUPPLEMENTS,
 } satisfies Record<string, ClassFacts>;
 
 export type MedicineClass = keyof typeof CLASSES;

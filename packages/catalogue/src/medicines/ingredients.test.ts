@@ -27,6 +27,8 @@ describe('the ingredients of a typed name', () => {
     ['Levotiroxina sódica', ['levothyroxine']],
     ['metformin500', ['metformin']],
     ['lisinoprel', ['lisinopril']],
+    ['metfromin', ['metformin']],
+    ['warfrin', ['warfarin']],
     ['zofenopril', ['zofenopril']],
     ['water tablets', ['diuretic']],
     ['Iron tablets since April', ['iron']],

@@ -53,10 +53,17 @@ function buildIndex(): Map<string, readonly string[]> {
 
 let builtIndex: ReadonlyMap<string, readonly string[]> | undefined;
 
+/** One letter is wrong, or in the wrong place. */
+function isTypo(a: string, b: string): boolean {
+  const edits = distance(a, b);
+  return edits === 1 || (edits === 2 && [...a].sort().join('') === [...b].sort().join(''));
+}
+
 function unlistedWord(word: string, index: NonNullable<typeof builtIndex>): readonly string[] {
   const stem = stemOf(word);
-  const isNear = (key: string): boolean => key[0] === stem[0] && distance(key, stem) === 1;
-  const [near, rival] = stem.length >= MIN_LETTERS_FOR_TYPO ? [...index.keys()].filter(isNear) : [];
+  const isNear = (key: string): boolean =>
+    key[0] === stem[0] && Math.max(key.length, stem.length) >= MIN_LETTERS_FOR_TYPO && isTypo(key, stem);
+  const [near, rival] = stem.length >= MIN_LETTERS_FOR_TYPO - 1 ? [...index.keys()].filter(isNear) : [];
   if (near !== undefined && rival === undefined) return index.get(near) ?? [];
   return Object.values(CLASSES).some(({ ingredients }) => ingredients.test(word)) ? [word] : [];
 }
