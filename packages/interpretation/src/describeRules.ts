@@ -10,6 +10,8 @@ import { FORMULAS } from './report/formulas';
 import type { TestKey } from './report/result';
 import { inStandardUnit, type Pattern, testName } from './rules';
 import { type Band, limitsOf } from './rules/band';
+import { KNOWN_CONDITION } from './rules/pattern';
+import { RED_FLAGS } from './rules/redFlags';
 import { type Source, type SourceId, SOURCES } from './rules/sources';
 import { adviceFor } from './timing';
 import { WORDS } from './words';
@@ -82,6 +84,7 @@ function patternLines(pattern: Pattern): string[] {
       ),
       suspects && `Suspects: ${suspects.join(', ')}`,
       `Next: ${pattern.next}`,
+      pattern.seenIn && `If has ${pattern.seenIn}, instead: ${KNOWN_CONDITION.note} ${KNOWN_CONDITION.next}`,
       retestWeeks && `Retest: after ${retestWeeks} weeks`,
       ask.length > 0 && `Questions: ${ask.join(' ')}`,
       pattern.warning && `Warning: ${pattern.warning}`,
@@ -101,6 +104,7 @@ export function describeRules(): string {
     PREFACE,
     '\n## Advice\n',
     ...bullets(URGENCIES.map((urgency) => `${urgency}: ${adviceFor(urgency, 'doctor')}`)),
+    `\nA finding's \`days\` becomes \`today\` where the patient lists one of these, and its warning names it: ${RED_FLAGS.join(', ')}.`,
     '\n## Severity bands',
     ...Object.entries(BANDS).flatMap(([key, [general, ...special]]) => [
       `\n### ${testName(key as TestKey)}\n`,

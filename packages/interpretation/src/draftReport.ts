@@ -14,7 +14,9 @@ import { leftOverFindings } from './drafting/leftOver';
 import { matchPatterns } from './drafting/matchPatterns';
 import { nextStepsOf, warningSignsOf } from './drafting/nextSteps';
 import { amountText, inParagraphs, inThePast } from './drafting/phrases';
+import { mildStepFor } from './drafting/safetyWords';
 import { isUnjudged, leadingFindings, summarise } from './drafting/summary';
+import { withSymptoms } from './drafting/withSymptoms';
 import type { DraftInput } from './input';
 import type { Report } from './report/report';
 import { reportOf } from './report/reportOf';
@@ -40,7 +42,7 @@ export interface ReportDraft {
 export const HISTORY_AFTER_DAYS = 90;
 
 function byUrgencyOf(a: DraftFinding, b: DraftFinding): number {
-  return byUrgency(a.urgency, b.urgency);
+  return byUrgency(a.urgency, b.urgency) || Number(!!a.isKnockOn) - Number(!!b.isKnockOn);
 }
 
 function asHistory(finding: DraftFinding): DraftFinding {
@@ -56,12 +58,12 @@ function asHistory(finding: DraftFinding): DraftFinding {
   };
 }
 
-/** A flagged test that the catalogue lacks or has in no such unit, or an answer that can't be placed to a test that can be an emergency. */
+/** A flagged or positive test that the catalogue lacks or has in no such unit, or an answer that can't be placed to a test that can be an emergency. */
 function isUnweighed({ entry, row, outcome, words, value }: Result): boolean {
   if (row.superseded) return false;
   const isUnknown = !entry || (row.value !== null && value === null && !entry.inWords);
   return isUnknown
-    ? (row.flag ?? 'normal') !== 'normal'
+    ? (row.flag ?? 'normal') !== 'normal' || outcome === 'positive'
     : outcome === 'unjudged' && words.positive?.urgency === 'emergency';
 }
 
@@ -78,7 +80,7 @@ function findingsByRow(findings: readonly DraftFinding[]): Map<number, DraftFind
 
 function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number, DraftFinding>): Finding[] {
   const leading = leadingFindings(findings);
-  return findings.map((finding) => ({
+  return findings.map((finding, index) => ({
     id: finding.id,
     title: finding.title,
     rows: [...new Set(finding.results.map(({ place }) => place))].filter(
@@ -90,7 +92,9 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
       finding.rowLead === null
         ? ''
         : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
-    questions: [...finding.ask],
+    questions: finding.ask.filter(
+      (question) => findings.findIndex(({ ask }) => ask.includes(question)) === index,
+    ),
     restsOn: [...new Map(finding.earlier.map((each) => [each.row, each])).values()].map(
       ({ sampleDate, value, entry }) => ({ sampleDate, value, trendKey: trendKeyOf(entry) }),
     ),
@@ -110,8 +114,12 @@ export function draftReport(input: DraftInput): ReportDraft {
   const report = reportOf(input);
   const printed = report.results.slice(0, input.rows.length);
   const matched = matchPatterns(report, input.dismissedFindings ?? []);
-  const found = [...matched, ...leftOverFindings(report, matched)].sort(byUrgencyOf);
-  const standing = found.filter(({ anchors }) => anchors.some(({ row }) => !row.superseded));
+  const found = [...matched, ...leftOverFindings(report, matched)]
+    .map((finding) => withSymptoms(finding, report.person))
+    .sort(byUrgencyOf);
+  const standing = found.filter(
+    ({ anchors }) => anchors.length === 0 || anchors.some(({ row }) => !row.superseded),
+  );
 
   const isOld = daysBetween(sampleDate, uploadDate) > HISTORY_AFTER_DAYS;
   const needsDateConfirmation = isOld && !input.sampleDateConfirmed && isSameDay(standing[0]?.urgency);
@@ -122,12 +130,17 @@ export function draftReport(input: DraftInput): ReportDraft {
     urgency === 'none' && (countsAsOld || (printed.length > 0 && printed.every(({ row }) => row.superseded)));
 
   const current = isHistory ? [] : standing;
-  const findings = [...current, ...found.filter((finding) => !current.includes(finding)).map(asHistory)];
+  const findings = [
+    ...current.map((finding) =>
+      isSameDay(finding.urgency) ? finding : { ...finding, next: mildStepFor(finding.next, urgency) },
+    ),
+    ...found.filter((finding) => !current.includes(finding)).map(asHistory),
+  ];
   const byRow = findingsByRow(findings);
   const summary = summarise(printed, findings);
   return {
     explanations: printed.map((result) =>
-      explain(result, byRow.get(result.place), report, isHistory || !!result.row.superseded),
+      explain(result, byRow.get(result.place), report, isHistory || result.row.superseded ? null : urgency),
     ),
     critical: printed.map(({ place }) =>
       report.results.some((result) => result.place === place && result.critical),
@@ -139,7 +152,7 @@ export function draftReport(input: DraftInput): ReportDraft {
       advice: isHistory
         ? historyAdvice(sampleDate, found[0]?.urgency ?? 'none')
         : adviceOf(urgency, current, report),
-      warningSigns: warningSignsOf(current, urgency),
+      warningSigns: warningSignsOf(current, urgency, report),
       findings: published(findings, byRow),
       nextSteps: nextStepsOf(current, urgency, report),
       calculated: report.results.flatMap(({ key, name, row, method }) =>

@@ -9,6 +9,7 @@ import {
   male,
   maternal,
   newborn,
+  not,
   ratioOver,
   results,
   takes,
@@ -20,6 +21,10 @@ const MOSTLY_LYMPHOCYTES = all(
   agedFrom(40),
   any(ratioOver('lymphocytes', 'whiteCells', 0.6), atLeast('lymphocytesPercent', 60)),
 );
+const ON_GROWTH_FACTOR = {
+  for: all(takes('growthFactor'), not(has('fever'))),
+  high: { days: 50, today: 70, emergency: 100 },
+};
 const ON_WARFARIN = { days: 3.6, today: [5, 'barnsley'], emergency: [8, 'bnf'] } as const;
 
 /** A laboratory that prints a treatment range knows of the treatment, even where we don't. */
@@ -44,13 +49,19 @@ export const BLOOD_BANDS: Bands = {
       usual: [95, 140],
       low: { days: 89, today: [80, 'barnsley'], emergency: [69, 'melbourne'] },
     },
+    { for: has('sickle cell disease'), low: { today: [69, 'melbourne'], emergency: [50, 'rcpath'] } },
     { for: agedUnder(13), usual: [110, 150] },
     { for: maternal, usual: [105, 150] },
     { for: male, usual: [130, 175] },
     { for: female, usual: [120, 160] },
   ],
   haematocrit: [
-    { usual: [0.35, 0.52], high: { days: [0.54, 'bsh'] } },
+    {
+      usual: [0.35, 0.52],
+      low: { days: 0.25, today: 0.2 },
+      high: { days: [0.54, 'bsh'], today: 0.62 },
+      mayBeUsual: true,
+    },
     { for: newborn, usual: [0.42, 0.65], high: { days: 0.66 } },
   ],
   mcv: [
@@ -65,7 +76,8 @@ export const BLOOD_BANDS: Bands = {
       high: { routine: 12, days: 15, today: [25, 'starling'], emergency: 100 },
     },
     { for: has('chronic lymphocytic leukaemia'), high: { days: 50, today: 150 } },
-    { for: MOSTLY_LYMPHOCYTES, high: { routine: 12, days: 25, today: 55, emergency: 200 } },
+    ON_GROWTH_FACTOR,
+    { for: MOSTLY_LYMPHOCYTES, high: { routine: 12, days: 30, today: 55, emergency: 200 } },
     { for: newborn, usual: [6, 26], high: { days: 27, today: 35, emergency: 100 } },
     { for: agedUnder(6), usual: [5, 16] },
   ],
@@ -75,11 +87,18 @@ export const BLOOD_BANDS: Bands = {
       low: { routine: 1.49, today: [1, 'barnsley'], emergency: 0.2 },
       high: { routine: 9, days: 15, today: [30, 'barnsley'] },
     },
+    ON_GROWTH_FACTOR,
+    {
+      for: all(has('a naturally low neutrophil count'), not(has('fever'))),
+      low: { routine: 1.49, days: 0.79, today: [0.5, 'rcpath'], emergency: 0.2 },
+    },
   ],
   lymphocytes: [
-    { usual: [1, 4], low: { routine: 0.79, days: 0.3 }, high: { routine: 5, days: 20 } },
+    { usual: [1, 4], low: { routine: 0.79, days: 0.3 }, high: { routine: 5, days: 30, today: 100 } },
+    { for: has('chronic lymphocytic leukaemia'), high: { days: 50, today: 150 } },
     { for: agedUnder(6), usual: [2, 10] },
   ],
+  bandsPercent: [{ high: { days: 15, today: 25 } }],
   monocytes: [{ high: { routine: 1.2 } }],
   eosinophils: [{ usual: [0, 0.5], high: { routine: 0.7, days: [1.5, 'bsh'] } }],
   basophils: [{ high: { routine: 0.3 } }],
@@ -91,6 +110,10 @@ export const BLOOD_BANDS: Bands = {
       mayBeUsual: true,
       low: { routine: 134, days: 99, today: [50, 'barnsley'], emergency: [20, 'starling'] },
       high: { routine: 460, days: 600, today: [1000, 'barnsley'] },
+    },
+    {
+      for: all(has('immune thrombocytopenia', 'cirrhosis'), not(has('bleeding'))),
+      low: { routine: 134, days: 99, today: [30, 'rcpath'], emergency: [20, 'starling'] },
     },
   ],
   ferritin: [

@@ -38,6 +38,7 @@ export const MEDICINE_BANDS: Bands = {
   clozapine: [{ usual: [350, 600], high: { days: 650, today: 1000, emergency: 2000 }, leeway: 0 }],
   tacrolimus: [{ usual: [5, 15], low: { days: 5, today: 2.9 }, high: { days: 10, today: 20 }, leeway: 0 }],
   ciclosporin: [{ usual: [75, 400], low: { days: 100 }, high: { days: 200 }, leeway: 0 }],
+  methotrexate: [{ usual: [0, 0.1] }],
   sirolimus: [{ usual: [4, 15], high: { days: 15, today: 25 } }],
   vancomycin: [{ usual: [10, 20] }],
   gentamicin: [{ usual: [0, 2] }],

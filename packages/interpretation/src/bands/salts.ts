@@ -46,7 +46,7 @@ export const SALT_BANDS: Bands = {
       high: { routine: 34, days: 37, today: [40, 'melbourne'] },
     },
   ],
-  anionGap: [{ usual: [4, 16], low: { routine: 2 }, high: { routine: 19, days: 22 } }],
+  anionGap: [{ usual: [4, 16], low: { routine: 2 }, high: { routine: 19, days: 22, today: 26 } }],
   calcium: [
     CALCIUM,
     NEWBORN_CALCIUM,
@@ -75,7 +75,13 @@ export const SALT_BANDS: Bands = {
       high: { routine: 1.15, days: 1.5, today: [2, 'homerton'], emergency: 3.5 },
     },
   ],
-  osmolality: [{ usual: [275, 300], low: { routine: 270, days: 260 }, high: { routine: 305, days: 320 } }],
+  osmolality: [
+    {
+      usual: [275, 300],
+      low: { routine: 270, days: 260, today: 250 },
+      high: { routine: 305, days: 320, today: 335 },
+    },
+  ],
   lactate: [{ usual: [0.5, 2.2], high: { routine: 2.4, days: 3, emergency: 4 } }],
   bloodPh: [
     {

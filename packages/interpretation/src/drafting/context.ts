@@ -1,4 +1,5 @@
 import { classMoves } from '@steadwell/catalogue/medicines';
+import { isAtLeast } from '@steadwell/domain/labs';
 import { formatDate } from '@steadwell/domain/text';
 
 import { dangerOf } from '../bands/dangers';
@@ -6,12 +7,13 @@ import type { Medicine } from '../person/person';
 import type { EarlierResult } from '../report/history';
 import type { Report } from '../report/report';
 import type { Result } from '../report/result';
-import { improved } from '../rules';
+import { improved, lasting } from '../rules';
 import { amountText, medicinesText, namesText } from './phrases';
 
 // Sentences that any finding can gain from the patient's history and plan.
 
 const IMPROVED = improved();
+const WAS_OUT = lasting(1);
 const GOOD_ADHERENCE_PERCENT = 80;
 const COMPARED_WITHIN_DAYS = 1100;
 
@@ -40,7 +42,7 @@ export function missedDosesText(result: Result, report: Report): string | null {
   return `Before this test, ${share}% of the doses of ${medicinesText([missed])} in your plan were marked as taken.`;
 }
 
-/** How a result that is out of range, or has a target, has moved. Nothing may talk a critical value down, so one is never called stable. */
+/** How a result that is out of range, or has a target, has moved. A critical or newly pressing value is never called stable. */
 export function changeOf(result: Result, report: Report): { text: string; from: EarlierResult } | null {
   const { history } = report;
   const side = sideOf(result);
@@ -50,7 +52,8 @@ export function changeOf(result: Result, report: Report): { text: string; from: 
   const { pace, direction, from } = movement;
   const subject = `Your level of ${namesText([result])} has`;
   if (pace === 'stable') {
-    return result.critical
+    const isNew = isAtLeast(result.urgency, 'days') && !WAS_OUT.match({ ...report, results: [result] });
+    return result.critical || isNew
       ? null
       : { from, text: `${subject} been stable since ${formatDate(from.sampleDate)}.` };
   }

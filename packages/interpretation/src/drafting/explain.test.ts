@@ -68,3 +68,7 @@ describe('results in words', () => {
     }
   });
 });
+
+it('asks the reviewer about an unknown test that is positive without a flag', () => {
+  expect(draftOf([wordRow('Dengue NS1', 'Positive', null)]).needsUrgencyChoice).toBe(true);
+});

@@ -1,3 +1,5 @@
+import type { Urgency } from '@steadwell/domain/labs';
+
 import { dangerOf } from '../bands/dangers';
 import { isTrait } from '../meaning';
 import type { Report } from '../report/report';
@@ -5,6 +7,7 @@ import type { Result } from '../report/result';
 import type { DraftFinding } from './finding';
 import { forSex, generalWords } from './generalWords';
 import { inParagraphs, inThePast } from './phrases';
+import { mildStepFor, stepFor, warningFor } from './safetyWords';
 import { standingText } from './standing';
 
 const UNREAD = 'This result could not be read from the report. Please look at the original, or ask the lab.';
@@ -25,7 +28,7 @@ function meaningText(
   result: Result,
   finding: DraftFinding | undefined,
   report: Report,
-  isPast: boolean,
+  urgency: Urgency | null,
 ): string[] {
   const [main] = finding?.anchors ?? [];
   if (finding && main && finding.rowLead !== null) {
@@ -35,15 +38,15 @@ function meaningText(
   if (result.critical) return [];
   if (result.trivial) return [TRIVIAL];
   const { reasons, next } = generalWords(result, report);
-  return isPast ? [reasons] : [reasons, next, remarkOn(result, report)];
+  return urgency === null ? [reasons] : [reasons, mildStepFor(next, urgency), remarkOn(result, report)];
 }
 
-/** One row's explanation: what it measures, where it stands and what that means. It gives no timing. */
+/** One row's explanation: what it measures, where it stands and what that means. It gives no timing. `urgency` is the report's, or null for history. */
 export function explain(
   result: Result,
   finding: DraftFinding | undefined,
   report: Report,
-  isPast: boolean,
+  urgency: Urgency | null,
 ): string {
   if (result.outcome === 'unread') return `${result.words.about} ${UNREAD}`;
   const danger =
@@ -54,8 +57,10 @@ export function explain(
       .find(Boolean);
   const text = inParagraphs([
     [result.words.about, standingText(result)],
-    [...meaningText(result, finding, report, isPast), danger?.risk],
-    isPast ? [] : [danger?.step, danger?.warning],
+    [...meaningText(result, finding, report, urgency), danger?.risk],
+    urgency === null || !danger
+      ? []
+      : [stepFor(danger.step, report.person), warningFor(danger.warning, urgency, report.person)],
   ]);
-  return isPast ? inThePast(text) : text;
+  return urgency === null ? inThePast(text) : text;
 }

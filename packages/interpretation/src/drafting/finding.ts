@@ -24,4 +24,5 @@ export interface DraftFinding {
   readonly earlier: readonly EarlierResult[];
   readonly retestWeeks?: number;
   readonly maternity?: boolean;
+  readonly isKnockOn?: boolean;
 }

@@ -9,7 +9,15 @@ import { capitalised, inParagraphs, namesText } from './phrases';
 
 /** More mild results than this are listed together. */
 const MAX_TOLD_ALONE = 2;
-const BARE = { rowLead: null, next: '', ask: [], warnings: [], suspects: [], earlier: [] } as const;
+const BARE = {
+  isKnockOn: true,
+  rowLead: null,
+  next: '',
+  ask: [],
+  warnings: [],
+  suspects: [],
+  earlier: [],
+} as const;
 
 function verdictOf({ outcome, target }: Result): string {
   if (target) return outcome === 'low' ? 'below target' : 'above target';
@@ -36,7 +44,11 @@ function alone(result: Result, report: Report): DraftFinding {
     lead: inParagraphs([[meaning.trim(), missedDosesText(result, report)]]),
     change: change?.text,
     warnings: result.critical ? [] : warnings,
-    ask: ['What is the likely cause, and what happens next?'],
+    ask: [
+      side && result.row.value !== null
+        ? 'What is the likely cause, and what happens next?'
+        : 'What happens next?',
+    ],
     suspects: medicinesMoving(result, report, 'further').filter(wasTaken),
     earlier: change ? [change.from] : [],
   };

@@ -6,7 +6,7 @@ import type { Report } from '../report/report';
 import type { Result } from '../report/result';
 import { type Pattern, takes } from '../rules';
 import { all, type Match, merged } from '../rules/criterion';
-import type { Note } from '../rules/pattern';
+import { KNOWN_CONDITION, type Note } from '../rules/pattern';
 import { changeOf, dangersText, medicinesMoving, missedDosesText, wasTaken } from './context';
 import type { DraftFinding } from './finding';
 import { filled, inParagraphs, medicinesText } from './phrases';
@@ -43,8 +43,11 @@ function findingOf(
   results: readonly Result[],
   report: Report,
 ): DraftFinding {
-  const { id, title, next, ask, warning, retestWeeks, maternity, settlesAs } = pattern;
+  const { id, title, warning, retestWeeks, maternity, settlesAs, seenIn, isKnockOn } = pattern;
+  const isKnown = !!seenIn && report.person.conditions.has(seenIn);
+  const { next, ask } = isKnown ? KNOWN_CONDITION : pattern;
   const anchors = match.results;
+  const main = anchors.slice(0, 1);
   const whole = settlesAs ? urgency : mostUrgent([urgency, ...results.map((result) => result.urgency)]);
   const lead = filled(pattern.lead, match, report);
   const noted = notes.map((note) => filled(note.text, note.match, report));
@@ -53,7 +56,10 @@ function findingOf(
     ...results.flatMap((result) => (result.critical ? medicinesMoving(result, report, 'further') : [])),
   ].filter(wasTaken);
   const told = [lead, ...noted].join(' ').toLowerCase();
-  const unnamed = suspects.filter(({ ingredient }) => !told.includes(ingredient));
+  // "Your potassium is high" has not yet named a potassium supplement.
+  const isMineral = (ingredient: string): boolean =>
+    results.some(({ key, entry }) => key === ingredient && !entry?.isMedicine);
+  const unnamed = suspects.filter(({ ingredient }) => !told.includes(ingredient) || isMineral(ingredient));
   const quotesEarlier = [{ text: pattern.lead, match }, ...notes].some(
     (each) => each.text.includes('{was}') && each.match.earlier.length > 0,
   );
@@ -65,6 +71,7 @@ function findingOf(
     ask,
     retestWeeks,
     maternity,
+    isKnockOn,
     anchors,
     results,
     suspects,
@@ -72,13 +79,14 @@ function findingOf(
     lead: inParagraphs([
       [
         lead,
-        dangersText(anchors, anchors),
+        dangersText(main, main),
         ...noted,
+        isKnown && KNOWN_CONDITION.note,
         unnamed.length > 0 && `Of your medicines, ${medicinesText(unnamed)} can cause this or add to it.`,
         pattern.suspects && report.person.hasUnknownMedicine && UNKNOWN_MEDICINE,
         anchors[0] && missedDosesText(anchors[0], report),
         dangersText(
-          results.filter((result) => !anchors.map(dangerOf).includes(dangerOf(result))),
+          results.filter((result) => !main.map(dangerOf).includes(dangerOf(result))),
           [],
         ),
       ],
@@ -107,12 +115,12 @@ export function matchPatterns(report: Report, dismissed: readonly string[]): Dra
     ...candidates.flatMap(({ urgency, match }) => (isAtLeast(urgency, 'days') ? match.results : [])),
   ]);
   const taken = new Set<Result>();
-  return candidates.sort(sameDayFirst).flatMap((candidate) => {
+  const claims = candidates.sort(sameDayFirst).flatMap((candidate) => {
     const { explains = [], settlesAs } = candidate.pattern;
     const anchors = candidate.match.results.filter(
       (result) => !taken.has(result) && !(settlesAs && result.critical),
     );
-    if (anchors.length === 0) return [];
+    if (anchors.length === 0 && !candidate.pattern.needsNoRow) return [];
     const explained = explains
       .flatMap((criterion) => criterion.match(report)?.results ?? [])
       .filter((result) => !taken.has(result) && !(settlesAs && pressing.has(result)))
@@ -120,6 +128,20 @@ export function matchPatterns(report: Report, dismissed: readonly string[]): Dra
       .filter(({ row }) => anchors.some((anchor) => !anchor.row.superseded === !row.superseded));
     const results = [...new Set([...anchors, ...explained])];
     for (const result of results) taken.add(result);
-    return [findingOf({ ...candidate, match: { ...candidate.match, results: anchors } }, results, report)];
+    return [{ candidate: { ...candidate, match: { ...candidate.match, results: anchors } }, results }];
+  });
+
+  // A result that a finding's notes speak of must not then be put down to its everyday causes.
+  return claims.map(({ candidate, results }) => {
+    const cited = candidate.notes
+      .flatMap(({ urgency, match }) =>
+        isSameDay(urgency) || !candidate.pattern.settlesAs ? match.results : [],
+      )
+      .filter(
+        (result) =>
+          result.urgency !== 'none' && !result.critical && !result.row.superseded && !taken.has(result),
+      );
+    for (const result of cited) taken.add(result);
+    return findingOf(candidate, [...new Set([...results, ...cited])], report);
   });
 }

@@ -6,9 +6,11 @@ import type { Report } from '../report/report';
 import type { Result } from '../report/result';
 import type { DraftFinding } from './finding';
 import { medicinesText, namesText } from './phrases';
+import { stepFor, warningFor } from './safetyWords';
 
 const VISIT_IN_DAYS: Readonly<Partial<Record<Urgency, number>>> = { days: 2, routine: 14 };
-const SEEK_CARE = /^(?:Get emergency care|Get care at once|Call emergency services)/;
+/** More would push the reason for the emergency off the screen. */
+const MAX_EMERGENCY_SIGNS = 2;
 const MAX_TITLE_CHARS = 80;
 const WEEKS_IN_MONTH = 4.33;
 
@@ -27,17 +29,23 @@ function askBeforeDose(sameDay: readonly DraftFinding[]): string[] {
     .filter(
       ({ outcome, entry, key }) => outcome === 'high' && (entry?.isMedicine || key === 'adjustedPhenytoin'),
     )
-    .map(({ entry }) => ({ label: entry?.name.toLowerCase() ?? 'phenytoin' }))
+    .map(({ entry }) => ({
+      label: entry?.name.toLowerCase().replace('salicylate', 'aspirin') ?? 'phenytoin',
+    }))
     .filter(({ label }) => !taken.some(({ ingredient }) => ingredient === label));
   const medicines = [...toxic, ...taken];
   return medicines.length > 0 ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}.`] : [];
 }
 
-function firstSteps(findings: readonly DraftFinding[], { pregnancy }: Person): NextStep[] {
+function firstSteps(findings: readonly DraftFinding[], person: Person): NextStep[] {
+  const { pregnancy } = person;
   const sameDay = findings.filter(({ urgency }) => isSameDay(urgency));
   const saysPregnant = pregnancy && sameDay.length > 0 && !sameDay[0]?.maternity;
   const texts = new Set([
-    ...sameDay.flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? [])),
+    ...sameDay
+      .flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? []))
+      .map((step) => stepFor(step, person))
+      .filter(Boolean),
     ...askBeforeDose(sameDay),
     ...(saysPregnant
       ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`]
@@ -83,15 +91,18 @@ export function nextStepsOf(
 }
 
 /** Beside a same-day call, only the signs of what caused it. */
-export function warningSignsOf(findings: readonly DraftFinding[], urgency: Urgency): string[] {
+export function warningSignsOf(
+  findings: readonly DraftFinding[],
+  urgency: Urgency,
+  { person }: Report,
+): string[] {
   const signs = findings
     .filter((finding) => !isSameDay(urgency) || isSameDay(finding.urgency))
     .flatMap(({ results, warnings }) => [
-      ...results.flatMap((result) => dangerOf(result)?.warning ?? []),
       ...warnings,
-    ]);
-  // In an emergency, care is needed anyway, and the signs only say how to get there.
-  return [...new Set(signs)]
+      ...results.flatMap((result) => dangerOf(result)?.warning ?? []),
+    ])
     .filter((sign) => !isSameDay(urgency) || !sign.includes('same day'))
-    .map((sign) => (urgency === 'emergency' ? sign.replace(SEEK_CARE, 'Call an ambulance') : sign));
+    .map((sign) => warningFor(sign, urgency, person));
+  return [...new Set(signs)].slice(0, urgency === 'emergency' ? MAX_EMERGENCY_SIGNS : undefined);
 }

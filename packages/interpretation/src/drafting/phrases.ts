@@ -9,7 +9,7 @@ import type { Report } from '../report/report';
 import type { Limits, Result, TestKey } from '../report/result';
 import type { Match } from '../rules/criterion';
 
-const ORDINARY_WORD = /^(?!Lyme)[A-Z][a-z]{2,}\b/;
+const ORDINARY_WORD = /^(?!Lyme|Auer)[A-Z][a-z]{2,}\b/;
 const MAX_NAMED = 5;
 
 const COMPARATOR_WORDS: Readonly<Record<Comparator, string>> = {
@@ -31,8 +31,13 @@ export function amountText({ value, comparator, unit, printedDecimals }: DraftRo
 }
 
 /** Limits in the standard unit, put into the row's own. */
-export function limitsText({ entry, row }: Result, { low, high }: Limits): string {
-  const [from, to] = [low, high].map((limit) => (limit ? inUnit(entry, limit, row.unit) : null));
+export function limitsText({ entry, row, judgedBy }: Result, { low, high }: Limits): string {
+  const [from, to] = [low, high].map((limit) => {
+    if (!limit) return null;
+    const figure = inUnit(entry, limit, row.unit);
+    // Guidelines give a round figure in each unit: 1.8 mmol/L is 70 mg/dL, not 69.6.
+    return figure === limit || judgedBy !== 'usual target' ? figure : Number(figure.toPrecision(2));
+  });
   if (to === null) return from === null ? 'none' : `${withUnit(String(from), row.unit)} or more`;
   return withUnit(from === null ? `up to ${to}` : `${from} to ${to}`, row.unit);
 }
@@ -49,7 +54,7 @@ export function capitalised(text: string): string {
 
 /** As names stand inside a sentence. A test that the catalogue lacks is only counted. */
 export function namesText(results: readonly Result[]): string {
-  const known = [...new Set(results.flatMap(({ key, name }) => (key ? [name] : [])))];
+  const known = [...new Set(results.flatMap(({ key, name }) => (key ? [name.replace(/, .*/, '')] : [])))];
   const named = known
     .slice(0, MAX_NAMED)
     .map((name) => name.replace(ORDINARY_WORD, (word) => word.toLowerCase()));

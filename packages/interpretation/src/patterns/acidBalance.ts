@@ -1,5 +1,6 @@
 import {
   aboveRange,
+  agedUnder,
   all,
   any,
   atLeast,
@@ -9,6 +10,7 @@ import {
   has,
   high,
   low,
+  maternal,
   normal,
   not,
   note,
@@ -101,10 +103,30 @@ export const ACIDS: readonly Pattern[] = [
     warning: WARNINGS.highSugar,
   },
   {
+    id: 'ketones-from-diet',
+    title: 'Ketones from your diet',
+    on: any(given(aboveRange('hydroxybutyrate'), under('hydroxybutyrate', 3)), positive('urineKetones')),
+    when: [
+      has('a low-carb diet'),
+      normal('glucose'),
+      not(
+        has('diabetes', 'sickness or diarrhoea'),
+        takes('sglt2Inhibitor'),
+        belowRange('bicarbonate'),
+        maternal,
+      ),
+    ],
+    settlesAs: 'none',
+    lead: 'Your ketones are raised while your blood sugar is in range. That is expected on a diet with few carbs.',
+    next: 'They fall when you eat more carbs.',
+    ask: [],
+  },
+  {
     id: 'low-bicarbonate',
     title: 'Low bicarbonate',
     on: low('bicarbonate'),
     explains: [ACID_ROWS],
+    isKnockOn: true,
     lead: 'Your bicarbonate is low, as is seen when the blood is more acid than usual (metabolic acidosis).',
     notes: [
       note(slowKidneys, 'Slow kidneys clear less acid.'),
@@ -114,6 +136,11 @@ export const ACIDS: readonly Pattern[] = [
       ),
       note(atLeast('bicarbonate', 18), 'A sample that waited can also read low.'),
       note(atMost('bicarbonate', 15), 'A fall of this size needs a blood gas test.', 'today'),
+      note(
+        all(agedUnder(12), has('sickness or diarrhoea'), under('bicarbonate', 18)),
+        'In a child who is being sick, this is a sign of dehydration.',
+        'today',
+      ),
     ],
     suspects: ['bicarbonateLowering'],
     next: 'The test is repeated, with your other salts.',

@@ -4,7 +4,6 @@ import {
   any,
   atLeast,
   belowRange,
-  between,
   female,
   given,
   has,
@@ -30,8 +29,8 @@ import {
   CELL_SIZE,
   inflamed,
   ironShortage,
-  lowIronStores,
-  RED_CELLS,
+  LOW_IRON,
+  PERNICIOUS,
   WHITE_CELLS,
   withoutPeriods,
   YOUNG_RED_CELLS,
@@ -39,11 +38,6 @@ import {
 import { ANAEMIA, LOW_RED_CELLS } from './bloodLoss';
 
 const AIMED_FOR_ON_DIALYSIS = all(has('dialysis'), atLeast('haemoglobin', 100));
-const LOW_IRON = any(
-  lowIronStores,
-  under('ferritin', 30),
-  all(missing('ferritin'), low('transferrinSaturation'), not(inflamed)),
-);
 const GUT_CHECK = note(
   withoutPeriods,
   'At your stage of life, doctors look for slow bleeding in the stomach or bowel, most often with a camera test.',
@@ -64,7 +58,12 @@ export const ANAEMIAS: readonly Pattern[] = [
         'The gut then absorbs iron and vitamins poorly, which fits your low {names}.',
       ),
       note(ANAEMIA, 'That can lead to anaemia.'),
+      note(
+        has('coeliac disease'),
+        'On a gluten-free diet they should fade, so some gluten may be getting in.',
+      ),
     ],
+    seenIn: 'coeliac disease',
     next: 'A gut specialist confirms it, often with a biopsy. Keep eating gluten until then, or the tests can miss it.',
     ask: ['Do I need a biopsy?', 'Should my family be tested?'],
     source: 'niceCoeliac',
@@ -116,64 +115,26 @@ export const ANAEMIAS: readonly Pattern[] = [
     on: low('vitaminB12', 'activeB12', 'folate', 'redCellFolate'),
     when: [ANAEMIA],
     explains: [
+      positive('intrinsicFactorAntibodies'),
       LOW_RED_CELLS,
       aboveRange(...CELL_SIZE, 'ldh', 'bilirubin', 'homocysteine', 'methylmalonicAcid'),
       belowRange(...WHITE_CELLS, 'platelets'),
     ],
     urgency: 'days',
-    lead: 'Your haemoglobin and your {names} are low. This pattern is seen in anaemia from a deficiency of these vitamins, in which red cells grow large.',
+    lead: 'Your level of {names} is low, and so is your haemoglobin. This pattern is seen in anaemia from a vitamin deficiency, in which red cells grow large.',
     notes: [
       note(
         low('vitaminB12', 'activeB12'),
         'A lack of B12 can also harm the nerves, so mention any tingling, numbness or poor balance. A common cause is that the gut can’t absorb it, as in pernicious anaemia.',
       ),
+      PERNICIOUS,
     ],
     suspects: ['metformin', 'acidBlocker', 'methotrexate', 'phenytoin'],
-    next: 'The cause is looked for and the vitamin is replaced. B12 comes first if both are low.',
+    next: 'The cause is looked for and the vitamin is replaced. B12 is checked before any folic acid is given.',
     ask: ['Do I need injections or tablets?'],
     warning: WARNINGS.anaemia,
     retestWeeks: 8,
     source: 'niceB12',
-  },
-  {
-    id: 'thalassaemia-trait',
-    title: 'Small red cells that may be inherited',
-    on: low('mcv'),
-    when: [
-      not(LOW_IRON, under('haemoglobin', 90)),
-      any(
-        has('thalassaemia'),
-        high('haemoglobinA2'),
-        under('mentzer', 13),
-        all(normal('ferritin'), not(inflamed, under('haemoglobin', 105), low('transferrinSaturation'))),
-      ),
-    ],
-    explains: [outside(...RED_CELLS, ...CELL_SIZE, 'haemoglobinA2', 'haemoglobinA', 'haemoglobinF')],
-    settlesAs: 'none',
-    lead: 'Your red cells are small, but there are plenty of them. This pattern is seen in thalassaemia trait, which is inherited and does no harm to the carrier.',
-    notes: [
-      note(normal('ferritin'), 'Your iron stores are in range.'),
-      note(
-        not(has('thalassaemia')),
-        'It is worth confirming, as it matters when two carriers have a child.',
-        'routine',
-      ),
-    ],
-    next: 'A haemoglobin test (electrophoresis) shows most kinds. A partner can be tested before a pregnancy.',
-    ask: ['What does this mean for my family?'],
-    source: 'bsh',
-  },
-  {
-    id: 'sickle-trait',
-    title: 'A carrier of the sickle gene',
-    on: between('haemoglobinS', 20, 46),
-    when: [atLeast('haemoglobinA', 50), not(has('sickle cell disease'))],
-    explains: [belowRange('haemoglobinA'), positive('sickleScreen')],
-    settlesAs: 'routine',
-    lead: 'Your results are those of sickle cell trait. Carriers are healthy, but can pass the gene on.',
-    next: 'A partner can be tested before a pregnancy. Mention it before an operation.',
-    ask: ['What does this mean for my family?'],
-    source: 'bsh',
   },
   {
     id: 'kidney-anaemia',
@@ -184,6 +145,7 @@ export const ANAEMIAS: readonly Pattern[] = [
       not(low('mcv'), high('mcv'), AIMED_FOR_ON_DIALYSIS),
     ],
     explains: [LOW_RED_CELLS, belowRange('iron', 'transferrinSaturation')],
+    isKnockOn: true,
     lead: 'Your haemoglobin is low. Anaemia is common when the kidneys are slow, because they make less of the hormone that calls for red cells.',
     next: 'Iron, B12 and folate are checked first. Iron or that hormone may then be offered.',
     ask: ['What haemoglobin should I aim for?'],
@@ -196,7 +158,7 @@ export const ANAEMIAS: readonly Pattern[] = [
     on: ANAEMIA,
     when: [
       any(inflamed, all(has('an inflammatory condition', 'cancer'), measured('ferritin'))),
-      not(high('mcv')),
+      not(high('mcv'), maternal),
     ],
     explains: [
       LOW_RED_CELLS,
@@ -205,11 +167,17 @@ export const ANAEMIAS: readonly Pattern[] = [
       measured('ferritin'),
       aboveRange('platelets'),
     ],
+    isKnockOn: true,
     lead: 'Your haemoglobin is low. This is seen in anaemia of inflammation. The body then locks its iron away.',
     notes: [
       note(
         under('ferritin', 100),
         'That also makes ferritin read high. So your result could still hide iron deficiency.',
+      ),
+      note(
+        all(under('ferritin', 100), low('mcv', 'transferrinSaturation'), withoutPeriods),
+        GUT_CHECK.text,
+        'days',
       ),
     ],
     next: 'The cause is looked for or treated. Then iron is checked again.',

@@ -25,7 +25,6 @@ import {
   takes,
   timesLimit,
   under,
-  WARNINGS,
   type Pattern,
 } from '../rules';
 import {
@@ -103,7 +102,7 @@ export const CELL_COUNTS: readonly Pattern[] = [
     title: 'Raised eosinophils',
     on: high('eosinophils'),
     explains: [aboveRange('eosinophilsPercent', 'ige', 'whiteCells')],
-    lead: 'Your eosinophils are raised. Allergies and asthma are the usual reasons. A new medicine or a parasite picked up abroad can also do it.',
+    lead: 'Your eosinophils are raised. This is seen with allergies and asthma, a new medicine or a parasite picked up abroad.',
     notes: [
       note(
         all(has('allergies'), under('eosinophils', 1.5)),
@@ -122,55 +121,16 @@ export const CELL_COUNTS: readonly Pattern[] = [
     source: 'bsh',
   },
   {
-    id: 'low-platelets',
-    title: 'Low platelets',
-    on: low('platelets'),
-    explains: [outside('mpv', 'plateletcrit', 'pdw')],
-    lead: 'Your platelets are low (thrombocytopenia). This is seen after a virus, with some medicines and in an immune condition called ITP.',
-    notes: [
-      note(
-        not(critical('platelets')),
-        'At times they only clump in the tube, which makes the count read low.',
-      ),
-      note(
-        all(under('platelets', 75), takes(...BLEEDING_MEDICINES)),
-        '{Medicine} can add to the risk of bleeding.',
-        'today',
-      ),
-    ],
-    suspects: [...MARROW_MEDICINES, 'valproate'],
-    next: 'The count is repeated, with a blood film.',
-    ask: ['Which painkillers are safe for me?'],
-    warning: 'Get care the same day if you bruise or bleed for no clear reason.',
-    retestWeeks: 4,
-    source: 'bsh',
-  },
-  {
-    id: 'high-platelets',
-    title: 'High platelets',
-    on: high('platelets'),
-    explains: [aboveRange('plateletcrit')],
-    lead: 'Your platelets are high (thrombocytosis). They often rise for a while with an infection, a lack of iron or after surgery.',
-    notes: [
-      note(
-        any(lasting(80, 'platelets'), atLeast('platelets', 700)),
-        'A count that stays high can come from the bone marrow (essential thrombocythaemia), or from an illness that has not yet shown itself. It can make clots more likely.',
-      ),
-      note(atLeast('platelets', 700), 'A count this high needs a closer look.', 'days'),
-    ],
-    next: 'The count is repeated with ferritin and CRP. If it stays high, a blood specialist is asked.',
-    ask: ['What if it stays high?'],
-    retestWeeks: 6,
-    source: 'bsh',
-  },
-  {
     id: 'large-red-cells',
     title: 'Large red cells',
     on: high('mcv'),
     explains: [aboveRange(...CELL_SIZE)],
     lead: 'Your red cells are larger than usual (macrocytosis).',
     notes: [
-      note(not(normal('vitaminB12')), 'A lack of vitamin B12 or folate is a common reason.'),
+      note(
+        not(normal('vitaminB12'), takes('immuneSuppressant', 'hydroxycarbamide')),
+        'A lack of vitamin B12 or folate is a common reason.',
+      ),
       note(
         not(child, maternal, takes('methotrexate', 'immuneSuppressant', 'hydroxycarbamide')),
         'Alcohol, a slow thyroid and some medicines can cause it.',
@@ -195,18 +155,6 @@ export const CELL_COUNTS: readonly Pattern[] = [
     next: 'Ferritin is checked, and the count is repeated.',
     ask: ['Could I be losing blood?'],
     retestWeeks: 8,
-  },
-  {
-    id: 'platelet-fall',
-    title: 'A fast fall in platelets',
-    on: fell('platelets', { percent: 50, days: 30 }),
-    when: [not(improved('platelets'))],
-    urgency: 'days',
-    lead: 'Your platelets have fallen to {value}, from {was}. A fall of half can come from a medicine or an infection.',
-    suspects: MARROW_MEDICINES,
-    next: 'The count is repeated to see whether it is still falling.',
-    ask: ['Could a medicine be the cause?'],
-    warning: WARNINGS.bleeding,
   },
   {
     id: 'white-cell-share',

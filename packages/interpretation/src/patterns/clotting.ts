@@ -101,6 +101,13 @@ export const CLOTTING_PATTERNS: readonly Pattern[] = [
     when: [ON_WARFARIN],
     explains: WITH_INR,
     lead: 'Your INR of {value} is below the target for warfarin, which means less protection from clots and stroke. Missed tablets, more greens or a new medicine can lower it.',
+    notes: [
+      note(
+        all(has('a recent clot'), under('inr', 1.6)),
+        'So soon after a clot, the risk of another is high.',
+        'today',
+      ),
+    ],
     next: 'Your warfarin clinic tells you what to take, and when to test again.',
     ask: ['When is my next INR?'],
     warning: WARNINGS.clot,

@@ -36,6 +36,12 @@ export const UNSURE_HBA1C = note(
   'A lack of iron or a red cell condition can make HbA1c read falsely high or low, so a glucose test is more reliable.',
 );
 
+const ILL_WITH_HIGH_SUGAR = given(
+  atLeast('glucose', 13),
+  any(has('type 1 diabetes'), takes('sglt2Inhibitor')),
+  any(has('sickness or diarrhoea', 'fever', 'belly pain'), low('bicarbonate')),
+);
+
 export const DIABETES: readonly Pattern[] = [
   {
     id: 'hyperosmolar',
@@ -43,7 +49,7 @@ export const DIABETES: readonly Pattern[] = [
     on: any(atLeast('glucose', 30), given(atLeast('glucose', 25), atLeast('osmolality', 320))),
     explains: [SUGAR_ROWS, outside('osmolality', 'sodium', 'urea')],
     urgency: 'emergency',
-    lead: 'Your blood sugar is extremely high. This is seen in a diabetes crisis called the hyperosmolar state (HHS).',
+    lead: 'Your blood sugar is extremely high. This is seen in a diabetes crisis. It may be the hyperosmolar state (HHS), or ketoacidosis.',
     next: 'It is treated in hospital, with fluids and insulin.',
     ask: ['What set this off?'],
     warning: WARNINGS.highSugar,
@@ -53,10 +59,17 @@ export const DIABETES: readonly Pattern[] = [
     id: 'ketones-in-diabetes',
     title: 'Ketones with diabetes',
     on: any(ketones, given(positive('urineKetones', 'hydroxybutyrate'), atLeast('glucose', 13.9))),
-    when: [any(DIABETIC, atLeast('glucose', 11.1), takes('sglt2Inhibitor'))],
+    when: [any(DIABETIC, atLeast('glucose', 11.1), atLeast('urineGlucoseStrip', 2), takes('sglt2Inhibitor'))],
     explains: [SUGAR_ROWS],
     urgency: 'today',
     lead: 'Your ketones are raised. With diabetes or high blood sugar, that means the body is short of insulin, and it can lead to ketoacidosis (DKA).',
+    notes: [
+      note(
+        any(pregnant, has('sickness or diarrhoea')),
+        'With sickness, or in pregnancy, that can happen within hours.',
+        'emergency',
+      ),
+    ],
     suspects: ['sglt2Inhibitor'],
     next: 'Blood ketones and acid are checked. Follow your sick day plan if you have one.',
     ask: ['What is my plan for sick days?'],
@@ -106,11 +119,11 @@ export const DIABETES: readonly Pattern[] = [
   },
   {
     id: 'diabetes-on-target',
-    title: 'Diabetes on target',
+    title: 'HbA1c on target',
     on: onTarget('hba1c'),
     explains: [given(SUGAR_ROWS, not(atLeast('glucose', 11.1)))],
     settlesAs: 'none',
-    lead: 'Your HbA1c of {value} is on target ({target}). With diabetes, the target counts and not the printed range.',
+    lead: 'Your HbA1c of {value} is on target ({target}). That target is for people with diabetes, in place of the printed range.',
     notes: [UNSURE_HBA1C],
     next: 'HbA1c is checked about every six months.',
     ask: [],
@@ -152,6 +165,11 @@ export const DIABETES: readonly Pattern[] = [
         'It is also above the usual goal in diabetes.',
         'routine',
       ),
+      note(
+        all(pregnant, any(over('glucose', 7.8), over('glucoseAfterMeal', 7.8), fastingGlucoseFrom(5.4))),
+        'In pregnancy the goal is stricter, and this is above it.',
+        'days',
+      ),
     ],
     next: 'Your usual diabetes checks go on.',
     ask: ['What are my glucose targets?'],
@@ -160,12 +178,16 @@ export const DIABETES: readonly Pattern[] = [
   {
     id: 'diabetes-very-high',
     title: 'Very high blood sugar',
-    on: atLeast('glucose', 16.7),
+    on: any(atLeast('glucose', 16.7), ILL_WITH_HIGH_SUGAR),
     when: [DIABETIC],
     explains: [SUGAR_ROWS],
     lead: 'Your blood sugar is far above the goal in diabetes. An infection or missed treatment can push it this high.',
     notes: [
-      note(any(has('type 1 diabetes'), pregnant), 'Ketones need to be checked at this level.', 'today'),
+      note(
+        any(has('type 1 diabetes'), pregnant, ILL_WITH_HIGH_SUGAR),
+        'Ketones need to be checked at this level.',
+        'today',
+      ),
     ],
     suspects: ['steroid'],
     next: 'Ketones are checked, and your treatment is reviewed.',

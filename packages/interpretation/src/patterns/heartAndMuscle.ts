@@ -1,6 +1,8 @@
 import {
   aboveRange,
   ACUTE_KIDNEY_INJURY,
+  agedFrom,
+  agedUnder,
   all,
   any,
   atLeast,
@@ -27,7 +29,7 @@ import { KIDNEY, LIVER, slowKidneys, WHITE_CELLS } from './shared';
 
 const FROM_MUSCLE = aboveRange('ast', 'alt', 'ldh', 'myoglobin');
 const STATIN_INTERACTION = note(
-  all(takes('statin'), takes('interacting', 'fibrate', 'transplant')),
+  all(takes('statin'), takes('interacting', 'enzymeBlocking', 'fibrate', 'transplant')),
   '{Medicine} interact, which can make a statin build up.',
 );
 
@@ -96,6 +98,24 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
     source: 'niceHeartFailure',
   },
   {
+    id: 'mild-heart-marker',
+    title: 'A slightly raised NT-proBNP',
+    on: given(aboveRange('ntProBnp'), under('ntProBnp', 400)),
+    when: [not(child, maternal)],
+    settlesAs: 'none',
+    lead: 'Your NT-proBNP is a little above the printed limit. It rises with age, and at this level heart failure is unlikely.',
+    notes: [
+      note(
+        any(all(high('ntProBnp'), not(agedFrom(75))), has('chest pain or breathlessness')),
+        'It still needs to be weighed against your symptoms.',
+        'routine',
+      ),
+    ],
+    next: 'Mention any breathlessness or swollen ankles.',
+    ask: ['Do I need any more tests?'],
+    source: 'niceHeartFailure',
+  },
+  {
     id: 'rhabdomyolysis',
     title: 'Severe muscle breakdown',
     on: any(
@@ -115,6 +135,7 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
         'emergency',
       ),
       STATIN_INTERACTION,
+      note(agedUnder(12), 'In a child, a virus or an inherited muscle condition can also be the cause.'),
     ],
     suspects: ['statin', 'fibrate'],
     next: 'Your kidneys and potassium are checked, and fluids are often given by drip.',
@@ -154,8 +175,8 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
         'Muscle holds AST and ALT too, so it is their likely source.',
       ),
       note(
-        all(lasting(21, 'ck'), atLeast('ck', 1000)),
-        'A level that stays this high is seen when muscle is inflamed (myositis).',
+        all(any(lasting(21, 'ck'), has('weak muscles')), atLeast('ck', 1000)),
+        'If it lasts or comes with weakness, it is seen when muscle is inflamed (myositis).',
         'days',
       ),
     ],

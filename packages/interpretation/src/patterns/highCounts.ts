@@ -21,7 +21,7 @@ import {
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { RED_CELLS, WHITE_CELLS } from './shared';
+import { JAK2_NOTE, RED_CELLS, WHITE_CELLS } from './shared';
 
 export const HIGH_COUNTS: readonly Pattern[] = [
   {
@@ -42,11 +42,12 @@ export const HIGH_COUNTS: readonly Pattern[] = [
         'metamyelocytes',
         'uricAcid',
         'ldh',
+        'jak2',
       ),
       belowRange('erythropoietin', 'ferritin', 'mcv', ...RED_CELLS),
     ],
     urgency: 'days',
-    lead: 'Your counts are high for more than one kind of blood cell. This is seen when the bone marrow is overactive, and it makes clots more likely.',
+    lead: 'Your blood has too many cells, in a pattern that is seen when the bone marrow is overactive. That can thicken the blood and make clots more likely.',
     notes: [
       note(
         high('haemoglobin', 'haematocrit'),
@@ -56,7 +57,9 @@ export const HIGH_COUNTS: readonly Pattern[] = [
         all(atLeast('whiteCells', 20), not(high('haemoglobin'))),
         'One form is chronic myeloid leukaemia, which tablets control well.',
       ),
+      JAK2_NOTE,
     ],
+    seenIn: 'an overactive marrow',
     next: 'A blood specialist arranges a blood film and gene tests, such as JAK2.',
     ask: ['Do I need to see a blood specialist?'],
     warning: WARNINGS.clot,
@@ -67,7 +70,7 @@ export const HIGH_COUNTS: readonly Pattern[] = [
     title: 'Too many red cells',
     on: high('haemoglobin', 'haematocrit'),
     when: [not(newborn)],
-    explains: [aboveRange(...RED_CELLS)],
+    explains: [aboveRange(...RED_CELLS, 'jak2')],
     lead: 'Your blood has more red cells than usual (polycythaemia). Being short of fluid can make it look so. A true rise thickens the blood, and makes clots more likely.',
     notes: [
       note(has('smoking', 'lung disease'), 'Smoking, lung disease and sleep apnoea are common causes.'),
@@ -75,8 +78,10 @@ export const HIGH_COUNTS: readonly Pattern[] = [
         not(has('smoking', 'lung disease'), takes('testosterone', 'erythropoietin')),
         'It can come from smoking, poor breathing at night or, less often, the bone marrow.',
       ),
+      JAK2_NOTE,
     ],
     suspects: ['testosterone', 'erythropoietin', 'sglt2Inhibitor'],
+    seenIn: 'an overactive marrow',
     next: 'The count is repeated, and the cause is looked for if it stays high.',
     ask: ['What haematocrit is safe for me?'],
     warning: WARNINGS.clot,
@@ -95,7 +100,7 @@ export const HIGH_COUNTS: readonly Pattern[] = [
       note(rose('lymphocytes', { percent: 100, days: 190 }), 'Your count has doubled from {was}.', 'days'),
       note(
         any(under('haemoglobin', 100), under('platelets', 100)),
-        'Your count of {names} is low, which your blood team needs to know.',
+        'Your level of {names} is low, which your blood team needs to know.',
         'days',
       ),
     ],
@@ -115,8 +120,20 @@ export const HIGH_COUNTS: readonly Pattern[] = [
     explains: [aboveRange('whiteCells', 'lymphocytesPercent'), belowRange('neutrophilsPercent')],
     urgency: 'routine',
     lead: 'Your lymphocytes are high. A virus can do this for some weeks. A count that stays high is seen in chronic lymphocytic leukaemia (CLL), which is mostly slow and often only needs watching.',
-    notes: [note(low('haemoglobin', 'platelets'), 'Your count of {names} is low too.', 'days')],
+    notes: [note(low('haemoglobin', 'platelets'), 'Your level of {names} is low too.', 'days')],
     next: 'A blood film and a test of the cells’ type (flow cytometry) give the answer.',
+    ask: ['Do I need to see a blood specialist?'],
+    source: 'bsh',
+  },
+  {
+    id: 'lasting-monocytosis',
+    title: 'Monocytes that stay high',
+    on: given(high('monocytes'), lasting(90, 'monocytes')),
+    when: [agedFrom(50)],
+    explains: [aboveRange('whiteCells', 'monocytesPercent')],
+    lead: 'Your monocytes have been high for months. This is seen with long-term inflammation, and in a slow bone marrow condition called CMML.',
+    notes: [note(low('haemoglobin', 'platelets'), 'Your level of {names} is low too.', 'days')],
+    next: 'A blood film is looked at, and a blood specialist is asked.',
     ask: ['Do I need to see a blood specialist?'],
     source: 'bsh',
   },

@@ -17,6 +17,7 @@ import {
   normal,
   not,
   note,
+  over,
   positive,
   rose,
   takes,
@@ -26,6 +27,7 @@ import {
 } from '../rules';
 import { feverish, inflamed, URINE_BLOOD, URINE_PROTEIN, WHITE_CELLS } from './shared';
 
+const GETTING_WORSE = 'Get care the same day if you have a fever, or feel confused or very unwell.';
 const MARKERS = aboveRange('crp', 'esr', 'fibrinogen', 'procalcitonin', 'platelets', 'ferritin');
 const INFECTION_ROWS = [
   MARKERS,
@@ -62,7 +64,7 @@ export const INFLAMMATION: readonly Pattern[] = [
     notes: [note(atLeast('crp', 100), 'It is still very high.', 'days')],
     next: 'It is followed until you are well.',
     ask: ['Does it need another check?'],
-    warning: 'Get care the same day if you have a fever or feel very unwell.',
+    warning: GETTING_WORSE,
   },
   {
     id: 'serious-infection',
@@ -177,8 +179,18 @@ export const INFLAMMATION: readonly Pattern[] = [
         'A level this high is seen in gut infections and in inflammatory bowel disease, such as Crohn’s disease or colitis.',
       ),
       note(under('calprotectin', 250), 'A mild rise often follows a gut infection.'),
+      note(
+        all(
+          has('inflammatory bowel disease'),
+          over('crp', 30),
+          any(under('haemoglobin', 105), under('albumin', 30), feverish),
+        ),
+        'Your blood results are those of a severe flare, which is often treated in hospital.',
+        'today',
+      ),
     ],
     suspects: ['nsaid'],
+    seenIn: 'inflammatory bowel disease',
     next: 'A mild rise is repeated. A clear one leads to a gut specialist, and often a camera test (colonoscopy).',
     ask: ['Do I need a colonoscopy?'],
     warning: 'Get care the same day if you have a lot of bloody diarrhoea, a fever or strong belly pain.',
@@ -197,10 +209,20 @@ export const INFLAMMATION: readonly Pattern[] = [
         'It can also mean that your long-term condition is more active.',
       ),
       note(high('platelets', 'ferritin'), 'Inflammation also raises {names} for a while.'),
+      note(has('recent surgery'), 'It also rises for a week or two after surgery.'),
+      note(
+        any(has('gout'), high('uricAcid')),
+        'With a hot, sore joint and high uric acid, it is seen in gout.',
+      ),
+      note(
+        all(feverish, WEAK_DEFENCES),
+        'With a fever, an infection can move faster in your situation.',
+        'today',
+      ),
     ],
     next: 'It is read along with your symptoms, and repeated once you are well.',
     ask: ['What could be causing it?'],
-    warning: 'Get care the same day if you have a fever or feel very unwell.',
+    warning: GETTING_WORSE,
     retestWeeks: 4,
   },
 ];

@@ -106,7 +106,7 @@ export const KIDNEYS: readonly Pattern[] = [
       ),
       not(positive('urineNitrite', 'urineCulture')),
     ],
-    explains: [aboveRange(...URINE_PROTEIN, 'urineCasts'), KIDNEY_ROWS],
+    explains: [aboveRange(...URINE_PROTEIN, 'urineCasts', 'redCellCasts'), KIDNEY_ROWS],
     urgency: 'days',
     lead: 'Your urine has both blood and protein in it. This pattern is seen when the kidneys’ filters are inflamed (glomerulonephritis).',
     notes: [
@@ -157,7 +157,7 @@ export const KIDNEYS: readonly Pattern[] = [
     ),
     when: [has('dialysis')],
     settlesAs: 'none',
-    lead: 'Your results are outside the printed ranges. That is expected on dialysis.',
+    lead: 'Your result for {names} is out of range. That is to be expected on dialysis.',
     next: 'Your dialysis team goes by its own targets.',
     ask: [],
   },
@@ -174,7 +174,7 @@ export const KIDNEYS: readonly Pattern[] = [
   },
   {
     id: 'new-severe-kidney',
-    title: 'Very slow kidney filtering',
+    title: 'Slow kidney filtering that may be new',
     on: any(
       under('egfr', 30),
       critical('creatinine'),
@@ -189,7 +189,7 @@ export const KIDNEYS: readonly Pattern[] = [
     ],
     explains: FOLLOWS_KIDNEYS,
     urgency: 'today',
-    lead: 'Your kidneys are filtering very slowly. No earlier result shows that this is your usual level. It is treated as acute kidney injury until that is known.',
+    lead: 'Your kidneys are filtering much more slowly than they should. No earlier result shows that this is your usual level. It is treated as acute kidney injury until that is known.',
     notes: [METFORMIN_NOTE, FLUID_NOTE],
     suspects: [...KIDNEY_MEDICINES, 'metformin'],
     next: 'The test is repeated, with a urine test, a review of your medicines and often a scan.',

@@ -122,6 +122,14 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
         all(takes('metformin'), under('egfr', 45)),
         'The dose of {medicine} is usually reviewed at this level.',
       ),
+      note(
+        all(
+          under('egfr', 30),
+          takes('directAnticoagulant', 'digoxin', 'methotrexate', 'lithium', 'sulfonylurea'),
+        ),
+        '{Medicine} can build up at this level, so the dose needs a review.',
+        'days',
+      ),
     ],
     next: 'Kidney tests, urine albumin and blood pressure are checked at regular times.',
     ask: ['Do my medicines suit my kidneys?', 'What blood pressure should I aim for?'],

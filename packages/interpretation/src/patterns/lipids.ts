@@ -1,6 +1,7 @@
 import {
   aboveRange,
   aboveTarget,
+  agedUnder,
   all,
   any,
   atLeast,
@@ -45,7 +46,11 @@ export const LIPIDS: readonly Pattern[] = [
   {
     id: 'familial-cholesterol',
     title: 'Very high cholesterol',
-    on: any(atLeast('ldl', 4.9), given(over('cholesterol', 7.5), missing('ldl'))),
+    on: any(
+      given(over('ldl', 4), agedUnder(16)),
+      atLeast('ldl', 4.9),
+      given(over('cholesterol', 7.5), missing('ldl')),
+    ),
     when: [not(maternal)],
     explains: [CHOLESTEROL_ROWS],
     urgency: 'routine',
@@ -54,6 +59,7 @@ export const LIPIDS: readonly Pattern[] = [
       note(has('heart disease in the family'), 'Your family history makes this more likely.'),
       note(high('tsh'), 'A slow thyroid can add to it.'),
     ],
+    seenIn: 'familial cholesterol',
     next: 'Other causes are ruled out, and treatment is usually advised. Close relatives are offered a test.',
     ask: ['Could this be inherited?', 'Should my family be tested?'],
     retestWeeks: 12,

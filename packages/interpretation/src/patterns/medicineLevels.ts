@@ -1,10 +1,12 @@
 import {
+  aboveRange,
   all,
   any,
   atLeast,
   belowRange,
   CREATININE_RISING,
   given,
+  has,
   high,
   KNOWN_HIGH_CREATININE,
   low,
@@ -15,6 +17,7 @@ import {
   over,
   pregnant,
   takes,
+  timesLimit,
   WARNINGS,
   type Pattern,
 } from '../rules';
@@ -32,6 +35,22 @@ const TRANSPLANT_MEDICINES = ['tacrolimus', 'ciclosporin', 'sirolimus'] as const
 const TIMING = 'Was the sample taken at the right time after my last dose?';
 
 export const MEDICINE_LEVELS: readonly Pattern[] = [
+  {
+    id: 'overdose',
+    title: 'A drug level after an overdose',
+    on: any(
+      over('paracetamol', 10),
+      over('salicylate', 100),
+      aboveRange('iron', 'lithium', 'digoxin', ...SEIZURE_MEDICINES),
+    ),
+    when: [has('an overdose')],
+    urgency: 'emergency',
+    lead: 'Your {name} level is {value}. After an overdose, a printed range can’t show that this is safe. Harm can come later, while you still feel well.',
+    next: 'The hospital weighs the level against the time that has passed. They can also offer support.',
+    ask: ['Do I need the antidote?'],
+    warning: WARNINGS.unwell,
+    source: 'bnf',
+  },
   {
     id: 'lithium-high',
     title: 'A high lithium level',
@@ -120,7 +139,8 @@ export const MEDICINE_LEVELS: readonly Pattern[] = [
         'Your kidney results are showing strain too.',
         'today',
       ),
-      note(takes('interacting'), '{Medicine} can make it build up.', 'today'),
+      note(takes('interacting', 'enzymeBlocking'), '{Medicine} can make it build up.', 'today'),
+      note(timesLimit(1.5, ...TRANSPLANT_MEDICINES), 'Your level is far enough out to be toxic.', 'today'),
     ],
     next: 'Your transplant or specialist team repeats the level and reviews your medicines.',
     ask: [TIMING],

@@ -29,25 +29,29 @@ const BROKEN_CELLS = results(
   [],
   'reports haemolysis',
   ({ row, outcome }) =>
-    !['normal', 'negative'].includes(outcome) && /ha?emoly/i.test(`${row.printedName} ${row.text}`),
+    !['normal', 'negative'].includes(outcome) &&
+    /(?<!\bno[nt]?[ -])ha?emoly/i.test(`${row.printedName} ${row.text}`),
 );
+
+const WRONG_TUBE = all(under('calcium', 1.7), any(low('alp'), low('magnesium')));
+const MANY_CELLS = any(atLeast('platelets', 700), atLeast('whiteCells', 70));
 
 export const POTASSIUM: readonly Pattern[] = [
   {
     id: 'potassium-from-tube',
     title: 'A potassium that may come from the tube',
     on: high('potassium'),
-    when: [
-      any(
-        all(under('calcium', 1.7), any(low('alp'), low('magnesium'))),
-        BROKEN_CELLS,
-        atLeast('platelets', 700),
-        atLeast('whiteCells', 70),
+    when: [any(WRONG_TUBE, BROKEN_CELLS, MANY_CELLS), not(slowKidneys)],
+    explains: [BROKEN_CELLS, belowRange(...CALCIUMS, 'alp', 'magnesium'), aboveRange('ldh', 'phosphate')],
+    lead: 'Your potassium is high, but the report has signs that this may be false. Only a fresh sample can tell.',
+    notes: [
+      note(BROKEN_CELLS, 'Red cells broke in the sample (haemolysis), which lets potassium out.'),
+      note(
+        WRONG_TUBE,
+        'This mix of results is seen after contamination by EDTA, the additive in another tube.',
       ),
-      not(slowKidneys),
+      note(MANY_CELLS, 'So many {names} can leak potassium in the tube.'),
     ],
-    explains: [belowRange(...CALCIUMS, 'alp', 'magnesium'), aboveRange('ldh', 'phosphate')],
-    lead: 'Your potassium is high, but the report has signs that this may be false. Broken cells (haemolysis), very high cell counts or contamination from another tube can all raise it. Only a fresh sample can tell.',
     next: 'The test is repeated on a fresh sample.',
     ask: ['Could the sample have been spoiled?'],
     warning: WARNINGS.heartbeat,
@@ -140,7 +144,7 @@ export const POTASSIUM: readonly Pattern[] = [
         'Your bicarbonate is high too (alkalosis). That is seen after vomiting or with water tablets.',
       ),
       note(
-        all(not(high('bicarbonate')), not(takes(...DIURETICS))),
+        all(not(high('bicarbonate')), not(takes(...DIURETICS), high('freeT4'))),
         'Sickness, diarrhoea and some medicines are common causes.',
       ),
       note(
@@ -148,6 +152,7 @@ export const POTASSIUM: readonly Pattern[] = [
         'It makes {medicine} riskier for the heart.',
         'today',
       ),
+      note(high('freeT4'), 'An overactive thyroid can drive it down, and cause spells of paralysis.'),
     ],
     suspects: [...DIURETICS, 'potassiumLowering', 'steroid'],
     next: 'Magnesium is checked, the cause is dealt with and the test is repeated.',

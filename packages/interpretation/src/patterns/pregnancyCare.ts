@@ -26,6 +26,7 @@ import {
   type Pattern,
 } from '../rules';
 import {
+  B12_DIP,
   CELL_SIZE,
   ironShortage,
   lowIronStores,
@@ -52,6 +53,10 @@ export const PREGNANCY_CARE: readonly Pattern[] = [
     explains: [aboveRange(...SUGAR)],
     urgency: 'days',
     lead: 'Your blood sugar is above the limits used in pregnancy, which are stricter than usual. This is seen in gestational diabetes. Good care lowers the risks for you and your baby.',
+    seenIn: 'gestational diabetes',
+    notes: [
+      note(atLeast('hba1c', 48), 'An HbA1c this high can mean that diabetes was there before the pregnancy.'),
+    ],
     next: 'The maternity diabetes team shows you how to test at home, and advises on food and activity.',
     ask: ['What are my sugar targets?', 'Will I be tested again after the birth?'],
     source: 'gestationalDiabetes',
@@ -63,6 +68,7 @@ export const PREGNANCY_CARE: readonly Pattern[] = [
     when: [pregnant, not(has('diabetes')), missing('glucoseTwoHours')],
     urgency: 'days',
     lead: 'Your screening result for sugar is raised. Many who have this turn out to be fine, but it can be a sign of gestational diabetes.',
+    seenIn: 'gestational diabetes',
     next: 'A longer glucose tolerance test gives the answer.',
     ask: ['When can I have the full test?'],
     source: 'gestationalDiabetes',
@@ -132,7 +138,7 @@ export const PREGNANCY_CARE: readonly Pattern[] = [
   {
     id: 'pregnancy-b-vitamins',
     title: 'A low B vitamin in pregnancy',
-    on: low('folate', 'redCellFolate', 'vitaminB12'),
+    on: any(low('folate', 'redCellFolate'), given(low('vitaminB12'), not(B12_DIP))),
     when: [pregnant],
     explains: [belowRange(...RED_CELLS), aboveRange(...CELL_SIZE)],
     urgency: 'days',

@@ -9,19 +9,23 @@ import {
   belowRange,
   female,
   given,
+  has,
   high,
   low,
   maternal,
   negative,
+  normal,
   not,
+  note,
   positive,
   pregnant,
+  results,
   timesLimit,
   under,
   WARNINGS,
   type Pattern,
 } from '../rules';
-import { CHOLESTEROL, feverish, PROLACTIN, RED_CELLS, WHITE_CELLS } from './shared';
+import { B12_DIP, CHOLESTEROL, feverish, PROLACTIN, RED_CELLS, WHITE_CELLS } from './shared';
 
 export const PREGNANCY_CHANGES: readonly Pattern[] = [
   {
@@ -59,6 +63,12 @@ export const PREGNANCY_CHANGES: readonly Pattern[] = [
         not(atLeast('triglycerides', 5), atLeast('cholesterol', 9.5)),
       ),
       given(aboveRange('esr'), under('esr', 70)),
+      given(belowRange('freeT4'), atLeast('freeT4', 8), normal('tsh'), not(beforeWeek(13))),
+      given(
+        aboveRange('afp'),
+        results(['afp'], 'has a range that ends under 20', ({ range }) => (range.high ?? 0) < 20),
+      ),
+      B12_DIP,
       belowRange('creatinine', 'urea', 'uricAcid'),
       aboveRange(
         'hcg',
@@ -81,6 +91,19 @@ export const PREGNANCY_CHANGES: readonly Pattern[] = [
     ask: [],
   },
   {
+    id: 'expected-after-birth',
+    title: 'Expected after a birth',
+    on: any(
+      given(aboveRange('alp'), not(timesLimit(3, 'alp'), high('alt', 'ggt', 'bilirubin'))),
+      given(aboveRange(...CHOLESTEROL), not(atLeast('cholesterol', 9.5))),
+    ),
+    when: [maternal, not(pregnant)],
+    settlesAs: 'none',
+    lead: 'Your level of {names} is raised. That is normal for some weeks after a birth.',
+    next: 'It settles by itself.',
+    ask: [],
+  },
+  {
     id: 'pregnancy-low-hcg',
     title: 'A low hCG',
     on: any(belowRange('hcg'), under('hcg', 5), negative('urineHcg')),
@@ -99,6 +122,13 @@ export const PREGNANCY_CHANGES: readonly Pattern[] = [
     when: [female, not(agedFrom(55), maternal)],
     urgency: 'days',
     lead: 'Your hCG result is what is seen in pregnancy. One test can’t show how far along it is, or where it is growing.',
+    notes: [
+      note(
+        has('belly pain', 'bleeding'),
+        'With pain or bleeding, an ectopic pregnancy has to be ruled out.',
+        'today',
+      ),
+    ],
     next: 'A doctor or midwife goes through your medicines and your choices with you.',
     ask: ['Are my medicines safe in pregnancy?'],
     warning: WARNINGS.ectopic,

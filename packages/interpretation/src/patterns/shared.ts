@@ -4,6 +4,7 @@ import {
   all,
   any,
   atLeast,
+  beforeWeek,
   belowRange,
   given,
   has,
@@ -15,6 +16,7 @@ import {
   normal,
   not,
   note,
+  positive,
   under,
 } from '../rules';
 
@@ -106,6 +108,11 @@ export const inflamed = high('crp', 'esr');
 export const feverish = any(has('fever'), homeFever);
 export const notAnaemic = not(low('haemoglobin'));
 export const lowIronStores = any(belowRange('ferritin'), under('ferritin', 15));
+export const LOW_IRON = any(
+  lowIronStores,
+  under('ferritin', 30),
+  all(missing('ferritin'), low('transferrinSaturation'), not(inflamed)),
+);
 export const ironShortage = any(
   belowRange('ferritin', 'iron', 'transferrinSaturation', 'reticulocyteHb', 'mcv', 'mch', 'mchc'),
   aboveRange('tibc', 'uibc', 'transferrin', 'transferrinReceptor', 'rdw', 'rdwSd'),
@@ -126,6 +133,29 @@ export const lowCalcium = any(
   given(low('adjustedCalcium'), not(normal('ionisedCalcium'))),
   given(low('calcium'), ONLY_TOTAL_CALCIUM),
 );
+/** B12 falls in the later months of a pregnancy without any lack. */
+export const B12_DIP = given(
+  belowRange('vitaminB12'),
+  atLeast('vitaminB12', 110),
+  not(
+    beforeWeek(13),
+    high('mcv', 'methylmalonicAcid'),
+    under('haemoglobin', 105),
+    has('numbness or poor balance', 'a plant-based diet', 'poor absorption'),
+  ),
+);
+
+export const JAK2_NOTE = note(
+  all(positive('jak2'), not(has('an overactive marrow'))),
+  'Your JAK2 test is positive, which points to the bone marrow as the cause.',
+  'days',
+);
+
+export const PERNICIOUS = note(
+  positive('intrinsicFactorAntibodies'),
+  'Your antibody result is the one seen in pernicious anaemia, which is treated for life.',
+);
+
 export const CORRECTED_CALCIUM = note(
   all(belowRange('albumin'), high('adjustedCalcium')),
   'A low albumin hides part of it. Corrected for that, it is {adjustedCalcium}.',

@@ -1,5 +1,6 @@
 import {
   aboveRange,
+  agedUnder,
   all,
   any,
   atLeast,
@@ -15,6 +16,7 @@ import {
   note,
   outside,
   takes,
+  twoOf,
   under,
   WARNINGS,
   type Pattern,
@@ -33,6 +35,7 @@ export const POTASSIUM_RAISING = [
 const SODIUM_LOWERING = [
   ...DIURETICS,
   'antidepressant',
+  'desmopressin',
   'carbamazepine',
   'acidBlocker',
   'potassiumSparing',
@@ -58,12 +61,20 @@ export const SODIUM: readonly Pattern[] = [
         ),
       ),
     ],
-    explains: [outside('potassium', 'cortisol', 'acth', 'chloride', 'urea'), belowRange('glucose')],
+    explains: [
+      outside('potassium', 'cortisol', 'acth', 'chloride', 'hydroxyprogesterone', 'urea'),
+      belowRange('glucose'),
+    ],
     urgency: 'today',
     lead: 'Your sodium is low. With your other results, this pattern is seen in adrenal insufficiency, such as Addison’s disease, in which the body makes too little cortisol.',
     notes: [
       note(aboveRange('potassium'), 'Your potassium is high, which fits.'),
       note(critical('cortisol'), 'Your cortisol is very low.', 'emergency'),
+      note(
+        agedUnder(1),
+        'In a baby, this is seen in congenital adrenal hyperplasia, which can lead to collapse.',
+        'emergency',
+      ),
     ],
     next: 'Your blood pressure and cortisol are checked. Treatment works quickly.',
     ask: ['Do I need a test of my adrenal glands?'],
@@ -83,6 +94,31 @@ export const SODIUM: readonly Pattern[] = [
     lead: 'Your phosphate and other minerals are low together. This is seen when eating begins again after too little food (refeeding syndrome), and it can upset the heart.',
     next: 'A heart tracing (ECG) is done, and the minerals are replaced.',
     ask: ['How fast is it safe to eat more?'],
+    warning: WARNINGS.heartbeat,
+  },
+  {
+    id: 'too-little-food',
+    title: 'Signs of too little food',
+    on: twoOf(
+      belowRange('potassium'),
+      low('glucose'),
+      low('phosphate'),
+      low('sodium'),
+      high('alt', 'ast'),
+      low('whiteCells', 'neutrophils'),
+    ),
+    when: [has('an eating disorder')],
+    urgency: 'days',
+    lead: 'Your result for {names} is out of range. With an eating disorder, this is a sign that the body is under strain. It can recover with care.',
+    notes: [
+      note(
+        any(atMost('potassium', 3), under('glucose', 3), under('phosphate', 0.6)),
+        'A level this low is a risk to the heart.',
+        'today',
+      ),
+    ],
+    next: 'Your pulse and a heart tracing (ECG) are checked, and you are offered support.',
+    ask: ['How often should my blood be checked?'],
     warning: WARNINGS.heartbeat,
   },
   {
@@ -113,6 +149,15 @@ export const SODIUM: readonly Pattern[] = [
       ),
       note(has('heart failure', 'cirrhosis'), 'Extra fluid from a heart or liver condition can dilute it.'),
       note(has('sickness or diarrhoea'), 'Sickness and diarrhoea can lower it.'),
+      note(
+        any(atLeast('triglycerides', 15), atLeast('totalProtein', 100)),
+        'So much fat or protein in a sample can make sodium read falsely low.',
+      ),
+      note(
+        all(fell('sodium', { by: 8, days: 14 }), atLeast('sodium', 130)),
+        'Your level has dropped from {was}, and may still be falling.',
+        'days',
+      ),
     ],
     suspects: SODIUM_LOWERING,
     next: 'Your medicines and fluids are reviewed, and the test is repeated, often with a urine test.',

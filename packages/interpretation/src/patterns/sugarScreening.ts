@@ -1,14 +1,18 @@
 import {
   aboveRange,
+  agedFrom,
   agedUnder,
   all,
   any,
   atLeast,
+  critical,
   fastingGlucoseFrom,
   given,
   hadEaten,
+  has,
   high,
   low,
+  measured,
   missing,
   normal,
   not,
@@ -36,6 +40,26 @@ const FASTED_NOTE = note(
 );
 
 export const SUGAR_SCREENING: readonly Pattern[] = [
+  {
+    id: 'low-sugar',
+    title: 'Low blood sugar without a diabetes medicine',
+    on: low('glucose'),
+    when: [not(takes('insulin', 'sulfonylurea'), agedUnder(1))],
+    explains: [measured('insulin', 'cPeptide')],
+    lead: 'Your blood sugar is low (hypoglycaemia). Mention any spells of sweating, shaking or confusion.',
+    notes: [
+      note(not(critical('glucose')), 'A sample that waited in the tube often reads low.'),
+      note(
+        all(under('glucose', 3.05), any(normal('insulin'), aboveRange('insulin', 'cPeptide'))),
+        'There is too much insulin for so low a level. A medicine can do this, or rarely a small growth in the pancreas (insulinoma).',
+        'days',
+      ),
+    ],
+    next: 'The test is repeated, and the cause is looked for if it is still low.',
+    ask: ['Why is it low?'],
+    warning: WARNINGS.lowSugar,
+    source: 'endocrine',
+  },
   {
     id: 'diabetes-range',
     title: 'Blood sugar in the diabetes range',
@@ -68,13 +92,17 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
         any(
           positive('gadAntibodies'),
           low('cPeptide'),
-          all(agedUnder(30), atLeast('glucose', 11.1)),
+          all(any(agedUnder(30), all(agedUnder(50), has('thirst or weight loss'))), atLeast('glucose', 11.1)),
           takes('checkpointInhibitor'),
         ),
         'It could be type 1 diabetes, which needs insulin and can get worse fast.',
         'today',
       ),
       UNSURE_HBA1C,
+      note(
+        all(agedFrom(60), has('thirst or weight loss')),
+        'If you have lost weight, doctors may also check the pancreas at your age.',
+      ),
     ],
     suspects: ['steroid', 'antipsychotic'],
     next: 'Your kidneys, eyes, feet and cholesterol are checked, and you agree on a plan. Food, activity and treatment all help.',
@@ -94,7 +122,7 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     when: [not(DIABETIC, pregnant)],
     explains: [SUGAR_ROWS],
     urgency: 'routine',
-    lead: 'Your blood sugar is a little high, in the range called prediabetes. It often goes back to normal with more activity, changes to food and some weight loss.',
+    lead: 'Your blood sugar is a little high, in the range called prediabetes. It often goes back to normal with more activity, changes to food and losing any extra weight.',
     notes: [
       FASTED_NOTE,
       note(normal('hba1c'), 'Your HbA1c is in range, so this may be a one-off.'),
@@ -138,5 +166,15 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     next: 'A test before breakfast gives a fairer reading.',
     ask: [],
     source: 'adaDiagnosis',
+  },
+  {
+    id: 'urine-sugar-alone',
+    title: 'Sugar in the urine alone',
+    on: positive('urineGlucoseStrip', 'urineGlucose'),
+    when: [normal('glucose'), normal('hba1c'), not(pregnant, low('phosphate'))],
+    settlesAs: 'routine',
+    lead: 'Your urine has sugar in it, but your blood sugar is in range. Some kidneys let it through more easily, which is mostly harmless.',
+    next: 'The urine test is repeated.',
+    ask: ['Do my kidneys need any more tests?'],
   },
 ];

@@ -5,6 +5,7 @@ import {
   any,
   atLeast,
   belowRange,
+  given,
   has,
   high,
   low,
@@ -21,11 +22,15 @@ import {
   type Pattern,
 } from '../rules';
 import { ANTIBODIES, HORMONE_ROWS } from './thyroidTreatment';
-import { CHOLESTEROL, PROLACTIN, THYROID_HORMONES } from './shared';
+import { CHOLESTEROL, inflamed, PROLACTIN, THYROID_HORMONES } from './shared';
 
 const HASHIMOTO = note(
   ANTIBODIES,
   'Your thyroid antibodies are raised, which points to the immune system as the cause (Hashimoto’s).',
+);
+const AFTER_BIRTH = note(
+  has('a recent birth'),
+  'In the year after a birth, the gland is often inflamed for a while (postpartum thyroiditis).',
 );
 const THYROID_MEDICINES = ['lithium', 'amiodarone', 'checkpointInhibitor'] as const;
 
@@ -37,12 +42,18 @@ export const THYROID: readonly Pattern[] = [
     when: [any(belowRange('freeT4', 'totalT4'), all(atLeast('tsh', 20), missing('freeT4')))],
     explains: [HORMONE_ROWS, ANTIBODIES, aboveRange(...CHOLESTEROL, 'ck', 'mcv', ...PROLACTIN)],
     urgency: 'days',
-    lead: 'Your TSH is high because the thyroid is making too little hormone. This pattern is seen in an underactive thyroid (hypothyroidism). It can make you tired and cold, and it is easy to treat.',
+    lead: 'Your TSH is high because the thyroid is making too little hormone. This pattern is seen in an underactive thyroid (hypothyroidism). It can make you tired and cold, and treatment works well.',
     notes: [
       HASHIMOTO,
       note(
         high('cholesterol', 'ldl', 'ck', ...PROLACTIN),
         'A slow thyroid can also raise {names}, which often settles with treatment.',
+      ),
+      AFTER_BIRTH,
+      note(
+        all(has('confusion'), under('freeT4', 7)),
+        'With confusion, so little hormone can be dangerous (myxoedema).',
+        'emergency',
       ),
     ],
     suspects: THYROID_MEDICINES,
@@ -50,6 +61,16 @@ export const THYROID: readonly Pattern[] = [
     ask: ['Do I need treatment, and for how long?'],
     retestWeeks: 8,
     source: 'niceThyroid',
+  },
+  {
+    id: 'tsh-with-age',
+    title: 'A TSH that fits your age',
+    on: given(aboveRange('tsh'), under('tsh', 7)),
+    when: [agedFrom(80), normal('freeT4'), not(ANTIBODIES, takes(...THYROID_MEDICINES))],
+    settlesAs: 'none',
+    lead: 'Your TSH is a little high, and your free T4 is in range. TSH rises with age, so a mild (subclinical) rise like this is not usually treated.',
+    next: 'It is checked again with your usual tests.',
+    ask: [],
   },
   {
     id: 'mild-hypothyroidism',
@@ -65,6 +86,7 @@ export const THYROID: readonly Pattern[] = [
       ),
       note(under('tsh', 10), 'A mild rise often settles by itself.'),
       HASHIMOTO,
+      AFTER_BIRTH,
     ],
     suspects: THYROID_MEDICINES,
     next: 'It is repeated after about three months. Treatment is weighed if it stays over 10, or if you have symptoms.',
@@ -77,7 +99,12 @@ export const THYROID: readonly Pattern[] = [
     title: 'Signs of an overactive thyroid',
     on: low('tsh'),
     when: [aboveRange(...THYROID_HORMONES)],
-    explains: [HORMONE_ROWS, ANTIBODIES, positive('tshReceptorAntibodies')],
+    explains: [
+      given(aboveRange('alt', 'ast', 'alp'), not(timesLimit(3, 'alt', 'ast', 'alp'), high('bilirubin'))),
+      HORMONE_ROWS,
+      ANTIBODIES,
+      positive('tshReceptorAntibodies'),
+    ],
     urgency: 'days',
     lead: 'Your thyroid hormone is high and your TSH is low. This pattern is seen in an overactive thyroid (hyperthyroidism). It can cause a racing heart, shaking and weight loss.',
     notes: [
@@ -90,6 +117,15 @@ export const THYROID: readonly Pattern[] = [
         'With a heart condition or in pregnancy, this level is riskier.',
         'today',
       ),
+      AFTER_BIRTH,
+      note(
+        all(inflamed, not(positive('tshReceptorAntibodies'))),
+        'With a sore neck, it is seen when the gland is inflamed for a while (thyroiditis).',
+      ),
+      note(
+        all(high('alt', 'ast', 'alp'), not(timesLimit(3, 'alt', 'ast', 'alp'))),
+        'It often raises liver tests a little too.',
+      ),
     ],
     suspects: THYROID_MEDICINES,
     next: 'Your pulse is checked, an antibody test or a scan shows the cause, and a specialist plans treatment.',
@@ -101,7 +137,10 @@ export const THYROID: readonly Pattern[] = [
     id: 'central-hypothyroidism',
     title: 'Low thyroid hormone without a high TSH',
     on: low('freeT4'),
-    when: [any(normal('tsh'), belowRange('tsh')), not(pregnant)],
+    when: [
+      any(normal('tsh'), belowRange('tsh')),
+      not(pregnant, all(takes('levothyroxine'), normal('freeT3'), not(has('a pituitary condition')))),
+    ],
     explains: [HORMONE_ROWS, belowRange('tsh')],
     lead: 'Your free T4 is low, but your TSH has not risen to match. This is seen during other illness, with some medicines, and when the pituitary gland sends too weak a signal (central hypothyroidism).',
     notes: [
@@ -114,6 +153,18 @@ export const THYROID: readonly Pattern[] = [
     next: 'It is repeated with the other pituitary hormones. Cortisol is checked before any thyroid treatment.',
     ask: ['Should my pituitary be checked?'],
     source: 'niceThyroid',
+  },
+  {
+    id: 'thyroid-results-disagree',
+    title: 'Thyroid results that don’t agree',
+    on: high('freeT4'),
+    when: [any(normal('tsh'), aboveRange('tsh'))],
+    explains: [HORMONE_ROWS, aboveRange('tsh')],
+    lead: 'Your free T4 is high, but your TSH has not dropped to match. Most often, something in the blood has upset the test. Rarely, the pituitary gland is the cause.',
+    suspects: ['amiodarone', 'heparin'],
+    next: 'It is repeated, often by another method.',
+    ask: ['Could a medicine or supplement affect the test?'],
+    retestWeeks: 6,
   },
   {
     id: 'thyroid-in-illness',

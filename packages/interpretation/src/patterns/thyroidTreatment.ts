@@ -4,6 +4,7 @@ import {
   any,
   belowRange,
   belowTarget,
+  given,
   has,
   high,
   low,
@@ -52,7 +53,7 @@ export const THYROID_TREATMENT: readonly Pattern[] = [
     on: high('tsh'),
     when: [TREATED],
     explains: [HORMONE_ROWS, ANTIBODIES],
-    lead: 'Your TSH is high, which means that your body is getting too little thyroid hormone. On levothyroxine, the dose may be too low, or tablets may be missed or poorly absorbed.',
+    lead: 'Your TSH is high, which suggests that your body has been short of thyroid hormone. On levothyroxine, the dose may be too low, or tablets may be missed or poorly absorbed.',
     notes: [
       note(
         takes('iron', 'calcium', 'acidBlocker', 'magnesium'),
@@ -90,7 +91,7 @@ export const THYROID_TREATMENT: readonly Pattern[] = [
     title: 'Thyroid treatment on target',
     on: normal('tsh'),
     when: [takes('levothyroxine'), not(has('thyroid cancer', 'a pituitary condition'))],
-    explains: [aboveRange('freeT4'), ANTIBODIES],
+    explains: [given(belowRange('freeT4'), normal('freeT3')), aboveRange('freeT4'), ANTIBODIES],
     settlesAs: 'none',
     lead: 'Your TSH is on target, which suggests that your dose of {medicine} suits you.',
     notes: [note(aboveRange('freeT4'), 'Free T4 often runs a little high for some hours after a tablet.')],

@@ -42,18 +42,42 @@ import {
 
 export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
   {
+    id: 'leaky-kidney-tubes',
+    title: 'The kidneys are leaking sugar and phosphate',
+    on: low('phosphate'),
+    when: [
+      positive('urineGlucoseStrip', 'urineGlucose'),
+      normal('glucose', 'hba1c'),
+      not(takes('sglt2Inhibitor'), pregnant),
+    ],
+    explains: [aboveRange('urineGlucoseStrip', 'urineGlucose', 'creatinine', ...URINE_PROTEIN)],
+    urgency: 'days',
+    lead: 'Your phosphate is low, and your urine has sugar in it though your blood sugar is fine. This is seen when the small tubes in the kidneys leak (Fanconi syndrome).',
+    suspects: ['kidneyStraining', 'valproate'],
+    next: 'More urine tests are done, and your medicines are reviewed.',
+    ask: ['Could a medicine be the cause?'],
+  },
+  {
     id: 'muscle-creatinine',
     title: 'A creatinine that may come from muscle',
     on: any(high('creatinine'), low('egfr')),
     when: [
       any(takes('creatine'), has('hard exercise'), normal('cystatinC')),
       under('creatinine', 150),
-      not(high(...URINE_PROTEIN, 'cystatinC')),
+      not(high(...URINE_PROTEIN, 'cystatinC'), under('egfr', 45), atLeast('ck', 2000)),
     ],
-    settlesAs: 'routine',
+    settlesAs: 'none',
     lead: 'Your creatinine is a little high. Large muscles, hard training and creatine powder all raise it while the kidneys work well.',
-    next: 'A cystatin C test, which does not depend on muscle, gives a fairer figure.',
-    ask: ['Would a cystatin C test help?'],
+    notes: [
+      note(normal('cystatinC'), 'Your cystatin C, which does not depend on muscle, is in range.'),
+      note(
+        not(normal('cystatinC')),
+        'A cystatin C test, which does not depend on muscle, gives a fairer figure.',
+        'routine',
+      ),
+    ],
+    next: 'Mention any training or creatine before a repeat test.',
+    ask: ['Which kidney test suits me best?'],
     source: 'kdigoCkd',
   },
   {
@@ -66,6 +90,10 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
       note(all(agedFrom(70), atLeast('egfr', 45)), 'A mild drop is common at your age.'),
       note(high(...URINE_PROTEIN), 'Your urine has extra protein in it too.'),
       note(all(agedUnder(60), high('creatinine')), 'As this may be new, it should be repeated soon.', 'days'),
+      note(
+        all(has('diabetes'), high(...URINE_PROTEIN)),
+        'With diabetes, this pair is seen in diabetic kidney disease, which treatment can slow.',
+      ),
     ],
     suspects: [...KIDNEY_MEDICINES, 'fibrate'],
     next: 'The test is repeated after about two weeks, with a urine test for albumin (ACR).',
@@ -143,7 +171,7 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
       note(has('diabetes'), 'Diabetes is a common cause.'),
       note(any(has('high blood pressure'), highHomePressure), 'High blood pressure can add to it.'),
     ],
-    next: 'It is confirmed on a morning sample, and your blood pressure is checked.',
+    next: 'A repeat test on a morning sample confirms it, and your blood pressure is checked.',
     ask: ['What would protect my kidneys?'],
     retestWeeks: 12,
     source: 'kdigoCkd',
@@ -153,7 +181,7 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
     title: 'Blood in the urine',
     on: high(...URINE_BLOOD),
     settlesAs: 'routine',
-    lead: 'Your urine has traces of blood in it (haematuria). An infection, a stone or hard exercise can cause this.',
+    lead: 'Your urine has blood in it (haematuria). An infection, a stone or hard exercise can cause this.',
     notes: [
       note(all(female, not(withoutPeriods, pregnant)), 'So can a period.'),
       note(

@@ -15,6 +15,16 @@ it.each([
   ['Mum has diabetes', []],
   ['father had a heart attack at 44', ['heart disease in the family']],
   ['could this be cancer?', []],
+  ['my partner has HIV', []],
+  ['HIV exposure; on PrEP for HIV', []],
+  ['hep B vaccinated, hepatitis C negative', []],
+  ['non-diabetic', []],
+  ['diabetes: no; lupus ruled out', []],
+  ['I don’t have diabetes but gout', ['gout']],
+  ['non-alcoholic fatty liver', ['fatty liver']],
+  ['bioprosthetic valve, pulmonary hypertension, parathyroidectomy, heat stroke', []],
+  ['mechanical mitral valve; aortic stenosis', ['a mechanical heart valve']],
+  ['miscarriage in 2019, threatened miscarriage', []],
 ])('reads "%s" as %j', (typed, conditions) => {
   expect([...conditionsIn(clausesOf([typed]))]).toEqual(conditions);
 });

@@ -59,7 +59,10 @@ export const FORMULAS: readonly Formula[] = [
   {
     key: 'adjustedCalcium',
     from: ['calcium', 'albumin'],
-    when: under('albumin', 40),
+    when: any(
+      under('albumin', 40),
+      all(aboveRange('albumin'), aboveRange('calcium'), under('calcium', 2.75)),
+    ),
     compute: ([calcium, albumin]) => calcium + 0.02 * (40 - albumin),
     method: 'Calcium, corrected for the albumin that carries it.',
   },
@@ -76,7 +79,7 @@ export const FORMULAS: readonly Formula[] = [
     when: all(agedFrom(18), any(female, male), not(maternal, has('dialysis'))),
     compute: ckdEpi,
     method:
-      'Kidney filtering, from your creatinine, age and sex. It is only a guide while creatinine is changing.',
+      'Kidney filtering, from your creatinine, age and sex. It is less exact if creatinine is changing fast.',
     source: 'ckdEpi',
   },
   {
@@ -135,7 +138,11 @@ export const FORMULAS: readonly Formula[] = [
     name: 'Liver pattern (R ratio)',
     inMultiples: true,
     from: ['alt', 'alp'],
-    when: timesLimit(2, 'alt', 'alp'),
+    // ALP also comes from bone and the placenta, and ALT from muscle.
+    when: all(
+      any(timesLimit(2, 'alt'), all(timesLimit(2, 'alp'), aboveRange('alt', 'ggt', 'bilirubin'))),
+      not(atLeast('ck', 1000)),
+    ),
     compute: ([alt, alp]) => alt / alp,
     method: 'ALT against ALP. Over 5 points to the liver cells, and under 2 away from them.',
     source: 'easl',

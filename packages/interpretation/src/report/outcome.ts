@@ -24,7 +24,7 @@ const WORDED_OUTCOMES: readonly (readonly [RegExp, Outcome])[] = [
     'positive',
   ],
   [
-    /^(small|moderate|large|many|numerous)\b|\bpositive\b|cocc|bacill|\b(coli|rods|cfu|aureus)\b|ella\b|bacter\b|monas\b|proteus|candida|plasmodium|falciparum|vivax/,
+    /^(small|moderate|large|many|numerous)\b|\bpositive\b|cocc|bacill|\b(coli|rods|cfu|aureus)\b|ella\b|bacter\b|monas\b|proteus|candida|plasmodium|falciparum|vivax|neisseria|ha?emophilus|listeria|clostrid|serratia|mrsa|growth of|isolated$|^seen/,
     'positive',
   ],
 ];

@@ -14,15 +14,21 @@ export function has(...conditions: Condition[]): Criterion {
   );
 }
 
-export function takes(...classes: readonly MedicineClass[]): Criterion {
-  return {
-    text: `takes ${classes.join(' or ')}`,
+function taking(verb: 'takes' | 'still takes'): (...classes: readonly MedicineClass[]) => Criterion {
+  return (...classes) => ({
+    text: `${verb} ${classes.join(' or ')}`,
     match({ person }) {
-      const medicines = person.medicines.filter(({ medicineClass }) => classes.includes(medicineClass));
+      const medicines = person.medicines.filter(
+        ({ medicineClass, hasEnded }) => classes.includes(medicineClass) && (verb === 'takes' || !hasEnded),
+      );
       return medicines.length > 0 ? { ...EMPTY_MATCH, medicines } : null;
     },
-  };
+  });
 }
+
+/** It takes in a medicine that has just ended, which can still move results. */
+export const takes = taking('takes');
+export const stillTakes = taking('still takes');
 
 export function agedFrom(years: number): Criterion {
   return who(`aged ${years} or more`, ({ ageYears }) => ageYears !== null && ageYears >= years);

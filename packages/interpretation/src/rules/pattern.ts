@@ -1,6 +1,7 @@
 import type { MedicineClass } from '@steadwell/catalogue/medicines';
 import type { Urgency } from '@steadwell/domain/labs';
 
+import type { Condition } from '../person/conditions';
 import type { Criterion } from './criterion';
 import type { SourceId } from './sources';
 
@@ -15,6 +16,12 @@ export function note(when: Criterion, text: string, urgency?: Urgency): Note {
   return { when, text, urgency };
 }
 
+export const KNOWN_CONDITION = {
+  note: 'That fits a condition that you listed.',
+  next: 'The team that follows it compares this with your usual results.',
+  ask: ['Does my care need to change?'],
+} as const;
+
 /**
  * Something that a report can show. Patterns take their rows in turn, emergencies and same-day ones first, and
  * one whose `on` rows are all taken is passed over. So a specific pattern stands before a general one.
@@ -28,6 +35,10 @@ export interface Pattern {
   readonly title: string;
   /** The rows that it is about. */
   readonly on: Criterion;
+  /** The danger lies in the medicines alone, and no normal report may say that nothing needs action. */
+  readonly needsNoRow?: true;
+  /** It mostly follows from another finding, so one that is as pressing is told first. */
+  readonly isKnockOn?: true;
   /** What else must hold. */
   readonly when?: readonly Criterion[];
   /** Further rows that it accounts for. Their general causes are then left unsaid. */
@@ -40,6 +51,8 @@ export interface Pattern {
   readonly notes?: readonly Note[];
   /** Medicines that can be the cause. On a same-day finding, the patient is told to ask before the next dose. */
   readonly suspects?: readonly MedicineClass[];
+  /** A patient who lists this condition is not sent for the tests that would find it. */
+  readonly seenIn?: Condition;
   /** What usually happens next. */
   readonly next: string;
   /** Questions for the doctor. */

@@ -9,7 +9,7 @@ export const WARNINGS = {
   sepsis: 'Call emergency services if you are confused, breathing fast, blotchy or passing little urine.',
   heartbeat: 'Call emergency services if you have chest pain or palpitations, feel very weak or faint.',
   heart: 'Call emergency services if you have chest pain, are short of breath at rest or faint.',
-  clot: 'Call emergency services if you have chest pain, sudden breathlessness, a swollen leg or signs of a stroke.',
+  clot: 'Call emergency services if you have chest pain, sudden breathlessness, one swollen, sore leg or signs of a stroke.',
   brain: 'Call emergency services if you are confused, very drowsy, keep being sick or have a seizure.',
   spasms:
     'Call emergency services if you have muscle spasms, tingling round the mouth, palpitations or a seizure.',

@@ -121,4 +121,12 @@ export const AUTOANTIBODIES_WORDS = {
       'They need to be read with your blood sugar.',
     ),
   },
+  intrinsicFactorAntibodies: {
+    about: 'These antibodies keep the gut from taking up vitamin B12.',
+    negative: harmless('None were found, though this test misses some cases.'),
+    positive: routine(
+      'They are seen in pernicious anaemia, which B12 injections treat well.',
+      'They need to be read with your B12.',
+    ),
+  },
 } satisfies PanelWords;

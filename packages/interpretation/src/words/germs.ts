@@ -1,4 +1,4 @@
-import { harmless, routine, soon, type PanelWords } from '../meaning';
+import { harmless, now, routine, soon, type PanelWords } from '../meaning';
 
 export const GERMS_WORDS = {
   chlamydia: {
@@ -80,5 +80,10 @@ export const GERMS_WORDS = {
       'Most people get better with rest. For people at higher risk, treatment works best when it starts early.',
       'Get care at once if you are short of breath.',
     ),
+  },
+  spinalFluidCulture: {
+    about: 'This looks for germs in the fluid around the brain and spine.',
+    negative: harmless('Nothing grew from this sample.'),
+    positive: now('Germs in this fluid are seen in meningitis, which needs treatment in hospital.'),
   },
 } satisfies PanelWords;

@@ -1,4 +1,4 @@
-import { routine, soon, today, type PanelWords } from '../meaning';
+import { harmless, routine, soon, today, type PanelWords } from '../meaning';
 
 export const MEDICINE_LEVELS_WORDS = {
   lithium: {
@@ -156,5 +156,10 @@ export const MEDICINE_LEVELS_WORDS = {
     high: today(
       'Slow kidneys or the timing of the test can raise it. Too much can harm hearing and the kidneys.',
     ),
+  },
+  methotrexate: {
+    about: 'This is the amount of the medicine methotrexate in your blood.',
+    low: harmless('It is meant to clear from the blood.'),
+    high: today('When it clears too slowly, it can harm the kidneys and the bone marrow.'),
   },
 } satisfies PanelWords;

@@ -149,4 +149,9 @@ export const OTHER_HORMONES_WORDS = {
       'It can point to an excess of aldosterone, a treatable cause of high blood pressure. Some medicines also raise it.',
     ),
   },
+  cortisolAfterDexamethasone: {
+    about: 'This shows whether a steroid tablet at night turns your own cortisol off.',
+    low: harmless('It is meant to be low after the tablet.'),
+    high: routine('The body may be making too much. Oestrogen, stress and a missed tablet also raise it.'),
+  },
 } satisfies PanelWords;

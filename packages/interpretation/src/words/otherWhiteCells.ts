@@ -117,4 +117,14 @@ export const OTHER_WHITE_CELLS_WORDS = {
     low: harmless('None are expected in the blood.'),
     high: today('They can appear with a marrow condition that needs quick care.'),
   },
+  auerRods: {
+    about: 'These are tiny rods that can be seen inside very young white cells.',
+    negative: harmless('Having none is the usual result.'),
+    positive: today('They are seen in serious conditions of the bone marrow.'),
+  },
+  bloodFilm: {
+    about: 'This is how your blood cells look under a microscope.',
+    negative: harmless('Nothing unusual was seen.'),
+    positive: routine('What was seen needs to be read with your blood count.'),
+  },
 } satisfies PanelWords;

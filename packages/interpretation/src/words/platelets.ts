@@ -33,4 +33,12 @@ export const PLATELETS_WORDS = {
       'It follows from having more or larger platelets. The platelet count is the result to go by.',
     ),
   },
+  jak2: {
+    about: 'This looks for a gene change that makes the marrow turn out too many cells.',
+    negative: harmless('This change was not found, though there are rarer ones.'),
+    positive: soon(
+      'It is seen in slow marrow conditions that make clots more likely. It is not inherited.',
+      'A blood specialist is asked.',
+    ),
+  },
 } satisfies PanelWords;

@@ -92,4 +92,9 @@ export const URINE_CHEMISTRY_WORDS = {
     ),
     high: routine('It mostly means you were short of fluid.', 'It needs to be read with your blood sodium.'),
   },
+  urineCortisol: {
+    about: 'This is how much of the stress hormone cortisol you pass in a day.',
+    low: routine('Some urine may have been missed. A blood test is the way to check for a true lack.'),
+    high: routine('Stress, alcohol and drinking a lot can raise it. Less often, the body makes too much.'),
+  },
 } satisfies PanelWords;

@@ -99,4 +99,12 @@ export const URINE_MICROSCOPY_WORDS = {
       'Get care the same day if you have a fever or back pain.',
     ),
   },
+  redCellCasts: {
+    about: 'These are plugs of red cells that form inside the kidneys.',
+    negative: harmless('Having none is the usual result.'),
+    positive: soon(
+      'They are seen when the kidneys’ filters are inflamed.',
+      'They need to be read with your kidney tests.',
+    ),
+  },
 } satisfies PanelWords;

@@ -178,5 +178,14 @@ export const AUTOANTIBODIES = definePanel({
       unit: 'U/mL',
       plausible: [0, 500000],
     },
+    {
+      id: 'intrinsicFactorAntibodies',
+      code: '31444-3',
+      loincName: 'Intrinsic factor blocking Ab [Presence] in Serum',
+      name: 'Intrinsic factor antibodies',
+      aliases: ['Intrinsic factor blocking antibodies'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

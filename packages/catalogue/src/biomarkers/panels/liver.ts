@@ -110,6 +110,7 @@ export const LIVER = definePanel({
       name: 'Total bilirubin',
       aliases: [
         'Neonatal bilirubin',
+        'SBR',
         'TBIL',
         'T Bil',
         'T Bili',

@@ -153,5 +153,14 @@ export const MEDICINE_LEVELS = definePanel({
       unit: 'mg/L',
       plausible: [0, 60],
     },
+    {
+      id: 'methotrexate',
+      code: '14836-1',
+      loincName: 'Methotrexate [Moles/volume] in Serum or Plasma',
+      name: 'Methotrexate',
+      aliases: ['MTX'],
+      unit: 'µmol/L',
+      plausible: [0, 3000],
+    },
   ],
 });

@@ -203,5 +203,21 @@ export const OTHER_HORMONES = definePanel({
       unit: '',
       plausible: [0, 20000],
     },
+    {
+      id: 'cortisolAfterDexamethasone',
+      code: '47851-1',
+      loincName: 'Cortisol [Moles/volume] in Serum or Plasma --post dose dexamethasone',
+      name: 'Cortisol after dexamethasone',
+      aliases: [
+        'Cortisol post dexamethasone',
+        'Cortisol post 1 mg dexamethasone',
+        'Dexamethasone suppression',
+        'Cortisol dexamethasone suppression',
+        'Overnight dexamethasone suppression',
+      ],
+      unit: 'nmol/L',
+      otherUnits: { 'µg/dL': 27.59 },
+      plausible: [0, 6000],
+    },
   ],
 });

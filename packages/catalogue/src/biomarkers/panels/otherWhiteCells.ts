@@ -177,5 +177,23 @@ export const OTHER_WHITE_CELLS = definePanel({
       otherUnits: { '/µL': 0.001 },
       plausible: [0, 1000],
     },
+    {
+      id: 'auerRods',
+      code: '11281-3',
+      loincName: 'Auer rods [Presence] in Blood by Light microscopy',
+      name: 'Auer rods',
+      aliases: [],
+      unit: '',
+      inWords: true,
+    },
+    {
+      id: 'bloodFilm',
+      code: '5909-7',
+      loincName: 'Blood smear finding [Identifier] in Blood by Light microscopy',
+      name: 'Blood film',
+      aliases: ['Blood film comment', 'Peripheral smear', 'Smear review'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -73,5 +73,14 @@ export const PLATELETS = definePanel({
       otherUnits: { 'mL/L': 0.1 },
       plausible: [0.005, 2.5],
     },
+    {
+      id: 'jak2',
+      code: '43399-5',
+      loincName: 'JAK2 gene p.Val617Phe [Presence] in Blood or Tissue by Molecular genetics method',
+      name: 'JAK2 mutation',
+      aliases: ['JAK2', 'JAK2 V617F', 'JAK2 V617F mutation'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -130,5 +130,14 @@ export const URINE_MICROSCOPY = definePanel({
       inWords: true,
       needsSpecimen: true,
     },
+    {
+      id: 'redCellCasts',
+      code: '33804-6',
+      loincName: 'RBC casts [Presence] in Urine sediment by Light microscopy',
+      name: 'Red cell casts',
+      aliases: ['RBC casts', 'Erythrocyte casts'],
+      unit: '',
+      inWords: true,
+    },
   ],
 });

@@ -6,13 +6,13 @@ const CALCIUMS = ['calcium', 'adjustedCalcium', 'ionisedCalcium'] as const;
 
 export const BLOOD_DANGERS: readonly Danger[] = [
   low(
-    ['haemoglobin'],
+    ['haemoglobin', 'haematocrit'],
     'This is severe anaemia, in which the blood may not carry enough oxygen.',
     'Rest, and don’t drive yourself. Ask whether you need a transfusion.',
     WARNINGS.anaemia,
   ),
   high(
-    ['haemoglobin', 'platelets'],
+    ['haemoglobin', 'haematocrit', 'platelets'],
     'A level this high makes blood clots more likely.',
     'Ask for a repeat count and a blood film.',
     WARNINGS.clot,
@@ -24,14 +24,14 @@ export const BLOOD_DANGERS: readonly Danger[] = [
     WARNINGS.fever,
   ),
   high(
-    ['whiteCells', 'neutrophils'],
+    ['whiteCells', 'neutrophils', 'lymphocytes', 'bandsPercent'],
     'A count this high can come from a serious infection or a bone marrow condition.',
     TEMPERATURE,
     WARNINGS.sepsis,
   ),
   high(
     ['blasts', 'blastCount'],
-    'These cells belong in the bone marrow, so a blood specialist needs to see this.',
+    'Very young cells (blasts) belong in the bone marrow, so a blood specialist needs to see this.',
     TEMPERATURE,
     WARNINGS.fever,
   ),
@@ -83,8 +83,9 @@ export const BLOOD_DANGERS: readonly Danger[] = [
     'Say where you have travelled, and when.',
     WARNINGS.brain,
   ),
-  low(['sodium'], 'Sodium this low can make the brain swell.', COMPANY, WARNINGS.brain),
-  high(['sodium'], 'A level this high can affect the brain.', COMPANY, WARNINGS.brain),
+  low(['sodium', 'osmolality'], 'A level this low can make the brain swell.', COMPANY, WARNINGS.brain),
+  high(['anionGap'], 'A gap this wide points to a dangerous build-up of acid.', COMPANY, WARNINGS.breathing),
+  high(['sodium', 'osmolality'], 'A level this high can affect the brain.', COMPANY, WARNINGS.brain),
   low(
     ['potassium', 'magnesium'],
     'A level this low can upset the heart’s rhythm without warning.',

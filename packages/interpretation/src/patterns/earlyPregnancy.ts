@@ -1,0 +1,93 @@
+import {
+  any,
+  atLeast,
+  fell,
+  given,
+  has,
+  male,
+  not,
+  positive,
+  pregnant,
+  rose,
+  stillTakes,
+  takes,
+  testedWithin,
+  under,
+  WARNINGS,
+  type Pattern,
+} from '../rules';
+
+const EARLY_HCG = under('hcg', 6000);
+const FALLING_AFTER_LOSS = given(
+  fell('hcg', { percent: 50, days: 30 }),
+  has('a pregnancy loss'),
+  not(pregnant),
+);
+const HARM_A_BABY = [
+  'valproate',
+  'retinoid',
+  'methotrexate',
+  'warfarin',
+  'reninBlocker',
+  'lithium',
+  'directAnticoagulant',
+] as const;
+
+export const EARLY_PREGNANCY: readonly Pattern[] = [
+  {
+    id: 'hcg-not-rising',
+    title: 'hCG is not rising as expected',
+    on: any(
+      given(
+        testedWithin(7, 'hcg'),
+        EARLY_HCG,
+        not(rose('hcg', { percent: 50, days: 3 }), rose('hcg', { percent: 150, days: 7 })),
+      ),
+      given(fell('hcg', { percent: 30, days: 7 }), pregnant),
+    ),
+    when: [not(male, FALLING_AFTER_LOSS), atLeast('hcg', 25)],
+    urgency: 'today',
+    lead: 'Your hCG has not risen as it does in most early pregnancies. The last result was {was}. This is seen in miscarriage, and in ectopic pregnancy, which grows outside the womb and can be dangerous.',
+    next: 'An early pregnancy unit does a scan and repeats the test.',
+    ask: ['Has a scan shown where the pregnancy is?'],
+    warning: WARNINGS.ectopic,
+    source: 'niceEctopic',
+  },
+  {
+    id: 'pregnancy-risky-medicine',
+    title: 'A positive pregnancy test and your medicines',
+    on: positive('hcg', 'urineHcg'),
+    when: [not(male), takes(...HARM_A_BABY)],
+    urgency: 'today',
+    lead: 'Your hCG result is what is seen in pregnancy. {Medicine} can harm a growing baby, but a sudden change can be risky too.',
+    suspects: HARM_A_BABY,
+    next: 'The doctor who prescribes it goes through the safest choice with you.',
+    ask: ['Which of my medicines are safe in pregnancy?'],
+    warning: WARNINGS.ectopic,
+    source: 'bnf',
+  },
+  {
+    id: 'hcg-after-loss',
+    title: 'A falling hCG',
+    on: FALLING_AFTER_LOSS,
+    settlesAs: 'routine',
+    lead: 'Your hCG has fallen from {was}. That is expected after a pregnancy ends.',
+    next: 'It is followed until the test is negative.',
+    ask: ['When should I test again?'],
+    warning: WARNINGS.ectopic,
+    source: 'niceEctopic',
+  },
+  {
+    id: 'medicine-in-pregnancy',
+    title: 'A medicine that matters in pregnancy',
+    on: stillTakes(...HARM_A_BABY.filter((each) => each !== 'lithium')),
+    needsNoRow: true,
+    when: [pregnant, not(positive('hcg', 'urineHcg'))],
+    urgency: 'today',
+    lead: 'Your medicines need a review for this pregnancy. {Medicine} can harm a growing baby, but a sudden change can be risky too.',
+    suspects: HARM_A_BABY,
+    next: 'The doctor who prescribes it goes through the safest choice with you.',
+    ask: ['Which of my medicines are safe in pregnancy?'],
+    source: 'bnf',
+  },
+];
