@@ -1,6 +1,5 @@
 import { possibleValues } from '@steadwell/domain/printed';
 
-import type { Doubt } from '../doubts';
 import { emsApart } from '../layout/lines';
 import { isLimit, type Token } from '../tokens/token';
 import { type Anchor, findAnchors } from './anchors';
