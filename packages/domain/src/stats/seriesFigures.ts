@@ -56,7 +56,8 @@ function pressureFigures(series: Series, zone: string): Figure[] {
   const times = readings.map(({ takenAt }) => timeIn(takenAt, zone));
   const byPart = Object.entries(PARTS_OF_DAY).flatMap(([label, holds]) => {
     const part = readings.filter((_, index) => holds(times[index] ?? ''));
-    return part.length > 0 ? [figure(`${label} average`, averagePressure(part))] : [];
+    const isSomeOnly = part.length > 0 && part.length < readings.length;
+    return isSomeOnly ? [figure(`${label} average`, averagePressure(part))] : [];
   });
   // The other figure only settles a tie.
   const systolic = extreme(series, ({ value, value2 }) => value + (value2 ?? 0) / 1000);

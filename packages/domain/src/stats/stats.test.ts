@@ -115,6 +115,11 @@ describe('a period’s readings', () => {
     ]);
   });
 
+  it('do not repeat the average where every reading is from one part of the day', () => {
+    const figures = figuresOf(reading('2027-06-01T05:00Z', 120, 80), reading('2027-06-02T05:00Z', 130, 90));
+    expect(figures.filter((figure) => /average/i.test(figure))).toEqual(['Average 125/85']);
+  });
+
   it('give both extremes of blood pressure where they are two readings', () => {
     expect(figuresOf(reading('2027-06-01', 165, 85), reading('2027-06-02', 160, 125))).toEqual(
       expect.arrayContaining(['Highest systolic 165/85', 'Highest diastolic 160/125']),
