@@ -19,9 +19,10 @@ interface SearchFieldProps {
   readonly label: string;
   readonly value: string;
   readonly onChange: (value: string) => void;
+  readonly autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -35,6 +36,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={textScaleLimit.content}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

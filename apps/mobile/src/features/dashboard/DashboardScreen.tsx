@@ -43,7 +43,7 @@ export function DashboardScreen(): ReactElement {
           onPress={() => router.push('/stats')}
         />
         <ListRow
-          icon="document-text-outline"
+          icon="clipboard-outline"
           title="Prepare for a visit"
           subtitle="One page for your doctor"
           onPress={() => router.push('/visit-page')}

@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, SectionLabel } from '@/components';
+import { useRecords } from '@/state/records';
 
 /** The lists that gather items and readings from all goals. */
-export function PlanLinks(): ReactElement {
+export function PlanLinks(): ReactElement | null {
+  const goals = useRecords('goals').records;
+  if (goals.length === 0) return null;
   return (
     <>
       <SectionLabel title="Across your goals" />

@@ -86,7 +86,7 @@ export function StatsScreen(): ReactElement {
         card
         icon="clipboard-outline"
         title="Prepare for a visit"
-        subtitle="Medicines, readings and lab results on one page"
+        subtitle="One page for your doctor"
         onPress={() => router.push('/visit-page')}
       />
       <PeriodFilter period={period} />

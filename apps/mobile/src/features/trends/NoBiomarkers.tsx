@@ -11,7 +11,7 @@ export function NoBiomarkers({ loaded }: { readonly loaded: boolean }): ReactEle
       icon="analytics-outline"
       title="No biomarkers yet"
       message="Once a lab result is ready, each of its values starts a trend here."
-      action={{ label: 'Upload a lab result', onPress: () => router.push('/labs/upload') }}
+      action={{ label: 'Upload a report', onPress: () => router.push('/labs/upload') }}
     >
       <OtherWaysIn />
     </EmptyState>

@@ -14,7 +14,7 @@ export function TestPicker({ onChoose }: TestPickerProps): ReactElement {
   const query = useDeferredValue(typed.trim());
   return (
     <>
-      <SearchField label="Search for the test" value={typed} onChange={setTyped} />
+      <SearchField autoFocus label="Search for the test" value={typed} onChange={setTyped} />
       {query === '' ? (
         <Text variant="caption">Type its name as your report has it, such as HbA1c or LDL.</Text>
       ) : (
