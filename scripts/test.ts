@@ -1,5 +1,6 @@
 // Runs the named steps; with no name the quick ones, and with `all` the release checks too.
 import { appendFileSync, mkdirSync, rmSync } from 'node:fs';
+import { constants, getPriority, setPriority } from 'node:os';
 import { join } from 'node:path';
 
 import { SECOND_MS } from '@steadwell/domain/time';
@@ -37,6 +38,8 @@ async function runStep({ name, command, installs = [] }: Step): Promise<void> {
   console.log(`${succeeded ? '✓' : '✗'} ${name} (${count}${seconds} s)`);
 }
 
+// The server reads reports at a low priority, so a lane at the usual one would starve another lane's reader.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 rmSync(RESULTS_DIR, { recursive: true, force: true });
 mkdirSync(RESULTS_DIR);
 const lanes = LANES.map((lane) => lane.filter(isWanted));
