@@ -23,7 +23,8 @@ const TRANSPILED = [
 ];
 
 module.exports = {
-  testTimeout: 90_000,
+  // On an empty cache, the first test that starts the whole app also compiles it.
+  testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
