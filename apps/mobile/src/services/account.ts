@@ -1,9 +1,11 @@
 import { syncStore } from '@impl/syncStore';
 import { CURRENT_KINDS } from '@steadwell/domain/api';
+import { DAY_MS } from '@steadwell/domain/time';
 
 import { deviceStore } from '@/data/deviceStore';
 import { withPrefix, type KeyValueStore } from '@/data/keyValueStore';
 import { OUTBOX_PREFIX } from '@/data/outbox';
+import { spanOfDays } from '@/data/periods';
 import { POSITION_KEY } from '@/data/position';
 import { RecordStore } from '@/data/recordStore';
 import { Shelf } from '@/data/shelf';
@@ -14,6 +16,9 @@ import { reportError } from './crashReports';
 import { UPLOADS_PREFIX } from './files/uploadQueue';
 
 export const DRAFTS_KEY = 'drafts';
+
+/** Today's agenda reads the decisions this near. With them in memory it is drawn once, with no placeholder. */
+const NEAR_MS = 5 * DAY_MS;
 
 /** One person's data on this device. */
 export interface Account {
@@ -35,9 +40,11 @@ export async function openAccount(email: string, onUnreadable: () => void): Prom
   const { signal } = lifetime;
   const shelf = new Shelf(storeOf(email, signal), onUnreadable);
   const records = await RecordStore.open(shelf);
+  const nearDays = spanOfDays(new Date(Date.now() - NEAR_MS), new Date(Date.now() + NEAR_MS));
   const [sync] = await Promise.all([
     SyncEngine.open({ records, shelf, remote: syncStore, now: () => new Date(), signal }),
     ...CURRENT_KINDS.map((kind) => records.load(kind)),
+    records.load('plan-actions', nearDays).catch(reportError),
   ]);
   await upgradeStore(shelf, records).catch(reportError);
   return { shelf, records, sync, signal, close: () => lifetime.abort() };

@@ -40,7 +40,7 @@ beforeEach(async () => {
   api.defaults.adapter = () => Promise.reject(noConnection());
   await signInForTest();
   stops = [keepSyncing(currentAccount()), keepReminding(currentAccount())];
-  await wait(0);
+  await wait(1);
 });
 
 afterEach(() => stops.forEach((stop) => stop()));

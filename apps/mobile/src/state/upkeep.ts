@@ -17,7 +17,7 @@ import { refreshProfile } from './session';
 import { runSync, useSyncStatus } from './sync';
 import { sendUploads, useUploadQueue } from './uploads';
 
-/** Long enough for a tick to paint first, and for a run of ticks to share one request. */
+/** Long enough for Today or a tick to paint first, and for a run of ticks to share one request. */
 const SETTLE_MS = 250;
 const CHECK_INTERVAL_MS = 30_000;
 
@@ -86,8 +86,10 @@ export function keepReminding(account: Account): Stop {
     records.list('plan-revisions'),
     records.actionMonths(),
   ];
-  refresh();
+  const firstPass = createTimer(refreshReminders);
+  firstPass.set(SETTLE_MS);
   return stopAll([
+    firstPass.stop,
     afterChangesTo(account, plan, refreshReminders),
     onEnteringOrLeaving(refresh),
     useDisplay.subscribe(refresh),
