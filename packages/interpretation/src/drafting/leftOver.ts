@@ -63,7 +63,7 @@ function others(results: readonly Result[], report: Report): DraftFinding {
   return {
     ...BARE,
     id: 'other-results',
-    title: 'To talk over',
+    title: 'Results to talk over',
     urgency: mostUrgent(results.map(({ urgency }) => urgency)),
     anchors: results,
     results,
