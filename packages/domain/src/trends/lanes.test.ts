@@ -120,6 +120,11 @@ describe('a lane', () => {
     ]);
   });
 
+  it('is joined by no unrelated medicine when the one that moves the test is in the test’s goal', () => {
+    const statin = new PlanFixture('2027-01-01 07:00', { title: 'Lipitor' }, { trendKey: 'ldl' });
+    expect(suggested([statin, ...medicines('Amlodipine')], 'ldl')).toEqual(['Lipitor']);
+  });
+
   it.each(['Lipitor', 'An unknown brand'])('stays for %s when a goal is started from the trend', (name) => {
     const oats = new PlanFixture(
       '2027-01-01 07:00',

@@ -59,8 +59,8 @@ export function suggestedLanes(courses: Plan, trendKey: string, clock: Clock, mo
   const moving = medicinesMoving(others, trendKey, moves).sort(
     (a, b) => Number(isRoutine(b)) - Number(isRoutine(a)),
   );
-  const own =
-    moving.length > 0 ? moving.slice(0, MEDICINE_LANES) : others.filter(isRoutine).slice(0, OTHER_LANES);
+  const isMoved = medicinesMoving(courses, trendKey, moves).length > 0;
+  const own = isMoved ? moving.slice(0, MEDICINE_LANES) : others.filter(isRoutine).slice(0, OTHER_LANES);
   return courses.filter((course) => own.includes(course) || linked.slice(0, MEDICINE_LANES).includes(course));
 }
 
