@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { withApp } from '../bench/support/app';
+import { type RunningApp, withApp } from '../bench/support/app';
 import { PHONE } from '../e2e/support/phone';
 import { ROOT } from '../scripts/paths';
-import { seedDemo } from './demo/seed';
+import { DEMO_REVIEWER, DEMO_REVIEWER_NAME, seedDemo, signInDemoAccounts } from './demo/seed';
 
 const GAP_PIXELS = 20;
 const SETTLE_MS = 1500;
@@ -29,12 +29,9 @@ async function framed(page: Page, onceShown: string): Promise<Buffer> {
     .toBuffer();
 }
 
-await withApp(async ({ stack, openPhone }) => {
+async function drawScreens({ stack, openPhone }: RunningApp): Promise<void> {
   const zone = PHONE.timezoneId;
-  const [patient, reviewer] = [
-    await stack.signIn(stack.newEmail()),
-    await stack.signIn(stack.newReviewerEmail()),
-  ];
+  const { patient, reviewer } = await signInDemoAccounts(stack.url, stack.mail);
   await seedDemo({ patient, reviewer }, { now: new Date(), zone });
 
   const { page, open } = await openPhone({ email: patient.email, permissions: ['notifications'] });
@@ -61,4 +58,6 @@ await withApp(async ({ stack, openPhone }) => {
   await sharp(shots, { join: { across: shots.length, shim: GAP_PIXELS, background: 'transparent' } })
     .png({ palette: true })
     .toFile(join(ROOT, 'docs/screens.png'));
-});
+}
+
+await withApp(drawScreens, { REVIEWER_EMAILS: `${DEMO_REVIEWER_NAME} <${DEMO_REVIEWER}>` });
