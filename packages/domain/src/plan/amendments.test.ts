@@ -26,6 +26,13 @@ describe('a new rhythm', () => {
     }
   });
 
+  it('puts no second dose in the past', () => {
+    const phone = entered()
+      .at('2027-06-07 12:30')
+      .edit({ times: ['08:00', '12:00'] });
+    expect(phone.lines('2027-06-07')).toEqual(['06-07 08:00 pending']);
+  });
+
   it('does not ask again for an open dose that another phone has taken', () => {
     const phone = entered().at('2027-06-07 08:30');
     const other = phone.secondDevice().decide('2027-06-07');

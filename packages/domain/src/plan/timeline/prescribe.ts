@@ -66,12 +66,13 @@ function handoverOf(old: Runs, first: Dose, keepsOld: boolean, moment: Moment): 
   };
 }
 
-/** A dose that is still open is not yet settled where the new prescription has its own at that very moment. */
+/** An open dose gives way where the new prescription has its own at that very moment, and none since. */
 function fromOpenDose(runs: Runs, fresh: Run, moment: Moment): Moment {
   const [open] = dosesUntil(runs, moment.comingAfterMs);
   if (!open || dueMsOf(open) <= moment.openAfterMs) return moment;
   const comingAfterMs = dueMsOf(open) - 1;
-  const [twin] = dosesAfter([fresh], comingAfterMs);
+  const [twin, next] = dosesAfter([fresh], comingAfterMs);
+  if (next && dueMsOf(next) <= moment.comingAfterMs) return moment;
   return twin && dueMsOf(twin) === dueMsOf(open) ? { ...moment, comingAfterMs } : moment;
 }
 
