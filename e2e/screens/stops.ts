@@ -96,7 +96,7 @@ const OWN_ENTRY_STOPS: readonly Stop[] = [
 
 const TREND_STOPS: readonly Stop[] = [
   { route: '/biomarkers', steps: ['Share'] },
-  { route: '/biomarkers/[key]', key: 'hba1c', steps: ['Start a goal'] },
+  { route: '/biomarkers/[key]', key: 'glucose', steps: ['Start a goal'] },
   { route: '/biomarkers/[key]', key: 'sodium', steps: ['Set a target'] },
   { route: '/biomarkers/table' },
   { route: '/biomarkers/compare', steps: ['What to compare'] },
