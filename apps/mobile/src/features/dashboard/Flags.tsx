@@ -41,8 +41,10 @@ export function Flags({ concerns: all, advice }: HealthOverview): ReactElement {
   const placeOf = (concern: Concern): number =>
     concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
   const shown = concerns.filter((concern) => showsAll || concern.urgent || placeOf(concern) < FIRST_FLAGS);
+  const calmAdvice = advice.filter(({ urgent }) => !urgent);
   return (
     <>
+      {advice.map((one) => one.urgent && <Recommendation key={one.id} {...one} />)}
       <SectionLabel title="Current flags" />
       <ListGroup>
         {shown.map((concern) => (
@@ -64,8 +66,8 @@ export function Flags({ concerns: all, advice }: HealthOverview): ReactElement {
           />
         )}
       </ListGroup>
-      {advice.length > 0 && <SectionLabel title="Recommendations" />}
-      {advice.map((one) => (
+      {calmAdvice.length > 0 && <SectionLabel title="Recommendations" />}
+      {calmAdvice.map((one) => (
         <Recommendation key={one.id} {...one} />
       ))}
     </>
