@@ -12,8 +12,9 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   outputDir: join(RESULTS_DIR, 'browser', basename(DIST_DIR)),
-  timeout: 180_000,
-  expect: { timeout: 20_000 },
+  // These only end a test that hangs, so they allow for two busy cores.
+  timeout: 480_000,
+  expect: { timeout: 60_000 },
   forbidOnly: true,
   workers: '75%',
   projects: [
@@ -21,5 +22,5 @@ export default defineConfig({
     { name: 'screens', testMatch: SCREEN_AUDIT, fullyParallel: true },
   ],
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 60_000, screenshot: 'only-on-failure' },
 });

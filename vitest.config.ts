@@ -10,8 +10,9 @@ export default defineConfig({
   test: {
     // Child processes and worker threads inherit this, and so run from source.
     execArgv: LOAD_TYPESCRIPT,
-    testTimeout: 3 * MINUTE_MS,
-    hookTimeout: 10 * MINUTE_MS,
+    // These only end a test that hangs, so they allow for two busy cores.
+    testTimeout: 10 * MINUTE_MS,
+    hookTimeout: 30 * MINUTE_MS,
     projects: [
       {
         extends: true,
@@ -25,11 +26,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'native', include: ['apps/mobile/checks/**/*.test.ts'], testTimeout: 10 * MINUTE_MS },
+        test: { name: 'native', include: ['apps/mobile/checks/**/*.test.ts'] },
       },
       {
         extends: true,
-        test: { name: 'system', include: SYSTEM_TESTS, testTimeout: 15 * MINUTE_MS },
+        test: { name: 'system', include: SYSTEM_TESTS, testTimeout: 30 * MINUTE_MS },
       },
     ],
   },
