@@ -53,7 +53,7 @@ describe("an account's archive", () => {
     expect(tableOf('plan-items')).toMatchObject([{ title: 'Metformin' }]);
     expect(tableOf('profile')).toMatchObject([{ birthDate: '1980-02-29' }]);
     expect(tableOf('lab-values')).toMatchObject([
-      { value: '7.1', unit: 'mmol/L', flag: 'high' },
+      { value: '7.1', unit: 'mmol/L', printedRange: '3.9–5.5', flag: 'high' },
       { value: '6.4', source: 'Entered by you' },
     ]);
   });

@@ -1,4 +1,4 @@
-import type { Biomarker, LabResult } from '@steadwell/domain/labs';
+import { type Biomarker, type LabResult, rangeLabel } from '@steadwell/domain/labs';
 import type { OwnValues } from '@steadwell/domain/records';
 import type { Version } from '@steadwell/domain/sync';
 import { ownValuesOf, SOURCE_LABELS } from '@steadwell/domain/trends';
@@ -21,7 +21,7 @@ export function readableRow(
 }
 
 function labValueRow(sampleDate: string, row: Biomarker): object {
-  const { name, comparator, value, text, unit, refLow, refHigh, flag, explanation, code } = row;
+  const { name, comparator, value, text, unit, refLow, refHigh, timing, flag, explanation, code } = row;
   return {
     sampleDate,
     name,
@@ -30,6 +30,8 @@ function labValueRow(sampleDate: string, row: Biomarker): object {
     unit,
     refLow,
     refHigh,
+    printedRange: rangeLabel(row),
+    timing,
     flag,
     explanation,
     code,
@@ -38,8 +40,8 @@ function labValueRow(sampleDate: string, row: Biomarker): object {
 
 export function labValueRows(results: readonly LabResult[], own: readonly OwnValues[]): object[] {
   return [
-    ...results.flatMap(({ id: labResultId, sampleDate, biomarkers = [] }) =>
-      biomarkers.map((row) => ({ ...labValueRow(sampleDate, row), labResultId })),
+    ...results.flatMap(({ id: labResultId, sampleDate, fasting, biomarkers = [] }) =>
+      biomarkers.map((row) => ({ ...labValueRow(sampleDate, row), fasting, labResultId })),
     ),
     ...ownValuesOf(own, results).map(({ sampleDate, biomarker }) => ({
       ...labValueRow(sampleDate, biomarker),
