@@ -154,7 +154,7 @@ test('a failed save says so, and an urgent result is followed until the patient 
   await expect(page.getByText(referenceOf(id))).toBeVisible();
 
   const patient = await openPhone({ email: api.email });
-  await expect(patient.page.getByText('Contact a clinician now')).toBeVisible();
+  await expect(patient.page.getByText('Get medical help now')).toBeVisible();
   await press(patient.page, 'Open result');
 
   await expect(patient.page.getByText('The laboratory has confirmed this.')).toBeAttached();

@@ -16,7 +16,7 @@ function noticeOf(result: LabResult): ComponentProps<typeof Banner> {
   if (isPressing(result) && (result.awaitsOpening || newsOf(result)?.kind !== 'message')) {
     return {
       tone: 'error',
-      title: result.urgency === 'today' ? 'Contact a clinician today' : 'Contact a clinician now',
+      title: result.urgency === 'today' ? 'Contact a clinician today' : 'Get medical help now',
       message: `A result in ${report} can’t wait.`,
     };
   }

@@ -38,7 +38,7 @@ describe('a ready result', () => {
 
     const names = screen.getAllByRole('heading', { name: /Potassium|Glucose|Zonulin/ });
     expect(names.map(({ props }) => props.children)).toEqual(['Potassium', 'Glucose', 'Zonulin']);
-    expect(screen.getByText('Contact a clinician now')).toBeOnTheScreen();
+    expect(screen.getByText('Get medical help now')).toBeOnTheScreen();
     expect(screen.getByText('Information only, not a diagnosis')).toBeOnTheScreen();
   });
 
@@ -100,7 +100,7 @@ describe('Today', () => {
 
     await launchApp('/');
 
-    expect(screen.getByText('Contact a clinician now')).toBeOnTheScreen();
+    expect(screen.getByText('Get medical help now')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 });

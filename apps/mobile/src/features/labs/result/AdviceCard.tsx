@@ -20,7 +20,7 @@ interface Look {
 }
 
 const LOOKS: Readonly<Record<Urgency, Look>> = {
-  emergency: { title: 'Contact a clinician now', tone: 'error', icon: 'warning' },
+  emergency: { title: 'Get medical help now', tone: 'error', icon: 'warning' },
   today: { title: 'Contact a clinician today', tone: 'error', icon: 'call' },
   days: { title: 'Follow this up soon', tone: 'caution', icon: 'time' },
   routine: { title: 'Worth a talk, with no hurry', tone: 'info', icon: 'chatbubble-ellipses' },
