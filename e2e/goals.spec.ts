@@ -28,7 +28,7 @@ test('acceptance check 2: from 80 to 75 kg is half the way to 70', async ({ pati
 });
 
 test('acceptance check 6: blood pressure of 120/130 is refused, and nothing is saved', async ({
-  patient: { page },
+  patient: { page, open },
 }) => {
   await press(page, 'Log a measurement');
   await field(page, 'Systolic').fill('120');
@@ -38,7 +38,7 @@ test('acceptance check 6: blood pressure of 120/130 is refused, and nothing is s
 
   await press(page, 'Close');
   await answer(page, 'Discard');
-  await press(page, 'Measurements');
+  await open('/measurements');
   await expect(shown(page, 'No readings yet')).toBeVisible();
 });
 

@@ -41,7 +41,7 @@ test('a change outlasts a failing server and a restart, and then goes by itself'
   await expect(shown(page, 'The server is having trouble · 1 change saved on this device')).toBeVisible();
 
   await page.unroute('**/sync/*');
-  await expect(shown(page, 'Everything is synced')).toBeVisible({ timeout: 40_000 });
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
   expect(await (await patient.api()).pullAll()).toMatchObject([{ data: { body: 'Dizzy after breakfast' } }]);
 });
 

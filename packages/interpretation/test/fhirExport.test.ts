@@ -47,7 +47,7 @@ function observationsOf({ entry = [] }: Bundle) {
 beforeAll(() => {
   for (const part of ['types', 'resources'])
     indexStructureDefinitionBundle(readJson(`fhir/r4/profiles-${part}.json`));
-}, 60_000);
+});
 
 it('makes a bundle that a FHIR R4 validator accepts, and that it refuses once spoilt', () => {
   const bundle = bundleOf(RESULTS);

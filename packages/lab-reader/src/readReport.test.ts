@@ -70,7 +70,7 @@ describe('a whole file', () => {
     ]);
   });
 
-  it('reads what a page shows where its text layer is nonsense', { timeout: 120_000 }, async () => {
+  it('reads what a page shows where its text layer is nonsense', async () => {
     const { rows } = await readLabReport(await scrambledOf(await reportPdf({ rows: [GLUCOSE] })), {
       threads: 2,
     });
@@ -78,7 +78,7 @@ describe('a whole file', () => {
   });
 });
 
-describe('generated reports', { timeout: 60_000 }, () => {
+describe('generated reports', () => {
   const seeds = (from: number, count: number) => Array.from({ length: count }, (_, index) => from + index);
 
   async function score(from: number, count: number, read: (seed: number) => Report | Promise<Report>) {
@@ -112,7 +112,7 @@ describe('generated reports', { timeout: 60_000 }, () => {
   });
 });
 
-describe('any text at all', { timeout: 60_000 }, () => {
+describe('any text at all', () => {
   const PIECES =
     `Glucose HbA1c Na Result: Range Previous Test Unit M: Negative soit bis a - – . , : ( ) < >= ≤ * H % ^ /
     mg/dL 10^9/L x 0 1 12 000 1.234 5,8 99999999999 1e9 12/01/2024 31.02.24 08:30 1:80 May ....`.split(/\s+/);

@@ -28,7 +28,7 @@ beforeAll(async () => {
 afterEach(() => vi.restoreAllMocks());
 afterAll(() => rm(folder, { recursive: true }));
 
-describe('read-lab', { timeout: 30_000 }, () => {
+describe('read-lab', () => {
   it('prints a line of JSON for each file, and reads on after a bad one', async () => {
     const { exitCode, out } = await run(['empty.pdf', 'missing.pdf', 'good.pdf'], true);
     const glucose = {

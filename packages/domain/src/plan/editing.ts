@@ -13,7 +13,7 @@ import {
 import { HOUR_MS } from '../time';
 import type { Action } from './actions';
 import { addDays, type Clock, dateOfDay, dayNumber, daysBetween, modulo, weekdayOf } from './calendar';
-import { type Course, historyOf, isMedicine } from './course';
+import { type Course, historyOf } from './course';
 import { entryOf, isAnswer } from './entries';
 import { isAppointment } from './overview';
 import { pacingOf, restRevision, revise, type WriteContext } from './revise';

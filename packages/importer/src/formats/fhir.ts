@@ -1,5 +1,3 @@
-import { cached } from '@steadwell/domain/plan';
-
 import { ImportError, MAX_IMPORT_VALUES, TOO_MANY_VALUES } from '../limits';
 import { forEachPaced } from '../pace';
 import type { RawValue, Skipped, Source } from '../source';
