@@ -192,7 +192,7 @@ test('deleting a lab report’s document asks about its result', async ({ patien
   );
   await api.waitForLab(resultId);
   await patient.open('/records');
-  await row(page, 'Lab report').click();
+  await row(page, 'Lab report, 4 May 2026').click();
   await expect(page.getByRole('button', { name: 'Lab result', exact: true })).toBeVisible();
 
   await press(page, 'Delete document');
