@@ -24,7 +24,8 @@ test('a device’s storage in format 1 opens with nothing lost', async () => {
   await openFormat1();
 
   expect(useSession.getState()).toMatchObject({ status: 'signedIn', profile: { email: 'ann@example.org' } });
-  for (const kind of PULLED_KINDS.filter((each) => each !== 'profile' && each !== 'preferences')) {
+  const laterKinds = ['profile', 'preferences', 'own-values', 'imports'];
+  for (const kind of PULLED_KINDS.filter((each) => !laterKinds.includes(each))) {
     expect([kind, (await loadRecords(kind)).length]).toEqual([kind, kind === 'notes' ? 2 : 1]);
   }
   expect(await loadRecords('plan-actions')).toMatchObject([{ status: 'done', dose: '5 mg' }]);

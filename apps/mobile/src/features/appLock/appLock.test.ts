@@ -95,6 +95,9 @@ test('the app starts locked, opens only for its owner, and locks if the clock is
 test('while locked, Taken is saved, and a measurement’s sheet waits for the unlocking', async () => {
   await savePlanWith({}, { type: 'measurement', title: 'Pressure', metric: 'blood_pressure' });
   await launchLocked('/');
+  // Alerts are set just after the first screen.
+  await settle();
+  await settle();
   jest.setSystemTime(onTheDay('08:00'));
   const [alert] = reminderScheduler.ring(new Date());
   for (const choice of ['done', 'log'] as const) await act(() => handleAlertEvent({ alert, choice }));
