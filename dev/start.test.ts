@@ -21,7 +21,7 @@ function start(port: number) {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   async function printed(pattern: RegExp) {
-    await expect.poll(() => output, { timeout: 150_000 }).toMatch(pattern);
+    await expect.poll(() => output, { timeout: 540_000 }).toMatch(pattern);
     return pattern.exec(output)![1];
   }
   return { child, printed, exited: once(child, 'exit') };

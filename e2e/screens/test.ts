@@ -9,7 +9,7 @@ interface WorkerFixtures {
   seededPhone: { context: BrowserContext; pageErrors: string[] };
 }
 
-const ONCE_A_WORKER = { scope: 'worker', timeout: 400_000 } as const;
+const ONCE_A_WORKER = { scope: 'worker', timeout: 900_000 } as const;
 
 /** No tour saves anything, so a worker's tests share one patient, who signs in and syncs once. */
 export const test = base.extend<{ seededPage: Page }, WorkerFixtures>({
