@@ -49,6 +49,11 @@ it('two servers and two workers act as one, and killing one of each loses nothin
   await workload.expectNothingLost();
 
   expect(await seaweed.read((await ann.addDocument(LETTER)).fileKey)).not.toContain('Discharge');
+  // A kill between storing a file and listing it leaves a blob that is kept for an hour. That hour passes here.
+  await queryOnce(
+    clinic.env.DATABASE_URL,
+    "UPDATE stray_blobs SET remove_after = remove_after - interval '1 hour'",
+  );
   await ann.delete('/me');
   expect(await seaweed.keys()).toEqual([]);
 });
