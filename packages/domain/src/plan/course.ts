@@ -1,6 +1,6 @@
 import type { Goal, PlanAction, PlanItem, PlanRevision } from '../records';
 import { type DecisionLog, decisionLog, type DecisionSource, sourceOf } from './decisionLog';
-import { fastTicksOf } from './fastTicks';
+import { fastAnswersOf } from './fastAnswers';
 import { groupBy } from './groupBy';
 import { tidySchedule } from './schedule';
 import { impliedRevisions } from './timeline/implied';
@@ -75,7 +75,7 @@ export function buildPlan(
       const history = historyOf(item, goalsById.get(item.goalId), stored, deviceZone, clocks);
       const dayAt = (instantMs: number): number =>
         dayIn(instantMs, periodAt(history.periods, instantMs).clockZone);
-      return { ...history, decisions: decisionLog(source, item.id, dayAt, fastTicksOf(history, clocks)) };
+      return { ...history, decisions: decisionLog(source, item.id, dayAt, fastAnswersOf(history, clocks)) };
     });
 }
 

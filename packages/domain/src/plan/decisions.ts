@@ -23,7 +23,7 @@ export function decisionRecord(action: Action, status: Decision, now: Date, done
     units: action.units,
     ...(slot && slot.date !== date && { dueDate: date }),
     ...(action.asNeeded && { asNeeded: true }),
-    ...(status === 'skipped' && skipReason && { skipReason }),
+    ...(status === 'skipped' && { skippedAt: now.toISOString(), ...(skipReason && { skipReason }) }),
   };
 }
 

@@ -75,6 +75,8 @@ export const planActionSchema = z.object({
   dose: optionalText(500),
   units: unitsSchema.nullish(),
   asNeeded: z.boolean().nullish(),
+  /** By its device's clock, which tells a skip made in advance from one made on a fast clock. */
+  skippedAt: timestampSchema.nullish(),
   skipReason: optionalText(120),
 });
 export type PlanAction = z.infer<typeof planActionSchema>;
