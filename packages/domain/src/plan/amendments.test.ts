@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { PlanFixture } from '../../test/planFixture';
 import type { ItemDraft } from '../records';
+import { HOUR_MS } from '../time';
 import { currentSchedule, lastDateOf, lateDoses, nextActions, ownStartOf } from '.';
 
 /** Entered on Tuesday 1 June. */
@@ -93,6 +94,50 @@ describe('an edit that had not seen another', () => {
     expect(merged(fields, first, second).course.setAside).toHaveLength(notices);
   });
 
+  describe('means what it meant to its author', () => {
+    const [first, second] = [STEPS[0]!, { dose: '10 mg', days: 3 }];
+    const tapering = { startDate: '2027-06-05', taper: STEPS };
+    const dosesOf = (phone: PlanFixture) => phone.doses('2027-06-07', '2027-07-10');
+    const UNSEEN = {
+      'switched the steps off': { taper: null, details: '2 mg' },
+      'entered new steps': { taper: [{ dose: '60 mg', days: 9 }], startDate: '2027-06-07' },
+      'dated a dose for next week': { taper: null, details: '2 mg', startDate: '2027-06-14' },
+    };
+
+    describe.each(Object.entries(UNSEEN))('where the other had %s', (_, unseen) => {
+      it.each<[string, Partial<ItemDraft>, Partial<ItemDraft>]>([
+        ['an edited step', tapering, { taper: [first, second] }],
+        ['an edited step of an exercise', { ...tapering, type: 'exercise' }, { taper: [first, second] }],
+        ['a time added to steps', tapering, { times: TWICE }],
+        ['a time added to a cycle', { cycle: { daysOn: 21, daysOff: 7 } }, { times: TWICE }],
+        ['a first set of steps', {}, { taper: STEPS }],
+      ])('%s', (_, fields, edit) => {
+        const phone = merged(fields, unseen, edit);
+        expect(dosesOf(phone)).toEqual(dosesOf(entered(fields).at('2027-06-07 07:00').edit(edit)));
+        expect(phone.course.setAside).toHaveLength(1);
+      });
+    });
+
+    it('so steps that were switched off between two edits of them don’t start again', () => {
+      const phone = entered(tapering).at('2027-06-07 06:00');
+      const other = phone.secondDevice().at('2027-06-06 07:00');
+      other.edit({ taper: [first, { ...second, days: 9 }] });
+      other.at('2027-06-07 07:00').edit({ taper: [first, second] });
+      expect(dosesOf(phone.edit({ taper: null }).pull(other))).toEqual([
+        '06-07 08:00 10 mg',
+        '06-08 08:00 10 mg',
+        '06-09 08:00 10 mg',
+      ]);
+    });
+
+    it('so an amount for next week waits, though the other gave one at once', () => {
+      const phone = entered().at('2027-06-07 06:00').edit({ details: '10 mg', startDate: '2027-06-14' });
+      const other = phone.secondDevice().at('2027-06-08 07:00').edit({ details: '15 mg' });
+      phone.edit({ details: '2 mg', startDate: '2027-06-07' }).pull(other);
+      expect(phone.doses('2027-06-13', '2027-06-14')).toEqual(['06-13 08:00 2 mg', '06-14 08:00 15 mg']);
+    });
+  });
+
   it('names few revisions, however many there have been', () => {
     const phone = entered().at('2027-06-07 06:00');
     for (const dose of [1, 2, 3, 4]) phone.edit({ details: `${dose} mg` });
@@ -129,6 +174,32 @@ describe('steps', () => {
     expect(startOn('2027-06-02 07:00', STEPS.slice(1))).toBe('2027-06-01');
     expect(startOn('2027-06-03 07:00', [...STEPS, ...STEPS])).toBe('2027-06-01');
   });
+
+  it('offer a new rhythm no first dose after their end', () => {
+    const phone = entered({ taper: STEPS, times: TWICE }).at('2027-06-03 07:00');
+    const { taken, others } = phone.preview({ times: ['09:00'] });
+    expect(new Set([taken!, ...others].map(({ choice }) => choice.dueAt.slice(5, 10)))).toEqual(
+      new Set(['06-03', '06-04']),
+    );
+  });
+
+  it.each(['Asia/Kolkata', 'Pacific/Kiritimati', 'America/Los_Angeles'])(
+    'that end before a new rhythm begins keep their doses on a journey to %s, and can then be lengthened',
+    (zone) => {
+      const lasting = (days: number) => ({ taper: [STEPS[0]!, { dose: '20 mg', days }] });
+      const phone = entered({ ...lasting(5), times: TWICE }).at('2027-06-02 07:00');
+      phone.edit({ times: ['03:00'] }, { choice: { dueAt: '2027-06-05T01:00:00.000Z', keepsOld: true } });
+      const coming = () => nextActions(phone.course, phone.context, 20);
+      phone.edit(lasting(2));
+      const ids = coming().map(({ id }) => id);
+      phone.at('2027-06-02 07:30').travel(zone);
+      expect([ids.length, coming().map(({ id }) => id)]).toEqual([6, ids]);
+
+      phone.edit(lasting(5));
+      const dueMs = coming().map(({ dueAt }) => Date.parse(dueAt));
+      expect(dueMs[6]! - dueMs[5]!).toBeGreaterThanOrEqual(6 * HOUR_MS);
+    },
+  );
 
   it('end with their last dose where a move has brought it forward', () => {
     const phone = entered({ taper: STEPS })

@@ -6,7 +6,7 @@ import { applyEdit, editBetween } from './edits';
 import { momentOf } from './handover';
 import { pace } from './pace';
 import { restart } from './restart';
-import { combinable, noteEdit, withOwnStart } from './rivals';
+import { combinable, noteEdit, replacedAmounts, withOwnStart } from './rivals';
 import { altered, changeFrom, firstDueAfter, latestRun, type Run, runOf, type Runs } from './runs';
 import { editDayOf, type Timeline } from './timeline';
 import { dayOf, firstFrom, MISSED_AFTER_MS } from './timing';
@@ -35,6 +35,7 @@ export function begin(revision: PlanRevision, schedule: SlottedSchedule, zone: s
     isPaced: false,
     reachDays: 0,
     prescribedBy: [revision],
+    dosages: [{ revisionId: revision.id, setsAmounts: true, schedule, dosing: run.dosing }],
     setAside: [],
     transition: null,
   };
@@ -62,13 +63,14 @@ function simply(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit):
   const kept = redoFrom
     ? changeFrom(timeline.runs, (run) => firstDueAfter(run, Date.parse(redoFrom) - 1), null)
     : timeline.runs;
-  return {
-    ...noteEdit(timeline, revision, edit),
+  const after = {
+    ...timeline,
     schedule,
     runs: restart(kept, { ...fresh, restingSince }, Boolean(revision.edit)),
     earlier: kept.length === 0 ? untilEntered(fresh) : timeline.earlier,
     startDay: dayNumber(schedule.startDate),
   };
+  return noteEdit(after, revision, edit);
 }
 
 /** A start date that is corrected, and still lies before the item was entered, says since when it was taken. */
@@ -89,6 +91,7 @@ function paced(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): 
     id: revision.id,
     edit,
     before,
+    seen: replacedAmounts(timeline, revision) ?? { schedule: before, dosing: latestRun(timeline.runs).dosing },
     schedule,
     zone,
     isJourney,
@@ -103,8 +106,8 @@ function paced(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): 
     const rest = combinable(timeline, revision, { dosage: edit.dosage, end: edit.end });
     return { ...paced(timeline, revision, rest), setAside: [...timeline.setAside, revision], transition };
   }
-  return {
-    ...noteEdit(timeline, revision, edit),
+  const after = {
+    ...timeline,
     schedule,
     runs,
     transition,
@@ -113,6 +116,7 @@ function paced(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): 
     isPaced: true,
     reachDays: handovers ? Math.max(timeline.reachDays, reachOf(runs)) : timeline.reachDays,
   };
+  return noteEdit(after, revision, edit);
 }
 
 /** Resting withdraws all that is still open, and running brings it back. */

@@ -1,10 +1,9 @@
-import type { Dosage, ScheduleEdit, SlottedSchedule } from '../../records';
+import type { ScheduleEdit, SlottedSchedule } from '../../records';
 import { dayNumber } from '../calendar';
 import { sharedNumber } from '../ids';
 import { isSame, tidySchedule } from '../schedule';
 import { placeAfter } from './doses';
-import { type Dosing, dosingOf, stepsStartAt } from './dosing';
-import { dosageOf, movesTimes } from './edits';
+import { movesTimes } from './edits';
 import type { Handovers, Moment } from './handover';
 import { moveDoses } from './move';
 import { prescribe, refitOldDoses } from './prescribe';
@@ -19,13 +18,16 @@ import {
   type Runs,
   SLOTS_PER_PRESCRIPTION,
 } from './runs';
-import { firstFrom, MISSED_AFTER_MS, type Timing, timingOf } from './timing';
+import { type Dosed, dosingAfter, keepsSteps } from './steps';
+import { firstFrom, MISSED_AFTER_MS, timingOf } from './timing';
 
 /** One change to a medicine, with the schedule on either side of it. */
 export type PacedChange = {
   id: string;
   edit: ScheduleEdit;
   before: SlottedSchedule;
+  /** The amounts that its author changed. They are those of `before`, unless others came between unseen. */
+  seen: Dosed;
   schedule: SlottedSchedule;
   /** Whose clock the times are to be read on. */
   zone: string;
@@ -44,31 +46,10 @@ export type PacedResult = {
   keepsOld?: boolean;
 };
 
-/** Days that are added to steps which have run out begin with the next dose, so that none is lost. */
-function continuedSteps(dosage: Dosage, old: Dosing, timing: Timing, firstOpen: number): Dosing {
-  const daysOf = ({ taper }: Dosage): number => (taper ?? []).reduce((sum, { days }) => sum + days, 0);
-  const end = dosingOf(old.dosage, timing, old.stepsStart).steps.at(-1)?.end.number ?? Infinity;
-  if (end >= firstOpen || daysOf(dosage) <= daysOf(old.dosage))
-    return dosingOf(dosage, timing, old.stepsStart);
-  const { day, dosesOver } = stepsStartAt(timing, -Infinity, firstOpen);
-  return dosingOf(dosage, timing, { day: day - daysOf(old.dosage), dosesOver });
-}
-
-/** Steps that are under way keep their place, and a start date put in the past is taken as it is. */
-function dosingAfter(change: PacedChange, old: Dosing, timing: Timing, firstOpen: number): Dosing {
-  const { before, schedule, today } = change;
-  const startDay = dayNumber(schedule.startDate);
-  const isRedated = schedule.startDate !== before.startDate;
-  if (before.taper && !isRedated) return continuedSteps(dosageOf(schedule), old, timing, firstOpen);
-  const earliest = isRedated && startDay < today ? -Infinity : firstOpen;
-  const fromDay = startDay === today || (startDay < today && !isRedated) ? -Infinity : startDay;
-  return dosingOf(dosageOf(schedule), timing, stepsStartAt(timing, fromDay, earliest));
-}
-
 /** A cycle goes on counting from its own first day, though the start date may have dated an amount since. */
-function freshRun(runs: Runs, { id, before, schedule, zone, moment }: PacedChange): Run {
+function freshRun(runs: Runs, { id, before, seen, schedule, zone, moment }: PacedChange): Run {
   const keepsCycle =
-    before.cycle && isSame(before.cycle, schedule.cycle) && schedule.startDate === before.startDate;
+    before.cycle && isSame(before.cycle, schedule.cycle) && schedule.startDate === seen.schedule.startDate;
   const { startDate } = keepsCycle ? latestRun(runs).prescription.timing.schedule : schedule;
   const run = runOf(
     { ...schedule, startDate },
@@ -93,22 +74,15 @@ function keepsOldByDefault(change: PacedChange): boolean {
 
 function withPrescription(runs: Runs, change: PacedChange): PacedResult {
   const { moment } = change;
-  const { restingSince, dosing } = latestRun(runs);
-  const fresh = freshRun(runs, change);
+  const { restingSince } = latestRun(runs);
+  const fresh = { ...freshRun(runs, change), restingSince };
   // No dose is due while it rests, so resuming must bring back none of the old ones.
   const from = restingSince === null ? moment : { ...moment, comingAfterMs: moment.openAfterMs };
-  // Steps are laid out once the first dose is known.
-  const result = prescribe(
-    runs,
-    { ...fresh, restingSince, dosing: { ...fresh.dosing, steps: [] } },
-    from,
-    keepsOldByDefault(change),
-  );
-  const { timing, first } = latestRun(result.runs);
-  const dosed = changeLatest(result.runs, () => first, {
-    dosing: dosingAfter(change, dosing, timing, first),
+  const result = prescribe(runs, fresh, from, {
+    dosingFrom: (first) => dosingAfter(change, fresh.timing, first),
+    keepsOld: keepsOldByDefault(change),
   });
-  return { ...result, runs: dosed, needsAnswer: !moment.choice };
+  return { ...result, needsAnswer: !moment.choice };
 }
 
 function wasWaiting({ before, today }: PacedChange): boolean {
@@ -122,9 +96,8 @@ function withDosage(runs: Runs, change: PacedChange): Runs {
   const own = runs.filter(({ prescription }) => prescription === latest.prescription);
   const next = placeAfter(own, moment.openAfterMs);
   const startDay = dayNumber(schedule.startDate);
-  const keepsSteps = change.before.taper && schedule.taper && schedule.startDate === change.before.startDate;
   const dosing = {
-    ...dosingAfter(change, latest.dosing, keepsSteps ? latest.dosing.timing : latest.timing, next.number),
+    ...dosingAfter(change, keepsSteps(change) ? change.seen.dosing.timing : latest.timing, next.number),
     ...(schedule.amounts?.some(({ time }) => time) && { stayedOn: own.map(({ timing }) => timing) }),
   };
   const sinceMs = schedule.taper ? moment.openAfterMs : moment.atMs - MISSED_AFTER_MS;

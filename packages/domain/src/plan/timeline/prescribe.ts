@@ -11,11 +11,23 @@ import {
   isMissedBy,
   unbroken,
 } from './doses';
+import type { Dosing } from './dosing';
 import type { Handover, Handovers, Moment } from './handover';
-import { altered, changeFrom, firstDueAfter, openingRun, type Run, type Runs } from './runs';
+import { altered, changeFrom, changeLatest, endOf, firstDueAfter, latestRun, openingRun, type Run, type Runs } from './runs';
 import { MISSED_AFTER_MS, usualGapMs } from './timing';
 
 export type PrescribeResult = { runs: Runs; keepsOld: boolean; handovers: () => Handovers };
+
+type Terms = {
+  /** Steps can be laid out only once their first dose is known. */
+  dosingFrom: (first: number) => Dosing;
+  /** Unless the person has chosen. */
+  keepsOld: boolean;
+};
+
+function hasDoses(run: Run): boolean {
+  return run.first < endOf(run).number;
+}
 
 function isStillToBegin(runs: Runs, { comingAfterMs }: Moment): boolean {
   const opening = openingRun(runs);
@@ -77,10 +89,13 @@ function fromOpenDose(runs: Runs, fresh: Run, moment: Moment): Moment {
 }
 
 /**
- * Ends the old prescription and begins `fresh`, with the dose that the person named or else with the first
+ * Ends the old prescription and begins `wanted`, with the dose that the person named or else with the first
  * that is far enough from the last. One that had still to begin is dropped.
  */
-export function prescribe(runs: Runs, fresh: Run, given: Moment, keepsByDefault: boolean): PrescribeResult {
+export function prescribe(runs: Runs, wanted: Run, given: Moment, terms: Terms): PrescribeResult {
+  const fresh = { ...wanted, dosing: { ...wanted.dosing, steps: [] } };
+  const begunWith = ({ number }: Dose): Run =>
+    altered(wanted, { first: number, dosing: terms.dosingFrom(number) });
   const moment = fromOpenDose(runs, fresh, given);
   const { comingAfterMs, choice } = moment;
   const old = (isStillToBegin(runs, moment) ? beforeLatest(runs, moment) : runs).filter(
@@ -92,7 +107,7 @@ export function prescribe(runs: Runs, fresh: Run, given: Moment, keepsByDefault:
   const previousMs = Math.max(previous ? dueMsOf(previous) : -Infinity, moment.lastTakenMs);
   const share = (dose: Dose): number => (dueMsOf(dose) - previousMs) / leastGapMs(previous, dose);
   const firsts = firstFew(dosesAfter(awake([fresh]), comingAfterMs), 5)
-    .filter((dose) => share(dose) >= 1 / 2)
+    .filter((dose) => share(dose) >= 1 / 2 && hasDoses(begunWith(dose)))
     .slice(0, 3);
   const named = firsts.find((dose) => choice && dueMsOf(dose) === Date.parse(choice.dueAt));
   const planned = named ?? firsts.find((dose) => share(dose) >= 1);
@@ -102,7 +117,7 @@ export function prescribe(runs: Runs, fresh: Run, given: Moment, keepsByDefault:
     (dose) => share(dose) >= 1,
   );
   const first = planned ?? farEnough ?? { run: fresh, number: firstDueAfter(fresh, openMs) };
-  const keepsOld = choice?.keepsOld ?? keepsByDefault;
+  const keepsOld = choice?.keepsOld ?? terms.keepsOld;
 
   function handovers(): Handovers {
     const taken = planned ? handoverOf(old, planned, keepsOld, moment) : null;
@@ -117,10 +132,23 @@ export function prescribe(runs: Runs, fresh: Run, given: Moment, keepsByDefault:
   }
 
   return {
-    runs: [...endBefore(old, first, keepsOld, moment), altered(fresh, { first: first.number })],
+    runs: [...endBefore(old, first, keepsOld, moment), begunWith(first)],
     keepsOld: keepsOld && old.length > 0,
     handovers,
   };
+}
+
+/** No new dose takes the place of these old ones, so they keep their number and the new runs make way. */
+function keepOldDoses(runs: Runs, moved: Runs, coming: Runs): Runs {
+  const { prescription } = latestRun(moved);
+  const cut = runs.find((run) => run.isReplaced && run.prescription === prescription);
+  const old = changeLatest(moved, () => cut?.first ?? -Infinity, { isReplaced: true });
+  const kept = latestRun(old.filter((run) => !run.isReplaced));
+  const last = { run: kept, number: kept.last };
+  const firstFarEnough = (run: Run): number =>
+    firstDueAfter(run, dueMsOf(last) + leastGapMs(last, { run, number: run.first }) - 1);
+  const later = coming.map((run) => altered(run, { first: firstFarEnough(run) }));
+  return [...old, ...later.filter((run) => run.first <= run.last)];
 }
 
 /**
@@ -133,11 +161,7 @@ export function refitOldDoses(runs: Runs, moment: Moment, move: (old: Runs) => R
   const leadsUp =
     next && next.run.prescription !== opening.prescription && runs.some((run) => run.isReplaced);
   if (!leadsUp) return runs;
-  const old = endBefore(
-    move(beforeLatest(runs, moment)),
-    { run: opening, number: opening.first },
-    true,
-    moment,
-  );
-  return [...old, ...runs.slice(runs.indexOf(opening))];
+  const [moved, coming] = [move(beforeLatest(runs, moment)), runs.slice(runs.indexOf(opening))];
+  if (!hasDoses(opening)) return keepOldDoses(runs, moved, coming);
+  return [...endBefore(moved, { run: opening, number: opening.first }, true, moment), ...coming];
 }

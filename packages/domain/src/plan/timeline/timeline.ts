@@ -4,6 +4,7 @@ import { lastDayUntil } from './dosing';
 import type { EditDay } from './edits';
 import type { Handovers } from './handover';
 import { endOf, latestRun, type Run, type Runs } from './runs';
+import type { Dosed } from './steps';
 
 /** Where the person was from one change to the next, and whose clock the item's times were read on. */
 export type Period = { fromMs: number; zone: string; clockZone: string };
@@ -38,6 +39,8 @@ export type Timeline = {
   reachDays: number;
   /** The revision that began the prescription, and the edits of it that still hold. */
   prescribedBy: readonly PlanRevision[];
+  /** What held after each revision that set the prescription's amounts or their start date. */
+  dosages: readonly (Dosed & { revisionId: string; setsAmounts: boolean })[];
   /** Changes that could not be combined with one made elsewhere. */
   setAside: readonly PlanRevision[];
   transition: Transition | null;
