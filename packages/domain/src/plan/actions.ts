@@ -1,6 +1,7 @@
 import type { CalendarDate, DoseKey, PlanItem, Timestamp, WallTime } from '../records';
 import { DAY_MS } from '../time';
-import { type Clock, dateOfDay, type DateRange, dayNumber } from './calendar';
+import type { Amount } from './amounts';
+import { type Clock, dateOfDay, type DateRange, dayNumber, timestampOf } from './calendar';
 import { type Course, isMedicine, type Plan } from './course';
 import { type ActionStatus, entriesOn, type Entry, isAnswer, pendingEntries, statusOf } from './entries';
 import { sharedId } from './ids';
@@ -35,20 +36,22 @@ export type Action = {
   lateness: 'late' | 'overtaken' | null;
 };
 
-type Terms = Pick<Action, 'id' | 'slot' | 'dueAt' | 'dose' | 'units'>;
+type Terms = Pick<Action, 'id' | 'slot' | 'dueAt'> & { dueMs: number; amount: Amount };
 
 /** A decided action keeps the time and dose that it was decided with. Any other follows the schedule. */
 function termsOf(course: Course, { dose, record }: Entry): Terms {
   if (dose && !isAnswer(record)) {
-    const slot = keyOf(dose);
+    const [slot, dueMs] = [keyOf(dose), dueMsOf(dose)];
     const id = record?.id ?? sharedId(course.item.id, slot.date, slot.id);
-    return { id, slot, dueAt: new Date(dueMsOf(dose)).toISOString(), ...amountOfDose(dose) };
+    return { id, slot, dueAt: timestampOf(dueMs), dueMs, amount: amountOfDose(dose) };
   }
   if (!record) throw new Error('An entry has a dose or a record.');
   const { id, slot = null, dueAt, dose: words, units } = record;
-  if (words !== undefined && units) return { id, slot, dueAt, dose: words, units };
-  const planned = amountOfDose(dose ?? placeAfter(course.runs, Date.parse(dueAt) - 1));
-  return { id, slot, dueAt, dose: words === undefined ? planned.dose : words, units: units ?? planned.units };
+  const dueMs = Date.parse(dueAt);
+  if (words !== undefined && units) return { id, slot, dueAt, dueMs, amount: { dose: words, units } };
+  const planned = amountOfDose(dose ?? placeAfter(course.runs, dueMs - 1));
+  const amount = { dose: words === undefined ? planned.dose : words, units: units ?? planned.units };
+  return { id, slot, dueAt, dueMs, amount };
 }
 
 /** What fell due before a journey is still shown at the hour the person lived it. */
@@ -84,8 +87,8 @@ function itemOn({ item, revisions }: Course, day: CalendarDate, settledMs: numbe
 
 export function toAction(course: Course, entry: Entry, clock: Clock): Action {
   const { record } = entry;
-  const { id, slot, dueAt, dose, units } = termsOf(course, entry);
-  const [dueMs, nowMs] = [Date.parse(dueAt), clock.now.getTime()];
+  const { id, slot, dueAt, dueMs, amount } = termsOf(course, entry);
+  const nowMs = clock.now.getTime();
   const status = statusOf(entry, nowMs);
   const zone = shownZone(course, dueMs, clock);
   const day = dateIn(dueMs, zone);
@@ -99,8 +102,8 @@ export function toAction(course: Course, entry: Entry, clock: Clock): Action {
     day,
     time: timeIn(dueMs, zone),
     zone,
-    dose,
-    units,
+    dose: amount.dose,
+    units: amount.units,
     asNeeded: record?.asNeeded ?? false,
     status,
     doneAt,

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import type { CalendarDate, WallTime } from '../records/fields';
+import type { CalendarDate, Timestamp, WallTime } from '../records/fields';
 import { cached } from './cached';
 
 export type Clock = { readonly now: Date; readonly zone: string };
@@ -48,6 +48,12 @@ export function msSinceMidnight(time: WallTime): number {
 
 export function wallTimeOf(wallMs: number): WallTime {
   return cached(timesByMinute, Math.floor(modulo(wallMs, DAY_MS) / MINUTE_MS), printMinute);
+}
+
+/** Doses fall on whole minutes, whose stamps can be joined from known parts faster than a `Date` prints them. */
+export function timestampOf(instantMs: number): Timestamp {
+  if (instantMs % MINUTE_MS !== 0) return new Date(instantMs).toISOString();
+  return `${dateOfDay(Math.floor(instantMs / DAY_MS))}T${wallTimeOf(instantMs)}:00.000Z`;
 }
 
 /** The gaps that divide a day, and so give the same times on every day. */

@@ -58,6 +58,26 @@ export function historyOf(
   return { ...timeline, item: { ...item, ...tidySchedule(timeline.schedule) }, goal, revisions, unsaved };
 }
 
+type Kept = { stored: readonly PlanRevision[]; zone: string; history: History };
+
+const keptByItem = new WeakMap<PlanItem, Kept>();
+
+/** The plan is built again after every tick. A history whose changes are all in the past depends on no clock. */
+const keptHistoryOf: typeof historyOf = (item, goal, stored, zone, clocks) => {
+  const isPast = ({ revisions }: History): boolean =>
+    !clocks || Date.parse(revisions.at(-1)?.effectiveAt ?? '') <= clocks.now.getTime();
+  const kept = keptByItem.get(item);
+  const hasSameRevisions =
+    kept?.stored.length === stored.length && kept.stored.every((each, index) => each === stored[index]);
+  if (hasSameRevisions && kept.zone === zone && kept.history.goal === goal && isPast(kept.history)) {
+    return kept.history;
+  }
+  const history = historyOf(item, goal, stored, zone, clocks);
+  const isCorrected = history.unsaved.some(({ overtakes }) => overtakes);
+  if (isPast(history) && !isCorrected) keptByItem.set(item, { stored, zone, history });
+  return history;
+};
+
 /** Items in order of title. */
 export function buildPlan(
   { goals, items, revisions, actions }: PlanRecords,
@@ -72,7 +92,7 @@ export function buildPlan(
     .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))
     .map((item) => {
       const stored = revisionsByItem.get(item.id) ?? [];
-      const history = historyOf(item, goalsById.get(item.goalId), stored, deviceZone, clocks);
+      const history = keptHistoryOf(item, goalsById.get(item.goalId), stored, deviceZone, clocks);
       const dayAt = (instantMs: number): number =>
         dayIn(instantMs, periodAt(history.periods, instantMs).clockZone);
       return { ...history, decisions: decisionLog(source, item.id, dayAt, fastAnswersOf(history, clocks)) };

@@ -53,9 +53,12 @@ describe.each<[string, string, Partial<ItemDraft>]>([
   });
 });
 
-it.each(['08:05', '09:05'])('a dose that was skipped in advance, at %s by the phone, stays skipped', (time) => {
-  expect(doseAfter('skipped', `2027-06-07 ${time}`, '2027-06-07 10:00', { date: '2027-06-09' })).toEqual({
-    status: 'skipped',
-    rings: false,
-  });
-});
+it.each(['08:05', '09:05'])(
+  'a dose that was skipped in advance, at %s by the phone, stays skipped',
+  (time) => {
+    expect(doseAfter('skipped', `2027-06-07 ${time}`, '2027-06-07 10:00', { date: '2027-06-09' })).toEqual({
+      status: 'skipped',
+      rings: false,
+    });
+  },
+);

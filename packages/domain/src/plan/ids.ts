@@ -1,8 +1,8 @@
-import { v5 as derivedId } from 'uuid';
+import { parse, v5 as derivedId } from 'uuid';
 
 import { cached } from './cached';
 
-const ID_NAMESPACE = '6f1d0c52-8a3b-4e77-9c14-52b7e0a9d3f6';
+const ID_NAMESPACE = parse('6f1d0c52-8a3b-4e77-9c14-52b7e0a9d3f6');
 /** The same few ids are asked for after every tick, and hashing is slow on a phone. */
 const sharedIds = new Map<string, string>();
 

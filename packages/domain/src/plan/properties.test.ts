@@ -63,7 +63,7 @@ describe('across any schedules, edits and zones', () => {
           const after = settled(take(phone, step));
           expect('decision' in step ? after.filter((fact) => before.includes(fact)) : after).toEqual(before);
         }
-        const slots = all(phone).map(({ id, date, slotId }) => `${date} ${slotId ?? id}`);
+        const slots = all(phone).map(({ id, slot }) => (slot ? `${slot.date} ${slot.id}` : id));
         expect(new Set(slots).size).toBe(slots.length);
       }),
       RUNS,

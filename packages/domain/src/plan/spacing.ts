@@ -1,7 +1,7 @@
 import type { CalendarDate, Timestamp } from '../records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { type Action, inOrderDue, pendingActions, toAction } from './actions';
-import { type Clock, dateOfDay } from './calendar';
+import { type Clock, dateOfDay, timestampOf } from './calendar';
 import { type Course, isMedicine, type Plan } from './course';
 import { takenAtMs, takenBetween } from './decisionLog';
 import { entryOf } from './entries';
@@ -23,8 +23,6 @@ export type Doubt =
   | { kind: 'soon'; lastTakenAt: Timestamp }
   | { kind: 'gap' | 'maximum'; nextFrom: Timestamp };
 
-const stamp = (instantMs: number): Timestamp => new Date(instantMs).toISOString();
-
 /** Oldest first. Nothing dated in the future counts. */
 function takenTimesMs({ decisions }: Course, now: Date, exceptId?: string): number[] {
   const today = Math.floor(now.getTime() / DAY_MS);
@@ -37,7 +35,7 @@ function takenTimesMs({ decisions }: Course, now: Date, exceptId?: string): numb
 
 export function lastTakenAt(course: Course, { now }: Pick<Clock, 'now'>): Timestamp | null {
   const lastMs = takenTimesMs(course, now).at(-1);
-  return lastMs === undefined ? null : stamp(lastMs);
+  return lastMs === undefined ? null : timestampOf(lastMs);
 }
 
 /** When the limits of a medicine taken as needed allow the next dose, and which of them says so. */
@@ -49,7 +47,7 @@ export function asNeededWait(course: Course, { now }: Clock): Extract<Doubt, { n
   // The person is told a minute, and may go by it.
   const fromMs = Math.floor(Math.max(byGapMs, byMaximumMs) / MINUTE_MS) * MINUTE_MS;
   if (fromMs <= now.getTime()) return null;
-  return { kind: byMaximumMs > byGapMs ? 'maximum' : 'gap', nextFrom: stamp(fromMs) };
+  return { kind: byMaximumMs > byGapMs ? 'maximum' : 'gap', nextFrom: timestampOf(fromMs) };
 }
 
 export function doubtAboutAsNeeded(course: Course, clock: Clock): Doubt | null {
@@ -68,7 +66,7 @@ export function doubtAbout(course: Course, action: Action, takenAt: Date, { now 
   const closeMs = takenTimesMs(course, now, action.id)
     .filter((otherMs) => Math.abs(takenMs - otherMs) < leastMs - Math.min(HOUR_MS, leastMs / 4))
     .at(-1);
-  if (closeMs !== undefined) return { kind: 'soon', lastTakenAt: stamp(closeMs) };
+  if (closeMs !== undefined) return { kind: 'soon', lastTakenAt: timestampOf(closeMs) };
   return dueMs - takenMs > EARLY_MS ? { kind: 'early', dueAt: action.dueAt } : null;
 }
 

@@ -4,11 +4,11 @@ import { cached } from './cached';
 import { dateOfDay, dayNumber, msSinceMidnight, wallTimeOf } from './calendar';
 
 type Instant = Date | string | number;
-type ZoneRules = {
-  format: Intl.DateTimeFormat;
-  offsetByDay: Map<number, number>;
-  changeByDay: Map<number, number>;
-};
+/** A zone's offsets at either end of a week, and the moment at which one gives way to the other. */
+type Week = { beforeMs: number; afterMs: number; changeMs: number };
+type ZoneRules = { format: Intl.DateTimeFormat; weeks: Map<number, Week> };
+
+const WEEK_MS = 7 * DAY_MS;
 
 const rulesByZone = new Map<string, ZoneRules>();
 
@@ -26,7 +26,7 @@ function rulesOf(zone: string): ZoneRules {
     hour: 'numeric',
     minute: 'numeric',
   });
-  const rules = { format, offsetByDay: new Map<number, number>(), changeByDay: new Map<number, number>() };
+  const rules = { format, weeks: new Map<number, Week>() };
   rulesByZone.set(zone, rules);
   return rules;
 }
@@ -54,30 +54,27 @@ function measureOffsetMs({ format }: ZoneRules, instantMs: number): number {
   return wallMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 }
 
-function offsetAtStartOf(day: number, rules: ZoneRules): number {
-  const known = rules.offsetByDay.get(day);
-  return known ?? cached(rules.offsetByDay, day, () => measureOffsetMs(rules, day * DAY_MS));
-}
-
-/** The minute of a day at which the clocks change, found by halving. */
-function measureChangeMs(day: number, rules: ZoneRules): number {
-  let [beforeMs, afterMs] = [day * DAY_MS, (day + 1) * DAY_MS];
-  while (afterMs - beforeMs > MINUTE_MS) {
-    const middleMs = Math.floor((beforeMs + afterMs) / 2 / MINUTE_MS) * MINUTE_MS;
-    if (measureOffsetMs(rules, middleMs) === offsetAtStartOf(day, rules)) beforeMs = middleMs;
-    else afterMs = middleMs;
+/** The minute at which the clocks change is found by halving. */
+function measureWeek(rules: ZoneRules, number: number): Week {
+  let [fromMs, changeMs] = [number * WEEK_MS, (number + 1) * WEEK_MS];
+  const beforeMs = rules.weeks.get(number - 1)?.afterMs ?? measureOffsetMs(rules, fromMs);
+  const afterMs = rules.weeks.get(number + 1)?.beforeMs ?? measureOffsetMs(rules, changeMs);
+  while (beforeMs !== afterMs && changeMs - fromMs > MINUTE_MS) {
+    const middleMs = Math.floor((fromMs + changeMs) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (measureOffsetMs(rules, middleMs) === beforeMs) fromMs = middleMs;
+    else changeMs = middleMs;
   }
-  return afterMs;
+  const week = { beforeMs, afterMs, changeMs };
+  rules.weeks.set(number, week);
+  return week;
 }
 
-/** Intl is slow on phones, so it is asked once a day, and a few times more on a day when the clocks change. */
+/** Intl is slow on phones, so it is asked about once a week. No zone changes its clocks twice in one. */
 export function offsetMs(instantMs: number, zone: string): number {
   const rules = rulesOf(zone);
-  const day = Math.floor(instantMs / DAY_MS);
-  const before = offsetAtStartOf(day, rules);
-  const after = offsetAtStartOf(day + 1, rules);
-  if (before === after) return before;
-  return instantMs < cached(rules.changeByDay, day, () => measureChangeMs(day, rules)) ? before : after;
+  const number = Math.floor(instantMs / WEEK_MS);
+  const week = rules.weeks.get(number) ?? measureWeek(rules, number);
+  return instantMs < week.changeMs ? week.beforeMs : week.afterMs;
 }
 
 /**

@@ -91,7 +91,10 @@ function paced(timeline: Timeline, revision: PlanRevision, edit: ScheduleEdit): 
     id: revision.id,
     edit,
     before,
-    seen: replacedAmounts(timeline, revision) ?? { schedule: before, dosing: latestRun(timeline.runs).dosing },
+    seen: replacedAmounts(timeline, revision) ?? {
+      schedule: before,
+      dosing: latestRun(timeline.runs).dosing,
+    },
     schedule,
     zone,
     isJourney,

@@ -1,5 +1,6 @@
 import type { PlanRevision, Timestamp } from '../../records';
 import { MINUTE_MS } from '../../time';
+import { timestampOf } from '../calendar';
 import { sharedId } from '../ids';
 
 /** Revisions made in quick succession are dated a millisecond apart, so they can run slightly ahead. */
@@ -11,7 +12,6 @@ export type Clocks = {
   readonly serverTime?: Timestamp;
 };
 
-const stamp = (instantMs: number): Timestamp => new Date(instantMs).toISOString();
 const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
 const byEffect = (a: PlanRevision, b: PlanRevision): number => compare(a.effectiveAt, b.effectiveAt);
 
@@ -29,7 +29,7 @@ export function inOrderOfEffect(revisions: readonly PlanRevision[]): PlanRevisio
       const overtaker = overtakers.find(({ overtakes }) => overtakes?.includes(revision.id));
       if (!overtaker) return revision;
       // What its author saw of the doses belongs to the wrong day.
-      const effectiveAt = stamp(Date.parse(overtaker.effectiveAt) - 1);
+      const effectiveAt = timestampOf(Date.parse(overtaker.effectiveAt) - 1);
       return { ...revision, effectiveAt, pacing: revision.pacing && {} };
     })
     .sort(byEffect);
@@ -48,7 +48,7 @@ export function clockCorrections(ordered: readonly PlanRevision[], clocks: Clock
       return [];
     }
     previousMs = Math.max(Math.min(Date.parse(updatedAt), present), previousMs + 2);
-    const at = stamp(previousMs);
+    const at = timestampOf(previousMs);
     return [
       { id: sharedId(id, 'correction', at), updatedAt: at, planItemId, effectiveAt: at, overtakes: [id] },
     ];
@@ -67,7 +67,7 @@ export function onSlowClock(ordered: readonly PlanRevision[], clocks: Clocks): r
     const effectiveMs = Date.parse(revision.effectiveAt);
     const madeMs = Math.max(Date.parse(revision.madeAt ?? revision.updatedAt), previousMs + 1);
     previousMs = effectiveMs > nowMs ? Math.min(effectiveMs, madeMs) : effectiveMs;
-    return { ...revision, effectiveAt: stamp(previousMs) };
+    return { ...revision, effectiveAt: timestampOf(previousMs) };
   });
 }
 
@@ -83,5 +83,5 @@ export function momentAfter(seen: readonly PlanRevision[], clocks: Clocks): Time
   const followers = seen
     .map(({ effectiveAt }) => Date.parse(effectiveAt) + 1)
     .filter((ms) => ms <= latestMs + LEEWAY_MS);
-  return stamp(Math.max(latestMs, ...followers));
+  return timestampOf(Math.max(latestMs, ...followers));
 }

@@ -13,7 +13,17 @@ import {
 } from './doses';
 import type { Dosing } from './dosing';
 import type { Handover, Handovers, Moment } from './handover';
-import { altered, changeFrom, changeLatest, endOf, firstDueAfter, latestRun, openingRun, type Run, type Runs } from './runs';
+import {
+  altered,
+  changeFrom,
+  changeLatest,
+  endOf,
+  firstDueAfter,
+  latestRun,
+  openingRun,
+  type Run,
+  type Runs,
+} from './runs';
 import { MISSED_AFTER_MS, usualGapMs } from './timing';
 
 export type PrescribeResult = { runs: Runs; keepsOld: boolean; handovers: () => Handovers };
