@@ -8,8 +8,8 @@ import { LabMailService } from '../mail/labMail.service';
 import { DAILY_MAIL, OPERATOR_MAIL, UNOPENED_MAIL, URGENT_REVIEW_MAIL } from '../mail/mails';
 import { nextPatientReminder } from '../mail/patientReminders';
 import type { Workflow } from '../store/labResult.entity';
-import { LabResultsRepository } from '../store/labResults.repository';
-import { LabStore } from '../store/labStore.service';
+import { LabResultsRepository, type ResultsWhere } from '../store/labResults.repository';
+import { LabStore, urgentInEntryOf } from '../store/labStore.service';
 import type { StoredResult } from '../store/storedResult';
 import { DESK_WORK } from '../store/work';
 import { QueueRepository } from './queue.repository';
@@ -21,6 +21,14 @@ const REVIEWER_PAUSES = [
 const OPERATOR_AFTER_MS = HOUR_MS;
 /** Work that is cleared as it comes in needs no mail. */
 const DAILY_MAIL_AFTER_MS = HOUR_MS;
+
+interface Reminder {
+  readonly due: FindOptionsWhere<Workflow>;
+  send(result: StoredResult): Promise<void>;
+  /** The results for which that mail counts, the due one among them. So a batch brings as few mails as one report. */
+  covers(result: StoredResult): ResultsWhere;
+  afterwards(covered: StoredResult): Partial<Workflow>;
+}
 
 /** Sees that nothing urgent waits unseen. Every server runs this, and each mail still goes out once. */
 @Injectable()
@@ -38,23 +46,28 @@ export class RemindersService {
   async remindReviewers(): Promise<void> {
     for (const [urgency, pauseMs] of REVIEWER_PAUSES) {
       const reviewersAlertedAt = LessThanOrEqual(this.clock.fromNow(-pauseMs));
-      await this.forEachDue({ urgency, urgentSince: Not(IsNull()), reviewersAlertedAt }, async (result) => {
-        await this.mail.toReviewers([result], URGENT_REVIEW_MAIL);
-        return { reviewersAlertedAt: this.startOfMinute() };
+      await this.sendDue({
+        due: { urgency, urgentSince: Not(IsNull()), reviewersAlertedAt },
+        send: (result) => this.mail.toReviewers([result], URGENT_REVIEW_MAIL),
+        covers: urgentInEntryOf,
+        afterwards: () => ({ reviewersAlertedAt: this.startOfMinute() }),
       });
     }
-    const urgentSince = LessThanOrEqual(this.clock.fromNow(-OPERATOR_AFTER_MS));
-    await this.forEachDue({ urgentSince, operatorAlerted: false }, async (result) => {
-      await this.mail.toOperator(result, OPERATOR_MAIL);
-      return { operatorAlerted: true };
+    await this.sendDue({
+      due: { urgentSince: LessThanOrEqual(this.clock.fromNow(-OPERATOR_AFTER_MS)), operatorAlerted: false },
+      send: (result) => this.mail.toOperator(result, OPERATOR_MAIL),
+      covers: urgentInEntryOf,
+      afterwards: () => ({ operatorAlerted: true }),
     });
   }
 
   @Cron(CronExpression.EVERY_MINUTE, { waitForCompletion: true })
   remindPatients(): Promise<void> {
-    return this.forEachDue({ remindPatientAt: LessThanOrEqual(this.clock.now()) }, async (result) => {
-      await this.mail.toPatient(result, UNOPENED_MAIL);
-      return { remindPatientAt: nextPatientReminder(result, this.startOfMinute()) };
+    return this.sendDue({
+      due: { remindPatientAt: LessThanOrEqual(this.clock.now()) },
+      send: (result) => this.mail.toPatient(result, UNOPENED_MAIL),
+      covers: ({ userId }) => ({ userId, remindPatientAt: Not(IsNull()) }),
+      afterwards: (result) => ({ remindPatientAt: nextPatientReminder(result, this.startOfMinute()) }),
     });
   }
 
@@ -77,13 +90,13 @@ export class RemindersService {
   }
 
   /** Each result is looked up again under its lock, since another server may have dealt with it. */
-  private async forEachDue(
-    where: FindOptionsWhere<Workflow>,
-    remind: (result: StoredResult) => Promise<Partial<Workflow>>,
-  ): Promise<void> {
-    for (const { id, userId } of await this.queue.find(['userId'], { where })) {
-      await this.store.withResult({ ...where, id, userId }, async (result) => {
-        if (result) await this.results.update({ id }, await remind(result));
+  private async sendDue({ due, send, covers, afterwards }: Reminder): Promise<void> {
+    for (const { id, userId } of await this.queue.find(['userId'], { where: due })) {
+      await this.store.withResult({ ...due, id, userId }, async (result) => {
+        if (!result) return;
+        await send(result);
+        for (const covered of await this.results.find(covers(result)))
+          await this.results.update({ id: covered.id }, afterwards(covered));
       });
     }
   }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -6,6 +8,7 @@ import {
   CRITICAL_POTASSIUM,
   daysAgo,
   HIGH_GLUCOSE,
+  NORMAL_SODIUM,
   queueEntryOf,
   shareProfile,
   submitRows,
@@ -29,17 +32,19 @@ afterEach(async () => {
   enqueue.mockRestore();
 });
 
+const mailsTo = (to) => enqueue.mock.calls.flatMap(([mail]) => (mail.to === to ? mail.subject : []));
+
 /** The subjects that go to an address once that much more time has passed. */
 async function mailsAfter(spanMs, to) {
   enqueue.mockClear();
   server.clock.advance(spanMs);
   await server.runSchedules();
   await server.runSchedules();
-  return enqueue.mock.calls.flatMap(([mail]) => (mail.to === to ? mail.subject : []));
+  return mailsTo(to);
 }
 
 const URGENT = [expect.stringMatching(/^Urgent/)];
-const recent = (row) => submitRows(ann, [row], { sampleDate: daysAgo(1) });
+const recent = (row, batchId?) => submitRows(ann, [row], { sampleDate: daysAgo(1), batchId });
 
 describe('an emergency that waits', () => {
   it('mails the reviewers at once and every 15 minutes, and the operator after an hour, until it is sent back', async () => {
@@ -112,6 +117,55 @@ describe('an approved urgent result', () => {
     expect(await mailsAfter(HOUR_MS, ann.email)).toEqual([]);
     expect(await queueEntryOf(reviewer, id, 'unopened')).toBeUndefined();
     expect((await reviewer.get(path)).body.patientOpenedAt).toEqual(expect.any(String));
+  });
+});
+
+describe('a batch', () => {
+  const CRITICAL_SODIUM = { ...NORMAL_SODIUM, value: '112' };
+  const LOW_SODIUM = { ...NORMAL_SODIUM, value: '124' };
+
+  it('of two emergencies brings everyone as many mails as one would', async () => {
+    const batchId = randomUUID();
+    const first = await recent(CRITICAL_POTASSIUM, batchId);
+    server.clock.advance(5 * MINUTE_MS);
+    const second = await recent(CRITICAL_SODIUM, batchId);
+
+    expect(mailsTo(REVIEWER)).toEqual(URGENT);
+    expect(await mailsAfter(10 * MINUTE_MS, REVIEWER)).toEqual(URGENT);
+    expect(await mailsAfter(5 * MINUTE_MS, REVIEWER)).toEqual([]);
+    expect(await mailsAfter(40 * MINUTE_MS, OPERATOR)).toEqual(URGENT);
+    expect(await mailsAfter(5 * MINUTE_MS, OPERATOR)).toEqual([]);
+
+    for (const { path } of [first, second]) {
+      await reviewer.get(path);
+      expect((await reviewer.post(`${path}/approve`)).body).toMatchObject({ urgency: 'emergency' });
+    }
+    expect(await mailsAfter(30 * MINUTE_MS, ann.email)).toHaveLength(1);
+  });
+
+  it('is mailed again at once for a graver report, and an upload beside it has a mail of its own', async () => {
+    const batchId = randomUUID();
+    const { id } = await recent(LOW_SODIUM, batchId);
+    expect((await queueEntryOf(reviewer, id)).urgency).toBe('today');
+
+    await recent(CRITICAL_POTASSIUM, batchId);
+    expect(mailsTo(REVIEWER)).toHaveLength(2);
+    await recent(CRITICAL_SODIUM);
+    expect(mailsTo(REVIEWER)).toHaveLength(3);
+  });
+
+  it('leaves no emergency untold once the one that was mailed has been dealt with', async () => {
+    const batchId = randomUUID();
+    const sendBack = ({ path }) => reviewer.post(`${path}/send-back`, { reason: 'Not yours.' });
+    const [first, second] = [await recent(CRITICAL_POTASSIUM, batchId), await recent(CRITICAL_SODIUM, batchId)];
+
+    await sendBack(first);
+    expect(await mailsAfter(15 * MINUTE_MS, REVIEWER)).toEqual(URGENT);
+
+    await sendBack(second);
+    enqueue.mockClear();
+    await recent({ ...CRITICAL_POTASSIUM, value: '7.4' }, batchId);
+    expect(mailsTo(REVIEWER)).toEqual(URGENT);
   });
 });
 

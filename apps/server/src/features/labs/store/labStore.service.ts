@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { isAtLeast, isBeingRead, isSameDay, LAB_STATUSES } from '@steadwell/domain/labs';
-import { DataSource, In } from 'typeorm';
+import { isAtLeast, isBeingRead, isSameDay, LAB_STATUSES, type Urgency } from '@steadwell/domain/labs';
+import { DataSource, In, IsNull, Not } from 'typeorm';
 
 import { Clock } from '../../../platform/clock';
 import { AccountsRepository } from '../../accounts/accounts.repository';
@@ -13,6 +13,11 @@ import type { StoredResult } from './storedResult';
 import { workOf } from './work';
 
 export const BEING_READ = In(LAB_STATUSES.filter(isBeingRead));
+
+/** The urgent work in a result's entry of the queue. One mail speaks for all of it. */
+export function urgentInEntryOf({ id, userId, batchId }: StoredResult): ResultsWhere {
+  return { userId, ...(batchId === null ? { id } : { batchId }), urgentSince: Not(IsNull()) };
+}
 
 /** Every change to a result goes through here, one at a time for each patient across all servers. */
 @Injectable()
@@ -65,10 +70,18 @@ export class LabStore {
       result.operatorAlerted = false;
     } else if (result.urgentSince === null || !isAtLeast(result.urgency, urgency)) {
       result.urgentSince ??= now;
-      result.reviewersAlertedAt = now;
-      await this.mail.toReviewers([result], URGENT_REVIEW_MAIL);
+      result.reviewersAlertedAt = await this.alertReviewers(result, urgency);
     }
     result.work = work;
     result.urgency = urgency;
+  }
+
+  /** Gives the time of the mail. While an equally urgent report of its batch still waits, that one's mail counts. */
+  private async alertReviewers(result: StoredResult, urgency: Urgency): Promise<Date | null> {
+    const waiting = await this.results.find(urgentInEntryOf(result));
+    const alerted = waiting.find((other) => isAtLeast(other.urgency, urgency));
+    if (alerted) return alerted.reviewersAlertedAt;
+    await this.mail.toReviewers([result], URGENT_REVIEW_MAIL);
+    return this.clock.now();
   }
 }
