@@ -27,8 +27,12 @@ export class TestClient {
 
   constructor(
     private readonly server: { readonly url: string },
-    readonly token = '',
+    public token = '',
   ) {}
+
+  become({ token, userId, email }: TestClient) {
+    Object.assign(this, { token, userId, email });
+  }
 
   async request(method: string, path: string, body?: unknown, extraHeaders: Record<string, string> = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);

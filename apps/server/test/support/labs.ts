@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { PROFILE_ID } from '@steadwell/domain/records';
 import { DAY_MS } from '@steadwell/domain/time';
-import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
+import { pdfOf, pngOf, type PrintedRow, reportPdf, slipOf } from '@steadwell/lab-reader/testing';
 
 import { bodyOf, type TestClient } from './client';
 
@@ -23,6 +23,11 @@ export const SAMPLE_DATE = '2026-03-02';
 /** Only a recent sample has an urgency. */
 export function daysAgo(days: number) {
   return new Date(Date.now() - days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** One row on as little paper as OCR reads well. */
+export async function smallPhotoOf({ name, value, unit, range }: PrintedRow) {
+  return pngOf(await pdfOf([slipOf([[name, `${value}`, unit, range]])]), 0.2);
 }
 
 export function shareProfile(patient: TestClient, fields: object) {

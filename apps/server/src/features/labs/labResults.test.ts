@@ -1,29 +1,24 @@
-import { pngOf, reportPdf } from '@steadwell/lab-reader/testing';
+import { reportPdf } from '@steadwell/lab-reader/testing';
 import sharp from 'sharp';
-import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { REVIEWER, useTestServer } from '../../../test';
+import { useDesk } from '../../../test';
 import {
   HIGH_GLUCOSE,
   NORMAL_SODIUM,
   pulledResults,
   SAMPLE_DATE,
+  smallPhotoOf,
   submitFiles,
   submitRows,
   untilRead,
 } from '../../../test/support/labs';
 import { OcrProcess, TextProcess } from './reading/readerProcesses';
 
-const server = useTestServer();
-let ann, reviewer, pdf;
+const { server, ann, reviewer } = useDesk();
+const pdf = await reportPdf({ rows: [HIGH_GLUCOSE, NORMAL_SODIUM] });
+const photos = [await smallPhotoOf(HIGH_GLUCOSE), await smallPhotoOf(NORMAL_SODIUM)];
 
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-  pdf = await reportPdf({ rows: [HIGH_GLUCOSE, NORMAL_SODIUM] });
-});
-beforeEach(async () => {
-  ann = await server.signIn();
-});
 afterEach(() => vi.restoreAllMocks());
 
 /** Holds a reader's next task back until `release` is called or the server stops. */
@@ -93,9 +88,6 @@ describe('a lab result', () => {
   });
 
   it('joins several photos, whose reading holds up no PDF, and keeps their pages encrypted', async () => {
-    const photos = [];
-    for (const row of [HIGH_GLUCOSE, NORMAL_SODIUM])
-      photos.push(await pngOf(await reportPdf({ rows: [row] })));
     const ocr = holdNextTask(OcrProcess);
     const { id, path } = await submitFiles(ann, photos);
     await ocr.started();
@@ -122,9 +114,7 @@ describe('a lab result', () => {
   });
 
   it('names a photo that gave nothing to both people, and takes a new one in its place', async () => {
-    const [first, second] = await Promise.all(
-      [HIGH_GLUCOSE, NORMAL_SODIUM].map(async (row) => pngOf(await reportPdf({ rows: [row] }))),
-    );
+    const [first, second] = photos;
     const { id, path } = await submitFiles(ann, [first, await sharp(second).blur(14).toBuffer()]);
     const named = [{ page: 2, message: expect.stringContaining('Nothing was read from page 2') }];
 

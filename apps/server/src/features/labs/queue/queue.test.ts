@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { reviewSchema } from '@steadwell/domain/labs';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
+import { REVIEWER, SECOND_REVIEWER, useDesk } from '../../../../test';
 import {
   CRITICAL_POTASSIUM,
   DOUBTFUL_CALCIUM,
@@ -16,22 +15,7 @@ import {
 import { LabResultsRepository } from '../store/labResults.repository';
 import { newResult } from '../store/storedResult';
 
-const server = useTestServer();
-let ann, reviewer, colleague;
-
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-  colleague = await server.signIn(SECOND_REVIEWER);
-});
-beforeEach(async () => {
-  ann = await server.signIn();
-});
-
-async function opened(rows, fields?) {
-  const { id, path } = await submitRows(ann, rows, fields);
-  const review = reviewSchema.parse((await reviewer.get(path)).body);
-  return { id, path, review, rowId: review.biomarkers[0].id };
-}
+const { server, ann, reviewer, colleague, opened } = useDesk();
 
 describe('the queue', () => {
   it('puts critical values first and then the oldest, and mails the reviewers without health data', async () => {

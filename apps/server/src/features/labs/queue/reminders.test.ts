@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@steadwell/domain/time';
-import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { REVIEWER, useTestServer } from '../../../../test';
+import { REVIEWER, useDesk } from '../../../../test';
 import {
   CRITICAL_POTASSIUM,
   daysAgo,
@@ -17,14 +17,10 @@ import { MailService } from '../../../platform/mail/mail.service';
 import { QueueService } from './queue.service';
 
 const OPERATOR = 'operator@clinic.example';
-const server = useTestServer({ OPERATOR_EMAIL: OPERATOR });
-let ann, reviewer, enqueue;
+const { server, ann, reviewer } = useDesk({ OPERATOR_EMAIL: OPERATOR });
+let enqueue;
 
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-});
-beforeEach(async () => {
-  ann = await server.signIn();
+beforeEach(() => {
   enqueue = vi.spyOn(server.get(MailService), 'enqueue');
 });
 afterEach(async () => {

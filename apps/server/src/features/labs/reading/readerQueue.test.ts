@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { useTestServer } from '../../../../test';
-import { pulledResults, submitFiles, untilRead } from '../../../../test/support/labs';
+import { NORMAL_SODIUM, pulledResults, smallPhotoOf, submitFiles, untilRead } from '../../../../test/support/labs';
 import { ReaderQueue } from './readerQueue.service';
 import { OcrProcess } from './readerProcesses';
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
 afterEach(() => vi.restoreAllMocks());
 
 const slip = (value: number) => slipOf([['Sodium', `${value}`, 'mmol/L', '135-145']]);
-const photo = async (value: number) => pngOf(await pdfOf([slip(value)]), 0.2);
+const photo = (value: number) => smallPhotoOf({ ...NORMAL_SODIUM, value });
 const until = (condition: () => unknown) => vi.waitUntil(condition, 170_000);
 
 /** Holds each page inside the OCR process's line until it is let through. */

@@ -1,8 +1,7 @@
-import { reviewSchema } from '@steadwell/domain/labs';
 import { reportPdf } from '@steadwell/lab-reader/testing';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
+import { useDesk } from '../../../../test';
 import {
   daysAgo,
   HIGH_GLUCOSE,
@@ -12,22 +11,7 @@ import {
   submitRows,
 } from '../../../../test/support/labs';
 
-const server = useTestServer();
-let ann, reviewer, colleague;
-
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-  colleague = await server.signIn(SECOND_REVIEWER);
-});
-beforeEach(async () => {
-  ann = await server.signIn();
-});
-
-async function opened(rows, fields?) {
-  const { id, path } = await submitRows(ann, rows, fields);
-  const review = reviewSchema.parse((await reviewer.get(path)).body);
-  return { id, path, review, rowId: review.biomarkers[0].id };
-}
+const { server, ann, reviewer, colleague, opened } = useDesk();
 
 describe('an amendment', () => {
   async function amended() {

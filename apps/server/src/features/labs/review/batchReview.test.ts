@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { batchReviewSchema } from '@steadwell/domain/labs';
 import { pdfOf, reportPdf } from '@steadwell/lab-reader/testing';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { REVIEWER, STAMP, useTestServer } from '../../../../test';
+import { STAMP, useDesk } from '../../../../test';
 import { everyRow } from '../../../../test/support/inspect';
 import {
   CRITICAL_POTASSIUM,
@@ -20,15 +20,7 @@ import {
   untilRead,
 } from '../../../../test/support/labs';
 
-const server = useTestServer();
-let ann, reviewer;
-
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-});
-beforeEach(async () => {
-  ann = await server.signIn();
-});
+const { server, ann, reviewer, nextPatient } = useDesk();
 
 async function asPrinted(files, fields = {}) {
   const submitted = await submitFiles(ann, files, { sampleDate: undefined, ...fields });
@@ -95,7 +87,7 @@ describe('a batch', () => {
     const standing = await sendBatch([daysAgo(5), CRITICAL_POTASSIUM], [daysAgo(1), NORMAL_SODIUM]);
     expect((await queueEntryOf(reviewer, standing.ids[0])).urgency).toBe('emergency');
 
-    ann = await server.signIn();
+    await nextPatient();
     const mended = await sendBatch(
       [daysAgo(5), CRITICAL_POTASSIUM],
       [daysAgo(1), { ...CRITICAL_POTASSIUM, value: '4.4' }],

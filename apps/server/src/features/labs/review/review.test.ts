@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { reviewSchema } from '@steadwell/domain/labs';
 import { pdfOf, reportPdf } from '@steadwell/lab-reader/testing';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { CHECK_UP } from '../../../../../../dev/checkUp';
-import { REVIEWER, SECOND_REVIEWER, useTestServer } from '../../../../test';
+import { REVIEWER, SECOND_REVIEWER, useDesk } from '../../../../test';
 import {
   daysAgo,
   DOUBTFUL_CALCIUM,
@@ -18,22 +17,7 @@ import {
   untilRead,
 } from '../../../../test/support/labs';
 
-const server = useTestServer();
-let ann, reviewer, colleague;
-
-beforeAll(async () => {
-  reviewer = await server.signIn(REVIEWER);
-  colleague = await server.signIn(SECOND_REVIEWER);
-});
-beforeEach(async () => {
-  ann = await server.signIn();
-});
-
-async function opened(rows, fields?) {
-  const { id, path } = await submitRows(ann, rows, fields);
-  const review = reviewSchema.parse((await reviewer.get(path)).body);
-  return { id, path, review, rowId: review.biomarkers[0].id };
-}
+const { server, ann, reviewer, colleague, nextPatient, opened } = useDesk();
 
 describe('the picture of a row without a range', () => {
   async function cropWidth(remark) {
@@ -219,7 +203,7 @@ describe('a review', () => {
     }
     await matchAndApprove(await opened(ironStore(80)), code);
 
-    ann = await server.signIn();
+    await nextPatient();
     const next = await opened(ironStore(90));
     expect(next.review.biomarkers[0]).toMatchObject({ name: 'Ferritin', needsCheck: true });
 
