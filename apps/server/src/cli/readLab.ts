@@ -6,9 +6,6 @@ import { codeOf, describeFailure } from '../platform/failures';
 import { FILE_FAULTS } from './fileFaults';
 import { tableOf } from './readLabTable';
 
-/** Taken before pdf.js loads, because its polyfill for this is many times slower. */
-const { stringify } = JSON;
-
 interface FileReport extends Report {
   readonly file: string;
   readonly error?: string;
@@ -45,7 +42,7 @@ export async function readLabCommand(
   for (const file of files) {
     const report = await reportOf(file);
     if (report.error) exitCode = 1;
-    if (json) console.log(stringify(report));
+    if (json) console.log(JSON.stringify(report));
     else if (report.error) console.error(`${file}: ${report.error}\n`);
     else console.log(tableOf(file, report));
   }

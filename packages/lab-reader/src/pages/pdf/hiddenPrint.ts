@@ -1,8 +1,8 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
-import { AnnotationMode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Box } from '../page';
 import { rejectPdf } from './openPdf';
+import { AnnotationMode, OPS, Util } from './pdfJs';
 import type { TextLayer } from './textLayer';
 
 /** What a page shows that its text layer doesn't say. */

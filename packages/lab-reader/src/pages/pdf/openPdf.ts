@@ -2,9 +2,9 @@ import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { MAX_MEGAPIXELS, MAX_PAGES, UnreadableFileError } from '../errors';
+import { getDocument, VerbosityLevel } from './pdfJs';
 
 const ASSETS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
