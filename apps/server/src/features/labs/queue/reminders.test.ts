@@ -153,7 +153,10 @@ describe('a batch', () => {
   it('leaves no emergency untold once the one that was mailed has been dealt with', async () => {
     const batchId = randomUUID();
     const sendBack = ({ path }) => reviewer.post(`${path}/send-back`, { reason: 'Not yours.' });
-    const [first, second] = [await recent(CRITICAL_POTASSIUM, batchId), await recent(CRITICAL_SODIUM, batchId)];
+    const [first, second] = [
+      await recent(CRITICAL_POTASSIUM, batchId),
+      await recent(CRITICAL_SODIUM, batchId),
+    ];
 
     await sendBack(first);
     expect(await mailsAfter(15 * MINUTE_MS, REVIEWER)).toEqual(URGENT);

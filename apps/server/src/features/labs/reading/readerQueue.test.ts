@@ -3,7 +3,13 @@ import sharp from 'sharp';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { useTestServer } from '../../../../test';
-import { NORMAL_SODIUM, pulledResults, smallPhotoOf, submitFiles, untilRead } from '../../../../test/support/labs';
+import {
+  NORMAL_SODIUM,
+  pulledResults,
+  smallPhotoOf,
+  submitFiles,
+  untilRead,
+} from '../../../../test/support/labs';
 import { ReaderQueue } from './readerQueue.service';
 import { OcrProcess } from './readerProcesses';
 

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { LOAD_TYPESCRIPT } from '../../../../scripts/paths';
 import { pngOf } from '../../test/pictures';
 import { pdfOf, slipOf } from '../../test/sheet';
 
@@ -43,7 +44,7 @@ async function readInNewProcess(...nodeOptions: string[]) {
   // The runtime keeps quiet by itself where it sees signs of a test, so none is passed on.
   const running = promisify(execFile)(
     process.execPath,
-    [...process.execArgv, ...nodeOptions, '--eval', READ_AND_WATCH],
+    [...LOAD_TYPESCRIPT, ...nodeOptions, '--eval', READ_AND_WATCH],
     {
       env: { PATH: process.env.PATH, HOME: home },
     },
