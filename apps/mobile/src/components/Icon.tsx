@@ -1,11 +1,19 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import glyphs from '../../assets/icons.json';
 import iconFont from '../../assets/icons.ttf';
 import { PillGlyph } from './PillGlyph';
-import { type ColorName, corners, textScaleLimit, type Tone, toneColor, useTheme } from './theme';
+import {
+  type ColorName,
+  corners,
+  textScaleLimit,
+  type Tone,
+  toneColor,
+  useTextScale,
+  useTheme,
+} from './theme';
 
 const Ionicons = createIconSet(glyphs, 'ionicons', iconFont);
 
@@ -29,7 +37,7 @@ export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): R
 
 /** Stays level with the first line of the text beside it, however large. `size` is that line's usual height. */
 export function LineIcon({ size = 20, ...icon }: IconProps): ReactElement {
-  const height = size * Math.min(useWindowDimensions().fontScale, textScaleLimit.content);
+  const height = size * Math.min(useTextScale(), textScaleLimit.content);
   return (
     <View style={[styles.line, { minHeight: height }]}>
       <Icon {...icon} size={size} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NO_VALUE } from '@/core/format';
 
 import { Card } from './Card';
 import { Text } from './Text';
-import { textScaleLimit, type Tone, toneColor } from './theme';
+import { textScaleLimit, type Tone, toneColor, useTextScale } from './theme';
 
 /** Holds a one-word label at the usual text size. */
 const MIN_WIDTH = 96;
@@ -20,7 +20,7 @@ interface NumberTileProps {
 
 /** Two of these share a line in a wrapping row, unless the text is large. */
 export function NumberTile({ label, value, caption, tone }: NumberTileProps): ReactElement {
-  const minWidth = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, textScaleLimit.content);
+  const minWidth = MIN_WIDTH * Math.min(useTextScale(), textScaleLimit.content);
   return (
     <Card role="group" aria-label={label} style={[styles.tile, { minWidth }]}>
       <Text variant="caption" weight="semibold">

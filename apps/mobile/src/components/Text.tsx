@@ -1,8 +1,16 @@
-import { textLayout } from './textLayout';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, fonts, type FontWeight, textScaleLimit, useTheme } from './theme';
+import { textLayout } from './textLayout';
+import {
+  type ColorName,
+  fonts,
+  type FontWeight,
+  scaled,
+  scaledUpTo,
+  textScaleLimit,
+  useTheme,
+} from './theme';
 
 interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof variants;
@@ -29,20 +37,24 @@ export function Text({
   weight,
   align,
   tabular,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const limit = use(ScaleLimit);
+  const usualLimit = use(ScaleLimit);
+  const limit =
+    maxFontSizeMultiplier ?? (LARGE_VARIANTS.includes(variant) ? textScaleLimit.title : usualLimit);
   const usualColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   return (
     <NativeText
       role={variant === 'title' ? 'heading' : undefined}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? textScaleLimit.title : limit}
+      maxFontSizeMultiplier={limit}
       {...rest}
       style={[
         styles.text,
         variants[variant],
+        limit !== textScaleLimit.content && scaledUpTo(limit),
         { color: colors[color ?? usualColor] },
         weight && { fontFamily: fonts[weight] },
         align && { textAlign: align },
@@ -54,17 +66,27 @@ export function Text({
 }
 
 const variants = StyleSheet.create({
-  figure: { fontFamily: fonts.extrabold, fontSize: 34, lineHeight: 42, fontVariant: ['tabular-nums'] },
-  title: { fontFamily: fonts.extrabold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
-  stat: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, fontVariant: ['tabular-nums'] },
-  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  figure: {
+    fontFamily: fonts.extrabold,
+    fontSize: scaled(34),
+    lineHeight: scaled(42),
+    fontVariant: ['tabular-nums'],
+  },
+  title: { fontFamily: fonts.extrabold, fontSize: scaled(28), lineHeight: scaled(34), letterSpacing: -0.3 },
+  stat: {
+    fontFamily: fonts.bold,
+    fontSize: scaled(24),
+    lineHeight: scaled(30),
+    fontVariant: ['tabular-nums'],
+  },
+  heading: { fontFamily: fonts.bold, fontSize: scaled(18), lineHeight: scaled(24) },
+  body: { fontFamily: fonts.regular, fontSize: scaled(16), lineHeight: scaled(22) },
+  label: { fontFamily: fonts.semibold, fontSize: scaled(15), lineHeight: scaled(20) },
+  caption: { fontFamily: fonts.regular, fontSize: scaled(13), lineHeight: scaled(18) },
   overline: {
     fontFamily: fonts.bold,
-    fontSize: 12,
-    lineHeight: 16,
+    fontSize: scaled(12),
+    lineHeight: scaled(16),
     letterSpacing: 1,
     textTransform: 'uppercase',
   },

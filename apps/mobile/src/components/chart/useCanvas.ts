@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { PAGE_MAX_WIDTH } from '../screen/frame';
-import { OUTLINE_WIDTH, space } from '../theme';
+import { OUTLINE_WIDTH, space, useTextScale } from '../theme';
 import type { Canvas } from './shapes';
 
 const FONT_SIZE = 12;
@@ -14,7 +14,7 @@ const CARD_INSETS = 4 * space.lg + 2 * OUTLINE_WIDTH;
 export function useCanvas(): { canvas: Canvas; onLayout: (event: LayoutChangeEvent) => void } {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(window.width, PAGE_MAX_WIDTH) - CARD_INSETS);
-  const fontSize = FONT_SIZE * Math.min(window.fontScale, MAX_TEXT_SCALE);
+  const fontSize = FONT_SIZE * Math.min(useTextScale(), MAX_TEXT_SCALE);
   return {
     canvas: useMemo(() => ({ width, fontSize }), [width, fontSize]),
     onLayout: ({ nativeEvent: { layout } }) => {

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { Text } from '../Text';
-import { corners, fonts, space, textScaleLimit, themedStyles, useTheme } from '../theme';
+import { corners, fonts, scaled, space, textScaleLimit, themedStyles, useTheme } from '../theme';
 import { FieldFrame, type Labelled } from './FieldFrame';
 import { INPUT_HEIGHT, INPUT_PADDING, InputBox } from './InputBox';
 
@@ -58,7 +58,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: INPUT_PADDING,
     borderRadius: corners.control,
     fontFamily: fonts.regular,
-    fontSize: 16,
+    fontSize: scaled(16),
     color: colors.text,
     // The box around it shows the focus.
     outlineStyle: 'solid',
@@ -68,7 +68,7 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: 112,
     paddingTop: space.md,
     paddingBottom: space.md,
-    lineHeight: 22,
+    lineHeight: scaled(22),
     textAlignVertical: 'top',
   },
   unit: { maxWidth: '50%', paddingRight: INPUT_PADDING },

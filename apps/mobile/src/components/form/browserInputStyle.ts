@@ -1,6 +1,6 @@
 import type { CSSProperties } from 'react';
 
-import { corners, fonts, type Theme } from '../theme';
+import { corners, fonts, scaled, type Theme } from '../theme';
 import { INPUT_HEIGHT, INPUT_PADDING } from './InputBox';
 
 /** Makes a browser's own control fill an `InputBox`. */
@@ -15,7 +15,8 @@ export function browserInputStyle({ colors }: Theme): CSSProperties {
     outlineColor: colors.action,
     background: colors.card,
     color: colors.text,
-    font: `16px ${fonts.regular}`,
+    fontFamily: fonts.regular,
+    fontSize: scaled(16),
     appearance: 'none',
   };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../Layout';
 import { Text } from '../Text';
-import { MIN_TARGET, space } from '../theme';
+import { MIN_TARGET, scaled, space } from '../theme';
 import type { FrameProps } from './frame';
 
 /** A title of more characters is set smaller, so that it doesn't fill the screen. */
@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   title: { marginBottom: space.xs },
   tabTitle: { alignContent: 'center', minHeight: MIN_TARGET, marginTop: space.sm, marginBottom: 0 },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  long: { fontSize: 22, lineHeight: 28 },
+  long: { fontSize: scaled(22), lineHeight: scaled(28) },
 });

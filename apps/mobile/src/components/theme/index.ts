@@ -1,3 +1,4 @@
+export * from './textScale';
 export * from './themes';
 export * from './tokens';
 export * from './useTheme';

@@ -3,7 +3,17 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { corners, Icon, OUTLINE_WIDTH, space, Text, themedStyles, Touchable, useTheme } from '@/components';
+import {
+  corners,
+  Icon,
+  OUTLINE_WIDTH,
+  scaled,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useTheme,
+} from '@/components';
 import { PAGE_MAX_WIDTH, TAB_BAR_HEIGHT } from '@/components/screen/frame';
 import { haptic } from '@/core/haptics';
 import { useIsTyping } from '@/hooks/useIsTyping';
@@ -103,5 +113,5 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     borderRadius: corners.card - space.xs,
   },
   current: { backgroundColor: colors.actionTint },
-  label: { fontSize: 11, lineHeight: 15 },
+  label: { fontSize: scaled(11), lineHeight: scaled(15) },
 }));

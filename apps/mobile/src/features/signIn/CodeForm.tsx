@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { fonts } from '@/components';
+import { fonts, scaled } from '@/components';
 import { SubmitButton } from '@/components/form';
 import { TextBox } from '@/components/form/TextBox';
 import { describeError, isRefusal } from '@/core/errors';
@@ -73,6 +73,6 @@ export function CodeForm({ submitLabel, letterCodeLabel, onCode }: CodeFormProps
 
 const styles = StyleSheet.create({
   code: { minHeight: 60, fontFamily: fonts.bold, textAlign: 'center' },
-  digits: { fontSize: 28, letterSpacing: 8 },
-  letters: { fontSize: 20, letterSpacing: 1 },
+  digits: { fontSize: scaled(28), letterSpacing: 8 },
+  letters: { fontSize: scaled(20), letterSpacing: 1 },
 });

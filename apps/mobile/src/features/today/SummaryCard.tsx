@@ -6,7 +6,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CompletionDial, corners, space, Text, themedStyles, Touchable, useTheme } from '@/components';
+import {
+  CompletionDial,
+  corners,
+  scaled,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useTheme,
+} from '@/components';
 import { toWallTime } from '@/core/calendar';
 import { dotted, formatCount, formatLongDate, formatPercent, formatShortDate } from '@/core/format';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -94,5 +103,5 @@ const useStyles = themedStyles(({ shadow }) => ({
     borderRadius: corners.panel,
   },
   words: { flex: 1, gap: 2 },
-  percent: { fontSize: 22 },
+  percent: { fontSize: scaled(22) },
 }));

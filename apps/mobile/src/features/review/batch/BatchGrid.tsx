@@ -10,7 +10,7 @@ import {
 import { trendKeyOf } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import {
   corners,
@@ -22,6 +22,7 @@ import {
   themedStyles,
   toneColor,
   Touchable,
+  useTextScale,
 } from '@/components';
 import { formatDate } from '@/core/format';
 
@@ -100,7 +101,7 @@ interface BatchGridProps {
 export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps): ReactElement {
   const styles = useStyles();
   const { names, cells } = useMemo(() => gridOf(reports), [reports]);
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = Math.max(1, useTextScale());
   const [width, height] = [COLUMN_WIDTH * scale, (MIN_TARGET + 1) * scale];
   const seeUpTo = (right: number): void => onSeen(Math.floor((right + space.sm) / width));
   const line = [styles.line, { height }];

@@ -2,7 +2,7 @@ import type { ReviewRow } from '@steadwell/domain/labs';
 import { type ReactElement, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { corners, fonts, showFailure, themedStyles } from '@/components';
+import { corners, fonts, scaled, showFailure, themedStyles } from '@/components';
 
 import { useDesk } from '../desk/deskContext';
 import { type Cell, CELL_LABELS, cellChange, cellText } from './cells';
@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     color: colors.text,
     fontFamily: fonts.bold,
-    fontSize: 14,
+    fontSize: scaled(14),
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -1,8 +1,8 @@
 import type { ReviewRow } from '@steadwell/domain/labs';
 import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { FlatList, Platform, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 
-import { corners, MIN_TARGET, OUTLINE_WIDTH, themedStyles } from '@/components';
+import { corners, MIN_TARGET, OUTLINE_WIDTH, themedStyles, useTextScale } from '@/components';
 
 import { useDesk } from '../desk/deskContext';
 import { type Cell, cellText } from './cells';
@@ -19,7 +19,7 @@ export function ResultsTable({ cursor }: { readonly cursor: Cursor }): ReactElem
   const list = useRef<FlatList<ReviewRow>>(null);
   const scrolled = useRef(0);
   const [viewHeight, setViewHeight] = useState(0);
-  const height = Math.round(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const height = Math.round(ROW_HEIGHT * Math.max(1, useTextScale()));
   const cursorIndex = cursor.row ? rows.indexOf(cursor.row) : 0;
   const doubtful = new Set(review.doubts.map(({ rowId }) => rowId));
   const seeDownTo = (bottom: number): void => markSeen(Math.round(bottom / height));

@@ -9,7 +9,7 @@ import {
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { corners, Icon, Text, themedStyles, toneColor } from '@/components';
+import { corners, Icon, scaled, Text, themedStyles, toneColor } from '@/components';
 
 import { CellEditor } from './CellEditor';
 import { type Cell, CELL_LABELS, CELLS } from './cells';
@@ -144,7 +144,7 @@ const useStyles = themedStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   focused: { borderColor: colors.action },
-  text: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
+  text: { flexShrink: 1, fontSize: scaled(14), lineHeight: scaled(18) },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 4 },
   result: { width: 78 },
   unit: { width: 80 },

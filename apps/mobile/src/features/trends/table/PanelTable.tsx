@@ -23,6 +23,7 @@ import {
   themedStyles,
   toneColor,
   Touchable,
+  useTextScale,
 } from '@/components';
 import { PAGE_MAX_WIDTH } from '@/components/screen/frame';
 import { dotted, formatDate, formatShortDate, NO_VALUE } from '@/core/format';
@@ -116,10 +117,11 @@ interface PanelTableProps {
 /** Tests down and dates across, the newest on the right. It turns pages, so its cost doesn't grow with the years. */
 export function PanelTable({ label, trends, unitOf }: PanelTableProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const count = Math.max(
     LEAST_COLUMNS,
-    Math.floor((Math.min(width, PAGE_MAX_WIDTH) - INSETS) / (COLUMN_WIDTH * fontScale)),
+    Math.floor((Math.min(width, PAGE_MAX_WIDTH) - INSETS) / (COLUMN_WIDTH * textScale)),
   );
   const all = [...new Set(trends.flatMap(({ points }) => points.map(({ sampleDate }) => sampleDate)))].sort();
   const [page, setPage] = useState(0);
