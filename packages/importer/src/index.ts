@@ -1,5 +1,6 @@
 export { readSource } from './formats/readSource';
 export { IMPORT_TOO_LARGE, ImportError, MAX_IMPORT_BYTES } from './limits';
+export { forEachPaced } from './pace';
 export * from './preview';
 export type { Skipped, Source } from './source';
 export { HOME_CODES } from './values/homeMetric';

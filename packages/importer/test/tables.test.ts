@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
+import { readSource } from '../src';
 import { fixture, linesOf, read, results } from './read';
 import { workbook } from './workbook';
 
@@ -177,6 +178,39 @@ describe('a workbook', () => {
       '2020-01-02 CRP <0.5 mg/L',
     ]);
     expect((await read(file)).skipped).toMatchObject([{ place: 'About' }]);
+  });
+
+  it('gives each of thousands of values its own sheet and row, across gaps and beside small sheets', async () => {
+    const table = (count) => [
+      ['Date', 'Test', 'Value'],
+      ...Array.from({ length: count }, (_, index) =>
+        index % 3 === 1 ? [] : [new Date('2024-03-04'), 'TSH', index + 2],
+      ),
+    ];
+    const sheets = { First: table(3), Long: table(4000), Between: table(3), Longer: table(5000) };
+    const { values } = await readSource(workbook(sheets));
+
+    expect(values.map(({ place, date, value }) => `${place}: ${date} ${value}`)).toEqual(
+      Object.entries(sheets).flatMap(([name, [, ...rows]]) =>
+        rows.flatMap(([, , row]) => (row ? `${name}, row ${row}: 2024-03-04T00:00 ${row}` : [])),
+      ),
+    );
+  });
+
+  it('is read whole where a long sheet prefixes its tags, and numbers only some of its rows', async () => {
+    const text = (address, words) => `<x:c t="inlineStr" r="${address}"><x:is><x:t>${words}</x:t></x:is></x:c>`;
+    const numbers = Array.from({ length: 3000 }, (_, index) => index + 2);
+    const rows = numbers.map(
+      (row) =>
+        `<x:row spans="1:2"${row % 7 ? '' : ` r="${row}"`} x14ac:dyDescent="0.25">${text(`A${row}`, '2024-03-04')}` +
+        `<x:c r="B${row}" s="2"><x:v>${row / 100}</x:v></x:c></x:row>`,
+    );
+    const heading = `<x:row>${text('A1', 'Date')}${text('B1', 'HbA1c')}</x:row>`;
+    const { values } = await readSource(workbook({ Blood: heading + rows.join('') }));
+
+    expect(values.map(({ place, value }) => [place, value])).toEqual(
+      numbers.map((row) => [`Row ${row}`, `${row.toExponential()} %`]),
+    );
   });
 });
 

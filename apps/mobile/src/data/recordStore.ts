@@ -16,6 +16,9 @@ import type { StoredRecord } from './storedRecord';
 
 export type ActionMonths = Readonly<Record<string, readonly PlanAction[]>>;
 
+/** Goes through thousands of changes with pauses. Not for a tick: a pause can last while the app is out of sight. */
+export type Pace = (changes: readonly Change[], visit: (change: Change) => void) => Promise<void>;
+
 interface Table {
   readonly mirror: Mirror;
   readonly view: RecordView;
@@ -83,12 +86,12 @@ export class RecordStore {
   }
 
   /** All of the changes are kept, or none. They show before they are written. */
-  async save(changes: readonly Change[], now: Date): Promise<void> {
-    const edits = changes.map((change) => ({
-      change,
-      kind: change.kind,
-      version: wantedVersion(change, now),
-    }));
+  async save(changes: readonly Change[], now: Date, pace?: Pace): Promise<void> {
+    const edits: (QueuedChange & { change: Change })[] = [];
+    const check = (change: Change): void =>
+      void edits.push({ change, kind: change.kind, version: wantedVersion(change, now) });
+    if (pace) await pace(changes, check);
+    else changes.forEach(check);
     const notices: ClashNotice[] = [];
     const { written } = await this.inTurn(async () => {
       await this.loadMirrored(edits.filter(({ kind, version }) => !this.outbox.get(kind, version.id)));

@@ -6,7 +6,7 @@ import type { Change, EditOf } from '@/data/change';
 import type { ClashNotice } from '@/data/clashLog';
 import { ALL_TIME, spanOfDays, type Span } from '@/data/periods';
 import { actionsCompleteFrom } from '@/data/position';
-import type { ActionMonths, RecordStore } from '@/data/recordStore';
+import type { ActionMonths, Pace, RecordStore } from '@/data/recordStore';
 import type { StoredRecord } from '@/data/storedRecord';
 import { reportError } from '@/services/crashReports';
 import { otherTabs } from '@/services/otherTabs';
@@ -99,11 +99,11 @@ export function serverNow(): Date {
 }
 
 /** Saves all of the changes or none. They show at once, and are taken back if the device can't keep them. */
-export async function saveChanges(changes: readonly Change[]): Promise<void> {
+export async function saveChanges(changes: readonly Change[], pace?: Pace): Promise<void> {
   if (changes.length === 0) return;
   const account = currentAccount();
   try {
-    await account.records.save(changes, account.sync.serverNow());
+    await account.records.save(changes, account.sync.serverNow(), pace);
   } catch (error) {
     if (error instanceof AppError) throw error;
     reportError(error);

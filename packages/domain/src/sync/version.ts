@@ -38,9 +38,15 @@ export function canonicalJson(version: Version): string {
   return JSON.stringify({ ...version, userId: null }, withSortedKeys);
 }
 
-/** Key order makes no difference, and neither does null for absent. */
+/** Of two JSON values. Key order makes no difference, and neither does null for absent. */
 export function isSameValue(a: unknown, b: unknown): boolean {
-  return a === b || JSON.stringify(a ?? null, withSortedKeys) === JSON.stringify(b ?? null, withSortedKeys);
+  if ((a ?? null) === (b ?? null) || Object.is(a, b)) return true;
+  if (Array.isArray(a) && Array.isArray(b))
+    return a.length === b.length && a.every((item, index) => isSameValue(item, b[index]));
+  if (!hasFields(a) || !hasFields(b)) return false;
+  for (const key in a) if (!isSameValue(a[key], b[key])) return false;
+  for (const key in b) if (b[key] != null && a[key] == null) return false;
+  return true;
 }
 
 /** Whether two versions say the same, whenever each was written. */
@@ -68,6 +74,9 @@ export function compareVersions(a: Version, b: Version): number {
   return (
     compareText(a.updatedAt, b.updatedAt) ||
     Number(isTombstone(a)) - Number(isTombstone(b)) ||
-    compareText(canonicalJson(a), canonicalJson(b))
+    // An echo is the usual tie, and is told far sooner than either text is made.
+    (isSameValue({ ...a, userId: null }, { ...b, userId: null })
+      ? 0
+      : compareText(canonicalJson(a), canonicalJson(b)))
   );
 }

@@ -1,4 +1,4 @@
-import { DecodeUTF8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
+import { DecodeUTF8, Unzip, UnzipInflate } from 'fflate';
 
 import { ImportError } from '../limits';
 import { forEachPaced, pauseIfDue } from '../pace';
@@ -9,6 +9,8 @@ const MAX_UNPACKED_BYTES = 80 * 1024 * 1024;
 const MAX_CELLS = 5_000_000;
 /** However well it is packed, this much unpacks to a few megabytes. */
 const STEP_BYTES = 4096;
+
+export const SHEET_START = /<(?:\w+:)?sheetData\b/;
 
 const TOO_BIG = 'This workbook is too large to read. Copy the results into a new one, or save them as CSV.';
 
@@ -51,7 +53,7 @@ async function cellsSpanned(sheet: string): Promise<number> {
 }
 
 /** The places of the cell styles that show 0.057 as 5.7%. */
-function percentStyles(styles: string): Set<string> {
+export function percentStyles(styles: string): Set<string> {
   const idIn = (tag: string): string | undefined => /numFmtId="(\d+)"/.exec(tag)?.[1];
   const custom = (styles.match(/<numFmt [^<>]*>/g) ?? []).filter((tag) =>
     /[0#] ?%/.test(tag.replace(/\\ /g, ' ')),
@@ -62,31 +64,24 @@ function percentStyles(styles: string): Set<string> {
 }
 
 /** The reader ignores formats, and would give an HbA1c of 5.7% as 0.057. */
-function withPercentSigns(sheet: string, styles: ReadonlySet<string>): string {
+export function withPercentSigns(sheet: string, styles: ReadonlySet<string>): string {
   if (styles.size === 0) return sheet;
   return sheet.replace(
-    /(<c [^<>]*>(?:<f[^<>]*>(?:[^<]*<\/f>)?)?<v>)([^<]+)/g,
+    /(<(?:\w+:)?c [^<>]*>\s*(?:<(?:\w+:)?f[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?\s*)?<(?:\w+:)?v>)([^<]+)/g,
     (cell, start: string, number) => {
-      const isPercent = styles.has(/ s="(\d+)"/.exec(start)?.[1] ?? '') && !/^<c[^>]* t="[^n]/.test(start);
+      const isPercent = styles.has(/ s="(\d+)"/.exec(start)?.[1] ?? '') && !/^<[^>]* t="[^n]/.test(start);
       return isPercent ? `${start}${number}%` : cell;
     },
   );
 }
 
-/**
- * The workbook with its size checked and nothing compressed. The reader would unpack a large part in a worker,
- * which Hermes lacks, and with no limit.
- */
-export async function checkedWorkbook(bytes: Uint8Array): Promise<Uint8Array> {
+/** The text of each part, once the workbook's size has been checked. */
+export async function checkedParts(bytes: Uint8Array): Promise<Map<string, string>> {
   const parts = await unpack(bytes);
-  const styles = percentStyles(parts.get('xl/styles.xml') ?? '');
-  const files: Record<string, Uint8Array> = {};
   let cells = 0;
-  for (const [name, text] of parts) {
-    const isSheet = text.includes('sheetData');
-    if (isSheet) cells += await cellsSpanned(text);
+  for (const text of parts.values()) {
+    if (SHEET_START.test(text)) cells += await cellsSpanned(text);
     if (!(cells <= MAX_CELLS)) throw new ImportError(TOO_BIG);
-    files[name] = strToU8(isSheet ? withPercentSigns(text, styles) : text);
   }
-  return zipSync(files, { level: 0 });
+  return parts;
 }

@@ -1,3 +1,4 @@
+import { cached } from '@steadwell/domain/plan';
 import { MINUTE_MS } from '@steadwell/domain/time';
 import readWorkbook from 'read-excel-file/universal';
 
@@ -6,7 +7,8 @@ import { forEachPaced, pauseIfDue } from '../pace';
 import type { Cell, Source } from '../source';
 import { findHeading, NO_TABLE, readTable } from '../table/readTable';
 import { type Row, tidyCell } from '../table/row';
-import { checkedWorkbook } from './workbookParts';
+import { checkedParts } from './workbookParts';
+import { slicesOf } from './workbookSlices';
 
 /** What a spreadsheet shows of a number. The rest is the dust of binary fractions. */
 const SHOWN_DIGITS = 14;
@@ -26,22 +28,33 @@ function cellOf(value: unknown): Cell {
   return written.slice(written < '1905' ? 11 : 0, 16);
 }
 
-async function sheetsOf(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
+/** The rows of each sheet, by its name. */
+async function sheetsOf(bytes: Uint8Array): Promise<Map<string, unknown[][]>> {
+  const sheets = new Map<string, unknown[][]>();
   try {
-    const workbook = await checkedWorkbook(bytes);
-    await pauseIfDue();
-    return await readWorkbook(workbook, { parseNumber });
+    for (const { workbook, rowsAbove } of slicesOf(await checkedParts(bytes))) {
+      await pauseIfDue();
+      for (const { sheet, data } of await readWorkbook(workbook, { parseNumber })) {
+        const rows = cached(sheets, sheet, (): unknown[][] => []);
+        if (data.length > 0 && rowsAbove < rows.length) throw new Error('Its rows are out of order.');
+        data.forEach((row, index) => (rows[rowsAbove + index] = row));
+      }
+    }
   } catch (cause) {
     if (cause instanceof ImportError) throw cause;
     throw new ImportError('This is not an Excel workbook, or it is damaged. Save it again as XLSX or CSV.');
   }
+  return sheets;
 }
 
 export async function readXlsx(bytes: Uint8Array, source: Source): Promise<void> {
-  const sheets = (await sheetsOf(bytes)).filter(({ data }) => data.length > 0);
-  for (const { sheet, data } of sheets) {
+  const sheets = [...(await sheetsOf(bytes))].filter(([, data]) => data.length > 0);
+  for (const [sheet, data] of sheets) {
+    const width = data.reduce((most, { length }) => Math.max(most, length), 0);
+    const columns = [...Array(width).keys()];
     const rows: Row[] = [];
-    await forEachPaced(data, (row) => rows.push(row.map(cellOf)));
+    // Empty rows at the end of a slice are holes.
+    await forEachPaced(data, (row = []) => rows.push(columns.map((column) => cellOf(row[column]))));
     const heading = findHeading(rows);
     if (heading) await readTable(rows, heading, source, sheets.length > 1 ? sheet : undefined);
     else source.add({ place: sheet, name: '', reason: 'This sheet has no table of results.' });

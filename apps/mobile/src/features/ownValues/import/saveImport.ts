@@ -1,4 +1,4 @@
-import { packEntries, type Preview } from '@steadwell/importer';
+import { forEachPaced, packEntries, type Preview } from '@steadwell/importer';
 
 import { newId } from '@/core/ids';
 import { type Change, saveChanges, serverNow } from '@/state/records';
@@ -24,9 +24,11 @@ export async function saveImport(fileName: string, { tests, metrics }: Preview):
       changes.push({ kind: 'own-values', save: { id: newId(), importId, test, values } });
     }
   }
-  for (const { reading, takenAt } of metrics.flatMap(({ readings }) => readings)) {
-    changes.push({ kind: 'measurements', save: { ...reading, id: newId(), importId, takenAt } });
+  for (const { readings } of metrics) {
+    await forEachPaced(readings, ({ reading, takenAt }) =>
+      changes.push({ kind: 'measurements', save: { ...reading, id: newId(), importId, takenAt } }),
+    );
   }
-  await saveChanges(changes);
+  await saveChanges(changes, forEachPaced);
   return importId;
 }
