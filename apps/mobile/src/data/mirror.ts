@@ -7,8 +7,9 @@ import { isWithin, joinSpans, periodOf, spanAround, type Span } from './periods'
 import { MAX_VALUE_CHARS, type Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 
-/** Years of history load in steps, between which the screen can answer a touch. */
-const SHARDS_PER_READ = 120;
+/** Years of history load in steps. While storage fetches the next, the screen can answer a touch. */
+const DAYS_PER_READ = 40;
+const MONTHS_PER_READ = 4;
 
 const listSchema = z.array(z.unknown());
 
@@ -80,11 +81,11 @@ export class Mirror {
     if (keys.length === 0) return;
     const parse = (data: unknown): Version[] =>
       listSchema.parse(data).map((item) => readVersion(this.kind, item));
-    const readFrom = (start: number): Promise<Map<string, Version[]>> =>
-      this.shelf.read(keys.slice(start, start + SHARDS_PER_READ), parse);
-    // All are asked for at once, so that storage fetches the next step while this one is parsed.
-    const starts = [...keys.keys()].filter((index) => index % SHARDS_PER_READ === 0);
-    const stored = (await Promise.all(starts.map(readFrom))).flatMap((step) => [...step]);
+    const step = this.kind === 'plan-actions' ? DAYS_PER_READ : MONTHS_PER_READ;
+    const stored: [key: string, versions: Version[]][] = [];
+    for (let start = 0; start < keys.length; start += step) {
+      stored.push(...(await this.shelf.read(keys.slice(start, start + step), parse)));
+    }
     for (const [key, versions] of stored) this.adopt(key, versions);
     for (const key of keys) this.periodsOfUnread.delete(key);
     this.onChange(stored.flatMap(([, versions]) => versions.map(({ id }) => id)));

@@ -7,7 +7,7 @@ import { resumeDrafts } from '@/state/drafts';
 import { prepareForOffline } from '@/state/offline';
 import { askAfterEndedToken, restoreSession } from '@/state/session';
 import { SIGNED_OUT, useSession } from '@/state/sessionStore';
-import { keepReminding, keepSyncing, onEnteringOrLeaving } from '@/state/upkeep';
+import { keepReminding, keepSyncing, onEnteringOrLeaving, readAhead } from '@/state/upkeep';
 
 /** Nothing is erased, so signing in again opens the same data. */
 function fallBackToSignIn(error: unknown): void {
@@ -29,6 +29,7 @@ export function useAppStart(): void {
   }, []);
   useEffect(() => (account ? keepReminding(account) : undefined), [account]);
   useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);
+  useEffect(() => (account && isSignedIn ? readAhead(account) : undefined), [account, isSignedIn]);
   useEffect(() => (isSignedIn ? prepareForOffline() : undefined), [isSignedIn]);
   useEffect(() => {
     const draftRoute = account && isSignedIn ? resumeDrafts(account) : undefined;

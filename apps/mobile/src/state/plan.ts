@@ -37,16 +37,19 @@ function useDecisions(
   );
 }
 
-/** Reads more dates into the plan that `usePlan` gives, and says when they are there. */
-export function usePlanHistory(range: Partial<DateRange>): boolean {
-  return useDecisions(range, MARGIN_DAYS).loaded;
+/**
+ * Reads more dates into the plan that `usePlan` gives, and says when they are there. For `courses` it also reads
+ * as far as any of their doses was moved.
+ */
+export function usePlanHistory(range: Partial<DateRange>, courses: Plan = []): boolean {
+  return useDecisions(range, marginOf(courses)).loaded;
 }
 
 /**
  * Every item, with what was decided on the dates of `range`; an end that is left out is open. Until `loaded`,
  * the items are right but a done action can look missed.
  */
-export function usePlan(range: Partial<DateRange> = {}): { plan: Plan; loaded: boolean } {
+export function usePlan(range: Partial<DateRange>): { plan: Plan; loaded: boolean } {
   const goals = useRecords('goals').records;
   const items = useRecords('plan-items').records;
   const revisions = useRecords('plan-revisions').records;
@@ -55,7 +58,7 @@ export function usePlan(range: Partial<DateRange> = {}): { plan: Plan; loaded: b
     () => devicePlan({ goals, items, revisions, actions: decisionSource(months) }),
     [goals, items, revisions, months],
   );
-  const { loaded } = useDecisions(range, marginOf(plan));
+  const loaded = usePlanHistory(range, plan);
   return useMemo(() => ({ plan, loaded }), [plan, loaded]);
 }
 

@@ -1,9 +1,11 @@
+import { PULLED_KINDS } from '@steadwell/domain/api';
+import { DAY_MS } from '@steadwell/domain/time';
 import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { retryDelayMs } from '@/core/tasks';
-import { ALL_TIME } from '@/data/periods';
+import { ALL_TIME, spanOfDays } from '@/data/periods';
 import type { Account } from '@/services/account';
 import { reportError } from '@/services/crashReports';
 import { keepOnlyCached } from '@/services/files/fileCache';
@@ -20,6 +22,8 @@ import { sendUploads, useUploadQueue } from './uploads';
 /** Long enough for Today or a tick to paint first, and for a run of ticks to share one request. */
 const SETTLE_MS = 250;
 const CHECK_INTERVAL_MS = 30_000;
+/** The ticks that goals, retests and a visit page count, with a margin. */
+const READ_AHEAD_MS = 100 * DAY_MS;
 
 type Stop = () => void;
 
@@ -75,6 +79,16 @@ export function onEnteringOrLeaving(task: () => void): Stop {
 function regularly(task: () => void): Stop {
   const timer = setInterval(task, CHECK_INTERVAL_MS);
   return () => clearInterval(timer);
+}
+
+/** Reads what the other screens open with while Today is being looked at, so that each is drawn once. */
+export function readAhead({ records }: Account): Stop {
+  const recent = spanOfDays(new Date(Date.now() - READ_AHEAD_MS));
+  const timer = createTimer(async () => {
+    for (const kind of PULLED_KINDS) await records.load(kind, kind === 'plan-actions' ? recent : ALL_TIME);
+  });
+  timer.set(SETTLE_MS);
+  return timer.stop;
 }
 
 export function keepReminding(account: Account): Stop {

@@ -5,13 +5,12 @@ import {
   currentConcerns,
   RECENT_DAYS,
 } from '@steadwell/domain/health';
-import { measurementSeries } from '@steadwell/domain/measurements';
 import { lastDays, missedMedication } from '@steadwell/domain/plan';
 import type { QuestionnaireResponse } from '@steadwell/domain/records';
-import { useMemo } from 'react';
 
 import { useCircumstances } from '@/hooks/useCircumstances';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
+import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { usePlan } from '@/state/plan';
@@ -30,13 +29,9 @@ export function useHealthOverview(): HealthOverview | null {
   const plan = useWhileFocused(usePlan(lastDays(RECENT_DAYS, clock)));
   const labs = useTrends();
   const results = useRecords('lab-results').records;
-  const measurements = useRecords('measurements');
+  const measurements = useMeasurementSeries();
   const responses = useRecords('questionnaire-responses');
   const recommendations = useRecords('recommendations');
-  const series = useMemo(
-    () => measurementSeries(measurements.records, clock.now),
-    [measurements.records, clock],
-  );
   const circumstances = useCircumstances();
   const isFirstSync = useIsFirstSync();
   if (isFirstSync || ![plan, labs, measurements, responses, recommendations].every(({ loaded }) => loaded))
@@ -45,7 +40,7 @@ export function useHealthOverview(): HealthOverview | null {
   const concerns = currentConcerns({
     trends: [...labs.trends.values()],
     results,
-    series,
+    series: measurements.series,
     circumstances,
     now: clock.now,
     missed: missedMedication(plan.plan, clock, RECENT_DAYS),

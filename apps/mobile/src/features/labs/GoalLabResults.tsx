@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, SectionLabel } from '@/components';
+import { SectionLabel } from '@/components';
+import { FoldedGroup } from '@/components/FoldedGroup';
 
 import { LabEntryRow } from './LabEntryRow';
 import { useLabEntries } from './useLabEntries';
@@ -16,11 +17,11 @@ export function GoalLabResults({ goalId }: { readonly goalId: string }): ReactEl
         title="Lab results"
         action={{ label: 'Upload', icon: 'add', 'aria-label': 'Upload a lab report', onPress: upload }}
       />
-      <ListGroup empty="No lab results for this goal yet.">
+      <FoldedGroup noun="lab results" empty="No lab results for this goal yet.">
         {entries.map((entry) => (
           <LabEntryRow key={entry.id} entry={entry} />
         ))}
-      </ListGroup>
+      </FoldedGroup>
     </>
   );
 }

@@ -1,20 +1,19 @@
 import {
   adviceOn,
-  measurementSeries,
   metricLabel,
   readingText,
   warningFor,
 } from '@steadwell/domain/measurements';
 import type { Reading } from '@steadwell/domain/records';
 import { DAY_MS } from '@steadwell/domain/time';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button, Sheet, showToast } from '@/components';
 import { dotted } from '@/core/format';
 import { haptic } from '@/core/haptics';
 import { useCircumstances } from '@/hooks/useCircumstances';
+import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { useScreensHeld } from '@/state/display';
-import { useRecords } from '@/state/records';
 
 import { ReadingAdvice } from './ReadingAdvice';
 import type { TimedReading } from './readingForm';
@@ -31,8 +30,7 @@ export function LogMeasurementSheet({
   onClose,
   ...opened
 }: LogMeasurementSheetProps): ReactElement | null {
-  const { records, loaded } = useRecords('measurements');
-  const known = useMemo(() => measurementSeries(records, new Date()), [records]);
+  const { series: known, loaded } = useMeasurementSeries();
   const [request, setRequest] = useState<LogRequest>(opened);
   const [alarming, setAlarming] = useState<Reading | null>(null);
   const circumstances = useCircumstances();

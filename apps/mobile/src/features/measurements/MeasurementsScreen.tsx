@@ -1,7 +1,6 @@
 import {
   datedAhead,
   homeTarget,
-  measurementSeries,
   metricLabel,
   readingDetails,
   readingText,
@@ -29,8 +28,8 @@ import {
 import { dotted, formatCount, formatDateTime, formatMoment } from '@/core/format';
 import { MeasurementChart, TargetRow } from '@/features/trends';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
+import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { useHealthProfile } from '@/state/profile';
-import { useRecords } from '@/state/records';
 
 import { LogMeasurementSheet } from './LogMeasurementSheet';
 import { ReadingBadge, ReadingLabel } from './ReadingBadge';
@@ -50,8 +49,7 @@ function HomeTarget({ series: { key, unit } }: { readonly series: Series }): Rea
 export function MeasurementsScreen(): ReactElement {
   const { metric } = useLocalSearchParams<{ metric?: string }>();
   const [today, now] = [useToday(), useCurrentMinute()];
-  const { records, loaded } = useRecords('measurements');
-  const all = useMemo(() => measurementSeries(records, now), [records, now]);
+  const { records, loaded, series: all } = useMeasurementSeries();
   const ahead = useMemo(() => datedAhead(records, now), [records, now]);
   const [chosen, setChosen] = useState(metric);
   const [request, setRequest] = useState<LogRequest | null>(null);

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, SectionLabel } from '@/components';
+import { SectionLabel } from '@/components';
+import { FoldedGroup } from '@/components/FoldedGroup';
 
 import { NoteRow } from './NoteRow';
 import { useNotes } from './useNotes';
@@ -16,11 +17,11 @@ export function GoalNotes({ goalId }: { readonly goalId: string }): ReactElement
         title="Notes"
         action={{ label: 'Add', icon: 'add', 'aria-label': 'Add note', onPress: add }}
       />
-      <ListGroup empty="No notes for this goal yet.">
+      <FoldedGroup noun="notes" empty="No notes for this goal yet.">
         {notes.map((note) => (
           <NoteRow key={note.id} note={note} inGoal />
         ))}
-      </ListGroup>
+      </FoldedGroup>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ListGroup, SectionLabel } from '@/components';
+import { SectionLabel } from '@/components';
+import { FoldedGroup } from '@/components/FoldedGroup';
 import { useUploads } from '@/state/uploads';
 
 import { DocumentRow } from './DocumentRow';
@@ -21,14 +22,14 @@ export function GoalDocuments({ goalId }: { readonly goalId: string }): ReactEle
         title="Documents"
         action={{ label: 'Add', icon: 'add', 'aria-label': 'Add document', onPress: add }}
       />
-      <ListGroup empty="No documents for this goal yet.">
+      <FoldedGroup noun="documents" empty="No documents for this goal yet.">
         {uploads.map((upload) => (
           <UploadRow key={upload.id} upload={upload} />
         ))}
         {documents.map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
-      </ListGroup>
+      </FoldedGroup>
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { measurementsOfGoal, planOfGoal } from '@steadwell/domain/goals';
-import { measurementSeries, type Series } from '@steadwell/domain/measurements';
+import type { Series } from '@steadwell/domain/measurements';
 import type { Clock, DateRange, Plan } from '@steadwell/domain/plan';
 import type { Goal } from '@steadwell/domain/records';
 import { type PlanStats, planStats, seriesWithin } from '@steadwell/domain/stats';
 import { useMemo } from 'react';
 
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
+import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
-import { useRecords } from '@/state/records';
 
 /** All that the screen and the PDF show of a period. */
 export interface Stats extends PlanStats {
@@ -25,7 +25,7 @@ export interface Stats extends PlanStats {
 export function useStats({ from, to }: DateRange, goal: Goal | undefined): Stats | null {
   const clock = usePlanClock();
   const { plan, loaded } = usePlan({ from, to });
-  const measurements = useRecords('measurements');
+  const measurements = useMeasurementSeries();
   const isReady = !useIsFirstSync() && loaded && measurements.loaded;
 
   return useMemo(() => {
@@ -35,14 +35,13 @@ export function useStats({ from, to }: DateRange, goal: Goal | undefined): Stats
       goal && measurementsOfGoal(goal, measurements.records, clock.zone).map(({ id }) => id),
     );
     const rank = ({ readings }: Series): number => Number(readings.some(({ id }) => own.has(id)));
-    const all = measurementSeries(measurements.records, clock.now);
     return {
       ...planStats(goal ? planOfGoal(plan, goal.id) : plan, range, clock),
-      series: seriesWithin(all, range, clock.zone).sort((a, b) => rank(b) - rank(a)),
+      series: seriesWithin(measurements.series, range, clock.zone).sort((a, b) => rank(b) - rank(a)),
       range,
       goal,
       plan,
       clock,
     };
-  }, [isReady, from, to, goal, plan, measurements.records, clock]);
+  }, [isReady, from, to, goal, plan, measurements.records, measurements.series, clock]);
 }

@@ -1,6 +1,6 @@
 import { movesTrend } from '@steadwell/catalogue/medicines';
 import type { UnitScale } from '@steadwell/domain/labs';
-import { measurementSeries, type Series } from '@steadwell/domain/measurements';
+import type { Series } from '@steadwell/domain/measurements';
 import type { Clock, Plan } from '@steadwell/domain/plan';
 import type { HealthProfile, Measurement, Preferences } from '@steadwell/domain/records';
 import {
@@ -17,23 +17,25 @@ import {
 } from '@steadwell/domain/trends';
 import { useMemo } from 'react';
 
+import type { ChartLane } from '@/components/chart';
+import { useToday } from '@/hooks/useClock';
+import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { usePlan } from '@/state/plan';
+import { usePlan, usePlanHistory } from '@/state/plan';
 import { usePreferences } from '@/state/preferences';
 import { useHealthProfile } from '@/state/profile';
-import { useRecords } from '@/state/records';
 import { chosenUnit } from '@/state/trends';
 
 import { useRetests } from './news';
 
 /** All that a trend is shown with. */
 export interface ViewContext {
+  /** Whatever counts its doses first reads their dates with `usePlanHistory`, or those taken count as missed. */
   readonly plan: Plan;
   /** All that could have a lane. */
   readonly courses: Plan;
-  /** Until it is read, a dose that was taken would count as missed. */
-  readonly hasHistory: boolean;
+  readonly hasHomeSeries: boolean;
   readonly homeSeries: readonly Series[];
   readonly retests: ReadonlyMap<string, Retest>;
   readonly preferences: Preferences;
@@ -48,22 +50,24 @@ export function useViewContext(): ViewContext {
     usePlanClock(),
     useRetests(),
   ];
-  const { plan, loaded } = useWhileFocused(usePlan());
-  const measurements = useRecords('measurements');
-  const hasHistory = loaded && measurements.loaded;
+  const { plan } = useWhileFocused(usePlan({ from: useToday() }));
+  const { series: homeSeries, loaded: hasHomeSeries } = useMeasurementSeries();
   const courses = useMemo(() => laneCourses(plan, clock), [plan, clock]);
-  const homeSeries = useMemo(
-    () => measurementSeries(measurements.records, clock.now),
-    [measurements.records, clock],
-  );
   return useMemo(
-    () => ({ plan, courses, hasHistory, homeSeries, retests, preferences, profile, clock }),
-    [plan, courses, hasHistory, homeSeries, retests, preferences, profile, clock],
+    () => ({ plan, courses, hasHomeSeries, homeSeries, retests, preferences, profile, clock }),
+    [plan, courses, hasHomeSeries, homeSeries, retests, preferences, profile, clock],
   );
 }
 
+/** Reads the doses that these lanes draw one by one. The others are drawn from their schedules alone. */
+export function useLaneDoses(lanes: readonly ChartLane[] = []): void {
+  const today = useToday();
+  const sparse = lanes.flatMap(({ stretches }) => stretches).filter(({ runs }) => runs.length === 0);
+  usePlanHistory({ from: sparse.map(({ from }) => from).sort()[0] ?? today });
+}
+
 /** A trend as the person has chosen to see it. The screen and the PDF both start from this. */
-export interface TrendView extends Pick<ViewContext, 'courses' | 'hasHistory' | 'clock'> {
+export interface TrendView extends Pick<ViewContext, 'courses' | 'clock'> {
   readonly trend: Trend;
   readonly scale: UnitScale;
   readonly points: readonly ShownPoint[];
@@ -80,7 +84,7 @@ export interface TrendView extends Pick<ViewContext, 'courses' | 'hasHistory' | 
 }
 
 export function trendView(trend: Trend, context: ViewContext): TrendView {
-  const { courses, hasHistory, homeSeries, retests, preferences, profile, clock } = context;
+  const { courses, homeSeries, retests, preferences, profile, clock } = context;
   const { key } = trend;
   const scale = scaleOfTrend(trend, chosenUnit(trend, preferences));
   const latest = showPoint(trend.latest, scale);
@@ -98,7 +102,6 @@ export function trendView(trend: Trend, context: ViewContext): TrendView {
     hasChart,
     lanes,
     courses,
-    hasHistory,
     clock,
     bearing: [...new Set([...medicinesMoving(courses, key, movesTrend), ...lanes])],
     target: targetIn(profile.targets?.[key], trend, scale),

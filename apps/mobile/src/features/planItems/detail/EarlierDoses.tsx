@@ -1,4 +1,4 @@
-import { type Course, decisionRecord, earlierDoses, isMedicine } from '@steadwell/domain/plan';
+import { type Course, dateOfDay, decisionRecord, earlierDoses, isMedicine } from '@steadwell/domain/plan';
 import { type ReactElement, useState } from 'react';
 
 import { Button, MultiChipGroup, Row, Sheet, Text } from '@/components';
@@ -6,7 +6,7 @@ import { attempt } from '@/components/overlay/attempt';
 import { formatCount, formatDay, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
-import { savePlanRecords } from '@/state/plan';
+import { savePlanRecords, usePlanHistory } from '@/state/plan';
 
 const DOSES_PER_PAGE = 14;
 
@@ -79,8 +79,10 @@ function EarlierDosesSheet({
 /** For a medicine that was started before it was entered. */
 export function EarlierDoses({ course }: EarlierDosesProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  const hasAny = earlierDoses(course, usePlanClock(), 1).length > 0;
-  if (!isMedicine(course) || !hasAny) return null;
+  const [clock, today] = [usePlanClock(), useToday()];
+  const [latest] = isMedicine(course) ? earlierDoses(course, clock, 1) : [];
+  const dates = latest ? { from: dateOfDay(course.earlier.firstDay), to: latest.date } : { from: today };
+  if (!usePlanHistory(dates, [course]) || !latest) return null;
   return (
     <>
       <Button

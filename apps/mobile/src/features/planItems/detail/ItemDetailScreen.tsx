@@ -9,8 +9,11 @@ import {
   isOneOff,
   ITEM_TYPE_LABELS,
   lastDateOf,
+  lastDays,
   nextActions,
+  RECENT_DAYS,
   standingOf,
+  supplyHistoryFrom,
   supplyOf,
 } from '@steadwell/domain/plan';
 import type { PlanItem } from '@steadwell/domain/records';
@@ -21,7 +24,7 @@ import { Button, IconButton, ListGroup, ListRow, Screen, SkeletonList } from '@/
 import { dotted, formatCount, formatDate, formatDay, formatNumber, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
-import { usePlan } from '@/state/plan';
+import { usePlan, usePlanHistory } from '@/state/plan';
 
 import { ITEM_TYPE_ICONS } from '../looks';
 import { EarlierDoses } from './EarlierDoses';
@@ -96,13 +99,14 @@ function Facts({ course, loaded }: { readonly course: Course; readonly loaded: b
 export function ItemDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const clock = usePlanClock();
-  const { plan, loaded } = usePlan();
+  const { plan, loaded } = usePlan({ from: lastDays(RECENT_DAYS, clock).from });
   const course = plan.find(({ item }) => item.id === id);
+  const hasSupply = usePlanHistory({ from: supplyHistoryFrom(course ? [course] : [], clock) });
   if (!course) return <MissingItem />;
 
   const { item, goal } = course;
   const standing = standingOf(course, clock);
-  const supply = supplyOf(course, clock);
+  const supply = hasSupply && supplyOf(course, clock);
   return (
     <Screen
       title={item.title}

@@ -6,6 +6,7 @@ import {
   isOneOff,
   lastDays,
   pastActions,
+  RECENT_DAYS,
   streakOf,
   tally,
 } from '@steadwell/domain/plan';
@@ -15,17 +16,25 @@ import { Button, ListGroup, ListRow, NumberTile, Row, SectionLabel } from '@/com
 import { dotted, formatDate, formatDay, formatPercent, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';
+import { usePlanHistory } from '@/state/plan';
 
 import { ActionSheet } from '../actions/ActionSheet';
 import { StatusBadge } from '../actions/StatusBadge';
 import { doneText, doneWord } from '../looks';
 
-const RECENT_DAYS = 30;
 const FIRST_ROWS = 5;
 const MORE_ROWS = 20;
 
 interface CourseProps {
   readonly course: Course;
+}
+
+function StreakTile({ course }: CourseProps): ReactElement {
+  const [clock, today] = [usePlanClock(), useToday()];
+  const recent = streakOf(course, clock, RECENT_DAYS);
+  const isRead = usePlanHistory({ from: recent.mayBeLonger ? undefined : today });
+  const days = isRead ? String(streakOf(course, clock).days) : `${recent.days}+`;
+  return <NumberTile label="Streak" value={days} caption="Planned days in a row" />;
 }
 
 export function ItemFigures({ course }: CourseProps): ReactElement | null {
@@ -40,11 +49,7 @@ export function ItemFigures({ course }: CourseProps): ReactElement | null {
         <NumberTile label="Adherence" value={formatPercent(adherence(recent))} caption={caption} />
       )}
       {item.type === 'habit' ? (
-        <NumberTile
-          label="Streak"
-          value={String(streakOf(course, clock).days)}
-          caption="Planned days in a row"
-        />
+        <StreakTile course={course} />
       ) : (
         <NumberTile label={doneWord(item)} value={String(recent.done + recent.asNeeded)} caption={caption} />
       )}
@@ -73,10 +78,15 @@ export function ItemChanges({ course }: CourseProps): ReactElement | null {
 
 export function ItemHistory({ course }: CourseProps): ReactElement | null {
   const today = useToday();
-  const [rows, setRows] = useState(FIRST_ROWS);
+  const [wanted, setWanted] = useState(FIRST_ROWS);
+  const [rows, setRows] = useState(0);
   const [corrected, setCorrected] = useState<Action | null>(null);
-  const past = pastActions(course, usePlanClock(), rows + 1);
-  if (past.length === 0) return null;
+  const past = pastActions(course, usePlanClock(), wanted + 1);
+  // A row shows only once its day is read, lest a dose that was taken look missed.
+  if (usePlanHistory({ from: past.at(-1)?.date ?? today }, [course]) && rows !== wanted) setRows(wanted);
+  // While too few are found, older ones may be among what is unread.
+  usePlanHistory({ from: past.length > wanted ? today : undefined });
+  if (rows === 0 || past.length === 0) return null;
   return (
     <>
       <SectionLabel title="History" />
@@ -93,7 +103,7 @@ export function ItemHistory({ course }: CourseProps): ReactElement | null {
         ))}
       </ListGroup>
       {past.length > rows && (
-        <Button variant="plain" label="Show earlier" onPress={() => setRows(rows + MORE_ROWS)} />
+        <Button variant="plain" label="Show earlier" onPress={() => setWanted(rows + MORE_ROWS)} />
       )}
       {corrected && <ActionSheet action={corrected} onClose={() => setCorrected(null)} />}
     </>

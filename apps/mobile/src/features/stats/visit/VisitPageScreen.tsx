@@ -8,8 +8,9 @@ import { Banner, Button, Card, ListGroup, ListRow, Screen, SkeletonList, SwitchR
 import { DateInput } from '@/components/form';
 import { dotted, formatDate, formatList } from '@/core/format';
 import { useSharePdf } from '@/features/reports';
-import { useChosenTrends, useHomeContext, useViewContext } from '@/features/trends';
+import { useChosenTrends, useHomeContext, useViewContext, type ViewContext } from '@/features/trends';
 import { useToday } from '@/hooks/useClock';
+import { usePlanHistory } from '@/state/plan';
 import { useRecords } from '@/state/records';
 
 import { useQuestions } from './useQuestions';
@@ -46,6 +47,8 @@ function VisitForm({ records }: { readonly records: VisitRecords }): ReactElemen
   const [lastVisit] = useState(() => lastVisitDate(plan, clock));
   const [since, setSince] = useState<CalendarDate>(lastVisit ?? addDays(today, -WITHOUT_A_VISIT_DAYS));
   const [withDetails, setWithDetails] = useState(false);
+  // The details chart each test since its first result.
+  const hasHistory = usePlanHistory({ from: withDetails ? undefined : since }, plan);
 
   const visit = comingVisits(plan, clock).find(({ item }) => item.id === itemId);
   const occasion = visit ? `${visit.item.title}, ${formatDate(visit.day)}` : null;
@@ -65,7 +68,7 @@ function VisitForm({ records }: { readonly records: VisitRecords }): ReactElemen
     <Screen
       {...FRAME}
       subtitle={occasion ?? undefined}
-      footer={<Button icon="share-outline" label="Share the page" busy={isBusy} onPress={sharePage} />}
+      footer={<Button icon="share-outline" label="Share the page" busy={isBusy || !hasHistory} onPress={sharePage} />}
     >
       <ListGroup>
         <ListRow
@@ -99,11 +102,22 @@ function VisitForm({ records }: { readonly records: VisitRecords }): ReactElemen
   );
 }
 
+/** Reads back to the last visit, and further while that turns out to have been skipped. Once true it stays so. */
+function useLastVisitRead({ plan, clock }: ViewContext): boolean {
+  const usual = addDays(useToday(), -WITHOUT_A_VISIT_DAYS);
+  const lastVisit = lastVisitDate(plan, clock) ?? usual;
+  const isRead = usePlanHistory({ from: lastVisit < usual ? lastVisit : usual }, plan);
+  const [wasRead, setWasRead] = useState(isRead);
+  if (isRead && !wasRead) setWasRead(true);
+  return wasRead;
+}
+
 export function VisitPageScreen(): ReactElement {
   const [{ trends, loaded }, view, home] = [useChosenTrends(), useViewContext(), useHomeContext()];
   const hasNotes = useRecords('notes').loaded;
+  const hasLastVisit = useLastVisitRead(view);
   const records = useMemo(() => ({ trends: [...trends.values()], view, home }), [trends, view, home]);
-  if (loaded && view.hasHistory && hasNotes) return <VisitForm records={records} />;
+  if (loaded && view.hasHomeSeries && hasNotes && hasLastVisit) return <VisitForm records={records} />;
   return (
     <Screen {...FRAME}>
       <SkeletonList />

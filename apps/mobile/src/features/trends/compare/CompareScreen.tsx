@@ -17,7 +17,7 @@ import { formatList } from '@/core/format';
 import { useHomeContext } from '../measurements/useHomeContext';
 import { NoBiomarkers } from '../NoBiomarkers';
 import { type Period, TREND_PERIODS } from '../periods';
-import { trendView, useViewContext, type ViewContext } from '../trendView';
+import { trendView, useLaneDoses, useViewContext, type ViewContext } from '../trendView';
 import { useChosenTrends } from '../useChosenTrends';
 import { type Compared, homeName, stackOf } from './stack';
 
@@ -68,6 +68,7 @@ function Comparison({ options, initialKeys, context }: ComparisonProps): ReactEl
     });
     return stackOf(compared, medicines, period, context, home);
   }, [keys, trends, medicines, period, context, home]);
+  useLaneDoses(stack.lanes);
 
   const chooseSeries = (chosen: readonly string[]): void =>
     chosen.length > MAX_STACKED
@@ -122,7 +123,7 @@ export function CompareScreen(): ReactElement {
   }));
   const options = [...charted.map(({ key, name }) => ({ value: key, label: name })), ...atHome];
   const first = options.find(({ value }) => value === params.with) ?? options[0];
-  const isReady = loaded && context.hasHistory;
+  const isReady = loaded && context.hasHomeSeries;
 
   return (
     <Screen title="Compare" backTo="/biomarkers">

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Disclosure, Row, Text } from '@/components';
 import { formatDate, formatList, formatPercent } from '@/core/format';
+import { usePlanHistory } from '@/state/plan';
 
 import type { TrendView } from '../trendView';
 
@@ -24,6 +25,8 @@ function adherenceText({ after, adherence, course }: Sides): string {
 }
 
 function ChangeCard({ sides, view }: { readonly sides: Sides; readonly view: TrendView }): ReactElement {
+  const { date, after, course } = sides;
+  const hasHistory = usePlanHistory({ from: date, to: after?.sampleDate ?? date }, [course]);
   const side = (label: string, point: TrendPoint | undefined): ReactElement | undefined =>
     point && (
       <View accessible style={styles.side}>
@@ -33,30 +36,30 @@ function ChangeCard({ sides, view }: { readonly sides: Sides; readonly view: Tre
         </Text>
       </View>
     );
-  const title = `${sides.course.item.title}: ${sides.changes.map(doseChangeText).join(', then ')}`;
+  const title = `${course.item.title}: ${sides.changes.map(doseChangeText).join(', then ')}`;
   return (
     <Card role="group" aria-label={title}>
       <Text weight="semibold">{title}</Text>
       <Row wrap>
         {side('Before', sides.before)}
-        {side('After', sides.after)}
+        {side('After', after)}
       </Row>
-      <Text variant="caption">{adherenceText(sides)}</Text>
+      <Text variant="caption">{hasHistory ? adherenceText(sides) : ' '}</Text>
     </Card>
   );
 }
 
 /** The results on each side of a medicine's start or new dose, newest first. */
 export function BeforeAndAfter({ view }: { readonly view: TrendView }): ReactElement | null {
-  const { trend, bearing, hasHistory, clock } = view;
+  const { trend, bearing, clock } = view;
   const all = useMemo(
     () =>
       bearing
-        .filter(({ item }) => hasHistory && item.type === 'medication')
+        .filter(({ item }) => item.type === 'medication')
         .flatMap((course) => beforeAndAfter(trend, course, clock))
         .sort((a, b) => b.date.localeCompare(a.date))
         .slice(0, MOST_SHOWN),
-    [trend, bearing, hasHistory, clock],
+    [trend, bearing, clock],
   );
   if (all.length === 0) return null;
   return (

@@ -14,6 +14,7 @@ import { Column, Divider, Icon, MIN_TARGET, Row, Text, Touchable } from '@/compo
 import { dotted, formatDate } from '@/core/format';
 import { FlagBadge } from '@/features/labs';
 import { useIsCramped } from '@/hooks/useIsCramped';
+import { usePlanHistory } from '@/state/plan';
 
 import { DirectionIcon } from '../DirectionIcon';
 import type { TrendView } from '../trendView';
@@ -85,7 +86,9 @@ export function PointStory({
   const change = changeTo(trend, point, view.scale.unit);
   const nearness = target && nearnessOf(point, target);
   const isFirst = trend.points[0]?.sampleDate === point.sampleDate;
-  const plan = change && view.hasHistory ? planBetween(change, view.courses, view.bearing, view.clock) : null;
+  const between = { from: (change?.from ?? point).sampleDate, to: point.sampleDate };
+  const hasHistory = usePlanHistory(between, view.courses);
+  const plan = change && hasHistory ? planBetween(change, view.courses, view.bearing, view.clock) : null;
   return (
     <Column>
       <Divider />

@@ -7,7 +7,7 @@ import { formatCount, formatDate } from '@/core/format';
 
 import type { Period } from '../periods';
 import { trendChart } from '../trendChart';
-import type { TrendView } from '../trendView';
+import { type TrendView, useLaneDoses } from '../trendView';
 import { PointLabel, PointStory } from './PointLabel';
 
 interface TrendCardProps {
@@ -26,6 +26,7 @@ function describeChart(name: string, points: readonly ShownPoint[]): string {
 
 export function TrendCard({ view, period, plotHeight }: TrendCardProps): ReactElement {
   const { spec, points } = useMemo(() => trendChart(view, period), [view, period]);
+  useLaneDoses(spec.lanes);
   const { latest } = view;
   const inWords = latest.shown.value === null;
   return (

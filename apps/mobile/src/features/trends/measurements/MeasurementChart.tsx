@@ -1,6 +1,6 @@
 import { readingText, type Series } from '@steadwell/domain/measurements';
 import type { DateRange } from '@steadwell/domain/plan';
-import type { Goal, Measurement } from '@steadwell/domain/records';
+import type { CalendarDate, Goal, Measurement } from '@steadwell/domain/records';
 import { seriesFigures, seriesWithin } from '@steadwell/domain/stats';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,8 @@ import { measurementSpec } from './measurementSpec';
 import { useHomeContext } from './useHomeContext';
 
 const PLOT_HEIGHT = 170;
+/** More than these run together on a phone. */
+const LEGIBLE_READINGS = 200;
 
 interface MeasurementChartProps {
   readonly series: Series;
@@ -70,20 +72,41 @@ export function SeriesChart({ series, dates, goal, renderReading }: SeriesChartP
   );
 }
 
+function partOf(
+  series: Series,
+  period: Period,
+  today: CalendarDate,
+  zone: string,
+): { period: Period; dates: DateRange; shown: Series | undefined } {
+  const { readings, latest } = series;
+  const all = { from: toCalendarDate((readings[0] ?? latest).takenAt), to: toCalendarDate(latest.takenAt) };
+  const dates = datesOf(period, today, all);
+  return { period, dates, shown: seriesWithin([series], dates, zone)[0] };
+}
+
+/** The longest period that is legible, or else the shortest that has readings. */
+function openingPeriod(series: Series, today: CalendarDate, zone: string): Period {
+  let opening: Period | undefined;
+  for (const { value } of MEASUREMENT_PERIODS) {
+    const count = partOf(series, value, today, zone).shown?.readings.length ?? 0;
+    if (opening && count > LEGIBLE_READINGS) break;
+    if (count > 0) opening = value;
+  }
+  return opening ?? 'all';
+}
+
 /** A whole series as a card, under its own choice of periods. */
 export function MeasurementChart({ series, renderReading }: MeasurementChartProps): ReactElement {
   const [today, zone] = [useToday(), useZone()];
-  const [period, setPeriod] = useState<Period>('all');
-  const { dates, shown } = useMemo(() => {
-    const { readings, latest } = series;
-    const all = { from: toCalendarDate((readings[0] ?? latest).takenAt), to: toCalendarDate(latest.takenAt) };
-    const range = datesOf(period, today, all);
-    return { dates: range, shown: seriesWithin([series], range, zone)[0] };
-  }, [series, period, today, zone]);
+  const [chosen, setChosen] = useState<Period>();
+  const { period, dates, shown } = useMemo(
+    () => partOf(series, chosen ?? openingPeriod(series, today, zone), today, zone),
+    [series, chosen, today, zone],
+  );
 
   return (
     <>
-      <Segments label="Period" options={MEASUREMENT_PERIODS} value={period} onChange={setPeriod} />
+      <Segments label="Period" options={MEASUREMENT_PERIODS} value={period} onChange={setChosen} />
       <Card>
         {shown ? (
           <SeriesChart series={shown} dates={dates} renderReading={renderReading} />

@@ -9,6 +9,7 @@ import { formatCount } from '@/core/format';
 import { printContext } from '@/features/reports';
 import { useToday } from '@/hooks/useClock';
 import { sharePdf, shareText } from '@/services/files/share';
+import { usePlanHistory } from '@/state/plan';
 import { healthProfile } from '@/state/profile';
 import { useRecords } from '@/state/records';
 import { useSession } from '@/state/session';
@@ -62,6 +63,7 @@ interface ShareSheetProps {
 export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElement {
   const { trends, pinnedKeys } = useChosenTrends();
   const context = useViewContext();
+  const hasHistory = usePlanHistory({}) && context.hasHomeSeries;
   const today = useToday();
   const [keys, setKeys] = useState(initialKeys);
   const { mutate, isPending, error } = useMutation({
@@ -93,7 +95,7 @@ export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElem
             : 'Choose trends for a PDF'
         }
         disabled={chosen.length === 0}
-        busy={!context.hasHistory || isPending}
+        busy={!hasHistory || isPending}
         onPress={() => share(asPdf)}
       />
     </>
