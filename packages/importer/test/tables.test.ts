@@ -198,7 +198,8 @@ describe('a workbook', () => {
   });
 
   it('is read whole where a long sheet prefixes its tags, and numbers only some of its rows', async () => {
-    const text = (address, words) => `<x:c t="inlineStr" r="${address}"><x:is><x:t>${words}</x:t></x:is></x:c>`;
+    const text = (address, words) =>
+      `<x:c t="inlineStr" r="${address}"><x:is><x:t>${words}</x:t></x:is></x:c>`;
     const numbers = Array.from({ length: 3000 }, (_, index) => index + 2);
     const rows = numbers.map(
       (row) =>

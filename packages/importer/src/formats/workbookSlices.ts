@@ -20,7 +20,10 @@ export interface Slice extends Pick<Piece, 'rowsAbove'> {
 }
 
 function sheetOf(rows: string, rowsAbove = 0): Piece {
-  const moved = rows.replace(ROW_OF_ADDRESS, (_, tag: string, row: string) => tag + (Number(row) - rowsAbove));
+  const moved = rows.replace(
+    ROW_OF_ADDRESS,
+    (_, tag: string, row: string) => tag + (Number(row) - rowsAbove),
+  );
   return { xml: `<worksheet><sheetData>${moved}</sheetData></worksheet>`, rowsAbove };
 }
 

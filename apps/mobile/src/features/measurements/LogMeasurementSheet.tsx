@@ -1,9 +1,4 @@
-import {
-  adviceOn,
-  metricLabel,
-  readingText,
-  warningFor,
-} from '@steadwell/domain/measurements';
+import { adviceOn, metricLabel, readingText, warningFor } from '@steadwell/domain/measurements';
 import type { Reading } from '@steadwell/domain/records';
 import { DAY_MS } from '@steadwell/domain/time';
 import { type ReactElement, useState } from 'react';

@@ -68,7 +68,14 @@ function VisitForm({ records }: { readonly records: VisitRecords }): ReactElemen
     <Screen
       {...FRAME}
       subtitle={occasion ?? undefined}
-      footer={<Button icon="share-outline" label="Share the page" busy={isBusy || !hasHistory} onPress={sharePage} />}
+      footer={
+        <Button
+          icon="share-outline"
+          label="Share the page"
+          busy={isBusy || !hasHistory}
+          onPress={sharePage}
+        />
+      }
     >
       <ListGroup>
         <ListRow
