@@ -18,7 +18,6 @@ export { Sheet } from './overlay/Sheet';
 export { showFailure, showToast } from './overlay/Toast';
 export { ProgressBar } from './Progress';
 export { AbsentRecordScreen } from './screen/AbsentRecordScreen';
-export { ListScreen } from './screen/ListScreen';
 export { Screen } from './screen/Screen';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';

@@ -1,14 +1,27 @@
 import type { PulledKind } from '@steadwell/domain/api';
-import { labResultSchema } from '@steadwell/domain/labs';
-import { recordSchemas, syncedFields, tombstoneSchema, type Timestamp } from '@steadwell/domain/records';
+import { type LabResult, labResultSchema } from '@steadwell/domain/labs';
+import {
+  type RecordKind,
+  type RecordOf,
+  recordSchemas,
+  syncedFields,
+  tombstoneSchema,
+  type Timestamp,
+} from '@steadwell/domain/records';
 import { isTombstone, keepUnknownFields, type Version } from '@steadwell/domain/sync';
 import { z } from 'zod';
 
-const schemas = { ...recordSchemas, 'lab-results': labResultSchema };
-const schemasByName = new Map<string, z.ZodType<Version>>(Object.entries(schemas));
+const schemasByName = new Map<string, z.ZodType<Version>>(Object.entries(recordSchemas));
 const anyVersionSchema = z.looseObject(syncedFields);
 
-export type StoredRecord<Kind extends PulledKind> = z.infer<(typeof schemas)[Kind]>;
+export type StoredRecord<Kind extends PulledKind> = ({ [Each in RecordKind]: RecordOf<Each> } & {
+  'lab-results': LabResult;
+})[Kind];
+
+/** Named only here, the schemas of lab results are not built before Today shows. */
+function schemaOf(kind: string): z.ZodType<Version> | undefined {
+  return kind === 'lab-results' ? labResultSchema : schemasByName.get(kind);
+}
 
 const notUnderstood = new WeakSet<Version>();
 
@@ -18,7 +31,7 @@ const notUnderstood = new WeakSet<Version>();
  */
 export function readVersion(kind: string, input: unknown): Version {
   const isDeleted = typeof input === 'object' && input !== null && 'deletedAt' in input && input.deletedAt;
-  const parsed = (isDeleted ? tombstoneSchema : schemasByName.get(kind))?.safeParse(input).data;
+  const parsed = (isDeleted ? tombstoneSchema : schemaOf(kind))?.safeParse(input).data;
   if (parsed) return keepUnknownFields(input, parsed, parsed);
   const version = anyVersionSchema.parse(input);
   notUnderstood.add(version);

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ListGroup, ListRow, ListScreen, SectionLabel, SkeletonList } from '@/components';
+import { Button, EmptyState, ListGroup, ListRow, SectionLabel, SkeletonList } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { OtherWaysIn } from '@/features/ownValues';
 import { useRecords } from '@/state/records';
 import { runSync } from '@/state/sync';

@@ -21,10 +21,10 @@ import {
   Icon,
   IconButton,
   ListRow,
-  ListScreen,
   SectionLabel,
   SkeletonList,
 } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { dotted, formatCount, formatDateTime, formatMoment } from '@/core/format';
 import { MeasurementChart, TargetRow } from '@/features/trends';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';

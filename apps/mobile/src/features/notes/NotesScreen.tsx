@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { EmptyState, IconButton, ListScreen, SearchField, SkeletonList } from '@/components';
+import { EmptyState, IconButton, SearchField, SkeletonList } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { searchItems } from '@/core/search';
 import { ClashBanners } from '@/features/sync';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';

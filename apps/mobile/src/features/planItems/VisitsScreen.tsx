@@ -2,7 +2,8 @@ import { type Action, comingVisits, daysBetween, describeSchedule, isOneOff } fr
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
-import { Badge, EmptyState, IconButton, ListRow, ListScreen, SkeletonList, Text } from '@/components';
+import { Badge, EmptyState, IconButton, ListRow, SkeletonList, Text } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { dotted, formatDay, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
 import { usePlanClock } from '@/hooks/usePlanClock';

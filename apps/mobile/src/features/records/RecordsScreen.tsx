@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { EmptyState, IconButton, ListGroup, ListScreen, SectionLabel, SkeletonList } from '@/components';
+import { EmptyState, IconButton, ListGroup, SectionLabel, SkeletonList } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useUploads } from '@/state/uploads';
 

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton, Sheet, space } from '@/components';
 import { DateInput } from '@/components/form';
 import { useToday } from '@/hooks/useClock';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { usePlanHistory } from '@/state/plan';
@@ -70,15 +71,18 @@ export function DayStrip({ plan, day, onSelect }: DayChoice): ReactElement {
   // The marks can wait for a tick to be painted.
   const marked = useDeferredValue(usePlanHistory(range) ? plan : null, null);
   const days = useMemo(() => tallyByDay(marked ?? [], range, clock), [marked, range, clock]);
+  // The strip is unseen until it is measured, so at first one day is enough to give it its height.
+  const isFirstFrame = useIsFirstFrame();
 
   const centre = LEAD_WIDTH + (daysBetween(range.from, day) + 0.5) * DAY_WIDTH;
   const isPlaced = useRef(false);
   useLayoutEffect(() => {
+    if (width === 0) return;
     scroller.current?.scrollTo({
       x: Math.max(0, centre - width / 2),
       animated: isPlaced.current && !isStill,
     });
-    isPlaced.current = width > 0;
+    isPlaced.current = true;
   }, [centre, width, middle, isStill]);
 
   return (
@@ -87,11 +91,11 @@ export function DayStrip({ plan, day, onSelect }: DayChoice): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.strip, width === 0 && styles.unplaced]}
+      style={[styles.strip, (isFirstFrame || width === 0) && styles.unplaced]}
     >
       <OtherDays plan={plan} day={day} onSelect={onSelect} />
       <View role="radiogroup" aria-label="Day" style={styles.days}>
-        {days.map((counts) => (
+        {(isFirstFrame ? days.slice(0, 1) : days).map((counts) => (
           <DayCell
             key={counts.date}
             date={counts.date}
@@ -112,5 +116,5 @@ const styles = StyleSheet.create({
   unplaced: { opacity: 0 },
   lead: { justifyContent: 'center', width: LEAD_WIDTH, paddingLeft: space.lg },
   tail: { paddingLeft: space.xs },
-  days: { flexDirection: 'row' },
+  days: { flexDirection: 'row', width: (2 * REACH_DAYS + 1) * DAY_WIDTH },
 });

@@ -1,5 +1,5 @@
 import type { ActionStatus } from '@steadwell/domain/plan';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Animated, View } from 'react-native';
 
 import { corners, Icon, space, themedStyles, Touchable } from '@/components';
@@ -19,7 +19,10 @@ interface TickCircleProps {
 function useMarkSize(isDone: boolean): Animated.Value | number {
   const goal = Number(isDone);
   const [size] = useState(() => new Animated.Value(goal));
+  const lastGoal = useRef(goal);
   useEffect(() => {
+    if (lastGoal.current === goal) return undefined;
+    lastGoal.current = goal;
     const motion = Animated.spring(size, { ...MARK_SPRING, toValue: goal });
     motion.start();
     return () => motion.stop();

@@ -12,12 +12,15 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, Divider, Icon, ListRow, MIN_TARGET, Row, space, Text } from '@/components';
 import { formatList, formatWallTime } from '@/core/format';
 import { decide } from '@/features/planItems';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { usePlanClock } from '@/hooks/usePlanClock';
 
 import { type ActionHandlers, ActionRow } from './ActionRow';
 
 const FOLD_AFTER_MS = 30 * 60_000;
 const FOLD_FROM_ACTIONS = 3;
+/** No phone shows more under Today's heading, so the rest can wait for the next frame. */
+const ROWS_IN_SIGHT = 8;
 
 interface TimeGroupCardProps extends ActionHandlers {
   readonly group: TimeGroup;
@@ -82,6 +85,7 @@ export function TimeGroupCard({
   const { actions } = group;
   const { now } = usePlanClock();
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const shown = useIsFirstFrame() ? actions.slice(0, ROWS_IN_SIGHT) : actions;
   const isLongDone = actions.every(
     ({ doneAt }) => doneAt && now.getTime() - Date.parse(doneAt) > FOLD_AFTER_MS,
   );
@@ -102,7 +106,7 @@ export function TimeGroupCard({
         />
       ) : (
         <Card style={styles.rows}>
-          {actions.map((action, index) => (
+          {shown.map((action, index) => (
             <Fragment key={action.id}>
               {index > 0 && <Divider />}
               <ActionRow {...handlers} action={action} streak={streaks?.get(action.item.id)} />

@@ -9,11 +9,11 @@ import {
   Card,
   ListGroup,
   ListRow,
-  ListScreen,
   ProgressBar,
   SectionLabel,
   Text,
 } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { formatCount, formatDate, formatList } from '@/core/format';
 import { isPressing, markSeen } from '@/state/labNews';
 import { useRecords } from '@/state/records';

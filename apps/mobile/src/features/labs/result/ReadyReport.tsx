@@ -2,7 +2,8 @@ import { DISCLAIMER, isSameDay, type LabResult, referenceOf } from '@steadwell/d
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Card, Icon, ListScreen, Row, SectionLabel, Text } from '@/components';
+import { Banner, Card, Icon, Row, SectionLabel, Text } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
 import { ShareResultButton } from '@/features/reports';

@@ -9,12 +9,12 @@ import {
   ChipGroup,
   ErrorState,
   ListRow,
-  ListScreen,
   SectionLabel,
   SkeletonList,
   SwitchRow,
   Text,
 } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
 

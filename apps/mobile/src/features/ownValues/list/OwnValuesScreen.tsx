@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { EmptyState, ListRow, ListScreen, SectionLabel, Sheet, SkeletonList } from '@/components';
+import { EmptyState, ListRow, SectionLabel, Sheet, SkeletonList } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { formatCount, formatDate } from '@/core/format';
 
 import { OtherWaysIn } from '../OtherWaysIn';

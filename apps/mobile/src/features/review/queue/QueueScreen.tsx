@@ -9,12 +9,12 @@ import {
   ChipGroup,
   EmptyState,
   ErrorState,
-  ListScreen,
   type Option,
   SearchField,
   SkeletonList,
   Text,
 } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
 import { useKeys } from '@/features/labs/useKeys';

@@ -3,7 +3,8 @@ import { searchTextOf, trendSections } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Chip, EmptyState, IconButton, ListScreen, Row, SearchField, SectionLabel } from '@/components';
+import { Chip, EmptyState, IconButton, Row, SearchField, SectionLabel } from '@/components';
+import { ListScreen } from '@/components/screen/ListScreen';
 import { dotted, formatCount } from '@/core/format';
 import { searchItems } from '@/core/search';
 import { OtherWaysIn } from '@/features/ownValues';
