@@ -46,7 +46,8 @@ export const CLASSES = {
     lowers: [...SUGAR, 'egfr', 'uricAcid', 'albuminCreatinineRatio'],
   },
   glp1Agonist: { ingredients: /glutide$|enatide$|tirzepatide/, raises: ['lipase', 'amylase'], lowers: SUGAR },
-  otherDiabetes: { ingredients: /gliptin$|glitazone$|acarbose/, lowers: SUGAR },
+  gliptin: { ingredients: /gliptin$/, lowers: SUGAR },
+  otherDiabetes: { ingredients: /glitazone$|acarbose/, lowers: SUGAR },
   reninBlocker: {
     ingredients: /...pril$|sartan$|aliskiren|ace inhibitor/,
     raises: ['potassium', ...KIDNEY_WASTE],

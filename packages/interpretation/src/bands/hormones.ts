@@ -1,16 +1,4 @@
-import {
-  agedFrom,
-  agedUnder,
-  all,
-  any,
-  has,
-  newborn,
-  normal,
-  not,
-  pregnant,
-  takes,
-  type Bands,
-} from '../rules';
+import { agedFrom, agedUnder, all, any, type Bands, has, inDiabetesCare, mayHaveDiabetes, newborn, normal, not, pregnant, takes } from '../rules';
 
 const LOW_SUGAR = { routine: 3.4, days: 3.1, today: [2.8, 'homerton'], emergency: 2.2 } as const;
 const HIGH_SUGAR = { today: [20, 'homerton'], emergency: [30, 'jbds'] } as const;
@@ -23,7 +11,7 @@ export const HORMONE_BANDS: Bands = {
   glucose: [
     { usual: [3.9, 7.7], ...SUGAR, leeway: 0.03 },
     {
-      for: all(agedUnder(16), not(has('diabetes'))),
+      for: all(agedUnder(16), not(inDiabetesCare)),
       high: { today: [11.1, 'niceChildDiabetes'], emergency: [15, 'swlp'] },
     },
     {
@@ -31,29 +19,29 @@ export const HORMONE_BANDS: Bands = {
       ...SUGAR_IN_DIABETES,
       low: { days: [3.85, 'adaTargets'], today: [3, 'adaTargets'], emergency: 2.2 },
     },
-    { for: has('diabetes'), ...SUGAR_IN_DIABETES },
+    { for: inDiabetesCare, ...SUGAR_IN_DIABETES },
   ],
   glucoseAfterMeal: [
     { usual: [3.9, 7.7], ...SUGAR },
-    { for: has('diabetes'), ...SUGAR_IN_DIABETES },
+    { for: inDiabetesCare, ...SUGAR_IN_DIABETES },
   ],
   glucoseOneHour: [{ low: LOW_SUGAR, high: HIGH_SUGAR }],
   glucoseTwoHours: [{ usual: [3.5, 7.7], ...SUGAR }],
   hba1c: [
     { usual: [20, 38], high: { routine: [39, 'adaDiagnosis'], days: 53 }, leeway: 0 },
-    { for: all(has('diabetes'), pregnant), target: [null, 48, 'adaTargets'], high: { days: 49 } },
-    { for: all(has('diabetes'), agedFrom(75)), target: [null, 64, 'adaTargets'], high: HBA1C_IN_DIABETES },
-    { for: has('diabetes'), target: [null, 53, 'adaTargets'], high: HBA1C_IN_DIABETES },
+    { for: all(inDiabetesCare, pregnant), target: [null, 48, 'adaTargets'], high: { days: 49 } },
+    { for: all(inDiabetesCare, agedFrom(75)), target: [null, 64, 'adaTargets'], high: HBA1C_IN_DIABETES },
+    { for: inDiabetesCare, target: [null, 53, 'adaTargets'], high: HBA1C_IN_DIABETES },
   ],
   hydroxybutyrate: [
     { usual: [0, 0.6], high: { days: 1.5, today: 3 } },
-    { for: has('diabetes'), high: { days: 0.7, today: [1.5, 'jbds'], emergency: [3, 'jbds'] } },
+    { for: mayHaveDiabetes, high: { days: 0.7, today: [1.5, 'jbds'], emergency: [3, 'jbds'] } },
   ],
   cholesterol: [{ usual: [0, 5.2], high: { days: 13 }, leeway: 0.05 }],
   ldl: [
     { usual: [0, 3.4], high: { days: 10 }, leeway: 0.08 },
     { for: has('artery disease'), target: [null, 1.8, 'accLipids'] },
-    { for: all(has('diabetes'), agedFrom(40)), target: [null, 2.6, 'accLipids'] },
+    { for: all(inDiabetesCare, agedFrom(40)), target: [null, 2.6, 'accLipids'] },
   ],
   hdl: [{ usual: [1, null], leeway: 0.05 }],
   triglycerides: [{ usual: [0, 2], high: { days: [5.65, 'accLipids'], today: [12, 'melbourne'] } }],

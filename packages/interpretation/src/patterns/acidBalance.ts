@@ -1,26 +1,4 @@
-import {
-  aboveRange,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  atMost,
-  belowRange,
-  given,
-  has,
-  high,
-  low,
-  maternal,
-  normal,
-  not,
-  note,
-  outside,
-  positive,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, agedUnder, all, any, atLeast, atMost, belowRange, given, has, high, low, maternal, mayHaveDiabetes, normal, not, note, outside, type Pattern, positive, takes, under, WARNINGS } from '../rules';
 import { ACID_BALANCE, acidBlood, ketones, slowKidneys, SUGAR } from './shared';
 
 const ACID_ROWS = outside(...ACID_BALANCE);
@@ -35,7 +13,7 @@ export const ACIDS: readonly Pattern[] = [
       given(atLeast('anionGap', 17), acidBlood, any(takes('sglt2Inhibitor'), has('type 1 diabetes'))),
       atLeast('hydroxybutyrate', 3),
     ),
-    when: [any(has('diabetes'), atLeast('glucose', 11.1), takes('sglt2Inhibitor'))],
+    when: [any(mayHaveDiabetes, atLeast('glucose', 11.1), takes('sglt2Inhibitor'))],
     explains: [
       ACID_ROWS,
       aboveRange(...SUGAR, 'hydroxybutyrate', 'urineKetones', 'osmolality', 'potassium', 'urea'),
@@ -110,7 +88,7 @@ export const ACIDS: readonly Pattern[] = [
       has('a low-carb diet'),
       normal('glucose'),
       not(
-        has('diabetes', 'sickness or diarrhoea'),
+        mayHaveDiabetes, has('sickness or diarrhoea'),
         takes('sglt2Inhibitor'),
         belowRange('bicarbonate'),
         maternal,

@@ -1,32 +1,7 @@
-import {
-  aboveRange,
-  aboveTarget,
-  agedFrom,
-  all,
-  any,
-  atLeast,
-  fastingGlucoseFrom,
-  given,
-  has,
-  low,
-  lowHomeGlucose,
-  measured,
-  not,
-  note,
-  onTarget,
-  outside,
-  over,
-  positive,
-  pregnant,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, aboveTarget, agedFrom, all, any, atLeast, fastingGlucoseFrom, given, has, inDiabetesCare, low, lowHomeGlucose, mayHaveDiabetes, measured, not, note, onTarget, outside, over, type Pattern, positive, pregnant, takes, under, WARNINGS } from '../rules';
 import { ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
 
 export const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');
-export const DIABETIC = has('diabetes');
 const HYPO_MEDICINES = ['insulin', 'sulfonylurea'] as const;
 export const UNSURE_HBA1C = note(
   all(
@@ -57,9 +32,9 @@ export const DIABETES: readonly Pattern[] = [
   },
   {
     id: 'ketones-in-diabetes',
-    title: 'Ketones with diabetes',
+    title: 'Raised ketones',
     on: any(ketones, given(positive('urineKetones', 'hydroxybutyrate'), atLeast('glucose', 13.9))),
-    when: [any(DIABETIC, atLeast('glucose', 11.1), atLeast('urineGlucoseStrip', 2), takes('sglt2Inhibitor'))],
+    when: [any(mayHaveDiabetes, atLeast('glucose', 11.1), atLeast('urineGlucoseStrip', 2), takes('sglt2Inhibitor'))],
     explains: [SUGAR_ROWS],
     urgency: 'today',
     lead: 'Your ketones are raised. With diabetes or high blood sugar, that means the body is short of insulin, and it can lead to ketoacidosis (DKA).',
@@ -123,8 +98,8 @@ export const DIABETES: readonly Pattern[] = [
     on: onTarget('hba1c'),
     explains: [given(SUGAR_ROWS, not(atLeast('glucose', 11.1)))],
     settlesAs: 'none',
-    lead: 'Your HbA1c of {value} is on target ({target}). That target is for people with diabetes, in place of the printed range.',
-    notes: [UNSURE_HBA1C],
+    lead: 'Your HbA1c of {value} is on target ({target}).',
+    notes: [note(inDiabetesCare, 'In diabetes care, a target takes the place of the printed range.'), UNSURE_HBA1C],
     next: 'HbA1c is checked about every six months.',
     ask: [],
     retestWeeks: 26,
@@ -132,11 +107,13 @@ export const DIABETES: readonly Pattern[] = [
   },
   {
     id: 'diabetes-above-target',
-    title: 'Diabetes above target',
+    title: 'HbA1c above target',
     on: aboveTarget('hba1c'),
     explains: [SUGAR_ROWS],
-    lead: 'Your HbA1c of {value} is above the target for your diabetes ({target}).',
+    lead: 'Your HbA1c of {value} is above your target ({target}).',
     notes: [
+      note(has('diabetes'), 'Your diabetes is not as well controlled as it could be.'),
+      note(all(atLeast('hba1c', 48), not(inDiabetesCare)), 'It is in the range seen in diabetes.'),
       note(under('hba1c', 75), 'Bringing it down lowers the risk to your eyes, kidneys, nerves and heart.'),
       note(
         atLeast('hba1c', 75),
@@ -153,9 +130,9 @@ export const DIABETES: readonly Pattern[] = [
   },
   {
     id: 'diabetes-glucose',
-    title: 'Blood sugar with diabetes',
+    title: 'Blood sugar in diabetes care',
     on: aboveRange('glucose', 'glucoseAfterMeal'),
-    when: [DIABETIC, not(atLeast('glucose', 16.7), aboveTarget('glucose'))],
+    when: [inDiabetesCare, not(atLeast('glucose', 16.7), aboveTarget('glucose'))],
     explains: [SUGAR_ROWS],
     settlesAs: 'none',
     lead: 'Your glucose is above the printed range, which is for people without diabetes. One reading says less than your HbA1c.',
@@ -179,7 +156,7 @@ export const DIABETES: readonly Pattern[] = [
     id: 'diabetes-very-high',
     title: 'Very high blood sugar',
     on: any(atLeast('glucose', 16.7), ILL_WITH_HIGH_SUGAR),
-    when: [DIABETIC],
+    when: [inDiabetesCare],
     explains: [SUGAR_ROWS],
     lead: 'Your blood sugar is far above the goal in diabetes. An infection or missed treatment can push it this high.',
     notes: [

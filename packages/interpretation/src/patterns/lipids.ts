@@ -1,29 +1,4 @@
-import {
-  aboveRange,
-  aboveTarget,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  fell,
-  given,
-  hadEaten,
-  has,
-  high,
-  highHomePressure,
-  maternal,
-  missing,
-  not,
-  note,
-  onTarget,
-  outside,
-  over,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, aboveTarget, agedUnder, all, any, atLeast, belowRange, fell, given, hadEaten, has, high, highHomePressure, inDiabetesCare, maternal, missing, not, note, onTarget, outside, over, type Pattern, takes, under, WARNINGS } from '../rules';
 import { CHOLESTEROL } from './shared';
 
 const CHOLESTEROL_ROWS = aboveRange(...CHOLESTEROL);
@@ -77,8 +52,8 @@ export const LIPIDS: readonly Pattern[] = [
         'After heart disease or a stroke, the target is lower than the printed range, to help prevent another.',
       ),
       note(
-        all(has('diabetes'), not(has('artery disease'))),
-        'Diabetes adds to heart risk, so the target is lower than for most people.',
+        all(inDiabetesCare, not(has('artery disease'))),
+        'In diabetes care, the target is lower than for most people, to protect the heart.',
       ),
     ],
     next: 'Your treatment is reviewed, and the test is repeated after about three months.',

@@ -1,30 +1,4 @@
-import {
-  aboveRange,
-  all,
-  any,
-  anyHomePressure,
-  atLeast,
-  atMost,
-  beforeWeek,
-  belowRange,
-  given,
-  has,
-  high,
-  KNOWN_HIGH_CREATININE,
-  low,
-  maternal,
-  not,
-  note,
-  outside,
-  over,
-  positive,
-  pregnant,
-  timesLimit,
-  twoOf,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, anyHomePressure, atLeast, atMost, beforeWeek, belowRange, given, has, high, inDiabetesCare, KNOWN_HIGH_CREATININE, low, maternal, not, note, outside, over, type Pattern, positive, pregnant, timesLimit, twoOf, under, WARNINGS } from '../rules';
 import { CLOTTING, LIVER, RED_CELLS, URINE_BLOOD, URINE_PROTEIN, URINE_PUS } from './shared';
 
 const LATE = all(maternal, not(beforeWeek(20)));
@@ -157,7 +131,7 @@ export const PREGNANCY_DANGERS: readonly Pattern[] = [
       atLeast('urineKetones', 2),
       given(any(low('potassium'), under('sodium', 131), high('urea')), has('sickness or diarrhoea')),
     ),
-    when: [pregnant, not(has('diabetes'), atLeast('glucose', 11.1))],
+    when: [pregnant, not(inDiabetesCare, atLeast('glucose', 11.1))],
     explains: [
       given(aboveRange('alt', 'ast'), beforeWeek(20), not(timesLimit(5, 'alt', 'ast'))),
       belowRange('potassium', 'sodium', 'chloride'),

@@ -1,32 +1,5 @@
-import {
-  aboveRange,
-  agedFrom,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  critical,
-  fastingGlucoseFrom,
-  given,
-  hadEaten,
-  has,
-  high,
-  low,
-  measured,
-  missing,
-  normal,
-  not,
-  note,
-  outside,
-  positive,
-  pregnant,
-  saidFasted,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
-import { DIABETIC, SUGAR_ROWS, UNSURE_HBA1C } from './diabetes';
+import { aboveRange, agedFrom, agedUnder, all, any, atLeast, critical, fastingGlucoseFrom, given, hadEaten, has, high, inDiabetesCare, low, measured, missing, normal, not, note, outside, type Pattern, positive, pregnant, saidFasted, takes, under, unexplainedSugarMedicine, WARNINGS } from '../rules';
+import { SUGAR_ROWS, UNSURE_HBA1C } from './diabetes';
 
 const DIABETIC_GLUCOSE = any(
   fastingGlucoseFrom(7),
@@ -39,10 +12,15 @@ const FASTED_NOTE = note(
   'You said that you had fasted, so a meal is unlikely to be the reason.',
 );
 
+const MEDICINE_NOTE = note(
+  unexplainedSugarMedicine,
+  'We don’t know why you take {medicine}. If it is for diabetes, a higher target than the printed range applies.',
+);
+
 export const SUGAR_SCREENING: readonly Pattern[] = [
   {
     id: 'low-sugar',
-    title: 'Low blood sugar without a diabetes medicine',
+    title: 'Low blood sugar',
     on: low('glucose'),
     when: [not(takes('insulin', 'sulfonylurea'), agedUnder(1))],
     explains: [measured('insulin', 'cPeptide')],
@@ -64,11 +42,12 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     id: 'diabetes-range',
     title: 'Blood sugar in the diabetes range',
     on: any(atLeast('hba1c', 48), DIABETIC_GLUCOSE),
-    when: [not(DIABETIC)],
+    when: [not(inDiabetesCare)],
     explains: [SUGAR_ROWS, outside('gadAntibodies', 'cPeptide')],
     urgency: 'routine',
     lead: 'Your blood sugar is in the range seen in diabetes.',
     notes: [
+      MEDICINE_NOTE,
       FASTED_NOTE,
       note(
         all(atLeast('hba1c', 48), DIABETIC_GLUCOSE),
@@ -76,7 +55,7 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
         'days',
       ),
       note(
-        not(all(atLeast('hba1c', 48), DIABETIC_GLUCOSE), atLeast('hba1c', 75), atLeast('glucose', 16.7)),
+        not(all(atLeast('hba1c', 48), DIABETIC_GLUCOSE), atLeast('hba1c', 75), atLeast('glucose', 16.7), unexplainedSugarMedicine),
         'It takes a second test to confirm it.',
       ),
       note(
@@ -119,11 +98,12 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
       given(fastingGlucoseFrom(5.55), any(high('glucose'), atLeast('glucose', 6.1))),
       atLeast('glucoseTwoHours', 7.8),
     ),
-    when: [not(DIABETIC, pregnant)],
+    when: [not(inDiabetesCare, pregnant)],
     explains: [SUGAR_ROWS],
     urgency: 'routine',
     lead: 'Your blood sugar is a little high, in the range called prediabetes. It often goes back to normal with more activity, changes to food and losing any extra weight.',
     notes: [
+      MEDICINE_NOTE,
       FASTED_NOTE,
       note(normal('hba1c'), 'Your HbA1c is in range, so this may be a one-off.'),
       UNSURE_HBA1C,
@@ -138,9 +118,10 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     id: 'glucose-raised',
     title: 'Raised blood sugar',
     on: high('glucose'),
-    when: [not(hadEaten, DIABETIC)],
+    when: [not(hadEaten, inDiabetesCare)],
     lead: 'Your blood sugar is above the range. It rises after food, and with stress or illness. If it stays high, it can be a sign of prediabetes or diabetes.',
     notes: [
+      MEDICINE_NOTE,
       note(normal('hba1c'), 'Your HbA1c, which shows the past few months, is in range.'),
       note(missing('hba1c'), 'A fasting test or an HbA1c test gives a clearer picture.'),
     ],

@@ -1,26 +1,4 @@
-import {
-  aboveRange,
-  agedFrom,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  given,
-  has,
-  high,
-  low,
-  missing,
-  normal,
-  not,
-  note,
-  positive,
-  pregnant,
-  takes,
-  timesLimit,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, agedFrom, all, any, atLeast, belowRange, given, has, high, listsMedicines, low, missing, normal, not, note, type Pattern, positive, pregnant, takes, timesLimit, under, WARNINGS } from '../rules';
 import { ANTIBODIES, HORMONE_ROWS } from './thyroidTreatment';
 import { CHOLESTEROL, inflamed, PROLACTIN, THYROID_HORMONES } from './shared';
 
@@ -31,6 +9,10 @@ const HASHIMOTO = note(
 const AFTER_BIRTH = note(
   has('a recent birth'),
   'In the year after a birth, the gland is often inflamed for a while (postpartum thyroiditis).',
+);
+const UNLISTED_TREATMENT = note(
+  all(has('an underactive thyroid'), not(listsMedicines)),
+  'If you take thyroid hormone, the dose may be too low.',
 );
 const THYROID_MEDICINES = ['lithium', 'amiodarone', 'checkpointInhibitor'] as const;
 
@@ -44,6 +26,7 @@ export const THYROID: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your TSH is high because the thyroid is making too little hormone. This pattern is seen in an underactive thyroid (hypothyroidism). It can make you tired and cold, and treatment works well.',
     notes: [
+      UNLISTED_TREATMENT,
       HASHIMOTO,
       note(
         high('cholesterol', 'ldl', 'ck', ...PROLACTIN),
@@ -57,6 +40,7 @@ export const THYROID: readonly Pattern[] = [
       ),
     ],
     suspects: THYROID_MEDICINES,
+    seenIn: 'an underactive thyroid',
     next: 'Thyroid hormone is usually offered, and TSH is repeated after six to eight weeks.',
     ask: ['Do I need treatment, and for how long?'],
     retestWeeks: 8,
@@ -85,10 +69,12 @@ export const THYROID: readonly Pattern[] = [
         'Your free T4 is in range, so the gland is still making enough hormone (subclinical hypothyroidism).',
       ),
       note(under('tsh', 10), 'A mild rise often settles by itself.'),
+      UNLISTED_TREATMENT,
       HASHIMOTO,
       AFTER_BIRTH,
     ],
     suspects: THYROID_MEDICINES,
+    seenIn: 'an underactive thyroid',
     next: 'It is repeated after about three months. Treatment is weighed if it stays over 10, or if you have symptoms.',
     ask: ['Would treatment help me?'],
     retestWeeks: 12,

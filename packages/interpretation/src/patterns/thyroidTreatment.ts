@@ -1,26 +1,6 @@
-import {
-  aboveRange,
-  all,
-  any,
-  belowRange,
-  belowTarget,
-  given,
-  has,
-  high,
-  low,
-  normal,
-  not,
-  note,
-  outside,
-  positive,
-  takes,
-  timesLimit,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, belowRange, belowTarget, given, has, high, low, normal, not, note, outside, type Pattern, positive, takes, timesLimit, WARNINGS } from '../rules';
 import { THYROID_ANTIBODIES, THYROID_HORMONES } from './shared';
 
-const TREATED = any(takes('levothyroxine'), has('an underactive thyroid'));
 export const HORMONE_ROWS = outside(...THYROID_HORMONES);
 export const ANTIBODIES = positive(...THYROID_ANTIBODIES);
 
@@ -51,9 +31,9 @@ export const THYROID_TREATMENT: readonly Pattern[] = [
     id: 'thyroid-undertreated',
     title: 'Thyroid treatment is falling short',
     on: high('tsh'),
-    when: [TREATED],
+    when: [takes('levothyroxine')],
     explains: [HORMONE_ROWS, ANTIBODIES],
-    lead: 'Your TSH is high, which suggests that your body has been short of thyroid hormone. On levothyroxine, the dose may be too low, or tablets may be missed or poorly absorbed.',
+    lead: 'Your TSH is high, which suggests that your body has been short of thyroid hormone. The dose of {medicine} may be too low, or tablets may be missed or poorly absorbed.',
     notes: [
       note(
         takes('iron', 'calcium', 'acidBlocker', 'magnesium'),

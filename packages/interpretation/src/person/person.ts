@@ -23,6 +23,7 @@ export interface Medicine {
 /** The patient as on the sample date. */
 export interface Person extends Pick<PatientContext, 'sex' | 'ageYears' | 'fasting'> {
   readonly pregnancy: Pregnancy | null;
+  /** Only what the patient listed. A medicine proves no condition. */
   readonly conditions: ReadonlySet<Condition>;
   readonly medicines: readonly Medicine[];
   readonly hasUnknownMedicine: boolean;
@@ -55,20 +56,9 @@ function medicinesOn(
   });
 }
 
-/** Many patients list a medicine and leave out what it is for. */
-function treatsDiabetes({ medicineClass }: Medicine, conditions: ReadonlySet<Condition>): boolean {
-  if (conditions.has('gestational diabetes')) return false;
-  if (medicineClass === 'metformin')
-    return !conditions.has('prediabetes') && !conditions.has('polycystic ovaries');
-  return ['insulin', 'sulfonylurea', 'otherDiabetes'].includes(medicineClass);
-}
-
 export function personOn(sampleDate: string, patient: PatientContext): Person {
   const { sex, ageYears, fasting, conditions: typed = [], medicines: shared = [], targets = [] } = patient;
   const clauses = clausesOf(typed);
-  const conditions = conditionsIn(clauses);
-  const medicines = shared.flatMap((medicine) => medicinesOn(sampleDate, medicine));
-  if (medicines.some((medicine) => treatsDiabetes(medicine, conditions))) conditions.add('diabetes');
   const hasUnknownMedicine = shared.some(
     ({ name }) => ingredientsOf(name).length === 0 && !/vitamin/i.test(name),
   );
@@ -77,8 +67,8 @@ export function personOn(sampleDate: string, patient: PatientContext): Person {
     ageYears,
     fasting,
     pregnancy: pregnancyOf(patient, sampleDate, clauses),
-    conditions,
-    medicines,
+    conditions: conditionsIn(clauses),
+    medicines: shared.flatMap((medicine) => medicinesOn(sampleDate, medicine)),
     hasUnknownMedicine,
     listsMedicines: shared.length > 0 && !hasUnknownMedicine,
     targets: [...targets, ...[...typed, ...shared.map(({ name }) => name)].flatMap(typedTarget)],

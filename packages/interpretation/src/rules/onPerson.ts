@@ -2,7 +2,7 @@ import type { MedicineClass } from '@steadwell/catalogue/medicines';
 
 import type { Condition } from '../person/conditions';
 import type { Person } from '../person/person';
-import { type Criterion, criterion, EMPTY_MATCH } from './criterion';
+import { all, any, criterion, type Criterion, EMPTY_MATCH, not } from './criterion';
 
 function who(text: string, holds: (person: Person) => boolean): Criterion {
   return criterion(text, ({ person }) => holds(person));
@@ -29,6 +29,25 @@ function taking(verb: 'takes' | 'still takes'): (...classes: readonly MedicineCl
 /** It takes in a medicine that has just ended, which can still move results. */
 export const takes = taking('takes');
 export const stillTakes = taking('still takes');
+
+/** These medicines have no other use, so the targets of diabetes care apply. No sentence may say "your diabetes". */
+export const inDiabetesCare = any(
+  has('diabetes'),
+  all(takes('insulin', 'sulfonylurea', 'gliptin'), not(has('gestational diabetes'))),
+);
+
+/** Each is taken for diabetes and for other things, and the patient has listed none of them. */
+export const unexplainedSugarMedicine = all(
+  any(
+    all(takes('metformin', 'otherDiabetes'), not(has('polycystic ovaries'))),
+    all(takes('sglt2Inhibitor'), not(has('heart failure', 'kidney disease'))),
+    all(takes('glp1Agonist'), not(has('extra weight'))),
+  ),
+  not(inDiabetesCare, has('prediabetes', 'gestational diabetes')),
+);
+
+/** A guess. It may only make a finding more pressing. */
+export const mayHaveDiabetes = any(inDiabetesCare, unexplainedSugarMedicine);
 
 export function agedFrom(years: number): Criterion {
   return who(`aged ${years} or more`, ({ ageYears }) => ageYears !== null && ageYears >= years);

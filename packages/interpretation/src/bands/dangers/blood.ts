@@ -49,7 +49,7 @@ export const BLOOD_DANGERS: readonly Danger[] = [
   ),
   low(
     ['inr'],
-    'At this level, a clot can form on a mechanical heart valve.',
+    'At this level, a clot can form, most of all on a mechanical heart valve.',
     'Tell your warfarin clinic about any missed tablets or new medicines.',
     WARNINGS.clot,
   ),

@@ -84,8 +84,8 @@ export const ORGAN_DANGERS: readonly Danger[] = [
   ),
   low(
     ['tacrolimus'],
-    'With so little, a transplanted organ can be rejected.',
-    'Tell your transplant team about any missed capsules or new medicines.',
+    'So little may not work. After a transplant, the organ can then be rejected.',
+    'Tell the team that prescribes it about any missed capsules or new medicines.',
     WARNINGS.kidney,
   ),
   high(
