@@ -87,10 +87,7 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
       (place) => byRow.get(place) === finding,
     ),
     change: finding.change,
-    // Where no pattern speaks for the rows, they say all this themselves.
-    outlook:
-      finding.rowLead === null
-        ? ''
+    outlook: finding.isList ? ''
         : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
     questions: finding.ask.filter(
       (question) => findings.findIndex(({ ask }) => ask.includes(question)) === index,
@@ -132,7 +129,7 @@ export function draftReport(input: DraftInput): ReportDraft {
   const current = isHistory ? [] : standing;
   const findings = [
     ...current.map((finding) =>
-      isSameDay(finding.urgency) ? finding : { ...finding, next: mildStepFor(finding.next, urgency) },
+      isSameDay(finding.urgency) && !finding.isKnockOn ? finding : { ...finding, next: mildStepFor(finding.next, urgency) },
     ),
     ...found.filter((finding) => !current.includes(finding)).map(asHistory),
   ];

@@ -2,7 +2,7 @@ import { CATALOGUE, type CatalogueEntry, trendKeyOf } from '@steadwell/catalogue
 import { isSameDay } from '@steadwell/domain/labs';
 import { describe, expect, it } from 'vitest';
 
-import { draftOf, numberRow, wordRow } from '../test/draftRows';
+import { draftOf, everyText, numberRow, wordRow } from '../test/draftRows';
 import { gradeOf } from '../test/readingGrade';
 import { BANDS } from './bands';
 import { dangerOf } from './bands/dangers';
@@ -64,11 +64,11 @@ describe('every biomarker, drafted as low, normal and high', () => {
     expect(draftsWhere(({ text, value, flag }) => !standing(value, PLACES[flag]).test(text))).toEqual([]);
   });
 
-  it('gives the reasons for its own side, and never those for the other', () => {
-    const isWrong = ({ text, flag, words, hasReasons }: (typeof DRAFTS)[number]) => {
+  it('gives the reasons for its own side once, and never those for the other', () => {
+    const isWrong = ({ text, summary, flag, words, hasReasons }: (typeof DRAFTS)[number]) => {
       const sides = { low: words.low ?? words.negative, high: words.high ?? words.positive };
       return Object.entries(sides).some(
-        ([side, meaning]) => !meaning || text.includes(meaning.reasons) !== (side === flag && hasReasons),
+        ([side, meaning]) => !meaning || [text, summary].filter((each) => each.includes(meaning.reasons)).length !== Number(side === flag && hasReasons),
       );
     };
     expect(draftsWhere(isWrong)).toEqual([]);
@@ -128,9 +128,7 @@ describe('the words', () => {
   it('explain both answers of every test that is reported in words', () => {
     const unexplained = CATALOGUE.filter(({ id, code, inWords }) => {
       const textFor = (answer: string) =>
-        draftOf([{ ...wordRow('', answer, null), code }], {}, [], {
-          dismissedFindings: PATTERN_IDS,
-        }).explanations.join();
+        everyText(draftOf([{ ...wordRow('', answer, null), code }], {}, [], { dismissedFindings: PATTERN_IDS }));
       const { negative, positive, about } = WORDS[id];
       return (
         inWords &&

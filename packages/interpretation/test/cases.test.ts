@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 
 import { draftReport, wholeText } from '../src';
 import { PATTERNS } from '../src/patterns';
+import { everyText } from './draftRows';
 import { readCases } from './readCases';
 import { gradeOf } from './readingGrade';
 
@@ -14,7 +15,7 @@ const CASES = readdirSync(FOLDER).flatMap((file) => readCases(new URL(file, FOLD
 
 it.each(CASES)('$title is given the urgency $urgency, and its story', ({ urgency, input, says, never }) => {
   const draft = draftReport(input);
-  const text = [wholeText(draft), ...draft.explanations].join('\n');
+  const text = everyText(draft);
   expect(draft.interpretation.urgency).toBe(urgency);
   expect(says.filter((pattern) => !pattern.test(text))).toEqual([]);
   expect(gradeOf(wholeText(draft))).toBeLessThanOrEqual(8);
@@ -26,4 +27,15 @@ it('has a case for every pattern', () => {
     CASES.flatMap(({ input }) => draftReport(input).interpretation.findings.map(({ id }) => id)),
   );
   expect(PATTERNS.map(({ id }) => id).filter((id) => !found.has(id))).toEqual([]);
+});
+
+it('repeats no sentence of the summary or of a finding on a row', () => {
+  const repeated = CASES.flatMap(({ input }) => {
+    const { summary, interpretation, explanations } = draftReport(input);
+    const told = [summary, ...interpretation.findings.map(({ outlook }) => outlook)].filter(Boolean);
+    return told
+      .flatMap((text) => text.split(/(?<=\.)\s+/))
+      .filter((sentence) => explanations.some((text) => text.includes(sentence)));
+  });
+  expect(repeated).toEqual([]);
 });

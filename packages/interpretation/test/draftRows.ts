@@ -1,14 +1,7 @@
 import { flagOf, type Comparator, type Flag } from '@steadwell/domain/labs';
 
 import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
-import {
-  draftReport,
-  type DraftInput,
-  type DraftRow,
-  type EarlierReport,
-  type PatientContext,
-  type ReportDraft,
-} from '../src';
+import { type DraftInput, draftReport, type DraftRow, type EarlierReport, type PatientContext, type ReportDraft, wholeText } from '../src';
 
 type Range = readonly [low: number | null, high: number | null];
 
@@ -45,4 +38,8 @@ export function draftOf(
     earlier,
     ...review,
   });
+}
+
+export function everyText(draft: ReportDraft): string {
+  return [wholeText(draft), ...draft.explanations].join('\n');
 }

@@ -23,19 +23,14 @@ function remarkOn({ entry, outcome, row, words }: Result, { person }: Report): s
     : 'Ask your doctor what it means for you.';
 }
 
-/** A pattern speaks for the rows that it takes, so that no general cause can contradict it. */
+/** A finding speaks for the rows that it takes, so that they neither repeat nor contradict it. */
 function meaningText(
   result: Result,
   finding: DraftFinding | undefined,
   report: Report,
   urgency: Urgency | null,
 ): string[] {
-  const [main] = finding?.anchors ?? [];
-  if (finding && main && finding.rowLead !== null) {
-    if (main.place === result.place) return [finding.rowLead];
-    return [`It belongs with the finding “${finding.title}”.`];
-  }
-  if (result.critical) return [];
+  if (finding && !finding.isList) return [`It belongs with the finding “${finding.title}”, explained above.`];
   if (result.trivial) return [TRIVIAL];
   const { reasons, next } = generalWords(result, report);
   return urgency === null ? [reasons] : [reasons, mildStepFor(next, urgency), remarkOn(result, report)];
@@ -57,7 +52,7 @@ export function explain(
       .find(Boolean);
   const text = inParagraphs([
     [result.words.about, standingText(result)],
-    [...meaningText(result, finding, report, urgency), danger?.risk],
+    meaningText(result, finding, report, urgency),
     urgency === null || !danger
       ? []
       : [stepFor(danger.step, report.person), warningFor(danger.warning, urgency, report.person)],

@@ -13,9 +13,10 @@ export interface DraftFinding {
   readonly anchors: readonly Result[];
   /** Those, and the ones that it accounts for. */
   readonly results: readonly Result[];
+  /** It is told once: in the summary, or else above its rows. */
   readonly lead: string;
-  /** What its main row says in place of the test's general causes. Null where those stand. */
-  readonly rowLead: string | null;
+  /** It only names its rows, which then give their own general causes. */
+  readonly isList?: true;
   readonly change?: string;
   readonly next: string;
   readonly ask: readonly string[];

@@ -11,7 +11,6 @@ import { capitalised, inParagraphs, namesText } from './phrases';
 const MAX_TOLD_ALONE = 2;
 const BARE = {
   isKnockOn: true,
-  rowLead: null,
   next: '',
   ask: [],
   warnings: [],
@@ -28,7 +27,7 @@ function verdictOf({ outcome, target }: Result): string {
 
 /** A result that matters is a finding even where no pattern fits it. */
 function alone(result: Result, report: Report): DraftFinding {
-  const { reasons, warnings } = generalWords(result, report);
+  const { reasons, next, warnings } = generalWords(result, report);
   const [name, side, change] = [namesText([result]), sideOf(result), changeOf(result, report)];
   // The everyday reasons for a critical value would read as leave to wait.
   const meaning = result.critical
@@ -43,7 +42,7 @@ function alone(result: Result, report: Report): DraftFinding {
     results: [result],
     lead: inParagraphs([[meaning.trim(), missedDosesText(result, report)]]),
     change: change?.text,
-    warnings: result.critical ? [] : warnings,
+    ...(!result.critical && { next, warnings }),
     ask: [
       side && result.row.value !== null
         ? 'What is the likely cause, and what happens next?'
@@ -63,6 +62,7 @@ function others(results: readonly Result[], report: Report): DraftFinding {
   return {
     ...BARE,
     id: 'other-results',
+    isList: true,
     title: 'Results to talk over',
     urgency: mostUrgent(results.map(({ urgency }) => urgency)),
     anchors: results,
@@ -80,6 +80,7 @@ function slight(results: readonly Result[]): DraftFinding {
   return {
     ...BARE,
     id: 'slight-flags',
+    isList: true,
     title: 'Flagged, but of little concern',
     urgency: 'none',
     anchors: results,

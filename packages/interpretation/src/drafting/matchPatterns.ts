@@ -91,8 +91,6 @@ function findingOf(
         ),
       ],
     ]),
-    // A row quotes no earlier value: the app sets it beside the one that is there now.
-    rowLead: filled(pattern.lead, { ...match, earlier: [] }, report),
     change: change?.text,
     warnings: warning && (settlesAs || isAtLeast(whole, 'days')) ? [warning] : [],
     earlier: [
