@@ -25,6 +25,7 @@ one marked "checked" was read in an excerpt. A source supports a rule's figures;
 - A value at a "today" or "emergency" limit is critical. No pattern, target or stable history softens it.
 - "Low" and "high" leave out a trivial flag; "below range" and "above range" take it in.
 - Patterns take their rows in the order below, emergencies and same-day ones first. One whose rows are all taken is passed over.
+- A medicine whose level the report measures counts as taken.
 - A sample from more than ${HISTORY_AFTER_DAYS} days before its upload is history, and sets no timing.`;
 
 function cited(id: SourceId = 'practice'): string {
@@ -104,7 +105,10 @@ export function describeRules(): string {
     PREFACE,
     '\n## Advice\n',
     ...bullets(URGENCIES.map((urgency) => `${urgency}: ${adviceFor(urgency, 'doctor')}`)),
-    `\nA finding's \`days\` becomes \`today\` where the patient lists one of these, and its warning names it: ${RED_FLAGS.join(', ')}.`,
+    ...Object.entries(RED_FLAGS).map(
+      ([urgency, flags]) =>
+        `\nA finding's \`${urgency}\` becomes \`today\` where the patient lists one of these, and its warning names it: ${flags.join(', ')}.`,
+    ),
     '\n## Severity bands',
     ...Object.entries(BANDS).flatMap(([key, [general, ...special]]) => [
       `\n### ${testName(key as TestKey)}\n`,

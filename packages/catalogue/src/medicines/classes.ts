@@ -1,4 +1,5 @@
 import type { BiomarkerId } from '../biomarkers';
+import { HAZARDS } from './hazards';
 import { SUPPLEMENTS } from './supplements';
 
 export interface ClassFacts {
@@ -190,10 +191,6 @@ export const CLASSES = {
     ingredients: /metamizole|linezolid|ganciclovir$|dapsone|(?:ima|dasa|nilo|ruxoli)tinib/,
     lowers: MARROW,
   },
-  /** They can break red cells, most of all where G6PD is low. */
-  redCellStraining: {
-    ingredients: /nitrofurantoin|dapsone|primaquine|rasburicase|sulfamethoxazole|methyldopa|ribavirin/,
-  },
   checkpointInhibitor: {
     ingredients: /pembrolizumab|nivolumab|ipilimumab|atezolizumab|durvalumab/,
     raises: [...LIVER_CELLS, 'tsh', 'glucose'],
@@ -211,14 +208,6 @@ export const CLASSES = {
     lowers: ['egfr'],
     oftenLocal: true,
   },
-  /** They slow the breakdown of warfarin, statins and transplant medicines. */
-  interacting: {
-    ingredients:
-      /(?:clari|ery)thromycin|floxacin$|metronidazole|(?:flu|mi|vori)conazole|sulfamethoxazole|amiodarone/,
-    raises: ['theophylline', 'carbamazepine', 'clozapine'],
-  },
-  /** They do so for statins and transplant medicines, but hardly for warfarin. */
-  enzymeBlocking: { ingredients: /diltiazem|verapamil|ritonavir|cobicistat|(?:itra|posa)conazole/ },
   liverStraining: {
     ingredients:
       /isoniazid|rifampicin|pyrazinamide|clavulanate|flucloxacillin|nitrofurantoin|terbinafine|(?:keto|itra|vori)conazole|minocycline|agomelatine|turmeric|green tea|ashwagandha|anabolic/,
@@ -252,6 +241,7 @@ export const CLASSES = {
   },
   erythropoietin: { ingredients: /poetin/, raises: RED_CELLS },
   growthFactor: { ingredients: /grastim$/, raises: WHITE_CELLS },
+  ...HAZARDS,
   ...SUPPLEMENTS,
 } satisfies Record<string, ClassFacts>;
 

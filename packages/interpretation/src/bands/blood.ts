@@ -1,21 +1,4 @@
-import {
-  agedFrom,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  female,
-  has,
-  male,
-  maternal,
-  newborn,
-  not,
-  ratioOver,
-  results,
-  takes,
-  type Bands,
-  type Criterion,
-} from '../rules';
+import { agedFrom, agedUnder, all, any, atLeast, type Bands, type Criterion, female, has, male, maternal, missing, newborn, not, ratioOver, results, takes, under } from '../rules';
 
 const MOSTLY_LYMPHOCYTES = all(
   agedFrom(40),
@@ -75,6 +58,8 @@ export const BLOOD_BANDS: Bands = {
       low: { routine: 3.3, days: 2.4, today: [1, 'starling'] },
       high: { routine: 12, days: 15, today: [25, 'starling'], emergency: 100 },
     },
+    // So few white cells mostly mean too few neutrophils.
+    { for: all(under('whiteCells', 2), missing('neutrophils')), low: { today: 2 } },
     { for: has('chronic lymphocytic leukaemia'), high: { days: 50, today: 150 } },
     ON_GROWTH_FACTOR,
     { for: MOSTLY_LYMPHOCYTES, high: { routine: 12, days: 30, today: 55, emergency: 200 } },

@@ -1,14 +1,7 @@
-import {
-  agedUnder,
-  child,
-  female,
-  has,
-  KNOWN_HIGH_CREATININE,
-  newborn,
-  pregnant,
-  takes,
-  type Bands,
-} from '../rules';
+import { agedUnder, type Bands, child, female, has, KNOWN_HIGH_CREATININE, newborn, normal, pregnant, takes } from '../rules';
+
+/** Troponin is the better test of the heart, so beside a normal one the source is other muscle. */
+const CK_MB = [{}, { for: normal('troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'), high: {} }] as const;
 
 /** Kidneys, liver, pancreas, heart, muscle, prostate and bowel. */
 export const ORGAN_BANDS: Bands = {
@@ -89,6 +82,8 @@ export const ORGAN_BANDS: Bands = {
     { usual: [0, 250], high: { days: 1000, today: [5000, 'swlp'], emergency: 20000 }, leeway: 0.4 },
     { for: has('hard exercise'), high: { days: 3000, today: [5000, 'swlp'], emergency: 20000 } },
   ],
+  ckMbActivity: CK_MB,
+  ckMbMass: CK_MB,
   troponinI: [{ usual: [0, 40], anyRise: 'emergency' }],
   hsTroponinI: [{ usual: [0, 26], anyRise: 'emergency' }],
   troponinT: [{ usual: [0, 14], anyRise: 'emergency' }],

@@ -7,6 +7,7 @@ import type { Result } from '../report/result';
 import { type Pattern, takes } from '../rules';
 import { all, type Match, merged } from '../rules/criterion';
 import { KNOWN_CONDITION, type Note } from '../rules/pattern';
+import { hasRedFlag } from '../rules/redFlags';
 import { changeOf, dangersText, medicinesMoving, missedDosesText, wasTaken } from './context';
 import type { DraftFinding } from './finding';
 import { filled, inParagraphs, medicinesText } from './phrases';
@@ -92,7 +93,7 @@ function findingOf(
       ],
     ]),
     change: change?.text,
-    warnings: warning && (settlesAs || isAtLeast(whole, 'days')) ? [warning] : [],
+    warnings: warning && (settlesAs || isAtLeast(whole, 'days') || hasRedFlag(whole, [warning], report.person)) ? [warning] : [],
     earlier: [
       ...merged([match, ...notes.map((note) => note.match)]).earlier,
       ...(change ? [change.from] : []),

@@ -4,7 +4,7 @@ import type { DraftFinding } from './finding';
 
 /** Someone who already has one of a finding's warning signs must not be given days to act. */
 export function withSymptoms(finding: DraftFinding, person: Person): DraftFinding {
-  if (finding.urgency !== 'days' || !hasRedFlag(finding.warnings, person)) return finding;
+  if (!hasRedFlag(finding.urgency, finding.warnings, person)) return finding;
   return {
     ...finding,
     urgency: 'today',

@@ -115,7 +115,14 @@ export const ACIDS: readonly Pattern[] = [
       note(atLeast('bicarbonate', 18), 'A sample that waited can also read low.'),
       note(atMost('bicarbonate', 15), 'A fall of this size needs a blood gas test.', 'today'),
       note(
-        all(agedUnder(12), has('sickness or diarrhoea'), under('bicarbonate', 18)),
+        all(
+          any(all(under('bicarbonate', 18), any(takes('sglt2Inhibitor'), has('type 1 diabetes'))), atLeast('glucose', 16.7)),
+          not(under('anionGap', 13), normal('hydroxybutyrate', 'urineKetones')),
+        ),
+        'In your case, ketones need to be checked, to rule out ketoacidosis.',
+        'today',
+      ),
+      note( all(agedUnder(12), has('sickness or diarrhoea'), under('bicarbonate', 18)),
         'In a child who is being sick, this is a sign of dehydration.',
         'today',
       ),

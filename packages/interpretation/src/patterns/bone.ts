@@ -1,30 +1,16 @@
-import {
-  aboveRange,
-  agedFrom,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  between,
-  critical,
-  given,
-  has,
-  high,
-  low,
-  measured,
-  missing,
-  normal,
-  not,
-  note,
-  outside,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, agedFrom, all, any, atLeast, belowRange, between, critical, given, has, high, low, measured, missing, normal, not, note, outside, type Pattern, rose, under, WARNINGS } from '../rules';
 import { CALCIUMS, CORRECTED_CALCIUM, highCalcium, lowCalcium } from './shared';
 
 const HIGH_CALCIUM_ROWS = [aboveRange(...CALCIUMS), measured('pth')];
 const CALCIUM_RAISING = ['thiazide', 'lithium', 'calcium', 'vitaminD'] as const;
+
+const RISING_FAST = note(
+  any(
+    ...(['calcium', 'adjustedCalcium'] as const).map((key) => all(atLeast(key, 2.85), rose(key, { by: 0.3, days: 30 }))),
+  ),
+  'Your level has risen fast, from {was}.',
+  'today',
+);
 
 export const BONE: readonly Pattern[] = [
   {
@@ -76,7 +62,7 @@ export const BONE: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your calcium is high (hypercalcaemia), and the cause needs to be found without delay.',
     notes: [
-      CORRECTED_CALCIUM,
+      CORRECTED_CALCIUM, RISING_FAST,
       note(
         measured('pth'),
         'Your parathyroid hormone is low, so those glands are not the cause. Doctors then look for too much vitamin D, sarcoidosis and some cancers.',
@@ -100,7 +86,7 @@ export const BONE: readonly Pattern[] = [
     on: highCalcium,
     explains: HIGH_CALCIUM_ROWS,
     lead: 'Your calcium is high (hypercalcaemia). It can cause thirst, constipation and low mood. Most often, a parathyroid gland in the neck is the cause.',
-    notes: [CORRECTED_CALCIUM],
+    notes: [CORRECTED_CALCIUM, RISING_FAST],
     suspects: CALCIUM_RAISING,
     seenIn: 'hyperparathyroidism',
     next: 'It is checked again, with tests of PTH and vitamin D.',

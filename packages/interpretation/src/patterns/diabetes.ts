@@ -155,7 +155,7 @@ export const DIABETES: readonly Pattern[] = [
   {
     id: 'diabetes-very-high',
     title: 'Very high blood sugar',
-    on: any(atLeast('glucose', 16.7), ILL_WITH_HIGH_SUGAR),
+    on: any(atLeast('glucose', 16.7), given(atLeast('glucose', 13), pregnant), ILL_WITH_HIGH_SUGAR),
     when: [inDiabetesCare],
     explains: [SUGAR_ROWS],
     lead: 'Your blood sugar is far above the goal in diabetes. An infection or missed treatment can push it this high.',

@@ -31,6 +31,8 @@ const HARM_A_BABY = [
   'reninBlocker',
   'lithium',
   'directAnticoagulant',
+  'teratogen',
+  'chemotherapy',
 ] as const;
 
 export const EARLY_PREGNANCY: readonly Pattern[] = [

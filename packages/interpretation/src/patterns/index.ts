@@ -34,6 +34,7 @@ import { PREGNANCY_CHANGES } from './pregnancyChanges';
 import { PREGNANCY_DANGERS } from './pregnancyDangers';
 import { SODIUM } from './sodium';
 import { SUGAR_SCREENING } from './sugarScreening';
+import { SYMPTOM_PATTERNS } from './symptoms';
 import { THYROID } from './thyroid';
 import { THYROID_TREATMENT } from './thyroidTreatment';
 import { TREATMENT_EFFECTS } from './treatmentEffects';
@@ -82,6 +83,7 @@ export const SUBJECTS: Readonly<Record<string, readonly Pattern[]>> = {
   'Cell counts': CELL_COUNTS,
   Platelets: PLATELET_COUNTS,
   'Trends and targets': FOLLOW_UP,
+  'Symptoms that no result makes safe': SYMPTOM_PATTERNS,
 };
 
 export const PATTERNS: readonly Pattern[] = Object.values(SUBJECTS).flat();

@@ -1,30 +1,4 @@
-import {
-  aboveRange,
-  ACUTE_KIDNEY_INJURY,
-  agedFrom,
-  agedUnder,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  between,
-  fell,
-  given,
-  has,
-  high,
-  low,
-  maternal,
-  normal,
-  not,
-  note,
-  over,
-  positive,
-  rose,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, ACUTE_KIDNEY_INJURY, agedFrom, agedUnder, all, any, atLeast, belowRange, between, fell, given, has, high, low, maternal, normal, not, note, over, type Pattern, positive, rose, takes, under, WARNINGS } from '../rules';
 import { feverish, inflamed, URINE_BLOOD, URINE_PROTEIN, WHITE_CELLS } from './shared';
 
 const GETTING_WORSE = 'Get care the same day if you have a fever, or feel confused or very unwell.';
@@ -74,8 +48,10 @@ export const INFLAMMATION: readonly Pattern[] = [
       atLeast('procalcitonin', 0.5),
       given(
         atLeast('crp', 50),
-        any(atLeast('whiteCells', 15), all(WEAK_DEFENCES, any(feverish, high('whiteCells')))),
+        any(atLeast('whiteCells', 15), all(WEAK_DEFENCES, feverish), all(high('whiteCells'), any(WEAK_DEFENCES, has('belly pain')))),
       ),
+      given(atLeast('whiteCells', 15), any(feverish, has('belly pain')), not(high('lymphocytes'))),
+      given(high('lactate'), any(feverish, atLeast('crp', 50), atLeast('whiteCells', 15))),
     ),
     when: [not(SETTLING)],
     explains: INFECTION_ROWS,

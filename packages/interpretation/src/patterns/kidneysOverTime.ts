@@ -1,29 +1,6 @@
-import {
-  aboveRange,
-  all,
-  any,
-  atLeast,
-  between,
-  child,
-  drifting,
-  fell,
-  given,
-  has,
-  high,
-  KNOWN_HIGH_CREATININE,
-  lasting,
-  maternal,
-  not,
-  note,
-  rose,
-  stable,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, atLeast, between, child, drifting, fell, given, has, high, KNOWN_HIGH_CREATININE, lasting, maternal, not, note, type Pattern, rose, stable, stillTakes, takes, under, WARNINGS } from '../rules';
 import { FOLLOWS_KIDNEYS, KIDNEY_ROWS, METFORMIN_NOTE, PRESSURE_NOTE } from './kidneys';
-import { KIDNEY_MEDICINES, URINE_PROTEIN } from './shared';
+import { feverish, KIDNEY_MEDICINES, URINE_PROTEIN } from './shared';
 
 const LEAK = high('albuminCreatinineRatio', 'proteinCreatinineRatio');
 const LONG_KNOWN = any(
@@ -36,6 +13,12 @@ const SPECIALIST_NOTE = note(
   all(under('egfr', 30), not(stable('egfr', 'creatinine'), has('advanced kidney disease'))),
   'At this stage, a kidney specialist is usually involved.',
   'days',
+);
+
+const METHOTREXATE_NOTE = note(
+  all(stillTakes('methotrexate'), under('egfr', 30)),
+  'At this level, {medicine} can build up and harm the bone marrow. Ask a doctor before your next dose.',
+  'today',
 );
 
 export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
@@ -74,10 +57,15 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your {name} has moved to {value}, from {was}. Your kidney function has fallen by more than it varies from day to day.',
     notes: [
-      note(has('a transplant'), 'After a transplant, your team needs to rule out rejection.', 'today'),
+      note(any(has('a transplant'), takes('transplant')), 'After a transplant, doctors need to rule out rejection.', 'today'),
+      note(
+        any(fell('egfr', { percent: 40, days: 90 }), all(KIDNEY_ROWS, any(has('sickness or diarrhoea'), feverish))),
+        'It may be acute kidney injury, which can get worse fast.',
+        'today',
+      ),
       LEAK_NOTE,
       SPECIALIST_NOTE,
-      METFORMIN_NOTE,
+      METFORMIN_NOTE, METHOTREXATE_NOTE,
     ],
     suspects: KIDNEY_MEDICINES,
     next: 'The test is repeated, with a urine test and a review of your medicines. A kidney specialist is asked if the fall lasts.',
@@ -94,7 +82,7 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
     explains: [KIDNEY_ROWS, aboveRange(...URINE_PROTEIN)],
     urgency: 'routine',
     lead: 'Your {name} has moved step by step to {value}, from {was}. That is a steady fall in kidney function, which no single result shows. It is worth finding the reason while there is time to slow it.',
-    notes: [LEAK_NOTE, PRESSURE_NOTE, SPECIALIST_NOTE, METFORMIN_NOTE],
+    notes: [LEAK_NOTE, PRESSURE_NOTE, SPECIALIST_NOTE, METFORMIN_NOTE, METHOTREXATE_NOTE],
     suspects: ['nsaid', 'lithium', 'kidneyStraining', 'transplant'],
     next: 'Urine albumin (ACR), blood pressure and blood sugar are checked, and your medicines are reviewed. A fast decline leads to a kidney specialist.',
     ask: ['Why is it falling?', 'What would slow it?'],
@@ -114,7 +102,7 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
       note(between('egfr', 15, 30), 'Your eGFR is in stage 4 of 5.'),
       note(under('egfr', 15), 'Your eGFR is in stage 5, the most advanced.', 'days'),
       SPECIALIST_NOTE,
-      METFORMIN_NOTE,
+      METFORMIN_NOTE, METHOTREXATE_NOTE,
       LEAK_NOTE,
       PRESSURE_NOTE,
       note(takes('nsaid'), '{Medicine} can strain the kidneys further.'),
@@ -125,7 +113,7 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
       note(
         all(
           under('egfr', 30),
-          takes('directAnticoagulant', 'digoxin', 'methotrexate', 'lithium', 'sulfonylurea'),
+          takes('directAnticoagulant', 'digoxin', 'lithium', 'sulfonylurea'),
         ),
         '{Medicine} can build up at this level, so the dose needs a review.',
         'days',

@@ -1,26 +1,4 @@
-import {
-  aboveRange,
-  all,
-  any,
-  atLeast,
-  belowRange,
-  CREATININE_RISING,
-  given,
-  has,
-  high,
-  KNOWN_HIGH_CREATININE,
-  low,
-  measured,
-  normal,
-  not,
-  note,
-  over,
-  pregnant,
-  takes,
-  timesLimit,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, atLeast, belowRange, CREATININE_RISING, given, has, high, KNOWN_HIGH_CREATININE, low, measured, normal, not, note, over, type Pattern, pregnant, takes, timesLimit, WARNINGS } from '../rules';
 import { DIURETICS, slowKidneys } from './shared';
 
 const SEIZURE_MEDICINES = [
@@ -37,11 +15,12 @@ const TIMING = 'Was the sample taken at the right time after my last dose?';
 export const MEDICINE_LEVELS: readonly Pattern[] = [
   {
     id: 'overdose',
-    title: 'A drug level after an overdose',
+    title: 'A result after an overdose',
     on: any(
       over('paracetamol', 10),
       over('salicylate', 100),
       aboveRange('iron', 'lithium', 'digoxin', ...SEIZURE_MEDICINES),
+ high('alt', 'ast', 'inr'),
     ),
     when: [has('an overdose')],
     urgency: 'emergency',

@@ -1,25 +1,4 @@
-import {
-  aboveRange,
-  all,
-  any,
-  atLeast,
-  critical,
-  fell,
-  has,
-  high,
-  improved,
-  lasting,
-  low,
-  not,
-  note,
-  outside,
-  positive,
-  results,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, atLeast, critical, fell, given, has, high, improved, lasting, low, not, note, outside, type Pattern, positive, results, takes, under, WARNINGS } from '../rules';
 import { BLEEDING_MEDICINES, JAK2_NOTE, MARROW_MEDICINES } from './shared';
 
 const CLUMPED = results(
@@ -57,7 +36,16 @@ export const PLATELET_COUNTS: readonly Pattern[] = [
         'At times they only clump in the tube, which makes the count read low.',
       ),
       note(
-        all(under('platelets', 75), takes(...BLEEDING_MEDICINES)),
+        all(under('platelets', 75), fell('platelets', { percent: 50, days: 30 })),
+        'Your count has fallen fast, from {was}.',
+        'today',
+      ),
+      note(
+        given(under('platelets', 75), under('haemoglobin', 100), not(lasting(60, 'platelets'))),
+        'Your haemoglobin is low too, so bleeding or a marrow problem has to be ruled out.',
+        'today',
+      ),
+      note( all(under('platelets', 75), takes(...BLEEDING_MEDICINES)),
         '{Medicine} can add to the risk of bleeding.',
         'today',
       ),

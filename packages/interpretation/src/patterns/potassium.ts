@@ -1,27 +1,4 @@
-import {
-  aboveRange,
-  all,
-  any,
-  atLeast,
-  atMost,
-  belowRange,
-  CREATININE_RISING,
-  critical,
-  given,
-  has,
-  high,
-  highHomePressure,
-  KNOWN_HIGH_CREATININE,
-  low,
-  not,
-  note,
-  outside,
-  results,
-  takes,
-  under,
-  WARNINGS,
-  type Pattern,
-} from '../rules';
+import { aboveRange, all, any, atLeast, atMost, belowRange, CREATININE_RISING, critical, given, has, high, highHomePressure, KNOWN_HIGH_CREATININE, low, not, note, outside, type Pattern, results, rose, takes, under, WARNINGS } from '../rules';
 import { POTASSIUM_RAISING } from './sodium';
 import { CALCIUMS, DIURETICS, lowCalcium, slowKidneys } from './shared';
 
@@ -35,6 +12,12 @@ const BROKEN_CELLS = results(
 
 const WRONG_TUBE = all(under('calcium', 1.7), any(low('alp'), low('magnesium')));
 const MANY_CELLS = any(atLeast('platelets', 700), atLeast('whiteCells', 70));
+
+const RHYTHM_NOTE = note(
+  given(takes('digoxin', 'qtProlonging'), any(atMost('potassium', 3.2), atMost('magnesium', 0.5))),
+  'It makes {medicine} riskier for the heart.',
+  'today',
+);
 
 export const POTASSIUM: readonly Pattern[] = [
   {
@@ -67,7 +50,7 @@ export const POTASSIUM: readonly Pattern[] = [
       note(
         all(
           atLeast('potassium', 5.7),
-          any(CREATININE_RISING, all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease')))),
+          any(CREATININE_RISING, all(takes(...POTASSIUM_RAISING), rose('potassium', { by: 1, days: 14 })), all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease')))),
         ),
         'It may still be rising.',
         'today',
@@ -95,8 +78,8 @@ export const POTASSIUM: readonly Pattern[] = [
         'Your level of {names} is low too, and often can’t recover until magnesium does.',
         'days',
       ),
-      note(
-        all(atMost('magnesium', 0.5), low('potassium'), lowCalcium),
+      RHYTHM_NOTE,
+ note(all(atMost('magnesium', 0.5), any(atMost('potassium', 3.1), all(low('potassium'), lowCalcium))),
         'Together they put the heart’s rhythm at risk.',
         'today',
       ),
@@ -126,7 +109,7 @@ export const POTASSIUM: readonly Pattern[] = [
     ),
     explains: [outside('potassium', 'aldosterone', 'reninActivity'), aboveRange('bicarbonate', 'sodium')],
     lead: 'Your results can be a sign of too much of the hormone aldosterone. It comes from the adrenal glands. It drives blood pressure up, and potassium down. It can be treated well.',
-    notes: [note(low('potassium'), 'Your potassium is low.')],
+    notes: [note(low('potassium'), 'Your potassium is low.'), RHYTHM_NOTE],
     next: 'It is weighed against renin. A specialist then confirms it.',
     ask: ['Could this be behind my blood pressure?'],
     warning: WARNINGS.heartbeat,
@@ -147,11 +130,7 @@ export const POTASSIUM: readonly Pattern[] = [
         all(not(high('bicarbonate')), not(takes(...DIURETICS), high('freeT4'))),
         'Sickness, diarrhoea and some medicines are common causes.',
       ),
-      note(
-        all(takes('digoxin', 'amiodarone'), atMost('potassium', 3.2)),
-        'It makes {medicine} riskier for the heart.',
-        'today',
-      ),
+      RHYTHM_NOTE,
       note(high('freeT4'), 'An overactive thyroid can drive it down, and cause spells of paralysis.'),
     ],
     suspects: [...DIURETICS, 'potassiumLowering', 'steroid'],

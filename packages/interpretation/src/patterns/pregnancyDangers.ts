@@ -1,4 +1,4 @@
-import { aboveRange, all, any, anyHomePressure, atLeast, atMost, beforeWeek, belowRange, given, has, high, inDiabetesCare, KNOWN_HIGH_CREATININE, low, maternal, not, note, outside, over, type Pattern, positive, pregnant, timesLimit, twoOf, under, WARNINGS } from '../rules';
+import { aboveRange, all, any, anyHomePressure, atLeast, atMost, beforeWeek, belowRange, given, has, high, inDiabetesCare, KNOWN_HIGH_CREATININE, low, maternal, not, note, outside, over, type Pattern, positive, pregnant, saidFasted, timesLimit, twoOf, under, WARNINGS } from '../rules';
 import { CLOTTING, LIVER, RED_CELLS, URINE_BLOOD, URINE_PROTEIN, URINE_PUS } from './shared';
 
 const LATE = all(maternal, not(beforeWeek(20)));
@@ -128,7 +128,7 @@ export const PREGNANCY_DANGERS: readonly Pattern[] = [
     id: 'pregnancy-sickness',
     title: 'Severe sickness in pregnancy',
     on: any(
-      atLeast('urineKetones', 2),
+      given(atLeast('urineKetones', 2), any(not(saidFasted), has('sickness or diarrhoea'))),
       given(any(low('potassium'), under('sodium', 131), high('urea')), has('sickness or diarrhoea')),
     ),
     when: [pregnant, not(inDiabetesCare, atLeast('glucose', 11.1))],

@@ -113,7 +113,7 @@ export const MILD_KIDNEY_AND_URINE: readonly Pattern[] = [
     lead: 'Your urine has signs of bacteria. With burning or needing to go often, this is seen in a urine infection (UTI). Without symptoms, it often needs no treatment.',
     notes: [
       note(
-        any(feverish, atLeast('crp', 50), atLeast('whiteCells', 15)),
+        any(feverish, has('pain over a kidney'), atLeast('crp', 50), atLeast('whiteCells', 15)),
         'There are signs that it may have reached the kidneys.',
         'today',
       ),

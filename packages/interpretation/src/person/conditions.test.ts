@@ -25,6 +25,10 @@ it.each([
   ['bioprosthetic valve, pulmonary hypertension, parathyroidectomy, heat stroke', []],
   ['mechanical mitral valve; aortic stenosis', ['a mechanical heart valve']],
   ['miscarriage in 2019, threatened miscarriage', []],
+  ['stomach bleed in 2019; febrile fits as a child; previous overdose', []],
+  ['stroke in 2019', ['artery disease']],
+  ['stent in 2019 and chest pain again', ['artery disease', 'chest pain or breathlessness', 'chest pain']],
+  ['tension headaches; essential tremor; a seizure disorder; a bleeding disorder', []],
 ])('reads "%s" as %j', (typed, conditions) => {
   expect([...conditionsIn(clausesOf([typed]))]).toEqual(conditions);
 });

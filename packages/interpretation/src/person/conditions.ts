@@ -1,6 +1,8 @@
 import { foldText } from '@steadwell/domain/text';
 
-/** Each condition or symptom that a rule asks about, with the ways in which patients write it. */
+import { LONG_AGO, STILL_THERE, SYMPTOMS } from './symptoms';
+
+/** Each condition that a rule asks about, with the ways in which patients write it. */
 const CONDITIONS = {
   diabetes:
     /(?<!pre|pre[ -]|gestational |borderline )diabet(?!es insip)|\b(?:t[12] ?dm?|n?iddm|dm ?[12]?|lada)\b/,
@@ -79,33 +81,19 @@ const CONDITIONS = {
   'a pregnancy loss':
     /(?<!(?:previous|past|prior|recurrent|threatened|history of) )(?:miscarri(?:age|ed)|abortion|termination)\b(?!.*(?:year|\d{4}))/,
   'a urine infection': /\butis?\b|(?:urine|urinary|bladder)[a-z ]* infection|cystitis|prostatitis/,
-  'thirst or weight loss':
-    /thirst|polyuria|polydipsia|(?:losing|lost) weight|weight loss(?! (?:surgery|jab|inj|med))/,
   'recent surgery':
     /post[ -]?op|recent[a-z ]* (?:surgery|operation)|(?:surgery|operation|replacement|ectomy)[a-z\d ]* (?:(?:days?|weeks?) ago|last week|yesterday)/,
   'a recent clot':
     /recent (?:dvt|pe|[a-z ]*(?:clot|embol))|(?:\bdvt|\bpe|clot|embol[a-z]+|thrombosis)\b[a-z\d ]* (?:(?:days?|weeks?) ago|last (?:week|month))/,
-  'an overdose': /overdose|too many (?:tablets|pills)|poisoning/,
-  'numbness or poor balance': /\bnumb(?!er)|tingl|pins and needles|unstead|poor balance|para?esthes/,
   breastfeeding: /breast[ -]?feeding|lactating/,
   'hard exercise':
     /marathon|\bgym\b|weight ?(?:lift|train)|lifts? weights|body ?build|crossfit|athlet|triathl|runner|work ?out|(?:hard|heavy|intense|strength) (?:exercise|training)/,
-  fever: /(?<!hay ?|glandular |rheumatic )fever|febrile|high temperature|rigors|sore throat/,
-  'chest pain or breathlessness':
-    /chest (?:pain|tight|pressure)|breathless|dyspno?ea|\bsob\b|short(?:ness)? of breath/,
-  'chest pain': /chest (?:pain|tight|pressure)/,
-  confusion: /confus(?!ed (?:about|by))|deliri|disorient|very drowsy|hard to wake/,
-  'a head injury': /(?:hit|banged|knocked) (?:my |the )?head|head injury|knock to the head/,
-  'belly pain': /(?:belly|tummy|stomach|abdominal|pelvic)(?: or shoulder)? (?:pain|ache)|spotting/,
   'weak muscles': /weak (?:muscle|thigh|leg|arm)|muscle weakness|myositis/,
   'given blood': /blood don|(?:donat|giv|gave)[a-z]* blood/,
   'a low-carb diet': /\bketo(?:genic)?\b|low[ -]carb|intermittent fast/,
-  'a headache or changed sight': /headache|jaw pain|scalp|(?:blurred|double|loss of) (?:vision|sight)/,
-  'sickness or diarrhoea': /vomit|diarrh|gastroenteritis|(?:stomach|tummy) bug|hyperemesis|being sick/,
-  bleeding: /(?<!(?:menstrual|period) )bleed|black stool|bruis|mela?ena/,
 } as const;
 
-export type Condition = keyof typeof CONDITIONS | 'heart disease in the family';
+export type Condition = keyof typeof CONDITIONS | keyof typeof SYMPTOMS | 'heart disease in the family';
 
 const DENIED =
   /\b(?:no|not|never|without|denies|do(?:es)?n['’]?t have|ruled out|(?:screening|test(?:ed|ing)?|check|negative|prep|pep|waiting|vaccinated) (?:for|against)|expos[a-z]+ to|contact with|awaiting|risk of|worried|if|whether|might|maybe|possible|suspect(?:ed)?|rule out)\b.*/;
@@ -128,11 +116,15 @@ export function clausesOf(typed: readonly string[]): string[] {
     .map((clause) => clause.replace(DENIED, '').replace(NON, ''));
 }
 
+function namedIn(clauses: readonly string[], forms: Readonly<Record<string, RegExp>>): Condition[] {
+  const text = clauses.join('\n');
+  return Object.entries(forms).flatMap(([name, form]) => (form.test(text) ? [name as Condition] : []));
+}
+
 export function conditionsIn(clauses: readonly string[]): Set<Condition> {
-  const own = clauses.filter((clause) => !RELATIVE.test(clause)).join('\n');
-  const found = Object.entries(CONDITIONS).flatMap(([name, form]) =>
-    form.test(own) ? [name as Condition] : [],
-  );
+  const own = clauses.filter((clause) => !RELATIVE.test(clause));
+  const current = own.filter((clause) => !LONG_AGO.test(clause) || STILL_THERE.test(clause));
+  const found = [...namedIn(own, CONDITIONS), ...namedIn(current, SYMPTOMS)];
   const runsInFamily = clauses.some((clause) => RELATIVE.test(clause) && FAMILY_HEART.test(clause));
   return new Set(runsInFamily ? [...found, 'heart disease in the family'] : found);
 }

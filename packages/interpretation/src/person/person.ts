@@ -56,9 +56,14 @@ function medicinesOn(
   });
 }
 
-export function personOn(sampleDate: string, patient: PatientContext): Person {
+/** `inBlood` are the medicines that the report itself finds, which count even where they aren't listed. */
+export function personOn(sampleDate: string, patient: PatientContext, inBlood: readonly SharedMedicine[]): Person {
   const { sex, ageYears, fasting, conditions: typed = [], medicines: shared = [], targets = [] } = patient;
   const clauses = clausesOf(typed);
+  const listed = shared.flatMap((medicine) => medicinesOn(sampleDate, medicine));
+  const unlisted = inBlood
+    .flatMap((medicine) => medicinesOn(sampleDate, medicine))
+    .filter(({ ingredient }) => !listed.some((each) => each.ingredient === ingredient));
   const hasUnknownMedicine = shared.some(
     ({ name }) => ingredientsOf(name).length === 0 && !/vitamin/i.test(name),
   );
@@ -68,7 +73,7 @@ export function personOn(sampleDate: string, patient: PatientContext): Person {
     fasting,
     pregnancy: pregnancyOf(patient, sampleDate, clauses),
     conditions: conditionsIn(clauses),
-    medicines: shared.flatMap((medicine) => medicinesOn(sampleDate, medicine)),
+    medicines: [...listed, ...unlisted],
     hasUnknownMedicine,
     listsMedicines: shared.length > 0 && !hasUnknownMedicine,
     targets: [...targets, ...[...typed, ...shared.map(({ name }) => name)].flatMap(typedTarget)],
