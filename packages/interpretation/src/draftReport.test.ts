@@ -159,7 +159,7 @@ describe('the rest of the report', () => {
     ],
     [
       'neutrophils',
-      '0.4 × 10^9/L',
+      '0.4 ×10⁹/L',
       [
         ['WBC', 2, '10^9/L', [4, 11]],
         ['Neutrophils', 20, '%'],

@@ -15,7 +15,16 @@ describe('keepsFacts', () => {
   });
 
   it.each([
-    ['a changed value', '7.1', '7.7'],
+    ['×10⁹/L', true],
+    ['x 10^9/L', true],
+    ['× 10⁹/L', true],
+    ['×10⁶/L', false],
+  ])('takes %s for the unit ×10⁹/L, and for no figure: %s', (unit, isKept) => {
+    expect(keepsFacts('Your count is 88 ×10⁹/L.', `The count is 88 ${unit}.`)).toBe(isKept);
+  });
+
+  it.each([
+ ['a changed value', '7.1', '7.7'],
     ['a lost limit', ' of 3.9 to 5.5', ''],
     ['a value that trades places with a limit', /7\.1(.*)5\.5/, '5.5$17.1'],
     ['an added dose', 'today.', 'today. Take 500 mg.'],

@@ -24,8 +24,8 @@ const CLAIM = new RegExp(
 );
 const URGENT_CLAIMS = new Set(['now', 'emergency', 'today']);
 const DENIAL = /(?:\bnot|n['’]t|\bno|\bnever)(?: \w+){0,4} $/;
-/** Digits in a name or a unit (B12, 10^9/L) are no figures. */
-const FIGURE = /(?<![\p{L}\d^/.,]|\p{L}-)(?:(?<![\d] ?)-)?\d+(?:[.,]\d+)*(?![\d^])/gu;
+/** Digits in a name or a unit (B12, 10^9/L, ×10⁹/L) are no figures. */
+const FIGURE = /(?<![\p{L}\d^*×/.,]|\p{L}-)(?:(?<![\d] ?)-)?\d+(?:[.,]\d+)*(?![\p{N}^])/gu;
 
 function sentencesOf(text: string): string[] {
   return text

@@ -32,6 +32,7 @@ describe('a row in words', () => {
 
   it('keeps a power of ten apart from the value', () => {
     expect(resultLabel(row({ value: 6.1, unit: '10^9/L' }))).toBe('6.1 ×10⁹/L');
+    expect(resultLabel(row({ value: 6.1, unit: 'x 10^3/µL' }))).toBe('6.1 ×10³/µL');
     expect(resultLabel(row({ value: 4.5, unit: '10^12/L' }))).toBe('4.5 ×10¹²/L');
     expect(resultLabel(row({ value: 80, unit: 'mL/min/1.73m2' }))).toBe('80 mL/min/1.73m²');
   });

@@ -43,7 +43,7 @@ function raised(digits: string): string {
 /** As a report prints it: `×10⁹/L`, `mL/min/1.73m²`. Without the sign, `6.1 10⁹/L` is easily read as 6.110. */
 export function unitLabel(unit: string): string {
   return unit
-    .replace(/^10(?!0)/, '×10')
+    .replace(/^(?:[x×] ?)?10(?!0)/i, '×10')
     .replace(/\^(\d+)/g, (_, power: string) => raised(power))
     .replace(/m[23]\b/g, raised);
 }

@@ -8,7 +8,7 @@ const highGlucose = numberRow('Glucose', 7.1, 'mmol/L', [3.9, 5.5]);
 describe('where a result stands', () => {
   it.each([
     [highGlucose, '7.1 mmol/L, is above this report’s range of 3.9 to 5.5.'],
-    [numberRow('Platelets', 455, '10^9/L', [150, 450]), '455 × 10^9/L, is just above'],
+    [numberRow('Platelets', 455, '10^9/L', [150, 450]), '455 ×10⁹/L, is just above'],
     [numberRow('eGFR', 52, 'mL/min', [60, null]), 'is below this report’s limit of 60.'],
     [
       numberRow('CRP', 0.5, 'mg/L', [null, 5], '<'),
@@ -18,7 +18,11 @@ describe('where a result stands', () => {
     [{ ...highGlucose, flag: 'normal' as const }, 'Your result is 7.1 mmol/L. That is as expected'],
     [
       { ...numberRow('HbA1c', 5.7, '%', [null, 5.7]), refHighStrict: true, flag: 'high' },
-      '5.7%, is above this report’s range of less than 5.7.',
+      '5.7%, is above this report’s range, which ends just under 5.7.',
+    ],
+    [
+      { ...numberRow('eGFR', 59, 'mL/min/1.73m2', [59, null]), refLowStrict: true, flag: 'low' },
+      '59 mL/min/1.73m², is below this report’s range, which starts just over 59.',
     ],
     [
       {

@@ -1,4 +1,4 @@
-import { type Comparator, numberLabel } from '@steadwell/domain/labs';
+import { type Comparator, numberLabel, unitLabel } from '@steadwell/domain/labs';
 import { formatDate, formatList } from '@steadwell/domain/text';
 
 import type { DraftRow } from '../input';
@@ -20,7 +20,7 @@ const COMPARATOR_WORDS: Readonly<Record<Comparator, string>> = {
 };
 
 function withUnit(figure: string, unit: string): string {
-  return `${figure} ${unit.replace(/^[x×]? ?(?=10)/i, '× ').replace(/^(?:ratio|inr)$/i, '')}`
+  return `${figure} ${unitLabel(unit).replace(/^(?:ratio|inr)$/i, '')}`
     .replace(' %', '%')
     .trim();
 }

@@ -30,7 +30,7 @@ function rangeText(
   if (low !== null && high !== null)
     return `range of ${refLowStrict ? 'over ' : ''}${low} to ${refHighStrict ? 'under ' : ''}${high}`;
   if (low === null ? refHighStrict : refLowStrict)
-    return `range of ${low === null ? `less than ${high}` : `more than ${low}`}`;
+    return `range, which ${low === null ? `ends just under ${high}` : `starts just over ${low}`}`;
   if (flag !== 'normal') return `limit of ${low ?? high}`;
   return low === null ? `range, which ends at ${high}` : `range, which starts at ${low}`;
 }
