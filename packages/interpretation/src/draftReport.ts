@@ -1,15 +1,10 @@
 import { trendKeyOf } from '@steadwell/catalogue/biomarkers';
-import {
-  byUrgency,
-  type Finding,
-  type Interpretation,
-  isSameDay,
-  type Urgency,
-} from '@steadwell/domain/labs';
+import { byUrgency, type Finding, isSameDay, type Urgency } from '@steadwell/domain/labs';
 import { daysBetween } from '@steadwell/domain/plan';
 
 import { explain } from './drafting/explain';
 import type { DraftFinding } from './drafting/finding';
+import { type DraftTexts, inVoice } from './drafting/inVoice';
 import { leftOverFindings } from './drafting/leftOver';
 import { matchPatterns } from './drafting/matchPatterns';
 import { nextStepsOf, warningSignsOf } from './drafting/nextSteps';
@@ -23,13 +18,9 @@ import { reportOf } from './report/reportOf';
 import type { Result } from './report/result';
 import { adviceFor, historyAdvice, NOTHING_JUDGED_ADVICE } from './timing';
 
-export interface ReportDraft {
-  /** One for each row, in the rows' order. */
-  readonly explanations: string[];
-  /** For each row too. It depends on age, pregnancy and earlier results, so no row can be judged alone. */
+export interface ReportDraft extends DraftTexts {
+  /** For each row. It depends on age, pregnancy and earlier results, so no row can be judged alone. */
   readonly critical: boolean[];
-  readonly summary: string;
-  readonly interpretation: Interpretation;
   /** What the rules say, whatever the reviewer chose. */
   readonly suggestedUrgency: Urgency;
   /** The rules can't weigh a result that may matter, and no urgency has been chosen. */
@@ -40,6 +31,7 @@ export interface ReportDraft {
 
 /** A sample from longer than this before its upload is history. */
 export const HISTORY_AFTER_DAYS = 90;
+const DAYS_IN_YEAR = 365.25;
 
 function byUrgencyOf(a: DraftFinding, b: DraftFinding): number {
   return byUrgency(a.urgency, b.urgency) || Number(!!a.isKnockOn) - Number(!!b.isKnockOn);
@@ -118,7 +110,8 @@ export function draftReport(input: DraftInput): ReportDraft {
     ({ anchors }) => anchors.length === 0 || anchors.some(({ row }) => !row.superseded),
   );
 
-  const isOld = daysBetween(sampleDate, uploadDate) > HISTORY_AFTER_DAYS;
+  const daysOld = daysBetween(sampleDate, uploadDate);
+  const isOld = daysOld > HISTORY_AFTER_DAYS;
   const needsDateConfirmation = isOld && !input.sampleDateConfirmed && isSameDay(standing[0]?.urgency);
   const countsAsOld = isOld && !needsDateConfirmation;
   const suggestedUrgency = countsAsOld ? 'none' : (standing[0]?.urgency ?? 'none');
@@ -135,12 +128,12 @@ export function draftReport(input: DraftInput): ReportDraft {
   ];
   const byRow = findingsByRow(findings);
   const summary = summarise(printed, findings);
-  return {
+  // Whoever has grown up since the sample reads for themselves.
+  const { ageYears } = input.patient;
+  const ageNow = ageYears === null ? null : ageYears + daysOld / DAYS_IN_YEAR;
+  const texts = inVoice(ageNow, {
     explanations: printed.map((result) =>
       explain(result, byRow.get(result.place), report, isHistory || result.row.superseded ? null : urgency),
-    ),
-    critical: printed.map(({ place }) =>
-      report.results.some((result) => result.place === place && result.critical),
     ),
     summary: isHistory ? inThePast(summary) : summary,
     interpretation: {
@@ -156,6 +149,12 @@ export function draftReport(input: DraftInput): ReportDraft {
         key && method ? [{ id: key, name, result: amountText(row), note: method }] : [],
       ),
     },
+ });
+ return {
+ ...texts,
+critical: printed.map(({ place }) =>
+      report.results.some((result) => result.place === place && result.critical),
+    ),
     suggestedUrgency,
     needsUrgencyChoice:
       chosenUrgency === null && !countsAsOld && suggestedUrgency !== 'emergency' && printed.some(isUnweighed),

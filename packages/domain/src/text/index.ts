@@ -5,4 +5,5 @@ export * from './fold';
 export * from './memoizeByText';
 export * from './numbers';
 export * from './quantity';
+export * from './voice';
 export * from './words';

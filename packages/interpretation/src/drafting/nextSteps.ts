@@ -44,8 +44,7 @@ function firstSteps(findings: readonly DraftFinding[], person: Person): NextStep
   const texts = new Set([
     ...sameDay
       .flatMap(({ results }) => results.flatMap((result) => dangerOf(result)?.step ?? []))
-      .map((step) => stepFor(step, person))
-      .filter(Boolean),
+      .map((step) => stepFor(step, person)),
     ...askBeforeDose(sameDay),
     ...(saysPregnant
       ? [`Say that you ${pregnancy.stage === 'pregnant' ? 'are pregnant' : 'have just given birth'}.`]

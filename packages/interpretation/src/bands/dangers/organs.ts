@@ -25,7 +25,7 @@ export const ORGAN_DANGERS: readonly Danger[] = [
   high(
     ['lipase', 'amylase'],
     'An inflamed pancreas can make you very ill within hours.',
-    'Avoid alcohol, and don’t drive yourself.',
+    'Avoid alcohol and fatty food, and don’t drive yourself.',
     WARNINGS.belly,
   ),
   high(
