@@ -196,9 +196,7 @@ describe('the patient', () => {
   });
 
   it('is not alarmed by what pregnancy explains, and is hurried by what it makes risky', () => {
-    expect(textOf([numberRow('hCG', 25000, 'IU/L', [null, 5])], { pregnant: true })).not.toContain(
-      'growth',
-    );
+    expect(textOf([numberRow('hCG', 25000, 'IU/L', [null, 5])], { pregnant: true })).not.toContain('growth');
     expect(storyOf([wordRow('Urine protein', '++', 'abnormal')], { pregnant: true })).toContain(
       'maternity unit today',
     );

@@ -79,8 +79,9 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
       (place) => byRow.get(place) === finding,
     ),
     change: finding.change,
-    outlook: finding.isList ? ''
-        : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
+    outlook: finding.isList
+      ? ''
+      : inParagraphs([[!leading.includes(finding) && finding.lead], [finding.next]]),
     questions: finding.ask.filter(
       (question) => findings.findIndex(({ ask }) => ask.includes(question)) === index,
     ),
@@ -122,7 +123,9 @@ export function draftReport(input: DraftInput): ReportDraft {
   const current = isHistory ? [] : standing;
   const findings = [
     ...current.map((finding) =>
-      isSameDay(finding.urgency) && !finding.isKnockOn ? finding : { ...finding, next: mildStepFor(finding.next, urgency) },
+      isSameDay(finding.urgency) && !finding.isKnockOn
+        ? finding
+        : { ...finding, next: mildStepFor(finding.next, urgency) },
     ),
     ...found.filter((finding) => !current.includes(finding)).map(asHistory),
   ];
@@ -149,10 +152,10 @@ export function draftReport(input: DraftInput): ReportDraft {
         key && method ? [{ id: key, name, result: amountText(row), note: method }] : [],
       ),
     },
- });
- return {
- ...texts,
-critical: printed.map(({ place }) =>
+  });
+  return {
+    ...texts,
+    critical: printed.map(({ place }) =>
       report.results.some((result) => result.place === place && result.critical),
     ),
     suggestedUrgency,

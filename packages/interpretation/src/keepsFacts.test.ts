@@ -24,7 +24,7 @@ describe('keepsFacts', () => {
   });
 
   it.each([
- ['a changed value', '7.1', '7.7'],
+    ['a changed value', '7.1', '7.7'],
     ['a lost limit', ' of 3.9 to 5.5', ''],
     ['a value that trades places with a limit', /7\.1(.*)5\.5/, '5.5$17.1'],
     ['an added dose', 'today.', 'today. Take 500 mg.'],

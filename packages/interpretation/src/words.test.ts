@@ -68,7 +68,10 @@ describe('every biomarker, drafted as low, normal and high', () => {
     const isWrong = ({ text, summary, flag, words, hasReasons }: (typeof DRAFTS)[number]) => {
       const sides = { low: words.low ?? words.negative, high: words.high ?? words.positive };
       return Object.entries(sides).some(
-        ([side, meaning]) => !meaning || [text, summary].filter((each) => each.includes(meaning.reasons)).length !== Number(side === flag && hasReasons),
+        ([side, meaning]) =>
+          !meaning ||
+          [text, summary].filter((each) => each.includes(meaning.reasons)).length !==
+            Number(side === flag && hasReasons),
       );
     };
     expect(draftsWhere(isWrong)).toEqual([]);
@@ -128,7 +131,9 @@ describe('the words', () => {
   it('explain both answers of every test that is reported in words', () => {
     const unexplained = CATALOGUE.filter(({ id, code, inWords }) => {
       const textFor = (answer: string) =>
-        everyText(draftOf([{ ...wordRow('', answer, null), code }], {}, [], { dismissedFindings: PATTERN_IDS }));
+        everyText(
+          draftOf([{ ...wordRow('', answer, null), code }], {}, [], { dismissedFindings: PATTERN_IDS }),
+        );
       const { negative, positive, about } = WORDS[id];
       return (
         inWords &&

@@ -1,7 +1,15 @@
 import { flagOf, type Comparator, type Flag } from '@steadwell/domain/labs';
 
 import { matchBiomarker } from '@steadwell/catalogue/biomarkers';
-import { type DraftInput, draftReport, type DraftRow, type EarlierReport, type PatientContext, type ReportDraft, wholeText } from '../src';
+import {
+  type DraftInput,
+  draftReport,
+  type DraftRow,
+  type EarlierReport,
+  type PatientContext,
+  type ReportDraft,
+  wholeText,
+} from '../src';
 
 type Range = readonly [low: number | null, high: number | null];
 

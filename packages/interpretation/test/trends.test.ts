@@ -63,6 +63,16 @@ describe('one line across laboratories', () => {
     expect(scaleOfTrend(trend, 'furlongs').unit).toBe('mg/dL');
   });
 
+  it.each([
+    [['Cholesterol', 178, 'mg/dL'], ['Cholesterol', 4.5, 'mmol/L'], '4.6'],
+    [['Cholesterol', 179, 'mg/dL'], ['Cholesterol', 4.52, 'mmol/L'], '4.63'],
+    [['Cholesterol', 201, 'mg/dL', [null, 200]], ['Cholesterol', 4.5, 'mmol/L'], '5.20'],
+    [['Creatinine', 75, 'µmol/L'], ['Creatinine', 1.1, 'mg/dL'], '0.85'],
+    [['Haemoglobin', 135, 'g/L'], ['Haemoglobin', 14, 'g/dL'], '13.5'],
+  ])('shows %j beside %j as %s', (converted, printed, label) => {
+    expect(shown(trendOf(numberRow(...converted), numberRow(...printed)))[0].label).toBe(label);
+  });
+
   it('offers only units that give other numbers', () => {
     const trend = trendOf(numberRow('ALT', 30, 'IU/L', [0, 35]));
     expect(unitsOfTrend(trend, scaleOfTrend(trend))).toEqual(['IU/L', 'µkat/L']);

@@ -57,7 +57,9 @@ describe('steadwell explain', () => {
       [aCase({ rows: [{ name: 'HbA1c', value: 5.7, unit: '%', refText: '<5.7' }] })],
       {},
     );
-    expect(text).toMatch(/^# one: Routine.*prediabetes.*is above this report’s range, which ends just under 5.7/s);
+    expect(text).toMatch(
+      /^# one: Routine.*prediabetes.*is above this report’s range, which ends just under 5.7/s,
+    );
   });
 
   it('prints the rules, and says which sources were only recalled', async () => {

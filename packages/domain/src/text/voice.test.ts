@@ -4,15 +4,24 @@ import { inVoiceFor } from '.';
 
 it.each([
   ['Your result, 7.1 mmol/L, is high.', 'Your child’s result, 7.1 mmol/L, is high.'],
-  ['Your kidneys are slow, and your platelets are low.', 'Your child’s kidneys are slow, and their platelets are low.'],
+  [
+    'Your kidneys are slow, and your platelets are low.',
+    'Your child’s kidneys are slow, and their platelets are low.',
+  ],
   [
     'Get emergency care if you are being sick, have belly pain, breathe fast or feel drowsy.',
     'Get emergency care if your child is being sick, has belly pain, breathes fast or feels drowsy.',
   ],
-  ['It can leave you tired.\n\nYou are examined.', 'It can leave your child tired.\n\nYour child is examined.'],
+  [
+    'It can leave you tired.\n\nYou are examined.',
+    'It can leave your child tired.\n\nYour child is examined.',
+  ],
   ['You said that you had fasted.', 'You said that your child had fasted.'],
   ['Have this report with you when you call or go in.', 'Have this report with you when you call or go in.'],
-  ['Sit upright, and have someone stay with you.', 'Help your child sit upright, and have someone stay with them.'],
+  [
+    'Sit upright, and have someone stay with you.',
+    'Help your child sit upright, and have someone stay with them.',
+  ],
   ['Avoid alcohol and contact sports.', 'Help your child avoid contact sports.'],
   ['A scan is done. Avoid alcohol, and don’t drive yourself.', 'A scan is done.'],
   ['Do I still need iron? Is my dose right?', 'Does my child still need iron? Is my child’s dose right?'],

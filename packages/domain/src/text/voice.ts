@@ -10,13 +10,23 @@ const SELF_CARE = /^(?:Avoid|Drink|Rest|Sit|Lie|Keep (?=away|eating|sipping)|Hav
 /** Here "you" and "I" are the reader. Words in quotes are a laboratory's. */
 const NOT_THE_PATIENT =
   /“[^”]*”|you (?:said|listed|describe|call|agree|can(?=\.)|can’t reach)|(?:tells?|shows|gave|(?<!stay )with) you\b|(?:my|your) (?:baby|notes)|I (?:do|call|report|change)\b/;
-const MENTION = new RegExp(String.raw`(${NOT_THE_PATIENT.source})|\b(?:you(?:rself|rs?)?|my|me|I(?= .*\?$))\b`, 'gi');
-const BEFORE_OBJECT = /\b(?:make|leave|left|helps?|protects?|suits?|giving|checks|sees|get|for|to|in|like|with|weigh) $/i;
+const MENTION = new RegExp(
+  String.raw`(${NOT_THE_PATIENT.source})|\b(?:you(?:rself|rs?)?|my|me|I(?= .*\?$))\b`,
+  'gi',
+);
+const BEFORE_OBJECT =
+  /\b(?:make|leave|left|helps?|protects?|suits?|giving|checks|sees|get|for|to|in|like|with|weigh) $/i;
 const BEFORE_BARE_VERB = /\b(?:does|can|could|should|will|would) $/i;
 /** The verbs that follow a subject, as in "you are sick, breathe fast or feel drowsy". */
 const VERB =
   /(?<=^ (?:still |often )?|, |\b(?:or|and) )(?:are|were|have|absorb|bleed|breathe|bruise|carry|cough|drink|eat|faint|fall|feel|find|get|go(?= back)|hope|keep|lose|meet|need|pass|plan|react|see|start|take|travel|use|vomit)\b/g;
-const IRREGULAR: Readonly<Record<string, string>> = { are: 'is', were: 'was', have: 'has', carry: 'carries', go: 'goes' };
+const IRREGULAR: Readonly<Record<string, string>> = {
+  are: 'is',
+  were: 'was',
+  have: 'has',
+  carry: 'carries',
+  go: 'goes',
+};
 
 export function isYoung(ageYears: number | null, stage: keyof typeof UNDER_YEARS): boolean {
   return (ageYears ?? Infinity) < UNDER_YEARS[stage];
@@ -51,5 +61,7 @@ export function inVoiceFor(ageYears: number | null, text: string): string {
   const onFoot = text.replace(DRIVING, '');
   if (!isYoung(ageYears, 'child')) return onFoot;
   const noun = isYoung(ageYears, 'baby') ? 'baby' : 'child';
-  return onFoot.replace(ALCOHOL, '').replace(/\S.*?(?:[.?](?=\s|$)|$)/gm, (sentence) => about(noun, sentence));
+  return onFoot
+    .replace(ALCOHOL, '')
+    .replace(/\S.*?(?:[.?](?=\s|$)|$)/gm, (sentence) => about(noun, sentence));
 }

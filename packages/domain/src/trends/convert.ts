@@ -12,8 +12,24 @@ export interface ShownValue extends RangedValue {
   readonly decimals: number;
 }
 
+export interface ShownScale extends UnitScale {
+  /** Of a result on the same line that was printed in this unit. */
+  readonly decimals?: number;
+}
+
+type Printed = Pick<Biomarker, 'value' | 'refLow' | 'refHigh' | 'printedDecimals'>;
+
 function decimalsOf(value: number | null): number {
   return (value ?? 0).toFixed(MAX_PRINTED_DECIMALS).replace(/0+$/, '').split('.')[1]?.length ?? 0;
+}
+
+export function decimalsPrinted({ value, refLow, refHigh, printedDecimals }: Printed): number {
+  return Math.max(printedDecimals?.value ?? 0, decimalsOf(value), decimalsOf(refLow), decimalsOf(refHigh));
+}
+
+/** A converted value has the decimals of the printed ones beside it, unless it needs more for two digits. */
+export function decimalsBeside(printed: number, converted: number): number {
+  return Math.max(printed, decimalsOf(Number(converted.toPrecision(2))));
 }
 
 export function isSameScale(a: UnitScale, b: UnitScale): boolean {
@@ -36,11 +52,15 @@ function sharedScales({ points }: Trend, { biomarker }: TrendPoint): UnitScale[]
 }
 
 /** The chosen unit if the trend can be shown in it, or else the one that `point` was printed in. */
-export function scaleOfTrend(trend: Trend, unit?: string, point: TrendPoint = trend.latest): UnitScale {
+export function scaleOfTrend(trend: Trend, unit?: string, point: TrendPoint = trend.latest): ShownScale {
   const scales = sharedScales(trend, point);
   const printed = printedScaleOf(point.biomarker);
   const named = (name?: string): UnitScale | undefined => scales.find((scale) => scale.unit === name);
-  return named(unit) ?? named(printed.unit) ?? scales[0] ?? printed;
+  const scale = named(unit) ?? named(printed.unit) ?? scales[0] ?? printed;
+  const isInIt = ({ biomarker }: TrendPoint): boolean =>
+    biomarker.value !== null && isSameScale(printedScaleOf(biomarker), scale);
+  const peer = trend.points.filter(isInIt).at(-1);
+  return peer ? { ...scale, decimals: decimalsPrinted(peer.biomarker) } : scale;
 }
 
 /** Standard units that laboratories in the United States replace. */
@@ -63,27 +83,20 @@ export function unitsOfTrend(trend: Trend, shown: UnitScale): string[] {
     .map(({ unit }) => unit);
 }
 
-/** As precise as the laboratory printed it, and with two digits at least. */
-function fewestDecimals(
-  { value, refLow, refHigh, printedDecimals }: Biomarker,
-  from: UnitScale,
-  to: UnitScale,
-): number {
-  const printed = Math.max(
-    printedDecimals?.value ?? 0,
-    decimalsOf(value),
-    decimalsOf(refLow),
-    decimalsOf(refHigh),
-  );
+/** As precise as the laboratory printed it, with two digits at least. A conversion that only moves the point drops none. */
+function fewestDecimals(biomarker: Biomarker, from: UnitScale, to: ShownScale): number {
+  const printed = decimalsPrinted(biomarker);
   if (isSameScale(from, to)) return printed;
-  const size = Math.abs(convert(value ?? 0, from, to));
+  const size = Math.abs(convert(biomarker.value ?? 0, from, to));
   const forTwoDigits = size === 0 ? 0 : 1 - Math.floor(Math.log10(size));
-  const likePrinted = Math.round(printed - Math.log10(from.factor / to.factor));
-  return Math.min(MAX_DECIMALS, Math.max(0, forTwoDigits, likePrinted));
+  const shift = Math.log10(from.factor / to.factor);
+  const alone = Math.min(MAX_DECIMALS, Math.max(0, forTwoDigits, Math.round(printed - shift)));
+  if (to.decimals === undefined || decimalsOf(shift) === 0) return alone;
+  return Math.min(alone, decimalsBeside(to.decimals, size));
 }
 
 /** Adds decimals where rounding would move a value onto a limit, so that no unit shows another flag. */
-export function valueIn(biomarker: Biomarker, scale: UnitScale): ShownValue {
+export function valueIn(biomarker: Biomarker, scale: ShownScale): ShownValue {
   const { value, comparator, refLow, refHigh, refLowStrict, refHighStrict } = biomarker;
   const printed = printedScaleOf(biomarker);
 

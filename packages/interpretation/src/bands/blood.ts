@@ -1,4 +1,23 @@
-import { agedFrom, agedUnder, all, any, atLeast, type Bands, type Criterion, female, has, male, maternal, missing, newborn, not, ratioOver, results, takes, under } from '../rules';
+import {
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  type Bands,
+  type Criterion,
+  female,
+  has,
+  male,
+  maternal,
+  missing,
+  newborn,
+  not,
+  ratioOver,
+  results,
+  takes,
+  under,
+} from '../rules';
 
 const MOSTLY_LYMPHOCYTES = all(
   agedFrom(40),

@@ -1,4 +1,18 @@
-import { agedFrom, agedUnder, all, any, type Bands, has, inDiabetesCare, mayHaveDiabetes, newborn, normal, not, pregnant, takes } from '../rules';
+import {
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  type Bands,
+  has,
+  inDiabetesCare,
+  mayHaveDiabetes,
+  newborn,
+  normal,
+  not,
+  pregnant,
+  takes,
+} from '../rules';
 
 const LOW_SUGAR = { routine: 3.4, days: 3.1, today: [2.8, 'homerton'], emergency: 2.2 } as const;
 const HIGH_SUGAR = { today: [20, 'homerton'], emergency: [30, 'jbds'] } as const;

@@ -1,7 +1,21 @@
-import { agedUnder, type Bands, child, female, has, KNOWN_HIGH_CREATININE, newborn, normal, pregnant, takes } from '../rules';
+import {
+  agedUnder,
+  type Bands,
+  child,
+  female,
+  has,
+  KNOWN_HIGH_CREATININE,
+  newborn,
+  normal,
+  pregnant,
+  takes,
+} from '../rules';
 
 /** Troponin is the better test of the heart, so beside a normal one the source is other muscle. */
-const CK_MB = [{}, { for: normal('troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'), high: {} }] as const;
+const CK_MB = [
+  {},
+  { for: normal('troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'), high: {} },
+] as const;
 
 /** Kidneys, liver, pancreas, heart, muscle, prostate and bowel. */
 export const ORGAN_BANDS: Bands = {

@@ -68,7 +68,9 @@ describe('results in words', () => {
       [10, null],
     ] as const) {
       expect(firstText([numberRow('Anti-HBs', 250, 'mIU/mL', range)])).toContain('you are protected');
-      expect(everyText(draftOf([numberRow('Anti-HBs', 3, 'mIU/mL', range)]))).toContain('did not show protection');
+      expect(everyText(draftOf([numberRow('Anti-HBs', 3, 'mIU/mL', range)]))).toContain(
+        'did not show protection',
+      );
     }
   });
 });

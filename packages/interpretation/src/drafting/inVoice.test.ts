@@ -11,7 +11,9 @@ const textsIn = (value) => (typeof value === 'object' ? Object.values(value).fla
 
 it('tells a child’s report to whoever cares for them', () => {
   const text = everyText(draftOf([highGlucose], { ageYears: 9 }));
-  expect(text).toMatch(/^Speak to a doctor today, even if your child feels well\..*Your child’s blood sugar is/s);
+  expect(text).toMatch(
+    /^Speak to a doctor today, even if your child feels well\..*Your child’s blood sugar is/s,
+  );
   expect(text.match(/\byour?\b(?! child)[^.]*/gi)).toEqual(['you when you call or go in']);
 });
 
@@ -21,7 +23,8 @@ it('tells a childhood report to the adult who uploads it', () => {
 });
 
 it('has a verb that agrees with “your child” in every sentence of the rules', () => {
-  const SUBJECT = /(?:^|\. |(?:if|when|while|unless|once|until|before|whether|that|what|how|why|than|means|because|or) )(?:your|my) child (?:still |often )?([\w’]+)/gi;
+  const SUBJECT =
+    /(?:^|\. |(?:if|when|while|unless|once|until|before|whether|that|what|how|why|than|means|because|or) )(?:your|my) child (?:still |often )?([\w’]+)/gi;
   const verbs = textsIn([PATTERNS, DANGERS, WORDS])
     .filter((text) => typeof text === 'string')
     .flatMap((text) => [...inVoiceFor(8, text).matchAll(SUBJECT)].map(([, verb]) => verb));

@@ -9,7 +9,10 @@ export interface DraftTexts {
 }
 
 /** Every sentence of a draft as it is told to whoever reads for a patient of this age. */
-export function inVoice(ageYears: number | null, { explanations, summary, interpretation }: DraftTexts): DraftTexts {
+export function inVoice(
+  ageYears: number | null,
+  { explanations, summary, interpretation }: DraftTexts,
+): DraftTexts {
   const told = (text: string): string => inVoiceFor(ageYears, text);
   const { advice, warningSigns, findings, nextSteps, calculated } = interpretation;
   return {

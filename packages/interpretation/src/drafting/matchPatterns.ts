@@ -93,7 +93,10 @@ function findingOf(
       ],
     ]),
     change: change?.text,
-    warnings: warning && (settlesAs || isAtLeast(whole, 'days') || hasRedFlag(whole, [warning], report.person)) ? [warning] : [],
+    warnings:
+      warning && (settlesAs || isAtLeast(whole, 'days') || hasRedFlag(whole, [warning], report.person))
+        ? [warning]
+        : [],
     earlier: [
       ...merged([match, ...notes.map((note) => note.match)]).earlier,
       ...(change ? [change.from] : []),

@@ -1,5 +1,6 @@
 import { type Comparator, numberLabel, unitLabel } from '@steadwell/domain/labs';
-import { formatDate, formatList } from '@steadwell/domain/text';
+import { formatDate, formatList, roundTo } from '@steadwell/domain/text';
+import { decimalsBeside, decimalsPrinted } from '@steadwell/domain/trends';
 
 import type { DraftRow } from '../input';
 import type { Medicine } from '../person/person';
@@ -20,9 +21,7 @@ const COMPARATOR_WORDS: Readonly<Record<Comparator, string>> = {
 };
 
 function withUnit(figure: string, unit: string): string {
-  return `${figure} ${unitLabel(unit).replace(/^(?:ratio|inr)$/i, '')}`
-    .replace(' %', '%')
-    .trim();
+  return `${figure} ${unitLabel(unit).replace(/^(?:ratio|inr)$/i, '')}`.replace(' %', '%').trim();
 }
 
 export function amountText({ value, comparator, unit, printedDecimals }: DraftRow): string {
@@ -44,7 +43,9 @@ export function limitsText({ entry, row, judgedBy }: Result, { low, high }: Limi
 
 function earlierText({ row, value, current, sampleDate }: EarlierResult): string {
   const { unit } = current.row;
-  const converted = { ...row, value: inUnit(current.entry, value, unit), unit, printedDecimals: undefined };
+  const figure = inUnit(current.entry, value, unit);
+  const decimals = decimalsBeside(decimalsPrinted(current.row), figure);
+  const converted = { ...row, value: roundTo(figure, decimals), unit, printedDecimals: undefined };
   return `${amountText(row.unit === unit ? row : converted)} on ${formatDate(sampleDate)}`;
 }
 

@@ -1,4 +1,27 @@
-import { aboveRange, agedUnder, all, any, atLeast, atMost, belowRange, given, has, high, low, maternal, mayHaveDiabetes, normal, not, note, outside, type Pattern, positive, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  atMost,
+  belowRange,
+  given,
+  has,
+  high,
+  low,
+  maternal,
+  mayHaveDiabetes,
+  normal,
+  not,
+  note,
+  outside,
+  type Pattern,
+  positive,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { ACID_BALANCE, acidBlood, ketones, slowKidneys, SUGAR } from './shared';
 
 const ACID_ROWS = outside(...ACID_BALANCE);
@@ -88,7 +111,8 @@ export const ACIDS: readonly Pattern[] = [
       has('a low-carb diet'),
       normal('glucose'),
       not(
-        mayHaveDiabetes, has('sickness or diarrhoea'),
+        mayHaveDiabetes,
+        has('sickness or diarrhoea'),
         takes('sglt2Inhibitor'),
         belowRange('bicarbonate'),
         maternal,
@@ -116,13 +140,17 @@ export const ACIDS: readonly Pattern[] = [
       note(atMost('bicarbonate', 15), 'A fall of this size needs a blood gas test.', 'today'),
       note(
         all(
-          any(all(under('bicarbonate', 18), any(takes('sglt2Inhibitor'), has('type 1 diabetes'))), atLeast('glucose', 16.7)),
+          any(
+            all(under('bicarbonate', 18), any(takes('sglt2Inhibitor'), has('type 1 diabetes'))),
+            atLeast('glucose', 16.7),
+          ),
           not(under('anionGap', 13), normal('hydroxybutyrate', 'urineKetones')),
         ),
         'In your case, ketones need to be checked, to rule out ketoacidosis.',
         'today',
       ),
-      note( all(agedUnder(12), has('sickness or diarrhoea'), under('bicarbonate', 18)),
+      note(
+        all(agedUnder(12), has('sickness or diarrhoea'), under('bicarbonate', 18)),
         'In a child who is being sick, this is a sign of dehydration.',
         'today',
       ),

@@ -1,4 +1,27 @@
-import { aboveRange, agedFrom, all, any, atLeast, belowRange, between, critical, given, has, high, low, measured, missing, normal, not, note, outside, type Pattern, rose, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  between,
+  critical,
+  given,
+  has,
+  high,
+  low,
+  measured,
+  missing,
+  normal,
+  not,
+  note,
+  outside,
+  type Pattern,
+  rose,
+  under,
+  WARNINGS,
+} from '../rules';
 import { CALCIUMS, CORRECTED_CALCIUM, highCalcium, lowCalcium } from './shared';
 
 const HIGH_CALCIUM_ROWS = [aboveRange(...CALCIUMS), measured('pth')];
@@ -6,7 +29,9 @@ const CALCIUM_RAISING = ['thiazide', 'lithium', 'calcium', 'vitaminD'] as const;
 
 const RISING_FAST = note(
   any(
-    ...(['calcium', 'adjustedCalcium'] as const).map((key) => all(atLeast(key, 2.85), rose(key, { by: 0.3, days: 30 }))),
+    ...(['calcium', 'adjustedCalcium'] as const).map((key) =>
+      all(atLeast(key, 2.85), rose(key, { by: 0.3, days: 30 })),
+    ),
   ),
   'Your level has risen fast, from {was}.',
   'today',
@@ -62,7 +87,8 @@ export const BONE: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your calcium is high (hypercalcaemia), and the cause needs to be found without delay.',
     notes: [
-      CORRECTED_CALCIUM, RISING_FAST,
+      CORRECTED_CALCIUM,
+      RISING_FAST,
       note(
         measured('pth'),
         'Your parathyroid hormone is low, so those glands are not the cause. Doctors then look for too much vitamin D, sarcoidosis and some cancers.',

@@ -1,9 +1,42 @@
-import { aboveRange, aboveTarget, agedFrom, all, any, atLeast, belowRange, belowTarget, fell, given, has, high, listsMedicines, low, measured, normal, not, note, onTarget, outside, type Pattern, positive, pregnant, results, takes, timesLimit, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  aboveTarget,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  belowTarget,
+  fell,
+  given,
+  has,
+  high,
+  listsMedicines,
+  low,
+  measured,
+  normal,
+  not,
+  note,
+  onTarget,
+  outside,
+  type Pattern,
+  positive,
+  pregnant,
+  results,
+  takes,
+  timesLimit,
+  under,
+  WARNINGS,
+} from '../rules';
 import { ANTICOAGULANTS, CLOTTING, D_DIMER } from './shared';
 
 const ON_WARFARIN = any(takes('warfarin'), onTarget('inr'), aboveTarget('inr'), belowTarget('inr'));
 const ASSUMED_TARGET = given(
-  results(['inr'], 'has neither a printed target nor the patient’s own', ({ judgedBy, range }) => judgedBy === 'usual target' && (range.low ?? 0) < 1.5),
+  results(
+    ['inr'],
+    'has neither a printed target nor the patient’s own',
+    ({ judgedBy, range }) => judgedBy === 'usual target' && (range.low ?? 0) < 1.5,
+  ),
   under('inr', 2.5),
   not(has('an irregular heartbeat', 'a recent clot', 'a mechanical heart valve')),
 );
@@ -43,7 +76,9 @@ export const CLOTTING_PATTERNS: readonly Pattern[] = [
     explains: WITH_INR,
     settlesAs: 'none',
     lead: 'Your INR of {value} is on target ({target}). Warfarin is meant to slow clotting this much, so a range for people who don’t take it does not apply.',
-    notes: [note(ASSUMED_TARGET, 'That is the usual target. With a mechanical heart valve, it can be higher.')],
+    notes: [
+      note(ASSUMED_TARGET, 'That is the usual target. With a mechanical heart valve, it can be higher.'),
+    ],
     next: 'Your usual INR checks go on as planned.',
     ask: [],
     source: 'bsh',

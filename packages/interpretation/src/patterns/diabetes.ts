@@ -1,4 +1,30 @@
-import { aboveRange, aboveTarget, agedFrom, all, any, atLeast, fastingGlucoseFrom, given, has, inDiabetesCare, low, lowHomeGlucose, mayHaveDiabetes, measured, not, note, onTarget, outside, over, type Pattern, positive, pregnant, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  aboveTarget,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  fastingGlucoseFrom,
+  given,
+  has,
+  inDiabetesCare,
+  low,
+  lowHomeGlucose,
+  mayHaveDiabetes,
+  measured,
+  not,
+  note,
+  onTarget,
+  outside,
+  over,
+  type Pattern,
+  positive,
+  pregnant,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { ketones, lowIronStores, slowKidneys, SUGAR } from './shared';
 
 export const SUGAR_ROWS = aboveRange(...SUGAR, 'insulin', 'homaIr', 'fructosamine');
@@ -34,7 +60,14 @@ export const DIABETES: readonly Pattern[] = [
     id: 'ketones-in-diabetes',
     title: 'Raised ketones',
     on: any(ketones, given(positive('urineKetones', 'hydroxybutyrate'), atLeast('glucose', 13.9))),
-    when: [any(mayHaveDiabetes, atLeast('glucose', 11.1), atLeast('urineGlucoseStrip', 2), takes('sglt2Inhibitor'))],
+    when: [
+      any(
+        mayHaveDiabetes,
+        atLeast('glucose', 11.1),
+        atLeast('urineGlucoseStrip', 2),
+        takes('sglt2Inhibitor'),
+      ),
+    ],
     explains: [SUGAR_ROWS],
     urgency: 'today',
     lead: 'Your ketones are raised. With diabetes or high blood sugar, that means the body is short of insulin, and it can lead to ketoacidosis (DKA).',
@@ -99,7 +132,10 @@ export const DIABETES: readonly Pattern[] = [
     explains: [given(SUGAR_ROWS, not(atLeast('glucose', 11.1)))],
     settlesAs: 'none',
     lead: 'Your HbA1c of {value} is on target ({target}).',
-    notes: [note(inDiabetesCare, 'In diabetes care, a target takes the place of the printed range.'), UNSURE_HBA1C],
+    notes: [
+      note(inDiabetesCare, 'In diabetes care, a target takes the place of the printed range.'),
+      UNSURE_HBA1C,
+    ],
     next: 'HbA1c is checked about every six months.',
     ask: [],
     retestWeeks: 26,

@@ -1,4 +1,31 @@
-import { aboveRange, ACUTE_KIDNEY_INJURY, agedFrom, agedUnder, all, any, atLeast, child, given, has, high, KNOWN_HIGH_CREATININE, lasting, maternal, normal, not, note, outside, over, type Pattern, rose, takes, testedWithin, timesLimit, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  ACUTE_KIDNEY_INJURY,
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  child,
+  given,
+  has,
+  high,
+  KNOWN_HIGH_CREATININE,
+  lasting,
+  maternal,
+  normal,
+  not,
+  note,
+  outside,
+  over,
+  type Pattern,
+  rose,
+  takes,
+  testedWithin,
+  timesLimit,
+  under,
+  WARNINGS,
+} from '../rules';
 import { KIDNEY, LIVER, slowKidneys, WHITE_CELLS } from './shared';
 
 const FROM_MUSCLE = aboveRange('ast', 'alt', 'ldh', 'myoglobin');
@@ -163,7 +190,7 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
     id: 'pancreatitis',
     title: 'Signs of an inflamed pancreas',
     on: timesLimit(3, 'lipase', 'amylase', 'pancreaticAmylase'),
- when: [any(not(normal('lipase')), has('belly pain'))],
+    when: [any(not(normal('lipase')), has('belly pain'))],
     explains: [aboveRange('lipase', 'amylase', 'crp', ...WHITE_CELLS, ...LIVER)],
     urgency: 'emergency',
     lead: 'Your {name} is at least three times its limit. With belly pain, this is seen in acute pancreatitis, an inflamed pancreas.',

@@ -1,4 +1,30 @@
-import { aboveRange, ACUTE_KIDNEY_INJURY, agedFrom, agedUnder, all, any, atLeast, belowRange, between, fell, given, has, high, low, maternal, normal, not, note, over, type Pattern, positive, rose, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  ACUTE_KIDNEY_INJURY,
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  between,
+  fell,
+  given,
+  has,
+  high,
+  low,
+  maternal,
+  normal,
+  not,
+  note,
+  over,
+  type Pattern,
+  positive,
+  rose,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { feverish, inflamed, URINE_BLOOD, URINE_PROTEIN, WHITE_CELLS } from './shared';
 
 const GETTING_WORSE = 'Get care the same day if you have a fever, or feel confused or very unwell.';
@@ -48,7 +74,11 @@ export const INFLAMMATION: readonly Pattern[] = [
       atLeast('procalcitonin', 0.5),
       given(
         atLeast('crp', 50),
-        any(atLeast('whiteCells', 15), all(WEAK_DEFENCES, feverish), all(high('whiteCells'), any(WEAK_DEFENCES, has('belly pain')))),
+        any(
+          atLeast('whiteCells', 15),
+          all(WEAK_DEFENCES, feverish),
+          all(high('whiteCells'), any(WEAK_DEFENCES, has('belly pain'))),
+        ),
       ),
       given(atLeast('whiteCells', 15), any(feverish, has('belly pain')), not(high('lymphocytes'))),
       given(high('lactate'), any(feverish, atLeast('crp', 50), atLeast('whiteCells', 15))),

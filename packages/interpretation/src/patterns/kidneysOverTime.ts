@@ -1,4 +1,28 @@
-import { aboveRange, all, any, atLeast, between, child, drifting, fell, given, has, high, KNOWN_HIGH_CREATININE, lasting, maternal, not, note, type Pattern, rose, stable, stillTakes, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  between,
+  child,
+  drifting,
+  fell,
+  given,
+  has,
+  high,
+  KNOWN_HIGH_CREATININE,
+  lasting,
+  maternal,
+  not,
+  note,
+  type Pattern,
+  rose,
+  stable,
+  stillTakes,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { FOLLOWS_KIDNEYS, KIDNEY_ROWS, METFORMIN_NOTE, PRESSURE_NOTE } from './kidneys';
 import { feverish, KIDNEY_MEDICINES, URINE_PROTEIN } from './shared';
 
@@ -57,15 +81,23 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your {name} has moved to {value}, from {was}. Your kidney function has fallen by more than it varies from day to day.',
     notes: [
-      note(any(has('a transplant'), takes('transplant')), 'After a transplant, doctors need to rule out rejection.', 'today'),
       note(
-        any(fell('egfr', { percent: 40, days: 90 }), all(KIDNEY_ROWS, any(has('sickness or diarrhoea'), feverish))),
+        any(has('a transplant'), takes('transplant')),
+        'After a transplant, doctors need to rule out rejection.',
+        'today',
+      ),
+      note(
+        any(
+          fell('egfr', { percent: 40, days: 90 }),
+          all(KIDNEY_ROWS, any(has('sickness or diarrhoea'), feverish)),
+        ),
         'It may be acute kidney injury, which can get worse fast.',
         'today',
       ),
       LEAK_NOTE,
       SPECIALIST_NOTE,
-      METFORMIN_NOTE, METHOTREXATE_NOTE,
+      METFORMIN_NOTE,
+      METHOTREXATE_NOTE,
     ],
     suspects: KIDNEY_MEDICINES,
     next: 'The test is repeated, with a urine test and a review of your medicines. A kidney specialist is asked if the fall lasts.',
@@ -102,7 +134,8 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
       note(between('egfr', 15, 30), 'Your eGFR is in stage 4 of 5.'),
       note(under('egfr', 15), 'Your eGFR is in stage 5, the most advanced.', 'days'),
       SPECIALIST_NOTE,
-      METFORMIN_NOTE, METHOTREXATE_NOTE,
+      METFORMIN_NOTE,
+      METHOTREXATE_NOTE,
       LEAK_NOTE,
       PRESSURE_NOTE,
       note(takes('nsaid'), '{Medicine} can strain the kidneys further.'),
@@ -111,10 +144,7 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
         'The dose of {medicine} is usually reviewed at this level.',
       ),
       note(
-        all(
-          under('egfr', 30),
-          takes('directAnticoagulant', 'digoxin', 'lithium', 'sulfonylurea'),
-        ),
+        all(under('egfr', 30), takes('directAnticoagulant', 'digoxin', 'lithium', 'sulfonylurea')),
         '{Medicine} can build up at this level, so the dose needs a review.',
         'days',
       ),

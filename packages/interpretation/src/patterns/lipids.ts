@@ -1,4 +1,30 @@
-import { aboveRange, aboveTarget, agedUnder, all, any, atLeast, belowRange, fell, given, hadEaten, has, high, highHomePressure, inDiabetesCare, maternal, missing, not, note, onTarget, outside, over, type Pattern, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  aboveTarget,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  fell,
+  given,
+  hadEaten,
+  has,
+  high,
+  highHomePressure,
+  inDiabetesCare,
+  maternal,
+  missing,
+  not,
+  note,
+  onTarget,
+  outside,
+  over,
+  type Pattern,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { CHOLESTEROL } from './shared';
 
 const CHOLESTEROL_ROWS = aboveRange(...CHOLESTEROL);

@@ -1,4 +1,32 @@
-import { aboveRange, agedFrom, agedUnder, all, any, atLeast, atMost, belowRange, child, has, high, inDiabetesCare, lasting, low, maternal, measured, normal, not, note, over, type Pattern, positive, ratioOver, takes, timesLimit, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  atMost,
+  belowRange,
+  child,
+  has,
+  high,
+  inDiabetesCare,
+  lasting,
+  low,
+  maternal,
+  measured,
+  normal,
+  not,
+  note,
+  over,
+  type Pattern,
+  positive,
+  ratioOver,
+  takes,
+  timesLimit,
+  under,
+  WARNINGS,
+} from '../rules';
 import { BILIRUBINS, LIVER, LIVER_MEDICINES, notAnaemic, YOUNG_RED_CELLS } from './shared';
 
 const ENZYMES = high('alt', 'ast');
@@ -16,7 +44,8 @@ const SCARRING_NOTES = [
   ),
 ];
 const METABOLIC = any(
-  inDiabetesCare, has('prediabetes', 'extra weight', 'fatty liver'),
+  inDiabetesCare,
+  has('prediabetes', 'extra weight', 'fatty liver'),
   high('triglycerides', 'hba1c'),
 );
 

@@ -1,4 +1,26 @@
-import { aboveRange, all, any, atLeast, belowRange, CREATININE_RISING, given, has, high, KNOWN_HIGH_CREATININE, low, measured, normal, not, note, over, type Pattern, pregnant, takes, timesLimit, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  CREATININE_RISING,
+  given,
+  has,
+  high,
+  KNOWN_HIGH_CREATININE,
+  low,
+  measured,
+  normal,
+  not,
+  note,
+  over,
+  type Pattern,
+  pregnant,
+  takes,
+  timesLimit,
+  WARNINGS,
+} from '../rules';
 import { DIURETICS, slowKidneys } from './shared';
 
 const SEIZURE_MEDICINES = [
@@ -20,7 +42,7 @@ export const MEDICINE_LEVELS: readonly Pattern[] = [
       over('paracetamol', 10),
       over('salicylate', 100),
       aboveRange('iron', 'lithium', 'digoxin', ...SEIZURE_MEDICINES),
- high('alt', 'ast', 'inr'),
+      high('alt', 'ast', 'inr'),
     ),
     when: [has('an overdose')],
     urgency: 'emergency',

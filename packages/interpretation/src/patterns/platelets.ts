@@ -1,4 +1,26 @@
-import { aboveRange, all, any, atLeast, critical, fell, given, has, high, improved, lasting, low, not, note, outside, type Pattern, positive, results, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  critical,
+  fell,
+  given,
+  has,
+  high,
+  improved,
+  lasting,
+  low,
+  not,
+  note,
+  outside,
+  type Pattern,
+  positive,
+  results,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { BLEEDING_MEDICINES, JAK2_NOTE, MARROW_MEDICINES } from './shared';
 
 const CLUMPED = results(
@@ -45,7 +67,8 @@ export const PLATELET_COUNTS: readonly Pattern[] = [
         'Your haemoglobin is low too, so bleeding or a marrow problem has to be ruled out.',
         'today',
       ),
-      note( all(under('platelets', 75), takes(...BLEEDING_MEDICINES)),
+      note(
+        all(under('platelets', 75), takes(...BLEEDING_MEDICINES)),
         '{Medicine} can add to the risk of bleeding.',
         'today',
       ),

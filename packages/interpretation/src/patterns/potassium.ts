@@ -1,4 +1,28 @@
-import { aboveRange, all, any, atLeast, atMost, belowRange, CREATININE_RISING, critical, given, has, high, highHomePressure, KNOWN_HIGH_CREATININE, low, not, note, outside, type Pattern, results, rose, takes, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  atMost,
+  belowRange,
+  CREATININE_RISING,
+  critical,
+  given,
+  has,
+  high,
+  highHomePressure,
+  KNOWN_HIGH_CREATININE,
+  low,
+  not,
+  note,
+  outside,
+  type Pattern,
+  results,
+  rose,
+  takes,
+  under,
+  WARNINGS,
+} from '../rules';
 import { POTASSIUM_RAISING } from './sodium';
 import { CALCIUMS, DIURETICS, lowCalcium, slowKidneys } from './shared';
 
@@ -50,7 +74,11 @@ export const POTASSIUM: readonly Pattern[] = [
       note(
         all(
           atLeast('potassium', 5.7),
-          any(CREATININE_RISING, all(takes(...POTASSIUM_RAISING), rose('potassium', { by: 1, days: 14 })), all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease')))),
+          any(
+            CREATININE_RISING,
+            all(takes(...POTASSIUM_RAISING), rose('potassium', { by: 1, days: 14 })),
+            all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease'))),
+          ),
         ),
         'It may still be rising.',
         'today',
@@ -79,7 +107,8 @@ export const POTASSIUM: readonly Pattern[] = [
         'days',
       ),
       RHYTHM_NOTE,
- note(all(atMost('magnesium', 0.5), any(atMost('potassium', 3.1), all(low('potassium'), lowCalcium))),
+      note(
+        all(atMost('magnesium', 0.5), any(atMost('potassium', 3.1), all(low('potassium'), lowCalcium))),
         'Together they put the heart’s rhythm at risk.',
         'today',
       ),

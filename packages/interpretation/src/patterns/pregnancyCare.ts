@@ -1,4 +1,30 @@
-import { aboveRange, all, any, atLeast, beforeWeek, belowRange, fastingGlucoseFrom, given, high, inDiabetesCare, low, maternal, measured, missing, negative, not, note, over, type Pattern, positive, pregnant, says, takes, timesLimit, under } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  atLeast,
+  beforeWeek,
+  belowRange,
+  fastingGlucoseFrom,
+  given,
+  high,
+  inDiabetesCare,
+  low,
+  maternal,
+  measured,
+  missing,
+  negative,
+  not,
+  note,
+  over,
+  type Pattern,
+  positive,
+  pregnant,
+  says,
+  takes,
+  timesLimit,
+  under,
+} from '../rules';
 import {
   B12_DIP,
   CELL_SIZE,
@@ -30,7 +56,7 @@ export const PREGNANCY_CARE: readonly Pattern[] = [
     seenIn: 'gestational diabetes',
     notes: [
       note(atLeast('glucose', 11.1), 'At this level, ketones need to be checked.', 'today'),
- note(atLeast('hba1c', 48), 'An HbA1c this high can mean that diabetes was there before the pregnancy.'),
+      note(atLeast('hba1c', 48), 'An HbA1c this high can mean that diabetes was there before the pregnancy.'),
     ],
     next: 'The maternity diabetes team shows you how to test at home, and advises on food and activity.',
     ask: ['What are my sugar targets?', 'Will I be tested again after the birth?'],
@@ -57,8 +83,13 @@ export const PREGNANCY_CARE: readonly Pattern[] = [
     urgency: 'days',
     lead: 'Your TSH is above the level aimed for in pregnancy, as is seen with an underactive thyroid. A baby relies on its mother’s thyroid hormone. So this is acted on sooner than usual.',
     notes: [
-      note(any(atLeast('tsh', 20), all(atLeast('tsh', 10), low('freeT4'))), 'At this level, treatment should not be put off.', 'today'),
- note( takes('levothyroxine'),
+      note(
+        any(atLeast('tsh', 20), all(atLeast('tsh', 10), low('freeT4'))),
+        'At this level, treatment should not be put off.',
+        'today',
+      ),
+      note(
+        takes('levothyroxine'),
         'The need for {medicine} often grows in pregnancy, so the dose is usually reviewed.',
       ),
     ],

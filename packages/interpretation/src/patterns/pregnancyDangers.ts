@@ -1,4 +1,32 @@
-import { aboveRange, all, any, anyHomePressure, atLeast, atMost, beforeWeek, belowRange, given, has, high, inDiabetesCare, KNOWN_HIGH_CREATININE, low, maternal, not, note, outside, over, type Pattern, positive, pregnant, saidFasted, timesLimit, twoOf, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  anyHomePressure,
+  atLeast,
+  atMost,
+  beforeWeek,
+  belowRange,
+  given,
+  has,
+  high,
+  inDiabetesCare,
+  KNOWN_HIGH_CREATININE,
+  low,
+  maternal,
+  not,
+  note,
+  outside,
+  over,
+  type Pattern,
+  positive,
+  pregnant,
+  saidFasted,
+  timesLimit,
+  twoOf,
+  under,
+  WARNINGS,
+} from '../rules';
 import { CLOTTING, LIVER, RED_CELLS, URINE_BLOOD, URINE_PROTEIN, URINE_PUS } from './shared';
 
 const LATE = all(maternal, not(beforeWeek(20)));

@@ -1,4 +1,26 @@
-import { aboveRange, agedUnder, all, any, atLeast, atMost, belowRange, critical, fell, given, has, high, low, not, note, outside, type Pattern, takes, twoOf, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  atMost,
+  belowRange,
+  critical,
+  fell,
+  given,
+  has,
+  high,
+  low,
+  not,
+  note,
+  outside,
+  type Pattern,
+  takes,
+  twoOf,
+  under,
+  WARNINGS,
+} from '../rules';
 import { DIURETICS } from './shared';
 
 export const POTASSIUM_RAISING = [
@@ -28,7 +50,9 @@ export const SODIUM: readonly Pattern[] = [
       any(
         low('cortisol'),
         has('adrenal insufficiency'),
-        all( any(high('potassium'), all(aboveRange('potassium'), under('sodium', 132))), not(
+        all(
+          any(high('potassium'), all(aboveRange('potassium'), under('sodium', 132))),
+          not(
             takes(...POTASSIUM_RAISING),
             under('egfr', 45),
             atLeast('glucose', 14),
@@ -62,12 +86,16 @@ export const SODIUM: readonly Pattern[] = [
     title: 'Minerals are running low',
     on: low('phosphate'),
     when: [
-      twoOf(low('potassium', 'magnesium'), has('an eating disorder', 'heavy drinking'), atMost('phosphate', 0.5)),
+      twoOf(
+        low('potassium', 'magnesium'),
+        has('an eating disorder', 'heavy drinking'),
+        atMost('phosphate', 0.5),
+      ),
     ],
     explains: [belowRange('potassium', 'magnesium')],
     urgency: 'today',
     lead: 'Your phosphate is low. This is seen when eating begins again after too little food (refeeding syndrome), and it can upset the heart.',
- notes: [note(low('potassium', 'magnesium'), 'Your level of {names} is low too.')],
+    notes: [note(low('potassium', 'magnesium'), 'Your level of {names} is low too.')],
     next: 'A heart tracing (ECG) is done, and the minerals are replaced.',
     ask: ['How fast is it safe to eat more?'],
     warning: WARNINGS.heartbeat,
@@ -123,8 +151,12 @@ export const SODIUM: readonly Pattern[] = [
         all(atLeast('urineOsmolality', 100), atLeast('urineSodium', 30), not(takes(...DIURETICS))),
         'Your urine tests are those seen when the body holds on to water (SIADH).',
       ),
-      note(all(takes('desmopressin'), under('sodium', 130)), 'With {medicine}, it can go on falling fast.', 'today'),
- note(has('heart failure', 'cirrhosis'), 'Extra fluid from a heart or liver condition can dilute it.'),
+      note(
+        all(takes('desmopressin'), under('sodium', 130)),
+        'With {medicine}, it can go on falling fast.',
+        'today',
+      ),
+      note(has('heart failure', 'cirrhosis'), 'Extra fluid from a heart or liver condition can dilute it.'),
       note(has('sickness or diarrhoea'), 'Sickness and diarrhoea can lower it.'),
       note(
         any(atLeast('triglycerides', 15), atLeast('totalProtein', 100)),

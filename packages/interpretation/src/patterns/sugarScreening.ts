@@ -1,4 +1,34 @@
-import { aboveRange, agedFrom, agedUnder, all, any, atLeast, atMost, critical, fastingGlucoseFrom, given, hadEaten, has, high, inDiabetesCare, low, measured, missing, normal, not, note, outside, type Pattern, positive, pregnant, saidFasted, takes, under, unexplainedSugarMedicine, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  atMost,
+  critical,
+  fastingGlucoseFrom,
+  given,
+  hadEaten,
+  has,
+  high,
+  inDiabetesCare,
+  low,
+  measured,
+  missing,
+  normal,
+  not,
+  note,
+  outside,
+  type Pattern,
+  positive,
+  pregnant,
+  saidFasted,
+  takes,
+  under,
+  unexplainedSugarMedicine,
+  WARNINGS,
+} from '../rules';
 import { SUGAR_ROWS, UNSURE_HBA1C } from './diabetes';
 
 const DIABETIC_GLUCOSE = any(
@@ -26,8 +56,12 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     explains: [measured('insulin', 'cPeptide')],
     lead: 'Your blood sugar is low (hypoglycaemia). Mention any spells of sweating, shaking or confusion.',
     notes: [
-      note(all(agedUnder(13), atMost('glucose', 3)), 'A child has little sugar in store, so it can fall fast.', 'today'),
- note(not(critical('glucose')), 'A sample that waited in the tube often reads low.'),
+      note(
+        all(agedUnder(13), atMost('glucose', 3)),
+        'A child has little sugar in store, so it can fall fast.',
+        'today',
+      ),
+      note(not(critical('glucose')), 'A sample that waited in the tube often reads low.'),
       note(
         all(under('glucose', 3.05), any(normal('insulin'), aboveRange('insulin', 'cPeptide'))),
         'There is too much insulin for so low a level. A medicine can do this, or rarely a small growth in the pancreas (insulinoma).',
@@ -56,7 +90,12 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
         'days',
       ),
       note(
-        not(all(atLeast('hba1c', 48), DIABETIC_GLUCOSE), atLeast('hba1c', 75), atLeast('glucose', 16.7), unexplainedSugarMedicine),
+        not(
+          all(atLeast('hba1c', 48), DIABETIC_GLUCOSE),
+          atLeast('hba1c', 75),
+          atLeast('glucose', 16.7),
+          unexplainedSugarMedicine,
+        ),
         'It takes a second test to confirm it.',
       ),
       note(

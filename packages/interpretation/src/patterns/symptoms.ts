@@ -1,4 +1,18 @@
-import { agedUnder, all, any, atLeast, critical, has, normal, not, note, type Pattern, stillTakes, takes, WARNINGS } from '../rules';
+import {
+  agedUnder,
+  all,
+  any,
+  atLeast,
+  critical,
+  has,
+  normal,
+  not,
+  note,
+  type Pattern,
+  stillTakes,
+  takes,
+  WARNINGS,
+} from '../rules';
 import { ANTICOAGULANTS, BLEEDING_MEDICINES } from './shared';
 
 /** No result makes these safe, so no report may say that nothing needs action. */
@@ -34,7 +48,10 @@ export const SYMPTOM_PATTERNS: readonly Pattern[] = [
   {
     id: 'fever-with-weak-defences',
     title: 'A fever with weak defences',
-    on: all(has('fever'), any(takes('chemotherapy'), has('chemotherapy', 'no spleen', 'a transplant'), agedUnder(0.25))),
+    on: all(
+      has('fever'),
+      any(takes('chemotherapy'), has('chemotherapy', 'no spleen', 'a transplant'), agedUnder(0.25)),
+    ),
     when: [not(critical('neutrophils'), atLeast('crp', 10))],
     needsNoRow: true,
     isKnockOn: true,

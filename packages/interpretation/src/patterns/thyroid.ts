@@ -1,4 +1,27 @@
-import { aboveRange, agedFrom, all, any, atLeast, belowRange, given, has, high, listsMedicines, low, missing, normal, not, note, type Pattern, positive, pregnant, takes, timesLimit, under, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  agedFrom,
+  all,
+  any,
+  atLeast,
+  belowRange,
+  given,
+  has,
+  high,
+  listsMedicines,
+  low,
+  missing,
+  normal,
+  not,
+  note,
+  type Pattern,
+  positive,
+  pregnant,
+  takes,
+  timesLimit,
+  under,
+  WARNINGS,
+} from '../rules';
 import { ANTIBODIES, HORMONE_ROWS } from './thyroidTreatment';
 import { CHOLESTEROL, inflamed, PROLACTIN, THYROID_HORMONES } from './shared';
 

@@ -1,4 +1,23 @@
-import { aboveRange, all, any, belowRange, belowTarget, given, has, high, low, normal, not, note, outside, type Pattern, positive, takes, timesLimit, WARNINGS } from '../rules';
+import {
+  aboveRange,
+  all,
+  any,
+  belowRange,
+  belowTarget,
+  given,
+  has,
+  high,
+  low,
+  normal,
+  not,
+  note,
+  outside,
+  type Pattern,
+  positive,
+  takes,
+  timesLimit,
+  WARNINGS,
+} from '../rules';
 import { THYROID_ANTIBODIES, THYROID_HORMONES } from './shared';
 
 export const HORMONE_ROWS = outside(...THYROID_HORMONES);

@@ -57,7 +57,11 @@ function medicinesOn(
 }
 
 /** `inBlood` are the medicines that the report itself finds, which count even where they aren't listed. */
-export function personOn(sampleDate: string, patient: PatientContext, inBlood: readonly SharedMedicine[]): Person {
+export function personOn(
+  sampleDate: string,
+  patient: PatientContext,
+  inBlood: readonly SharedMedicine[],
+): Person {
   const { sex, ageYears, fasting, conditions: typed = [], medicines: shared = [], targets = [] } = patient;
   const clauses = clausesOf(typed);
   const listed = shared.flatMap((medicine) => medicinesOn(sampleDate, medicine));

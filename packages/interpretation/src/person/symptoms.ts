@@ -11,12 +11,15 @@ export const SYMPTOMS = {
   confusion: /confus(?!ed (?:about|by))|deliri|disorient|very drowsy|hard to wake/,
   'a head injury': /(?:hit|banged|knocked) (?:my |the )?head|head injury|knock to the head/,
   'belly pain': /(?:belly|tummy|stomach|abdominal|pelvic)(?: or shoulder)? (?:pain|ache)|spotting/,
-  'a headache or changed sight': /(?<!(?:tension|cluster|migraine|chronic) )headache|jaw pain|scalp (?:pain|tender)|(?:sore|tender) scalp|(?:blurred|double|loss of) (?:vision|sight)/,
+  'a headache or changed sight':
+    /(?<!(?:tension|cluster|migraine|chronic) )headache|jaw pain|scalp (?:pain|tender)|(?:sore|tender) scalp|(?:blurred|double|loss of) (?:vision|sight)/,
   'sickness or diarrhoea': /vomit|diarrh|gastroenteritis|(?:stomach|tummy) bug|hyperemesis|being sick/,
   bleeding: /(?<!(?:menstrual|period) )bleed(?!ing disorder)|black stool|bruis|mela?ena/,
-  'bleeding in the gut': /(?:black|tarry)[a-z ]* (?:stool|poo)|mela?ena|(?:vomit[a-z]*|throwing up) blood|ha?ematemesis/,
+  'bleeding in the gut':
+    /(?:black|tarry)[a-z ]* (?:stool|poo)|mela?ena|(?:vomit[a-z]*|throwing up) blood|ha?ematemesis/,
   vomiting: /vomit(?![a-z]* blood)|being sick|throwing up/,
-  'strong belly pain': /(?:strong|severe|bad|terrible)[a-z ]* (?:belly|tummy|stomach|abdominal|epigastric) (?:pain|ache)/,
+  'strong belly pain':
+    /(?:strong|severe|bad|terrible)[a-z ]* (?:belly|tummy|stomach|abdominal|epigastric) (?:pain|ache)/,
   'pain over a kidney': /(?:loin|flank|kidney) pain|pyelonephritis/,
   'breathlessness at rest': /(?:breathless(?:ness)?|of breath|dyspno?ea|\bsob) at rest/,
   fainting: /\bfaint(?![a-z ]* line)|collapse|syncope|(?:pass|black)[a-z]* ?out/,
@@ -30,4 +33,5 @@ export const SYMPTOMS = {
 /** A symptom in such a clause is over, unless the clause also says that it is still there. */
 export const LONG_AGO =
   /\b(?:in (?:19|20)\d\d|(?:years?|months) ago|last year|as a (?:child|baby|kid|teen)|childhood)|^(?:previous|past|prior|old|history of)\b/;
-export const STILL_THERE = /\b(?:now|still|again|since|started|began|today|yesterday|last night|days|weeks?)\b/;
+export const STILL_THERE =
+  /\b(?:now|still|again|since|started|began|today|yesterday|last night|days|weeks?)\b/;

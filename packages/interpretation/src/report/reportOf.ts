@@ -15,7 +15,9 @@ function indexed(results: readonly Result[], person: Person, history: History): 
 /** Which band applies to a result can depend on the others, so they are first read as the report judges them. */
 export function reportOf(input: DraftInput): Report {
   const rows = input.rows.map(resultOf);
-  const inBlood = rows.filter(({ entry, value, row }) => entry?.isMedicine && value && !row.comparator?.startsWith('<'));
+  const inBlood = rows.filter(
+    ({ entry, value, row }) => entry?.isMedicine && value && !row.comparator?.startsWith('<'),
+  );
   const person = personOn(input.sampleDate, input.patient, inBlood);
   const history = historyOf(input);
   const printed = indexed(rows, person, history);

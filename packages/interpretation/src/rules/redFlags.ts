@@ -3,7 +3,14 @@ import type { Urgency } from '@steadwell/domain/labs';
 import { type Condition, conditionsIn } from '../person/conditions';
 import type { Person } from '../person/person';
 
-const GRAVE: readonly Condition[] = ['chest pain', 'breathlessness at rest', 'confusion', 'a seizure', 'a head injury', 'bleeding in the gut'];
+const GRAVE: readonly Condition[] = [
+  'chest pain',
+  'breathlessness at rest',
+  'confusion',
+  'a seizure',
+  'a head injury',
+  'bleeding in the gut',
+];
 
 /** The symptoms that make a finding of each urgency a same-day one, where its warning names them. */
 export const RED_FLAGS: Readonly<Partial<Record<Urgency, readonly Condition[]>>> = {

@@ -6,7 +6,7 @@ import {
   type ReviewRow,
 } from '@steadwell/domain/labs';
 import type { CalendarDate } from '@steadwell/domain/records';
-import { printedScaleOf, valueIn, trendKeyOf } from '@steadwell/domain/trends';
+import { decimalsPrinted, printedScaleOf, trendKeyOf, valueIn } from '@steadwell/domain/trends';
 
 import { ageOn, type Background, earlierSamples } from '../draft/background';
 import { doubtsOf } from '../draft/doubts';
@@ -33,7 +33,7 @@ function earlierByTest(draft: Draft, background: Background): Map<string, DatedF
 function inUnitOf(current: Biomarker, earlier: DatedFacts): EarlierValue {
   const { value } = valueIn(
     { ...earlier, id: '', labResultId: '', explanation: '' },
-    printedScaleOf(current),
+    { ...printedScaleOf(current), decimals: decimalsPrinted(current) },
   );
   const { comparator, text, sampleDate } = earlier;
   return { value, comparator, text, sampleDate };
