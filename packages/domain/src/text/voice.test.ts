@@ -24,6 +24,8 @@ it.each([
   ],
   ['Avoid alcohol and contact sports.', 'Help your child avoid contact sports.'],
   ['A scan is done. Avoid alcohol, and don’t drive yourself.', 'A scan is done.'],
+  ['If you took too much, get care at once.', 'If your child took too much, get care at once.'],
+  ['Call if you pass out. Talk it over if you hope to have children.', 'Call if your child passes out.'],
   ['Do I still need iron? Is my dose right?', 'Does my child still need iron? Is my child’s dose right?'],
   ['Whom do I call at night if I get a fever?', 'Whom do I call at night if my child gets a fever?'],
   ['Your troponin I is “see your doctor”.', 'Your child’s troponin I is “see your doctor”.'],

@@ -3,7 +3,8 @@
 const UNDER_YEARS = { baby: 2, child: 13, driving: 16 };
 
 const DRIVING = /, and (?:don’t drive yourself|test before you drive)| Do(?:n’t| not) drive\./g;
-const ALCOHOL = /(?<=Avoid )alcohol and | ?Avoid alcohol(?! and)[^.]*\./g;
+const ADULT_LIFE =
+  /(?<=Avoid )alcohol and | ?(?:Avoid (?:sex|alcohol(?! and))|If you (?:drink|could be pregnant|have had prostate)|[A-Z][^.]* you [^.]*(?:pregnant|have children|cut down))[^.]*\./g;
 /** What the patient is told to do with their own body. */
 const SELF_CARE = /^(?:Avoid|Drink|Rest|Sit|Lie|Keep (?=away|eating|sipping)|Have (?=a sugary))\b/;
 
@@ -19,13 +20,13 @@ const BEFORE_OBJECT =
 const BEFORE_BARE_VERB = /\b(?:does|can|could|should|will|would) $/i;
 /** The verbs that follow a subject, as in "you are sick, breathe fast or feel drowsy". */
 const VERB =
-  /(?<=^ (?:still |often )?|, |\b(?:or|and) )(?:are|were|have|absorb|bleed|breathe|bruise|carry|cough|drink|eat|faint|fall|feel|find|get|go(?= back)|hope|keep|lose|meet|need|pass|plan|react|see|start|take|travel|use|vomit)\b/g;
+  /(?<=^ (?:still |often )?|, |\b(?:or|and) )(?:are|were|have|absorb|bleed|breathe(?= fast)|bruise|carry|cough|drink|eat|faint(?! during)|fall|feel|find|get(?! care)|go(?= back)|hope|keep|lose|meet|need|pass|plan|react|see|start|take|travel|use|vomit)\b/g;
 const IRREGULAR: Readonly<Record<string, string>> = {
   are: 'is',
   were: 'was',
   have: 'has',
   carry: 'carries',
-  go: 'goes',
+  go: 'goes', pass: 'passes',
 };
 
 export function isYoung(ageYears: number | null, stage: keyof typeof UNDER_YEARS): boolean {
@@ -62,6 +63,6 @@ export function inVoiceFor(ageYears: number | null, text: string): string {
   if (!isYoung(ageYears, 'child')) return onFoot;
   const noun = isYoung(ageYears, 'baby') ? 'baby' : 'child';
   return onFoot
-    .replace(ALCOHOL, '')
+    .replace(ADULT_LIFE, '').trim()
     .replace(/\S.*?(?:[.?](?=\s|$)|$)/gm, (sentence) => about(noun, sentence));
 }

@@ -91,7 +91,7 @@ export const ORGAN_BANDS: Bands = {
   bileAcids: [{ usual: [0, 14] }],
   ammonia: [{ usual: [0, 50], high: { days: 60, today: [100, 'rcpath'], emergency: 150 } }],
   lipase: [{ usual: [0, 60], high: { today: 1000 }, leeway: 0.25 }],
-  amylase: [{ usual: [0, 110], high: { today: [600, 'heft'] }, leeway: 0.25 }],
+  amylase: [{ usual: [0, 110], high: { days: 300, today: [600, 'heft'] }, leeway: 0.25 }],
   ck: [
     { usual: [0, 250], high: { days: 1000, today: [5000, 'swlp'], emergency: 20000 }, leeway: 0.4 },
     { for: has('hard exercise'), high: { days: 3000, today: [5000, 'swlp'], emergency: 20000 } },

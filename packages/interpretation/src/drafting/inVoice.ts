@@ -21,7 +21,7 @@ export function inVoice(
     interpretation: {
       ...interpretation,
       advice: told(advice),
-      warningSigns: warningSigns.map(told),
+      warningSigns: warningSigns.map(told).filter(Boolean),
       findings: findings.map((finding) => ({
         ...finding,
         title: told(finding.title),

@@ -48,7 +48,7 @@ export const ACUTE_INFECTIONS: readonly Pattern[] = [
     ],
     lead: 'Your results are those seen in glandular fever (mononucleosis), a virus that clears with rest. It often irritates the liver for a few weeks.',
     next: 'Avoid alcohol and contact sports for about a month, as the spleen can swell.',
-    ask: ['When can I do sport again?'],
+    ask: ['When can I go back to sport?'],
     warning: 'Get emergency care if you have sudden belly pain, or find it hard to swallow or breathe.',
   },
   {

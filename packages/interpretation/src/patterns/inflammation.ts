@@ -86,7 +86,7 @@ export const INFLAMMATION: readonly Pattern[] = [
     when: [not(SETTLING)],
     explains: INFECTION_ROWS,
     urgency: 'today',
-    lead: 'Your results are those of strong inflammation. This is most often seen with an infection by bacteria, which can turn into sepsis.',
+    lead: 'Your results are those seen with strong inflammation. The most common cause is an infection by bacteria, which can turn into sepsis.',
     notes: [
       note(
         any(atLeast('lactate', 2.1), ACUTE_KIDNEY_INJURY, under('platelets', 100)),
