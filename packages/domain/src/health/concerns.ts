@@ -3,6 +3,7 @@ import {
   averagePressure,
   type Circumstances,
   isHighOnAverage,
+  limitsFor,
   pressureAdvice,
   recentPressures,
   type Series,
@@ -58,9 +59,9 @@ function pressureConcerns(series: Series, facts: HealthFacts): Concern[] {
   const warning = warningFor(series.latest, facts.circumstances);
   const recent = recentPressures(series);
   if (warning?.side === 'low') return passingConcerns(series, facts);
-  const advice = warning?.advice ?? pressureAdvice(recent);
+  const advice = warning?.advice ?? pressureAdvice(recent, facts.circumstances);
   if (warning) return [readingConcern(series, { ...warning, advice })];
-  if (!isHighOnAverage(recent)) return [];
+  if (!isHighOnAverage(recent, limitsFor(facts.circumstances))) return [];
   return [
     {
       kind: 'averagePressure',

@@ -1,4 +1,5 @@
 export * from './homeTarget';
+export * from './limits';
 export * from './pressure';
 export * from './readings';
 export * from './series';

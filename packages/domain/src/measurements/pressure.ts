@@ -1,12 +1,10 @@
 import type { Measurement, Reading } from '../records';
+import { inVoiceFor } from '../text';
 import { DAY_MS } from '../time';
+import { type Circumstances, type Limits, limitsFor } from './limits';
 import { METRIC_UNITS, readingText } from './readings';
 import type { Series } from './series';
-import { type Pressure, reaches } from './warnings';
-
-/** Readings at home run lower than in a clinic, so their average has limits of its own. */
-const HIGH_AT_HOME: Pressure = { systolic: 135, diastolic: 85 };
-const WELL_ABOVE: Pressure = { systolic: 150, diastolic: 95 };
+import { reaches } from './warnings';
 
 const RECENT_DAYS = 14;
 /** For someone who measures seldom. */
@@ -20,7 +18,7 @@ export function meanOf(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export function averagePressure(readings: readonly Reading[]): Reading {
+export function averagePressure(readings: readonly Pick<Reading, 'value' | 'value2'>[]): Reading {
   return {
     metric: 'blood_pressure',
     unit: METRIC_UNITS.blood_pressure,
@@ -41,22 +39,26 @@ export function recentPressures({ readings, latest }: Series): Measurement[] {
     : within(FURTHEST_BACK.days).slice(-FURTHEST_BACK.readings);
 }
 
-export function isHighOnAverage(recent: readonly Reading[]): boolean {
-  return recent.length >= ENOUGH_READINGS && reaches(averagePressure(recent), HIGH_AT_HOME);
+export function isHighOnAverage(recent: readonly Reading[], { highAverage }: Limits): boolean {
+  return recent.length >= ENOUGH_READINGS && reaches(averagePressure(recent), highAverage);
 }
 
-/** For a pressure that is high, in its latest reading or on average, but no emergency. */
-export function pressureAdvice(recent: readonly Reading[]): string {
+function adviceOnAverage(recent: readonly Reading[], limits: Limits): string {
   if (recent.length < 2) return `One high reading says little. ${MEASURE_A_WEEK}`;
   const average = averagePressure(recent);
   const fact = `Your last ${recent.length} readings average ${readingText(average)}`;
-  const limit = `${HIGH_AT_HOME.systolic}/${HIGH_AT_HOME.diastolic}`;
+  const limit = limits.highAverage.join('/');
   if (recent.length < ENOUGH_READINGS) return `${fact}. ${MEASURE_A_WEEK}`;
-  if (!isHighOnAverage(recent)) {
+  if (!isHighOnAverage(recent, limits)) {
     return `${fact}, which is under the usual limit at home of ${limit}. Keep measuring, to see if it stays there.`;
   }
-  const step = reaches(average, WELL_ABOVE)
+  const step = reaches(average, limits.veryHighAverage)
     ? 'Contact a clinician this week'
     : 'Book a visit with a clinician';
   return `${fact}. At home, an average of ${limit} or more counts as high. ${step}, and bring your readings.`;
+}
+
+/** For a pressure that is high, in its latest reading or on average, but no emergency. */
+export function pressureAdvice(recent: readonly Reading[], circumstances: Circumstances): string {
+  return inVoiceFor(circumstances.ageYears, adviceOnAverage(recent, limitsFor(circumstances)));
 }

@@ -1,28 +1,8 @@
-import { addDays } from '../plan/calendar';
-import type { CalendarDate, HealthProfile, Reading } from '../records';
+import type { Reading } from '../records';
 import { toStored } from '../text';
+import { type Circumstances, type Limits, limitsFor, type Pressure } from './limits';
 import { pulseOf } from './series';
-import { WHAT_TO_DO } from './whatToDo';
-
-/** What changes a limit. */
-export interface Circumstances {
-  /** Pregnant, or in the six weeks after a birth. */
-  readonly pregnant: boolean;
-}
-
-const PREGNANCY_DAYS = 280;
-const OVERDUE_DAYS = 14;
-const AFTER_BIRTH_DAYS = 42;
-
-export function circumstancesOn(
-  date: CalendarDate,
-  { pregnancy }: Pick<HealthProfile, 'pregnancy'>,
-): Circumstances {
-  if (!pregnancy) return { pregnant: false };
-  const { dueDate, endedOn } = pregnancy;
-  const lastDay = addDays(endedOn ?? addDays(dueDate, OVERDUE_DAYS), AFTER_BIRTH_DAYS);
-  return { pregnant: date >= addDays(dueDate, -PREGNANCY_DAYS) && date <= lastDay };
-}
+import { adviceAt, WHAT_TO_DO } from './whatToDo';
 
 export interface Warning {
   readonly label: 'Very low' | 'Low' | 'High' | 'Very high' | 'High in pregnancy';
@@ -33,20 +13,17 @@ export interface Warning {
 }
 
 interface Rule extends Warning {
-  readonly applies: (reading: Reading, circumstances: Circumstances) => boolean;
+  readonly applies: (reading: Reading, person: Circumstances & Limits) => boolean;
 }
 
-export interface Pressure {
-  readonly systolic: number;
-  readonly diastolic: number;
-}
+const HIGH_IN_PREGNANCY: Pressure = [140, 90];
+const SEVERE_IN_PREGNANCY: Pressure = [160, 110];
 
-export const HIGH_PRESSURE: Pressure = { systolic: 140, diastolic: 90 };
-const SEVERE_IN_PREGNANCY: Pressure = { systolic: 160, diastolic: 110 };
-const CRISIS_PRESSURE: Pressure = { systolic: 180, diastolic: 120 };
-
-export function reaches({ value, value2 }: Pick<Reading, 'value' | 'value2'>, limit: Pressure): boolean {
-  return value >= limit.systolic || (value2 ?? 0) >= limit.diastolic;
+export function reaches(
+  { value, value2 }: Pick<Reading, 'value' | 'value2'>,
+  [systolic, diastolic]: Pressure,
+): boolean {
+  return value >= systolic || (value2 ?? 0) >= diastolic;
 }
 
 /** Stated in mg/dL, a glucose limit lies just under its round figure in mmol/L, so it is exact in both. */
@@ -65,7 +42,7 @@ function caution(label: Warning['label'], applies: Rule['applies'], advice?: str
   return { label, applies, advice, side: /low/i.test(label) ? 'low' : 'high', urgent: false };
 }
 
-/** For adults at rest. The first rule that applies stands. docs/trends.md names where the limits come from. */
+/** The first rule that applies stands. */
 const RULES = new Map<string, readonly Rule[]>(
   Object.entries({
     blood_pressure: [
@@ -74,15 +51,19 @@ const RULES = new Map<string, readonly Rule[]>(
         (reading, { pregnant }) => pregnant && reaches(reading, SEVERE_IN_PREGNANCY),
         WHAT_TO_DO.severePressureInPregnancy,
       ),
-      urgent('Very high', (reading) => reaches(reading, CRISIS_PRESSURE), WHAT_TO_DO.pressureCrisis),
+      urgent(
+        'Very high',
+        (reading, { crisisPressure }) => reaches(reading, crisisPressure),
+        WHAT_TO_DO.pressureCrisis,
+      ),
       urgent(
         'High in pregnancy',
-        (reading, { pregnant }) => pregnant && reaches(reading, HIGH_PRESSURE),
+        (reading, { pregnant }) => pregnant && reaches(reading, HIGH_IN_PREGNANCY),
         WHAT_TO_DO.highPressureInPregnancy,
       ),
-      caution('High', (reading) => reaches(reading, HIGH_PRESSURE)),
-      urgent('Very low', ({ value }) => value < 80, WHAT_TO_DO.veryLowPressure),
-      caution('Low', ({ value }) => value < 90, WHAT_TO_DO.lowPressure),
+      caution('High', (reading, { highPressure }) => reaches(reading, highPressure)),
+      urgent('Very low', ({ value }, { systolic }) => value < systolic.veryLow, WHAT_TO_DO.veryLowPressure),
+      caution('Low', ({ value }, { systolic }) => value < systolic.low, WHAT_TO_DO.lowPressure),
     ],
     glucose: [
       urgent('Very low', ({ value }) => value < milligrams(54), WHAT_TO_DO.veryLowGlucose),
@@ -97,14 +78,22 @@ const RULES = new Map<string, readonly Rule[]>(
       caution('High', ({ value }, circumstances) => value > glucoseRange(circumstances).high),
     ],
     pulse: [
-      urgent('Very low', ({ value }) => value <= 40, WHAT_TO_DO.extremePulse),
-      urgent('Very high', ({ value }) => value > 130, WHAT_TO_DO.extremePulse),
-      caution('Low', ({ value }) => value < 50),
-      caution('High', ({ value }) => value > 100),
+      urgent('Very low', ({ value }, { pulse }) => value <= pulse.veryLow, WHAT_TO_DO.extremePulse),
+      urgent('Very high', ({ value }, { pulse }) => value > pulse.veryHigh, WHAT_TO_DO.extremePulse),
+      caution('Low', ({ value }, { pulse }) => value < pulse.low),
+      caution('High', ({ value }, { pulse }) => value > pulse.high),
     ],
     temperature: [
-      urgent('Very low', ({ value }) => value < 35, WHAT_TO_DO.veryLowTemperature),
-      urgent('Very high', ({ value }) => value >= 39.4, WHAT_TO_DO.highFever),
+      urgent(
+        'Very low',
+        ({ value }, { temperature }) => value < temperature.veryLow,
+        WHAT_TO_DO.veryLowTemperature,
+      ),
+      urgent(
+        'Very high',
+        ({ value }, { temperature }) => value >= temperature.veryHigh,
+        WHAT_TO_DO.highFever,
+      ),
       urgent(
         'High in pregnancy',
         ({ value }, { pregnant }) => pregnant && value >= 38,
@@ -121,7 +110,9 @@ const RULES = new Map<string, readonly Rule[]>(
 
 /** What is amiss with a standard reading, if anything. */
 export function warningFor(reading: Reading, circumstances: Circumstances): Warning | undefined {
-  return RULES.get(reading.metric)?.find(({ applies }) => applies(reading, circumstances));
+  const person = { ...circumstances, ...limitsFor(circumstances) };
+  const rule = RULES.get(reading.metric)?.find(({ applies }) => applies(reading, person));
+  return rule?.advice ? { ...rule, advice: adviceAt(circumstances.ageYears, rule.advice) } : rule;
 }
 
 export interface Advised extends Required<Warning> {

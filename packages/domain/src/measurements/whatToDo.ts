@@ -1,6 +1,13 @@
-const TAKE_SUGAR =
-  'Take 15 to 20 g of fast sugar now: a small glass of juice or sweet soda, or 4 glucose tablets. ' +
-  'Test again in 15 minutes, and repeat if it is still low. Do not drive.';
+import { inVoiceFor, isYoung } from '../text';
+
+const SUGAR = {
+  adult: 'Take 15 to 20 g of fast sugar now: a small glass of juice or sweet soda, or 4 glucose tablets.',
+  child: 'Give 5 to 10 g of fast sugar now: half a small glass of juice, or for a baby a feed.',
+};
+const TAKE_SUGAR = `${SUGAR.adult} Test again in 15 minutes, and repeat if it is still low. Do not drive.`;
+
+const BABY_SIGNS =
+  'Call emergency services if the baby is floppy, hard to wake or short of breath, or has a rash that does not fade when pressed.';
 
 const PREGNANCY_SIGNS = 'a bad headache, a change in vision, pain under the ribs or sudden swelling';
 
@@ -37,16 +44,24 @@ export const WHAT_TO_DO = {
   extremePulse:
     'Rest for 5 minutes and measure again. If it stays like this, contact a clinician now. ' +
     'Call emergency services if you have chest pain, are short of breath or feel faint.',
-  veryLowTemperature:
-    'Measure again. If it is still this low, get warm and dry, and call emergency services.',
-  highFever: `Contact a clinician now, and drink plenty. ${FEVER_SIGNS}`,
+  veryLowTemperature: 'Measure again. If it is still this low, call emergency services. Get warm and dry.',
+  highFever: `Contact a clinician now. Drink plenty. ${FEVER_SIGNS}`,
   feverInPregnancy: `Call your midwife or maternity unit now. ${FEVER_SIGNS}`,
   fever:
     'Rest and drink plenty. Contact a clinician if it lasts three days or you feel very ill. ' +
     'Do so at once if you have chemotherapy or a weak immune system.',
   veryLowOxygen:
-    'Warm your hand, sit still and measure again. If it is still this low, call emergency services, ' +
+    'Sit still, warm your hand and measure again. If it is still this low, call emergency services, ' +
     'unless your clinician gave you a lower limit. Call at once if you are very short of breath, or have chest pain or blue lips.',
   lowOxygen:
-    'Warm your hand, sit still and measure again. If it stays under 95% and that is new for you, contact a clinician today.',
+    'Sit still, warm your hand and measure again. If it stays under 95% and that is new for you, contact a clinician today.',
 } as const;
+
+/** A child needs less sugar. A baby can't report a symptom, and must not be given water. */
+export function adviceAt(ageYears: number | null, advice: string): string {
+  const dosed = isYoung(ageYears, 'child') ? advice.replace(SUGAR.adult, SUGAR.child) : advice;
+  const text = isYoung(ageYears, 'baby')
+    ? dosed.replace(/Call emergency services if you [^.]*\./, BABY_SIGNS).replace('water', 'milk')
+    : dosed;
+  return inVoiceFor(ageYears, text);
+}

@@ -2,7 +2,8 @@ import {
   averagePressure,
   type Circumstances,
   glucoseRange,
-  HIGH_PRESSURE,
+  type Limits,
+  limitsFor,
   MEAL_LABELS,
   meanOf,
   reaches,
@@ -47,7 +48,7 @@ function extremes(series: Series): Figure[] {
   ];
 }
 
-function pressureFigures(series: Series, zone: string): Figure[] {
+function pressureFigures(series: Series, zone: string, { highPressure }: Limits): Figure[] {
   const { readings } = series;
   const figure = (label: string, reading: Reading): Figure => ({
     label,
@@ -62,7 +63,7 @@ function pressureFigures(series: Series, zone: string): Figure[] {
   // The other figure only settles a tie.
   const systolic = extreme(series, ({ value, value2 }) => value + (value2 ?? 0) / 1000);
   const diastolic = extreme(series, ({ value, value2 }) => (value2 ?? 0) + value / 1000);
-  const high = readings.filter((reading) => reaches(reading, HIGH_PRESSURE));
+  const high = readings.filter((reading) => reaches(reading, highPressure));
   return [
     figure('Average', averagePressure(readings)),
     ...byPart,
@@ -113,7 +114,7 @@ function weightChange({ readings, latest }: Series): Figure {
 export function seriesFigures(series: Series, zone: string, circumstances: Circumstances): Figure[] {
   switch (series.key) {
     case 'blood_pressure':
-      return pressureFigures(series, zone);
+      return pressureFigures(series, zone, limitsFor(circumstances));
     case 'glucose':
       return glucoseFigures(series, circumstances);
     case 'weight':

@@ -6,7 +6,8 @@ const DRIVING = /, and (?:donâ€™t drive yourself|test before you drive)| Do(?:nâ
 const ADULT_LIFE =
   /(?<=Avoid )alcohol and | ?(?:Avoid (?:sex|alcohol(?! and))|If you (?:drink|could be pregnant|have had prostate)|[A-Z][^.]* you [^.]*(?:pregnant|have children|cut down))[^.]*\./g;
 /** What the patient is told to do with their own body. */
-const SELF_CARE = /^(?:Avoid|Drink|Rest|Sit|Lie|Keep (?=away|eating|sipping)|Have (?=a sugary))\b/;
+const SELF_CARE =
+  /^(?:Avoid|Drink|Rest|Sit|Lie|Get (?=warm)|Keep (?=away|eating|sipping)|Have (?=a sugary))\b/;
 
 /** Here "you" and "I" are the reader. Words in quotes are a laboratory's. */
 const NOT_THE_PATIENT =
@@ -26,7 +27,8 @@ const IRREGULAR: Readonly<Record<string, string>> = {
   were: 'was',
   have: 'has',
   carry: 'carries',
-  go: 'goes', pass: 'passes',
+  go: 'goes',
+  pass: 'passes',
 };
 
 export function isYoung(ageYears: number | null, stage: keyof typeof UNDER_YEARS): boolean {
@@ -63,6 +65,7 @@ export function inVoiceFor(ageYears: number | null, text: string): string {
   if (!isYoung(ageYears, 'child')) return onFoot;
   const noun = isYoung(ageYears, 'baby') ? 'baby' : 'child';
   return onFoot
-    .replace(ADULT_LIFE, '').trim()
+    .replace(ADULT_LIFE, '')
+    .trim()
     .replace(/\S.*?(?:[.?](?=\s|$)|$)/gm, (sentence) => about(noun, sentence));
 }

@@ -14,7 +14,8 @@ it('tells a child’s report to whoever cares for them', () => {
   expect(text).toMatch(
     /^Speak to a doctor today, even if your child feels well\..*Your child’s blood sugar is/s,
   );
-  expect(text.match(/\byour?\b(?! child)[^.]*/gi)).toEqual(['you when you call or go in']);
+  const toTheReader = new Set(text.match(/\byour?\b(?! child)[^.]*/gi));
+  expect([...toTheReader]).toEqual(['you can', 'you when you call or go in']);
 });
 
 it('tells a childhood report to the adult who uploads it', () => {
@@ -24,10 +25,10 @@ it('tells a childhood report to the adult who uploads it', () => {
 
 it('has a verb that agrees with “your child” in every sentence of the rules', () => {
   const SUBJECT =
-    /(?:^|\. |(?:if|when|while|unless|once|until|before|whether|that|what|how|why|than|means|because|or) )(?:your|my) child (?:still |often )?([\w’]+)/gi;
+    /(?:^|\. |\b(?:if|when|while|unless|once|until|before|whether|that|what|how|why|than|means|because|or) )(?:your|my) child (?:still |often )?([\w’]+)/gi;
   const verbs = textsIn([PATTERNS, DANGERS, WORDS])
     .filter((text) => typeof text === 'string')
     .flatMap((text) => [...inVoiceFor(8, text).matchAll(SUBJECT)].map(([, verb]) => verb));
   expect(verbs.length).toBeGreaterThan(100);
-  expect(verbs.filter((verb) => !/s$|^(?:had|felt|took|can|could|may|would)$/.test(verb))).toEqual([]);
+  expect(verbs.filter((verb) => !/(?:s|ed|ould)$|^(?:had|felt|took|can|may)$/.test(verb))).toEqual([]);
 });

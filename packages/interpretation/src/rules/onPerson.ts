@@ -1,4 +1,5 @@
 import type { MedicineClass } from '@steadwell/catalogue/medicines';
+import { averagePressure, limitsFor, reaches } from '@steadwell/domain/measurements';
 
 import type { Condition } from '../person/conditions';
 import type { Person } from '../person/person';
@@ -85,16 +86,16 @@ function pressures({ homeReadings }: Person): { value: number; value2?: number |
 
 export function anyHomePressure(systolic: number, diastolic: number): Criterion {
   return who(`a home blood pressure ≥ ${systolic}/${diastolic} within two weeks`, (person) =>
-    pressures(person).some(({ value, value2 }) => value >= systolic || (value2 ?? 0) >= diastolic),
+    pressures(person).some((reading) => reaches(reading, [systolic, diastolic])),
   );
 }
 
-export const highHomePressure = who('home blood pressure averages ≥ 135/85 within two weeks', (person) => {
-  const excess = (of: (reading: ReturnType<typeof pressures>[number]) => number): number =>
-    pressures(person).reduce((sum, reading) => sum + of(reading), 0);
-  const isHigh = excess(({ value }) => value - 135) >= 0 || excess(({ value2 }) => (value2 ?? 0) - 85) >= 0;
-  return pressures(person).length >= 3 && isHigh;
-});
+export const highHomePressure = who(
+  'home blood pressure averages ≥ 135/85, or a child’s limit, within two weeks',
+  (person) =>
+    pressures(person).length >= 3 &&
+    reaches(averagePressure(pressures(person)), limitsFor(person).highAverage),
+);
 
 /** Home readings are stored in mmol/L and °C. */
 export const lowHomeGlucose = who('a home glucose < 3.9 mmol/L within two weeks', ({ homeReadings }) =>

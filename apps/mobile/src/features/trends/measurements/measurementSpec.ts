@@ -1,10 +1,9 @@
 import {
   glucoseRange,
-  HIGH_PRESSURE,
   homeTarget,
+  limitsFor,
   type Series,
   shownUnitOf,
-  warningFor,
 } from '@steadwell/domain/measurements';
 import type { DateRange } from '@steadwell/domain/plan';
 import { type Measurement, WELLBEING_SCORES } from '@steadwell/domain/records';
@@ -42,14 +41,17 @@ function pointOf({ takenAt, metric }: Measurement, stored: number, mark: Mark): 
   return { atMs: Date.parse(takenAt), ...plotted(metric, stored), mark };
 }
 
-function pressureSpec({ readings }: Series, { targets }: HomeContext): Omit<ChartSpec, 'span'> {
+function pressureSpec(
+  { readings }: Series,
+  { targets, circumstances }: HomeContext,
+): Omit<ChartSpec, 'span'> {
   const lineOf = (field: 'value' | 'value2', mark: Mark, highFrom: number): ChartLine => ({
     color: mark.color,
     points: readings.map((reading) =>
       pointOf(reading, reading[field] ?? 0, (reading[field] ?? 0) >= highFrom ? HIGH : mark),
     ),
   });
-  const { systolic, diastolic } = HIGH_PRESSURE;
+  const [systolic, diastolic] = limitsFor(circumstances).highPressure;
   const own = [targets?.blood_pressure?.high, targets?.blood_pressure?.high2].filter(
     (limit) => typeof limit === 'number',
   );
@@ -88,7 +90,7 @@ export function measurementSpec(series: Series, dates: DateRange, context: HomeC
   const { low, high } = glucoseRange(context.circumstances);
   const band = key === 'glucose' && { low: roundedIn(low, unitOf(key)), high: roundedIn(high, unitOf(key)) };
   const points = readings.map((reading) => {
-    const warning = warningFor(reading, context.circumstances);
+    const warning = context.warningOf(reading);
     return {
       ...pointOf(reading, reading.value, warning ? { low: LOW, high: HIGH }[warning.side] : PLAIN),
       ...band,

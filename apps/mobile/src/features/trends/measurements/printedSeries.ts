@@ -1,4 +1,4 @@
-import { readingDetails, readingText, type Series, warningFor } from '@steadwell/domain/measurements';
+import { readingDetails, readingText, type Series } from '@steadwell/domain/measurements';
 import type { DateRange } from '@steadwell/domain/plan';
 import type { Measurement } from '@steadwell/domain/records';
 import { seriesFigures } from '@steadwell/domain/stats';
@@ -15,8 +15,8 @@ const PLOT_HEIGHT = 160;
 /** About two pages. */
 const MAX_LISTED = 200;
 
-function readingLine(reading: Measurement, { circumstances }: HomeContext): Markup {
-  const warning = warningFor(reading, circumstances);
+function readingLine(reading: Measurement, { warningOf }: HomeContext): Markup {
+  const warning = warningOf(reading);
   const flag = warning && html`<span class="${warning.urgent ? 'error' : 'caution'}">${warning.label}</span>`;
   return html`<li>
     ${formatDateTime(reading.takenAt)} <b>${readingText(reading)}</b> ${flag}
@@ -27,14 +27,14 @@ function readingLine(reading: Measurement, { circumstances }: HomeContext): Mark
 /** A series for a doctor: its figures, its chart and the readings themselves. A dangerous one is never left out. */
 export function printedSeries(series: Series, range: DateRange, context: HomeContext): Markup {
   const { label, readings, latest } = series;
-  const { zone, circumstances } = context;
+  const { zone, circumstances, warningOf } = context;
   const figures =
     readings.length > 1 &&
     seriesFigures(series, zone, circumstances).map(
       (figure) => html` · ${figure.label} <b>${figure.value}</b>`,
     );
   const listed = readings.filter(
-    (reading, index) => index >= readings.length - MAX_LISTED || warningFor(reading, circumstances)?.urgent,
+    (reading, index) => index >= readings.length - MAX_LISTED || warningOf(reading)?.urgent,
   );
   const rest =
     listed.length < readings.length &&

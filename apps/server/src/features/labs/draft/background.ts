@@ -1,15 +1,10 @@
 import { flagOf, type SampleDetails, type SharedContext } from '@steadwell/domain/labs';
+import { ageOn } from '@steadwell/domain/measurements';
 import type { CalendarDate, Sex } from '@steadwell/domain/records';
 import { trendKeyOf } from '@steadwell/domain/trends';
 import type { PatientContext } from '@steadwell/interpretation';
-import { addYears } from 'date-fns/addYears';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInYears } from 'date-fns/differenceInYears';
-import { parseISO } from 'date-fns/parseISO';
 
 import { type Draft, type Facts, factsOf, withCatalogueFacts } from './draft';
-
-const DAYS_IN_LEAP_YEAR = 366;
 
 /** All that a draft is written against, besides its own rows. */
 export interface Background {
@@ -27,14 +22,6 @@ export interface Background {
 export interface Sample {
   readonly sampleDate: CalendarDate;
   readonly rows: Facts[];
-}
-
-/** With a fraction, which tells a newborn from an infant. */
-export function ageOn(date: CalendarDate, birthDate: CalendarDate | null): number | null {
-  if (birthDate === null || birthDate > date) return null;
-  const [day, born] = [parseISO(date), parseISO(birthDate)];
-  const years = differenceInYears(day, born);
-  return years + differenceInCalendarDays(day, addYears(born, years)) / DAYS_IN_LEAP_YEAR;
 }
 
 export function patientContext(

@@ -1,7 +1,8 @@
+import { ageOn } from '@steadwell/domain/measurements';
 import { formatList } from '@steadwell/domain/text';
 import type { Report } from '@steadwell/lab-reader';
 
-import { ageOn, type Background } from './background';
+import type { Background } from './background';
 import type { Draft } from './draft';
 
 /** Laboratories round an age, or keep the one from registration. */

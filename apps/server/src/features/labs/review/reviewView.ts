@@ -5,10 +5,11 @@ import {
   type Review,
   type ReviewRow,
 } from '@steadwell/domain/labs';
+import { ageOn } from '@steadwell/domain/measurements';
 import type { CalendarDate } from '@steadwell/domain/records';
 import { decimalsPrinted, printedScaleOf, trendKeyOf, valueIn } from '@steadwell/domain/trends';
 
-import { ageOn, type Background, earlierSamples } from '../draft/background';
+import { type Background, earlierSamples } from '../draft/background';
 import { doubtsOf } from '../draft/doubts';
 import { type Draft, type Facts, keptRows, type Row, UNREVIEWED } from '../draft/draft';
 import { amendmentsBetween, biomarkerOf } from '../draft/release';
