@@ -188,36 +188,56 @@ async function enter(
   }
 }
 
-test('every field, line and tick that anyone entered survives, unless someone changed that same thing later', async () => {
-  const anyEntries = fc.array(fc.tuple(anyStep, anyEntry), { minLength: 10, maxLength: 40, size: 'max' });
-  const property = fc.asyncProperty(anyEntries, async (entries) => {
-    const { server, devices } = await startAll();
-    await devices[0]!.save([
-      { kind: 'notes', save: { id: NOTE_ID, body: '' } },
-      { kind: 'goals', save: GOAL },
+const anyEntries = fc.array(fc.tuple(anyStep, anyEntry), { minLength: 10, maxLength: 40, size: 'max' });
+
+/** Checks the fields and ticks on each device, and gives its lines beside those that should be there. */
+async function linesAfter(entries: [Step, Entry][], backUpAt = -1, restoreAt = -1) {
+  const { server, devices } = await startAll();
+  await devices[0]!.save([
+    { kind: 'notes', save: { id: NOTE_ID, body: '' } },
+    { kind: 'goals', save: GOAL },
+  ]);
+  for (const device of devices) await device.sync();
+
+  const expected = new Expected();
+  let restore = server.backUp();
+  for (const [index, [step, entry]] of entries.entries()) {
+    if (index === backUpAt) restore = server.backUp();
+    if (index === restoreAt) restore();
+    const [change, note] = await enter(entry, `Entry ${index}`, devices[step.device]!);
+    const timed = { ...step, changes: [change], skewMs: 0, pauseMs: step.pauseMs + 1000 };
+    if (await take(timed, server, devices)) note(expected);
+  }
+  await expectAllToMatch(server, devices);
+
+  const shown: string[][] = [];
+  for (const device of devices) {
+    const [[note], [goal], [profile], [action]] = await Promise.all([
+      device.all('notes'),
+      device.all('goals'),
+      device.all('profile'),
+      device.all('plan-actions'),
     ]);
-    for (const device of devices) await device.sync();
+    const targets = { glucose: profile?.targets?.glucose?.unit, ldl: profile?.targets?.ldl?.unit };
+    shown.push(note!.body.split('\n').filter(Boolean).sort());
+    expect({ ...goal, ...profile, ...targets }).toMatchObject(expected.fields);
+    expect(expected.ticks.size === 0 || action?.status === 'done').toBe(true);
+  }
+  return { shown, entered: [...expected.lines].sort() };
+}
 
-    const expected = new Expected();
-    for (const [index, [step, entry]] of entries.entries()) {
-      const [change, note] = await enter(entry, `Entry ${index}`, devices[step.device]!);
-      const timed = { ...step, changes: [change], skewMs: 0, pauseMs: step.pauseMs + 1000 };
-      if (await take(timed, server, devices)) note(expected);
-    }
-    await expectAllToMatch(server, devices);
-
-    for (const device of devices) {
-      const [[note], [goal], [profile], [action]] = await Promise.all([
-        device.all('notes'),
-        device.all('goals'),
-        device.all('profile'),
-        device.all('plan-actions'),
-      ]);
-      const targets = { glucose: profile?.targets?.glucose?.unit, ldl: profile?.targets?.ldl?.unit };
-      expect(note!.body.split('\n').filter(Boolean).sort()).toEqual([...expected.lines].sort());
-      expect({ ...goal, ...profile, ...targets }).toMatchObject(expected.fields);
-      expect(expected.ticks.size === 0 || action?.status === 'done').toBe(true);
-    }
+test('every field, line and tick that anyone entered survives, unless someone changed that same thing later', async () => {
+  const property = fc.asyncProperty(anyEntries, async (entries) => {
+    const { shown, entered } = await linesAfter(entries);
+    for (const lines of shown) expect(lines).toEqual(entered);
   });
   await fc.assert(property, { seed: 28, numRuns: 100 });
+});
+
+test('they survive a restore too, after which a deleted line may be back', async () => {
+  const property = fc.asyncProperty(anyEntries, fc.nat(8), fc.nat(8), async (entries, backUpAt, stepsLeft) => {
+    const { shown, entered } = await linesAfter(entries, backUpAt, entries.length - 1 - stepsLeft);
+    for (const lines of shown) expect(lines).toEqual(expect.arrayContaining(entered));
+  });
+  await fc.assert(property, { seed: 29, numRuns: 30 });
 });

@@ -1,4 +1,4 @@
-import { isAhead, mergeEdit, restamped, type Merged, type Version } from '@steadwell/domain/sync';
+import { isAhead, mergeEdit, mergeRestored, restamped, supersedes, type Merged, type Version } from '@steadwell/domain/sync';
 
 import type { QueuedChange } from './outbox';
 
@@ -14,7 +14,8 @@ export function rebase(
 ): Merged {
   // An edit that a fast clock stamped would otherwise beat every later one.
   const mine = isAhead(version.updatedAt, now) ? restamped(version, now.toISOString()) : version;
-  // A version from a backup lacks changes, but has not undone them.
-  const wasRestored = base !== null && held.updatedAt < base.updatedAt;
-  return mergeEdit(kind, wasRestored ? held : (stored?.version ?? base), mine, held);
+  const madeFrom = stored?.version ?? base;
+  // A version that stems from a backup lacks changes, but has not undone them.
+  const isLost = madeFrom && (madeFrom.updatedAt === version.updatedAt || !supersedes(kind, held, madeFrom));
+  return isLost ? mergeRestored(kind, mine, held) : mergeEdit(kind, madeFrom, mine, held);
 }

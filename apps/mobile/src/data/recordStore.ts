@@ -1,6 +1,6 @@
 import type { PulledKind } from '@steadwell/domain/api';
 import type { PlanAction, RecordKind } from '@steadwell/domain/records';
-import { isSameContent, type Version, withLostFields } from '@steadwell/domain/sync';
+import { isSameContent, type Version } from '@steadwell/domain/sync';
 
 import { createTaskQueue } from '../core/tasks';
 import { AppError } from '../core/errors';
@@ -143,17 +143,6 @@ export class RecordStore {
       await this.outbox.settle(newest);
       return requeued.length > 0;
     });
-  }
-
-  /** Sends again the fields of these once confirmed versions that a restored server's later ones lack. */
-  requeueLostFields(confirmed: readonly QueuedChange[]): Promise<void> {
-    const requeued = ({ kind, version }: QueuedChange): QueuedChange[] => {
-      const held = this.mirror(kind).get(version.id);
-      if (!held || this.outbox.get(kind, version.id)) return [];
-      const whole = withLostFields(kind, version, held);
-      return isSameContent(whole, held) ? [] : [queuedOver(held, kind, whole)];
-    };
-    return this.inTurn(() => this.outbox.add(confirmed.flatMap(requeued)));
   }
 
   /** The server's version from which the record, as it now shows, was made. */

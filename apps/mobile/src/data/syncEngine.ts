@@ -1,13 +1,12 @@
 import { PULLED_KINDS, type CurrentReply, type PullReply } from '@steadwell/domain/api';
-import { RECORD_KINDS } from '@steadwell/domain/records';
 import { checkClock, correctedTime, type ClockCheck } from '@steadwell/domain/sync';
 import { DAY_MS } from '@steadwell/domain/time';
 
-import type { QueuedChange } from './outbox';
 import { ALL_TIME, spanOfDays } from './periods';
 import { actionsCompleteFrom, POSITION_KEY, positionSchema, type Position } from './position';
 import { Pusher, type Rejection } from './pusher';
 import type { RecordStore } from './recordStore';
+import { offerMirror } from './restore';
 import type { Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 import type { SyncStore } from './syncStore';
@@ -128,7 +127,7 @@ export class SyncEngine {
     const { records, shelf, now } = this.parts;
     await Promise.all(PULLED_KINDS.map((kind) => records.load(kind)));
     const { setAsideCount } = shelf;
-    const overtaken = await this.sendMirror();
+    await offerMirror(records, this.pusher, this.serverNow());
 
     const lost = new Set(records.list('lab-results').map(({ id }) => id));
     for (let cursor: string | null = null; ;) {
@@ -137,7 +136,6 @@ export class SyncEngine {
       for (const id of await this.apply(changes)) lost.delete(id);
       cursor = answer.cursor;
       if (more) continue;
-      await records.requeueLostFields(overtaken);
       return this.moveTo({
         ...answer,
         setAsideCount,
@@ -145,23 +143,6 @@ export class SyncEngine {
         lostLabResultIds: [...lost],
       });
     }
-  }
-
-  /** Gives a restored server back what it had confirmed, and returns what it has a later version of. */
-  private async sendMirror(): Promise<QueuedChange[]> {
-    const { records } = this.parts;
-    const mirrored = RECORD_KINDS.flatMap((kind) =>
-      records
-        .mirror(kind)
-        .versions()
-        .map((version) => ({ kind, version })),
-    );
-    this.pusher.forgetAnswers();
-    await this.pusher.send(mirrored);
-    // The pull would replace a refused record with the backup's older one.
-    const refused = mirrored.filter((change) => this.pusher.outcomeOf(change) === 'rejected');
-    await records.outbox.add(refused.filter(({ kind, version }) => !records.outbox.get(kind, version.id)));
-    return mirrored.filter((change) => this.pusher.outcomeOf(change) === 'stale');
   }
 
   private fetchPage(cursor: string | null): Promise<PullReply & ClockCheck> {

@@ -42,6 +42,10 @@ export function nextStamp(now: Date, replaced?: Timestamp): Timestamp {
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }
 
+export function justAfter(stamp: Timestamp): Timestamp {
+  return nextStamp(new Date(stamp), stamp);
+}
+
 /** Whether a time lies further in the future than a healthy clock could have put it. */
 export function isAhead(time: Timestamp, now: Date): boolean {
   return Date.parse(time) > now.getTime() + CLOCK_TOLERANCE_MS;

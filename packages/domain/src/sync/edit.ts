@@ -1,4 +1,5 @@
 import { type RecordKind, recordSchemas } from '../records';
+import { asSuccessor } from './lineage';
 import { withFieldStamps } from './mergeFields';
 import { MERGE_RULES } from './mergeRules';
 import { keepUnknownFields } from './unknownFields';
@@ -15,10 +16,11 @@ export function changedFields<Values extends object>(before: Values, after: Valu
 
 /**
  * Completes a freshly parsed record as the successor of `seen`: it keeps the fields that this release doesn't
- * know, and says when each field was changed.
+ * know, and says when each field was changed and which changes that overwrote.
  */
 export function asEditOf(kind: RecordKind, seen: Version | null, edited: Version): Version {
-  if (seen === null || isTombstone(seen) || isTombstone(edited)) return edited;
+  if (seen === null || isTombstone(edited)) return edited;
+  if (isTombstone(seen)) return asSuccessor(kind, edited, [seen]);
   const whole = keepUnknownFields(seen, recordSchemas[kind].safeParse(seen).data, edited);
-  return MERGE_RULES[kind]?.isAnswer ? whole : withFieldStamps(kind, seen, whole);
+  return asSuccessor(kind, MERGE_RULES[kind]?.isAnswer ? whole : withFieldStamps(kind, seen, whole), [seen]);
 }

@@ -1,8 +1,8 @@
 export * from './clock';
 export * from './decideWrite';
 export * from './edit';
+export { supersedes } from './lineage';
 export * from './merge';
-export { withLostFields } from './mergeFields';
 export * from './parseChange';
 export { keepUnknownFields } from './unknownFields';
 export {

@@ -35,7 +35,7 @@ function edited(kind: RecordKind, seen: Version, minute: number, fields: object)
 function outcome(kind: RecordKind, base: Version | null, a: Version, b: Version) {
   const content = (mine: Version, theirs: Version) => ({
     ...(mergeEdit(kind, base, mine, theirs).versions[0] ?? theirs),
-    ...{ updatedAt: undefined, fieldStamps: undefined },
+    ...{ updatedAt: undefined, fieldStamps: undefined, replacedStamps: undefined },
   });
   const [first, second] = [content(a, b), content(b, a)];
   expect({ ...first, deletedAt: 'deletedAt' in first }).toEqual({

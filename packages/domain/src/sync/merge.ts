@@ -1,7 +1,8 @@
 import { v5 as uuidFrom } from 'uuid';
 
 import { type RecordKind, recordSchemas } from '../records';
-import { nextStamp } from './clock';
+import { justAfter } from './clock';
+import { asSuccessor, commonBase, supersedes } from './lineage';
 import { mergeFields } from './mergeFields';
 import { MERGE_RULES } from './mergeRules';
 import { compareVersions, isSameContent, isTombstone, restamped, type Version } from './version';
@@ -84,7 +85,15 @@ function settle(kind: RecordKind, base: Version | null, mine: Version, theirs: V
 /** Lays an edit, `mine`, that was made from `base`, over the version that has replaced `base` since. */
 export function mergeEdit(kind: RecordKind, base: Version | null, mine: Version, theirs: Version): Merged {
   const { winner, copy, clash } = settle(kind, base, mine, theirs);
-  const updatedAt = nextStamp(new Date(mine.updatedAt), theirs.updatedAt);
-  const written = isSameContent(winner, theirs) ? [] : [restamped(winner, updatedAt)];
+  // Under the stamp of either, it could be replaced by an edit that was made from that one alone.
+  const updatedAt = justAfter(laterOf(mine, theirs).updatedAt);
+  const written = isSameContent(winner, theirs) ? [] : [asSuccessor(kind, restamped(winner, updatedAt), [mine, theirs])];
   return { versions: copy ? [...written, copy] : written, clash };
+}
+
+/** Joins `mine`, which holds changes that a restored server may have lost, with the version that it holds now. */
+export function mergeRestored(kind: RecordKind, mine: Version, theirs: Version): Merged {
+  if (supersedes(kind, theirs, mine)) return { versions: [] };
+  if (supersedes(kind, mine, theirs)) return { versions: [mine] };
+  return mergeEdit(kind, commonBase(kind, mine, theirs), mine, theirs);
 }

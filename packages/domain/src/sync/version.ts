@@ -56,6 +56,7 @@ export function isSameContent(a: Version | null | undefined, b: Version | null |
     deletedAt: isTombstone(version),
     updatedAt: null,
     fieldStamps: null,
+    replacedStamps: null,
     userId: null,
   });
   return a === b || isSameValue(a && content(a), b && content(b));

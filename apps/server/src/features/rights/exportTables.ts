@@ -3,7 +3,7 @@ import type { OwnValues } from '@steadwell/domain/records';
 import type { Version } from '@steadwell/domain/sync';
 import { ownValuesOf, SOURCE_LABELS } from '@steadwell/domain/trends';
 
-const BOOKKEEPING = ['userId', 'fieldStamps'];
+const BOOKKEEPING = ['userId', 'fieldStamps', 'replacedStamps'];
 const NAMED_REFERENCES: Readonly<Record<string, string>> = { goalId: 'goal', planItemId: 'planItem' };
 
 /** A record as a row for people to read: it names its goal and plan item, and its id comes last. */
