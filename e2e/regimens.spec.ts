@@ -10,6 +10,7 @@ import {
   saveAndClose,
   showDay,
   shown,
+  switchOn,
   waitUntil,
 } from './pages/plan';
 import { answer, press, row } from './pages/shell';
@@ -18,11 +19,6 @@ import { expect, test } from './support/test';
 const MONDAY_MORNING = '2027-06-07T07:00:00+02:00';
 
 const preview = (page: Page) => page.getByRole('group', { name: 'Schedule preview' });
-
-async function switchOn(page: Page, name: string) {
-  await row(page, 'More options').click();
-  await page.getByRole('switch', { name }).click();
-}
 
 test('a medicine is picked from suggestions, and a weekly one says so before it is saved', async ({
   openPhone,

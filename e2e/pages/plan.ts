@@ -66,6 +66,12 @@ export async function enterMedication(
   if (minutesBefore !== undefined) await field(page, 'Minutes before').fill(String(minutesBefore));
 }
 
+/** One of the item editor's further options. */
+export async function switchOn(page: Page, name: string) {
+  await row(page, 'More options').click();
+  await page.getByRole('switch', { name }).click();
+}
+
 export async function addMedication(page: Page, medication: Medication) {
   await enterMedication(page, medication);
   await saveAndClose(page);
