@@ -115,6 +115,22 @@ test('a device can take back its own tick, though the reply to that was lost', a
   expect(await tablet.all('plan-actions')).toMatchObject([{ status: 'skipped' }]);
 });
 
+test.each([1, 2, 3, 4])(
+  'an edit that was sent hides no later one, though the disk failed after %i steps of that sync',
+  async (steps) => {
+    await phone.save(noteChange(1, 'Dry cough'));
+    await phone.save(noteChange(2, 'Fever'));
+    phone.disk.stepsLeft = steps;
+    await Promise.allSettled([phone.sync()]);
+    phone.disk.stepsLeft = Infinity;
+    await server.syncInTurn(tablet);
+    await tablet.save(noteChange(1, 'No cough'));
+    await server.syncInTurn(tablet, phone);
+
+    expect(await phone.notes()).toEqual(['No cough', 'Fever']);
+  },
+);
+
 test('an action that moves by weeks leaves its old day on a device that had not loaded it', async () => {
   await phone.save(tickChange(2, '2027-05-01T08:00:00Z', 'skipped'));
   await server.syncInTurn(phone, tablet);

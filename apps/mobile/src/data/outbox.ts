@@ -126,9 +126,12 @@ export class Outbox {
   settle(changes: readonly QueuedChange[]): Promise<void> {
     return this.inTurn(async () => {
       const settled = this.withReplaced(changes);
-      // Oldest first, so that no crash leaves a replaced edit behind as the newest.
-      for (const batch of this.batches.filter(({ isWritten }) => isWritten)) await this.drop(settled, batch);
-      this.announce(changes);
+      try {
+        // Oldest first, so that no crash leaves a replaced edit behind as the newest.
+        for (const batch of this.batches.filter(({ isWritten }) => isWritten)) await this.drop(settled, batch);
+      } finally {
+        this.announce(changes);
+      }
     });
   }
 
