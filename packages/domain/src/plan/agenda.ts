@@ -4,6 +4,7 @@ import { type Action, actionsBetween, inOrderDue } from './actions';
 import { addDays, type Clock, type DateRange, dayNumber } from './calendar';
 import type { Course, Plan } from './course';
 import { groupBy } from './groupBy';
+import { recentRareActions } from './spacing';
 import { periodAt } from './timeline/timeline';
 import { MISSED_AFTER_MS } from './timeline/timing';
 import { dateIn, dayIn, offsetMs } from './zones';
@@ -39,11 +40,19 @@ function datesShownOn(day: CalendarDate, { periods, runs }: Course, { now, zone 
   return { from: isNightOpen || clocksChange ? addDays(day, -1) : day, to: day };
 }
 
+/** A late dose has the same amount on its own day as on the days after. */
+function actionsAround(day: CalendarDate, course: Course, clock: Clock): Action[] {
+  return actionsBetween([course], datesShownOn(day, course, clock), clock).map((action) => {
+    const late = action.lateness === 'late' ? recentRareActions([course], clock) : [];
+    return late.find(({ id }) => id === action.id) ?? action;
+  });
+}
+
 export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
   const rank = ({ item }: Course): number => PLAN_ITEM_TYPES.indexOf(item.type);
   const medicinesFirst = [...plan].sort((a, b) => rank(a) - rank(b));
   const nearby = inOrderDue(
-    medicinesFirst.flatMap((course) => actionsBetween([course], datesShownOn(day, course, clock), clock)),
+    medicinesFirst.flatMap((course) => actionsAround(day, course, clock)),
   );
   const own = nearby.filter((action) => action.day === day);
   const planned = own.filter((action) => !action.asNeeded);

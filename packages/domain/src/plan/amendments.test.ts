@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { PlanFixture } from '../../test/planFixture';
 import type { ItemDraft } from '../records';
 import { HOUR_MS } from '../time';
-import { currentSchedule, lastDateOf, lateDoses, nextActions, ownStartOf } from '.';
+import { agendaOn, currentSchedule, lastDateOf, lateDoses, nextActions, ownStartOf } from '.';
 
 /** Entered on Tuesday 1 June. */
 const entered = (fields: Partial<ItemDraft> = {}) => new PlanFixture('2027-06-01 00:00', fields);
@@ -222,6 +222,11 @@ describe('a missed weekly dose', () => {
         .edit({ details: '2 mg', ...fields });
     expect(lateOf(lowered({}))).toEqual(['08:00 2 mg']);
     expect(lateOf(lowered({ startDate: '2027-06-14' }))).toEqual(['08:00 5 mg']);
+  });
+
+  it('has that amount on its own day too', () => {
+    const { plan, context } = entered(WEDNESDAYS).at('2027-06-09 17:00').edit({ details: '2 mg' });
+    expect(agendaOn(plan, '2027-06-09', context).planned).toMatchObject([{ lateness: 'late', dose: '2 mg' }]);
   });
 
   it('stays on Today where the week’s dose is split in two', () => {

@@ -93,15 +93,19 @@ function lateAction(course: Course, dose: Dose, clock: Clock): Action {
   return isAmended && !isWaiting ? { ...action, ...currentAmount(course, clock) } : action;
 }
 
-/** Rare doses from earlier days that stay on Today: those still to settle, and those taken today. */
-export function lateDoses(plan: Plan, clock: Clock): Action[] {
-  const today = dateIn(clock.now, clock.zone);
-  const actions = plan.flatMap((course) => {
+/** Each rare medicine's latest dose, once its six hours are over. */
+export function recentRareActions(plan: Plan, clock: Clock): Action[] {
+  return plan.flatMap((course) => {
     const dose = recentRareDose(course, clock);
     return dose ? [lateAction(course, dose, clock)] : [];
   });
+}
+
+/** Rare doses from earlier days that stay on Today: those still to settle, and those taken today. */
+export function lateDoses(plan: Plan, clock: Clock): Action[] {
+  const today = dateIn(clock.now, clock.zone);
   return inOrderDue(
-    actions.filter(
+    recentRareActions(plan, clock).filter(
       ({ day, lateness, doneAt }) =>
         day < today && (lateness === 'late' || (doneAt && dateIn(doneAt, clock.zone) === today)),
     ),
