@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { actionCheckbox, createGoal, enterMedication, field, openMedicine, openToday, saveAndClose, shown, switchOn } from './pages/plan';
+import {
+  actionCheckbox,
+  createGoal,
+  enterMedication,
+  field,
+  openMedicine,
+  openToday,
+  saveAndClose,
+  shown,
+  switchOn,
+} from './pages/plan';
 import { openTab, press, row } from './pages/shell';
 import { chartOf, newLabPatient, printedPage } from './pages/trends';
 import { expect, test } from './support/test';

@@ -162,3 +162,11 @@ export class PlanFixture {
     });
   }
 }
+
+/** Entered on Tuesday 1 June. */
+export const entered = (fields: Partial<ItemDraft> = {}) => new PlanFixture('2027-06-01 00:00', fields);
+export const TWICE = ['08:00', '20:00'];
+export const STEPS = [
+  { dose: '40 mg', days: 2 },
+  { dose: '20 mg', days: 2 },
+];

@@ -235,9 +235,14 @@ test('every field, line and tick that anyone entered survives, unless someone ch
 });
 
 test('they survive a restore too, after which a deleted line may be back', async () => {
-  const property = fc.asyncProperty(anyEntries, fc.nat(8), fc.nat(8), async (entries, backUpAt, stepsLeft) => {
-    const { shown, entered } = await linesAfter(entries, backUpAt, entries.length - 1 - stepsLeft);
-    for (const lines of shown) expect(lines).toEqual(expect.arrayContaining(entered));
-  });
+  const property = fc.asyncProperty(
+    anyEntries,
+    fc.nat(8),
+    fc.nat(8),
+    async (entries, backUpAt, stepsLeft) => {
+      const { shown, entered } = await linesAfter(entries, backUpAt, entries.length - 1 - stepsLeft);
+      for (const lines of shown) expect(lines).toEqual(expect.arrayContaining(entered));
+    },
+  );
   await fc.assert(property, { seed: 29, numRuns: 30 });
 });

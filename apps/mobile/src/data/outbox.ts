@@ -128,7 +128,8 @@ export class Outbox {
       const settled = this.withReplaced(changes);
       try {
         // Oldest first, so that no crash leaves a replaced edit behind as the newest.
-        for (const batch of this.batches.filter(({ isWritten }) => isWritten)) await this.drop(settled, batch);
+        for (const batch of this.batches.filter(({ isWritten }) => isWritten))
+          await this.drop(settled, batch);
       } finally {
         this.announce(changes);
       }

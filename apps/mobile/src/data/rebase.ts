@@ -1,4 +1,12 @@
-import { isAhead, mergeEdit, mergeRestored, restamped, supersedes, type Merged, type Version } from '@steadwell/domain/sync';
+import {
+  isAhead,
+  mergeEdit,
+  mergeRestored,
+  restamped,
+  supersedes,
+  type Merged,
+  type Version,
+} from '@steadwell/domain/sync';
 
 import type { QueuedChange } from './outbox';
 

@@ -4,21 +4,31 @@ import { idOf, noteChange, TestDevice, TestServer, tickChange } from '../../test
 import type { Change, EditOf } from './change';
 
 const DUE = '2027-06-07T08:00:00Z';
-const GOAL = { id: idOf(5), title: 'Sleep', kind: 'habit', startDate: '2027-06-01', status: 'active' } as const;
+const GOAL = {
+  id: idOf(5),
+  title: 'Sleep',
+  kind: 'habit',
+  startDate: '2027-06-01',
+  status: 'active',
+} as const;
 const LDL = { high: 1.8, unit: 'mmol/L' };
 
 type Entry = Change | ((device: TestDevice) => Promise<Change>);
 
-const goalEdit = (edit: EditOf<'goals'>): Entry => async (device) => ({
-  kind: 'goals',
-  edit,
-  seen: (await device.all('goals'))[0]!,
-});
-const profileEdit = (edit: EditOf<'profile'>): Entry => async (device) => ({
-  kind: 'profile',
-  edit,
-  seen: (await device.all('profile'))[0] ?? BLANK_PROFILE,
-});
+const goalEdit =
+  (edit: EditOf<'goals'>): Entry =>
+  async (device) => ({
+    kind: 'goals',
+    edit,
+    seen: (await device.all('goals'))[0]!,
+  });
+const profileEdit =
+  (edit: EditOf<'profile'>): Entry =>
+  async (device) => ({
+    kind: 'profile',
+    edit,
+    seen: (await device.all('profile'))[0] ?? BLANK_PROFILE,
+  });
 
 const BACKED_UP: Entry[] = [
   { kind: 'goals', save: GOAL },
@@ -30,7 +40,12 @@ const BACKED_UP: Entry[] = [
 
 /** What the server had confirmed and lost, what another device makes of the backup's version, and the result. */
 const FORKS: [string, Entry, Entry, object][] = [
-  ['different fields', goalEdit({ title: 'Rest' }), goalEdit({ kind: 'other' }), { goals: [{ title: 'Rest', kind: 'other' }] }],
+  [
+    'different fields',
+    goalEdit({ title: 'Rest' }),
+    goalEdit({ kind: 'other' }),
+    { goals: [{ title: 'Rest', kind: 'other' }] },
+  ],
   [
     'a line each',
     noteChange(1, 'Cough\nFever'),
@@ -57,8 +72,18 @@ const FORKS: [string, Entry, Entry, object][] = [
   ],
   ['a tick and a skip', tickChange(3, DUE), tickChange(3, DUE, 'skipped'), { answers: ['done', 'done'] }],
   ['a skip and a tick', tickChange(3, DUE, 'skipped'), tickChange(3, DUE), { answers: ['done', 'done'] }],
-  ['a corrected tick and another dose', tickChange(2, DUE, 'skipped'), tickChange(3, DUE), { answers: ['skipped', 'done'] }],
-  ['a deleted goal and its title', { kind: 'goals', remove: GOAL.id }, goalEdit({ title: 'Rest' }), { goals: [] }],
+  [
+    'a corrected tick and another dose',
+    tickChange(2, DUE, 'skipped'),
+    tickChange(3, DUE),
+    { answers: ['skipped', 'done'] },
+  ],
+  [
+    'a deleted goal and its title',
+    { kind: 'goals', remove: GOAL.id },
+    goalEdit({ title: 'Rest' }),
+    { goals: [] },
+  ],
 ];
 
 let server: TestServer;
@@ -92,18 +117,22 @@ beforeEach(async () => {
   restore = server.backUp();
 });
 
-describe.each(['before', 'after'])('an edit of the backup’s version, made %s one that a restore lost,', (when) => {
-  test.each(FORKS)('joins it as usual: %s', async (_, lost, other, shown) => {
-    if (when === 'before') await enter(tablet, other);
-    await enter(phone, lost);
-    await server.syncInTurn(phone);
-    restore();
-    if (when === 'after') await enter(tablet, other);
-    await server.syncInTurn(tablet, phone, tablet);
+describe.each(['before', 'after'])(
+  'an edit of the backup’s version, made %s one that a restore lost,',
+  (when) => {
+    test.each(FORKS)('joins it as usual: %s', async (_, lost, other, shown) => {
+      if (when === 'before') await enter(tablet, other);
+      await enter(phone, lost);
+      await server.syncInTurn(phone);
+      restore();
+      if (when === 'after') await enter(tablet, other);
+      await server.syncInTurn(tablet, phone, tablet);
 
-    for (const device of [phone, tablet]) expect(await shownOn(device)).toMatchObject({ ...shown, unsent: [] });
-  });
-});
+      for (const device of [phone, tablet])
+        expect(await shownOn(device)).toMatchObject({ ...shown, unsent: [] });
+    });
+  },
+);
 
 test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
   'a lost edit, an unsent one and one of the backup’s version all stand, though the app ends after %i replies',

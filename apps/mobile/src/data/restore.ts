@@ -10,7 +10,11 @@ function changesToKeep({ kind, version }: QueuedChange, { outbox }: RecordStore,
   const unsent = outbox.get(kind, version.id);
   if (unsent?.base?.updatedAt === version.updatedAt) return [];
   const edited = unsent ? rebase(unsent, undefined, version, now).versions : [];
-  return [version, ...edited].map((each) => ({ kind, version: each, base: each.id === version.id ? version : null }));
+  return [version, ...edited].map((each) => ({
+    kind,
+    version: each,
+    base: each.id === version.id ? version : null,
+  }));
 }
 
 /**

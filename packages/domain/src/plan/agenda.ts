@@ -51,9 +51,7 @@ function actionsAround(day: CalendarDate, course: Course, clock: Clock): Action[
 export function agendaOn(plan: Plan, day: CalendarDate, clock: Clock): Agenda {
   const rank = ({ item }: Course): number => PLAN_ITEM_TYPES.indexOf(item.type);
   const medicinesFirst = [...plan].sort((a, b) => rank(a) - rank(b));
-  const nearby = inOrderDue(
-    medicinesFirst.flatMap((course) => actionsAround(day, course, clock)),
-  );
+  const nearby = inOrderDue(medicinesFirst.flatMap((course) => actionsAround(day, course, clock)));
   const own = nearby.filter((action) => action.day === day);
   const planned = own.filter((action) => !action.asNeeded);
   const isToday = day === dateIn(clock.now, clock.zone);

@@ -87,7 +87,9 @@ export function mergeEdit(kind: RecordKind, base: Version | null, mine: Version,
   const { winner, copy, clash } = settle(kind, base, mine, theirs);
   // Under the stamp of either, it could be replaced by an edit that was made from that one alone.
   const updatedAt = justAfter(laterOf(mine, theirs).updatedAt);
-  const written = isSameContent(winner, theirs) ? [] : [asSuccessor(kind, restamped(winner, updatedAt), [mine, theirs])];
+  const written = isSameContent(winner, theirs)
+    ? []
+    : [asSuccessor(kind, restamped(winner, updatedAt), [mine, theirs])];
   return { versions: copy ? [...written, copy] : written, clash };
 }
 

@@ -25,14 +25,22 @@ export function stampsOf(version: Version | null): Stamps {
   return { ...fieldsOf(fieldsOf(version).fieldStamps) };
 }
 
-export function eachSide<From, To>({ base, mine, theirs }: Sides<From>, read: (value: From) => To): Sides<To> {
+export function eachSide<From, To>(
+  { base, mine, theirs }: Sides<From>,
+  read: (value: From) => To,
+): Sides<To> {
   return { base: read(base), mine: read(mine), theirs: read(theirs) };
 }
 
 type Visit = (values: Sides<unknown>, path: string, rule: FieldRule | undefined) => unknown;
 
 /** Rebuilds an object from what `visit` makes of each of its smallest parts. */
-export function mapParts(values: Sides<unknown>, rule: FieldRule | undefined, visit: Visit, path = ''): unknown {
+export function mapParts(
+  values: Sides<unknown>,
+  rule: FieldRule | undefined,
+  visit: Visit,
+  path = '',
+): unknown {
   const { mine, theirs } = values;
   if (typeof rule !== 'object' || !(hasFields(mine) || hasFields(theirs))) return visit(values, path, rule);
   const entries = Object.keys({ ...fieldsOf(theirs), ...fieldsOf(mine) }).map((key) => {
