@@ -8,6 +8,7 @@ import { HISTORY_AFTER_DAYS } from './draftReport';
 import { SUBJECTS } from './patterns';
 import { FORMULAS } from './report/formulas';
 import type { TestKey } from './report/result';
+import { PACE_DAYS } from './report/severity';
 import { inStandardUnit, type Pattern, testName } from './rules';
 import { type Band, limitsOf } from './rules/band';
 import { KNOWN_CONDITION } from './rules/pattern';
@@ -25,6 +26,7 @@ one marked "checked" was read in an excerpt. A source supports a rule's figures;
 - A value at a "today" or "emergency" limit is critical. No pattern, target or stable history softens it.
 - "Low" and "high" leave out a trivial flag; "below range" and "above range" take it in.
 - Patterns take their rows in the order below, emergencies and same-day ones first. One whose rows are all taken is passed over.
+- "Days" becomes "today" where a value is over halfway from its "days" limit to a critical one, and would reach that in ${PACE_DAYS.ahead} days at its pace since a result of the last ${PACE_DAYS.back} days.
 - A medicine whose level the report measures counts as taken.
 - A sample from more than ${HISTORY_AFTER_DAYS} days before its upload is history, and sets no timing.`;
 
@@ -105,10 +107,11 @@ export function describeRules(): string {
     PREFACE,
     '\n## Advice\n',
     ...bullets(URGENCIES.map((urgency) => `${urgency}: ${adviceFor(urgency, 'doctor')}`)),
-    ...Object.entries(RED_FLAGS).map(
-      ([urgency, flags]) =>
-        `\nA finding's \`${urgency}\` becomes \`today\` where the patient lists one of these, and its warning names it: ${flags.join(', ')}.`,
-    ),
+    '\n## Symptoms that make a finding same-day\n',
+    ...bullets([
+      `Any finding of days, or a routine one whose warning names it: ${RED_FLAGS.grave.join(', ')}`,
+      `A finding of days whose warning names it: ${RED_FLAGS.lesser.join(', ')}`,
+    ]),
     '\n## Severity bands',
     ...Object.entries(BANDS).flatMap(([key, [general, ...special]]) => [
       `\n### ${testName(key as TestKey)}\n`,

@@ -4,6 +4,7 @@ import { daysBetween } from '@steadwell/domain/plan';
 
 import { explain } from './drafting/explain';
 import type { DraftFinding } from './drafting/finding';
+import { hurried } from './drafting/hurried';
 import { type DraftTexts, inVoice } from './drafting/inVoice';
 import { leftOverFindings } from './drafting/leftOver';
 import { matchPatterns } from './drafting/matchPatterns';
@@ -11,7 +12,6 @@ import { nextStepsOf, warningSignsOf } from './drafting/nextSteps';
 import { amountText, inParagraphs, inThePast } from './drafting/phrases';
 import { mildStepFor } from './drafting/safetyWords';
 import { isUnjudged, leadingFindings, summarise } from './drafting/summary';
-import { withSymptoms } from './drafting/withSymptoms';
 import type { DraftInput } from './input';
 import type { Report } from './report/report';
 import { reportOf } from './report/reportOf';
@@ -105,7 +105,7 @@ export function draftReport(input: DraftInput): ReportDraft {
   const printed = report.results.slice(0, input.rows.length);
   const matched = matchPatterns(report, input.dismissedFindings ?? []);
   const found = [...matched, ...leftOverFindings(report, matched)]
-    .map((finding) => withSymptoms(finding, report.person))
+    .map((finding) => hurried(finding, report))
     .sort(byUrgencyOf);
   const standing = found.filter(
     ({ anchors }) => anchors.length === 0 || anchors.some(({ row }) => !row.superseded),

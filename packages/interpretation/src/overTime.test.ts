@@ -30,6 +30,18 @@ describe('earlier results', () => {
     ]);
   });
 
+  it.each([
+    [5.9, '2027-06-08', 'today'],
+    [5.6, '2027-06-08', 'days'],
+    [5.9, '2027-03-08', 'days'],
+  ])('make a potassium of %s that was 4.5 on %s a matter of %s', (value, date, urgency) => {
+    const potassium = (level) => numberRow('Potassium', level, 'mmol/L', [3.5, 5.3]);
+    expect(draftOf([potassium(value)], {}, [on(date, potassium(4.5))]).interpretation).toMatchObject({
+      urgency,
+      findings: [{ restsOn: [{ sampleDate: date }] }],
+    });
+  });
+
   it('count from the latest before this sample, in whatever order they come', () => {
     const earlier = [
       on('2027-01-10', glucose(12)),

@@ -5,6 +5,7 @@ import {
   any,
   atLeast,
   type Bands,
+  beforeWeek,
   type Criterion,
   female,
   has,
@@ -13,6 +14,7 @@ import {
   missing,
   newborn,
   not,
+  pregnant,
   ratioOver,
   results,
   takes,
@@ -53,6 +55,12 @@ export const BLOOD_BANDS: Bands = {
     },
     { for: has('sickle cell disease'), low: { today: [69, 'melbourne'], emergency: [50, 'rcpath'] } },
     { for: agedUnder(13), usual: [110, 150] },
+    // There is little time left to refill before the blood loss of a birth.
+    {
+      for: all(pregnant, not(beforeWeek(34)), beforeWeek(45)),
+      usual: [105, 150],
+      low: { days: 99, today: 85, emergency: [69, 'melbourne'] },
+    },
     { for: maternal, usual: [105, 150] },
     { for: male, usual: [130, 175] },
     { for: female, usual: [120, 160] },

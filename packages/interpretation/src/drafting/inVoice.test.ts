@@ -12,7 +12,7 @@ const textsIn = (value) => (typeof value === 'object' ? Object.values(value).fla
 it('tells a child’s report to whoever cares for them', () => {
   const text = everyText(draftOf([highGlucose], { ageYears: 9 }));
   expect(text).toMatch(
-    /^Speak to a doctor today, even if your child feels well\..*Your child’s blood sugar is/s,
+    /^Speak to a doctor today, even if your child feels well\..*Your child’s sugar level is/s,
   );
   const toTheReader = new Set(text.match(/\byour?\b(?! child)[^.]*/gi));
   expect([...toTheReader]).toEqual(['you can', 'you when you call or go in']);
@@ -20,7 +20,7 @@ it('tells a child’s report to whoever cares for them', () => {
 
 it('tells a childhood report to the adult who uploads it', () => {
   const review = { uploadDate: '2040-01-01', sampleDateConfirmed: true };
-  expect(draftOf([highGlucose], { ageYears: 9 }, [], review).summary).toMatch(/^Your blood sugar was/);
+  expect(draftOf([highGlucose], { ageYears: 9 }, [], review).summary).toMatch(/^Your sugar level was/);
 });
 
 it('has a verb that agrees with “your child” in every sentence of the rules', () => {

@@ -54,6 +54,9 @@ function findingOf(
   const noted = notes.map((note) => filled(note.text, note.match, report));
   const suspects = [
     ...(takes(...(pattern.suspects ?? [])).match(report)?.medicines ?? []),
+    ...notes.flatMap((note) =>
+      isSameDay(note.urgency) && /\{medicine\}/i.test(note.text) ? note.match.medicines : [],
+    ),
     ...results.flatMap((result) => (result.critical ? medicinesMoving(result, report, 'further') : [])),
   ].filter(wasTaken);
   const told = [lead, ...noted].join(' ').toLowerCase();

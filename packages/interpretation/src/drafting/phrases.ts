@@ -41,7 +41,7 @@ export function limitsText({ entry, row, judgedBy }: Result, { low, high }: Limi
   return withUnit(from === null ? `up to ${to}` : `${from} to ${to}`, row.unit);
 }
 
-function earlierText({ row, value, current, sampleDate }: EarlierResult): string {
+export function earlierText({ row, value, current, sampleDate }: EarlierResult): string {
   const { unit } = current.row;
   const figure = inUnit(current.entry, value, unit);
   const decimals = decimalsBeside(decimalsPrinted(current.row), figure);

@@ -18,6 +18,7 @@ import {
   outside,
   type Pattern,
   positive,
+  stillTakes,
   takes,
   under,
   WARNINGS,
@@ -132,6 +133,7 @@ export const ACIDS: readonly Pattern[] = [
     lead: 'Your bicarbonate is low, as is seen when the blood is more acid than usual (metabolic acidosis).',
     notes: [
       note(slowKidneys, 'Slow kidneys clear less acid.'),
+      note(all(stillTakes('metformin'), under('egfr', 30)), '{Medicine} can then add lactic acid.', 'today'),
       note(
         all(under('anionGap', 17), not(slowKidneys)),
         'Your anion gap is not wide, which points to a loss through diarrhoea or the kidneys.',

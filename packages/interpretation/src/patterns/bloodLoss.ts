@@ -105,7 +105,11 @@ export const BLOOD_LOSS: readonly Pattern[] = [
     title: 'A fast fall in haemoglobin',
     on: any(
       fell('haemoglobin', { by: 20, days: 35 }),
-      given(fell('haemoglobin', { by: 25, days: 200 }), ANAEMIA, takes(...BLEEDING_MEDICINES)),
+      given(
+        any(fell('haemoglobin', { by: 15, days: 14 }), fell('haemoglobin', { by: 25, days: 200 })),
+        ANAEMIA,
+        takes(...BLEEDING_MEDICINES),
+      ),
     ),
     when: [
       not(
@@ -146,6 +150,11 @@ export const BLOOD_LOSS: readonly Pattern[] = [
       any(
         all(atLeast('urea', 12), normal('creatinine')),
         all(under('haemoglobin', 95), takes(...ANTICOAGULANTS)),
+        all(
+          under('haemoglobin', 90),
+          takes(...BLEEDING_MEDICINES),
+          not(low('mcv'), has('kidney disease', 'sickle cell disease')),
+        ),
       ),
       not(stable('haemoglobin'), improved('haemoglobin')),
     ],

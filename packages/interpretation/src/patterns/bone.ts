@@ -17,25 +17,14 @@ import {
   not,
   note,
   outside,
-  type Pattern,
-  rose,
   under,
   WARNINGS,
+  type Pattern,
 } from '../rules';
 import { CALCIUMS, CORRECTED_CALCIUM, highCalcium, lowCalcium } from './shared';
 
 const HIGH_CALCIUM_ROWS = [aboveRange(...CALCIUMS), measured('pth')];
 const CALCIUM_RAISING = ['thiazide', 'lithium', 'calcium', 'vitaminD'] as const;
-
-const RISING_FAST = note(
-  any(
-    ...(['calcium', 'adjustedCalcium'] as const).map((key) =>
-      all(atLeast(key, 2.85), rose(key, { by: 0.3, days: 30 })),
-    ),
-  ),
-  'Your level has risen fast, from {was}.',
-  'today',
-);
 
 export const BONE: readonly Pattern[] = [
   {
@@ -88,7 +77,6 @@ export const BONE: readonly Pattern[] = [
     lead: 'Your calcium is high (hypercalcaemia), and the cause needs to be found without delay.',
     notes: [
       CORRECTED_CALCIUM,
-      RISING_FAST,
       note(
         measured('pth'),
         'Your parathyroid hormone is low, so those glands are not the cause. Doctors then look for too much vitamin D, sarcoidosis and some cancers.',
@@ -112,7 +100,7 @@ export const BONE: readonly Pattern[] = [
     on: highCalcium,
     explains: HIGH_CALCIUM_ROWS,
     lead: 'Your calcium is high (hypercalcaemia). It can cause thirst, constipation and low mood. Most often, a parathyroid gland in the neck is the cause.',
-    notes: [CORRECTED_CALCIUM, RISING_FAST],
+    notes: [CORRECTED_CALCIUM],
     suspects: CALCIUM_RAISING,
     seenIn: 'hyperparathyroidism',
     next: 'It is checked again, with tests of PTH and vitamin D.',

@@ -40,17 +40,17 @@ import {
 export const CHILDHOOD: readonly Pattern[] = [
   {
     id: 'child-new-diabetes',
-    title: 'High blood sugar in a young person',
+    title: 'High sugar in a young person',
     on: any(
       atLeast('glucose', 11.1),
       fastingGlucoseFrom(7),
       atLeast('hba1c', 48),
-      given(atLeast('urineGlucoseStrip', 2), missing('glucose')),
+      given(atLeast('urineGlucoseStrip', 1), missing('glucose')),
     ),
     when: [child, not(inDiabetesCare, all(ketones, acidBlood))],
     explains: [aboveRange(...SUGAR, 'urineKetones', 'hydroxybutyrate')],
     urgency: 'today',
-    lead: 'Your blood sugar is in the range seen in diabetes. In a child this is treated as type 1 diabetes until shown otherwise, because it can turn into ketoacidosis within hours.',
+    lead: 'Your sugar level is in the range seen in diabetes. In a child this is treated as type 1 diabetes until shown otherwise, because it can turn into ketoacidosis within hours.',
     notes: [note(ketones, 'Your ketones are already raised.', 'emergency')],
     next: 'A children’s diabetes team takes over, without waiting for more tests.',
     ask: ['Have ketones been checked?'],

@@ -148,7 +148,7 @@ export const DIABETES: readonly Pattern[] = [
     explains: [SUGAR_ROWS],
     lead: 'Your HbA1c of {value} is above your target ({target}).',
     notes: [
-      note(has('diabetes'), 'Your diabetes is not as well controlled as it could be.'),
+      note(has('diabetes'), 'It is the main guide to the control of diabetes.'),
       note(all(atLeast('hba1c', 48), not(inDiabetesCare)), 'It is in the range seen in diabetes.'),
       note(under('hba1c', 75), 'Bringing it down lowers the risk to your eyes, kidneys, nerves and heart.'),
       note(

@@ -28,6 +28,7 @@ import {
 } from '../rules';
 import { KIDNEY, LIVER, slowKidneys, WHITE_CELLS } from './shared';
 
+const TROPONINS = ['troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'] as const;
 const FROM_MUSCLE = aboveRange('ast', 'alt', 'ldh', 'myoglobin');
 const STATIN_INTERACTION = note(
   all(takes('statin'), takes('interacting', 'enzymeBlocking', 'fibrate', 'transplant')),
@@ -38,7 +39,7 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
   {
     id: 'troponin',
     title: 'Raised troponin',
-    on: aboveRange('troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'),
+    on: aboveRange(...TROPONINS),
     explains: [
       aboveRange('ckMbMass', 'ckMbActivity', 'myoglobin'),
       given(aboveRange('ck', 'ast'), under('ck', 5000)),
@@ -47,6 +48,18 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
     lead: 'Your troponin is raised. This protein leaks from the heart when it is hurt or under strain.',
     next: 'A heart tracing (ECG) and a repeat test are done in hospital.',
     ask: ['Is the level changing?'],
+    warning: WARNINGS.heart,
+  },
+  {
+    id: 'troponin-rising',
+    title: 'A rising troponin',
+    on: any(
+      ...TROPONINS.map((key) => all(rose(key, { by: 6, days: 7 }), rose(key, { percent: 50, days: 7 }))),
+    ),
+    urgency: 'today',
+    lead: 'Your troponin is in range, but has risen from {was}. A quick rise can be an early sign that the heart is hurt.',
+    next: 'A heart tracing (ECG) and a repeat test are done.',
+    ask: ['Is the level still rising?'],
     warning: WARNINGS.heart,
   },
   {
@@ -154,7 +167,11 @@ export const HEART_AND_MUSCLE: readonly Pattern[] = [
     notes: [
       note(not(timesLimit(4, 'ck')), 'A rise this small is mostly harmless if your muscles feel fine.'),
       note(timesLimit(4, 'ck'), 'Your level is past the limit at which the medicine is reviewed.', 'days'),
-      note(timesLimit(10, 'ck'), 'A rise of this size can strain the kidneys.', 'today'),
+      note(
+        any(timesLimit(10, 'ck'), all(timesLimit(4, 'ck'), STATIN_INTERACTION.when)),
+        'A rise of this size can strain the kidneys.',
+        'today',
+      ),
       STATIN_INTERACTION,
     ],
     suspects: ['statin', 'fibrate'],

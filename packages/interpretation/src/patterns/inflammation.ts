@@ -20,6 +20,7 @@ import {
   over,
   type Pattern,
   positive,
+  pressing,
   rose,
   takes,
   under,
@@ -47,6 +48,7 @@ const WEAK_DEFENCES = any(
   agedUnder(0.25),
   maternal,
 );
+const AFTER_SURGERY = note(has('recent surgery'), 'Such results also rise for a week or two after surgery.');
 const SETTLING = given(
   fell('crp', { percent: 50, days: 30 }),
   aboveRange('crp'),
@@ -77,6 +79,7 @@ export const INFLAMMATION: readonly Pattern[] = [
         any(
           atLeast('whiteCells', 15),
           all(WEAK_DEFENCES, feverish),
+          has('a hot joint'),
           all(high('whiteCells'), any(WEAK_DEFENCES, has('belly pain'))),
         ),
       ),
@@ -94,6 +97,7 @@ export const INFLAMMATION: readonly Pattern[] = [
         'emergency',
       ),
       note(WEAK_DEFENCES, 'An infection can move faster in your situation.'),
+      AFTER_SURGERY,
     ],
     next: 'You are examined to find the source, and treated if it is an infection.',
     ask: ['Where is it coming from?'],
@@ -215,7 +219,12 @@ export const INFLAMMATION: readonly Pattern[] = [
         'It can also mean that your long-term condition is more active.',
       ),
       note(high('platelets', 'ferritin'), 'Inflammation also raises {names} for a while.'),
-      note(has('recent surgery'), 'It also rises for a week or two after surgery.'),
+      AFTER_SURGERY,
+      note(
+        all(takes('clozapine'), pressing('crp')),
+        'It can make {medicine} build up, or be a sign that it has inflamed the heart.',
+        'today',
+      ),
       note(
         any(has('gout'), high('uricAcid')),
         'With a hot, sore joint and high uric acid, it is seen in gout.',

@@ -16,6 +16,7 @@ import {
   not,
   note,
   type Pattern,
+  pressing,
   rose,
   stable,
   stillTakes,
@@ -24,7 +25,7 @@ import {
   WARNINGS,
 } from '../rules';
 import { FOLLOWS_KIDNEYS, KIDNEY_ROWS, METFORMIN_NOTE, PRESSURE_NOTE } from './kidneys';
-import { feverish, KIDNEY_MEDICINES, URINE_PROTEIN } from './shared';
+import { CALCIUMS, feverish, KIDNEY_MEDICINES, URINE_PROTEIN } from './shared';
 
 const LEAK = high('albuminCreatinineRatio', 'proteinCreatinineRatio');
 const LONG_KNOWN = any(
@@ -32,6 +33,7 @@ const LONG_KNOWN = any(
   lasting(90, 'egfr', 'creatinine'),
   all(KNOWN_HIGH_CREATININE, stable('creatinine')),
 );
+const RECENT_RISE = all(rose('creatinine', { percent: 30, days: 90 }), KIDNEY_ROWS);
 const LEAK_NOTE = note(LEAK, 'Your urine has extra protein (albumin) in it too, which adds to the risk.');
 const SPECIALIST_NOTE = note(
   all(under('egfr', 30), not(stable('egfr', 'creatinine'), has('advanced kidney disease'))),
@@ -41,7 +43,7 @@ const SPECIALIST_NOTE = note(
 
 const METHOTREXATE_NOTE = note(
   all(stillTakes('methotrexate'), under('egfr', 30)),
-  'At this level, {medicine} can build up and harm the bone marrow. Ask a doctor before your next dose.',
+  'At this level, {medicine} can build up and harm the bone marrow.',
   'today',
 );
 
@@ -89,9 +91,19 @@ export const KIDNEYS_OVER_TIME: readonly Pattern[] = [
       note(
         any(
           fell('egfr', { percent: 40, days: 90 }),
-          all(KIDNEY_ROWS, any(has('sickness or diarrhoea'), feverish)),
+          all(KIDNEY_ROWS, any(has('sickness or diarrhoea', 'cirrhosis'), feverish)),
         ),
         'It may be acute kidney injury, which can get worse fast.',
+        'today',
+      ),
+      note(
+        given(pressing('sodium', 'potassium', 'bicarbonate', ...CALCIUMS), RECENT_RISE),
+        'Your level of {names} is out too, and each can make the other worse.',
+        'today',
+      ),
+      note(
+        all(takes('lithium', 'digoxin', 'methotrexate'), RECENT_RISE),
+        '{Medicine} can build up to a toxic level.',
         'today',
       ),
       LEAK_NOTE,

@@ -43,6 +43,11 @@ const SCARRING_NOTES = [
     'Your FIB-4 score is {fib4}, which is high enough for a specialist to look for liver scarring (fibrosis).',
   ),
 ];
+const NEW_JAUNDICE = note(
+  all(atLeast('bilirubin', 70), not(lasting(30, 'bilirubin'), has('Gilbert’s syndrome'))),
+  'This level causes jaundice, and its cause needs to be found quickly.',
+  'today',
+);
 const METABOLIC = any(
   inDiabetesCare,
   has('prediabetes', 'extra weight', 'fatty liver'),
@@ -107,6 +112,7 @@ export const LIVER_PATTERNS: readonly Pattern[] = [
         'With colitis or Crohn’s disease, the bile ducts can be inflamed too (PSC).',
       ),
       note(high('bilirubin'), 'Your bilirubin is raised too.', 'days'),
+      NEW_JAUNDICE,
       note(has('cancer'), 'With your history, your cancer team needs to check the liver.', 'days'),
     ],
     suspects: LIVER_MEDICINES,
@@ -198,6 +204,7 @@ export const LIVER_PATTERNS: readonly Pattern[] = [
         'A recent virus is a common reason.',
       ),
       note(high('bilirubin'), 'Your bilirubin is raised too.', 'days'),
+      NEW_JAUNDICE,
       note(timesLimit(3, 'alt', 'ast'), 'Your level is over three times the limit.', 'days'),
       ...SCARRING_NOTES,
       note(

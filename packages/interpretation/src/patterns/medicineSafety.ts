@@ -15,13 +15,13 @@ import {
   note,
   outside,
   over,
+  type Pattern,
   stillTakes,
   takes,
   timesLimit,
   twoOf,
   under,
   WARNINGS,
-  type Pattern,
 } from '../rules';
 import { CALCIUMS, feverish, KIDNEY, lowCalcium, MARROW_MEDICINES, RED_CELLS, WHITE_CELLS } from './shared';
 
@@ -58,7 +58,7 @@ export const MEDICINE_SAFETY: readonly Pattern[] = [
     id: 'white-cells-on-clozapine',
     title: 'Falling white cells on a closely watched medicine',
     on: any(under('neutrophils', 2), under('whiteCells', 3.5)),
-    when: [any(takes('clozapine'), all(takes('antithyroid'), under('neutrophils', 1.5)))],
+    when: [any(takes('clozapine'), all(takes('antithyroid'), not(atLeast('neutrophils', 1.5))))],
     explains: [belowRange(...WHITE_CELLS)],
     urgency: 'days',
     lead: 'Your white cells are below the level that is watched for with {medicine}. It can make neutrophils fall fast, which raises the risk of infection.',

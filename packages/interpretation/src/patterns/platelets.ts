@@ -58,11 +58,6 @@ export const PLATELET_COUNTS: readonly Pattern[] = [
         'At times they only clump in the tube, which makes the count read low.',
       ),
       note(
-        all(under('platelets', 75), fell('platelets', { percent: 50, days: 30 })),
-        'Your count has fallen fast, from {was}.',
-        'today',
-      ),
-      note(
         given(under('platelets', 75), under('haemoglobin', 100), not(lasting(60, 'platelets'))),
         'Your haemoglobin is low too, so bleeding or a marrow problem has to be ruled out.',
         'today',

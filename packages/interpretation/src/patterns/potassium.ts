@@ -17,8 +17,8 @@ import {
   note,
   outside,
   type Pattern,
+  pressing,
   results,
-  rose,
   takes,
   under,
   WARNINGS,
@@ -56,6 +56,7 @@ export const POTASSIUM: readonly Pattern[] = [
       note(
         WRONG_TUBE,
         'This mix of results is seen after contamination by EDTA, the additive in another tube.',
+'today',
       ),
       note(MANY_CELLS, 'So many {names} can leak potassium in the tube.'),
     ],
@@ -74,11 +75,7 @@ export const POTASSIUM: readonly Pattern[] = [
       note(
         all(
           atLeast('potassium', 5.7),
-          any(
-            CREATININE_RISING,
-            all(takes(...POTASSIUM_RAISING), rose('potassium', { by: 1, days: 14 })),
-            all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease'))),
-          ),
+          any(CREATININE_RISING, all(under('egfr', 45), not(KNOWN_HIGH_CREATININE, has('kidney disease')))),
         ),
         'It may still be rising.',
         'today',
@@ -108,7 +105,10 @@ export const POTASSIUM: readonly Pattern[] = [
       ),
       RHYTHM_NOTE,
       note(
-        all(atMost('magnesium', 0.5), any(atMost('potassium', 3.1), all(low('potassium'), lowCalcium))),
+        all(
+          atMost('magnesium', 0.5),
+          any(pressing('potassium', ...CALCIUMS), all(low('potassium'), lowCalcium)),
+        ),
         'Together they put the heart’s rhythm at risk.',
         'today',
       ),

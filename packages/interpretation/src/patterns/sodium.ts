@@ -12,10 +12,12 @@ import {
   has,
   high,
   low,
+  missing,
   not,
   note,
   outside,
   type Pattern,
+  pressing,
   takes,
   twoOf,
   under,
@@ -50,6 +52,7 @@ export const SODIUM: readonly Pattern[] = [
       any(
         low('cortisol'),
         has('adrenal insufficiency'),
+        all(takes('checkpointInhibitor'), pressing('sodium'), missing('cortisol')),
         all(
           any(high('potassium'), all(aboveRange('potassium'), under('sodium', 132))),
           not(

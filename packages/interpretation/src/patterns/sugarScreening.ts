@@ -58,7 +58,7 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
     notes: [
       note(
         all(agedUnder(13), atMost('glucose', 3)),
-        'A child has little sugar in store, so it can fall fast.',
+        'A child has little sugar in store, so it can fall fast. Offer a sugary drink.',
         'today',
       ),
       note(not(critical('glucose')), 'A sample that waited in the tube often reads low.'),
@@ -111,7 +111,10 @@ export const SUGAR_SCREENING: readonly Pattern[] = [
         any(
           positive('gadAntibodies'),
           low('cPeptide'),
-          all(any(agedUnder(30), all(agedUnder(50), has('thirst or weight loss'))), atLeast('glucose', 11.1)),
+          all(
+            any(agedUnder(30), all(agedUnder(50), has('thirst or weight loss'))),
+            any(atLeast('glucose', 11.1), all(atLeast('hba1c', 86), agedUnder(35))),
+          ),
           takes('checkpointInhibitor'),
         ),
         'It could be type 1 diabetes, which needs insulin and can get worse fast.',

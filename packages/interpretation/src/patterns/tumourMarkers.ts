@@ -17,14 +17,20 @@ import {
   not,
   note,
   outside,
+  type Pattern,
   rose,
   stable,
   takes,
   timesLimit,
   under,
-  type Pattern,
 } from '../rules';
 import { withoutPeriods } from './shared';
+
+const SPINE_NOTE = note(
+  all(has('weak muscles'), any(has('prostate cancer'), atLeast('psa', 20))),
+  'With weak legs, pressure on the spinal cord has to be ruled out.',
+  'today',
+);
 
 export const TUMOUR_MARKERS: readonly Pattern[] = [
   {
@@ -50,7 +56,7 @@ export const TUMOUR_MARKERS: readonly Pattern[] = [
         'Your specialist needs to see it, as a rise can mean that the cancer is more active.',
         'days',
       ),
-      note(has('weak muscles'), 'With weak legs, pressure on the spinal cord has to be ruled out.', 'today'),
+      SPINE_NOTE,
     ],
     next: 'Your urologist or cancer team follows it over time.',
     ask: ['How fast is it changing?'],
@@ -75,6 +81,7 @@ export const TUMOUR_MARKERS: readonly Pattern[] = [
         atLeast('psa', 20),
         'An infection can do this, but at this level prostate cancer needs to be ruled out without delay.',
       ),
+      SPINE_NOTE,
       note(has('a urine infection'), 'A urine infection can raise it for about six weeks.'),
       note(all(atLeast('psa', 20), high('alp')), 'Your ALP is raised too, so the bones are checked as well.'),
       note(takes('prostateShrinking'), '{Medicine} can halve PSA, so doctors double the result.'),

@@ -25,12 +25,14 @@ it.each([
   ['bioprosthetic valve, pulmonary hypertension, parathyroidectomy, heat stroke', []],
   ['mechanical mitral valve; aortic stenosis', ['a mechanical heart valve']],
   ['miscarriage in 2019, threatened miscarriage', []],
-  ['stomach bleed in 2019; febrile fits as a child; previous overdose', []],
+  ['GI bleed 2019; febrile fits as a child; previous overdose', []],
+  ['fever on 30/12/2026; overdose of 2000 mg', ['an overdose', 'fever']],
+  ['fever began 2 months ago', ['fever']],
   ['stroke in 2019', ['artery disease']],
-  ['stent in 2019 and chest pain again', ['artery disease', 'chest pain or breathlessness', 'chest pain']],
+  ['stent in 2019 and chest pain', ['artery disease', 'chest pain or breathlessness', 'chest pain']],
   ['tension headaches; essential tremor; a seizure disorder; a bleeding disorder', []],
 ])('reads "%s" as %j', (typed, conditions) => {
-  expect([...conditionsIn(clausesOf([typed]))]).toEqual(conditions);
+  expect([...conditionsIn(clausesOf([typed]), 2027)]).toEqual(conditions);
 });
 
 it.each([

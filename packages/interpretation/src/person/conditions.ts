@@ -1,6 +1,6 @@
 import { foldText } from '@steadwell/domain/text';
 
-import { LONG_AGO, STILL_THERE, SYMPTOMS } from './symptoms';
+import { currentIn, SYMPTOMS } from './symptoms';
 
 /** Each condition that a rule asks about, with the ways in which patients write it. */
 const CONDITIONS = {
@@ -121,9 +121,9 @@ function namedIn(clauses: readonly string[], forms: Readonly<Record<string, RegE
   return Object.entries(forms).flatMap(([name, form]) => (form.test(text) ? [name as Condition] : []));
 }
 
-export function conditionsIn(clauses: readonly string[]): Set<Condition> {
+export function conditionsIn(clauses: readonly string[], sampleYear = Infinity): Set<Condition> {
   const own = clauses.filter((clause) => !RELATIVE.test(clause));
-  const current = own.filter((clause) => !LONG_AGO.test(clause) || STILL_THERE.test(clause));
+  const current = own.flatMap((clause) => currentIn(clause, sampleYear));
   const found = [...namedIn(own, CONDITIONS), ...namedIn(current, SYMPTOMS)];
   const runsInFamily = clauses.some((clause) => RELATIVE.test(clause) && FAMILY_HEART.test(clause));
   return new Set(runsInFamily ? [...found, 'heart disease in the family'] : found);

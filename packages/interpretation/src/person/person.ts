@@ -76,7 +76,7 @@ export function personOn(
     ageYears,
     fasting,
     pregnancy: pregnancyOf(patient, sampleDate, clauses),
-    conditions: conditionsIn(clauses),
+    conditions: conditionsIn(clauses, Number(sampleDate.slice(0, 4))),
     medicines: [...listed, ...unlisted],
     hasUnknownMedicine,
     listsMedicines: shared.length > 0 && !hasUnknownMedicine,

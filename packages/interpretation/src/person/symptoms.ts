@@ -23,15 +23,27 @@ export const SYMPTOMS = {
   'pain over a kidney': /(?:loin|flank|kidney) pain|pyelonephritis/,
   'breathlessness at rest': /(?:breathless(?:ness)?|of breath|dyspno?ea|\bsob) at rest/,
   fainting: /\bfaint(?![a-z ]* line)|collapse|syncope|(?:pass|black)[a-z]* ?out/,
+  'a hot joint': /\bhot[a-z ]* (?:joint|knee|hip|ankle|elbow|wrist|shoulder)/,
   palpitations: /palpitation/,
   'a seizure': /\b(?:a|first|new) (?:seizure|convulsion)\b(?! disorder)|had a fit\b(?! test)/,
-  shaking: /(?<!essential )tremor|\bshak[iy]/,
+  shaking: /(?<!(?:essential|slight|mild|fine) )tremor|\bshak[iy]/,
   'dark urine': /(?:dark|brown|cola)[a-z -]* (?:urine|pee)|urine (?:is|turns|has turned) (?:dark|brown)/,
   'little urine': /(?:little|\bless|hardly any)(?: or no)? urine|oliguria|anuria/,
 } as const;
 
-/** A symptom in such a clause is over, unless the clause also says that it is still there. */
-export const LONG_AGO =
-  /\b(?:in (?:19|20)\d\d|(?:years?|months) ago|last year|as a (?:child|baby|kid|teen)|childhood)|^(?:previous|past|prior|old|history of)\b/;
-export const STILL_THERE =
-  /\b(?:now|still|again|since|started|began|today|yesterday|last night|days|weeks?)\b/;
+const LONG_AGO =
+  /\b(?:(?:years?|months) ago|last year|as a (?:child|baby|kid|teen)|childhood)|^(?:previous|past|prior|old|history of)\b/;
+const STILL_THERE = /\b(?:now|still|again|since|started|began|today|yesterday|night|morning|hours?|days?|weeks?|month)\b/;
+const YEAR = /\b(?:19|20)\d\d\b(?! ?(?:m[gl]|units))/;
+
+/** Whether a clause puts its symptoms in the past. Last year's figure doesn't, since that can be days ago. */
+function isOver(clause: string, sampleYear: number): boolean {
+  const isDated = Number(YEAR.exec(clause)?.[0]) < sampleYear - 1;
+  return (isDated || LONG_AGO.test(clause)) && !STILL_THERE.test(clause);
+}
+
+/** What a clause says of the present: of "stent in 2019 and chest pain", the pain. */
+export function currentIn(clause: string, sampleYear: number): string[] {
+  const parts = isOver(clause, sampleYear) ? clause.split(' and ') : [clause];
+  return parts.filter((part) => !isOver(part, sampleYear));
+}

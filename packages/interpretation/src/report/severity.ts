@@ -4,6 +4,7 @@ import { type Flag, flagOf, isSameDay, mostUrgent, type Urgency } from '@steadwe
 import { BANDS } from '../bands';
 import { all, lasting, stable } from '../rules';
 import { type Band, limitsOf } from '../rules/band';
+import type { EarlierResult } from './history';
 import { outcomeAgainst } from './outcome';
 import type { Report } from './report';
 import { type Limits, meaningOf, reaches, type Result } from './result';
@@ -15,6 +16,7 @@ type Side = (typeof SIDES)[number];
 const NEAR_SHARE = 0.1;
 const LONG_STANDING = all(lasting(90), stable());
 const FAR = { below: 0.65, above: 2.5 };
+export const PACE_DAYS = { back: 30, ahead: 7 };
 
 function bandFor({ key }: Result, report: Report): Band {
   const [general, ...special] = (key && BANDS[key]) ?? [];
@@ -114,4 +116,17 @@ export function withSeverity(printed: Result, report: Report): Result {
   return (
     asCritical(result, band) ?? againstTarget(result, band, report) ?? againstRange(result, band, report)
   );
+}
+
+/** The last result, if this one is over halfway from its `days` limit to a critical one, and will soon be there at that pace. */
+export function closingInFrom(result: Result, report: Report): EarlierResult | null {
+  const side = SIDES.find((each) => each === result.outcome);
+  const last = report.history.last(result);
+  if (!side || !last || last.daysAgo > PACE_DAYS.back || result.value === null) return null;
+  const limits = limitsOf(bandFor(result, report)[side]).reverse();
+  const days = limits.find(({ urgency }) => urgency === 'days');
+  const critical = limits.find(({ urgency }) => isSameDay(urgency));
+  if (!days || !critical || !reaches(result, side, (days.value + critical.value) / 2)) return null;
+  const soon = result.value + ((result.value - last.value) * PACE_DAYS.ahead) / last.daysAgo;
+  return reaches({ ...result, value: soon }, side, critical.value) ? last : null;
 }

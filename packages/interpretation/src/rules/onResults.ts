@@ -1,4 +1,5 @@
 import { entryById } from '@steadwell/catalogue/biomarkers';
+import { isAtLeast } from '@steadwell/domain/labs';
 
 import type { Report } from '../report/report';
 import { passes, reaches, type Result, type TestKey } from '../report/result';
@@ -47,6 +48,7 @@ export const normal = where('in range', ({ outcome }) => outcome === 'normal' ||
 export const negative = where('negative', ({ outcome }) => outcome === 'negative');
 export const measured = where('in the report', ({ outcome }) => outcome !== 'unread');
 export const critical = where('critical', (result) => result.critical);
+export const pressing = where('at its limit for days', ({ urgency }) => isAtLeast(urgency, 'days'));
 export const onTarget = where('on target', ({ target, outcome }) => target !== null && outcome === 'normal');
 export const aboveTarget = where(
   'above target',

@@ -35,7 +35,7 @@ export interface Pattern {
   readonly title: string;
   /** The rows that it is about. */
   readonly on: Criterion;
-  /** The danger lies in the medicines alone, and no normal report may say that nothing needs action. */
+  /** The danger lies in the medicines or symptoms alone, and no normal report may say that nothing needs action. */
   readonly needsNoRow?: true;
   /** It mostly follows from another finding, so one that is as pressing is told first. */
   readonly isKnockOn?: true;

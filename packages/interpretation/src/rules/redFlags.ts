@@ -3,33 +3,33 @@ import type { Urgency } from '@steadwell/domain/labs';
 import { type Condition, conditionsIn } from '../person/conditions';
 import type { Person } from '../person/person';
 
-const GRAVE: readonly Condition[] = [
-  'chest pain',
-  'breathlessness at rest',
-  'confusion',
-  'a seizure',
-  'a head injury',
-  'bleeding in the gut',
-];
-
-/** The symptoms that make a finding of each urgency a same-day one, where its warning names them. */
-export const RED_FLAGS: Readonly<Partial<Record<Urgency, readonly Condition[]>>> = {
-  routine: GRAVE,
-  days: [
-    ...GRAVE,
+export const RED_FLAGS: Readonly<Record<'grave' | 'lesser', readonly Condition[]>> = {
+  grave: [
+    'chest pain',
+    'breathlessness at rest',
+    'confusion',
+    'a seizure',
+    'a head injury',
+    'bleeding in the gut',
+    'strong belly pain',
+    'little urine',
+  ],
+  lesser: [
     'fever',
     'bleeding',
     'vomiting',
-    'strong belly pain',
     'fainting',
     'palpitations',
     'shaking',
     'numbness or poor balance',
     'dark urine',
-    'little urine',
   ],
 };
 
+/** Whether a symptom that the patient lists makes a finding with these warnings a same-day one. */
 export function hasRedFlag(urgency: Urgency, warnings: readonly string[], { conditions }: Person): boolean {
-  return (RED_FLAGS[urgency] ?? []).some((flag) => conditions.has(flag) && conditionsIn(warnings).has(flag));
+  const isListed = (flag: Condition): boolean => conditions.has(flag);
+  const isWarnedOf = (flag: Condition): boolean => isListed(flag) && conditionsIn(warnings).has(flag);
+  if (urgency === 'routine') return RED_FLAGS.grave.some(isWarnedOf);
+  return urgency === 'days' && (RED_FLAGS.grave.some(isListed) || RED_FLAGS.lesser.some(isWarnedOf));
 }
