@@ -56,7 +56,7 @@ export const POTASSIUM: readonly Pattern[] = [
       note(
         WRONG_TUBE,
         'This mix of results is seen after contamination by EDTA, the additive in another tube.',
-'today',
+        'today',
       ),
       note(MANY_CELLS, 'So many {names} can leak potassium in the tube.'),
     ],

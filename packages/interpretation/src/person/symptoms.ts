@@ -33,7 +33,8 @@ export const SYMPTOMS = {
 
 const LONG_AGO =
   /\b(?:(?:years?|months) ago|last year|as a (?:child|baby|kid|teen)|childhood)|^(?:previous|past|prior|old|history of)\b/;
-const STILL_THERE = /\b(?:now|still|again|since|started|began|today|yesterday|night|morning|hours?|days?|weeks?|month)\b/;
+const STILL_THERE =
+  /\b(?:now|still|again|since|started|began|today|yesterday|night|morning|hours?|days?|weeks?|month)\b/;
 const YEAR = /\b(?:19|20)\d\d\b(?! ?(?:m[gl]|units))/;
 
 /** Whether a clause puts its symptoms in the past. Last year's figure doesn't, since that can be days ago. */

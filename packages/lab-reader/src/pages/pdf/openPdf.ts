@@ -1,6 +1,8 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 
+import { createCanvas } from '@napi-rs/canvas';
+import { canvasFactoryOf } from '@steadwell/domain/pdf';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import { MAX_MEGAPIXELS, MAX_PAGES, UnreadableFileError } from '../errors';
@@ -28,6 +30,7 @@ export async function openPdf(bytes: Uint8Array, purpose: 'text' | 'drawing'): P
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
     isEvalSupported: false,
+    CanvasFactory: canvasFactoryOf(() => createCanvas(1, 1)),
     maxImageSize: purpose === 'text' ? 0 : MAX_MEGAPIXELS * 1e6,
     cMapUrl: `${ASSETS}/cmaps/`,
     standardFontDataUrl: purpose === 'text' ? undefined : `${ASSETS}/standard_fonts/`,

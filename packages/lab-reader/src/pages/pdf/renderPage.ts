@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import { withoutPlaceholder } from '@steadwell/domain/pdf';
 import type { PDFPageProxy } from 'pdfjs-dist';
 
 import type { PagePicture } from '../page';
@@ -17,6 +18,7 @@ async function draw(page: PDFPageProxy, rotation: number, megapixels: number): P
   const viewport = page.getViewport({ scale, rotation });
   const [width, height] = [Math.ceil(viewport.width), Math.ceil(viewport.height)];
   const canvas = createCanvas(width, height);
+  withoutPlaceholder(canvas);
   await page.render({ canvas: canvas as unknown as PdfCanvas, viewport }).promise.catch(rejectPdf);
   page.cleanup();
   return { data: new Uint8Array(canvas.data()), width, height, channels: 4 };

@@ -1,3 +1,4 @@
+import { canvasFactoryOf, withoutPlaceholder } from '@steadwell/domain/pdf';
 import type * as PdfJs from 'pdfjs-dist';
 import { version } from 'pdfjs-dist/package.json';
 
@@ -30,6 +31,7 @@ export async function openPdf(url: string): Promise<PdfJs.PDFDocumentLoadingTask
     url,
     worker,
     isEvalSupported: false,
+    CanvasFactory: canvasFactoryOf(() => document.createElement('canvas')),
     cMapUrl: `${HOME}/cmaps/`,
     standardFontDataUrl: `${HOME}/standard_fonts/`,
     wasmUrl: `${HOME}/wasm/`,
@@ -44,6 +46,7 @@ export function drawWhileVisible(
 ): () => void {
   const { width, height } = page.getViewport({ scale: 1 });
   canvas.style.aspectRatio = `${width} / ${height}`;
+  withoutPlaceholder(canvas);
   let isVisible = false;
   let drawing: PdfJs.RenderTask | undefined;
 
