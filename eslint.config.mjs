@@ -9,6 +9,10 @@ const SOURCE = [
   '{bench,dev,scripts}/**/*.ts',
 ];
 
+const LEFT_TO_OXLINT = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith('react-hooks/') || rule === 'import/no-duplicates');
+
 /** Layers from the top. Each imports only from its own row and those below. */
 const APP_LAYERS = [
   ['app'],
@@ -83,6 +87,7 @@ export default defineConfig(
       'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      ...Object.fromEntries(LEFT_TO_OXLINT.map((rule) => [rule, 'off'])),
     },
   },
   {
@@ -96,11 +101,8 @@ export default defineConfig(
   {
     files: SOURCE,
     ignores: TESTS,
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
-      '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },

@@ -1,7 +1,6 @@
 import type { AlertButtonId } from '@steadwell/domain/reminders';
 import * as SecureStore from 'expo-secure-store';
 
-import * as calendar from '@/core/calendar';
 import { deviceStore } from '@/data/deviceStore';
 
 import { syncStore as httpSyncStore } from '../../adapters/httpSyncStore';
@@ -9,6 +8,7 @@ import { closeApp, restartApp, signInForTest } from '../../test/account';
 import { syncStore } from '../../test/memorySyncStore';
 import { onTheDay, savePlanWith } from '../../test/planItems';
 import { reminderScheduler as scheduler } from '../../test/recordingScheduler';
+import { travelTo } from '../../test/timeZone';
 import { handleAlertEvent, useAlertRoute } from './alertAnswers';
 import { loadRecords } from './records';
 import { refreshReminders, useReminders } from './reminders';
@@ -66,9 +66,8 @@ test('alerts whose time a journey leaves alone are set again, since iOS holds th
   await refreshReminders();
   expect(rearm).not.toHaveBeenCalled();
 
-  const abroad = jest.spyOn(calendar, 'deviceZone').mockReturnValue('Asia/Tokyo');
+  travelTo('Pacific/Chatham');
   await refreshReminders();
-  abroad.mockRestore();
   expect(rearm).toHaveBeenCalledTimes(1);
 });
 
@@ -169,13 +168,12 @@ test('a delivery fetches the tick from another device, and takes the alert away'
 
 test('an event in a new zone moves the plan and its alerts there', async () => {
   jest.setSystemTime(new Date('2027-06-07T04:00:00Z'));
-  const zone = jest.spyOn(calendar, 'deviceZone').mockReturnValue('Europe/Berlin');
+  travelTo('Europe/Berlin');
   await planWith({ times: ['20:00'] });
   jest.setSystemTime(new Date('2027-06-07T15:00:00Z'));
-  zone.mockReturnValue('America/New_York');
+  travelTo('America/New_York');
   closeApp();
   await handleAlertEvent(null);
-  zone.mockRestore();
 
   expect((await scheduler.held()).pending[0]?.fireAt).toBe('2027-06-08T00:00:00.000Z');
 });

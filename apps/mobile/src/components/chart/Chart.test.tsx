@@ -8,6 +8,10 @@ import * as shapes from './shapes';
 import type { ChartSpec } from './spec';
 import { noonMs, spanOfDates } from './timeAxis';
 
+// A module's own exports are read-only, so the spies go on copies.
+jest.mock('./drawLines', () => ({ __esModule: true, ...jest.requireActual('./drawLines') }));
+jest.mock('./shapes', () => ({ __esModule: true, ...jest.requireActual('./shapes') }));
+
 const VALUES = Array.from({ length: 200 }, (_, index) => index);
 const SPEC: ChartSpec = {
   span: spanOfDates({ from: '2026-01-01', to: addDays('2026-01-01', 199) }),

@@ -41,7 +41,7 @@ export function DateTimeControl({
   min,
   max,
 }: DateTimeControlProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [openedAt, setOpenedAt] = useState<Date | null>(null);
   const { icon, read, write, show } = MODES[mode];
   const start = at(min || EARLIEST_DATE, '00:00');
   const end = at(max || LATEST_DATE, '23:59');
@@ -51,18 +51,18 @@ export function DateTimeControl({
         label={label}
         shown={value ? show(value) : undefined}
         icon={icon}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenedAt(new Date())}
       />
-      {isOpen && (
+      {openedAt && (
         <SystemPicker
           mode={mode}
           title={label}
-          initial={clamp(value ? read(value) : new Date(), { start, end })}
+          initial={clamp(value ? read(value) : openedAt, { start, end })}
           minimumDate={start}
           maximumDate={end}
-          onCancel={() => setIsOpen(false)}
+          onCancel={() => setOpenedAt(null)}
           onPick={(picked) => {
-            setIsOpen(false);
+            setOpenedAt(null);
             onChange(write(picked));
           }}
         />
