@@ -6,6 +6,7 @@ import { PHONE } from './e2e/support/phone';
 import { chromiumOptions } from './scripts/browser';
 import { DIST_DIR, RESULTS_DIR } from './scripts/paths';
 
+const ACCEPTANCE = /acceptance check|firstMinutes/;
 const SCREEN_AUDIT = 'screens.spec.ts';
 
 export default defineConfig({
@@ -18,7 +19,8 @@ export default defineConfig({
   forbidOnly: true,
   workers: '75%',
   projects: [
-    { name: 'browser', testIgnore: SCREEN_AUDIT },
+    { name: 'acceptance', grep: ACCEPTANCE, workers: '50%' },
+    { name: 'browser', grepInvert: ACCEPTANCE, testIgnore: SCREEN_AUDIT },
     { name: 'screens', testMatch: SCREEN_AUDIT, fullyParallel: true },
   ],
   reporter: 'list',

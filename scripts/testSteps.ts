@@ -23,7 +23,8 @@ function playwright(project: string): string {
 /** The lanes run side by side, and the steps of each in turn. Whatever needs the web build is in the first. */
 export const LANES: readonly (readonly Step[])[] = [
   [
-    { name: 'browser', command: playwright('browser'), installs: [installChromium] },
+    { name: 'acceptance', command: playwright('acceptance'), installs: [installChromium] },
+    { name: 'browser', command: playwright('browser'), installs: [installChromium], isSlow: true },
     { name: 'screens', command: playwright('screens'), installs: [installChromium], isSlow: true },
     {
       name: 'system',
@@ -33,10 +34,12 @@ export const LANES: readonly (readonly Step[])[] = [
     },
   ],
   [
-    { name: 'types', command: 'npm run -s types' },
-    { name: 'unit', command: vitest('unit') },
     { name: 'app', command: `npm exec -w apps/mobile -- jest --json --outputFile="${reportPath('app')}"` },
     { name: 'native', command: vitest('native'), isSlow: true },
   ],
-  [{ name: 'lint', command: 'npm run -s lint' }],
+  [{ name: 'unit', command: vitest('unit') }],
+  [
+    { name: 'types', command: 'npm run -s types' },
+    { name: 'lint', command: 'npm run -s lint' },
+  ],
 ];
