@@ -5,6 +5,11 @@ import { builtEntries } from './scripts/builtEntries.ts';
 const MINUTE_MS = 60_000;
 const FOLDERS = '{{packages/*,apps/server}/{src,test},dev,scripts}';
 const SYSTEM_TESTS = ['{apps/server/test,e2e}/system/**/*.test.ts', `${FOLDERS}/**/*.system.test.ts`];
+const ON_THE_SERVER = {
+  globalSetup: 'scripts/builtEntries.ts',
+  // A worker loads NestJS, the catalogue and the OCR models once. A test undoes whatever it sets globally.
+  isolate: false,
+};
 
 export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
@@ -13,16 +18,15 @@ export default defineConfig({
     // These only end a test that hangs, so they allow for two busy cores.
     testTimeout: 10 * MINUTE_MS,
     hookTimeout: 30 * MINUTE_MS,
+    teardownTimeout: MINUTE_MS,
     projects: [
       {
         extends: true,
         test: {
           name: 'unit',
           include: [`${FOLDERS}/**/*.test.ts`],
-          globalSetup: 'scripts/builtEntries.ts',
           exclude: SYSTEM_TESTS,
-          // A worker loads NestJS, the catalogue and the OCR models once. A test undoes whatever it sets globally.
-          isolate: false,
+          ...ON_THE_SERVER,
         },
       },
       {
@@ -31,7 +35,7 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'system', include: SYSTEM_TESTS, testTimeout: 30 * MINUTE_MS },
+        test: { name: 'system', include: SYSTEM_TESTS, testTimeout: 30 * MINUTE_MS, ...ON_THE_SERVER },
       },
     ],
   },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { databaseFolder } from '../apps/server/src/platform/database/embedded/places';
@@ -20,5 +20,5 @@ async function createTemplate(): Promise<void> {
 /** Creating a database takes seconds and copying one doesn't, so it is created once for all tests. */
 export async function copyEmptyDatabase(dataDir: string): Promise<void> {
   if (!existsSync(TEMPLATE)) await createTemplate();
-  await cp(TEMPLATE, databaseFolder(dataDir), { recursive: true });
+  cpSync(TEMPLATE, databaseFolder(dataDir), { recursive: true });
 }

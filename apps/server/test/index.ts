@@ -1,4 +1,5 @@
 export { TestClient } from './support/client';
 export { useDesk } from './support/desk';
 export * from './support/records';
-export { startTestServer, useTestServer } from './support/server';
+export { useOwnServer } from './support/server';
+export { useTestServer } from './support/sharedServer';

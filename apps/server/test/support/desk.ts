@@ -5,11 +5,11 @@ import { beforeAll, beforeEach } from 'vitest';
 import { TestClient } from './client';
 import { submitRows } from './labs';
 import { REVIEWER, SECOND_REVIEWER } from './records';
-import { useTestServer } from './server';
+import { useTestServer } from './sharedServer';
 
 /** A server with two reviewers, and `ann`, who is a new patient in each test. */
-export function useDesk(...settings: Parameters<typeof useTestServer>) {
-  const server = useTestServer(...settings);
+export function useDesk(env = {}) {
+  const server = useTestServer(env);
   const [ann, reviewer, colleague] = [new TestClient(server), new TestClient(server), new TestClient(server)];
   const nextPatient = async () => ann.become(await server.signIn());
 

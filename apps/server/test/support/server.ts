@@ -31,14 +31,19 @@ class MovableClock extends Clock {
   advance(spanMs: number) {
     this.aheadMs += spanMs;
   }
+
+  reset() {
+    this.aheadMs = 0;
+  }
 }
 
 /** The real server inside the test's process, on a real database and a real SMTP server. */
-class TestServer {
+export class TestServer {
   readonly clock = new MovableClock();
   readonly stranger = new TestClient(this);
   /** The warnings and errors that the server has logged. */
   readonly logs: string[] = [];
+  readonly logSink = { warn: (line) => this.logs.push(line), error: (line) => this.logs.push(line) };
   mail!: MailCatcher;
   env: Environment = {};
   private running!: Running;
@@ -50,12 +55,16 @@ class TestServer {
     return this.running.url ?? '';
   }
 
+  get app() {
+    return this.running.app;
+  }
+
   get db() {
     return this.get(DataSource);
   }
 
   get<Service>(type: Type<Service> | Abstract<Service>): Service {
-    return this.running.app.get(type);
+    return this.app.get(type);
   }
 
   signIn(email = `${randomUUID()}@patients.example`) {
@@ -78,7 +87,6 @@ class TestServer {
       REVIEWER_SECOND_FACTOR: 'off',
     };
     await this.launch({ ...storage.env, ...usual, ...env });
-    return this;
   }
 
   stop() {
@@ -98,30 +106,29 @@ class TestServer {
   }
 
   private async launch(env: Environment) {
-    const keep = (message: unknown) => this.logs.push(String(message));
     this.running = await start(readSettings(env), {
       answersRequests: true,
       runsJobs: true,
       webDir: this.webDir,
       clock: this.clock,
-      logger: { warn: keep, error: keep },
+      logger: this.logSink,
     });
     this.env = env;
     for (const job of this.get(SchedulerRegistry).getCronJobs().values()) await job.stop();
   }
 }
 
-export function startTestServer(env: Environment = {}) {
-  return new TestServer().open(env);
-}
-
-/** One server for the tests of a file. A test that fails prints what the server logged. */
-export function useTestServer(env: Environment = {}, webDir?: string) {
-  const server = new TestServer(webDir);
-  beforeAll(async () => void (await server.open(env)));
+export function printLogsOnFailure(server: TestServer) {
   beforeEach(({ onTestFailed }) =>
     onTestFailed(() => void process.stderr.write(`${server.logs.join('\n')}\n`)),
   );
+}
+
+/** A server that is started for the tests of one file. */
+export function useOwnServer(env: Environment = {}, webDir?: string) {
+  const server = new TestServer(webDir);
+  beforeAll(() => server.open(env));
+  printLogsOnFailure(server);
   afterAll(() => server.close());
   return server;
 }

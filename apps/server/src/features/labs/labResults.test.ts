@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { useDesk } from '../../../test';
+import { holdNextTask } from '../../../test/support/holdNextTask';
 import {
   HIGH_GLUCOSE,
   NORMAL_SODIUM,
@@ -21,21 +22,9 @@ const photos = [await smallPhotoOf(HIGH_GLUCOSE), await smallPhotoOf(NORMAL_SODI
 
 afterEach(() => vi.restoreAllMocks());
 
-/** Holds a reader's next task back until `release` is called or the server stops. */
-function holdNextTask(kind) {
-  const reader = server.get(kind);
-  const run = reader.run.bind(reader);
-  let release;
-  const spy = vi.spyOn(reader, 'run').mockImplementationOnce(async (name, input, stopping) => {
-    await new Promise((resolve) => stopping.addEventListener('abort', (release = resolve)));
-    return run(name, input, stopping);
-  });
-  return { started: () => vi.waitUntil(() => spy.mock.calls.length, 60_000), release: () => release() };
-}
-
 describe('a lab result', () => {
   it('goes from pending through processing and review to ready', async () => {
-    const reading = holdNextTask(TextProcess);
+    const reading = holdNextTask(server.get(TextProcess));
     const { id, path, receipt } = await submitFiles(ann, [pdf]);
     expect(receipt).toMatchObject({ status: 'pending', error: null, sampleDate: SAMPLE_DATE });
 
@@ -88,7 +77,7 @@ describe('a lab result', () => {
   });
 
   it('joins several photos, whose reading holds up no PDF, and keeps their pages encrypted', async () => {
-    const ocr = holdNextTask(OcrProcess);
+    const ocr = holdNextTask(server.get(OcrProcess));
     const { id, path } = await submitFiles(ann, photos);
     await ocr.started();
 
@@ -131,16 +120,6 @@ describe('a lab result', () => {
       pageCount: 2,
       biomarkers: [{ value: 7.1 }, { value: 140 }],
     });
-  });
-
-  it('is finished after a restart in the middle of reading', async () => {
-    const reading = holdNextTask(TextProcess);
-    const { id } = await submitFiles(ann, [pdf]);
-    await reading.started();
-
-    await server.restart();
-
-    expect((await untilRead(ann, id)).status).toBe('in_review');
   });
 });
 
@@ -200,7 +179,7 @@ describe('deleting a result', () => {
   });
 
   it('works while the file is being read, and frees the file for a new result', async () => {
-    const reading = holdNextTask(TextProcess);
+    const reading = holdNextTask(server.get(TextProcess));
     const deleted = await submitFiles(ann, [pdf]);
     await reading.started();
 

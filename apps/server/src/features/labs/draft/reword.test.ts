@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { REVIEWER, startTestServer } from '../../../../test';
+import { REVIEWER, useTestServer } from '../../../../test';
 import { aDraft } from '../../../../test/support/drafts';
 import { HIGH_GLUCOSE, submitRows } from '../../../../test/support/labs';
 import { reword } from './reword';
@@ -24,6 +24,7 @@ const model = createServer(async (request, response) => {
 });
 await once(model.listen(0, '127.0.0.1'), 'listening');
 const origin = `http://127.0.0.1:${model.address().port}`;
+const server = useTestServer({ LLM_URL: `${origin}/v1`, LLM_MODEL: 'local' });
 
 const reworded = (draft, options?) =>
   reword(
@@ -44,22 +45,17 @@ afterAll(() => {
 
 describe('rewording by a language model', () => {
   it('reaches the review when LLM_URL is set, and sends nothing that names the patient', async () => {
-    const server = await startTestServer({ LLM_URL: `${origin}/v1`, LLM_MODEL: 'local' });
-    try {
-      const ann = await server.signIn();
-      const { id, path } = await submitRows(ann, [HIGH_GLUCOSE], { comment: 'I am Ann Smith' });
+    const ann = await server.signIn();
+    const { id, path } = await submitRows(ann, [HIGH_GLUCOSE], { comment: 'I am Ann Smith' });
 
-      const { body: review } = await (await server.signIn(REVIEWER)).get(path);
+    const { body: review } = await (await server.signIn(REVIEWER)).get(path);
 
-      expect([review.summary, review.biomarkers[0].explanation]).toEqual(
-        Array(2).fill(expect.stringMatching(/^In plain/)),
-      );
-      expect(requests).toMatchObject(Array(2).fill({ url: '/v1/chat/completions', model: 'local' }));
-      for (const identity of [id, ann.userId, ann.email, 'Smith', 'Sam Example']) {
-        expect(JSON.stringify(requests)).not.toContain(identity);
-      }
-    } finally {
-      await server.close();
+    expect([review.summary, review.biomarkers[0].explanation]).toEqual(
+      Array(2).fill(expect.stringMatching(/^In plain/)),
+    );
+    expect(requests).toMatchObject(Array(2).fill({ url: '/v1/chat/completions', model: 'local' }));
+    for (const identity of [id, ann.userId, ann.email, 'Smith', 'Sam Example']) {
+      expect(JSON.stringify(requests)).not.toContain(identity);
     }
   });
 

@@ -4,7 +4,7 @@ import { labResultSchema, reviewSchema } from '@steadwell/domain/labs';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { REVIEWER, useTestServer } from '../../../test';
+import { REVIEWER, useOwnServer } from '../../../test';
 import { everyRow } from '../../../test/support/inspect';
 import { newStorage } from '../../../test/support/storage';
 import { readStorageSettings } from '../../platform/settings/readSettings';
@@ -17,15 +17,14 @@ const [AMENDING, WAITING, SENT_BACK] = [1, 2, 3].map(
   (last) => `/lab-results/00000000-0000-4000-8000-00000000000${last}`,
 );
 
-let storage, ann, reviewer;
-afterAll(() => storage.remove());
-const server = useTestServer();
+const storage = await newStorage(process.env.TEST_DATABASE_URL);
+const env = { ...storage.env, SECRET_KEY: '1'.repeat(64) };
+await restore(readStorageSettings(env), SCHEMA, BACKUP);
+afterAll(storage.remove);
+const server = useOwnServer(env);
+let ann, reviewer;
 
 beforeAll(async () => {
-  storage = await newStorage(process.env.TEST_DATABASE_URL);
-  const env = { ...storage.env, SECRET_KEY: '1'.repeat(64) };
-  await restore(readStorageSettings(env), SCHEMA, BACKUP);
-  await server.restart(env);
   [ann, reviewer] = [await server.signIn('ann@patients.example'), await server.signIn(REVIEWER)];
 });
 

@@ -4,14 +4,14 @@ import { once } from 'node:events';
 import { describe, expect, it, vi } from 'vitest';
 
 import { startMailCatcher } from '../../../../../dev/mailCatcher';
-import { useTestServer } from '../../../test';
+import { useOwnServer } from '../../../test';
 import { RATES } from '../limits/limits';
 import { MailService } from '../mail/mail.service';
 import { JobsService, type JobData } from './jobs.service';
 import type { JobHandler } from './queueWorker';
 
 const PATIENTLY = { timeout: 60_000 };
-const server = useTestServer();
+const server = useOwnServer();
 
 async function queueWith(handler: JobHandler<JobData>) {
   const name = randomUUID();

@@ -4,18 +4,18 @@ import { fileURLToPath } from 'node:url';
 
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { REVIEWER, useTestServer, type TestClient } from '.';
-import { rotateKey } from '../src/cli/rotateKey';
-import { restore } from '../src/features/backup/restore';
-import { reclaimSpace } from '../src/platform/database/upkeep.service';
-import { readStorageSettings } from '../src/platform/settings/readSettings';
-import { SCHEMA } from '../src/schema';
-import { bodyOf } from './support/client';
-import { fillAccount, LETTER } from './support/fullAccount';
-import { everyRow } from './support/inspect';
-import { newStorage } from './support/storage';
+import { REVIEWER, useOwnServer, type TestClient } from '..';
+import { rotateKey } from '../../src/cli/rotateKey';
+import { restore } from '../../src/features/backup/restore';
+import { reclaimSpace } from '../../src/platform/database/upkeep.service';
+import { readStorageSettings } from '../../src/platform/settings/readSettings';
+import { SCHEMA } from '../../src/schema';
+import { bodyOf } from '../support/client';
+import { fillAccount, LETTER } from '../support/fullAccount';
+import { everyRow } from '../support/inspect';
+import { newStorage } from '../support/storage';
 
-const VERSION_1 = fileURLToPath(new URL('fixtures/version-1.backup', import.meta.url));
+const VERSION_1 = fileURLToPath(new URL('../fixtures/version-1.backup', import.meta.url));
 /** What `fillAccount` stores: a note, a medicine, a goal, a lab value, a document's title and a birth date. */
 const HEALTH_DATA = [
   'Slept well',
@@ -31,7 +31,7 @@ const NEW_SECRET_KEY = '7a'.repeat(32);
 const migrated = await newStorage(process.env.TEST_DATABASE_URL);
 await restore(readStorageSettings(migrated.env), SCHEMA, VERSION_1);
 afterAll(migrated.remove);
-const server = useTestServer(migrated.env);
+const server = useOwnServer(migrated.env);
 
 /** Which files of the data folder hold any of these. */
 async function filesHolding(needles: readonly Buffer[]) {

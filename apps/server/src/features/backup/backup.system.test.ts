@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { aNote, pdfLikeBytes, REVIEWER, useTestServer, type TestClient } from '../../../test';
+import { aNote, pdfLikeBytes, REVIEWER, useOwnServer, type TestClient } from '../../../test';
 import { AWKWARD_TEXT, fillAccount, LETTER } from '../../../test/support/fullAccount';
 import { everyRow } from '../../../test/support/inspect';
 import { newStorage } from '../../../test/support/storage';
@@ -21,7 +21,7 @@ const CHANGES_BY_ITSELF = /^pgboss|installation|migrations|rate_limits|sessions|
 
 const cleanUps: (() => Promise<void>)[] = [];
 afterAll(() => Promise.all(cleanUps.map((cleanUp) => cleanUp())));
-const server = useTestServer();
+const server = useOwnServer();
 
 async function emptyStorage() {
   const { env, remove } = await newStorage(process.env.TEST_DATABASE_URL);
