@@ -5,7 +5,7 @@ import { AppState, type NativeEventSubscription } from 'react-native';
 
 import { deviceZone, toCalendarDate } from '@/core/calendar';
 
-interface Reading {
+interface Moment {
   readonly now: Date;
   readonly today: CalendarDate;
   readonly zone: string;
@@ -13,11 +13,11 @@ interface Reading {
 
 // One clock serves every screen, so that no two of them disagree about the day.
 const listeners = new Set<() => void>();
-let reading = readClock();
+let moment = readClock();
 let timer: ReturnType<typeof setTimeout> | undefined;
 let resumes: NativeEventSubscription | undefined;
 
-function readClock(): Reading {
+function readClock(): Moment {
   const now = new Date();
   return { now, today: toCalendarDate(now), zone: deviceZone() };
 }
@@ -28,7 +28,7 @@ function waitForNextMinute(): void {
 }
 
 function tick(): void {
-  reading = readClock();
+  moment = readClock();
   waitForNextMinute();
   listeners.forEach((listener) => listener());
 }
@@ -49,22 +49,22 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-function currentReading(): Reading {
+function currentMoment(): Moment {
   // The clock stands still while nothing listens.
-  const isStale = Math.floor(Date.now() / MINUTE_MS) !== Math.floor(reading.now.getTime() / MINUTE_MS);
-  if (isStale && listeners.size === 0) reading = readClock();
-  return reading;
+  const isStale = Math.floor(Date.now() / MINUTE_MS) !== Math.floor(moment.now.getTime() / MINUTE_MS);
+  if (isStale && listeners.size === 0) moment = readClock();
+  return moment;
 }
 
 /** The time, renewed on each minute and when the app comes back to the front. */
 export function useCurrentMinute(): Date {
-  return useSyncExternalStore(subscribe, () => currentReading().now);
+  return useSyncExternalStore(subscribe, () => currentMoment().now);
 }
 
 export function useToday(): CalendarDate {
-  return useSyncExternalStore(subscribe, () => currentReading().today);
+  return useSyncExternalStore(subscribe, () => currentMoment().today);
 }
 
 export function useZone(): string {
-  return useSyncExternalStore(subscribe, () => currentReading().zone);
+  return useSyncExternalStore(subscribe, () => currentMoment().zone);
 }

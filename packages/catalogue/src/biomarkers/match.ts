@@ -1,7 +1,7 @@
 import { measuresOf } from '../units';
 import { allowedUnits, scaleOf } from './convert';
 import type { CatalogueEntry } from './entries';
-import { readName, type NameReading } from './names/readName';
+import { readName, type ParsedName } from './names/readName';
 import { specimenOf } from './specimen';
 
 export interface PrintedTest {
@@ -46,7 +46,7 @@ function saysBlood({ name, section, refLow }: PrintedTest): boolean {
   return BLOOD_SAMPLE.test(name) || BLOOD_GAS.test(`${name} ${section}`) || (refLow ?? 0) > NEUTRAL_PH;
 }
 
-function ofSpecimen({ entries, specimen: named }: NameReading, test: PrintedTest): readonly CatalogueEntry[] {
+function ofSpecimen({ entries, specimen: named }: ParsedName, test: PrintedTest): readonly CatalogueEntry[] {
   const underMicroscope = /[hl]\.?p\.?f/i.test(test.unit);
   const announced = specimenOf(test.section ?? '');
   const specimen = named ?? (underMicroscope && (announced ?? 'blood') === 'blood' ? 'urine' : announced);
@@ -79,7 +79,7 @@ function prefer(
 function doubtAbout(
   entry: CatalogueEntry,
   rival: CatalogueEntry | undefined,
-  { unexplained }: NameReading,
+  { unexplained }: ParsedName,
 ): string | null {
   if (rival) return `The report doesn’t say whether this is ${entry.name} or ${rival.name}.`;
   return unexplained
@@ -89,24 +89,24 @@ function doubtAbout(
 
 /** The entry for a printed test, decided by name, specimen and unit. Null for a test that the catalogue lacks. */
 export function matchBiomarker(test: PrintedTest): BiomarkerMatch | null {
-  const reading = readName(test.name);
-  if (!reading) return null;
+  const parsed = readName(test.name);
+  if (!parsed) return null;
 
   const preferences = [
     (entry: CatalogueEntry): boolean => fits(entry, test),
     (entry: CatalogueEntry): boolean => (entry.inWords ?? false) === (test.inWords ?? false),
     (entry: CatalogueEntry): boolean => (entry.unit === '%') === test.name.includes('%'),
   ];
-  const [entry, rival] = preferences.reduce(prefer, ofSpecimen(reading, test));
+  const [entry, rival] = preferences.reduce(prefer, ofSpecimen(parsed, test));
   if (!entry) return null;
   const unitFits = fits(entry, test);
   if (!unitFits && isAnotherTest(entry, test)) return null;
 
   return {
     entry,
-    certainty: reading.corrected ? 'close' : 'exact',
+    certainty: parsed.corrected ? 'close' : 'exact',
     unitFits,
-    doubt: doubtAbout(entry, unitFits && !test.inWords ? rival : undefined, reading),
+    doubt: doubtAbout(entry, unitFits && !test.inWords ? rival : undefined, parsed),
   };
 }
 

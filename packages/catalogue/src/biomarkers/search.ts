@@ -19,15 +19,15 @@ export function searchCatalogue(query: string, limit: number = 20): CatalogueEnt
   }));
   const typed = query.trim().slice(0, MAX_QUERY_CHARS);
   const beginnings = wordsOf(typed).map((word) => [word, termOf(word)]);
-  const reading = readName(typed);
+  const parsed = readName(typed);
   const holdsQuery = (forms: readonly string[]): boolean =>
     beginnings.every((either) => either.some((start) => forms.some((form) => form.startsWith(start))));
 
   return searchable
     .map(({ entry, names }) => {
-      const isNamed = reading?.entries.includes(entry) ?? false;
+      const isNamed = parsed?.entries.includes(entry) ?? false;
       const rank = [
-        entry.code === typed || (isNamed && entry.specimen === (reading?.specimen ?? 'blood')),
+        entry.code === typed || (isNamed && entry.specimen === (parsed?.specimen ?? 'blood')),
         names.slice(0, 1).some(holdsQuery),
         isNamed || names.some(holdsQuery) || entry.code.startsWith(typed),
       ].indexOf(true);

@@ -70,7 +70,7 @@ export function isUnit(text: string): boolean {
   return parseUnit(text) !== null;
 }
 
-function readingsOf(text: string): readonly string[] {
+function spellingsOf(text: string): readonly string[] {
   if (text === '' || /^(\(calc\)|inr|ph)$/i.test(text)) return ['ratio'];
   // Reports set in capitals print grams as G, which elsewhere means 10^9 cells.
   if (GRAMS_OR_GIGA.test(text)) return ['g/L', 'G/L'];
@@ -84,8 +84,8 @@ function readingsOf(text: string): readonly string[] {
  * A few spellings have two, and only the biomarker can tell which is meant.
  */
 export const measuresOf = memoizeByText((text: string): readonly string[] => {
-  return readingsOf(text.trim()).flatMap((reading) => {
-    const unit = parseUnit(reading);
+  return spellingsOf(text.trim()).flatMap((spelling) => {
+    const unit = parseUnit(spelling);
     return unit ? [`${unit.size.toExponential(5)} ${unit.base}`] : [];
   });
 });

@@ -9,7 +9,7 @@ import { termOf, termSet, wordsOf } from './terms';
 import { DECISIVE_WORDS, METHOD_WORDS, OPTIONAL_WORDS, OTHER_SPECIMEN_WORDS } from './vocabulary';
 
 /** What a printed name says before its unit and section are looked at. */
-export interface NameReading {
+export interface ParsedName {
   readonly entries: readonly CatalogueEntry[];
   readonly specimen: Specimen | null;
   readonly corrected: boolean;
@@ -57,7 +57,7 @@ function entriesFor(terms: readonly string[], isQuotient: boolean): CatalogueEnt
 }
 
 /** An unknown word is taken for several that lost their spaces, or for one with a wrong letter: `first` says which to try first. */
-function readWords(text: string, first: 'joined' | 'misspelt'): NameReading | null {
+function readWords(text: string, first: 'joined' | 'misspelt'): ParsedName | null {
   const terms: string[] = [];
   let corrected = false;
   for (const word of wordsOf(text)) {
@@ -73,9 +73,9 @@ function readWords(text: string, first: 'joined' | 'misspelt'): NameReading | nu
   return entries.length > 0 ? { entries, specimen: specimenIn(terms), corrected } : null;
 }
 
-function readText(text: string): NameReading | null {
-  const reading = readWords(text, 'joined');
-  if (reading) return reading;
+function readText(text: string): ParsedName | null {
+  const parsed = readWords(text, 'joined');
+  if (parsed) return parsed;
   return readWords(aliasSpeltLike(wordsOf(text)) ?? text, 'misspelt');
 }
 
@@ -96,25 +96,25 @@ function isUnderstood(remark: string): boolean {
   );
 }
 
-function readWithoutRemarks(name: string): NameReading | null {
+function readWithoutRemarks(name: string): ParsedName | null {
   const remarks: readonly string[] = name.match(BRACKETS)?.filter(isRemark) ?? [];
   const bare = remarks.reduce((text, remark) => text.replace(remark, ' '), name).replace(AFFIX, '');
-  const reading = bare === name || ANTIBODY_CLASS.test(bare) ? null : readText(bare);
-  if (!reading) return null;
-  const named = specimenIn(wordsOf(name).map(termOf)) ?? reading.specimen;
+  const parsed = bare === name || ANTIBODY_CLASS.test(bare) ? null : readText(bare);
+  if (!parsed) return null;
+  const named = specimenIn(wordsOf(name).map(termOf)) ?? parsed.specimen;
   return {
-    ...reading,
+    ...parsed,
     specimen: URINE_AFFIX.test(name) ? 'urine' : named,
     unexplained: remarks.find((remark) => !isUnderstood(remark)),
   };
 }
 
 /** The entries that a printed name can stand for, or null if a word outside its brackets is left unexplained. */
-export const readName = memoizeByText((name: string): NameReading | null => {
+export const readName = memoizeByText((name: string): ParsedName | null => {
   if (name.length > MAX_NAME_CHARS) return null;
   const asPrinted = readText(name) ?? readWithoutRemarks(name);
   if (asPrinted) return asPrinted;
   const swapped = withLookalikesSwapped(name);
-  const reading = swapped === name ? null : (readText(swapped) ?? readWithoutRemarks(swapped));
-  return reading && { ...reading, corrected: true };
+  const parsed = swapped === name ? null : (readText(swapped) ?? readWithoutRemarks(swapped));
+  return parsed && { ...parsed, corrected: true };
 });
