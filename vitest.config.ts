@@ -19,6 +19,8 @@ export default defineConfig({
     testTimeout: 10 * MINUTE_MS,
     hookTimeout: 30 * MINUTE_MS,
     teardownTimeout: MINUTE_MS,
+    // Keeps compiled source, never a result.
+    experimental: { fsModuleCache: true, fsModuleCachePath: '.cache/vitest' },
     projects: [
       {
         extends: true,

@@ -12,6 +12,7 @@ const ENTRY = /(?<=new URL\(["'])\.\/(\w+\.entry)\.ts/g;
 
 export const builtEntries: Plugin = {
   name: 'built-entries',
+  configureVitest: (context) => context.experimental_defineCacheKeyGenerator(() => SERVER_DIR),
   transform: {
     filter: { code: '.entry.ts' },
     handler: (code) => ({

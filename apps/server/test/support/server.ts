@@ -114,6 +114,8 @@ export class TestServer {
       logger: this.logSink,
     });
     this.env = env;
+    // A vacuum costs more than all other periodic work together. Its tests call it themselves.
+    this.get(SchedulerRegistry).deleteCronJob('database upkeep');
     for (const job of this.get(SchedulerRegistry).getCronJobs().values()) await job.stop();
   }
 }

@@ -17,7 +17,7 @@ export class DatabaseUpkeep {
     private readonly settings: Settings,
   ) {}
 
-  @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
+  @Cron(CronExpression.EVERY_10_MINUTES, { name: 'database upkeep', waitForCompletion: true })
   async run(): Promise<void> {
     if (!this.settings.databaseUrl) await reclaimSpace(this.dataSource);
   }
