@@ -8,7 +8,7 @@ import { expect, test } from './support/test';
 
 const NAMES = ['Sodium', 'Potassium', 'Chloride', 'Calcium', 'Magnesium'];
 const pageOf = async (names: string[]) =>
-  pngOf(await pdfOf([slipOf(names.map((name) => [name, '4.1', 'mmol/L', '3.5-5.1']))]), 0.4);
+  pngOf(await pdfOf([slipOf(names.map((name) => [name, '4.1', 'mmol/L', '3.5-5.1']))]), 0.185);
 
 test('the patient is told which photo was blurred, and retakes only that one', async ({ patient }) => {
   const { page } = patient;

@@ -35,8 +35,8 @@ export interface Sheet {
   bands?: Band[];
   monospace?: boolean;
   serif?: boolean;
-  /** The part of the sheet that is kept, from one height down to another. */
-  cut?: [top: number, foot: number];
+  /** The part of the sheet that is kept, from its left edge. */
+  cut?: { top: number; width: number; height: number };
 }
 
 const DEFAULT_SIZE = 9;
@@ -75,9 +75,9 @@ function wordsOf(sheet: Sheet, run: Run): PlacedWord[] {
 /** A small table with little paper around it, since blank paper takes OCR as long as print does. */
 export function slipOf(rows: readonly (readonly string[])[]): Sheet {
   const runs = rows.flatMap((cells, row) =>
-    cells.map((text, column) => ({ text, x: [50, 250, 350, 460][column]!, y: 150 + row * 15, size: 10 })),
+    cells.map((text, column) => ({ text, x: [30, 140, 200, 270][column]!, y: 150 + row * 15, size: 10 })),
   );
-  return { runs, cut: [100, 190 + rows.length * 15] };
+  return { runs, cut: { top: 115, width: 380, height: 45 + rows.length * 15 } };
 }
 
 export function pagesOf(sheets: readonly Sheet[]): Page[] {
@@ -96,7 +96,8 @@ export async function pdfOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
   const fonts = new Map([...names].map((name) => [name, pdf.embedStandardFont(name)]));
   for (const sheet of sheets) {
     const page = pdf.addPage([SHEET_WIDTH, SHEET_HEIGHT]);
-    if (sheet.cut) page.setCropBox(0, SHEET_HEIGHT - sheet.cut[1], SHEET_WIDTH, sheet.cut[1] - sheet.cut[0]);
+    const { cut } = sheet;
+    if (cut) page.setCropBox(0, SHEET_HEIGHT - cut.top - cut.height, cut.width, cut.height);
     for (const { y, colour, ...band } of sheet.bands ?? []) {
       page.drawRectangle({ ...band, y: SHEET_HEIGHT - y - band.height, color: rgb(...colour) });
     }

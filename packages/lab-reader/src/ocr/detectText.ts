@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 
 import { type Raster, scaleFor, type Size } from '../pages/raster';
 import { frameOf, turning, viewOf } from './frame';
-import { blank, cut, type Grey, type Point } from './grey';
+import { blank, clamp, cut, type Grey, type Point } from './grey';
 import type { Networks } from './networks';
 import { findPatches } from './patches';
 import { resample, resize } from './resample';
@@ -52,12 +52,9 @@ function streaksIn(map: Grey, toPicture: (point: Point) => Point, pitch: number)
 }
 
 async function detectInWhole(picture: Raster, megapixels: number, networks: Networks): Promise<Streak[]> {
-  // A scrolling screenshot is several pages long, and gets the pixels of several.
-  const shortSide = Math.min(picture.width, picture.height);
-  const onePage = {
-    width: shortSide,
-    height: Math.min(Math.max(picture.width, picture.height), 2 * shortSide),
-  };
+  // A scrolling screenshot gets the pixels of several pages, and a strip that was cut from a page only its share of one.
+  const { width, height } = picture;
+  const onePage = { width, height: clamp(height, width / 2, 2 * width) };
   const scale = Math.min(2, scaleFor(onePage, megapixels), scaleFor(picture, MAX_MEGAPIXELS));
   const small = await resize(picture, inWholeBlocks(picture, scale));
   const [across, down] = [picture.width / small.width, picture.height / small.height];

@@ -10,7 +10,7 @@ import { LOAD_TYPESCRIPT } from '../../../../scripts/paths';
 import { pngOf } from '../../test/pictures';
 import { pdfOf, slipOf } from '../../test/sheet';
 
-const png = await pngOf(await pdfOf([slipOf([['Glucose', '7.1', 'mmol/L', '3.9-5.5']])]), 0.2);
+const png = await pngOf(await pdfOf([slipOf([['Glucose', '7.1', 'mmol/L', '3.9-5.5']])]), 0.08);
 
 /** A library's own sockets are hidden from Node, so on Linux the process's descriptors are watched too. Its pipes are local sockets. */
 const READ_AND_WATCH = `
