@@ -124,6 +124,13 @@ describe('the patient on the sample date', () => {
     },
   );
 
+  it('is told to ask about medicines that began after the sample too', () => {
+    const medicines = [{ name: 'Ramipril' }, { name: 'Spironolactone', startDate: '2027-06-17' }];
+    expect(wholeText(draftOf([numberRow('Potassium', 6.2, 'mmol/L')], { medicines }))).toContain(
+      'next dose of ramipril. Ask too about any medicine that is new since the test.',
+    );
+  });
+
   it('is reminded of the doses that were really taken', () => {
     const medicines = [{ name: 'Levothyroxine', adherencePercent: 55 }];
     expect(draftOf([numberRow('TSH', 9, 'mIU/L', [0.4, 4])], { medicines }).summary).toContain(

@@ -13,6 +13,8 @@ const VISIT_IN_DAYS: Readonly<Partial<Record<Urgency, number>>> = { days: 2, rou
 const MAX_EMERGENCY_SIGNS = 2;
 const MAX_TITLE_CHARS = 80;
 const WEEKS_IN_MONTH = 4.33;
+/** A draft knows the medicines only as on the sample date, so its list must not read as complete. */
+const NEWER_MEDICINES = 'Ask too about any medicine that is new since the test.';
 
 function visit(urgency: Urgency): NextStep[] {
   const inDays = VISIT_IN_DAYS[urgency];
@@ -34,7 +36,7 @@ function askBeforeDose(sameDay: readonly DraftFinding[]): string[] {
     }))
     .filter(({ label }) => !taken.some(({ ingredient }) => ingredient === label));
   const medicines = [...toxic, ...taken];
-  return medicines.length > 0 ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}.`] : [];
+  return medicines.length > 0 ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}. ${NEWER_MEDICINES}`] : [];
 }
 
 function firstSteps(findings: readonly DraftFinding[], person: Person): NextStep[] {
