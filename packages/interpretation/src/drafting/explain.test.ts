@@ -75,6 +75,13 @@ describe('results in words', () => {
   });
 });
 
+it('counts no result that the summary has told among the others', () => {
+  const rows = [highGlucose, numberRow('TSH', 2, 'mIU/L', [0.4, 4]), numberRow('CRP', 1, 'mg/L', [null, 5])];
+  expect(draftOf(rows, { medicines: [{ name: 'Levothyroxine' }] }).summary).toMatch(
+    /TSH is on target.*One other result is in range\.$/s,
+  );
+});
+
 it('asks the reviewer about an unknown test that is positive without a flag', () => {
   expect(draftOf([wordRow('Dengue NS1', 'Positive', null)]).needsUrgencyChoice).toBe(true);
 });

@@ -36,7 +36,9 @@ function askBeforeDose(sameDay: readonly DraftFinding[]): string[] {
     }))
     .filter(({ label }) => !taken.some(({ ingredient }) => ingredient === label));
   const medicines = [...toxic, ...taken];
-  return medicines.length > 0 ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}. ${NEWER_MEDICINES}`] : [];
+  return medicines.length > 0
+    ? [`Ask a doctor before your next dose of ${medicinesText(medicines)}. ${NEWER_MEDICINES}`]
+    : [];
 }
 
 function firstSteps(findings: readonly DraftFinding[], person: Person): NextStep[] {

@@ -32,8 +32,12 @@ function tallyText(results: readonly Result[], findings: readonly DraftFinding[]
     return null;
   const verdict = expected.every(({ row }) => row.value !== null) ? 'in range' : 'as expected';
   if (count < all && findings.length === 0) return `Your report has ${count} of ${all} results ${verdict}.`;
-  if (count < all)
-    return count === 1 ? `One other result is ${verdict}.` : `${count} other results are ${verdict}.`;
+  if (count < all) {
+    const told = new Set(leadingFindings(findings).flatMap(({ anchors }) => anchors));
+    const others = expected.filter((result) => !told.has(result)).length;
+    if (others === 0) return null;
+    return others === 1 ? `One other result is ${verdict}.` : `${others} other results are ${verdict}.`;
+  }
   return all === 1
     ? `Your result is ${verdict}.`
     : `Your ${all} results are ${all === 2 ? 'both' : 'all'} ${verdict}.`;
