@@ -69,3 +69,13 @@ test('a course that ended long ago shows its last doses as taken', async () => {
   expect(screen.queryByText('Missed')).toBeNull();
   expect(isRead('2026-01-10')).toBe(false);
 });
+
+test('the figures of all time count every dose of twelve medicines', async () => {
+  for (let count = 0; count < 12; count++) await receivePlan(doneOn('2026-01-01', '2026-01-10'));
+  await open('/stats');
+  fireEvent.press(screen.getByRole('radio', { name: 'All time' }));
+  await settle();
+  await settle();
+
+  expect(screen.getByText(/^120 of 6,?264 actions$/)).toBeOnTheScreen();
+});

@@ -6,10 +6,10 @@ export function jsonLength(value: unknown): number {
 export function chunksOf<Item>(items: readonly Item[], maxChars: number, maxCount = Infinity): Item[][] {
   const chunks: Item[][] = [];
   let chunk: Item[] = [];
-  let chars = Infinity;
+  let chars = 0;
   for (const item of items) {
     const length = jsonLength(item);
-    if (chars + length > maxChars || chunk.length >= maxCount) {
+    if (chunks.length === 0 || chars + length > maxChars || chunk.length >= maxCount) {
       chunk = [];
       chars = 0;
       chunks.push(chunk);

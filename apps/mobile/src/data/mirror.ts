@@ -2,14 +2,17 @@ import type { Version } from '@steadwell/domain/sync';
 import { z } from 'zod';
 
 import { createTaskQueue } from '../core/tasks';
-import { jsonLength } from './chunks';
+import { chunksOf, jsonLength } from './chunks';
 import { isWithin, joinSpans, periodOf, spanAround, type Span } from './periods';
 import { MAX_VALUE_CHARS, type Shelf } from './shelf';
 import { readVersion } from './storedRecord';
 
-/** Years of history load in steps. While storage fetches the next, the screen can answer a touch. */
-const DAYS_PER_READ = 40;
-const MONTHS_PER_READ = 4;
+/**
+ * How many shards are read at a time, and how many are then shown together. While storage fetches the next, the
+ * screen can answer a touch. Only ticks are shown in parts, since screens ask for them by date.
+ */
+const TICK_STEPS = { read: 40, shown: 400 };
+const OTHER_STEPS = { read: 4, shown: Infinity };
 
 const listSchema = z.array(z.unknown());
 
@@ -78,17 +81,17 @@ export class Mirror {
 
   private async read(span: Span): Promise<void> {
     const keys = [...this.periodsOfUnread].filter(([, period]) => isWithin(period, span)).map(([key]) => key);
-    if (keys.length === 0) return;
     const parse = (data: unknown): Version[] =>
       listSchema.parse(data).map((item) => readVersion(this.kind, item));
-    const step = this.kind === 'plan-actions' ? DAYS_PER_READ : MONTHS_PER_READ;
-    const stored: [key: string, versions: Version[]][] = [];
-    for (let start = 0; start < keys.length; start += step) {
-      stored.push(...(await this.shelf.read(keys.slice(start, start + step), parse)));
+    const steps = this.kind === 'plan-actions' ? TICK_STEPS : OTHER_STEPS;
+    for (const part of chunksOf(keys, Infinity, steps.shown)) {
+      const stored: [key: string, versions: Version[]][] = [];
+      for (const step of chunksOf(part, Infinity, steps.read))
+        stored.push(...(await this.shelf.read(step, parse)));
+      for (const [key, versions] of stored) this.adopt(key, versions);
+      for (const key of part) this.periodsOfUnread.delete(key);
+      this.onChange(stored.flatMap(([, versions]) => versions.map(({ id }) => id)));
     }
-    for (const [key, versions] of stored) this.adopt(key, versions);
-    for (const key of keys) this.periodsOfUnread.delete(key);
-    this.onChange(stored.flatMap(([, versions]) => versions.map(({ id }) => id)));
   }
 
   private adopt(key: string, versions: readonly Version[]): void {

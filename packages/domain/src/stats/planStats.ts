@@ -33,8 +33,8 @@ function sumOf(tallies: readonly (Tally | undefined)[]): Tally {
   };
 }
 
-function itemStats(course: Course, range: DateRange, parts: readonly DateRange[], clock: Clock): ItemStats {
-  const buckets = parts.map((part) => tally([course], part, clock));
+export function itemStats(course: Course, range: DateRange, clock: Clock): ItemStats {
+  const buckets = bucketsOf(range).map((part) => tally([course], part, clock));
   const periods = periodsWithin(course, range, clock);
   return {
     course,
@@ -45,15 +45,19 @@ function itemStats(course: Course, range: DateRange, parts: readonly DateRange[]
   };
 }
 
-/** Every figure of a period, from one pass over its days. */
-export function planStats(plan: Plan, range: DateRange, clock: Clock): PlanStats {
-  const parts = bucketsOf(range);
-  const items = plan
-    .map((course) => itemStats(course, range, parts, clock))
-    .filter(({ total }) => Object.values(total).some((count) => count > 0));
-  const buckets = parts.map((part, index) => ({
+export function totalStats(all: readonly ItemStats[], range: DateRange): PlanStats {
+  const items = all.filter(({ total }) => Object.values(total).some((count) => count > 0));
+  const buckets = bucketsOf(range).map((part, index) => ({
     ...part,
     ...sumOf(items.map((item) => item.buckets[index])),
   }));
   return { total: sumOf(buckets), bucketSize: bucketSizeFor(range), buckets, items };
+}
+
+/** Every figure of a period, from one pass over its days. */
+export function planStats(plan: Plan, range: DateRange, clock: Clock): PlanStats {
+  return totalStats(
+    plan.map((course) => itemStats(course, range, clock)),
+    range,
+  );
 }

@@ -1,4 +1,5 @@
 import { type Biomarker, flagOf, type RangedValue, type UnitScale, valueLabel } from '../labs';
+import { cached } from '../plan/cached';
 import { display } from '../text';
 import { printedScaleOf, type TrendPoint } from './point';
 import type { Trend } from './trend';
@@ -40,12 +41,16 @@ export function convert(value: number, from: UnitScale, to: UnitScale): number {
   return (value * from.factor + (from.offset ?? 0) - (to.offset ?? 0)) / to.factor;
 }
 
+const scalesOfLines = new WeakMap<Trend['points'], UnitScale[]>();
+
+function scalesAmong(points: Trend['points']): UnitScale[] {
+  const byTest = new Map(points.map(({ biomarker }) => [biomarker.code, biomarker.analyte?.scales]));
+  return [...byTest.values()].flatMap((scales) => scales ?? []);
+}
+
 /** A unit is no use to a line on which it means two things, as mg/dL does for urea and urea nitrogen. */
 function sharedScales({ points }: Trend, { biomarker }: TrendPoint): UnitScale[] {
-  const scalesByTest = new Map(
-    points.map((point) => [point.biomarker.code, point.biomarker.analyte?.scales]),
-  );
-  const all = [...scalesByTest.values()].flatMap((scales) => scales ?? []);
+  const all = cached(scalesOfLines, points, scalesAmong);
   return (biomarker.analyte?.scales ?? []).filter((scale) =>
     all.every((other) => other.unit !== scale.unit || isSameScale(other, scale)),
   );

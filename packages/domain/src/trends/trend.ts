@@ -1,4 +1,5 @@
 import { isOutOfRange, type LabResult } from '../labs';
+import { cached } from '../plan/cached';
 import { groupBy } from '../plan/groupBy';
 import type { CalendarDate } from '../records';
 import { type OwnValue, trendKeyOf, type TrendPoint } from './point';
@@ -51,11 +52,7 @@ export function buildTrends(results: readonly LabResult[], own?: readonly OwnVal
   return trendsOfPoints(samplePoints(results, own));
 }
 
-/**
- * What a point can fairly be compared with: one point of each earlier day, oldest first. A morning cortisol is
- * never set against an evening one. A sample whose timing nobody gave passes for any, if it stands alone.
- */
-export function comparableBefore({ points }: Pick<Trend, 'points'>, to: TrendPoint): TrendPoint[] {
+function comparableAmong(points: Trend['points'], to: TrendPoint): TrendPoint[] {
   const kind = timingKind(to.timing);
   const isAlone = pointsOn({ points }, to.sampleDate).length < 2;
   const earlier = points.filter(({ sampleDate }) => sampleDate < to.sampleDate);
@@ -64,4 +61,16 @@ export function comparableBefore({ points }: Pick<Trend, 'points'>, to: TrendPoi
     if (alike.length > 0 || day.length > 1) return alike.slice(-1);
     return day.filter(({ timing }) => timing === null || (kind === null && isAlone));
   });
+}
+
+/** A screen asks this several times about each trend's latest point. */
+const comparisons = new WeakMap<Trend['points'], Map<TrendPoint, readonly TrendPoint[]>>();
+
+/**
+ * What a point can fairly be compared with: one point of each earlier day, oldest first. A morning cortisol is
+ * never set against an evening one. A sample whose timing nobody gave passes for any, if it stands alone.
+ */
+export function comparableBefore({ points }: Pick<Trend, 'points'>, to: TrendPoint): readonly TrendPoint[] {
+  const known = cached(comparisons, points, () => new Map<TrendPoint, readonly TrendPoint[]>());
+  return cached(known, to, () => comparableAmong(points, to));
 }

@@ -2,13 +2,15 @@ import { measurementsOfGoal, planOfGoal } from '@steadwell/domain/goals';
 import type { Series } from '@steadwell/domain/measurements';
 import type { Clock, DateRange, Plan } from '@steadwell/domain/plan';
 import type { Goal } from '@steadwell/domain/records';
-import { type PlanStats, planStats, seriesWithin } from '@steadwell/domain/stats';
+import { type PlanStats, seriesWithin } from '@steadwell/domain/stats';
 import { useMemo } from 'react';
 
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
+
+import { usePlanStats } from './usePlanStats';
 
 /** All that the screen and the PDF show of a period. */
 export interface Stats extends PlanStats {
@@ -28,20 +30,17 @@ export function useStats({ from, to }: DateRange, goal: Goal | undefined): Stats
   const measurements = useMeasurementSeries();
   const isReady = !useIsFirstSync() && loaded && measurements.loaded;
 
+  const range = useMemo(() => ({ from, to }), [from, to]);
+  const courses = useMemo(() => (goal ? planOfGoal(plan, goal.id) : plan), [plan, goal]);
+  const counts = usePlanStats(isReady ? courses : null, range, clock);
+
   return useMemo(() => {
-    if (!isReady) return null;
-    const range = { from, to };
+    if (!counts) return null;
     const own = new Set(
       goal && measurementsOfGoal(goal, measurements.records, clock.zone).map(({ id }) => id),
     );
     const rank = ({ readings }: Series): number => Number(readings.some(({ id }) => own.has(id)));
-    return {
-      ...planStats(goal ? planOfGoal(plan, goal.id) : plan, range, clock),
-      series: seriesWithin(measurements.series, range, clock.zone).sort((a, b) => rank(b) - rank(a)),
-      range,
-      goal,
-      plan,
-      clock,
-    };
-  }, [isReady, from, to, goal, plan, measurements.records, measurements.series, clock]);
+    const series = seriesWithin(measurements.series, range, clock.zone).sort((a, b) => rank(b) - rank(a));
+    return { ...counts, series, range, goal, plan, clock };
+  }, [counts, range, goal, plan, measurements.records, measurements.series, clock]);
 }
