@@ -28,15 +28,14 @@ function beginsWithOneTypo(name: string, typed: string): boolean {
   );
 }
 
-const MATCHES_BEST_FIRST: readonly ((name: string, typed: string) => boolean)[] = [
-  (name, typed) => name.startsWith(typed),
-  (name, typed) => name.includes(` ${typed}`),
-  beginsWithOneTypo,
-];
-
+/** A typo is forgiven only where nothing matches as typed, since look-alike names invite a wrong tap. */
 export function suggestDrugs(query: string): string[] {
   const typed = searchKey(query);
   if (typed === '') return [];
-  const found = MATCHES_BEST_FIRST.flatMap((matches) => DRUGS.filter(({ key }) => matches(key, typed)));
+  const asTyped = [
+    ...DRUGS.filter(({ key }) => key.startsWith(typed)),
+    ...DRUGS.filter(({ key }) => key.includes(` ${typed}`)),
+  ];
+  const found = asTyped.length > 0 ? asTyped : DRUGS.filter(({ key }) => beginsWithOneTypo(key, typed));
   return [...new Set(found)].slice(0, MAX_SUGGESTIONS).map(({ name }) => name);
 }
