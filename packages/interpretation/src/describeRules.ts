@@ -111,6 +111,7 @@ export function describeRules(): string {
     ...bullets([
       `Any finding of days, or a routine one whose warning names it: ${RED_FLAGS.grave.join(', ')}`,
       `A finding of days whose warning names it: ${RED_FLAGS.lesser.join(', ')}`,
+      'Beside a calmer report, a symptom of the first list brings a warning sign that names it.',
     ]),
     '\n## Severity bands',
     ...Object.entries(BANDS).flatMap(([key, [general, ...special]]) => [

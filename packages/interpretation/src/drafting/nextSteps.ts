@@ -4,6 +4,7 @@ import { dangerOf } from '../bands/dangers';
 import type { Person } from '../person/person';
 import type { Report } from '../report/report';
 import type { Result } from '../report/result';
+import { redFlagWarnings } from '../rules/redFlags';
 import type { DraftFinding } from './finding';
 import { medicinesText, namesText } from './phrases';
 import { stepFor, warningFor } from './safetyWords';
@@ -107,5 +108,9 @@ export function warningSignsOf(
     ])
     .filter((sign) => !isSameDay(urgency) || !sign.includes('same day'))
     .map((sign) => warningFor(sign, urgency, person));
-  return [...new Set(signs)].slice(0, urgency === 'emergency' ? MAX_EMERGENCY_SIGNS : undefined);
+  const ofSymptoms = isSameDay(urgency) ? [] : redFlagWarnings(person);
+  return [...new Set([...ofSymptoms, ...signs])].slice(
+    0,
+    urgency === 'emergency' ? MAX_EMERGENCY_SIGNS : undefined,
+  );
 }

@@ -1,4 +1,5 @@
 import type { Urgency } from '@steadwell/domain/labs';
+import { formatList } from '@steadwell/domain/text';
 
 import { type Condition, conditionsIn } from '../person/conditions';
 import type { Person } from '../person/person';
@@ -32,4 +33,13 @@ export function hasRedFlag(urgency: Urgency, warnings: readonly string[], { cond
   const isWarnedOf = (flag: Condition): boolean => isListed(flag) && conditionsIn(warnings).has(flag);
   if (urgency === 'routine') return RED_FLAGS.grave.some(isWarnedOf);
   return urgency === 'days' && (RED_FLAGS.grave.some(isListed) || RED_FLAGS.lesser.some(isWarnedOf));
+}
+
+/** A calm report must not read as an all-clear for a grave symptom, which may be new or long known. */
+export function redFlagWarnings({ conditions }: Person): string[] {
+  const listed = RED_FLAGS.grave.filter((flag) => conditions.has(flag));
+  if (listed.length === 0) return [];
+  return [
+    `Your notes mention ${formatList(listed)}. No lab result can show that this is harmless. Get emergency care if it is new or getting worse.`,
+  ];
 }

@@ -26,13 +26,18 @@ const LOOKS: Readonly<Record<Urgency, Look>> = {
   routine: { title: 'Worth a talk, with no hurry', tone: 'info', icon: 'chatbubble-ellipses' },
   none: { title: 'No action needed', tone: 'good', icon: 'checkmark-circle' },
 };
-const PARTLY_RATED: Look = { title: 'Nothing urgent was found', tone: 'neutral', icon: 'information-circle' };
+const NOT_ALL_CLEAR: Look = {
+  title: 'Nothing urgent was found',
+  tone: 'neutral',
+  icon: 'information-circle',
+};
 const HISTORY: Look = { title: 'An older report', tone: 'neutral', icon: 'archive' };
 
-/** Green is kept for a report of which every row was rated. */
-function lookOf({ isHistory, biomarkers = [] }: LabResult, urgency: Urgency): Look {
+/** Green is kept for a report that rates every row and warns of nothing. */
+function lookOf({ isHistory, biomarkers = [], warningSigns = [] }: LabResult, urgency: Urgency): Look {
   if (isHistory) return HISTORY;
-  return urgency === 'none' && biomarkers.some(({ flag }) => flag === null) ? PARTLY_RATED : LOOKS[urgency];
+  const isAllClear = warningSigns.length === 0 && biomarkers.every(({ flag }) => flag !== null);
+  return urgency === 'none' && !isAllClear ? NOT_ALL_CLEAR : LOOKS[urgency];
 }
 
 /** A result that was released without an urgency still has its critical values. */

@@ -55,6 +55,16 @@ it('leads with the urgency, the meaning and the next steps, and groups the rows 
   expect(screen.getByText('eGFR: 84 mL/min')).toBeOnTheScreen();
 });
 
+it.each([
+  ['No action needed', []],
+  ['Nothing urgent was found', ['Your notes mention chest pain.']],
+])('says "%s" of a calm report with the warning signs %j', async (title, warningSigns) => {
+  await receiveFromServer('lab-results', [interpreted({ urgency: 'none', warningSigns })]);
+  await launchApp(RESULT_URL);
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
 it('makes each next step a plan item in one tap, under one goal', async () => {
   await receiveFromServer('lab-results', [interpreted()]);
   await launchApp(RESULT_URL);
