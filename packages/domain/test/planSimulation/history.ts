@@ -151,7 +151,7 @@ class History {
   private change(device: Device, kind: 'times' | 'amount' | 'rhythm' | 'journey' | 'rest') {
     const course = device.plan()[0]!;
     const { item, running } = course;
-    const days = kind === 'amount' || item.weekdays ? 11 : 5 + (item.intervalDays ?? 0);
+    const days = kind === 'amount' || item.weekdays ? 12 : 5 + (item.intervalDays ?? 0);
     const nowMs = device.context.now.getTime();
     const before = device.view(days, [course]);
     let isChosen = false;

@@ -55,7 +55,7 @@ type Move = {
 
 export function checkGaps({ before, after, nowMs, schedules, isChosen }: Move, isMove: boolean) {
   const usual = schedules.flatMap(gapsOf);
-  const { cycle } = schedules.at(-1)!;
+  const { cycle, startDate } = schedules.at(-1)!;
   after.forEach((action, index) => {
     const previous = after[index - 1];
     if (!previous || action.status !== 'pending' || dueMs(action) <= nowMs || isChosen) return;
@@ -65,8 +65,11 @@ export function checkGaps({ before, after, nowMs, schedules, isChosen }: Move, i
     demand(gap >= Math.min(Math.min(...usual) / 2, oldGap ?? Infinity), 'no gap is under half the usual');
     if (!isMove || oldGap === undefined || prescriptionOf(previous) !== prescriptionOf(action)) return;
     demand(gap <= oldGap + Math.max(DAY_MS, ...usual) + HOUR_MS, 'no gap grows by more than a turn');
+    // A stop between two days on leaves as long a gap as a break does.
+    const daysIn = (Date.parse(action.slot!.date) - Date.parse(startDate)) / DAY_MS;
+    if (!cycle || daysIn % (cycle.daysOn + cycle.daysOff) !== 0) return;
     const isInBreak =
-      cycle && dueMs(previous) <= nowMs && oldGap > cycle.daysOff * DAY_MS + Math.max(...usual) - 2 * HOUR_MS;
+      dueMs(previous) <= nowMs && oldGap > cycle.daysOff * DAY_MS + Math.max(...usual) - 2 * HOUR_MS;
     demand(!isInBreak || gap <= oldGap, 'a cycle’s break never lengthens');
   });
 }
