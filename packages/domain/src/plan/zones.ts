@@ -1,6 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../time';
 import type { CalendarDate, WallTime } from '../records';
-import { cached } from './cached';
 import { dateOfDay, dayNumber, msSinceMidnight, wallTimeOf } from './calendar';
 
 type Instant = Date | string | number;
