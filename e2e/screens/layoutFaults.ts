@@ -50,7 +50,10 @@ export function layoutFaults(): string[] {
       range.setEnd(node, index + word.length);
       const parts = [...range.getClientRects()].filter(({ width }) => width > 0);
       if (parts.some((part) => isOutOfBounds(element, part))) return [`"${word}" overflows or is clipped`];
-      const isSplit = new Set(parts.map(({ top }) => top)).size > 1;
+      // Lines that an ellipsis has cut off lie below the text's box.
+      const { bottom } = element.getBoundingClientRect();
+      const lines = parts.filter(({ top, height }) => top + height / 2 < bottom).map(({ top }) => top);
+      const isSplit = new Set(lines).size > 1;
       return isSplit && SHORT_WORD.test(word) ? [`"${word}" is split over two lines`] : [];
     });
     return [...rawValue(text), ...wordFaults];
@@ -58,11 +61,12 @@ export function layoutFaults(): string[] {
 
   function offScreen(element: Element) {
     if (!element.matches(CONTROLS)) return [];
-    const { left, right } = element.getBoundingClientRect();
-    const scrolls = ancestry(element).some((holder) => getComputedStyle(holder).overflowX === 'auto');
-    return scrolls || (left > -SLACK && right < innerWidth + SLACK)
-      ? []
-      : [`"${nameOf(element)}" reaches off the screen`];
+    const { left, right, top, bottom } = element.getBoundingClientRect();
+    const scrolls = (way: 'overflowX' | 'overflowY') =>
+      ancestry(element).some((holder) => getComputedStyle(holder)[way] === 'auto');
+    const fitsAcross = (left > -SLACK && right < innerWidth + SLACK) || scrolls('overflowX');
+    const fitsDown = (top > -SLACK && bottom < innerHeight + SLACK) || scrolls('overflowY');
+    return fitsAcross && fitsDown ? [] : [`"${nameOf(element)}" reaches off the screen`];
   }
 
   return [

@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
-  wideWords: { flexBasis: 180 },
+  wideWords: { flexBasis: 240 },
   extras: { gap: space.xs, marginTop: space.xs },
 });

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { corners, MIN_TARGET, OUTLINE_WIDTH, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 interface SwitchRowProps {
   readonly label: string;
@@ -19,6 +20,12 @@ interface SwitchRowProps {
 /** The whole row is the switch: the system's own is only 31 high, too small a target. */
 export function SwitchRow({ label, value, onChange, hint, disabled }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const shownHint = hint !== undefined && (
+    <Text variant="caption" style={styles.hint}>
+      {hint}
+    </Text>
+  );
   return (
     <Touchable
       role="switch"
@@ -34,20 +41,22 @@ export function SwitchRow({ label, value, onChange, hint, disabled }: SwitchRowP
     >
       <View style={styles.words}>
         <Text weight="semibold">{label}</Text>
-        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+        {!isCramped && shownHint}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]}>
           {value && <Icon name="checkmark" size={16} color="action" />}
         </View>
       </View>
+      {isCramped && shownHint}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: MIN_TARGET },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.md, minHeight: MIN_TARGET },
   words: { flex: 1 },
+  hint: { width: '100%' },
   track: {
     justifyContent: 'center',
     width: 52,

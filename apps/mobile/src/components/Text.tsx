@@ -21,8 +21,13 @@ interface TextProps extends NativeTextProps {
   readonly tabular?: boolean;
 }
 
-/** Large styles grow less with the system's text size, as the system's own titles do. */
-const LARGE_VARIANTS: readonly string[] = ['figure', 'title', 'stat'];
+/** Large styles grow less with the system's text size, but never fall behind a smaller one. */
+const VARIANT_LIMITS: Partial<Record<keyof typeof variants, number>> = {
+  figure: textScaleLimit.title,
+  title: textScaleLimit.title,
+  stat: textScaleLimit.stat,
+  heading: textScaleLimit.heading,
+};
 
 const ScaleLimit = createContext<number>(textScaleLimit.content);
 
@@ -44,7 +49,7 @@ export function Text({
   const { colors } = useTheme();
   const usualLimit = use(ScaleLimit);
   const limit =
-    maxFontSizeMultiplier ?? (LARGE_VARIANTS.includes(variant) ? textScaleLimit.title : usualLimit);
+    maxFontSizeMultiplier ?? Math.min(VARIANT_LIMITS[variant] ?? usualLimit, usualLimit);
   const usualColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   return (
     <NativeText
@@ -93,6 +98,6 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: textLayout,
+  text: { ...textLayout, ...scaledUpTo(textScaleLimit.content) },
   tabular: { fontVariant: ['tabular-nums'] },
 });

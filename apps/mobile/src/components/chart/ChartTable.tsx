@@ -44,7 +44,7 @@ export function ChartTable<Item>({ label, columns, items, onPress }: ChartTableP
           role={role}
           style={
             isStacked
-              ? styles.stacked
+              ? role === 'cell' && styles.stacked
               : [{ flex: column.flex ?? 1 }, index === columns.length - 1 && styles.last]
           }
         >
@@ -78,7 +78,7 @@ export function ChartTable<Item>({ label, columns, items, onPress }: ChartTableP
   return (
     <Card style={styles.card}>
       <View role="table" aria-label={label}>
-        <View role="row" style={styles.head}>
+        <View role="row" style={[styles.head, isStacked && styles.stackedHead]}>
           {cells('columnheader', ({ title }) => (
             <Text variant="caption" weight="semibold">
               {title}
@@ -111,6 +111,7 @@ const useStyles = themedStyles(({ colors }) => {
   return {
     card: { gap: 0, padding: 0 },
     head: line,
+    stackedHead: { columnGap: space.xl },
     row: { ...line, minHeight: MIN_TARGET, borderTopWidth: 1, borderTopColor: colors.outline },
     stacked: { width: '100%', alignItems: 'flex-start' },
     last: { alignItems: 'flex-end' },

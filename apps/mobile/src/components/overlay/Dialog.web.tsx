@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from '../Button';
@@ -34,6 +34,7 @@ export function DialogHost(): ReactElement | null {
     <Modal transparent aria-label={title} onRequestClose={() => answer()}>
       <View style={styles.scrim}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
+<ScrollView contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading">
             {title}
           </Text>
@@ -49,6 +50,7 @@ export function DialogHost(): ReactElement | null {
               />
             ))}
           </View>
+</ScrollView>
         </View>
       </View>
     </Modal>
@@ -60,19 +62,18 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xl,
+    padding: space.lg,
     backgroundColor: colors.scrim,
   },
   dialog: {
     ...shadow,
-    gap: space.sm,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 360,
-    padding: space.xl,
-    paddingBottom: space.md,
     borderRadius: corners.panel,
     backgroundColor: colors.card,
   },
+  content: { gap: space.sm, padding: space.xl, paddingBottom: space.md },
   // Cancel comes first, so that it takes the focus, and is drawn last.
   buttons: { flexDirection: 'column-reverse', gap: space.sm, marginTop: space.md },
 }));

@@ -12,7 +12,7 @@ export const MIN_TARGET = 44;
 export const CONTROL_HEIGHT = 50;
 
 /** How far text follows the system's size. iOS goes beyond 3, where common words no longer fit a line. */
-export const textScaleLimit = { content: 2, title: 1.4, bar: 1.4 } as const;
+export const textScaleLimit = { content: 2, heading: 1.8, stat: 1.6, title: 1.4, bar: 1.4 } as const;
 
 /** Each weight is a family of its own: Android can't pick a weight from a font that is loaded at run time. */
 export const fonts = {

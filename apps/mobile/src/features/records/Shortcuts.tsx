@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, IconTile, Row, space, Text } from '@/components';
+import { Card, IconTile, ListGroup, ListRow, Row, space, Text } from '@/components';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 const SHORTCUTS = [
   { label: 'Lab results', icon: 'flask', route: '/labs' },
@@ -10,8 +11,17 @@ const SHORTCUTS = [
   { label: 'Notes', icon: 'create', route: '/notes' },
 ] as const;
 
-/** The ways to the other parts of the medical record. With large text they wrap instead of breaking words. */
+/** The ways to the other parts of the medical record. With large text they are rows. */
 export function Shortcuts(): ReactElement {
+  if (useIsCramped()) {
+    return (
+      <ListGroup>
+        {SHORTCUTS.map(({ label, route }) => (
+          <ListRow key={route} title={label} onPress={() => router.push(route)} />
+        ))}
+      </ListGroup>
+    );
+  }
   return (
     <Row wrap align="stretch">
       {SHORTCUTS.map(({ label, icon, route }) => (
@@ -29,10 +39,10 @@ export function Shortcuts(): ReactElement {
 const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '28%',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 0,
     paddingTop: 14,
     paddingBottom: space.md,
   },

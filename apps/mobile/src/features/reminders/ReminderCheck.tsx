@@ -21,6 +21,7 @@ import { useReminders } from '@/state/reminders';
 import { type Check, checksOf, graveProblem } from './checks';
 import { FailureBanner } from './FailureBanner';
 import { WHEN_THEY_RING } from './platformWording';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 const FOLLOW_UP = `A medicine that you haven’t ticked rings once more, ${FOLLOW_UP_MINUTES} minutes after it was due.`;
 
@@ -30,11 +31,12 @@ interface Props {
 
 function Verdict({ permissions }: Props): ReactElement {
   const problem = graveProblem(permissions);
+  const isCramped = useIsCramped();
   const stake = problem?.page === 'notifications' ? 'Nothing will ring' : 'You can’t rely on them';
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <IconTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />
+        {!isCramped && <IconTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />}
         <Column gap="xs" grow>
           <Text variant="heading">{problem?.headline ?? 'Reminders are on'}</Text>
           <Text color="textSecondary">

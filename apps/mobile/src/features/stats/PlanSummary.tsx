@@ -8,6 +8,7 @@ import { Chart, ChartTable, type TableColumn } from '@/components/chart';
 import { formatCount, formatPercent } from '@/core/format';
 
 import { barsSpec, rangeText, stepTitle, tallyText } from './wording';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 const PLOT_HEIGHT = 110;
 
@@ -18,12 +19,13 @@ const COLUMNS: readonly TableColumn<Bucket>[] = [
 ];
 
 function BucketLabel({ bucket }: { readonly bucket: Bucket }): ReactElement {
+  const lines = useIsCramped() ? 2 : 1;
   return (
     <View>
       <Text variant="caption" weight="semibold">
         {rangeText(bucket)}
       </Text>
-      <Text weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+      <Text weight="bold" numberOfLines={lines} adjustsFontSizeToFit>
         {tallyText({ ...bucket, asNeeded: 0 })}
       </Text>
     </View>

@@ -6,16 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  CompletionDial,
-  corners,
-  scaled,
-  space,
-  Text,
-  themedStyles,
-  Touchable,
-  useTheme,
-} from '@/components';
+import { CompletionDial, corners, scaled, space, Text, textScaleLimit, themedStyles, Touchable, useTheme } from '@/components';
 import { toWallTime } from '@/core/calendar';
 import { dotted, formatCount, formatLongDate, formatPercent, formatShortDate } from '@/core/format';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -35,12 +26,12 @@ function greeting(daysAhead: number, hour: number): string {
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
-function standing(planned: readonly Action[], done: number, isAhead: boolean): string {
-  if (planned.length === 0) return 'Nothing planned';
-  if (isAhead) return `${formatCount(planned.length, 'action')} planned`;
-  if (done === planned.length) return 'All done';
+function standing(planned: readonly Action[], done: number, isAhead: boolean): string[] {
+  if (planned.length === 0) return ['Nothing planned'];
+  if (isAhead) return [`${formatCount(planned.length, 'action')} planned`];
+  if (done === planned.length) return ['All done'];
   const missed = planned.filter(({ status }) => status === 'missed').length;
-  return dotted(`${done} of ${planned.length} done`, missed > 0 && `${missed} missed`);
+  return [`${done} of ${planned.length} done`, ...(missed > 0 ? [`${missed} missed`] : [])];
 }
 
 interface SummaryCardProps {
@@ -57,17 +48,18 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   const daysAhead = daysBetween(useToday(), day);
   const done = planned?.filter(({ status }) => status === 'done').length ?? 0;
   const percent = planned?.length ? (done * 100) / planned.length : null;
+  const counts = planned ? standing(planned, done, daysAhead > 0) : [' '];
   return (
     <LinearGradient {...DIAGONAL} colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
       <View style={styles.words}>
-        <Text variant="label" color="onHero">
+        {!isCramped && (<Text variant="label" color="onHero">
           {greeting(daysAhead, hour)}
-        </Text>
-        <Text variant="stat" weight="extrabold" role="heading" color="onHero">
+        </Text>)}
+        <Text variant="stat" weight="extrabold" role="heading" color="onHero" maxFontSizeMultiplier={textScaleLimit.title}>
           {heading(day, isCramped)}
         </Text>
         <Text color="onHero" tabular>
-          {planned ? standing(planned, done, daysAhead > 0) : ' '}
+          {isCramped ? counts.join('\n') : dotted(...counts)}
         </Text>
       </View>
       <Touchable aria-label="Stats & reports" onPress={() => router.push('/stats')}>

@@ -1,7 +1,7 @@
 import type { Direction } from '@steadwell/domain/trends';
 import type { ReactElement } from 'react';
+import { type IconName, LineIcon } from '@/components/Icon';
 
-import { Icon, type IconName } from '@/components';
 
 const ICONS: Readonly<Record<Direction, IconName>> = {
   rising: 'trending-up',
@@ -18,5 +18,5 @@ export function DirectionIcon({
   readonly direction: Direction;
   readonly size?: number;
 }): ReactElement {
-  return <Icon name={ICONS[direction]} size={size} color="action" />;
+  return <LineIcon name={ICONS[direction]} size={size} color="action" />;
 }

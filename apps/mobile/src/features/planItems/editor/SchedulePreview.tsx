@@ -28,6 +28,7 @@ import { HandoverChoice } from '../HandoverChoice';
 import { handoverText } from '../handoverText';
 import { itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -47,7 +48,7 @@ export function chosenHandover({ others }: Preview, choice: DoseChoice | null): 
   return others.find((other) => isSameValue(other.choice, choice));
 }
 
-function nextText({ next }: Preview, draft: ItemDraft, today: CalendarDate): string | null {
+function nextText(next: Preview['next'], draft: ItemDraft, today: CalendarDate): string | null {
   if (draft.asNeeded) return 'No reminders. Log each dose from Today.';
   if (next.length === 0) return 'Nothing is coming up: these dates have passed.';
   if (isOneOff(draft)) return null;
@@ -88,6 +89,7 @@ export function SchedulePreview({
   const clock = usePlanClock();
   const today = useToday();
   const isTyping = useIsTyping();
+  const isCramped = useIsCramped();
   const draft = useMemo(() => itemFormSchema.safeParse({ ...values, ...UNRELATED }).data?.draft, [values]);
   if (!draft) return null;
 
@@ -96,9 +98,11 @@ export function SchedulePreview({
   const handover = chosenHandover(preview, choice) ?? taken;
   const offersChoice = taken && others.length > 0 && !needsAnswer && !isTyping;
   const isOver = next.length === 0 && !draft.asNeeded;
+  // A new visit starts at a time that may have passed. An empty form deserves no warning.
+  if (isOver && values.title === '') return null;
   const amounts = draft.taper ? describeTaper(draft.taper) : draft.amounts && describeAmounts(draft);
   const start = startText(preview, draft, edited, clock);
-  const caption = handover ? handoverText(handover, today) : nextText(preview, draft, today);
+  const caption = handover ? handoverText(handover, today) : nextText(isCramped ? next.slice(0, 1) : next, draft, today);
   const lines = isTyping ? 1 : 3;
   return (
     <Column role="group" aria-label="Schedule preview" style={styles.preview}>

@@ -12,21 +12,11 @@ import { router } from 'expo-router';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
-import {
-  corners,
-  Icon,
-  MIN_TARGET,
-  OUTLINE_WIDTH,
-  space,
-  Text,
-  themedStyles,
-  toneColor,
-  Touchable,
-  useTextScale,
-} from '@/components';
+import { corners, Icon, MIN_TARGET, OUTLINE_WIDTH, space, Text, textScaleLimit, themedStyles, toneColor, Touchable, useTextScale } from '@/components';
 import { formatDate } from '@/core/format';
 
 import { doubtsAbout, leadingRows } from '../desk/rowOrder';
+import { BarText } from '@/components/Text';
 
 const COLUMN_WIDTH = 92;
 const FLAG_SIGNS = { low: '↓', high: '↑', abnormal: '!', normal: '' } as const;
@@ -101,7 +91,7 @@ interface BatchGridProps {
 export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps): ReactElement {
   const styles = useStyles();
   const { names, cells } = useMemo(() => gridOf(reports), [reports]);
-  const scale = Math.max(1, useTextScale());
+  const scale = Math.min(Math.max(1, useTextScale()), textScaleLimit.bar);
   const [width, height] = [COLUMN_WIDTH * scale, (MIN_TARGET + 1) * scale];
   const seeUpTo = (right: number): void => onSeen(Math.floor((right + space.sm) / width));
   const line = [styles.line, { height }];
@@ -134,6 +124,7 @@ export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps):
   }
 
   return (
+<BarText>
     <View role="group" aria-label="Tests by date" style={styles.grid}>
       <View style={styles.names}>
         {['Test', ...names.values()].map((name, index) => (
@@ -164,7 +155,7 @@ export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps):
           seeUpTo(nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width)
         }
       />
-    </View>
+    </View></BarText>
   );
 }
 

@@ -33,7 +33,7 @@ export function DecisionButtons({ decision, compact, onShowHindrance }: Decision
             variant="outlined"
             label={other.label}
             onPress={() => other.run()}
-            style={!main && styles.main}
+            style={styles.other}
           />
         )}
         {main && (
@@ -53,5 +53,6 @@ export function DecisionButtons({ decision, compact, onShowHindrance }: Decision
 const styles = StyleSheet.create({
   hindrance: { alignSelf: 'center', flexGrow: 1, marginVertical: -6 },
   fullWidth: { width: '100%' },
-  main: { flexGrow: 1 },
+  other: { flexGrow: 1 },
+  main: { flexGrow: 6 },
 });

@@ -11,7 +11,7 @@ import {
 } from '@steadwell/domain/trends';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Row, space, Text, toneColor } from '@/components';
 import { Picture } from '@/components/chart';
@@ -41,6 +41,7 @@ export const BiomarkerRow = memo(function BiomarkerRow({
   const change = changeAt(trend, undefined, scale.unit);
   const target = targetIn(useHealthProfile().targets?.[trend.key], trend, scale);
   const nearness = target && nearnessOf(latest, target);
+  const isNumber = latest.shown.value !== null;
   const date = formatDate(latest.sampleDate);
 
   return (
@@ -55,14 +56,15 @@ export const BiomarkerRow = memo(function BiomarkerRow({
         <FlagBadge row={latest.biomarker} />
       </Row>
       <Row>
-        <View style={styles.words}>
-          <Text variant={latest.shown.value === null ? 'heading' : 'stat'}>
+<Text variant={isNumber ? 'stat' : 'heading'} style={styles.words}>
             {latest.label}
             <Text
               variant="caption"
               weight="semibold"
             >{` ${dotted(latest.unit, latest.printed && `printed ${latest.printed}`)}`}</Text>
           </Text>
+{isNumber && trend.points.length > 1 && <Picture drawing={sparklineOf(trend, scale)} />}
+</Row>
           <Row gap="xs" align="flex-start">
             {change && <DirectionIcon direction={change.direction} size={16} />}
             <Text variant="caption" style={styles.shrinks}>
@@ -74,9 +76,6 @@ export const BiomarkerRow = memo(function BiomarkerRow({
               )}
             </Text>
           </Row>
-        </View>
-        {latest.shown.value !== null && <Picture drawing={sparklineOf(trend, scale)} />}
-      </Row>
       {nearness !== null && <Text variant="caption">{nearness}</Text>}
       {news && (
         <Text variant="caption" weight="bold" color={toneColor(NEWS_LOOKS[news.kind].tone)}>

@@ -5,7 +5,7 @@ import { seriesFigures, seriesWithin } from '@steadwell/domain/stats';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Card, Divider, Row, Text } from '@/components';
+import { Banner, Card, Divider, Row, space, Text } from '@/components';
 import { Chart } from '@/components/chart';
 import { Segments } from '@/components/Segments';
 import { toCalendarDate } from '@/core/calendar';
@@ -38,7 +38,7 @@ function Figures({ series }: { readonly series: Series }): ReactElement {
   return (
     <>
       <Divider />
-      <Row wrap align="flex-start">
+      <Row wrap align="flex-start" style={styles.figures}>
         {figures.map(({ label, value }) => (
           <View key={label} accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
             <Text variant="caption">{label}</Text>
@@ -121,4 +121,4 @@ export function MeasurementChart({ series, renderReading }: MeasurementChartProp
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '30%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ figures: { columnGap: space.xl }, figure: { minWidth: '24%', maxWidth: '100%' } });
