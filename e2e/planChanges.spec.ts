@@ -241,7 +241,7 @@ test('a phone that was offline undoes no dose, tick or deletion, and loses no me
   await openPlanTab(a.page, 'Goals');
   await row(a.page, 'Heart').click();
   await press(a.page, 'Delete goal');
-  await answer(a.page, 'Delete and keep them');
+  await answer(a.page, 'Delete goal, keep them');
   await expect(shown(a.page, 'No goals yet')).toBeVisible();
   await openToday(a.page);
   await expect(shown(a.page, 'Everything is synced')).toBeVisible();

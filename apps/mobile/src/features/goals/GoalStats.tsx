@@ -52,7 +52,7 @@ export function GoalStats({ goal, history }: GoalProps): ReactElement {
       {isCounted ? (
         <Totals goal={goal} history={history} from={from} />
       ) : (
-        <Button variant="tinted" label="Count since the start" onPress={() => setIsCounted(true)} />
+        <Button variant="tinted" label="Show adherence since the start" onPress={() => setIsCounted(true)} />
       )}
       <ListGroup>
         {series.map(({ key, label, latest }) => (

@@ -27,8 +27,8 @@ async function askWhatEnds(goal: Goal, verb: string, consequence: string): Promi
       : consequence,
     choices: names
       ? [
-          { value: 'keep', label: `${verb} and keep ${subject}` },
-          { value: 'end', label: `${verb} and end ${subject}`, destructive: true },
+          { value: 'keep', label: `${verb} goal, keep ${subject}` },
+          { value: 'end', label: `${verb} goal, end ${subject}`, destructive: true },
         ]
       : [{ value: 'end', label: verb, destructive: verb === 'Delete' }],
   });

@@ -21,6 +21,6 @@ export function ingredientQuery({ type, title }: ItemDraft, ownId: string | unde
   const names = [...new Set(twins.flatMap(({ shared }) => shared))];
   return {
     title: `Your plan already has ${formatList(names) || title}`,
-    message: `${twins.map(({ course }) => medicineLabel(course, clock)).join('\n')}\n\nWith both you may take it twice. To change a dose or add a time, edit the one that you have.`,
+    message: `${twins.map(({ course }) => medicineLabel(course, clock)).join('\n')}\n\nHaving both could lead to a double dose. To change a dose or add a time, edit the one that you have.`,
   };
 }

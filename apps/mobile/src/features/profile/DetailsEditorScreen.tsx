@@ -106,7 +106,7 @@ export function DetailsEditorScreen(): ReactElement {
         <SwitchField
           control={control}
           name="sharesWithReviewer"
-          label="Share with the specialist"
+          label="Share my profile and medicines"
           hint="Whoever checks your lab report sees this profile, your medicines and doses, and recent readings. Your age and sex go with a report either way."
         />
       </Card>

@@ -34,6 +34,7 @@ function BucketLabel({ bucket }: { readonly bucket: Bucket }): ReactElement {
 
 export function Totals({ stats: { total } }: { readonly stats: PlanStats }): ReactElement {
   const { done, missed, skipped, pending, asNeeded } = total;
+  const left = pending > 0 ? `${pending} still to do` : undefined;
   const due = done + missed + skipped;
   return (
     <Row wrap gap="md" align="stretch">
@@ -47,7 +48,7 @@ export function Totals({ stats: { total } }: { readonly stats: PlanStats }): Rea
         label="Completed"
         tone="good"
         value={String(done)}
-        caption={asNeeded > 0 ? `and ${asNeeded} as needed` : `${pending} still to do`}
+        caption={asNeeded > 0 ? `and ${asNeeded} as needed` : left}
       />
       <NumberTile label="Missed" tone={missed > 0 ? 'caution' : undefined} value={String(missed)} />
       <NumberTile label="Skipped" value={String(skipped)} />

@@ -87,7 +87,7 @@ function VisitForm({ records }: { readonly records: VisitRecords }): ReactElemen
       </ListGroup>
       <DateInput
         label="Since"
-        hint={since === lastVisit ? 'The last visit in your plan' : undefined}
+        hint={since === lastVisit ? 'The last visit in your plan' : 'The first day that the page covers'}
         value={since}
         min={EARLIEST_DATE}
         max={today}

@@ -151,8 +151,8 @@ export function visitPage(
     return printedPage({ title: 'Summary for a visit', subject, body, appendix }, printContext(plan, clock));
   };
   const contents = dotted(
-    formatCount(medicines.length, 'medicine'),
-    formatCount(labs.length, 'lab value'),
+    medicines.length > 0 && formatCount(medicines.length, 'medicine'),
+    labs.length > 0 && formatCount(labs.length, 'lab value'),
     series.length > 0 && 'your home readings',
   );
   return { contents, leftOut, pages, document };
