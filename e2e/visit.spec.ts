@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { field, shown } from './pages/plan';
-import { press, row } from './pages/shell';
+import { openTab, press, row } from './pages/shell';
 import { chartOf, printedPage } from './pages/trends';
 import { EVE_OF_VISIT, newVisitPatient } from './pages/visit';
 import { expect, test } from './support/test';
@@ -54,7 +54,7 @@ test('a visit gets one page with every medicine and allergy, which says what did
   await open('/units');
   await page.getByRole('radio', { name: 'A4' }).click();
   await press(page, 'Back');
-  await row(page, 'Stats & reports').click();
+  await openTab(page, 'Dashboard');
   await row(page, 'Prepare for a visit').click();
   await expect(shown(page, 'Can I <i>travel</i>?')).toBeVisible();
   expect(await pageWidths(await share())).toEqual([595]);
@@ -80,6 +80,7 @@ test('a panel reads as a table by date, and as stacked charts with its dose chan
   await page.getByRole('row', { name: 'LDL' }).click();
   await press(page, 'Compare');
   await expect(chartOf(page, '')).toHaveCount(4);
+  await row(page, 'Dose changes').click();
   await expect(page.getByText('Atorvastatin: changed from 20 mg to 40 mg on 3 Aug 2026')).toBeVisible();
   await chartOf(page, 'HDL').click({ position: { x: 45, y: 40 } });
   await expect(shown(page, /mmol\/L · 24 Apr 2026$/)).toHaveCount(4);

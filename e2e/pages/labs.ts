@@ -21,7 +21,9 @@ export async function uploadReport(page: Page, file: ReturnType<typeof aFile>) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles(file);
   await page.getByText(file.name).waitFor();
-  await page.getByLabel('Sample date', { exact: true }).fill(SAMPLE_DATE);
+  const sampleDate = page.getByLabel('Sample date', { exact: true });
+  if (await sampleDate.isHidden()) await page.getByRole('button', { name: 'Add details' }).click();
+  await sampleDate.fill(SAMPLE_DATE);
   await press(page, 'Upload');
   await page.waitForURL(/\/labs\/[\da-f-]{36}$/);
   return page.url().slice(-36);

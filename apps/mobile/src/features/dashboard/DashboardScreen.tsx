@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
 
-import { Flags } from './Flags';
+import { Flags, Recommendations } from './Flags';
 import { LatestResult, TrendHighlights } from './LabHighlights';
 import { ScoresCard } from './ScoresCard';
 import { type HealthOverview, useHealthOverview } from './useHealthOverview';
@@ -17,6 +17,7 @@ function Overview(overview: HealthOverview): ReactElement {
       <LatestResult />
       <TrendHighlights />
       {!isUrgent && <Flags {...overview} />}
+      <Recommendations {...overview} />
       <SectionLabel title="Health scores" />
       <ScoresCard {...overview} />
     </>

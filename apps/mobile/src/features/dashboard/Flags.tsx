@@ -12,7 +12,7 @@ const FIRST_FLAGS = 3;
 
 /** "Low vitamin B12" beside "Vitamin B12 is low". Such a report opens from its recommendation. */
 function repeatsItsValues(concern: Concern, all: readonly Concern[]): boolean {
-  if (concern.kind !== 'report' || concern.urgent) return false;
+  if (concern.kind !== 'report') return false;
   return all.some((one) => one.kind === 'biomarker' && one.trend.latest.labResultId === concern.result.id);
 }
 
@@ -41,7 +41,6 @@ export function Flags({ concerns: all, advice }: HealthOverview): ReactElement {
   const placeOf = (concern: Concern): number =>
     concerns.filter(({ kind }) => kind === concern.kind).indexOf(concern);
   const shown = concerns.filter((concern) => showsAll || concern.urgent || placeOf(concern) < FIRST_FLAGS);
-  const calmAdvice = advice.filter(({ urgent }) => !urgent);
   return (
     <>
       {advice.map((one) => one.urgent && <Recommendation key={one.id} {...one} />)}
@@ -66,6 +65,15 @@ export function Flags({ concerns: all, advice }: HealthOverview): ReactElement {
           />
         )}
       </ListGroup>
+    </>
+  );
+}
+
+/** Urgent ones stand over the flags instead. */
+export function Recommendations({ advice }: HealthOverview): ReactElement {
+  const calmAdvice = advice.filter(({ urgent }) => !urgent);
+  return (
+    <>
       {calmAdvice.length > 0 && <SectionLabel title="Recommendations" />}
       {calmAdvice.map((one) => (
         <Recommendation key={one.id} {...one} />

@@ -25,23 +25,21 @@ export function LabsScreen(): ReactElement {
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
       header={
-        hasTrends && (
+        (hasOwn || entries.length > 0) && (
           <>
             <ListGroup>
-              <ListRow
+              {hasTrends && (<ListRow
                 icon="analytics-outline"
                 title="All my biomarkers"
                 subtitle="See how each value changes over time"
                 onPress={() => router.push('/biomarkers')}
+              />)}
+              <ListRow
+                icon="create-outline"
+                title="Entered by you"
+                subtitle="Type a result, or import a spreadsheet"
+                onPress={() => router.push('/values')}
               />
-              {hasOwn && (
-                <ListRow
-                  icon="create-outline"
-                  title="Entered by you"
-                  subtitle="Edit them, or send them for review"
-                  onPress={() => router.push('/values')}
-                />
-              )}
             </ListGroup>
             <SectionLabel title="Reports, by sample date" />
           </>
@@ -64,14 +62,7 @@ export function LabsScreen(): ReactElement {
           </EmptyState>
         )
       }
-      footer={
-        entries.length > 0 && (
-          <>
-            <Button {...UPLOAD} icon="add" />
-            <OtherWaysIn />
-          </>
-        )
-      }
+      footer={entries.length > 0 && <Button {...UPLOAD} icon="add" />}
     />
   );
 }

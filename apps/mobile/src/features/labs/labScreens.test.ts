@@ -134,6 +134,7 @@ describe('the upload form', () => {
     await press('Upload');
 
     expect(screen.getByText('Add the report as a PDF or as photos.')).toBeOnTheScreen();
+    await press(/^Add details/);
     expect(screen.getByRole('checkbox', { name: 'As printed' })).toBeChecked();
   });
 });

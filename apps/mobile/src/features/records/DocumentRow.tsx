@@ -8,9 +8,10 @@ import { dotted, formatDate } from '@/core/format';
 import { CATEGORIES } from './categories';
 import { areaLabel } from './documentFilter';
 
-/** `4 May 2027 · Imaging · Cardiology` */
-export function describeDocument({ docDate, category, area }: MedicalDocument): string {
-  return dotted(formatDate(docDate), CATEGORIES[category].label, areaLabel(area));
+/** `4 May 2027 · Imaging · Cardiology`. A lab report's title has its date already. */
+export function describeDocument({ title, docDate, category, area }: MedicalDocument): string {
+  const date = formatDate(docDate);
+  return dotted(!title.endsWith(` ${date}`) && date, CATEGORIES[category].label, areaLabel(area));
 }
 
 interface DocumentRowProps {
@@ -25,7 +26,7 @@ export function DocumentRow({ document, card }: DocumentRowProps): ReactElement 
       icon={CATEGORIES[document.category].icon}
       title={document.title}
       subtitle={describeDocument(document)}
-      maxLines={2}
+      maxLines={3}
       onPress={() => router.push(`/document/${document.id}`)}
     />
   );

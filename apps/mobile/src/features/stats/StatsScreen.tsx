@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyState, ListGroup, ListRow, Screen, SectionLabel, SkeletonList } from '@/components';
+import { Button, EmptyState, ListGroup, Screen, SectionLabel, SkeletonList } from '@/components';
 import { useSharePdf } from '@/features/reports';
 import { useHomeContext } from '@/features/trends';
 import { useToday } from '@/hooks/useClock';
@@ -82,13 +82,6 @@ export function StatsScreen(): ReactElement {
       subtitle={isValid ? rangeText(period.range) : 'Choose the dates'}
       footer={<ExportButton stats={isValid ? stats : null} />}
     >
-      <ListRow
-        card
-        icon="clipboard-outline"
-        title="Prepare for a visit"
-        subtitle="One page for your doctor"
-        onPress={() => router.push('/visit-page')}
-      />
       <PeriodFilter period={period} />
       <GoalFilter goals={goals} goalId={goal?.id ?? null} leadingId={params.goalId} onChange={setGoalId} />
       {isValid && (stats ? <StatsBody stats={stats} /> : <SkeletonList />)}

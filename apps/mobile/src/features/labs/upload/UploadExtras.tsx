@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { type Control, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 
-import { Disclosure, Text } from '@/components';
-import { ChipsField, GoalField, SwitchField, TextField } from '@/components/form';
+import { Chip, Disclosure, Row, Text } from '@/components';
+import { ChipsField, DateInput, GoalField, SwitchField, TextField } from '@/components/form';
 import { useHealthProfile } from '@/state/profile';
 
 import { SharingSwitch } from './Sharing';
 import type { UploadInput, UploadValues } from './uploadForm';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/hooks/useClock';
 
 const FASTING_OPTIONS = [
   { value: true, label: 'Yes' },
@@ -19,6 +21,21 @@ interface UploadExtrasProps {
   readonly offersSharing: boolean;
 }
 
+function SampleDate({ control }: Pick<UploadExtrasProps, 'control'>): ReactElement {
+  const today = useToday();
+  const { field: date, fieldState } = useController({ control, name: 'sampleDate' });
+  return (
+    <Row wrap align="flex-end">
+      <View style={styles.date}>
+        <DateInput label="Sample date" value={date.value} onChange={date.onChange} max={today} error={fieldState.error?.message} />
+      </View>
+      <View style={styles.asPrinted}>
+        <Chip role="checkbox" label="As printed" icon={date.value === null ? 'checkmark' : undefined} selected={date.value === null} onPress={() => date.onChange(null)} />
+      </View>
+    </Row>
+  );
+}
+
 export function UploadExtras({ control, offersSharing }: UploadExtrasProps): ReactElement {
   const { errors } = useFormState({ control });
   const hasSeveralFiles = useWatch({ control, name: 'files' }).length > 1;
@@ -26,12 +43,13 @@ export function UploadExtras({ control, offersSharing }: UploadExtrasProps): Rea
   return (
     <Disclosure
       title="Add details"
-      summary={`Optional: fasting, ${offersSharing ? 'sharing, ' : ''}a comment, a goal`}
-      forceOpen={Boolean(errors.comment)}
+      summary={`Optional: sample date, fasting, ${offersSharing ? 'sharing, ' : ''}a comment, a goal`}
+      forceOpen={Boolean(errors.comment ?? errors.sampleDate)}
     >
       {hasSeveralFiles && (
         <Text variant="caption">Your answers count for every report among these files.</Text>
       )}
+      <SampleDate control={control} />
       <ChipsField
         control={control}
         name="fasting"
@@ -59,3 +77,5 @@ export function UploadExtras({ control, offersSharing }: UploadExtrasProps): Rea
     </Disclosure>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 }, asPrinted: { paddingBottom: 7 } });

@@ -3,9 +3,8 @@ import type { CalendarDate, MedicalDocument } from '@steadwell/domain/records';
 import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner, Chip, ListRow, Row, Screen, showToast } from '@/components';
+import { Banner, ListRow, Screen, showToast } from '@/components';
 import { DateInput, SubmitButton } from '@/components/form';
 import { formatList } from '@/core/format';
 import { newId } from '@/core/ids';
@@ -92,7 +91,6 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
   });
   const { control } = form;
   const files = useController({ control, name: 'files' });
-  const { field: date, fieldState: dateState } = useController({ control, name: 'sampleDate' });
 
   return (
     <Screen {...FRAME} footer={<SubmitButton submission={submission} label={document ? 'Send' : 'Upload'} />}>
@@ -108,26 +106,6 @@ function UploadForm({ document, goalId, replaces }: UploadFormProps): ReactEleme
       )}
       {!isRetake && (
         <>
-          <Row wrap align="flex-end">
-            <View style={styles.date}>
-              <DateInput
-                label="Sample date"
-                value={date.value}
-                onChange={date.onChange}
-                max={today}
-                error={dateState.error?.message}
-              />
-            </View>
-            <View style={styles.asPrinted}>
-              <Chip
-                role="checkbox"
-                label="As printed"
-                icon={date.value === null ? 'checkmark' : undefined}
-                selected={date.value === null}
-                onPress={() => date.onChange(null)}
-              />
-            </View>
-          </Row>
           <UploadExtras control={control} offersSharing={!isFirst} />
           <ProfileOffer isFirst={isFirst} />
           <WhoSeesWhat />
@@ -149,5 +127,3 @@ export function UploadScreen(): ReactElement {
   if (documentId !== undefined && !loaded) return <Screen {...FRAME} />;
   return <UploadForm document={document} goalId={goal?.id} replaces={replaces} />;
 }
-
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 }, asPrinted: { paddingBottom: 7 } });

@@ -105,9 +105,9 @@ export function ItemEditor({ start, edited, goalChoices }: ItemEditorProps): Rea
   return (
     <Screen kind="editor" title={edited ? 'Edit plan item' : 'Add to your plan'} footer={footer}>
       <WhatFields form={form} values={values} isNew={!edited} />
-      <GoalChoice form={form} values={values} edited={edited} goalChoices={goalChoices} />
       <SectionLabel title="Schedule" />
       <WhenFields form={form} values={values} edited={edited} />
+      <GoalChoice form={form} values={values} edited={edited} goalChoices={goalChoices} />
       <ExtraFields form={form} values={values} />
       {question && <HandoverSheet preview={question.preview} onAnswer={question.answer} />}
     </Screen>

@@ -3,17 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import {
-  Banner,
-  Button,
-  ChipGroup,
-  EmptyState,
-  ErrorState,
-  type Option,
-  SearchField,
-  SkeletonList,
-  Text,
-} from '@/components';
+import { Banner, Button, EmptyState, ErrorState, type Option, SearchField, SkeletonList, Text } from '@/components';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
@@ -21,6 +11,7 @@ import { useKeys } from '@/features/labs/useKeys';
 
 import { QueueRow } from './QueueRow';
 import { hrefOf, isFree, useQueue, useQueueSummary } from './useQueue';
+import { Segments } from '@/components/Segments';
 
 const MORE = 'more';
 
@@ -84,7 +75,7 @@ export function QueueScreen(): ReactElement {
       onRefresh={() => refresh.mutate()}
       header={
         <>
-          <ChipGroup label="Reports" options={listsOf(summary, list)} value={list} onChange={setList} />
+          <Segments label="Reports" options={listsOf(summary, list)} value={list} onChange={setList} />
           {list === 'ready' && <SearchField label="Search by reference" value={typed} onChange={setTyped} />}
           {summary && summary.unopened > 0 && list === 'in_review' && (
             <Banner
@@ -97,7 +88,7 @@ export function QueueScreen(): ReactElement {
           {trouble && (
             <Banner tone="caution" title="This list may be out of date" message={describeError(trouble)} />
           )}
-          {summary && summary.approved > 0 && <Text variant="caption">{uneditedLine(summary)}</Text>}
+          {list === 'ready' && summary && summary.approved > 0 && <Text variant="caption">{uneditedLine(summary)}</Text>}
         </>
       }
       data={queue.hasNextPage ? ([...entries, MORE] as const) : entries}

@@ -91,9 +91,11 @@ function Comparison({ options, initialKeys, context }: ComparisonProps): ReactEl
             <Text variant="caption">What has no result in this period is left out.</Text>
           )}
           {changes.length > 0 && (
-            <Text variant="caption">
-              {['Dotted lines mark dose changes. They show what happened, not why.', ...changes].join('\n')}
-            </Text>
+            <Disclosure title="Dose changes" summary="The dotted lines. They show what happened, not why.">
+              {changes.map((change, place) => (
+                <Text key={place} variant="caption">{change}</Text>
+              ))}
+            </Disclosure>
           )}
         </Card>
       )}

@@ -7,7 +7,6 @@ import { Chip, EmptyState, IconButton, Row, SearchField, SectionLabel } from '@/
 import { ListScreen } from '@/components/screen/ListScreen';
 import { dotted, formatCount } from '@/core/format';
 import { searchItems } from '@/core/search';
-import { OtherWaysIn } from '@/features/ownValues';
 
 import { useNews } from '../news';
 import { NoBiomarkers } from '../NoBiomarkers';
@@ -56,7 +55,8 @@ export function BiomarkersScreen(): ReactElement {
         backTo="/records"
         actions={
           hasAny && (
-            <IconButton icon="share-outline" label="Share and export" onPress={() => setIsSharing(true)} />
+            <><IconButton icon="share-outline" label="Share and export" onPress={() => setIsSharing(true)} />
+<IconButton icon="add" label="Type a result" onPress={() => router.push('/values/edit')} /></>
           )
         }
         header={
@@ -68,7 +68,6 @@ export function BiomarkersScreen(): ReactElement {
           )
         }
         empty={hasAny ? NO_MATCH : <NoBiomarkers loaded={loaded} />}
-        footer={hasAny && <OtherWaysIn />}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? `section ${row}` : row.key)}
         getItemType={(row) => typeof row}

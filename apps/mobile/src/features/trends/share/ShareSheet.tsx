@@ -102,7 +102,6 @@ export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElem
   );
   return (
     <Sheet visible title="Take it to the doctor" onClose={onClose} footer={footer}>
-      <ExportRows share={share} />
       <SectionLabel
         title="Trends for the PDF"
         action={{
@@ -116,6 +115,8 @@ export function ShareSheet({ initialKeys, onClose }: ShareSheetProps): ReactElem
         value={keys}
         onChange={setKeys}
       />
+      <SectionLabel title="For other software" />
+      <ExportRows share={share} />
     </Sheet>
   );
 }
