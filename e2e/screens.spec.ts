@@ -55,13 +55,16 @@ test('every route has a stop', () => {
   expect(new Set(visited)).toEqual(new Set(routes));
 });
 
-test('the checks notice faint, clipped, split and raw text, and a small button', async ({ page }) => {
+test('the checks notice faint, clipped, split and raw text, and a small or unreachable button', async ({
+  page,
+}) => {
   await page.setContent(`<main>
     <p style="color: #bbb; background: #fff">Faint</p>
     <p style="width: 40px; overflow: hidden">Hydrochlorothiazide</p>
     <p style="width: 30px; overflow-wrap: break-word">Normal</p>
     <p>doctor_visit</p>
     <button style="width: 60px; height: 40px">Low</button>
+    <button style="position: fixed; top: 30rem; width: 60px; height: 44px">Far</button>
   </main>`);
 
   const faults = (await faultsOn(page)).join('\n');
@@ -71,6 +74,8 @@ test('the checks notice faint, clipped, split and raw text, and a small button',
   expect(faults).toContain('"Normal" is split over two lines');
   expect(faults).toContain('"doctor_visit" shows a raw value');
   expect(faults).toContain('"Low" is only 60 by 40');
+  expect(faults).toContain('text at 150%: "Far" reaches off the screen');
+  expect(faults).not.toContain('text at 100%: "Far" reaches');
 });
 
 for (const [name, stops] of Object.entries(PATIENT_TOURS)) {

@@ -11,10 +11,12 @@ const PAINT_RULES: axe.RunOptions = {
   runOnly: ['color-contrast', 'link-in-text-block', 'scrollable-region-focusable'],
 };
 
-/** The narrow phone is tall, so that lists draw far more than their first rows. */
 const LOOKS = [
-  { colorScheme: 'dark', viewport: { width: 320, height: 2000 }, rules: ALL_RULES },
-  { colorScheme: 'light', viewport: PHONE.viewport, rules: PAINT_RULES },
+  // Large text changes only the layout.
+  { colorScheme: 'dark', viewport: { width: 320, height: 640 }, textSize: '150%', rules: null },
+  // Tall, so that lists draw far more than their first rows.
+  { colorScheme: 'dark', viewport: { width: 320, height: 2000 }, textSize: '100%', rules: ALL_RULES },
+  { colorScheme: 'light', viewport: PHONE.viewport, textSize: '100%', rules: PAINT_RULES },
 ] as const;
 
 const STILL = { wantedFrames: 4, limitMs: 60_000 };
@@ -52,15 +54,19 @@ async function accessFaults(page: Page, rules: axe.RunOptions) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
 }
 
-/** All that is wrong with what the page shows now, in either theme and at either width. */
+/** All that is wrong with what the page shows now, in either theme, at either width and with large text. */
 export async function faultsOn(page: Page) {
   const faults = new Set<string>();
-  for (const { colorScheme, viewport, rules } of LOOKS) {
+  for (const { colorScheme, viewport, textSize, rules } of LOOKS) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
     await page.setViewportSize(viewport);
     await untilStill(page);
-    for (const fault of [...(await page.evaluate(layoutFaults)), ...(await accessFaults(page, rules))]) {
-      faults.add(`${colorScheme}, ${viewport.width} wide: ${fault}`);
+    for (const fault of [
+      ...(await page.evaluate(layoutFaults)),
+      ...(rules ? await accessFaults(page, rules) : []),
+    ]) {
+      faults.add(`${colorScheme}, ${viewport.width} wide, text at ${textSize}: ${fault}`);
     }
   }
   return [...faults];

@@ -54,7 +54,14 @@ export function SwitchRow({ label, value, onChange, hint, disabled }: SwitchRowP
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.md, minHeight: MIN_TARGET },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.md,
+    minHeight: MIN_TARGET,
+  },
   words: { flex: 1 },
   hint: { width: '100%' },
   track: {

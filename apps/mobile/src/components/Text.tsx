@@ -48,8 +48,7 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const usualLimit = use(ScaleLimit);
-  const limit =
-    maxFontSizeMultiplier ?? Math.min(VARIANT_LIMITS[variant] ?? usualLimit, usualLimit);
+  const limit = maxFontSizeMultiplier ?? Math.min(VARIANT_LIMITS[variant] ?? usualLimit, usualLimit);
   const usualColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   return (
     <NativeText

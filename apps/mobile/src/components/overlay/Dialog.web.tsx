@@ -34,23 +34,23 @@ export function DialogHost(): ReactElement | null {
     <Modal transparent aria-label={title} onRequestClose={() => answer()}>
       <View style={styles.scrim}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
-<ScrollView contentContainerStyle={styles.content}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          {message !== undefined && <Text color="textSecondary">{message}</Text>}
-          <View style={styles.buttons}>
-            <Button label={cancelLabel} variant="plain" onPress={() => answer()} />
-            {choices.map(({ label, destructive }, index) => (
-              <Button
-                key={label}
-                label={label}
-                variant={destructive ? 'danger' : 'tinted'}
-                onPress={() => answer(index)}
-              />
-            ))}
-          </View>
-</ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="textSecondary">{message}</Text>}
+            <View style={styles.buttons}>
+              <Button label={cancelLabel} variant="plain" onPress={() => answer()} />
+              {choices.map(({ label, destructive }, index) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={destructive ? 'danger' : 'tinted'}
+                  onPress={() => answer(index)}
+                />
+              ))}
+            </View>
+          </ScrollView>
         </View>
       </View>
     </Modal>

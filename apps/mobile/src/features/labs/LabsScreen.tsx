@@ -28,12 +28,14 @@ export function LabsScreen(): ReactElement {
         (hasOwn || entries.length > 0) && (
           <>
             <ListGroup>
-              {hasTrends && (<ListRow
-                icon="analytics-outline"
-                title="All my biomarkers"
-                subtitle="See how each value changes over time"
-                onPress={() => router.push('/biomarkers')}
-              />)}
+              {hasTrends && (
+                <ListRow
+                  icon="analytics-outline"
+                  title="All my biomarkers"
+                  subtitle="See how each value changes over time"
+                  onPress={() => router.push('/biomarkers')}
+                />
+              )}
               <ListRow
                 icon="create-outline"
                 title="Entered by you"

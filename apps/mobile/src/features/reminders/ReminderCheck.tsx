@@ -36,7 +36,9 @@ function Verdict({ permissions }: Props): ReactElement {
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        {!isCramped && <IconTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />}
+        {!isCramped && (
+          <IconTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />
+        )}
         <Column gap="xs" grow>
           <Text variant="heading">{problem?.headline ?? 'Reminders are on'}</Text>
           <Text color="textSecondary">

@@ -6,7 +6,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CompletionDial, corners, scaled, space, Text, textScaleLimit, themedStyles, Touchable, useTheme } from '@/components';
+import {
+  CompletionDial,
+  corners,
+  scaled,
+  space,
+  Text,
+  textScaleLimit,
+  themedStyles,
+  Touchable,
+  useTheme,
+} from '@/components';
 import { toWallTime } from '@/core/calendar';
 import { dotted, formatCount, formatLongDate, formatPercent, formatShortDate } from '@/core/format';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -52,10 +62,18 @@ export function SummaryCard({ day, planned }: SummaryCardProps): ReactElement {
   return (
     <LinearGradient {...DIAGONAL} colors={[colors.heroStart, colors.heroEnd]} style={styles.card}>
       <View style={styles.words}>
-        {!isCramped && (<Text variant="label" color="onHero">
-          {greeting(daysAhead, hour)}
-        </Text>)}
-        <Text variant="stat" weight="extrabold" role="heading" color="onHero" maxFontSizeMultiplier={textScaleLimit.title}>
+        {!isCramped && (
+          <Text variant="label" color="onHero">
+            {greeting(daysAhead, hour)}
+          </Text>
+        )}
+        <Text
+          variant="stat"
+          weight="extrabold"
+          role="heading"
+          color="onHero"
+          maxFontSizeMultiplier={textScaleLimit.title}
+        >
           {heading(day, isCramped)}
         </Text>
         <Text color="onHero" tabular>

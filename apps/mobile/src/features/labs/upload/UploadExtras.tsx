@@ -27,10 +27,22 @@ function SampleDate({ control }: Pick<UploadExtrasProps, 'control'>): ReactEleme
   return (
     <Row wrap align="flex-end">
       <View style={styles.date}>
-        <DateInput label="Sample date" value={date.value} onChange={date.onChange} max={today} error={fieldState.error?.message} />
+        <DateInput
+          label="Sample date"
+          value={date.value}
+          onChange={date.onChange}
+          max={today}
+          error={fieldState.error?.message}
+        />
       </View>
       <View style={styles.asPrinted}>
-        <Chip role="checkbox" label="As printed" icon={date.value === null ? 'checkmark' : undefined} selected={date.value === null} onPress={() => date.onChange(null)} />
+        <Chip
+          role="checkbox"
+          label="As printed"
+          icon={date.value === null ? 'checkmark' : undefined}
+          selected={date.value === null}
+          onPress={() => date.onChange(null)}
+        />
       </View>
     </Row>
   );

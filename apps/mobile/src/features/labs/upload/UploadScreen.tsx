@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Banner, ListRow, Screen, showToast } from '@/components';
-import { DateInput, SubmitButton } from '@/components/form';
+import { SubmitButton } from '@/components/form';
 import { formatList } from '@/core/format';
 import { newId } from '@/core/ids';
 import { goBack } from '@/core/navigation';

@@ -102,7 +102,9 @@ export function SchedulePreview({
   if (isOver && values.title === '') return null;
   const amounts = draft.taper ? describeTaper(draft.taper) : draft.amounts && describeAmounts(draft);
   const start = startText(preview, draft, edited, clock);
-  const caption = handover ? handoverText(handover, today) : nextText(isCramped ? next.slice(0, 1) : next, draft, today);
+  const caption = handover
+    ? handoverText(handover, today)
+    : nextText(isCramped ? next.slice(0, 1) : next, draft, today);
   const lines = isTyping ? 1 : 3;
   return (
     <Column role="group" aria-label="Schedule preview" style={styles.preview}>

@@ -12,7 +12,19 @@ import { router } from 'expo-router';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { corners, Icon, MIN_TARGET, OUTLINE_WIDTH, space, Text, textScaleLimit, themedStyles, toneColor, Touchable, useTextScale } from '@/components';
+import {
+  corners,
+  Icon,
+  MIN_TARGET,
+  OUTLINE_WIDTH,
+  space,
+  Text,
+  textScaleLimit,
+  themedStyles,
+  toneColor,
+  Touchable,
+  useTextScale,
+} from '@/components';
 import { formatDate } from '@/core/format';
 
 import { doubtsAbout, leadingRows } from '../desk/rowOrder';
@@ -124,38 +136,39 @@ export function BatchGrid({ reports, listRef, onOpen, onSeen }: BatchGridProps):
   }
 
   return (
-<BarText>
-    <View role="group" aria-label="Tests by date" style={styles.grid}>
-      <View style={styles.names}>
-        {['Test', ...names.values()].map((name, index) => (
-          <View key={index} style={[line, styles.name]}>
-            <Text
-              variant="caption"
-              color={index === 0 ? 'textSecondary' : 'text'}
-              weight="bold"
-              numberOfLines={2}
-            >
-              {name}
-            </Text>
-          </View>
-        ))}
+    <BarText>
+      <View role="group" aria-label="Tests by date" style={styles.grid}>
+        <View style={styles.names}>
+          {['Test', ...names.values()].map((name, index) => (
+            <View key={index} style={[line, styles.name]}>
+              <Text
+                variant="caption"
+                color={index === 0 ? 'textSecondary' : 'text'}
+                weight="bold"
+                numberOfLines={2}
+              >
+                {name}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <FlatList
+          ref={listRef}
+          horizontal
+          data={reports}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={14}
+          windowSize={3}
+          getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
+          renderItem={({ item }) => renderColumn(item)}
+          scrollEventThrottle={32}
+          onLayout={({ nativeEvent: { layout } }) => seeUpTo(layout.width)}
+          onScroll={({ nativeEvent }) =>
+            seeUpTo(nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width)
+          }
+        />
       </View>
-      <FlatList
-        ref={listRef}
-        horizontal
-        data={reports}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={14}
-        windowSize={3}
-        getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-        renderItem={({ item }) => renderColumn(item)}
-        scrollEventThrottle={32}
-        onLayout={({ nativeEvent: { layout } }) => seeUpTo(layout.width)}
-        onScroll={({ nativeEvent }) =>
-          seeUpTo(nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width)
-        }
-      />
-    </View></BarText>
+    </BarText>
   );
 }
 

@@ -3,7 +3,16 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, EmptyState, ErrorState, type Option, SearchField, SkeletonList, Text } from '@/components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  type Option,
+  SearchField,
+  SkeletonList,
+  Text,
+} from '@/components';
 import { ListScreen } from '@/components/screen/ListScreen';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
@@ -88,7 +97,9 @@ export function QueueScreen(): ReactElement {
           {trouble && (
             <Banner tone="caution" title="This list may be out of date" message={describeError(trouble)} />
           )}
-          {list === 'ready' && summary && summary.approved > 0 && <Text variant="caption">{uneditedLine(summary)}</Text>}
+          {list === 'ready' && summary && summary.approved > 0 && (
+            <Text variant="caption">{uneditedLine(summary)}</Text>
+          )}
         </>
       }
       data={queue.hasNextPage ? ([...entries, MORE] as const) : entries}

@@ -93,7 +93,9 @@ function Comparison({ options, initialKeys, context }: ComparisonProps): ReactEl
           {changes.length > 0 && (
             <Disclosure title="Dose changes" summary="The dotted lines. They show what happened, not why.">
               {changes.map((change, place) => (
-                <Text key={place} variant="caption">{change}</Text>
+                <Text key={place} variant="caption">
+                  {change}
+                </Text>
               ))}
             </Disclosure>
           )}

@@ -56,26 +56,26 @@ export const BiomarkerRow = memo(function BiomarkerRow({
         <FlagBadge row={latest.biomarker} />
       </Row>
       <Row>
-<Text variant={isNumber ? 'stat' : 'heading'} style={styles.words}>
-            {latest.label}
-            <Text
-              variant="caption"
-              weight="semibold"
-            >{` ${dotted(latest.unit, latest.printed && `printed ${latest.printed}`)}`}</Text>
-          </Text>
-{isNumber && trend.points.length > 1 && <Picture drawing={sparklineOf(trend, scale)} />}
-</Row>
-          <Row gap="xs" align="flex-start">
-            {change && <DirectionIcon direction={change.direction} size={16} />}
-            <Text variant="caption" style={styles.shrinks}>
-              {dotted(
-                change?.headline,
-                date.replaceAll(' ', '\u00a0'),
-                latest.timing && whenTaken(latest),
-                latest.source === 'patient' && SOURCE_LABELS.patient,
-              )}
-            </Text>
-          </Row>
+        <Text variant={isNumber ? 'stat' : 'heading'} style={styles.words}>
+          {latest.label}
+          <Text
+            variant="caption"
+            weight="semibold"
+          >{` ${dotted(latest.unit, latest.printed && `printed ${latest.printed}`)}`}</Text>
+        </Text>
+        {isNumber && trend.points.length > 1 && <Picture drawing={sparklineOf(trend, scale)} />}
+      </Row>
+      <Row gap="xs" align="flex-start">
+        {change && <DirectionIcon direction={change.direction} size={16} />}
+        <Text variant="caption" style={styles.shrinks}>
+          {dotted(
+            change?.headline,
+            date.replaceAll(' ', '\u00a0'),
+            latest.timing && whenTaken(latest),
+            latest.source === 'patient' && SOURCE_LABELS.patient,
+          )}
+        </Text>
+      </Row>
       {nearness !== null && <Text variant="caption">{nearness}</Text>}
       {news && (
         <Text variant="caption" weight="bold" color={toneColor(NEWS_LOOKS[news.kind].tone)}>

@@ -55,8 +55,10 @@ export function BiomarkersScreen(): ReactElement {
         backTo="/records"
         actions={
           hasAny && (
-            <><IconButton icon="share-outline" label="Share and export" onPress={() => setIsSharing(true)} />
-<IconButton icon="add" label="Type a result" onPress={() => router.push('/values/edit')} /></>
+            <>
+              <IconButton icon="share-outline" label="Share and export" onPress={() => setIsSharing(true)} />
+              <IconButton icon="add" label="Type a result" onPress={() => router.push('/values/edit')} />
+            </>
           )
         }
         header={

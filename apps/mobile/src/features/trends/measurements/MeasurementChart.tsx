@@ -121,4 +121,7 @@ export function MeasurementChart({ series, renderReading }: MeasurementChartProp
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: space.xl }, figure: { minWidth: '24%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  figures: { columnGap: space.xl },
+  figure: { minWidth: '24%', maxWidth: '100%' },
+});
