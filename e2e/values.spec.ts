@@ -43,6 +43,7 @@ test('a workbook is previewed, asked about, imported beside a report, exported a
   }
 
   await open('/labs');
+  await row(page, 'Entered by you').click();
   await press(page, 'Import values');
   await chooseFile(page, 'Shopping.csv', 'Milk,2\nEggs,6');
   await expect(text(page, /A table needs the headings/)).toBeVisible();

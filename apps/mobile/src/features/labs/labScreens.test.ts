@@ -20,7 +20,7 @@ const IN_REVIEW = aReadyResult({ status: 'in_review', biomarkers: undefined, rev
 
 const card = (name: string) => within(screen.getByLabelText(name));
 
-async function press(name: string) {
+async function press(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await settle();
 }
