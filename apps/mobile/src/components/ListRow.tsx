@@ -1,6 +1,7 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { Card } from './Card';
 import { Icon, type IconName, IconTile } from './Icon';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { haptic } from '@/core/haptics';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { corners, MIN_TARGET, OUTLINE_WIDTH, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
-import { useIsCramped } from '@/hooks/useIsCramped';
 
 interface SwitchRowProps {
   readonly label: string;

@@ -13,6 +13,8 @@ test('content doubles at most, while titles and bars grow less', async () => {
   await render(
     <>
       <Text>Dose</Text>
+      <Text variant="heading">Sodium</Text>
+      <Text variant="stat">118</Text>
       <Text variant="title">Today</Text>
       <BarText>
         <Text>Save</Text>
@@ -21,6 +23,8 @@ test('content doubles at most, while titles and bars grow less', async () => {
   );
 
   expect(screen.getByText('Dose')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByText('Sodium')).toHaveProp('maxFontSizeMultiplier', 1.8);
+  expect(screen.getByText('118')).toHaveProp('maxFontSizeMultiplier', 1.6);
   expect(screen.getByText('Today')).toHaveProp('maxFontSizeMultiplier', 1.4);
   expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', 1.4);
 });

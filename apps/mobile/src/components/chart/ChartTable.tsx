@@ -1,6 +1,7 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import type { Enrolment } from '@steadwell/domain/api';
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { Button, Card, SectionLabel, showFailure, showToast, Text } from '@/components';
+import { Button, Card, SectionLabel, showFailure, showToast, Text, textScaleLimit } from '@/components';
 import { shareText } from '@/services/files/share';
 import { beginEnrolment, passAuthenticator } from '@/state/access';
 
@@ -34,7 +34,7 @@ function Secrets({ secret, uri, recoveryCodes }: Enrolment): ReactElement {
           Each works once if you lose your authenticator. They won’t be shown again. Keep them out of your
           mailbox.
         </Text>
-        <Text weight="semibold" align="center" selectable>
+        <Text weight="semibold" align="center" selectable maxFontSizeMultiplier={textScaleLimit.bar}>
           {codes}
         </Text>
         <Button label="Save the codes" variant="tinted" onPress={saveCodes} />

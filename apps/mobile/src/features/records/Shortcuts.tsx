@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     minWidth: '28%',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: 0,
+    padding: 0,
     paddingTop: 14,
     paddingBottom: space.md,
   },

@@ -15,13 +15,13 @@ import {
 } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
 import { useReminders } from '@/state/reminders';
 
 import { type Check, checksOf, graveProblem } from './checks';
 import { FailureBanner } from './FailureBanner';
 import { WHEN_THEY_RING } from './platformWording';
-import { useIsCramped } from '@/hooks/useIsCramped';
 
 const FOLLOW_UP = `A medicine that you haven’t ticked rings once more, ${FOLLOW_UP_MINUTES} minutes after it was due.`;
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Card, Disclosure, NumberTile, Row, SectionLabel, Text } from '@/components';
 import { Chart, ChartTable, type TableColumn } from '@/components/chart';
 import { formatCount, formatPercent } from '@/core/format';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { barsSpec, rangeText, stepTitle, tallyText } from './wording';
-import { useIsCramped } from '@/hooks/useIsCramped';
 
 const PLOT_HEIGHT = 110;
 

@@ -1,5 +1,6 @@
 import type { Direction } from '@steadwell/domain/trends';
 import type { ReactElement } from 'react';
+
 import { type IconName, LineIcon } from '@/components/Icon';
 
 const ICONS: Readonly<Record<Direction, IconName>> = {

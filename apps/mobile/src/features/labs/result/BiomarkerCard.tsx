@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Icon, MIN_TARGET, Row, space, Text, themedStyles, Touchable } from '@/components';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 import { FlagBadge } from '../FlagBadge';
 import { Paragraphs } from '../Paragraphs';
@@ -20,6 +21,7 @@ interface BiomarkerCardProps {
 
 export function BiomarkerCard({ row, change, reviewerName }: BiomarkerCardProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const comparison = change ?? 'No earlier result to compare with.';
   return (
     <Card role="group" aria-label={row.name} style={[styles.card, row.critical && styles.critical]}>
@@ -57,7 +59,7 @@ export function BiomarkerCard({ row, change, reviewerName }: BiomarkerCardProps)
         onPress={() => router.push(`/biomarkers/${trendKeyOf(row)}`)}
         style={styles.trend}
       >
-        <Text variant="caption" style={styles.change}>
+        <Text variant="caption" style={isCramped ? styles.wideChange : styles.change}>
           {comparison}
         </Text>
         <Text variant="label" weight="bold" color="action">
@@ -77,6 +79,8 @@ const useStyles = themedStyles(({ colors }) => ({
   shrinks: { flexShrink: 1 },
   trend: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 2,
     minHeight: MIN_TARGET,
@@ -86,4 +90,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopColor: colors.outline,
   },
   change: { flex: 1, paddingRight: space.md },
+  wideChange: { width: '100%' },
 }));

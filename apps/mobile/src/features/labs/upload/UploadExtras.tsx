@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, Disclosure, Row, Text } from '@/components';
 import { ChipsField, DateInput, GoalField, SwitchField, TextField } from '@/components/form';
+import { useToday } from '@/hooks/useClock';
 import { useHealthProfile } from '@/state/profile';
 
 import { SharingSwitch } from './Sharing';
 import type { UploadInput, UploadValues } from './uploadForm';
-import { StyleSheet, View } from 'react-native';
-import { useToday } from '@/hooks/useClock';
 
 const FASTING_OPTIONS = [
   { value: true, label: 'Yes' },
@@ -55,7 +55,7 @@ export function UploadExtras({ control, offersSharing }: UploadExtrasProps): Rea
   return (
     <Disclosure
       title="Add details"
-      summary={`Optional: sample date, fasting, ${offersSharing ? 'sharing, ' : ''}a comment, a goal`}
+      summary={`Optional: sample date, fasting, ${offersSharing ? 'sharing, ' : ''}comment, goal`}
       forceOpen={Boolean(errors.comment ?? errors.sampleDate)}
     >
       {hasSeveralFiles && (

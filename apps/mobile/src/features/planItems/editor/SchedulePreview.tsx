@@ -20,6 +20,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, space, Text } from '@/components';
 import { dotted, formatDay, formatShortDate, formatWallTime } from '@/core/format';
 import { useToday } from '@/hooks/useClock';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { writeContext } from '@/state/plan';
@@ -28,7 +29,6 @@ import { HandoverChoice } from '../HandoverChoice';
 import { handoverText } from '../handoverText';
 import { itemFormSchema } from './itemForm';
 import type { ItemValues } from './itemValues';
-import { useIsCramped } from '@/hooks/useIsCramped';
 
 const NO_BREAK_SPACE = '\u00a0';
 

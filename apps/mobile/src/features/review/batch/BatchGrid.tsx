@@ -25,10 +25,10 @@ import {
   Touchable,
   useTextScale,
 } from '@/components';
+import { BarText } from '@/components/Text';
 import { formatDate } from '@/core/format';
 
 import { doubtsAbout, leadingRows } from '../desk/rowOrder';
-import { BarText } from '@/components/Text';
 
 const COLUMN_WIDTH = 92;
 const FLAG_SIGNS = { low: '↓', high: '↑', abnormal: '!', normal: '' } as const;

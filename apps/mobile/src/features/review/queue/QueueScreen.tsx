@@ -14,13 +14,13 @@ import {
   Text,
 } from '@/components';
 import { ListScreen } from '@/components/screen/ListScreen';
+import { Segments } from '@/components/Segments';
 import { describeError } from '@/core/errors';
 import { dotted, formatCount } from '@/core/format';
 import { useKeys } from '@/features/labs/useKeys';
 
 import { QueueRow } from './QueueRow';
 import { hrefOf, isFree, useQueue, useQueueSummary } from './useQueue';
-import { Segments } from '@/components/Segments';
 
 const MORE = 'more';
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, ChipGroup, Column, IconButton, Row, Screen, SectionLabel, space, Text } from '@/components';
+import { useIsWide } from '@/hooks/useIsWide';
 
 import { DecisionButtons } from '../desk/DecisionButtons';
 import { useDesk } from '../desk/deskContext';
@@ -54,7 +55,7 @@ export function WideDesk(next: NextWork): ReactElement {
   const { review, rows, unseenCount, openSheet, showPlace } = desk;
   const cursor = useCursor();
   const decision = useDecision(next);
-  const hasThreeColumns = useWindowDimensions().width >= THREE_COLUMN_WIDTH;
+  const hasThreeColumns = useIsWide(THREE_COLUMN_WIDTH);
   const [chosenPane, setPane] = useState<Pane>(review.thread.length > 0 ? 'overview' : 'original');
   const pane = desk.place ? 'original' : chosenPane;
   const place = desk.place ?? cursor.row?.source ?? { page: cursor.doubt?.page ?? 1 };

@@ -88,7 +88,7 @@ export const BiomarkerRow = memo(function BiomarkerRow({
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md },
-  heading: { rowGap: 2 },
+  heading: { rowGap: 2, marginBottom: 2 },
   words: { flex: 1 },
   shrinks: { flexShrink: 1 },
 });
