@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { reportError } from '@/services/crashReports';
 import { useAlertRoute } from '@/state/alertAnswers';
@@ -19,6 +19,8 @@ function fallBackToSignIn(error: unknown): void {
 export function useAppStart(): void {
   const account = useSession((session) => session.account);
   const isSignedIn = useSession(({ status }) => status === 'signedIn');
+  // Lets Today be drawn first.
+  const isUnderWay = useDeferredValue(isSignedIn) && isSignedIn;
   const route = useAlertRoute((request) => request.route);
 
   useEffect(() => {
@@ -28,8 +30,8 @@ export function useAppStart(): void {
     return onEnteringOrLeaving(restore);
   }, []);
   useEffect(() => (account ? keepReminding(account) : undefined), [account]);
-  useEffect(() => (account && isSignedIn ? keepSyncing(account) : undefined), [account, isSignedIn]);
-  useEffect(() => (account && isSignedIn ? readAhead(account) : undefined), [account, isSignedIn]);
+  useEffect(() => (account && isUnderWay ? keepSyncing(account) : undefined), [account, isUnderWay]);
+  useEffect(() => (account && isUnderWay ? readAhead(account) : undefined), [account, isUnderWay]);
   useEffect(() => (isSignedIn ? prepareForOffline() : undefined), [isSignedIn]);
   useEffect(() => {
     const draftRoute = account && isSignedIn ? resumeDrafts(account) : undefined;

@@ -6,7 +6,7 @@ import { isRefusal, isUnreachable } from '@/core/errors';
 import { createTaskQueue } from '@/core/tasks';
 import { eraseAccountData, eraseAllButUnsent, openAccount, type Account } from '@/services/account';
 import * as accountApi from '@/services/api/accountApi';
-import { whenTokenIsRefused } from '@/services/api/client';
+import { whenTokenIsRefused } from '@/services/api/tokenRefusal';
 import { eraseToken, readToken, writeToken } from '@/services/api/tokenVault';
 import { reportError } from '@/services/crashReports';
 import { clearFileCache } from '@/services/files/fileCache';

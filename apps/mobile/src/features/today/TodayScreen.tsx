@@ -13,6 +13,7 @@ import { RemindersBanner } from '@/features/reminders';
 import { QueueNotice } from '@/features/review';
 import { SyncBanners, SyncStatus } from '@/features/sync';
 import { useToday } from '@/hooks/useClock';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { usePlan } from '@/state/plan';
 import { useSession } from '@/state/session';
@@ -50,6 +51,7 @@ export function TodayScreen(): ReactElement {
   const [opened, setOpened] = useState<Action | null>(null);
   const [logging, setLogging] = useState<{ action?: Action } | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isFirstFrame = useIsFirstFrame();
   const log = useCallback((action: Action) => setLogging({ action }), []);
 
   function refresh(): void {
@@ -95,8 +97,8 @@ export function TodayScreen(): ReactElement {
         ) : (
           <SkeletonList />
         )}
-        <PlanLinks />
-        <SyncStatus />
+        {!isFirstFrame && <PlanLinks />}
+        {!isFirstFrame && <SyncStatus />}
       </Screen>
       {opened && (
         <ActionSheet action={opened} onClose={() => setOpened(null)} onOpenItem={() => openItem(opened)} />

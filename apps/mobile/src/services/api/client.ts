@@ -3,11 +3,10 @@ import axios, { isAxiosError, isCancel } from 'axios';
 import { settings } from '@/core/settings';
 
 import { reportError } from '../crashReports';
+import { announceTokenRefusal } from './tokenRefusal';
 import { readToken } from './tokenVault';
 
 const TIMEOUT_MS = 30_000;
-
-let onTokenRefused = (_refusal: unknown): void => undefined;
 
 export const api = axios.create({ baseURL: settings.serverUrl, timeout: TIMEOUT_MS });
 
@@ -16,10 +15,6 @@ export const signInApi = api.create();
 
 export function bearer(token: string): { Authorization: string } {
   return { Authorization: `Bearer ${token}` };
-}
-
-export function whenTokenIsRefused(handler: (refusal: unknown) => void): void {
-  onTokenRefused = handler;
 }
 
 function report(error: unknown): never {
@@ -32,7 +27,7 @@ async function noticeRefusal(error: unknown): Promise<never> {
   if (isAxiosError(error) && error.response?.status === 401) {
     const token = await readToken();
     if (token === null || error.config?.headers.Authorization === bearer(token).Authorization)
-      onTokenRefused(error);
+      announceTokenRefusal(error);
   }
   throw error;
 }

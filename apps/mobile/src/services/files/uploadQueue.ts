@@ -22,7 +22,8 @@ const fieldsSchema = documentSchema.pick({
   docDate: true,
   goalId: true,
 });
-const labDetailsSchema = labRequestSchema.omit({ id: true, documentId: true, extraDocumentIds: true });
+// The queue is read at every start, and is nearly always empty.
+const labDetailsSchema = z.lazy(() => labRequestSchema.omit({ id: true, documentId: true, extraDocumentIds: true }));
 
 const queuedDocumentSchema = z.object({
   id: idSchema,
