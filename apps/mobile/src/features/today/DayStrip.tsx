@@ -93,7 +93,7 @@ export function DayStrip({ plan, day, onSelect }: DayChoice): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.strip, (isFirstFrame || width === 0) && styles.unplaced]}
     >
-      <OtherDays plan={plan} day={day} onSelect={onSelect} />
+      {!isFirstFrame && <OtherDays plan={plan} day={day} onSelect={onSelect} />}
       <View role="radiogroup" aria-label="Day" style={styles.days}>
         {(isFirstFrame ? days.slice(0, 1) : days).map((counts) => (
           <DayCell
@@ -106,7 +106,7 @@ export function DayStrip({ plan, day, onSelect }: DayChoice): ReactElement {
           />
         ))}
       </View>
-      <OtherDays plan={plan} day={day} onSelect={onSelect} isAhead />
+      {!isFirstFrame && <OtherDays plan={plan} day={day} onSelect={onSelect} isAhead />}
     </ScrollView>
   );
 }

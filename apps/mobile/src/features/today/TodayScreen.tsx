@@ -51,6 +51,7 @@ export function TodayScreen(): ReactElement {
   const [opened, setOpened] = useState<Action | null>(null);
   const [logging, setLogging] = useState<{ action?: Action } | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // The first frame is for the doses. What it leaves out is below them, or has nothing to say yet.
   const isFirstFrame = useIsFirstFrame();
   const log = useCallback((action: Action) => setLogging({ action }), []);
 
@@ -86,11 +87,11 @@ export function TodayScreen(): ReactElement {
         {plan.length > 0 && <DayStrip plan={plan} day={day} onSelect={chooseDay} />}
         <SyncBanners />
         {isReviewer && <QueueNotice />}
-        <ReadyNotice />
+        {!isFirstFrame && <ReadyNotice />}
         <TravelNotice plan={plan} />
         <SetAsideNotices plan={plan} />
         <GoalEndNotices plan={plan} />
-        <RemindersBanner />
+        {!isFirstFrame && <RemindersBanner />}
         {agenda && day === today && <SupplyNotice plan={plan} />}
         {agenda ? (
           <DayPlan plan={plan} day={day} agenda={agenda} onOpen={setOpened} onLog={log} />

@@ -23,7 +23,9 @@ const fieldsSchema = documentSchema.pick({
   goalId: true,
 });
 // The queue is read at every start, and is nearly always empty.
-const labDetailsSchema = z.lazy(() => labRequestSchema.omit({ id: true, documentId: true, extraDocumentIds: true }));
+const labDetailsSchema = z.lazy(() =>
+  labRequestSchema.omit({ id: true, documentId: true, extraDocumentIds: true }),
+);
 
 const queuedDocumentSchema = z.object({
   id: idSchema,
