@@ -8,7 +8,6 @@ import {
   pulledResults,
   queueEntryOf,
   submitFiles,
-  submitRows,
 } from '../../../../test/support/labs';
 
 const { server, ann, reviewer, colleague, opened } = useDesk();
