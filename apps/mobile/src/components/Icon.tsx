@@ -2,6 +2,8 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '@/hooks/useIsCramped';
+
 import glyphs from '../../assets/icons.json';
 import iconFont from '../../assets/icons.ttf';
 import { PillGlyph } from './PillGlyph';
@@ -58,6 +60,11 @@ export function IconTile({ name, tone = 'action', size = 38 }: IconTileProps): R
       <Icon name={name} size={Math.round(size * 0.53)} color={toneColor(tone)} />
     </View>
   );
+}
+
+/** A tile beside words, which leaves them the whole row when the text is large. */
+export function SideTile(props: IconTileProps): ReactElement | null {
+  return useIsCramped() ? null : <IconTile {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
-  wideWords: { flexBasis: 240 },
+  // Leaves room for an icon button, but not for a badge.
+  wideWords: { flexBasis: '76%' },
   extras: { gap: space.xs, marginTop: space.xs },
 });

@@ -7,7 +7,7 @@ export { CompletionDial, HealthDial } from './Dial';
 export { Disclosure } from './Disclosure';
 export { EmptyState, ErrorState } from './EmptyState';
 export { GoalBadge } from './GoalBadge';
-export { Icon, type IconName, IconTile } from './Icon';
+export { Icon, type IconName, IconTile, SideTile } from './Icon';
 export { Column, Divider, Row } from './Layout';
 export { ListGroup, ListRow } from './ListRow';
 export { NumberTile } from './NumberTile';

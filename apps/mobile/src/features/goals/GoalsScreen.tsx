@@ -1,4 +1,3 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { GOAL_KIND_LABELS, GOAL_STATUS_LABELS, planOfGoal } from '@steadwell/domain/goals';
 import type { Goal } from '@steadwell/domain/records';
 import { router } from 'expo-router';
@@ -10,11 +9,11 @@ import {
   Card,
   Column,
   EmptyState,
-  IconTile,
   ListRow,
   Row,
   Screen,
   SectionLabel,
+  SideTile,
   SkeletonList,
   Text,
 } from '@/components';
@@ -30,12 +29,11 @@ const NEW_GOAL = { label: 'New goal', onPress: (): void => router.push('/goal/ed
 
 function GoalCard({ goal, history }: { readonly goal: Goal; readonly history: GoalHistory }): ReactElement {
   const { id, title, kind, status } = goal;
-  const isCramped = useIsCramped();
   const items = planOfGoal(history.plan, id).length;
   return (
     <Card onPress={() => router.push(`/goal/${id}`)}>
       <Row gap="md" align="flex-start">
-        {!isCramped && <IconTile name={GOAL_ICONS[kind]} tone={STATUS_TONES[status]} size={44} />}
+        <SideTile name={GOAL_ICONS[kind]} tone={STATUS_TONES[status]} size={44} />
         <Column grow gap="xs">
           <Text variant="heading">{title}</Text>
           <Row wrap>

@@ -5,11 +5,11 @@ import {
   Card,
   Column,
   confirm,
-  IconTile,
   ProgressBar,
   Row,
   Screen,
   showFailure,
+  SideTile,
   Text,
 } from '@/components';
 import { formatDate } from '@/core/format';
@@ -48,7 +48,7 @@ export function QueuedUpload({ upload }: { readonly upload: Upload }): ReactElem
     >
       <Card role="status">
         <Row gap="md" align="flex-start">
-          <IconTile name={icon} tone={tone} />
+          <SideTile name={icon} tone={tone} />
           <Column grow gap="xs">
             <Text variant="heading" role="heading">
               {label}

@@ -1,16 +1,15 @@
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
   Card,
   Column,
-  IconTile,
   ListGroup,
   ListRow,
   Row,
   Screen,
   SectionLabel,
+  SideTile,
   Text,
   textScaleLimit,
 } from '@/components';
@@ -47,13 +46,12 @@ function SpecialistSection(): ReactElement {
 
 export function ProfileScreen(): ReactElement | null {
   const profile = useSession((session) => session.profile);
-  const isCramped = useIsCramped();
   if (!profile) return null;
   return (
     <Screen kind="tab" title="Profile">
       <Card>
         <Row gap="md">
-          {!isCramped && <IconTile name="person" size={48} />}
+          <SideTile name="person" size={48} />
           <Column gap="xs" grow>
             <Text variant="heading" maxFontSizeMultiplier={textScaleLimit.title}>
               {profile.email}

@@ -6,16 +6,15 @@ import {
   Button,
   Card,
   Column,
-  IconTile,
   ListGroup,
   ListRow,
   Row,
   SectionLabel,
+  SideTile,
   Text,
 } from '@/components';
 import { toCalendarDate } from '@/core/calendar';
 import { formatDate } from '@/core/format';
-import { useIsCramped } from '@/hooks/useIsCramped';
 import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
 import { useReminders } from '@/state/reminders';
 
@@ -31,14 +30,11 @@ interface Props {
 
 function Verdict({ permissions }: Props): ReactElement {
   const problem = graveProblem(permissions);
-  const isCramped = useIsCramped();
   const stake = problem?.page === 'notifications' ? 'Nothing will ring' : 'You can’t rely on them';
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        {!isCramped && (
-          <IconTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />
-        )}
+        <SideTile name={problem ? 'warning' : 'notifications'} tone={problem ? 'caution' : 'good'} />
         <Column gap="xs" grow>
           <Text variant="heading">{problem?.headline ?? 'Reminders are on'}</Text>
           <Text color="textSecondary">
