@@ -15,6 +15,8 @@ export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   plugins: [builtEntries],
   test: {
+    // Each further worker starts a server and compiles the same code again, while other steps need the cores.
+    maxWorkers: 2,
     // These only end a test that hangs, so they allow for two busy cores.
     testTimeout: 10 * MINUTE_MS,
     hookTimeout: 30 * MINUTE_MS,
