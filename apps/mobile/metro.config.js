@@ -1,9 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { implementationAliases, runtimeSettings } = require('./buildSettings');
+const { implementationAliases } = require('./buildSettings');
 
 const PDFJS_PARTS = [
   'LICENSE',
@@ -44,7 +45,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The web build has its settings compiled in, so a cache made with other settings must not be used.
-config.cacheVersion = JSON.stringify(runtimeSettings(process.env));
+// The web build has its version and settings compiled in, so a cache made with others must not be used.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true, skipPlugins: true }).exp);
 
 module.exports = config;
