@@ -13,10 +13,12 @@ import { watchNetwork } from '@/services/network';
 
 import { setOnline } from './connection';
 import { useDisplay } from './display';
+import { sharedSeries } from './measurementSeries';
 import { refreshReminders, refreshRemindersIfStale } from './reminders';
 import { checkFilesAfterRestore } from './restoredFiles';
 import { refreshProfile } from './session';
 import { runSync, useSyncStatus } from './sync';
+import { loadTrends } from './trends';
 import { sendUploads, useUploadQueue } from './uploads';
 
 /** Long enough for Today or a tick to paint first, and for a run of ticks to share one request. */
@@ -81,11 +83,14 @@ function regularly(task: () => void): Stop {
   return () => clearInterval(timer);
 }
 
-/** Reads what the other screens open with while Today is being looked at, so that each is drawn once. */
-export function readAhead({ records }: Account): Stop {
+/** Prepares what the other screens open with while Today is being looked at, so that each is drawn once. */
+export function readAhead({ records, signal }: Account): Stop {
   const recent = spanOfDays(new Date(Date.now() - READ_AHEAD_MS));
   const timer = createTimer(async () => {
     for (const kind of PULLED_KINDS) await records.load(kind, kind === 'plan-actions' ? recent : ALL_TIME);
+    if (signal.aborted) return;
+    sharedSeries(records.list('measurements'), new Date());
+    await loadTrends();
   });
   timer.set(SETTLE_MS);
   return timer.stop;

@@ -1,6 +1,6 @@
 import { type Clock, type DateRange, daysBetween, type Plan } from '@steadwell/domain/plan';
 import { type ItemStats, itemStats, type PlanStats, planStats, totalStats } from '@steadwell/domain/stats';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 /** Days times items. More than this would hold the screen still. */
 const MOST_AT_ONCE = 5000;
@@ -19,7 +19,7 @@ export function usePlanStats(plan: Plan | null, range: DateRange, clock: Clock):
     const items: ItemStats[] = [];
     const countNext = (): void => {
       const course = plan[items.length];
-      if (!course) return setCounted({ key, stats: totalStats(items, range) });
+      if (!course) return startTransition(() => setCounted({ key, stats: totalStats(items, range) }));
       items.push(itemStats(course, range, clock));
       timer = setTimeout(countNext);
     };
