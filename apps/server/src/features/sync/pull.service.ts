@@ -13,12 +13,8 @@ export class PullService {
     private readonly clock: Clock,
   ) {}
 
-  /** A `PullReply` as JSON. Its records are JSON already, and the `server` benchmark can't afford to parse them. */
-  async pull(userId: string, cursor = ''): Promise<string> {
-    const { changes, ...page } = await this.records.readPage(userId, cursor);
-    const rest: Omit<PullReply, 'changes'> = { ...page, serverTime: this.clock.now().toISOString() };
-    const list = changes.map(({ record, json }) => `{"record":"${record}","data":${json}}`);
-    return `{"changes":[${list.join()}],${JSON.stringify(rest).slice(1)}`;
+  async pull(userId: string, cursor = ''): Promise<PullReply> {
+    return { ...(await this.records.readPage(userId, cursor)), serverTime: this.clock.now().toISOString() };
   }
 
   /** What a new device needs for Today, ahead of its first pull. */

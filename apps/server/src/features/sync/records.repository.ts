@@ -29,11 +29,6 @@ export interface Change {
   readonly data: Version;
 }
 
-export interface Page extends Pick<PullReply, 'cursor' | 'more' | 'epoch'> {
-  /** Each with the JSON text that was sealed. */
-  readonly changes: readonly { readonly record: string; readonly json: string }[];
-}
-
 function plainColumnsOf(kind: PulledKind, version: Version): Pick<WriteRow, 'file_key' | 'due_on'> {
   if (kind === 'documents' && 'fileKey' in version)
     return { file_key: idSchema.safeParse(version.fileKey).data };
@@ -116,7 +111,7 @@ export class RecordsRepository {
   }
 
   /** A cursor is `history.number`. The history stands for one account in one epoch, since a number means nothing in another. */
-  async readPage(userId: string, cursor: string): Promise<Page> {
+  async readPage(userId: string, cursor: string): Promise<Omit<PullReply, 'serverTime'>> {
     const [history, number = '0'] = cursor.split('.');
     const cipher = await this.keys.cipherOf(userId);
     const [page] = await runPrepared<PageRow>(this.records.manager, READ_PAGE, [userId, history, number]);
@@ -125,7 +120,7 @@ export class RecordsRepository {
     let end = 0;
     const changes = (page.kinds ?? []).map((record, index) => ({
       record,
-      json: cipher.open(record, page.sealed.subarray(end, (end += page.sizes[index] ?? 0))).toString(),
+      data: cipher.openJson(record, page.sealed.subarray(end, (end += page.sizes[index] ?? 0))),
     }));
     return { changes, cursor: `${page.history}.${page.last_number}`, more: page.more, epoch: page.epoch };
   }

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Header, Param, PayloadTooLargeException, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Param, PayloadTooLargeException, Put, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   currentQuerySchema,
@@ -9,6 +9,7 @@ import {
   pushReplySchema,
   pushRequestSchema,
   type CurrentReply,
+  type PullReply,
   type PushReply,
 } from '@steadwell/domain/api';
 import { RECORD_KINDS, type CalendarDate, type RecordKind } from '@steadwell/domain/records';
@@ -50,13 +51,12 @@ export class SyncController {
   }
 
   @Get()
-  @Header('Content-Type', 'application/json')
   @ApiOperation({ summary: 'Fetch what has changed since a cursor' })
   @ApiOkResponse({ standardSchema: pullReplySchema })
   pull(
     @Caller() caller: Account,
     @Query({ schema: pullQuerySchema }) { cursor }: { cursor?: string },
-  ): Promise<string> {
+  ): Promise<PullReply> {
     return this.pulls.pull(caller.id, cursor);
   }
 
