@@ -6,7 +6,8 @@ import { keepUnknownFields } from './unknownFields';
 import { hasFields, type Write } from './version';
 
 export type ParsedChange =
-  { readonly ok: true; readonly version: Write } | { readonly ok: false; readonly reason: string };
+  | { readonly ok: true; readonly version: Write }
+  | { readonly ok: false; readonly reason: string };
 
 const baseSchema = z.object({ baseUpdatedAt: timestampSchema.nullish() });
 

@@ -5,7 +5,15 @@ import type { Words } from '../meaning';
 
 /** `unjudged` is a result that neither a range nor its words place; `unread` has no value at all. */
 export type Outcome =
-  'low' | 'normal' | 'high' | 'abnormal' | 'negative' | 'positive' | 'borderline' | 'unjudged' | 'unread';
+  | 'low'
+  | 'normal'
+  | 'high'
+  | 'abnormal'
+  | 'negative'
+  | 'positive'
+  | 'borderline'
+  | 'unjudged'
+  | 'unread';
 
 /** In order, since "not detected" holds "detected". */
 const WORDED_OUTCOMES: readonly (readonly [RegExp, Outcome])[] = [
