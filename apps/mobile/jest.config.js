@@ -30,8 +30,8 @@ function swc(platform, { parser, lazy = false }) {
   return ['@swc/jest', { jsc, module: { lazy }, sourceMaps: true, inlineSourcesContent: false }];
 }
 
-/** These import nothing that differs between the platforms, so they run under one. */
-const SAME_ON_BOTH = ['<rootDir>/src/data/'];
+/** These test nothing that differs between the platforms, so they run under one. */
+const SAME_ON_BOTH = ['<rootDir>/src/data/', '<rootDir>/test/longHistory'];
 
 module.exports = {
   // On an empty cache, the first test that starts the whole app also compiles it.
