@@ -24,5 +24,12 @@ export default defineConfig({
     { name: 'screens', testMatch: SCREEN_AUDIT, fullyParallel: true },
   ],
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 60_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    // On a busy machine a rising sheet can look still, and then move between a click's press and its release.
+    reducedMotion: 'reduce',
+    launchOptions: chromiumOptions(),
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+  },
 });

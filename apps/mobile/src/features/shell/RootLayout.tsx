@@ -9,6 +9,8 @@ import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { LockCover } from '@/features/appLock/LockCover';
 import { useAppLockGuard } from '@/features/appLock/useAppLockGuard';
 import { useAppStart } from '@/hooks/useAppStart';
+// Asks the system at the start, so that its answer is there before anything moves.
+import '@/hooks/useReducedMotion';
 // In a browser it reads the tab's token and watches the other tabs, from the start.
 import '@/services/api/tokenVault';
 import { queryClient } from '@/state/queryClient';
