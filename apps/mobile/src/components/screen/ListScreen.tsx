@@ -10,6 +10,8 @@ import { scrollerProps } from './scrollerProps';
 
 /** By default FlashList holds the rows in view still, which would hide one that is added above them. */
 const SHOW_NEW_ROWS = { disabled: true };
+/** FlashList's default on phones. In a browser it would draw twice as far out of sight. */
+const DRAW_DISTANCE = 250;
 
 interface ListScreenProps<Item> extends FrameProps {
   readonly data: readonly Item[];
@@ -45,6 +47,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
         }
         ListEmptyComponent={<View style={column}>{empty}</View>}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        drawDistance={DRAW_DISTANCE}
         onScroll={onScroll}
         onRefresh={frame.onRefresh}
         refreshing={frame.refreshing ?? false}
