@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { documentIdsOf, panelOf, panelsOf, UNTITLED_REPORT } from '@steadwell/domain/labs';
+import { documentIdsOf, panelOf, panelsLabel, panelsOf, UNTITLED_REPORT } from '@steadwell/domain/labs';
 import type { CalendarDate, MedicalDocument } from '@steadwell/domain/records';
 import { formatDate, formatList } from '@steadwell/domain/text';
 
@@ -12,6 +12,11 @@ const SUBJECTS_NAMED = 3;
 const PLACE_IN_REPORT = / \(\d+ of \d+\)$/;
 const AUTOMATIC_TITLE = new RegExp(`^${UNTITLED_REPORT}(?:, \\d+ \\w+ \\d{4})?$`);
 
+function listOf(subjects: readonly string[]): string {
+  if (subjects.length > SUBJECTS_NAMED) return panelsLabel(subjects);
+  return subjects.some((subject) => subject.includes(' and ')) ? subjects.join(', ') : formatList(subjects);
+}
+
 /** "Liver and HbA1c, 2 Mar 2026". A panel of one test goes by that test's name. */
 export function titleOf(draft: Draft): string {
   const known = factsOf(draft).filter(({ analyte }) => analyte !== null);
@@ -19,12 +24,7 @@ export function titleOf(draft: Draft): string {
     const [first, second] = known.filter((facts) => panelOf(facts) === panel);
     return first && !second ? first.name : panel;
   });
-  const named =
-    subjects.length > SUBJECTS_NAMED
-      ? [...subjects.slice(0, SUBJECTS_NAMED - 1), `${subjects.length - SUBJECTS_NAMED + 1} more`]
-      : subjects;
-  const list = named.some((subject) => subject.includes(' and ')) ? named.join(', ') : formatList(named);
-  return `${list || UNTITLED_REPORT}, ${formatDate(draft.sampleDate)}`;
+  return `${listOf(subjects) || UNTITLED_REPORT}, ${formatDate(draft.sampleDate)}`;
 }
 
 /** Names and dates the documents of a result in Records. A title that the patient chose is left alone. */
