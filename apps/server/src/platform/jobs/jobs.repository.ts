@@ -40,11 +40,11 @@ export class JobsRepository {
     return new JobsRepository(source.getRepository(JobHeartbeatEntity));
   }
 
-  /** Processes that start together would deadlock over new queues, so they take turns. */
+  /** Processes that start together would clash over pg-boss's tables and deadlock over new queues, so they take turns. */
   async createQueues(queues: Iterable<string>): Promise<void> {
-    await this.boss.start();
-    await this.heartbeats.manager.dataSource.transaction(async (manager) => {
-      await lockSchema(manager);
+    // Creating the tables commits, which ends the turn.
+    await this.inTurn(() => this.boss.start());
+    await this.inTurn(async () => {
       for (const queue of queues) await this.boss.createQueue(queue);
     });
   }
@@ -88,6 +88,13 @@ export class JobsRepository {
 
   unfinished(): Promise<QueuedJob[]> {
     return this.find(`state < 'completed'`);
+  }
+
+  private async inTurn(work: () => Promise<unknown>): Promise<void> {
+    await this.heartbeats.manager.dataSource.transaction(async (manager) => {
+      await lockSchema(manager);
+      await work();
+    });
   }
 
   private find(condition: string, ...values: unknown[]): Promise<(QueuedJob & { id: string })[]> {
