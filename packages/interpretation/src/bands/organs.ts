@@ -11,11 +11,10 @@ import {
   takes,
 } from '../rules';
 
+export const TROPONINS = ['troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'] as const;
+
 /** Troponin is the better test of the heart, so beside a normal one the source is other muscle. */
-const CK_MB = [
-  {},
-  { for: normal('troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'), high: {} },
-] as const;
+const CK_MB = [{}, { for: normal(...TROPONINS), high: {} }] as const;
 
 /** Kidneys, liver, pancreas, heart, muscle, prostate and bowel. */
 export const ORGAN_BANDS: Bands = {

@@ -1,3 +1,4 @@
+import { TROPONINS } from '../bands/organs';
 import {
   aboveRange,
   ACUTE_KIDNEY_INJURY,
@@ -28,7 +29,6 @@ import {
 } from '../rules';
 import { KIDNEY, LIVER, slowKidneys, WHITE_CELLS } from './shared';
 
-const TROPONINS = ['troponinI', 'hsTroponinI', 'troponinT', 'hsTroponinT'] as const;
 const FROM_MUSCLE = aboveRange('ast', 'alt', 'ldh', 'myoglobin');
 const STATIN_INTERACTION = note(
   all(takes('statin'), takes('interacting', 'enzymeBlocking', 'fibrate', 'transplant')),
