@@ -25,11 +25,11 @@ export const TEST_ALERT_SECONDS = 5;
 const PASS_LASTS_MS = 10 * MINUTE_MS;
 
 interface Reminders {
-  /** Null until the first pass. */
   readonly permissions: ReminderPermissions | null;
   readonly upcoming: readonly Alert[];
   readonly hideNames: boolean;
   readonly checkShown: boolean;
+  /** Until there has been one, only `permissions` may be known. */
   readonly lastPass: Clock | null;
   /** The last pass could not set every alert. */
   readonly failed: boolean;
@@ -85,6 +85,12 @@ async function bringUpToDate(account: Account): Promise<void> {
     failed,
   });
   if (permissions.notifications === 'granted') await rearmIfDue(account, clock).catch(reportError);
+}
+
+/** Ahead of the first pass, whose warning would come late and push Today's doses down under a finger. */
+export async function readReminderPermissions(): Promise<void> {
+  const read = await reminderScheduler.permissions();
+  useReminders.setState(({ permissions }) => ({ permissions: permissions ?? read }));
 }
 
 /** Brings the device's alerts in line with the plan. A failure shows in `useReminders` alone. */

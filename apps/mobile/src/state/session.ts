@@ -25,7 +25,7 @@ import {
 
 import { loadDrafts } from './drafts';
 import { queryClient } from './queryClient';
-import { clearReminders, useReminders } from './reminders';
+import { clearReminders, readReminderPermissions, useReminders } from './reminders';
 import { useLosses } from './restoredFiles';
 import { SIGNED_OUT, useSession } from './sessionStore';
 import { publishSyncStatus, runSync, useSyncStatus } from './sync';
@@ -40,6 +40,7 @@ const OWNER_KEY = 'owner';
 const inTurn = createTaskQueue();
 
 async function open({ email }: Profile): Promise<Account> {
+  readReminderPermissions().catch(reportError);
   const account = await openAccount(email, () => useSyncStatus.setState({ storageProblem: 'unreadable' }));
   otherTabs.onSave(
     () => void adoptOtherTabsWork(account).then(sendUploads).catch(reportError),

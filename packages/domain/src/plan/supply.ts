@@ -51,6 +51,10 @@ function stockOf(course: Course): Stock | null {
   }, null);
 }
 
+export function countsSupply(course: Course): boolean {
+  return stockOf(course) !== null;
+}
+
 /** The earliest date whose decisions `supplyOf` reads. It is today when nothing is counted. */
 export function supplyHistoryFrom(plan: Plan, { now, zone }: Clock): CalendarDate {
   const firstDays = plan.map((course) => firstDayCounted(stockOf(course)?.countedMs ?? Infinity));

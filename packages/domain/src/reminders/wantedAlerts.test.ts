@@ -7,7 +7,7 @@ import { dateIn, pendingActions, supplyRevision, timeIn } from '../plan';
 import type { ItemDraft } from '../records';
 import { DEFAULT_DISPLAY, setDisplay } from '../text';
 import type { Alert, AlertOptions } from './alert';
-import { wantedAlerts } from './wantedAlerts';
+import { needsAlerts, wantedAlerts } from './wantedAlerts';
 
 const OPTIONS: AlertOptions = { capacity: 50, snoozes: {}, hideNames: false };
 
@@ -89,6 +89,14 @@ describe('when alerts ring', () => {
     ['is taken as needed', anItem({ asNeeded: true, times: [] })],
   ])('an item that %s is silent', (_, item) => {
     expect(alertsOf([item])).toEqual([]);
+    expect(needsAlerts(item.plan, item.context)).toBe(false);
+  });
+
+  test('a medicine, a far visit and a counted supply each need alerts, and a past visit none', () => {
+    const counted = anItem({ reminderOn: false });
+    counted.save({ revisions: [supplyRevision(counted.course, 10, counted.context)] });
+    const items = [anItem(), aVisit('2028-03-01'), counted, aVisit('2027-06-08').at('2027-06-09 07:00')];
+    expect(items.map(({ plan, context }) => needsAlerts(plan, context))).toEqual([true, true, true, false]);
   });
 
   test('after a journey alerts follow the new clock, unless the item keeps its home clock', () => {

@@ -2,6 +2,7 @@ import {
   type Action,
   addDays,
   type Clock,
+  countsSupply,
   type Course,
   dateIn,
   daysBetween,
@@ -10,6 +11,7 @@ import {
   isOneOff,
   pendingActions,
   type Plan,
+  standingOf,
   supplyOf,
   timeIn,
 } from '../plan';
@@ -180,6 +182,15 @@ function refillAlerts(course: Course, clock: Clock, { hideNames }: AlertOptions)
     .filter(({ at }) => at > clock.now)
     .slice(0, 1)
     .map(({ at, daysLeft }) => refillAlert(course.item, at, { daysLeft }, hideNames));
+}
+
+/** Whether the plan has anything to ring for. It reads no decisions, so Today can ask before it is drawn. */
+export function needsAlerts(plan: Plan, clock: Clock): boolean {
+  return plan.some(
+    (course) =>
+      ['running', 'upcoming'].includes(standingOf(course, clock)) &&
+      ((course.item.reminderOn && !course.schedule.asNeeded) || countsSupply(course)),
+  );
 }
 
 /**

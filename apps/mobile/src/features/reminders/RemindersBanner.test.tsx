@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
+import { currentPlan } from '@/state/plan';
 import { askForReminderPermission, refreshReminders } from '@/state/reminders';
 
-import { signInForTest } from '../../../test/account';
+import { restartApp, signInForTest } from '../../../test/account';
 import { savePlanWith } from '../../../test/planItems';
 import { reminderScheduler } from '../../../test/recordingScheduler';
 import { RemindersBanner } from './RemindersBanner';
@@ -14,7 +15,7 @@ async function renderWith(allowed: ReminderPermissions, reminderOn = true) {
   reminderScheduler.allowed = allowed;
   await savePlanWith({ reminderOn });
   await refreshReminders();
-  render(<RemindersBanner />);
+  render(<RemindersBanner plan={currentPlan()} />);
 }
 
 test.each([
@@ -39,6 +40,16 @@ test('a device that was never asked offers the question, and asks only once', as
 
   expect(reminderScheduler.pending.size).toBeGreaterThan(0);
   expect(reminderScheduler.calls.filter(({ method }) => method === 'requestPermission')).toHaveLength(1);
+});
+
+test('after a restart the warning is there before any alert has been worked out', async () => {
+  reminderScheduler.allowed = { notifications: 'denied' };
+  await savePlanWith({});
+  await restartApp();
+  render(<RemindersBanner plan={currentPlan()} />);
+
+  expect(screen.getByText('Reminders are off')).toBeVisible();
+  expect(reminderScheduler.calls).toEqual([]);
 });
 
 test('someone with no reminders is not troubled about permissions', async () => {

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Banner, Button, Card, Screen, SectionLabel, SkeletonList, SwitchRow } from '@/components';
 import { attempt } from '@/components/overlay/attempt';
 import { goBack } from '@/core/navigation';
+import type { ReminderPermissions } from '@/services/reminders/reminderScheduler';
 import {
   changeChoices,
   refreshReminders,
@@ -21,8 +22,13 @@ function test(): void {
   void attempt(sendTestAlert(), `A test alert will ring in ${TEST_ALERT_SECONDS} seconds.`);
 }
 
+/** Null until the alerts have been worked out, which would look like none until then. */
+function useCheckedPermissions(): ReminderPermissions | null {
+  return useReminders(({ lastPass, permissions }) => lastPass && permissions);
+}
+
 function CheckAndTest(): ReactElement {
-  const permissions = useReminders((reminders) => reminders.permissions);
+  const permissions = useCheckedPermissions();
   const failed = useReminders((reminders) => reminders.failed);
   if (!permissions) return failed ? <FailureBanner /> : <SkeletonList rows={3} />;
   return (
@@ -64,7 +70,7 @@ function Privacy(): ReactElement {
 /** With `?first=1` it is the check alone, as it opens after a phone's first reminder. */
 export function RemindersScreen(): ReactElement {
   const { first } = useLocalSearchParams<{ first?: string }>();
-  const willRing = useReminders(({ permissions }) => permissions?.notifications === 'granted');
+  const willRing = useCheckedPermissions()?.notifications === 'granted';
   useEffect(() => void refreshReminders(), []);
 
   if (first) {

@@ -91,7 +91,7 @@ export function TodayScreen(): ReactElement {
         <TravelNotice plan={plan} />
         <SetAsideNotices plan={plan} />
         <GoalEndNotices plan={plan} />
-        {!isFirstFrame && <RemindersBanner />}
+        <RemindersBanner plan={plan} />
         {agenda && day === today && <SupplyNotice plan={plan} />}
         {agenda ? (
           <DayPlan plan={plan} day={day} agenda={agenda} onOpen={setOpened} onLog={log} />
