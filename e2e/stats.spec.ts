@@ -198,10 +198,9 @@ test('each kind of regimen is counted in Stats and drawn on a trend’s lanes', 
     const lane = page.getByRole('switch', { name: plan.item.title });
     await lane.click();
     await expect(chart).toContainText(plan.item.title);
-    expect(
-      [await countDrawn(chart, 'lane-runs'), await countDrawn(chart, 'lane-doses')],
-      plan.item.title,
-    ).toEqual([runs, doses]);
+    // Single doses are drawn once their months have been read.
+    const drawn = () => Promise.all([countDrawn(chart, 'lane-runs'), countDrawn(chart, 'lane-doses')]);
+    await expect.poll(drawn, plan.item.title).toEqual([runs, doses]);
     await lane.click();
     await expect(lane).not.toBeChecked();
   }

@@ -1,8 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { referenceOf } from '@steadwell/domain/labs';
 import { type PrintedRow, reportPdf } from '@steadwell/lab-reader/testing';
 
 import type { Phone } from '../support/phone';
+import { scrollUntil } from './shell';
 
 const SAMPLE_DATE = '2026-03-02';
 /** OCR gives way to everything else on a busy machine. */
@@ -48,10 +49,7 @@ export function openFromQueue(page: Page, id: string) {
 export async function approve(page: Page) {
   const button = page.getByRole('button', { name: 'Approve', exact: true });
   await button.waitFor();
-  await page.mouse.move(195, 400);
-  await expect
-    .poll(() => page.mouse.wheel(0, 2000).then(() => button.isEnabled()), { intervals: [100] })
-    .toBe(true);
+  await scrollUntil(page, () => button.isEnabled());
   await press(page, 'Approve');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Approve' }).click();
   await page.getByRole('heading', { name: 'Review queue' }).waitFor();

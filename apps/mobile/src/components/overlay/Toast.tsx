@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastAnimationConfig,
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 
 import { describeError } from '@/core/errors';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { Icon } from '../Icon';
 import { pageColumn, TAB_BAR_HEIGHT } from '../screen/frame';
@@ -14,6 +19,7 @@ import { Touchable } from '../Touchable';
 
 const VISIBLE_MS = 4000;
 const ERROR_VISIBLE_MS = 7000;
+const AT_ONCE: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 interface ToastOptions {
   readonly tone?: 'error';
@@ -70,7 +76,16 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + space.xl;
-  const toast = <Toast config={config} type="notice" position="bottom" bottomOffset={bottomOffset} />;
+  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
+  const toast = (
+    <Toast
+      config={config}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={animationConfig}
+    />
+  );
   if (Platform.OS !== 'ios') return toast;
   // On iOS an editor covers the root view, and would cover the toast with it.
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
