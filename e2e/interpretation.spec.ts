@@ -2,6 +2,7 @@ import { addDays, dateIn } from '@steadwell/domain/plan';
 import { reportPdf } from '@steadwell/lab-reader/testing';
 
 import { aFile, press, READING_TIME, rowNamed, untilInReview } from './pages/labs';
+import { row, scrollUntil } from './pages/shell';
 import { PHONE } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -56,7 +57,12 @@ test('a shared profile and plan change what a report means, and its next step jo
   );
   await press(page, 'Add to plan: Retest TSH');
   await page.getByRole('button', { name: /^Planned for .*: Retest TSH/ }).waitFor();
-  await page.mouse.wheel(0, 10_000);
+  await scrollUntil(page, () => rowNamed(page, 'Creatinine').isVisible());
   await expect(rowNamed(page, 'Creatinine')).toContainText(/1\.00 mg\/dL.*Range 0\.60–1\.30/);
   await expect(rowNamed(page, 'HbA1c')).toContainText('Range <5.7');
+
+  await patient.open('/dashboard');
+  await expect(row(page, 'TSH is high')).toBeVisible();
+  await expect(row(page, 'INR is on target')).toContainText('High by the lab’s range');
+  await expect(row(page, 'HbA1c is on target')).toBeVisible();
 });

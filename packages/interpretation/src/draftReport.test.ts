@@ -16,6 +16,19 @@ const lowHaemoglobin = numberRow('Hb', 10.4, 'g/dL', [12, 15.5]);
 const highTsh = numberRow('TSH', 6.8, 'mIU/L', [0.4, 4]);
 const normalSodium = numberRow('Sodium', 140, 'mmol/L', [135, 145]);
 
+describe('targets', () => {
+  it.each([
+    [6.8, ['diabetes'], [1]],
+    [8.4, ['diabetes'], []],
+    [6.8, [], []],
+  ])('an HbA1c of %d%% with %j puts rows %j on target', (value, conditions, places) => {
+    const { findings } = draftOf([highTsh, numberRow('HbA1c', value, '%', [4, 5.6])], {
+      conditions,
+    }).interpretation;
+    expect(findings.flatMap(({ rowsOnTarget = [] }) => rowsOnTarget)).toEqual(places);
+  });
+});
+
 describe('urgency', () => {
   it('gives a critical value its own first step and warning signs, and offers no excuse for it', () => {
     const { explanations, summary, interpretation } = draftOf(

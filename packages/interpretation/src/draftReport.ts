@@ -15,7 +15,7 @@ import { isUnjudged, leadingFindings, summarise } from './drafting/summary';
 import type { DraftInput } from './input';
 import type { Report } from './report/report';
 import { reportOf } from './report/reportOf';
-import type { Result } from './report/result';
+import { isOnTarget, type Result } from './report/result';
 import { adviceFor, historyAdvice, NOTHING_JUDGED_ADVICE } from './timing';
 
 export interface ReportDraft extends DraftTexts {
@@ -70,6 +70,11 @@ function findingsByRow(findings: readonly DraftFinding[]): Map<number, DraftFind
   return new Map([...places(true).reverse(), ...places(false)]);
 }
 
+function rowsOnTarget({ urgency, anchors }: DraftFinding): number[] | undefined {
+  const places = anchors.filter((result) => !result.method && isOnTarget(result)).map(({ place }) => place);
+  return urgency === 'none' && places.length > 0 ? places : undefined;
+}
+
 function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number, DraftFinding>): Finding[] {
   const leading = leadingFindings(findings);
   return findings.map((finding, index) => ({
@@ -78,6 +83,7 @@ function published(findings: readonly DraftFinding[], byRow: ReadonlyMap<number,
     rows: [...new Set(finding.results.map(({ place }) => place))].filter(
       (place) => byRow.get(place) === finding,
     ),
+    rowsOnTarget: rowsOnTarget(finding),
     change: finding.change,
     outlook: finding.isList
       ? ''

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { measurementSeries } from '../measurements';
-import { buildTrends } from '../trends';
+import { buildTrends, trendKeyOf } from '../trends';
 import { currentAdvice } from './advice';
 import { currentConcerns } from './concerns';
 
@@ -21,12 +21,19 @@ function potassium(sampleDate: string, flag: string, critical = false) {
   return { id: sampleDate, sampleDate, status: 'ready', biomarkers: [biomarker] };
 }
 
-function concernsOf({ measurements = [], results = [], pregnant = false, now = new Date('2027-03-01') }) {
+function concernsOf({
+  measurements = [],
+  results = [],
+  targets = {},
+  pregnant = false,
+  now = new Date('2027-03-01'),
+}) {
   const trends = [...buildTrends(results).values()];
   return currentConcerns({
     series: measurementSeries(measurements, now),
     trends,
     results,
+    targets,
     missed: [],
     circumstances: { pregnant },
     now,
@@ -127,4 +134,19 @@ test('a value whose report needs no action is flagged, but gets no timing or adv
   const results = [reviewed(potassium('2021-01-01', 'high', true), 'none')];
   expect(concernsOf({ results })).toMatchObject([{ kind: 'biomarker', urgent: false }]);
   expect(adviceOf({ results })).toEqual([]);
+});
+
+test('a value that its report found on target is called so, after the others, unless a new target or a critical limit says otherwise', () => {
+  function onTarget(inr: object, targets = {}) {
+    const result = reviewed(potassium('2027-02-27', 'high'), 'none');
+    const row = { ...result.biomarkers[0], name: 'INR', printedName: 'INR', unit: '', value: 2.6, ...inr };
+    const findings = [{ rows: [0], rowsOnTarget: [0] }];
+    const results = [{ ...result, findings, biomarkers: [row, ...result.biomarkers] }];
+    return concernsOf({ results, targets: { [trendKeyOf(row)]: { unit: '', ...targets } } }).map(
+      ({ trend, isOnTarget }) => isOnTarget && trend.name,
+    );
+  }
+  expect(onTarget({})).toEqual([false, 'INR']);
+  expect(onTarget({}, { low: 3, high: 4 })).toEqual([false, false]);
+  expect(onTarget({ critical: true })).toEqual([false, false]);
 });

@@ -10,9 +10,9 @@ import {
   type Warning,
   warningFor,
 } from '../measurements';
-import type { HealthDomain, PlanItem, Reading } from '../records';
+import type { HealthDomain, HealthProfile, PlanItem, Reading } from '../records';
 import { DAY_MS } from '../time';
-import type { Trend } from '../trends';
+import { missesTarget, type Trend } from '../trends';
 import { type StandingReport, standingReports } from './reports';
 
 /** A missed dose stays flagged for this long. */
@@ -31,7 +31,12 @@ export interface MissedMedication {
 
 export type Concern = { readonly key: string; readonly urgent: boolean } & (
   | ({ readonly kind: 'report' } & StandingReport)
-  | { readonly kind: 'biomarker'; readonly trend: Trend; readonly hasAdvice: boolean }
+  | {
+      readonly kind: 'biomarker';
+      readonly trend: Trend;
+      readonly hasAdvice: boolean;
+      readonly isOnTarget: boolean;
+    }
   | ({ readonly kind: 'reading'; readonly series: Series } & Warning)
   | {
       readonly kind: 'averagePressure';
@@ -45,6 +50,7 @@ export type Concern = { readonly key: string; readonly urgent: boolean } & (
 export interface HealthFacts {
   readonly trends: readonly Trend[];
   readonly results: readonly LabResult[];
+  readonly targets: HealthProfile['targets'];
   readonly series: readonly Series[];
   readonly circumstances: Circumstances;
   readonly now: Date;
@@ -81,23 +87,34 @@ function passingConcerns(series: Series, { circumstances, now }: HealthFacts): C
   return warning && isFresh ? [readingConcern(series, warning)] : [];
 }
 
-function labConcerns({ trends, results, now }: HealthFacts): Concern[] {
-  const urgencies = new Map(results.map(({ id, urgency }) => [id, urgency]));
+/** An INR on warfarin is meant to be high. Called just that, it could cost a dose. */
+function wasFoundOnTarget(
+  { latest }: Trend,
+  { findings = [], biomarkers = [] }: Partial<LabResult> = {},
+): boolean {
+  return findings.some(({ rowsOnTarget }) => rowsOnTarget?.includes(biomarkers.indexOf(latest.biomarker)));
+}
+
+function labConcerns({ trends, results, targets, now }: HealthFacts): Concern[] {
+  const resultsById = new Map(results.map((result) => [result.id, result]));
   const reports = standingReports(results, trends, now).map((report): Concern => ({
     ...report,
     kind: 'report',
     key: report.result.id,
     urgent: report.isFresh && isSameDay(report.urgency),
   }));
-  const values = trends.flatMap((trend): Concern[] => {
-    const { biomarker, labResultId } = trend.latest;
-    const urgency = urgencies.get(labResultId ?? '');
-    const urgent = biomarker.critical && (!urgency || isSameDay(urgency));
-    return isOutOfRange(biomarker)
-      ? [{ kind: 'biomarker', key: trend.key, urgent, trend, hasAdvice: Boolean(urgency) }]
-      : [];
-  });
-  return [...reports, ...values];
+  const values = trends
+    .filter(({ latest }) => isOutOfRange(latest.biomarker))
+    .map((trend) => {
+      const { key, latest } = trend;
+      const { critical } = latest.biomarker;
+      const result = resultsById.get(latest.labResultId ?? '');
+      const hasAdvice = Boolean(result?.urgency);
+      const urgent = critical && (!hasAdvice || isSameDay(result?.urgency));
+      const isOnTarget = !critical && wasFoundOnTarget(trend, result) && !missesTarget(trend, targets?.[key]);
+      return { kind: 'biomarker', key, urgent, trend, hasAdvice, isOnTarget } as const;
+    });
+  return [...reports, ...values.sort((a, b) => Number(a.isOnTarget) - Number(b.isOnTarget))];
 }
 
 /** The score that must not stand unremarked beside a concern. */

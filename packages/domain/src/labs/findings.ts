@@ -18,6 +18,8 @@ export const findingSchema = z.object({
   title: z.string(),
   /** The places in the report of the rows that it explains. No row is under two findings. */
   rows: z.array(z.int()),
+  /** Those of its rows that meet a treatment's target, which takes the place of the printed range. */
+  rowsOnTarget: z.array(z.int()).optional(),
   /** Whether it is stable, better or worse. It is shown only for as long as `restsOn` holds. */
   change: z.string().optional(),
   /** What usually happens next. */

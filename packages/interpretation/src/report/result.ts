@@ -89,6 +89,10 @@ export function resultOf(row: DraftRow, place: number): Result {
   };
 }
 
+export function isOnTarget({ target, outcome }: Result): boolean {
+  return target !== null && outcome === 'normal';
+}
+
 /** What the test's own words say of this outcome. */
 export function meaningOf({ outcome, words, row }: Result): Meaning | undefined {
   const raised = words.high ?? words.positive;

@@ -2,7 +2,7 @@ import { entryById } from '@steadwell/catalogue/biomarkers';
 import { isAtLeast } from '@steadwell/domain/labs';
 
 import type { Report } from '../report/report';
-import { passes, reaches, type Result, type TestKey } from '../report/result';
+import { isOnTarget, passes, reaches, type Result, type TestKey } from '../report/result';
 import { type Criterion, criterion, EMPTY_MATCH } from './criterion';
 
 export function testName(...keys: readonly TestKey[]): string {
@@ -49,7 +49,7 @@ export const negative = where('negative', ({ outcome }) => outcome === 'negative
 export const measured = where('in the report', ({ outcome }) => outcome !== 'unread');
 export const critical = where('critical', (result) => result.critical);
 export const pressing = where('at its limit for days', ({ urgency }) => isAtLeast(urgency, 'days'));
-export const onTarget = where('on target', ({ target, outcome }) => target !== null && outcome === 'normal');
+export const onTarget = where('on target', isOnTarget);
 export const aboveTarget = where(
   'above target',
   ({ target, outcome }) => target !== null && outcome === 'high',

@@ -26,6 +26,7 @@ const PLURAL_NAME = /^[^,(]*[^\sisu,]s($|,| [(%]| in )/;
 
 interface ConcernView {
   readonly icon: IconName;
+  readonly tone?: 'good';
   readonly title: string;
   readonly subtitle: string;
   readonly source: string;
@@ -44,15 +45,18 @@ function viewOf(concern: Concern, preferences: Preferences, { targets }: HealthP
       const { key, name, latest } = concern.trend;
       const scale = scaleOfTrend(concern.trend, chosenUnit(concern.trend, preferences));
       const [shown, target] = [showPoint(latest, scale), targetIn(targets?.[key], concern.trend, scale)];
+      const flag = flagLabel(latest.biomarker);
+      const standing = concern.isOnTarget ? 'on target' : flag.toLowerCase();
       return {
         icon: 'flask-outline',
-        title: `${name} ${PLURAL_NAME.test(name) ? 'are' : 'is'} ${flagLabel(latest.biomarker).toLowerCase()}`,
+        ...(concern.isOnTarget && { tone: 'good' }),
+        title: `${name} ${PLURAL_NAME.test(name) ? 'are' : 'is'} ${standing}`,
         subtitle: dotted(
           `${resultText(shown)} on ${formatDate(latest.sampleDate)}`,
           latest.timing && whenTaken(latest),
           latest.source === 'patient' && SOURCE_LABELS.patient,
           changeAt(concern.trend, undefined, scale.unit)?.headline,
-          target && nearnessOf(shown, target),
+          concern.isOnTarget ? `${flag} by the lab’s range` : target && nearnessOf(shown, target),
         ),
         source: `/biomarkers/${key}`,
       };
@@ -85,5 +89,5 @@ function viewOf(concern: Concern, preferences: Preferences, { targets }: HealthP
 
 export function ConcernRow({ concern }: { readonly concern: Concern }): ReactElement {
   const { source, ...row } = viewOf(concern, usePreferences(), useHealthProfile());
-  return <ListRow {...row} tone={concern.urgent ? 'error' : 'caution'} onPress={() => router.push(source)} />;
+  return <ListRow tone={concern.urgent ? 'error' : 'caution'} {...row} onPress={() => router.push(source)} />;
 }

@@ -14,6 +14,7 @@ import { useMeasurementSeries } from '@/hooks/useMeasurementSeries';
 import { usePlanClock } from '@/hooks/usePlanClock';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { usePlan } from '@/state/plan';
+import { useHealthProfile } from '@/state/profile';
 import { useRecords } from '@/state/records';
 import { useTrends } from '@/state/trends';
 
@@ -33,6 +34,7 @@ export function useHealthOverview(): HealthOverview | null {
   const responses = useRecords('questionnaire-responses');
   const recommendations = useRecords('recommendations');
   const circumstances = useCircumstances();
+  const { targets } = useHealthProfile();
   const isFirstSync = useIsFirstSync();
   if (isFirstSync || ![plan, labs, measurements, responses, recommendations].every(({ loaded }) => loaded))
     return null;
@@ -40,6 +42,7 @@ export function useHealthOverview(): HealthOverview | null {
   const concerns = currentConcerns({
     trends: [...labs.trends.values()],
     results,
+    targets,
     series: measurements.series,
     circumstances,
     now: clock.now,
