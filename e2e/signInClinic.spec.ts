@@ -90,9 +90,11 @@ test('sign-in names the clinic, and lets in someone whose address a stranger has
 
 test('a device whose token had ended still clears itself once it is signed out', async ({ patient }) => {
   const { page } = patient;
-  await page.route('**/me', (route) => route.fulfill({ status: 401 }), { times: 1 });
+  // More than once, since the page that is being left may ask too.
+  await page.route('**/me', (route) => route.fulfill({ status: 401 }));
   await patient.open('/');
   await expect(page.getByText('Please sign in again')).toBeVisible();
+  await page.unroute('**/me');
   const other = await patient.api();
   const [, lost] = await other.request<{ id: string }[]>('GET', '/me/devices');
   await other.request('DELETE', `/me/devices/${lost?.id}`);
