@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { actionCheckbox, addMedication, shown } from './pages/plan';
 import { press } from './pages/shell';
-import type { Phone } from './support/phone';
+import { type Phone, signIn } from './support/phone';
 import { expect, test } from './support/test';
 
 const MONDAY_MORNING = '2027-06-07T07:00:00+02:00';
 
-/** Opens Today afresh, and from then on notes at each frame how far down the screen the element is. */
-async function watchPlaces({ page, open }: Phone, selector: string) {
-  await page.addInitScript(`
+/** From the next load on, notes at each frame how far down the screen the element is. */
+function watchPlaces(page: Page, selector: string) {
+  return page.addInitScript(`
     window.places = new Set();
     requestAnimationFrame(function note() {
       const box = document.querySelector(${JSON.stringify(selector)})?.getBoundingClientRect();
@@ -17,15 +17,15 @@ async function watchPlaces({ page, open }: Phone, selector: string) {
       requestAnimationFrame(note);
     });
   `);
-  await open('/');
 }
 
 const placesOn = (page: Page) => page.evaluate<number[]>('[...places]');
 
 test('the doses stay where they first appear, although reminders are off', async ({ openPhone }) => {
-  const phone = await openPhone({ time: MONDAY_MORNING });
+  const phone = await openPhone({ time: MONDAY_MORNING, permissions: [] });
   const { page } = phone;
-  await watchPlaces(phone, '[role=checkbox][aria-label^=Ramipril]');
+  await watchPlaces(page, '[role=checkbox][aria-label^=Ramipril]');
+  await phone.open('/');
 
   for (const showToday of [() => addMedication(page, { name: 'Ramipril' }), () => phone.open('/')]) {
     await showToday();
@@ -35,10 +35,33 @@ test('the doses stay where they first appear, although reminders are off', async
   }
 });
 
+test('the doses stay in place while a new device is slow to fetch its history', async ({
+  openPhone,
+  page,
+  stack,
+}) => {
+  const first = await openPhone({ time: MONDAY_MORNING });
+  await addMedication(first.page, { name: 'Ramipril' });
+  await expect(shown(first.page, 'Everything is synced')).toBeVisible();
+
+  await page.clock.install({ time: MONDAY_MORNING });
+  const dose = actionCheckbox(page, 'Ramipril');
+  const pull = /\/sync(\?|$)/;
+  await page.route(pull, (route) => route.abort());
+  await signIn(page, stack, first.email, page.getByText(/^This device’s clock/));
+  await expect(shown(page, 'Still fetching your records')).toBeVisible();
+  const place = await dose.boundingBox();
+  await page.unroute(pull);
+  await expect(shown(page, 'Still fetching your records')).toBeHidden();
+
+  expect(await dose.boundingBox()).toEqual(place);
+});
+
 test('a toast slides in, unless the device asks for less motion', async ({ openPhone }) => {
   async function placesOfToast(phone: Phone) {
     await addMedication(phone.page, { name: 'Ramipril' });
-    await watchPlaces(phone, '[role=alert]');
+    await watchPlaces(phone.page, '[role=alert]');
+    await phone.open('/');
     await actionCheckbox(phone.page, 'Ramipril').waitFor();
     await phone.page.clock.pauseAt('2027-06-07T08:00:00+02:00');
     await actionCheckbox(phone.page, 'Ramipril').click();

@@ -14,7 +14,7 @@ import {
   textScaleLimit,
 } from '@/components';
 import { AppLockRow } from '@/features/appLock/AppLockRow';
-import { SyncBanners, SyncStatus } from '@/features/sync';
+import { FirstPullBanner, SyncBanners, SyncStatus } from '@/features/sync';
 import { HAS_PHONE_LOCK } from '@/services/phoneLock';
 import { useSession } from '@/state/session';
 
@@ -61,6 +61,7 @@ export function ProfileScreen(): ReactElement | null {
         </Row>
       </Card>
       <SyncBanners />
+      <FirstPullBanner />
       {profile.needsAuthenticator && (
         <ListRow
           card

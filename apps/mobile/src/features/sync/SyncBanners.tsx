@@ -7,7 +7,6 @@ import { useLosses } from '@/state/restoredFiles';
 import { useSyncStatus } from '@/state/sync';
 
 import { ClashBanners } from './ClashBanners';
-import { FirstPullBanner } from './FirstPullBanner';
 import { LossBanner } from './LossBanner';
 import { RejectedSheet } from './RejectedSheet';
 
@@ -68,12 +67,10 @@ function RejectedBanner({ count }: { count: number }): ReactElement {
 
 export function SyncBanners(): ReactElement {
   const rejectedCount = useSyncStatus(({ rejected }) => rejected.length);
-  const isFirstPull = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt === null);
   const hasLosses = useLosses(({ documentIds, labResultCount }) => documentIds.length + labResultCount > 0);
   return (
     <>
       <StorageBanner />
-      {isFirstPull && <FirstPullBanner />}
       {hasLosses && <LossBanner />}
       <ClockBanner />
       <ClashBanners />

@@ -11,7 +11,7 @@ import { LogMeasurementSheet } from '@/features/measurements';
 import { ActionSheet, PlanLinks } from '@/features/planItems';
 import { RemindersBanner } from '@/features/reminders';
 import { QueueNotice } from '@/features/review';
-import { SyncBanners, SyncStatus } from '@/features/sync';
+import { FirstPullBanner, SyncBanners, SyncStatus } from '@/features/sync';
 import { useToday } from '@/hooks/useClock';
 import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { usePlanClock } from '@/hooks/usePlanClock';
@@ -98,6 +98,7 @@ export function TodayScreen(): ReactElement {
         ) : (
           <SkeletonList />
         )}
+        <FirstPullBanner />
         {!isFirstFrame && <PlanLinks />}
         {!isFirstFrame && <SyncStatus />}
       </Screen>
