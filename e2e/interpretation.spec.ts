@@ -2,6 +2,7 @@ import { addDays, dateIn } from '@steadwell/domain/plan';
 import { reportPdf } from '@steadwell/lab-reader/testing';
 
 import { aFile, press, READING_TIME, rowNamed, untilInReview } from './pages/labs';
+import { saveAndClose } from './pages/plan';
 import { row, scrollUntil } from './pages/shell';
 import { PHONE } from './support/phone';
 import { expect, test } from './support/test';
@@ -38,7 +39,7 @@ test('a shared profile and plan change what a report means, and its next step jo
   await patient.open('/labs/upload');
   await page.getByRole('button', { name: /^Add your age/ }).click();
   await page.getByRole('checkbox', { name: 'Diabetes' }).click();
-  await press(page, 'Save');
+  await saveAndClose(page);
   await page.getByRole('switch', { name: /Share my profile/ }).click();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles(aFile(await reportPdf({ rows: ROWS, sampleDate: YESTERDAY })));

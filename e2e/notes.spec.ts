@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { noteField, openNotes, writeNote } from './pages/notes';
 import { answer, press, row } from './pages/shell';
+import { restart } from './support/storage';
 import { expect, test } from './support/test';
 
 test('notes are written, found, edited and deleted', async ({ patient: { page } }) => {
@@ -20,7 +21,7 @@ test('notes are written, found, edited and deleted', async ({ patient: { page } 
   await answer(page, 'Delete');
   await expect(page.getByRole('heading', { name: 'No note matches' })).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await expect(row(page, 'Dizzy after lunch')).toBeVisible();
   await expect(row(page, 'Dr Müller halved the dose')).toBeHidden();
 });

@@ -202,6 +202,9 @@ test('a journey keeps doses apart and offers the choice, and a sign-in elsewhere
   await seed(phone, [{ title: 'Amoxicillin', times: ['00:00', '08:00', '16:00'] }, {}], LOS_ANGELES);
   await open('/');
   await expect(actionCheckbox(page, 'Ramipril')).toBeVisible();
+  // The phone notes where it is when it works out its alerts.
+  await open('/reminders');
+  await shown(page, 'What could silence them').waitFor();
   await device.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/London' });
   await open('/');
 

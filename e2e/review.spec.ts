@@ -12,6 +12,7 @@ import {
   untilInReview,
   uploadReport,
 } from './pages/labs';
+import { saveAndClose } from './pages/plan';
 import { expect, test } from './support/test';
 
 const GLUCOSE = CHECK_UP.filter((row) => row.name === 'Glucose');
@@ -53,7 +54,7 @@ test("a reviewer's corrections are saved as they are made, and reach the patient
   await press(page, 'Use the printed date');
   await press(page, 'Edit: Potassium');
   await page.getByLabel('Result', { exact: true }).fill('7,3');
-  await press(page, 'Save');
+  await saveAndClose(page);
   await expect(rowNamed(page, 'Potassium')).toContainText('Critically high');
   await page.reload();
   await expect(page.getByText('If that is right, it is written as history')).toBeVisible();
@@ -81,7 +82,7 @@ test('a reviewer adds a row, matches it in the catalogue and removes another', a
   await page.getByRole('button', { name: 'Catalogue match' }).click();
   await page.getByLabel('Search the catalogue').fill('ferritin');
   await page.getByRole('button', { name: /^Ferritin/ }).click();
-  await press(page, 'Save');
+  await saveAndClose(page);
   await page.getByRole('button', { name: '7.1 mmol/L' }).click();
   await press(page, 'Remove this row');
   await expect(page.getByRole('button', { name: 'Restore Glucose' })).toBeVisible();
@@ -113,7 +114,7 @@ test('an amendment survives a clash with a colleague, and the patient sees that 
   await press(page, 'Save');
   await expect(page.getByText('This report changed after you opened it')).toBeVisible();
   await expect(page.getByText('The sample was taken after breakfast.')).toBeAttached();
-  await press(page, 'Save');
+  await saveAndClose(page);
   await approve(page);
 
   await patient.open(`/labs/${id}`);

@@ -135,9 +135,10 @@ test('a failed save says so, and an urgent result is followed until the patient 
   await open(`/review/${id}`);
   await untilShown(page, id);
 
-  await page.route(`**/lab-results/${id}`, (route) => route.abort(), { times: 1 });
+  await page.route(`**/lab-results/${id}`, (route) => route.abort());
   await page.keyboard.type('7.3\n');
   await expect(page.getByText('Last change not saved')).toBeVisible();
+  await page.unroute(`**/lab-results/${id}`);
   await page.keyboard.type('7.3\n');
   await expect(page.getByRole('row', { name: 'Potassium' })).toContainText('Critically high');
   await page.keyboard.press('n');

@@ -2,6 +2,7 @@ import { openNotes, writeNote } from './pages/notes';
 import { actionCheckbox, addMedication, createGoal, openToday, shown } from './pages/plan';
 import { answer, openTab, row } from './pages/shell';
 import { signIn } from './support/phone';
+import { restart } from './support/storage';
 import { expect, test } from './support/test';
 
 const MORNING = '2027-06-07T08:05:00+02:00';
@@ -107,7 +108,7 @@ test('the web app reloads offline, with its records, the questionnaire and the e
   await page.context().setOffline(true);
   await page.context().route('**', (route) => route.abort());
 
-  await page.reload();
+  await restart(page);
   await expect(shown(page, 'Dizzy after breakfast')).toBeVisible();
   await phone.open('/expert-plans');
   await expect(row(page, 'Steady weight loss')).toBeVisible();

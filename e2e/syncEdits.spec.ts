@@ -6,6 +6,7 @@ import { noteField, openNotes } from './pages/notes';
 import { actionCheckbox, addMedication, createGoal, openToday, shown } from './pages/plan';
 import { answer, openTab, press, row } from './pages/shell';
 import { type Phone, signIn } from './support/phone';
+import { restart } from './support/storage';
 import { expect, test } from './support/test';
 
 const MORNING = '2027-06-07T08:05:00+02:00';
@@ -108,8 +109,8 @@ test('what was being typed when the token ended is back after a restart and a ne
   const { authorization = '' } = (await request).headers();
   await page.request.post('/auth/sign-out', { headers: { authorization } });
   await syncAgain(page);
-  await page.waitForURL('**/sign-in');
-  await page.reload();
+  await page.getByText('Please sign in again').waitFor();
+  await restart(page);
 
   await signIn(page, stack, email, noteField(page));
   await expect(noteField(page)).toHaveValue('Half a thought');

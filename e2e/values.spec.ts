@@ -95,6 +95,7 @@ test('a result typed offline is queried, warned about, edited, and replaced by i
   await press(page, 'Save');
   await expect(page.getByRole('alertdialog')).toContainText('contact a doctor today');
   await answer(page, 'Save it');
+  await page.getByRole('heading', { name: 'Biomarkers' }).waitFor();
 
   await row(page, 'Potassium').click();
   await expect(text(page, /is critically high\. Check it against your report/)).toBeVisible();

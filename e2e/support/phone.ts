@@ -3,6 +3,7 @@ import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@play
 import type { ApiClient } from '../../dev/apiClient';
 import type { Stack } from '../../dev/stack';
 import { loadBeforeGoingOffline } from './offline';
+import { untilStored } from './storage';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -65,6 +66,9 @@ export async function openPhone(
     page,
     email,
     api: () => (client ??= stack.signIn(email)),
-    open: async (route) => void (await page.goto(`/app${route}`)),
+    open: async (route) => {
+      await untilStored(page);
+      await page.goto(`/app${route}`);
+    },
   };
 }

@@ -9,6 +9,7 @@ export { expect };
 interface Fixtures {
   /** Page errors and content-policy violations. Any of them fails the test. */
   faults: string[];
+  /** Signed in and synced, so that no test races the first requests. */
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
   patient: Phone;
   reviewer: Phone;
@@ -43,6 +44,7 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
     await provide(async (options = {}) => {
       const phone = await openPhone(browser, stack, options, (fault) => faults.push(fault));
       phones.push(phone);
+      await phone.page.getByText('Everything is synced').waitFor();
       return phone;
     });
     await Promise.all(phones.map(({ page }) => page.context().close()));
