@@ -28,7 +28,15 @@ export { isOneOff } from './schedule';
 export * from './spacing';
 export * from './supply';
 export * from './tally';
-export { currentDose, currentSchedule, lastDateOf, medicineLabel, type Standing, standingOf } from './terms';
+export {
+  currentDose,
+  currentSchedule,
+  isInForce,
+  lastDateOf,
+  medicineLabel,
+  type Standing,
+  standingOf,
+} from './terms';
 export type { Handover } from './timeline/handover';
 export * from './wording';
 export { dateIn, instantAt, placeOfZone, timeIn } from './zones';

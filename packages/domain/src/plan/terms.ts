@@ -23,6 +23,11 @@ export function standingOf(course: Course, { now, zone }: Clock): Standing {
   return course.startDay > today ? 'upcoming' : 'running';
 }
 
+/** It runs, or will start by itself. */
+export function isInForce(standing: Standing): standing is 'running' | 'upcoming' {
+  return standing === 'running' || standing === 'upcoming';
+}
+
 /** The day of its last dose, or null where it has no end. */
 export function lastDateOf(course: Course): CalendarDate | null {
   const day = lastDayOf(course);

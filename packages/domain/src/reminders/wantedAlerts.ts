@@ -8,6 +8,7 @@ import {
   daysBetween,
   instantAt,
   isAppointment,
+  isInForce,
   isOneOff,
   pendingActions,
   type Plan,
@@ -188,7 +189,7 @@ function refillAlerts(course: Course, clock: Clock, { hideNames }: AlertOptions)
 export function needsAlerts(plan: Plan, clock: Clock): boolean {
   return plan.some(
     (course) =>
-      ['running', 'upcoming'].includes(standingOf(course, clock)) &&
+      isInForce(standingOf(course, clock)) &&
       ((course.item.reminderOn && !course.schedule.asNeeded) || countsSupply(course)),
   );
 }

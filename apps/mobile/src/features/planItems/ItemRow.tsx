@@ -3,6 +3,7 @@ import {
   currentDose,
   currentSchedule,
   describeSchedule,
+  isInForce,
   RECENT_DAYS,
   standingOf,
   streakOf,
@@ -33,7 +34,7 @@ export function ItemRow({ course, hasHistory }: ItemRowProps): ReactElement {
   return (
     <ListRow
       icon={ITEM_TYPE_ICONS[item.type]}
-      tone={standing === 'running' || standing === 'upcoming' ? 'action' : 'neutral'}
+      tone={isInForce(standing) ? 'action' : 'neutral'}
       title={item.title}
       subtitle={dotted(currentDose(course, clock), describeSchedule(currentSchedule(course, clock)))}
       maxLines={3}

@@ -1,4 +1,4 @@
-import { nextActions, type Plan, standingOf } from '@steadwell/domain/plan';
+import { isInForce, nextActions, type Plan, standingOf } from '@steadwell/domain/plan';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -24,7 +24,7 @@ export function EmptyDay({
   if (!isToday) return <EmptyState icon="calendar-clear-outline" title="No actions on this day" />;
 
   // A day off in a plan that is running calls for nothing new.
-  const running = plan.filter((course) => ['running', 'upcoming'].includes(standingOf(course, clock)));
+  const running = plan.filter((course) => isInForce(standingOf(course, clock)));
   const [next] = running
     .flatMap((course) => nextActions(course, clock, 1))
     .sort((a, b) => a.dueAt.localeCompare(b.dueAt));

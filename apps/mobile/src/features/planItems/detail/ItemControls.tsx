@@ -1,4 +1,4 @@
-import { type Course, type Standing, stateRevision } from '@steadwell/domain/plan';
+import { type Course, isInForce, type Standing, stateRevision } from '@steadwell/domain/plan';
 import type { RunningState } from '@steadwell/domain/records';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -56,7 +56,7 @@ export async function confirmDeletion({ item, goal }: Course): Promise<void> {
 
 /** Says why nothing is planned, and offers the way back. */
 export function StandingBanner({ course, standing }: ControlProps): ReactElement | null {
-  if (standing === 'running' || standing === 'upcoming') return null;
+  if (isInForce(standing)) return null;
   const title = STANDING_LABELS[standing];
   if (standing === 'finished')
     return (
