@@ -109,6 +109,7 @@ test('what was being typed when the token ended is back after a restart and a ne
   const { authorization = '' } = (await request).headers();
   await page.request.post('/auth/sign-out', { headers: { authorization } });
   await syncAgain(page);
+  await page.waitForURL('**/sign-in');
   await page.getByText('Please sign in again').waitFor();
   await restart(page);
 
